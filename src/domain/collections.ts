@@ -1,0 +1,35 @@
+export interface Identified {
+  id: string;
+}
+
+export function getById<Item extends Identified>(items: Item[], id: string): Item {
+  const item = items.find((candidate) => candidate.id === id);
+  if (!item) throw new Error(`id ${id} is not among the ${items.length} items`);
+  return item;
+}
+
+/** Like `map`, but returns `items` itself if no item changed. Saving compares references. */
+export function mapChanged<Item>(items: Item[], transform: (item: Item) => Item): Item[] {
+  const result = items.map(transform);
+  return result.every((item, index) => item === items[index]) ? items : result;
+}
+
+/** Like spread, but returns `item` itself if `changes` alters no field. */
+export function mergeChanges<Item extends object>(item: Item, changes: Partial<Item>): Item {
+  for (const key in changes) {
+    if (changes[key] !== item[key]) return { ...item, ...changes };
+  }
+  return item;
+}
+
+export function updateById<Item extends Identified>(
+  items: Item[],
+  id: string,
+  changes: Partial<NoInfer<Item>>,
+): Item[] {
+  return mapChanged(items, (item) => (item.id === id ? mergeChanges(item, changes) : item));
+}
+
+export function removeById<Item extends Identified>(items: Item[], id: string): Item[] {
+  return items.filter((item) => item.id !== id);
+}

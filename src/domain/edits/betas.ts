@@ -1,0 +1,69 @@
+import { getById, mapChanged, mergeChanges, removeById } from '../collections';
+import { assertWithinLimit } from '../limits';
+import {
+  type Beta,
+  type Climb,
+  type LimbPosition,
+  type LimbPositions,
+  LIMBS,
+  type Move,
+} from '../types';
+import { createMove } from './moves';
+
+export type BetaIdentity = Pick<Beta, 'id' | 'name' | 'createdAt'>;
+
+/** Makes a beta from copies of `sourceMoves`, or with one empty move if there are none. */
+export function createBeta(
+  identity: BetaIdentity,
+  createId: () => string,
+  sourceMoves: Move[] = [],
+): Beta {
+  const moves =
+    sourceMoves.length > 0
+      ? sourceMoves.map((move) => ({ ...move, id: createId() }))
+      : [createMove(createId())];
+  return { ...identity, moves, attempts: [], updatedAt: identity.createdAt };
+}
+
+export function addBeta(climb: Climb, beta: Beta): Climb {
+  assertWithinLimit('betaCount', climb.betas.length + 1);
+  return { ...climb, betas: [...climb.betas, beta] };
+}
+
+export function editBeta(climb: Climb, betaId: string, edit: (beta: Beta) => Beta): Climb {
+  const editedBeta = edit(getById(climb.betas, betaId));
+  return mergeChanges(climb, {
+    betas: mapChanged(climb.betas, (beta) => (beta.id === betaId ? editedBeta : beta)),
+  });
+}
+
+export function deleteBeta(climb: Climb, betaId: string): Climb {
+  return { ...climb, betas: removeById(climb.betas, betaId) };
+}
+
+export function findLastEditedBeta(climb: Climb): Beta | undefined {
+  return [...climb.betas].sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt)).at(-1);
+}
+
+/** Transforms every move of every beta. Unchanged moves and betas keep their references. */
+export function mapMoves(betas: Beta[], transform: (move: Move) => Move): Beta[] {
+  return mapChanged(betas, (beta) =>
+    mergeChanges(beta, { moves: mapChanged(beta.moves, transform) }),
+  );
+}
+
+/** Transforms every limb position of every beta. Unchanged moves keep their references. */
+export function mapLimbPositions(
+  betas: Beta[],
+  transform: (position: LimbPosition) => LimbPosition,
+): Beta[] {
+  return mapMoves(betas, (move) => {
+    let limbs: LimbPositions = move.limbs;
+    for (const limb of LIMBS) {
+      const position = limbs[limb];
+      const nextPosition = position && transform(position);
+      if (nextPosition !== position) limbs = { ...limbs, [limb]: nextPosition };
+    }
+    return limbs === move.limbs ? move : { ...move, limbs };
+  });
+}

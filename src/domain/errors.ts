@@ -1,0 +1,27 @@
+export type AppErrorCode =
+  | 'climbNotFound'
+  | 'databaseTooNew'
+  | 'imageUndecodable'
+  | 'imageFormatUnsupported'
+  | 'saveFailed'
+  | 'storageFull';
+
+/** A failure that the user is told about; `code` selects the text. */
+export class AppError extends Error {
+  constructor(
+    readonly code: AppErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+// Neither SQLite's bindings nor the file system give a portable error code for a full disk.
+const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
+
+export function isStorageFullError(error: unknown): boolean {
+  if (error instanceof AppError && error.code === 'storageFull') return true;
+  if (STORAGE_FULL_PATTERN.test(String(error))) return true;
+  return error instanceof Error && isStorageFullError(error.cause);
+}

@@ -1,0 +1,70 @@
+import type { ClimbCanvas, Point, Rect, Size } from './types';
+
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function getDistance(from: Point, to: Point): number {
+  'worklet';
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function interpolatePoint(from: Point, to: Point, progress: number): Point {
+  'worklet';
+  return {
+    x: from.x * (1 - progress) + to.x * progress,
+    y: from.y * (1 - progress) + to.y * progress,
+  };
+}
+
+/** The unit vector from `from` to `to`; straight up if they coincide. */
+export function getDirection(from: Point, to: Point): Point {
+  'worklet';
+  const distance = getDistance(from, to);
+  if (distance === 0) return { x: 0, y: -1 };
+  return { x: (to.x - from.x) / distance, y: (to.y - from.y) / distance };
+}
+
+export function translatePoint(point: Point, direction: Point, distance: number): Point {
+  'worklet';
+  return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
+}
+
+export function toPixelPoint(point: Point, canvasSize: Size): Point {
+  'worklet';
+  return { x: point.x * canvasSize.width, y: point.y * canvasSize.height };
+}
+
+export function toNormalizedPoint(pixelPoint: Point, canvasSize: Size): Point {
+  'worklet';
+  return { x: pixelPoint.x / canvasSize.width, y: pixelPoint.y / canvasSize.height };
+}
+
+export function clampToCanvas(point: Point): Point {
+  'worklet';
+  return { x: clamp(point.x, 0, 1), y: clamp(point.y, 0, 1) };
+}
+
+export function isOnCanvas(point: Point): boolean {
+  'worklet';
+  return point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;
+}
+
+export function getCanvasSize(canvas: ClimbCanvas): Size {
+  return { width: canvas.photoWidth, height: canvas.photoHeight };
+}
+
+/** The bounding box of one or more points, grown by `padding` on each side. */
+export function getBounds(points: Point[], padding: number): Rect {
+  const xValues = points.map((point) => point.x);
+  const yValues = points.map((point) => point.y);
+  const x = Math.min(...xValues) - padding;
+  const y = Math.min(...yValues) - padding;
+  return {
+    x,
+    y,
+    width: Math.max(...xValues) + padding - x,
+    height: Math.max(...yValues) + padding - y,
+  };
+}

@@ -1,0 +1,35 @@
+export const LIMITS = {
+  holdCount: 300,
+  protectionCount: 300,
+  labelCount: 300,
+  moveCount: 200,
+  betaCount: 20,
+} as const;
+
+export type LimitName = keyof typeof LIMITS;
+
+/** Maximum lengths in code points. */
+export const TEXT_LIMITS = {
+  climbName: 80,
+  grade: 12,
+  labelText: 60,
+  betaName: 40,
+  moveNote: 280,
+  sectionName: 40,
+  attemptNote: 280,
+} as const;
+
+export const SKELETON_SCALE_RANGE = { min: 0.5, max: 2 } as const;
+
+export class LimitError extends Error {
+  constructor(
+    readonly limitName: LimitName,
+    count: number,
+  ) {
+    super(`${limitName} ${count} exceeds the maximum of ${LIMITS[limitName]}`);
+  }
+}
+
+export function assertWithinLimit(limitName: LimitName, count: number): void {
+  if (count > LIMITS[limitName]) throw new LimitError(limitName, count);
+}

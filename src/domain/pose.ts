@@ -1,0 +1,66 @@
+import {
+  type Hold,
+  type Limb,
+  type LimbPosition,
+  type LimbPositions,
+  LIMBS,
+  type Move,
+  type Point,
+} from './types';
+
+/** Where every limb is after a move. Always derived, never stored. */
+export type Pose = LimbPositions;
+
+export const OPPOSITE_LIMBS: Record<Limb, Limb> = { LH: 'RH', RH: 'LH', LF: 'RF', RF: 'LF' };
+
+export function isHand(limb: Limb): boolean {
+  'worklet';
+  return limb === 'LH' || limb === 'RH';
+}
+
+/** -1 for a left limb and 1 for a right one. The climber is seen from behind. */
+export function getLimbSide(limb: Limb): number {
+  'worklet';
+  return limb === 'LH' || limb === 'LF' ? -1 : 1;
+}
+
+/** The pose after each move. */
+export function getPoses(moves: Move[]): Pose[] {
+  const poses: Pose[] = [];
+  for (const move of moves) poses.push({ ...poses.at(-1), ...move.limbs });
+  return poses;
+}
+
+/** The pose after the move at `moveIndex`; at -1, every limb is unset. */
+export function getPose(moves: Move[], moveIndex: number): Pose {
+  const pose: Pose = {};
+  for (const move of moves.slice(0, moveIndex + 1)) Object.assign(pose, move.limbs);
+  return pose;
+}
+
+export function isSamePosition(first?: LimbPosition, second?: LimbPosition): boolean {
+  if (first?.state === 'onHold' && second?.state === 'onHold')
+    return first.holdId === second.holdId;
+  if (first?.state === 'freePoint' && second?.state === 'freePoint') {
+    return first.x === second.x && first.y === second.y;
+  }
+  return first?.state === second?.state;
+}
+
+/** `previousPose` is undefined before the first move. */
+export function getChangedLimbs(previousPose: Pose | undefined, pose: Pose): Limb[] {
+  return LIMBS.filter((limb) => !isSamePosition(previousPose?.[limb], pose[limb]));
+}
+
+export function isOnHold(position: LimbPosition | undefined, holdId: string): boolean {
+  return position?.state === 'onHold' && position.holdId === holdId;
+}
+
+/** Where the limb touches the wall; undefined if it is released or unset. */
+export function getTargetPoint(
+  holds: Hold[],
+  position: LimbPosition | undefined,
+): Point | undefined {
+  if (position?.state === 'onHold') return holds.find(({ id }) => id === position.holdId);
+  return position?.state === 'freePoint' ? position : undefined;
+}

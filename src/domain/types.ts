@@ -1,0 +1,180 @@
+export const DISCIPLINES = ['boulder', 'sport', 'trad'] as const;
+export const HOLD_TYPES = [
+  'crimp',
+  'jug',
+  'sloper',
+  'pinch',
+  'pocket',
+  'edge',
+  'undercling',
+  'sidepull',
+  'volume',
+  'foothold',
+] as const;
+export const PROTECTION_KINDS = ['bolt', 'cam', 'nut', 'quickdraw', 'anchor'] as const;
+export const LIMBS = ['LH', 'RH', 'LF', 'RF'] as const;
+export const TECHNIQUES = [
+  'dyno',
+  'mantle',
+  'heelHook',
+  'toeHook',
+  'flag',
+  'dropKnee',
+  'gaston',
+  'undercling',
+  'lockOff',
+  'match',
+  'smear',
+  'rest',
+  'deadpoint',
+  'bump',
+  'cross',
+  'rockOver',
+  'kneebar',
+  'jam',
+  'stem',
+] as const;
+export const MEDIA_KINDS = ['photo', 'voice', 'video', 'link'] as const;
+
+export type Discipline = (typeof DISCIPLINES)[number];
+export type HoldType = (typeof HOLD_TYPES)[number];
+export type ProtectionKind = (typeof PROTECTION_KINDS)[number];
+export type Limb = (typeof LIMBS)[number];
+export type Technique = (typeof TECHNIQUES)[number];
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+export type MediaSource = 'camera' | 'library';
+
+/** Normalised (0 to 1 of the canvas's width and height) unless its name gives another space. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Point, Size {}
+
+export interface Hold extends Point {
+  id: string;
+  type: HoldType;
+  /** Radius as a fraction of the canvas's width. */
+  size: number;
+  /** Clockwise degrees. */
+  rotation: number;
+  label: string;
+}
+
+export interface Protection extends Point {
+  id: string;
+  kind: ProtectionKind;
+  note: string;
+}
+
+export interface TextLabel extends Point {
+  id: string;
+  text: string;
+  /** Thousandths of the canvas's width. */
+  fontSize: number;
+}
+
+export type LimbTarget =
+  { state: 'onHold'; holdId: string } | { state: 'freePoint'; x: number; y: number };
+export type LimbPosition = LimbTarget | { state: 'released' };
+
+/** A limb with no entry is unset. */
+export type LimbPositions = Partial<Record<Limb, LimbPosition>>;
+
+export interface Move {
+  id: string;
+  /** Only the limbs that this move sets; the others carry over. */
+  limbs: LimbPositions;
+  technique: Technique | null;
+  note: string;
+  /** Name of the section that starts at this move. */
+  sectionName: string | null;
+  /** The protection that this move clips or places. */
+  protectionId: string | null;
+}
+
+export interface Attempt {
+  id: string;
+  outcome: 'sent' | 'fell';
+  /** The move of a fall. Null for a send, and once that move is deleted. */
+  moveId: string | null;
+  /** The index that the move of a fall had when it was deleted; otherwise null. */
+  deletedMoveIndex: number | null;
+  note: string;
+  createdAt: string;
+}
+
+export interface Beta {
+  id: string;
+  name: string;
+  /** Never empty. */
+  moves: Move[];
+  /** Oldest first. */
+  attempts: Attempt[];
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface MediaItem {
+  id: string;
+  ownerType: 'climb' | 'hold';
+  ownerId: string;
+  kind: MediaKind;
+  /** A link's URL; otherwise a FileStore path. The file is absent if an import lacked it. */
+  uri: string;
+  durationMs: number | null;
+  title: string;
+  createdAt: string;
+}
+
+/** The reference points of the latest photo replacement: two pairs, or four. */
+export interface PhotoAlignment {
+  fromPoints: Point[];
+  toPoints: Point[];
+}
+
+export interface ClimbDetails {
+  name: string;
+  discipline: Discipline;
+  grade: string;
+  location: string;
+}
+
+export interface ClimbCanvas {
+  canvasType: 'photo' | 'blank';
+  /** A FileStore path. */
+  photoUri: string | null;
+  photoWidth: number;
+  photoHeight: number;
+}
+
+export interface Climb extends ClimbDetails, ClimbCanvas {
+  id: string;
+  /** FileStore path of the climb's files. Generated, because an imported `id` is untrusted. */
+  mediaDirectory: string;
+  approachNotes: string;
+  conditionsNotes: string;
+  /** Multiplies the body height that is estimated from each beta. */
+  skeletonScale: number;
+  createdAt: string;
+  updatedAt: string;
+  holds: Hold[];
+  protection: Protection[];
+  labels: TextLabel[];
+  betas: Beta[];
+  media: MediaItem[];
+  photoAlignment: PhotoAlignment | null;
+}
+
+export interface ClimbSummary
+  extends ClimbDetails, Pick<Climb, 'id' | 'photoUri' | 'mediaDirectory' | 'updatedAt'> {
+  betaCount: number;
+}
+
+export type ClimbEdit = (climb: Climb) => Climb;

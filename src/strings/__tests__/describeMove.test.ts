@@ -1,0 +1,56 @@
+import { getPoses } from '@/domain/pose';
+import {
+  buildClimb,
+  buildHold,
+  buildMove,
+  buildProtection,
+  onFreePoint,
+  onHold,
+  RELEASED,
+} from '@test/support/builders';
+
+import { describeMove } from '../describeMove';
+
+const climb = buildClimb({
+  holds: [
+    buildHold({ id: 'jug' }),
+    buildHold({ id: 'edge', type: 'edge' }),
+    buildHold({ id: 'tooth', type: 'crimp', label: 'the tooth' }),
+  ],
+  protection: [
+    buildProtection({ id: 'upperBolt', y: 0.2 }),
+    buildProtection({ id: 'lowerBolt', y: 0.8 }),
+    buildProtection({ id: 'cam', kind: 'cam', note: '0.5 purple' }),
+  ],
+});
+const start = buildMove({
+  limbs: { LH: onHold('jug'), RH: onHold('edge'), RF: onFreePoint(0.6, 0.9) },
+});
+
+function describeSecondMove(fields, options = {}) {
+  const moves = [start, buildMove(fields)];
+  return describeMove(climb, moves, getPoses(moves), 1, options);
+}
+
+test('the first move is described as "Start"', () => {
+  expect(describeMove(climb, [start], getPoses([start]), 0)).toBe('Start');
+});
+
+test.each([
+  ['Left hand to crimp (the tooth)', { limbs: { LH: onHold('tooth') } }],
+  ['Match right hand', { limbs: { RH: onHold('jug') } }],
+  ['Right foot up and left', { limbs: { RF: onFreePoint(0.45, 0.8) } }],
+  ['Left foot to the wall', { limbs: { LF: onFreePoint(0.4, 0.9) } }],
+  ['Left hand lets go, right foot lets go', { limbs: { LH: RELEASED, RF: RELEASED } }],
+  ['Clip bolt 2', { protectionId: 'upperBolt' }],
+  ['Place cam (0.5 purple)', { protectionId: 'cam' }],
+  ['Stay in position', {}],
+])('a move is described as "%s"', (expectedDescription, fields) => {
+  expect(describeSecondMove(fields)).toBe(expectedDescription);
+});
+
+test('omitUserText leaves out hold labels and protection notes', () => {
+  const fields = { limbs: { LH: onHold('tooth') }, protectionId: 'cam' };
+
+  expect(describeSecondMove(fields, { omitUserText: true })).toBe('Left hand to crimp, place cam');
+});

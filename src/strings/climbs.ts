@@ -1,0 +1,31 @@
+export const climbList = {
+  search: 'Search climbs',
+  clearSearch: 'Clear search',
+  newClimb: 'New climb',
+  emptyTitle: 'No climbs yet',
+  emptyMessage: 'Photograph a wall, mark its holds and map your beta move by move.',
+  createClimb: 'Create a climb',
+  noMatchesTitle: 'No climbs found',
+  noMatchesMessage: 'Try another name, location, grade or discipline.',
+  deleteClimb: 'Delete climb',
+  deleteTitle: (name: string): string => `Delete “${name}”?`,
+  deleteMessage: 'Its betas, photos, videos and notes go with it. This can’t be undone.',
+};
+
+export const climbForm = {
+  newTitle: 'New Climb',
+  name: 'Name',
+  namePlaceholder: 'What do you call it?',
+  nameRequired: 'Give the climb a name.',
+  discipline: 'Discipline',
+  grade: 'Grade',
+  gradePlaceholder: 'V4, 7a…',
+  location: 'Location',
+  locationPlaceholder: 'Crag or gym',
+  wall: 'Wall',
+  blank: 'Blank',
+  chosenPhoto: 'Chosen wall photo',
+  discardTitle: 'Discard this climb?',
+  discardMessage: 'What you entered has not been saved.',
+  discard: 'Discard',
+};

@@ -1,0 +1,6 @@
+export const playback = {
+  play: 'Play',
+  pause: 'Pause',
+  previousMove: 'Previous move',
+  nextMove: 'Next move',
+};
