@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import type { StateStorage } from 'zustand/middleware';
+
+import type { AppServices } from '@/services/AppServices';
+import type { SkiaApi } from '@/services/DrawingContext';
+
+import { openNodeDatabase } from './nodeDatabase';
+import { createNodeDrawingContext } from './nodeDrawingContext';
+import { createNodeFileStore } from './nodeFileStore';
+import { createNodeImageProcessor } from './nodeImageProcessor';
+
+function createMemoryStorage(): StateStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => values.set(key, value),
+    removeItem: (key) => values.delete(key),
+  };
+}
+
+/** Services for tests, benchmarks and scripts: real SQLite, Skia and files, and no user. */
+export async function createNodeServices(
+  skia: SkiaApi,
+  rootDirectory: string,
+): Promise<AppServices> {
+  const database = await openNodeDatabase();
+  const drawing = createNodeDrawingContext(skia);
+  const files = createNodeFileStore(rootDirectory);
+  return {
+    createId: () => randomUUID(),
+    openDatabase: async () => database,
+    loadDrawingContext: async () => drawing,
+    openSystemSettings: async () => undefined,
+    settingsStorage: createMemoryStorage(),
+    files,
+    imageProcessor: createNodeImageProcessor(skia, files),
+    mediaPicker: { pickMedia: async () => ({ status: 'cancelled' }) },
+  };
+}

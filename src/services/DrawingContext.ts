@@ -1,0 +1,23 @@
+import type { SkData, SkFont, Skia, SkTypefaceFontProvider } from '@shopify/react-native-skia';
+
+export type SkiaApi = typeof Skia;
+
+export const DRAWING_FONT_FAMILY = 'Assistant';
+
+/** Text is laid out at this size and scaled, so that hinting does not depend on the zoom. */
+export const REFERENCE_FONT_SIZE = 100;
+
+/** Drawing code takes Skia as a parameter so that it also runs in Node, without React Native. */
+export interface DrawingContext {
+  skia: SkiaApi;
+  font: SkFont;
+  fontProvider: SkTypefaceFontProvider;
+}
+
+export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingContext {
+  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(fontData);
+  if (!typeface) throw new Error('fontData is not a font that FreeType can read');
+  const fontProvider = skia.TypefaceFontProvider.Make();
+  fontProvider.registerFont(typeface, DRAWING_FONT_FAMILY);
+  return { skia, font: skia.Font(typeface, REFERENCE_FONT_SIZE), fontProvider };
+}

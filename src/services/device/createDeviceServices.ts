@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import type { AppServices } from '../AppServices';
+import { openDeviceDatabase } from './deviceDatabase';
+import { loadDeviceDrawingContext } from './deviceDrawingContext';
+import { deviceFileStore } from './deviceFileStore';
+import { deviceImageProcessor } from './deviceImageProcessor';
+import { deviceMediaPicker } from './deviceMediaPicker';
+
+export function createDeviceServices(): AppServices {
+  return {
+    createId: randomUUID,
+    openDatabase: openDeviceDatabase,
+    loadDrawingContext: loadDeviceDrawingContext,
+    openSystemSettings: () => Linking.openSettings(),
+    settingsStorage: AsyncStorage,
+    files: deviceFileStore,
+    imageProcessor: deviceImageProcessor,
+    mediaPicker: deviceMediaPicker,
+  };
+}

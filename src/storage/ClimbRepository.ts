@@ -1,0 +1,15 @@
+import type { Climb, ClimbSummary } from '@/domain/types';
+
+/** Every write is one transaction. */
+export interface ClimbRepository {
+  /** Most recently edited first. */
+  listClimbs(): Promise<ClimbSummary[]>;
+  loadClimb(climbId: string): Promise<Climb | null>;
+  /** Stores the whole climb, replacing any climb that has its id. */
+  putClimb(climb: Climb): Promise<void>;
+  /** Writes what differs between `savedClimb`, which is the stored state, and `climb`. */
+  saveChanges(savedClimb: Climb, climb: Climb): Promise<void>;
+  deleteClimb(climbId: string): Promise<void>;
+  /** The FileStore paths that the rows of all climbs refer to. */
+  listFilePaths(): Promise<string[]>;
+}

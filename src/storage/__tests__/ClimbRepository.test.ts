@@ -1,0 +1,94 @@
+import { deleteBeta, editBeta } from '@/domain/edits/betas';
+import { deleteHold } from '@/domain/edits/holds';
+import { deleteMove, reorderMove, resetLimb } from '@/domain/edits/moves';
+import { deleteProtection } from '@/domain/edits/protection';
+import { buildBeta, buildClimb, buildFullClimb, buildMediaItem } from '@test/support/builders';
+import { createMemoryClimbRepository } from '@test/support/memoryClimbRepository';
+import { createTestDevice } from '@test/support/testDevice';
+
+const editFirstBeta = (edit) => (climb) => editBeta(climb, climb.betas[0].id, edit);
+
+describe.each([
+  ['SQLite', async () => (await createTestDevice()).repository],
+  ['in-memory', async () => createMemoryClimbRepository()],
+])('the %s repository', (_name, createRepository) => {
+  let repository;
+
+  beforeEach(async () => {
+    repository = await createRepository();
+  });
+
+  test('loadClimb returns a stored climb with every table', async () => {
+    const climb = buildFullClimb();
+    await repository.putClimb(climb);
+
+    expect(await repository.loadClimb(climb.id)).toEqual(climb);
+  });
+
+  test('loadClimb returns null for an unknown id', async () => {
+    expect(await repository.loadClimb('unknown')).toBeNull();
+  });
+
+  test('putClimb replaces all rows of the climb with the same id', async () => {
+    await repository.putClimb(buildFullClimb({ id: 'same' }));
+    const replacement = buildClimb({ id: 'same' });
+
+    await repository.putClimb(replacement);
+
+    expect(await repository.loadClimb('same')).toEqual(replacement);
+  });
+
+  test('listClimbs puts the most recently edited climb first', async () => {
+    await repository.putClimb(buildClimb({ name: 'Older', updatedAt: '2026-01-01T00:00:00.000Z' }));
+    await repository.putClimb(buildClimb({ name: 'Newer', updatedAt: '2026-02-01T00:00:00.000Z' }));
+
+    expect(await repository.listClimbs()).toMatchObject([{ name: 'Newer' }, { name: 'Older' }]);
+  });
+
+  test('listClimbs counts betas', async () => {
+    await repository.putClimb(buildClimb({ betas: [buildBeta(), buildBeta()] }));
+
+    expect(await repository.listClimbs()).toMatchObject([{ betaCount: 2 }]);
+  });
+
+  test.each([
+    ['a name with SQL in it', (climb) => ({ ...climb, name: "'); DROP TABLE Climb; --" })],
+    ['a deleted hold', (climb) => deleteHold(climb, climb.holds[0].id)],
+    ['deleted protection', (climb) => deleteProtection(climb, climb.protection[0].id)],
+    ['a deleted beta', (climb) => deleteBeta(climb, climb.betas[0].id)],
+    ['a removed photo alignment', (climb) => ({ ...climb, photoAlignment: null })],
+    ['a renamed beta', editFirstBeta((beta) => ({ ...beta, name: 'Tall' }))],
+    ['reordered moves', editFirstBeta((beta) => reorderMove(beta, beta.moves[0].id, 1))],
+    ['a deleted move that has a fall', editFirstBeta((beta) => deleteMove(beta, beta.moves[1].id))],
+    ['a reset limb', editFirstBeta((beta) => resetLimb(beta, beta.moves[1].id, 'LF'))],
+  ])('saveChanges stores %s', async (_change, edit) => {
+    const climb = buildFullClimb();
+    await repository.putClimb(climb);
+    const editedClimb = edit(climb);
+
+    await repository.saveChanges(climb, editedClimb);
+
+    expect(await repository.loadClimb(climb.id)).toEqual(editedClimb);
+  });
+
+  test('deleteClimb leaves another climb that has the same row ids', async () => {
+    const climb = buildFullClimb();
+    await repository.putClimb(climb);
+    await repository.putClimb({ ...climb, id: 'twin' });
+
+    await repository.deleteClimb('twin');
+
+    expect(await repository.loadClimb('twin')).toBeNull();
+    expect(await repository.loadClimb(climb.id)).toEqual(climb);
+  });
+
+  test('listFilePaths lists photos and media files but not links', async () => {
+    const media = [
+      buildMediaItem({ ownerId: 'climb', kind: 'video', uri: 'climbs/a/video.mp4' }),
+      buildMediaItem({ ownerId: 'climb', kind: 'link', uri: 'https://example.org/' }),
+    ];
+    await repository.putClimb(buildClimb({ photoUri: 'climbs/a/wall.jpg', media }));
+
+    expect(await repository.listFilePaths()).toEqual(['climbs/a/wall.jpg', 'climbs/a/video.mp4']);
+  });
+});

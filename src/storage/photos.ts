@@ -1,0 +1,73 @@
+import type { ClimbCanvas, Size } from '@/domain/types';
+import type { AppServices } from '@/services/AppServices';
+import type { ImageOperations } from '@/services/ImageProcessor';
+
+import { createMediaFilePath, createStagingPath, getThumbnailPath } from './mediaFiles';
+
+/** Older Android GPUs cannot draw a larger texture. */
+export const MAX_PHOTO_SIDE = 4096;
+const THUMBNAIL_SIDE = 720;
+
+type PhotoServices = Pick<AppServices, 'createId' | 'files' | 'imageProcessor'>;
+
+export interface Photo extends Size {
+  /** A FileStore path. */
+  path: string;
+}
+
+/** Writes an upright JPEG of the image, with no metadata, to the staging directory. */
+export async function stagePhoto(
+  services: PhotoServices,
+  sourcePath: string,
+  operations: Omit<ImageOperations, 'maxSide'> = {},
+): Promise<Photo> {
+  const { files, imageProcessor } = services;
+  const { uri, width, height } = await imageProcessor.encodeJpeg(files.getUri(sourcePath), {
+    ...operations,
+    maxSide: MAX_PHOTO_SIDE,
+  });
+  const path = createStagingPath(services, '.jpg');
+  await files.moveFromUri(uri, path);
+  return { path, width, height };
+}
+
+/** Stages a picked photo and removes the picker's copy, which still has its location. */
+export async function stagePickedPhoto(services: PhotoServices, pickedUri: string): Promise<Photo> {
+  const originalPath = createStagingPath(services);
+  try {
+    await services.files.moveFromUri(pickedUri, originalPath);
+    return await stagePhoto(services, originalPath);
+  } finally {
+    await services.files.removePath(originalPath);
+  }
+}
+
+/** Copies the photo into a climb's directory. The source stays, so a failed save can be retried. */
+export async function storePhoto(
+  services: PhotoServices,
+  photo: Photo,
+  mediaDirectory: string,
+): Promise<Photo> {
+  const path = createMediaFilePath(services, mediaDirectory, 'jpg');
+  await services.files.copyFile(photo.path, path);
+  return { ...photo, path };
+}
+
+export function toPhotoCanvas({ path, width, height }: Photo): ClimbCanvas {
+  return { canvasType: 'photo', photoUri: path, photoWidth: width, photoHeight: height };
+}
+
+/** Returns the path of the photo's thumbnail, which is made first if the cache lacks it. */
+export async function ensureThumbnail(
+  { files, imageProcessor }: PhotoServices,
+  photoPath: string,
+): Promise<string> {
+  const thumbnailPath = getThumbnailPath(photoPath);
+  if ((await files.getSize(thumbnailPath)) === null) {
+    const { uri } = await imageProcessor.encodeJpeg(files.getUri(photoPath), {
+      maxSide: THUMBNAIL_SIDE,
+    });
+    await files.moveFromUri(uri, thumbnailPath);
+  }
+  return thumbnailPath;
+}

@@ -1,0 +1,34 @@
+import type { Climb } from '@/domain/types';
+import type { SqlExecutor } from '@/services/SqlExecutor';
+
+import { diffClimb } from './diffClimb';
+import { buildDeleteSql, buildUpsertSql, CLIMB_COLUMNS } from './tables';
+
+// Assigning `id`, even to itself, would make SQLite scan the climb's rows in every child table.
+const UPDATED_COLUMNS = CLIMB_COLUMNS.filter((column) => column !== 'id');
+
+const UPSERT_CLIMB_SQL = `
+  INSERT INTO Climb (${CLIMB_COLUMNS.join()}) VALUES (${CLIMB_COLUMNS.map(() => '?').join()})
+  ON CONFLICT DO UPDATE SET ${UPDATED_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}`;
+
+/** Writes the rows that differ from `savedClimb`; all of them if it is undefined. */
+export async function writeClimb(
+  sql: SqlExecutor,
+  savedClimb: Climb | undefined,
+  climb: Climb,
+): Promise<void> {
+  await sql.runStatement(
+    UPSERT_CLIMB_SQL,
+    CLIMB_COLUMNS.map((column) => climb[column]),
+  );
+
+  const changes = diffClimb(savedClimb, climb);
+  for (const { table, upsertedRows } of changes) {
+    if (upsertedRows.length === 0) continue;
+    await sql.runStatement(buildUpsertSql(table), [climb.id, JSON.stringify(upsertedRows)]);
+  }
+  for (const { table, deletedKeys } of changes.toReversed()) {
+    if (deletedKeys.length === 0) continue;
+    await sql.runStatement(buildDeleteSql(table), [climb.id, JSON.stringify(deletedKeys)]);
+  }
+}

@@ -1,0 +1,56 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AppServices } from '@/services/AppServices';
+import type { DrawingContext } from '@/services/DrawingContext';
+import type { ClimbRepository } from '@/storage/ClimbRepository';
+import { initializeDatabase } from '@/storage/database';
+import { createImageCache, type ImageCache } from '@/storage/imageCache';
+import { removeOrphanedFiles } from '@/storage/mediaFiles';
+import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
+
+import { type ClimbListState, createClimbListStore } from './climbListStore';
+import { createEditorStore, type EditorState } from './editorStore';
+import { createOpenClimbStore, type OpenClimbState } from './openClimbStore';
+import { createSettingsStore, type Settings } from './settingsStore';
+import { createToastStore, type ToastState } from './toastStore';
+
+/** The services, storage and stores of one running app. */
+export interface AppRuntime {
+  services: AppServices;
+  repository: ClimbRepository;
+  drawing: DrawingContext;
+  imageCache: ImageCache;
+  climbListStore: StoreApi<ClimbListState>;
+  openClimbStore: StoreApi<OpenClimbState>;
+  editorStore: StoreApi<EditorState>;
+  settingsStore: StoreApi<Settings>;
+  toastStore: StoreApi<ToastState>;
+}
+
+export async function startRuntime(services: AppServices): Promise<AppRuntime> {
+  const { files } = services;
+  const settingsStore = createSettingsStore(services.settingsStorage);
+  const toastStore = createToastStore();
+  const { reportError } = toastStore.getState();
+
+  const [database, drawing] = await Promise.all([
+    services.openDatabase().then(initializeDatabase),
+    services.loadDrawingContext(),
+  ]);
+  const repository = createSqliteClimbRepository(database);
+  const climbListStore = createClimbListStore(repository, files);
+  await climbListStore.getState().refreshClimbs();
+  await removeOrphanedFiles(files, repository).catch(reportError);
+
+  return {
+    services,
+    repository,
+    drawing,
+    imageCache: createImageCache(drawing.skia, files),
+    climbListStore,
+    openClimbStore: createOpenClimbStore({ repository, files, reportError }),
+    editorStore: createEditorStore(),
+    settingsStore,
+    toastStore,
+  };
+}

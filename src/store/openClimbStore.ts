@@ -1,0 +1,167 @@
+import debounce from 'lodash.debounce';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { stampEditTime } from '@/domain/edits/climb';
+import { AppError } from '@/domain/errors';
+import { createTaskQueue } from '@/domain/taskQueue';
+import type { Climb, ClimbEdit } from '@/domain/types';
+import type { FileStore } from '@/services/FileStore';
+import type { ClimbRepository } from '@/storage/ClimbRepository';
+
+import { createFileTracker } from './fileTracker';
+import {
+  createHistory,
+  type History,
+  listSnapshots,
+  pushStep,
+  redoStep,
+  undoStep,
+} from './history';
+
+const DEBOUNCE_MS = 400;
+const MAX_DEBOUNCE_MS = 2000;
+
+export interface EditOptions {
+  /** False for an edit made outside the editors, which clears the undo history. */
+  isUndoable?: boolean;
+  /**
+   * Names a text field or slider. Consecutive edits with one key are one undo step, and their
+   * write is debounced, until `flushEdits`.
+   */
+  coalesceKey?: string;
+}
+
+export interface OpenClimbActions {
+  openClimb: (climbId: string) => Promise<void>;
+  /** Saves pending edits and drops the undo history, if that climb is still the open one. */
+  closeClimb: (climbId: string) => Promise<void>;
+  /** Publishes the edit and queues its write. If `edit` throws, reports that and returns false. */
+  applyEdit: (edit: ClimbEdit, options?: EditOptions) => boolean;
+  undoEdit: () => void;
+  redoEdit: () => void;
+  /** Resolves once every edit so far is either written or, after a failure, rolled back. */
+  flushEdits: () => Promise<void>;
+}
+
+export interface OpenClimbState extends OpenClimbActions {
+  history: History | null;
+}
+
+interface Dependencies {
+  repository: ClimbRepository;
+  files: FileStore;
+  reportError: (error: unknown) => void;
+}
+
+/** The one write path for the open climb. */
+export function createOpenClimbStore({
+  repository,
+  files,
+  reportError,
+}: Dependencies): StoreApi<OpenClimbState> {
+  return createStore<OpenClimbState>((set, get) => {
+    const enqueueTask = createTaskQueue();
+    let fileTracker = createFileTracker(files);
+    let savedHistory: History | null = null;
+    let activeCoalesceKey: string | undefined;
+
+    function getHistory(): History {
+      const { history } = get();
+      if (!history) throw new Error('history is null: openClimb has not been called');
+      return history;
+    }
+
+    async function writePendingEdits(): Promise<void> {
+      const { history } = get();
+      if (!history || !savedHistory || history === savedHistory) return;
+      try {
+        if (history.climb !== savedHistory.climb)
+          await repository.saveChanges(savedHistory.climb, history.climb);
+        savedHistory = history;
+      } catch (cause) {
+        activeCoalesceKey = undefined;
+        set({ history: savedHistory });
+        reportError(
+          new AppError('saveFailed', `Saving climb ${history.climb.id} failed`, { cause }),
+        );
+      }
+      const snapshots = [...listSnapshots(savedHistory), ...listSnapshots(getHistory())];
+      await fileTracker.removeUnreferencedFiles(snapshots).catch(reportError);
+    }
+
+    const scheduleWrite = debounce(() => void enqueueTask(writePendingEdits), DEBOUNCE_MS, {
+      maxWait: MAX_DEBOUNCE_MS,
+    });
+
+    function flushEdits(): Promise<void> {
+      activeCoalesceKey = undefined;
+      scheduleWrite.cancel();
+      return enqueueTask(writePendingEdits);
+    }
+
+    function recordEdit(climb: Climb, { isUndoable = true, coalesceKey }: EditOptions): History {
+      if (!isUndoable) return createHistory(climb);
+      if (coalesceKey && coalesceKey === activeCoalesceKey) return { ...getHistory(), climb };
+      return pushStep(getHistory(), climb);
+    }
+
+    function publishEdit(editedClimb: Climb, options: EditOptions): void {
+      const { climb } = getHistory();
+      if (editedClimb === climb) return;
+      fileTracker.trackFiles(editedClimb);
+      set({
+        history: recordEdit(stampEditTime(climb, editedClimb, new Date().toISOString()), options),
+      });
+      activeCoalesceKey = options.coalesceKey;
+      if (options.coalesceKey) scheduleWrite();
+      else void flushEdits();
+    }
+
+    function restoreSnapshot(history: History): void {
+      if (history === getHistory()) return;
+      const climb = { ...history.climb, updatedAt: new Date().toISOString() };
+      set({ history: { ...history, climb } });
+      void flushEdits();
+    }
+
+    async function dropHistory(): Promise<void> {
+      const { history } = get();
+      if (history) set({ history: createHistory(history.climb) });
+      await flushEdits();
+    }
+
+    return {
+      history: null,
+
+      async openClimb(climbId) {
+        await dropHistory();
+        await enqueueTask(async () => {
+          const climb = await repository.loadClimb(climbId);
+          if (!climb) throw new AppError('climbNotFound', `climbId ${climbId} is not stored`);
+          fileTracker = createFileTracker(files);
+          fileTracker.trackFiles(climb);
+          savedHistory = createHistory(climb);
+          set({ history: savedHistory });
+        });
+      },
+
+      async closeClimb(climbId) {
+        if (get().history?.climb.id === climbId) await dropHistory();
+      },
+
+      applyEdit(edit, options = {}) {
+        try {
+          publishEdit(edit(getHistory().climb), options);
+          return true;
+        } catch (error) {
+          reportError(error);
+          return false;
+        }
+      },
+
+      undoEdit: () => restoreSnapshot(undoStep(getHistory())),
+      redoEdit: () => restoreSnapshot(redoStep(getHistory())),
+      flushEdits,
+    };
+  });
+}

@@ -1,0 +1,16 @@
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Settings {
+  playbackSpeed: 0.5 | 1 | 2;
+  isSkeletonVisible: boolean;
+}
+
+export function createSettingsStore(storage: StateStorage): StoreApi<Settings> {
+  return createStore<Settings>()(
+    persist((): Settings => ({ playbackSpeed: 1, isSkeletonVisible: true }), {
+      name: 'settings',
+      storage: createJSONStorage(() => storage),
+    }),
+  );
+}

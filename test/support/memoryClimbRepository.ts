@@ -1,0 +1,40 @@
+import { listFilePaths } from '@/domain/edits/climb';
+import type { Climb } from '@/domain/types';
+import type { ClimbRepository } from '@/storage/ClimbRepository';
+
+function toSummary({
+  id,
+  name,
+  discipline,
+  grade,
+  location,
+  photoUri,
+  mediaDirectory,
+  updatedAt,
+  betas,
+}: Climb) {
+  return {
+    id,
+    name,
+    discipline,
+    grade,
+    location,
+    photoUri,
+    mediaDirectory,
+    updatedAt,
+    betaCount: betas.length,
+  };
+}
+
+export function createMemoryClimbRepository(): ClimbRepository {
+  const climbs = new Map<string, Climb>();
+  return {
+    listClimbs: async () =>
+      [...climbs.values()].map(toSummary).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
+    loadClimb: async (climbId) => climbs.get(climbId) ?? null,
+    putClimb: async (climb) => void climbs.set(climb.id, climb),
+    saveChanges: async (_savedClimb, climb) => void climbs.set(climb.id, climb),
+    deleteClimb: async (climbId) => void climbs.delete(climbId),
+    listFilePaths: async () => [...climbs.values()].flatMap(listFilePaths),
+  };
+}
