@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { spacing, wallColors } from '@/theme';
+
+/** One line beside the wall that says what a touch will do now. */
+export function HintStrip({ hint }: { hint: string }): ReactElement {
+  return (
+    <Text variant="chip" isCompact adjustsFontSizeToFit style={styles.hint}>
+      {hint}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 5,
+    textAlign: 'center',
+    color: wallColors.hintText,
+    backgroundColor: wallColors.hintStrip,
+  },
+});

@@ -1,0 +1,33 @@
+import { FilterMode, Image, MipmapMode, Picture, type SkImage } from '@shopify/react-native-skia';
+import { type ReactElement, useMemo } from 'react';
+
+import type { Size } from '@/domain/types';
+import type { DrawingContext } from '@/services/DrawingContext';
+
+import { recordShapes } from '../renderers/recordShapes';
+import { buildGridShapes } from '../shapes/gridShapes';
+
+const PHOTO_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+
+interface WallBackgroundProps {
+  /** Passed in, since React context does not reach into a Skia Canvas. */
+  drawing: DrawingContext;
+  photo: SkImage | null;
+  canvasSize: Size;
+  pixelsPerPoint: number;
+}
+
+/** The photo, or a grid if there is none. */
+export function WallBackground({
+  drawing,
+  photo,
+  canvasSize,
+  pixelsPerPoint,
+}: WallBackgroundProps): ReactElement {
+  const grid = useMemo(
+    () => (photo ? null : recordShapes(drawing, buildGridShapes(canvasSize, pixelsPerPoint))),
+    [drawing, photo, canvasSize, pixelsPerPoint],
+  );
+  if (grid) return <Picture picture={grid} />;
+  return <Image image={photo} x={0} y={0} {...canvasSize} fit="fill" sampling={PHOTO_SAMPLING} />;
+}

@@ -1,0 +1,46 @@
+import { clamp } from '@/domain/geometry';
+import { findTargetIndex, type TouchTarget } from '@/domain/snapping';
+import type { Point, Size } from '@/domain/types';
+import { fromScreenPoint, type ViewTransform } from '@/domain/viewport';
+
+import type { ActiveDrag } from './useDrag';
+
+/** Null if no handle is under `screenPoint`. */
+export function startDrag(
+  handles: TouchTarget[],
+  screenPoint: Point,
+  transform: ViewTransform,
+  isCenteredOnFinger: boolean,
+): ActiveDrag | null {
+  'worklet';
+  const finger = fromScreenPoint(screenPoint, transform);
+  const handleIndex = findTargetIndex(handles, finger, 1 / transform.scale);
+  if (handleIndex < 0) return null;
+  const { x, y } = isCenteredOnFinger ? finger : handles[handleIndex];
+  return {
+    handleIndex,
+    pixelPoint: { x, y },
+    pixelOffset: { x: x - finger.x, y: y - finger.y },
+    isDropped: false,
+  };
+}
+
+export function moveDrag(
+  drag: ActiveDrag,
+  screenPoint: Point,
+  transform: ViewTransform,
+  canvasSize: Size,
+  snapTargets: TouchTarget[],
+): ActiveDrag {
+  'worklet';
+  const finger = fromScreenPoint(screenPoint, transform);
+  const pixelPoint = {
+    x: clamp(finger.x + drag.pixelOffset.x, 0, canvasSize.width),
+    y: clamp(finger.y + drag.pixelOffset.y, 0, canvasSize.height),
+  };
+  return {
+    ...drag,
+    pixelPoint,
+    snapTarget: snapTargets[findTargetIndex(snapTargets, pixelPoint, 1 / transform.scale)],
+  };
+}

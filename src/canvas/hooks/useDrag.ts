@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import type { TouchTarget, WallTouch } from '@/domain/snapping';
+import type { Point } from '@/domain/types';
+
+export interface ActiveDrag {
+  /** The index of the dragged handle in `getHandles`' result. */
+  handleIndex: number;
+  /** Where the handle would land before snapping, in canvas pixels. */
+  pixelPoint: Point;
+  /** From the finger to `pixelPoint`. */
+  pixelOffset: Point;
+  /** The one of `snapTargets` that is under `pixelPoint`. */
+  snapTarget?: TouchTarget;
+  /** True from the drop until React has rendered its result. */
+  isDropped: boolean;
+}
+
+export interface DragOptions {
+  /** A worklet that lists what can be dragged. */
+  getHandles: (pixelsPerPoint: number) => TouchTarget[];
+  /** True centres the handle under the finger; false keeps the offset at which it was touched. */
+  isCenteredOnFinger?: boolean;
+  /** Entering one of these gives a light haptic. */
+  snapTargets?: TouchTarget[];
+  onDrop: (handleIndex: number, touch: WallTouch) => void;
+}
+
+export interface DragController extends DragOptions {
+  activeDrag: SharedValue<ActiveDrag | null>;
+}
+
+/** One-finger dragging on a WallCanvas. Nothing reaches React before the drop. */
+export function useDrag(options: DragOptions): DragController {
+  const activeDrag = useSharedValue<ActiveDrag | null>(null);
+  const [dropCount, setDropCount] = useState(0);
+
+  // Clearing the drag at the drop itself would show the old position until the render.
+  useEffect(() => {
+    if (activeDrag.get()?.isDropped) activeDrag.set(null);
+  }, [activeDrag, dropCount]);
+
+  function onDrop(handleIndex: number, touch: WallTouch): void {
+    options.onDrop(handleIndex, touch);
+    setDropCount((count) => count + 1);
+  }
+
+  return { ...options, onDrop, activeDrag };
+}

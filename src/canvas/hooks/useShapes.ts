@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
+
+import { clamp } from '@/domain/geometry';
+import type { Move } from '@/domain/types';
+import { useSetting } from '@/store/hooks';
+
+import type { ViewportController } from './useViewport';
+import { type Annotations, buildAnnotationShapes } from '../shapes/annotationShapes';
+import {
+  buildPoseSequence,
+  getPoseTransition,
+  type PoseSequence,
+  type PoseWall,
+} from '../shapes/poseFrames';
+import { buildPoseShapes } from '../shapes/poseShapes';
+import type { Shape } from '../shapes/types';
+
+/** The static layer's shapes. An edit to a beta does not rebuild them. */
+export function useAnnotationShapes(
+  annotations: Annotations,
+  { pixelsPerPoint }: ViewportController,
+): Shape[] {
+  const { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media } =
+    annotations;
+  return useMemo(
+    () =>
+      buildAnnotationShapes(
+        { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media },
+        pixelsPerPoint,
+      ),
+    [
+      canvasType,
+      photoUri,
+      photoWidth,
+      photoHeight,
+      holds,
+      protection,
+      labels,
+      media,
+      pixelsPerPoint,
+    ],
+  );
+}
+
+export function usePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
+  return useMemo(() => buildPoseSequence(wall, moves), [wall, moves]);
+}
+
+/** The moving layer's shapes. `moveProgress` runs from `moveIndex - 1` to `moveIndex`. */
+export function usePoseShapes(
+  sequence: PoseSequence,
+  moveIndex: number,
+  moveProgress: DerivedValue<number>,
+  { liveTransform }: ViewportController,
+): DerivedValue<Shape[]> {
+  const [isSkeletonVisible] = useSetting('isSkeletonVisible');
+  const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
+  return useDerivedValue(() => {
+    const progress = clamp(moveProgress.get() - (moveIndex - 1), 0, 1);
+    return buildPoseShapes(transition, progress, {
+      pixelsPerPoint: 1 / liveTransform.get().scale,
+      isSkeletonVisible,
+    });
+  });
+}

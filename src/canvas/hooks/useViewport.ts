@@ -1,0 +1,70 @@
+import { useCallback, useMemo, useState } from 'react';
+import {
+  type DerivedValue,
+  type SharedValue,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { ClimbCanvas, Size } from '@/domain/types';
+import {
+  FIT_VIEWPORT,
+  getViewTransform,
+  type ViewLayout,
+  type Viewport,
+  type ViewTransform,
+} from '@/domain/viewport';
+
+const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
+const DEFAULT_DURATION_MS = 250;
+
+/** Pan and zoom for one WallCanvas, or for several of the same size. */
+export interface ViewportController {
+  layout: ViewLayout;
+  isMeasured: boolean;
+  /** Changes on every frame of a gesture, without a React render. */
+  liveViewport: SharedValue<Viewport>;
+  liveTransform: DerivedValue<ViewTransform>;
+  /** Changes when a gesture ends. */
+  settledViewport: Viewport;
+  /** Canvas pixels per screen point in `settledViewport`. */
+  pixelsPerPoint: number;
+  setViewSize: (viewSize: Size) => void;
+  setSettledViewport: (viewport: Viewport) => void;
+  animateViewport: (viewport: Viewport, durationMs?: number) => void;
+}
+
+export function useViewport(
+  { photoWidth, photoHeight }: ClimbCanvas,
+  initialViewport = FIT_VIEWPORT,
+): ViewportController {
+  const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
+  const [settledViewport, setSettledViewport] = useState(initialViewport);
+  const layout = useMemo(
+    () => ({ canvasSize: { width: photoWidth, height: photoHeight }, viewSize }),
+    [photoWidth, photoHeight, viewSize],
+  );
+  const liveViewport = useSharedValue(initialViewport);
+  const liveTransform = useDerivedValue(() => getViewTransform(liveViewport.get(), layout));
+
+  const animateViewport = useCallback(
+    (viewport: Viewport, durationMs = DEFAULT_DURATION_MS) => {
+      liveViewport.set(durationMs > 0 ? withTiming(viewport, { duration: durationMs }) : viewport);
+      setSettledViewport(viewport);
+    },
+    [liveViewport],
+  );
+
+  return {
+    layout,
+    isMeasured: viewSize !== UNMEASURED_SIZE,
+    liveViewport,
+    liveTransform,
+    settledViewport,
+    pixelsPerPoint: 1 / getViewTransform(settledViewport, layout).scale,
+    setViewSize,
+    setSettledViewport,
+    animateViewport,
+  };
+}

@@ -1,0 +1,149 @@
+import type {
+  PaintStyle,
+  SkCanvas,
+  SkPaint,
+  SkPath,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia';
+
+import {
+  DRAWING_FONT_FAMILY,
+  type DrawingContext,
+  REFERENCE_FONT_SIZE,
+  type SkiaApi,
+} from '@/services/DrawingContext';
+
+import { BASELINE_OFFSET, type PathShape, type PolylinesShape, type Shape } from '../shapes/types';
+
+// Skia's enums are values of a module that loads React Native; the compiler checks these copies.
+const FILL_STYLE: PaintStyle.Fill = 0;
+const STROKE_STYLE: PaintStyle.Stroke = 1;
+const ROUND_CAP: StrokeCap.Round = 1;
+const ROUND_JOIN: StrokeJoin.Round = 1;
+
+const UNBOUNDED_WIDTH = 1e6;
+
+function createPath(skia: SkiaApi, shape: PathShape | PolylinesShape): SkPath {
+  'worklet';
+  if (shape.kind === 'path') {
+    const path = skia.Path.MakeFromSVGString(shape.pathData);
+    if (!path) throw new Error(`pathData "${shape.pathData}" is not valid SVG path data`);
+    return path;
+  }
+  const builder = skia.PathBuilder.Make();
+  for (const line of shape.lines) builder.addPoly(line, false);
+  const path = builder.build();
+  builder.dispose();
+  return path;
+}
+
+function drawCenteredText(
+  canvas: SkCanvas,
+  { font }: DrawingContext,
+  text: string,
+  paint: SkPaint,
+): void {
+  'worklet';
+  // CanvasKit does not implement font.measureText.
+  const width = font
+    .getGlyphWidths(font.getGlyphIDs(text))
+    .reduce((sum, glyphWidth) => sum + glyphWidth, 0);
+  canvas.drawText(text, -width / 2, BASELINE_OFFSET * REFERENCE_FONT_SIZE, paint, font);
+}
+
+function drawCenteredParagraph(
+  canvas: SkCanvas,
+  { skia, fontProvider }: DrawingContext,
+  text: string,
+  paint: SkPaint,
+): void {
+  'worklet';
+  const paragraph = skia.ParagraphBuilder.Make({}, fontProvider)
+    .pushStyle({ fontFamilies: [DRAWING_FONT_FAMILY], fontSize: REFERENCE_FONT_SIZE }, paint)
+    .addText(text)
+    .build();
+  paragraph.layout(UNBOUNDED_WIDTH);
+  paragraph.paint(canvas, -paragraph.getLongestLine() / 2, -paragraph.getHeight() / 2);
+  paragraph.dispose();
+}
+
+/** Paths and text are drawn around the origin in their own units; this scales those to pixels. */
+function getLocalScale(shape: Shape): number {
+  'worklet';
+  if (shape.kind === 'text' || shape.kind === 'paragraph')
+    return shape.fontSize / REFERENCE_FONT_SIZE;
+  return shape.kind === 'path' ? shape.scale : 1;
+}
+
+function drawGeometry(
+  canvas: SkCanvas,
+  drawing: DrawingContext,
+  shape: Shape,
+  paint: SkPaint,
+): void {
+  'worklet';
+  switch (shape.kind) {
+    case 'circle':
+      return canvas.drawCircle(shape.x, shape.y, shape.radius, paint);
+    case 'rect':
+      return canvas.drawRRect(
+        { rect: shape, rx: shape.cornerRadius, ry: shape.cornerRadius },
+        paint,
+      );
+    case 'text':
+      return drawCenteredText(canvas, drawing, shape.text, paint);
+    case 'paragraph':
+      return drawCenteredParagraph(canvas, drawing, shape.text, paint);
+    case 'path':
+    case 'polylines': {
+      const path = createPath(drawing.skia, shape);
+      canvas.drawPath(path, paint);
+      return path.dispose();
+    }
+  }
+}
+
+function drawShape(canvas: SkCanvas, drawing: DrawingContext, shape: Shape, paint: SkPaint): void {
+  'worklet';
+  const { skia } = drawing;
+  const localScale = getLocalScale(shape);
+  const drawWithStyle = (style: PaintStyle, color: string): void => {
+    paint.setStyle(style);
+    paint.setColor(skia.Color(color));
+    if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
+    drawGeometry(canvas, drawing, shape, paint);
+  };
+
+  if (shape.stroke) {
+    const dashLength = (shape.dashLength ?? 0) / localScale;
+    const dashEffect = dashLength > 0 ? skia.PathEffect.MakeDash([dashLength, dashLength]) : null;
+    if (dashEffect) paint.setPathEffect(dashEffect);
+    paint.setStrokeWidth((shape.strokeWidth ?? 1) / localScale);
+    drawWithStyle(STROKE_STYLE, shape.stroke);
+    if (dashEffect) paint.setPathEffect(null);
+    dashEffect?.dispose();
+  }
+  if (shape.fill) drawWithStyle(FILL_STYLE, shape.fill);
+}
+
+export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Shape[]): void {
+  'worklet';
+  const paint = drawing.skia.Paint();
+  paint.setAntiAlias(true);
+  paint.setStrokeCap(ROUND_CAP);
+  paint.setStrokeJoin(ROUND_JOIN);
+  for (const shape of shapes) {
+    const hasLocalUnits =
+      shape.kind === 'path' || shape.kind === 'text' || shape.kind === 'paragraph';
+    if (hasLocalUnits) {
+      canvas.save();
+      canvas.translate(shape.x, shape.y);
+      if (shape.kind === 'path') canvas.rotate(shape.rotation, 0, 0);
+      canvas.scale(getLocalScale(shape), getLocalScale(shape));
+    }
+    drawShape(canvas, drawing, shape, paint);
+    if (hasLocalUnits) canvas.restore();
+  }
+  paint.dispose();
+}

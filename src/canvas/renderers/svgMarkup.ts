@@ -1,0 +1,73 @@
+import { BASELINE_OFFSET, type Shape } from '../shapes/types';
+
+type Attributes = Record<string, string | number | undefined>;
+
+/** Makes `text` safe inside an element or a quoted attribute of HTML or SVG. */
+export function escapeMarkup(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function formatNumber(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+function buildElement(tagName: string, attributes: Attributes, text = ''): string {
+  let markup = `<${tagName}`;
+  for (const name in attributes) {
+    const value = attributes[name];
+    if (value === undefined) continue;
+    markup += ` ${name}="${typeof value === 'number' ? formatNumber(value) : value}"`;
+  }
+  return text ? `${markup}>${escapeMarkup(text)}</${tagName}>` : `${markup}/>`;
+}
+
+function buildGeometry(shape: Shape, paint: Attributes): string {
+  switch (shape.kind) {
+    case 'circle':
+      return buildElement('circle', { cx: shape.x, cy: shape.y, r: shape.radius, ...paint });
+    case 'rect': {
+      const { x, y, width, height, cornerRadius } = shape;
+      return buildElement('rect', { x, y, width, height, rx: cornerRadius, ...paint });
+    }
+    case 'polylines': {
+      const contours = shape.lines.map(
+        (line) => `M${line.map(({ x, y }) => `${formatNumber(x)} ${formatNumber(y)}`).join('L')}`,
+      );
+      return buildElement('path', { d: contours.join(''), ...paint });
+    }
+    case 'path': {
+      const { x, y, rotation, scale } = shape;
+      const transform = `translate(${formatNumber(x)} ${formatNumber(y)}) rotate(${formatNumber(rotation)}) scale(${scale.toPrecision(4)})`;
+      return buildElement('path', { d: shape.pathData, transform, ...paint });
+    }
+    case 'text':
+    case 'paragraph': {
+      const y = shape.y + BASELINE_OFFSET * shape.fontSize;
+      return buildElement(
+        'text',
+        { x: shape.x, y, 'font-size': shape.fontSize, 'text-anchor': 'middle', ...paint },
+        shape.text,
+      );
+    }
+  }
+}
+
+function buildShapeMarkup(shape: Shape): string {
+  const { fill, stroke, strokeWidth = 1, dashLength, opacity } = shape;
+  const localScale = shape.kind === 'path' ? shape.scale : 1;
+  // Two elements, because react-native-svg has no paint-order to put the stroke under the fill.
+  const strokeMarkup = stroke
+    ? buildGeometry(shape, {
+        stroke,
+        'stroke-width': strokeWidth / localScale,
+        'stroke-dasharray': dashLength && dashLength / localScale,
+        'stroke-opacity': opacity,
+      })
+    : '';
+  return strokeMarkup + (fill ? buildGeometry(shape, { fill, 'fill-opacity': opacity }) : '');
+}
+
+/** A `<g>` element of the shapes. Text inherits its font from the enclosing document. */
+export function buildSvgMarkup(shapes: Shape[]): string {
+  return `<g fill="none" stroke-linecap="round" stroke-linejoin="round">${shapes.map(buildShapeMarkup).join('')}</g>`;
+}

@@ -1,0 +1,138 @@
+import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import type { Climb, ClimbCanvas, Hold, Point, Protection, TextLabel } from '@/domain/types';
+import { wallColors } from '@/theme/colors';
+
+import { buildGlyphShapes, type GlyphName, type GlyphPlacement } from './glyphs';
+import { strokeWithOutline } from './outline';
+import type { ParagraphShape, Shape } from './types';
+
+// In screen points.
+const RING_WIDTH = 2;
+const MAX_BADGE_RADIUS = 8;
+const CAPTION_FONT_SIZE = 11;
+export const PROTECTION_RADIUS = 12;
+
+/** Where the type badge sits on the ring of an unrotated hold, clockwise from the top. */
+const TYPE_BADGE_DEGREES = 45;
+
+export type Annotations = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'labels' | 'media'>;
+
+function getRimPoint(center: Point, radius: number, degrees: number): Point {
+  const radians = (degrees * Math.PI) / 180;
+  return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
+}
+
+function buildUserText(text: string, center: Point, fontSize: number): ParagraphShape {
+  return {
+    kind: 'paragraph',
+    text,
+    ...center,
+    fontSize,
+    fill: wallColors.foreground,
+    stroke: wallColors.outline,
+    strokeWidth: fontSize * 0.22,
+  };
+}
+
+function buildGlyphBadge(name: GlyphName, placement: Omit<GlyphPlacement, 'background'>): Shape[] {
+  const { x, y, radius } = placement;
+  return [
+    { kind: 'circle', x, y, radius, fill: wallColors.outline, opacity: 0.85 },
+    ...buildGlyphShapes(name, {
+      ...placement,
+      radius: radius * 0.76,
+      background: wallColors.outline,
+    }),
+  ];
+}
+
+export function buildHoldShapes(
+  canvas: ClimbCanvas,
+  hold: Hold,
+  pixelsPerPoint: number,
+  hasMedia = false,
+): Shape[] {
+  const center = toPixelPoint(hold, getCanvasSize(canvas));
+  const radius = hold.size * canvas.photoWidth;
+  const badgeRadius = Math.min(MAX_BADGE_RADIUS * pixelsPerPoint, radius * 0.5);
+  const glyphStyle = { rotation: hold.rotation, foreground: wallColors.foreground };
+  const badgeDegrees = TYPE_BADGE_DEGREES + hold.rotation;
+
+  const shapes: Shape[] =
+    canvas.canvasType === 'blank'
+      ? buildGlyphShapes(hold.type, {
+          ...center,
+          ...glyphStyle,
+          radius,
+          background: wallColors.blankCanvas,
+        })
+      : [
+          ...strokeWithOutline(
+            { kind: 'circle', ...center, radius },
+            wallColors.foreground,
+            RING_WIDTH,
+            pixelsPerPoint,
+          ),
+          ...buildGlyphBadge(hold.type, {
+            ...getRimPoint(center, radius + badgeRadius / 3, badgeDegrees),
+            ...glyphStyle,
+            radius: badgeRadius,
+          }),
+        ];
+  if (hasMedia) {
+    const badgeCenter = getRimPoint(center, radius, badgeDegrees + 180);
+    shapes.push(
+      {
+        kind: 'circle',
+        ...badgeCenter,
+        radius: badgeRadius * 0.7,
+        fill: wallColors.highlight,
+        stroke: wallColors.outline,
+        strokeWidth: 2 * pixelsPerPoint,
+      },
+      {
+        kind: 'path',
+        pathData: 'M-3 -5L5 0L-3 5Z',
+        ...badgeCenter,
+        scale: badgeRadius / 13,
+        rotation: 0,
+        fill: wallColors.outline,
+      },
+    );
+  }
+  if (hold.label.trim()) {
+    const fontSize = CAPTION_FONT_SIZE * pixelsPerPoint;
+    shapes.push(
+      buildUserText(hold.label, { x: center.x, y: center.y + radius + fontSize }, fontSize),
+    );
+  }
+  return shapes;
+}
+
+export function buildProtectionShapes(
+  canvas: ClimbCanvas,
+  protection: Protection,
+  pixelsPerPoint: number,
+): Shape[] {
+  const center = toPixelPoint(protection, getCanvasSize(canvas));
+  const radius = PROTECTION_RADIUS * pixelsPerPoint;
+  return buildGlyphBadge(protection.kind, { ...center, radius, foreground: wallColors.protection });
+}
+
+export function buildLabelShape(canvas: ClimbCanvas, label: TextLabel): ParagraphShape {
+  const center = toPixelPoint(label, getCanvasSize(canvas));
+  return buildUserText(label.text, center, (label.fontSize / 1000) * canvas.photoWidth);
+}
+
+/** The holds, protection and labels of a climb. */
+export function buildAnnotationShapes(annotations: Annotations, pixelsPerPoint: number): Shape[] {
+  const { holds, protection, labels, media } = annotations;
+  const mediaOwnerIds = new Set(media.map(({ ownerId }) => ownerId));
+  return [
+    ...holds.flatMap((hold) =>
+      buildHoldShapes(annotations, hold, pixelsPerPoint, mediaOwnerIds.has(hold.id)),
+    ),
+    ...protection.flatMap((item) => buildProtectionShapes(annotations, item, pixelsPerPoint)),
+    ...labels.map((label) => buildLabelShape(annotations, label)),
+  ];
+}

@@ -1,0 +1,124 @@
+import { getDirection, getDistance, translatePoint } from '@/domain/geometry';
+import { isHand } from '@/domain/pose';
+import type { Limb, Point } from '@/domain/types';
+import { limbColors, wallColors } from '@/theme/colors';
+
+import { MARKER_RADIUS } from './markerLayout';
+import { strokeWithOutline } from './outline';
+import type { Shape, ShapeStyle } from './types';
+
+// In screen points.
+const MARKER_FONT_SIZE = 12.5;
+const PREVIOUS_MARKER_RADIUS = 10;
+const ARROW_HEAD_LENGTH = 7;
+
+/** A circle for a hand and a rounded square for a foot, so that colour is not the only cue. */
+export function buildMarkerOutline(
+  limb: Limb,
+  { x, y }: Point,
+  radius: number,
+  style: ShapeStyle,
+): Shape {
+  'worklet';
+  if (isHand(limb)) return { kind: 'circle', x, y, radius, ...style };
+  const side = radius * 1.84;
+  return {
+    kind: 'rect',
+    x: x - side / 2,
+    y: y - side / 2,
+    width: side,
+    height: side,
+    cornerRadius: radius * 0.42,
+    ...style,
+  };
+}
+
+/** A released limb's marker is hollow. */
+export function buildLimbMarker(
+  limb: Limb,
+  center: Point,
+  isReleased: boolean,
+  pixelsPerPoint: number,
+): Shape[] {
+  'worklet';
+  const radius = MARKER_RADIUS * pixelsPerPoint;
+  const color = limbColors[limb];
+  const letters = {
+    kind: 'text',
+    text: limb,
+    x: center.x,
+    y: center.y,
+    fontSize: MARKER_FONT_SIZE * pixelsPerPoint,
+  } as const;
+  const outlinedFill = { fill: color, stroke: wallColors.outline, strokeWidth: 3 * pixelsPerPoint };
+  if (isReleased) {
+    return [
+      ...strokeWithOutline(buildMarkerOutline(limb, center, radius, {}), color, 2, pixelsPerPoint),
+      { ...letters, ...outlinedFill },
+    ];
+  }
+  return [
+    buildMarkerOutline(limb, center, radius, outlinedFill),
+    { ...letters, fill: wallColors.outline },
+  ];
+}
+
+export function buildSelectedLimbRing(limb: Limb, center: Point, pixelsPerPoint: number): Shape[] {
+  'worklet';
+  const ring = buildMarkerOutline(limb, center, (MARKER_RADIUS + 2.5) * pixelsPerPoint, {});
+  return strokeWithOutline(ring, wallColors.foreground, 3, pixelsPerPoint);
+}
+
+export function buildPreviousPositionMarker(
+  limb: Limb,
+  center: Point,
+  pixelsPerPoint: number,
+): Shape[] {
+  'worklet';
+  const radius = PREVIOUS_MARKER_RADIUS * pixelsPerPoint;
+  return [
+    buildMarkerOutline(limb, center, radius, { fill: wallColors.outline, opacity: 0.45 }),
+    buildMarkerOutline(limb, center, radius, {
+      stroke: limbColors[limb],
+      strokeWidth: 1.5 * pixelsPerPoint,
+      dashLength: 3.5 * pixelsPerPoint,
+    }),
+    {
+      kind: 'text',
+      text: limb,
+      x: center.x,
+      y: center.y,
+      fontSize: radius,
+      fill: wallColors.foreground,
+      opacity: 0.85,
+    },
+  ];
+}
+
+/** An arrow between the edges of two markers; nothing if they are too close for one. */
+export function buildMoveArrow(
+  limb: Limb,
+  from: Point,
+  to: Point,
+  pixelsPerPoint: number,
+): Shape[] {
+  'worklet';
+  const startGap = (PREVIOUS_MARKER_RADIUS + 3) * pixelsPerPoint;
+  const endGap = (MARKER_RADIUS + 6) * pixelsPerPoint;
+  const headLength = ARROW_HEAD_LENGTH * pixelsPerPoint;
+  if (getDistance(from, to) < startGap + endGap + headLength) return [];
+
+  const direction = getDirection(from, to);
+  const normal = { x: -direction.y, y: direction.x };
+  const tip = translatePoint(to, direction, -endGap);
+  const headBase = translatePoint(tip, direction, -headLength);
+  const lines = [
+    [translatePoint(from, direction, startGap), tip],
+    [
+      translatePoint(headBase, normal, headLength * 0.7),
+      tip,
+      translatePoint(headBase, normal, -headLength * 0.7),
+    ],
+  ];
+  return strokeWithOutline({ kind: 'polylines', lines }, limbColors[limb], 2.5, pixelsPerPoint);
+}

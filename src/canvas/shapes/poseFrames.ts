@@ -1,0 +1,123 @@
+import { getBounds, getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import { getChangedLimbs, getPoses, type Pose } from '@/domain/pose';
+import {
+  type Climb,
+  type ClimbCanvas,
+  type Hold,
+  type Limb,
+  LIMBS,
+  type Move,
+  type Point,
+  type Rect,
+  type Size,
+} from '@/domain/types';
+
+import { estimateBodyHeight } from '../skeleton/estimateBodyHeight';
+import { BODY } from '../skeleton/proportions';
+import { type Skeleton, solveSkeleton } from '../skeleton/solveSkeleton';
+import { solveTorso, type Torso } from '../skeleton/solveTorso';
+
+export interface Contact extends Point {
+  /** Zero on bare rock. */
+  holdRadius: number;
+}
+
+type Contacts = Partial<Record<Limb, Contact>>;
+
+/** A pose in canvas pixels, as plain data that a worklet can capture. */
+export interface PoseFrame {
+  /** The limbs that are placed or released. */
+  setLimbs: Limb[];
+  changedLimbs: Limb[];
+  contacts: Contacts;
+  skeleton: Skeleton;
+  bodyHeight: number;
+  /** The protection clipped so far, in order. */
+  ropePoints: Point[];
+}
+
+export interface PoseTransition {
+  from: PoseFrame;
+  to: PoseFrame;
+}
+
+/** A beta's poses in canvas pixels. Skeletons are solved on demand, by `getPoseFrame`. */
+export interface PoseSequence {
+  canvasSize: Size;
+  poses: Pose[];
+  contactsByMove: Contacts[];
+  clipPointsByMove: (Point | undefined)[];
+  bodyHeight: number;
+}
+
+export type PoseWall = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'skeletonScale'>;
+
+function getContacts(pose: Pose, holdsById: Map<string, Hold>, canvasSize: Size): Contacts {
+  const contacts: Contacts = {};
+  for (const limb of LIMBS) {
+    const position = pose[limb];
+    const hold = position?.state === 'onHold' ? holdsById.get(position.holdId) : undefined;
+    const point = position?.state === 'freePoint' ? position : hold;
+    if (!point) continue;
+    const { x, y } = toPixelPoint(point, canvasSize);
+    contacts[limb] = { x, y, holdRadius: (hold?.size ?? 0) * canvasSize.width };
+  }
+  return contacts;
+}
+
+export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
+  const canvasSize = getCanvasSize(wall);
+  const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
+  const poses = getPoses(moves);
+  const contactsByMove = poses.map((pose) => getContacts(pose, holdsById, canvasSize));
+  const clipPointsByMove = moves.map(({ protectionId }) => {
+    const protection = protectionId && wall.protection.find(({ id }) => id === protectionId);
+    return protection ? toPixelPoint(protection, canvasSize) : undefined;
+  });
+  const bodyHeight = estimateBodyHeight(contactsByMove, canvasSize) * wall.skeletonScale;
+  return { canvasSize, poses, contactsByMove, clipPointsByMove, bodyHeight };
+}
+
+/** A climber with no contact, as in a dyno, keeps the torso of the latest move that had one. */
+function findTorso(
+  { canvasSize, contactsByMove, bodyHeight }: PoseSequence,
+  moveIndex: number,
+): Torso {
+  for (let index = moveIndex; index >= 0; index -= 1) {
+    const torso = solveTorso(contactsByMove[index], bodyHeight);
+    if (torso) return torso;
+  }
+  const pelvis = toPixelPoint({ x: 0.5, y: 0.7 }, canvasSize);
+  return { pelvis, neck: { x: pelvis.x, y: pelvis.y - BODY.torsoLength * bodyHeight } };
+}
+
+export function getPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
+  const { poses, contactsByMove, clipPointsByMove, bodyHeight } = sequence;
+  const contacts = contactsByMove[moveIndex];
+  return {
+    setLimbs: LIMBS.filter((limb) => poses[moveIndex][limb]),
+    changedLimbs: getChangedLimbs(poses[moveIndex - 1], poses[moveIndex]),
+    contacts,
+    skeleton: solveSkeleton(findTorso(sequence, moveIndex), contacts, bodyHeight),
+    bodyHeight,
+    ropePoints: clipPointsByMove.slice(0, moveIndex + 1).filter((point) => point !== undefined),
+  };
+}
+
+export function getPoseTransition(sequence: PoseSequence, moveIndex: number): PoseTransition {
+  const to = getPoseFrame(sequence, moveIndex);
+  // The start has no motion and no previous positions.
+  const from = moveIndex === 0 ? { ...to, contacts: {} } : getPoseFrame(sequence, moveIndex - 1);
+  return { from, to };
+}
+
+/** The pixel area that the climber covers in `frames`, with a margin; null if no limb is set. */
+export function getClimberBounds(frames: PoseFrame[]): Rect | null {
+  const points = frames
+    .filter(({ setLimbs }) => setLimbs.length > 0)
+    .flatMap(({ skeleton }) => [
+      skeleton.neck,
+      ...LIMBS.flatMap((limb) => [skeleton[limb].joint, skeleton[limb].end]),
+    ]);
+  return points.length > 0 ? getBounds(points, frames[0].bodyHeight * 0.2) : null;
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radii, type Theme, useStyles } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** `radio` is one of a group; `checkbox` toggles. */
+  role?: 'radio' | 'checkbox';
+  icon?: IconName;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  icon,
+}: ChipProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const color = isSelected ? 'onSelected' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="chip" color={color} isCompact style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+      paddingHorizontal: 14,
+      borderRadius: radii.xl,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      backgroundColor: colors.inset,
+    },
+    selected: { borderColor: colors.selected, backgroundColor: colors.selected },
+    label: { flexShrink: 1 },
+  });

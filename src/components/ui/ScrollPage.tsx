@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
+
+interface ScrollPageProps extends PropsWithChildren {
+  /** Pinned below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** A centred, scrolling column for a form or a short list. */
+export function ScrollPage({ footer, scrollRef, children }: ScrollPageProps): ReactElement {
+  return (
+    <>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content]}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  content: { gap: spacing.md, paddingVertical: spacing.lg },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md },
+});

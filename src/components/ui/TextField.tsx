@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { limitTextInput } from '@/domain/text';
+import { radii, spacing, type Theme, typography, useStyles, useTheme } from '@/theme';
+
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onBlur?: () => void;
+  /** In code points; TextInput's own limit counts UTF-16 units. */
+  maxLength?: number;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  onChangeText,
+  onBlur,
+  maxLength = Infinity,
+  error,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        {...props}
+        aria-label={label}
+        placeholderTextColor={colors.mutedText}
+        onChangeText={(text) => onChangeText(limitTextInput(props.value, text, maxLength))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      />
+      {error !== undefined && (
+        <Text role="alert" variant="secondary" color="errorText">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    input: {
+      ...typography.body,
+      color: colors.text,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 14,
+      borderRadius: radii.md,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      backgroundColor: colors.inset,
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+    },
+    multiline: { minHeight: 96, textAlignVertical: 'top' },
+    focused: { borderColor: colors.accent },
+    invalid: { borderColor: colors.error },
+  });

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a thumb-sized button that shows its pressed and disabled states. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.35 },
+});
