@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { type MenuAction, MenuSheet } from '@/components/ui';
+import type { Beta } from '@/domain/types';
+import type { AppNavigation } from '@/routeTypes';
+import { useToast } from '@/store/hooks';
+import { useAddBeta } from '@/store/useAddBeta';
+import { strings } from '@/strings';
+
+import type { MoveActions } from '../hooks/useMoveEditor';
+
+interface MoveMenuProps {
+  beta: Beta;
+  moveIndex: number;
+  actions: MoveActions;
+  onClose: () => void;
+}
+
+export function MoveMenu({ beta, moveIndex, actions, onClose }: MoveMenuProps): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const addBeta = useAddBeta();
+  const { showToast } = useToast();
+  const { betaEditor } = strings;
+
+  function copyBetaUpToMove(): void {
+    const betaId = addBeta({ isUndoable: true, sourceMoves: beta.moves.slice(0, moveIndex + 1) });
+    if (!betaId) return;
+    navigation.replace('BetaEditor', { betaId });
+    showToast(betaEditor.betaCopied(moveIndex + 1));
+  }
+
+  const menuActions: MenuAction[] = [
+    {
+      icon: 'return-up-back-outline',
+      label: betaEditor.insertBefore,
+      disabled: moveIndex === 0,
+      onPress: () => actions.insertMove(moveIndex),
+    },
+    {
+      icon: 'return-up-forward-outline',
+      label: betaEditor.insertAfter,
+      onPress: () => actions.insertMove(moveIndex + 1),
+    },
+    {
+      icon: 'arrow-back-outline',
+      label: betaEditor.moveEarlier,
+      disabled: moveIndex === 0,
+      onPress: () => actions.reorderMove(moveIndex, moveIndex - 1),
+    },
+    {
+      icon: 'arrow-forward-outline',
+      label: betaEditor.moveLater,
+      disabled: moveIndex === beta.moves.length - 1,
+      onPress: () => actions.reorderMove(moveIndex, moveIndex + 1),
+    },
+    { icon: 'git-branch-outline', label: betaEditor.newBetaFromHere, onPress: copyBetaUpToMove },
+    {
+      icon: 'trash-outline',
+      label: betaEditor.deleteMove,
+      isDestructive: true,
+      onPress: actions.deleteMove,
+    },
+  ];
+  return (
+    <MenuSheet
+      title={strings.climbing.moveNumber(moveIndex + 1)}
+      actions={menuActions}
+      onClose={onClose}
+    />
+  );
+}

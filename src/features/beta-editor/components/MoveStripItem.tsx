@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Touchable } from '@/components/ui';
+import { strings } from '@/strings';
+
+import { MoveCard, type MoveCardProps } from './MoveCard';
+
+const LONG_PRESS_MS = 300;
+
+interface MoveStripItemProps extends MoveCardProps {
+  dragDistance: SharedValue<number>;
+  onSelect: (moveIndex: number) => void;
+  onDragStart: (moveIndex: number) => void;
+  onDragEnd: (isSuccessful: boolean) => void;
+}
+
+/** A tap selects the move, and a long press starts to drag it. */
+export const MoveStripItem = memo(function MoveStripItem({
+  dragDistance,
+  onSelect,
+  onDragStart,
+  onDragEnd,
+  ...cardProps
+}: MoveStripItemProps): ReactElement {
+  const { moveIndex, isSelected, description, techniqueName } = cardProps;
+  const label = [`${strings.climbing.moveNumber(moveIndex + 1)}: ${description}`, techniqueName]
+    .filter(Boolean)
+    .join(', ');
+
+  const dragGesture = Gesture.Pan()
+    .withTestId(`move-drag-${moveIndex}`)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(() => {
+      dragDistance.set(0);
+      scheduleOnRN(onDragStart, moveIndex);
+    })
+    .onUpdate(({ translationX }) => dragDistance.set(translationX))
+    .onEnd((_event, isSuccessful) => scheduleOnRN(onDragEnd, isSuccessful));
+
+  // A browser decides at touch down whether a touch scrolls, so there only the selected item drags.
+  return (
+    <GestureDetector gesture={dragGesture} touchAction={isSelected ? 'none' : 'pan-x'}>
+      <View collapsable={false}>
+        <Touchable
+          role="radio"
+          aria-label={label}
+          aria-checked={isSelected}
+          onPress={() => onSelect(moveIndex)}
+        >
+          <MoveCard {...cardProps} />
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+});

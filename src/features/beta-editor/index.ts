@@ -1,0 +1,1 @@
+export { BetaEditorScreen } from './screens/BetaEditorScreen';

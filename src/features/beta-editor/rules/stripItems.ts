@@ -1,0 +1,27 @@
+import { getChangedLimbs, type Pose } from '@/domain/pose';
+import type { Beta, Climb, Limb } from '@/domain/types';
+import { strings } from '@/strings';
+import { describeMove } from '@/strings/describeMove';
+
+/** What the strip shows of a move. All values are primitive, so unchanged items skip renders. */
+export interface StripItem extends Partial<Record<Limb, 'placed' | 'released'>> {
+  description: string;
+  techniqueName: string | null;
+}
+
+export function buildStripItem(
+  climb: Climb,
+  beta: Beta,
+  poses: Pose[],
+  moveIndex: number,
+): StripItem {
+  const { technique } = beta.moves[moveIndex];
+  const item: StripItem = {
+    description: describeMove(climb, beta.moves, poses, moveIndex),
+    techniqueName: technique && strings.climbing.techniques[technique],
+  };
+  for (const limb of getChangedLimbs(poses[moveIndex - 1], poses[moveIndex])) {
+    item[limb] = poses[moveIndex][limb]?.state === 'released' ? 'released' : 'placed';
+  }
+  return item;
+}

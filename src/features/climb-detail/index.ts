@@ -1,0 +1,1 @@
+export { ClimbDetailScreen } from './screens/ClimbDetailScreen';

@@ -1,0 +1,121 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildClimb } from '@test/support/builders';
+import { pressControl, startApp, typeText } from '@test/support/renderApp';
+import { createJpeg, createTestDevice } from '@test/support/testDevice';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+describe('Climb List', () => {
+  beforeEach(async () => {
+    await device.repository.putClimb(buildClimb({ name: 'Roof' }));
+    await device.repository.putClimb(buildClimb({ name: 'Slab' }));
+    await startApp(device);
+  });
+
+  test('a search hides the climbs that do not match', async () => {
+    await typeText('Search climbs', 'roof');
+
+    expect(await screen.findByText('Roof')).toBeVisible();
+    expect(screen.queryByText('Slab')).toBeNull();
+  });
+
+  test('a long press deletes the climb after confirmation', async () => {
+    fireEvent(await screen.findByText('Roof'), 'longPress');
+    await pressControl('Delete climb');
+
+    await waitFor(() => expect(screen.queryByText('Roof')).toBeNull());
+    expect(await device.repository.listClimbs()).toMatchObject([{ name: 'Slab' }]);
+  });
+
+  test('cancelling the confirmation keeps the climb', async () => {
+    fireEvent(await screen.findByText('Roof'), 'longPress');
+    await pressControl('Cancel');
+
+    expect(await screen.findByText('Roof')).toBeVisible();
+  });
+});
+
+describe('New Climb', () => {
+  beforeEach(async () => {
+    await startApp(device);
+    await pressControl('Create a climb');
+  });
+
+  async function saveWithPhoto() {
+    device.setPickedMedia(createJpeg({ width: 640, height: 480 }));
+    await typeText('Name', 'Roof');
+    await pressControl('Library', 'radio');
+    await screen.findByLabelText('Chosen wall photo');
+    await pressControl('Save');
+  }
+
+  test('a name of only spaces is refused', async () => {
+    await typeText('Name', '   ');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Give the climb a name.')).toBeVisible();
+  });
+
+  test('a picked photo becomes the canvas', async () => {
+    await saveWithPhoto();
+    await screen.findByRole('tab', { name: 'Holds' });
+
+    expect(await device.loadLatestClimb()).toMatchObject({
+      canvasType: 'photo',
+      photoWidth: 640,
+      photoHeight: 480,
+    });
+  });
+
+  test('a failed save shows the cause and keeps the form', async () => {
+    jest.spyOn(device.services.files, 'copyFile').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await saveWithPhoto();
+
+    expect(await screen.findByText('Not enough space')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Roof');
+  });
+
+  test('a file that is not an image gets a message', async () => {
+    device.setPickedMedia(new Uint8Array([1, 2, 3]));
+
+    await pressControl('Library', 'radio');
+
+    expect(await screen.findByText(/This photo could not be read/)).toBeVisible();
+  });
+
+  test('a denied camera offers the system settings', async () => {
+    device.services.mediaPicker.pickMedia = async () => ({ status: 'denied' });
+    device.services.openSystemSettings = jest.fn(async () => undefined);
+
+    await pressControl('Camera', 'radio');
+    await pressControl('Open Settings');
+
+    expect(device.services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('a blank canvas still works after a denial', async () => {
+    device.services.mediaPicker.pickMedia = async () => ({ status: 'denied' });
+    await pressControl('Library', 'radio');
+    await screen.findByText(/no access to your photos/);
+
+    await typeText('Name', 'Roof');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('tab', { name: 'Holds' })).toBeVisible();
+  });
+
+  test('going back with typed text asks first', async () => {
+    await typeText('Name', 'Roof');
+
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    expect(await screen.findByText('No climbs yet')).toBeVisible();
+  });
+});

@@ -1,0 +1,81 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { PermissionNotice, type PhotoPicker, Text, Tile } from '@/components/ui';
+import type { MediaSource } from '@/domain/types';
+import type { Photo } from '@/storage/photos';
+import { useServices } from '@/store/hooks';
+import { strings } from '@/strings';
+import { radii, spacing, wallColors } from '@/theme';
+
+export type CanvasChoice = { source: 'blank' } | { source: MediaSource; photo: Photo };
+
+interface CanvasSourcePickerProps {
+  choice: CanvasChoice;
+  photoPicker: PhotoPicker;
+  onChooseBlank: () => void;
+}
+
+export function CanvasSourcePicker({
+  choice,
+  photoPicker,
+  onChooseBlank,
+}: CanvasSourcePickerProps): ReactElement {
+  const { files } = useServices();
+  const { isBusy, deniedSource, pickPhoto } = photoPicker;
+  const { mediaSources, permissionDenied } = strings.common;
+
+  return (
+    <View style={styles.picker}>
+      <Text variant="label">{strings.climbForm.wall}</Text>
+      <View role="radiogroup" aria-label={strings.climbForm.wall} style={styles.tiles}>
+        <Tile
+          icon="camera-outline"
+          label={mediaSources.camera}
+          isSelected={choice.source === 'camera'}
+          disabled={isBusy}
+          onPress={() => pickPhoto('camera')}
+        />
+        <Tile
+          icon="images-outline"
+          label={mediaSources.library}
+          isSelected={choice.source === 'library'}
+          disabled={isBusy}
+          onPress={() => pickPhoto('library')}
+        />
+        <Tile
+          icon="grid-outline"
+          label={strings.climbForm.blank}
+          isSelected={choice.source === 'blank'}
+          disabled={isBusy}
+          onPress={onChooseBlank}
+        />
+      </View>
+      {deniedSource && <PermissionNotice message={permissionDenied[deniedSource]} />}
+      {isBusy && (
+        <ActivityIndicator
+          aria-label={strings.common.loading}
+          color={wallColors.hintText}
+          style={styles.preview}
+        />
+      )}
+      {!isBusy && choice.source !== 'blank' && (
+        <Image
+          accessible
+          accessibilityLabel={strings.climbForm.chosenPhoto}
+          source={files.getUri(choice.photo.path)}
+          contentFit="contain"
+          cachePolicy="none"
+          style={styles.preview}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  preview: { height: 200, borderRadius: radii.md, backgroundColor: wallColors.background },
+});

@@ -1,0 +1,118 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BrandMark, GradeBadge, Text, Touchable } from '@/components/ui';
+import type { ClimbSummary } from '@/domain/types';
+import { strings } from '@/strings';
+import { formatRelativeDate } from '@/strings/formatRelativeDate';
+import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
+
+import { useThumbnailUri } from '../hooks/useThumbnailUri';
+
+interface ClimbCardProps {
+  summary: ClimbSummary;
+  onOpen: (summary: ClimbSummary) => void;
+  onDelete: (summary: ClimbSummary) => void;
+}
+
+export const ClimbCard = memo(function ClimbCard({
+  summary,
+  onOpen,
+  onDelete,
+}: ClimbCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const thumbnailUri = useThumbnailUri(summary.photoUri);
+  const discipline = strings.climbing.disciplines[summary.discipline];
+  const betaCount = strings.climbing.betaCount(summary.betaCount);
+  const editedDate = formatRelativeDate(summary.updatedAt);
+
+  return (
+    <Touchable
+      aria-label={[summary.name, discipline, summary.grade, betaCount, editedDate]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityActions={[{ name: 'delete', label: strings.climbList.deleteClimb }]}
+      onAccessibilityAction={() => onDelete(summary)}
+      onPress={() => onOpen(summary)}
+      onLongPress={() => onDelete(summary)}
+      style={styles.card}
+    >
+      <View style={styles.photo}>
+        <BrandMark size={56} lineColor={wallColors.grid} holdColor={wallColors.grid} />
+        {thumbnailUri !== null && (
+          <Image
+            source={thumbnailUri}
+            accessibilityLabel=""
+            recyclingKey={thumbnailUri}
+            cachePolicy="memory"
+            style={styles.thumbnail}
+          />
+        )}
+        <View style={styles.badges}>
+          <Text variant="caption" color="onHeader" isCompact style={styles.discipline}>
+            {discipline}
+          </Text>
+          <GradeBadge grade={summary.grade} />
+        </View>
+      </View>
+      <View style={styles.details}>
+        <Text variant="strong" numberOfLines={1}>
+          {summary.name}
+        </Text>
+        <View style={styles.facts}>
+          <Text variant="chip" color="mutedText">
+            {betaCount}
+          </Text>
+          <Text variant="chip" color="mutedText">
+            {editedDate}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: {
+      margin: 6,
+      borderRadius: radii.lg,
+      backgroundColor: colors.surface,
+      boxShadow: '0 2px 8px rgba(0,0,0,0.1)',
+    },
+    photo: {
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderTopLeftRadius: radii.lg,
+      borderTopRightRadius: radii.lg,
+      backgroundColor: wallColors.blankCanvas,
+    },
+    thumbnail: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    badges: {
+      position: 'absolute',
+      top: spacing.sm,
+      left: spacing.sm,
+      right: spacing.sm,
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+    },
+    discipline: {
+      flexShrink: 0,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.sm,
+      backgroundColor: wallColors.overlay,
+    },
+    details: { gap: 2, padding: spacing.md },
+    facts: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+  });

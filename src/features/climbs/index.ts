@@ -1,0 +1,2 @@
+export { ClimbListScreen } from './screens/ClimbListScreen';
+export { NewClimbScreen } from './screens/NewClimbScreen';

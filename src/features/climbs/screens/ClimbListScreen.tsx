@@ -1,0 +1,86 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BrandMark, Button, ConfirmDialog, EmptyState, IconButton, Screen } from '@/components/ui';
+import type { ClimbSummary } from '@/domain/types';
+import type { ScreenProps } from '@/routeTypes';
+import { useClimbActions, useRuntime, useToast } from '@/store/hooks';
+import { useShowClimb } from '@/store/useShowClimb';
+import { strings } from '@/strings';
+import { spacing } from '@/theme';
+
+import { ClimbGrid } from '../components/ClimbGrid';
+
+export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): ReactElement {
+  const { summaries, refreshClimbs, deleteClimb } = useStore(useRuntime().climbListStore);
+  const { flushEdits } = useClimbActions();
+  const { reportError } = useToast();
+  const showClimb = useShowClimb();
+  const [climbToDelete, setClimbToDelete] = useState<ClimbSummary | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      flushEdits().then(refreshClimbs).catch(reportError);
+    }, [flushEdits, refreshClimbs, reportError]),
+  );
+
+  const openClimb = useCallback(
+    ({ id }: ClimbSummary) => void showClimb(id).catch(reportError),
+    [showClimb, reportError],
+  );
+  const startNewClimb = (): void => navigation.navigate('NewClimb');
+
+  return (
+    <Screen
+      title={strings.common.appName}
+      headerLeft={
+        <View style={styles.mark}>
+          <BrandMark size={24} />
+        </View>
+      }
+    >
+      {summaries.length === 0 ? (
+        <EmptyState
+          icon="trail-sign-outline"
+          title={strings.climbList.emptyTitle}
+          message={strings.climbList.emptyMessage}
+        >
+          <Button icon="add" label={strings.climbList.createClimb} onPress={startNewClimb} />
+        </EmptyState>
+      ) : (
+        <View style={styles.list}>
+          <ClimbGrid summaries={summaries} onOpen={openClimb} onDelete={setClimbToDelete} />
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={strings.climbList.newClimb}
+            onPress={startNewClimb}
+            style={styles.addButton}
+          />
+        </View>
+      )}
+      {climbToDelete && (
+        <ConfirmDialog
+          title={strings.climbList.deleteTitle(climbToDelete.name)}
+          message={strings.climbList.deleteMessage}
+          confirmLabel={strings.climbList.deleteClimb}
+          onConfirm={() => deleteClimb(climbToDelete).catch(reportError)}
+          onClose={() => setClimbToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { paddingLeft: 10, paddingRight: spacing.xs },
+  list: { flex: 1 },
+  addButton: {
+    position: 'absolute',
+    right: spacing.xxl,
+    bottom: spacing.xxl,
+    boxShadow: '0 4px 12px rgba(0,0,0,0.3)',
+  },
+});

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { WallCanvas, type WallCanvasProps } from '@/canvas';
+import { IconButton } from '@/components/ui';
+import type { WallTouch } from '@/domain/snapping';
+import { FIT_VIEWPORT } from '@/domain/viewport';
+import { strings } from '@/strings';
+import { spacing } from '@/theme';
+
+/** A WallCanvas with the buttons that hide the annotations and reset the view. */
+export function EditorCanvas({
+  onTap,
+  drag,
+  children,
+  ...canvasProps
+}: WallCanvasProps): ReactElement {
+  const { viewport } = canvasProps;
+  const [areShapesHidden, setAreShapesHidden] = useState(false);
+
+  // An edit must be visible, so a tap shows the annotations again.
+  function handleTap(touch: WallTouch): void {
+    setAreShapesHidden(false);
+    onTap?.(touch);
+  }
+
+  return (
+    <WallCanvas
+      {...canvasProps}
+      areShapesHidden={areShapesHidden}
+      onTap={handleTap}
+      drag={areShapesHidden ? undefined : drag}
+    >
+      <View style={styles.buttons}>
+        <IconButton
+          variant="overlay"
+          icon={areShapesHidden ? 'eye-off' : 'eye-outline'}
+          label={areShapesHidden ? strings.wall.showMarks : strings.wall.hideMarks}
+          onPress={() => setAreShapesHidden(!areShapesHidden)}
+        />
+        {viewport.settledViewport.zoom > 1 && (
+          <IconButton
+            variant="overlay"
+            icon="contract-outline"
+            label={strings.wall.resetView}
+            onPress={() => viewport.animateViewport(FIT_VIEWPORT)}
+          />
+        )}
+      </View>
+      {children}
+    </WallCanvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: spacing.sm },
+});

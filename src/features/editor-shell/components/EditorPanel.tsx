@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SheetHeader, useBackButton } from '@/components/ui';
+import { useClimbActions } from '@/store/hooks';
+import { spacing } from '@/theme';
+
+/** Leaves more than half of a portrait screen to the wall. */
+const MAX_HEIGHT_FRACTION = 0.285;
+
+interface EditorPanelProps extends PropsWithChildren {
+  title: string;
+  actions?: ReactNode;
+  onClose: () => void;
+}
+
+/** A sheet docked beside the wall, which stays in view and keeps taking touches. */
+export function EditorPanel({ title, actions, onClose, children }: EditorPanelProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const { flushEdits } = useClimbActions();
+
+  function closePanel(): void {
+    void flushEdits();
+    onClose();
+  }
+  useBackButton(closePanel);
+
+  return (
+    <View
+      role="region"
+      aria-label={title}
+      style={[styles.panel, height >= width && { maxHeight: height * MAX_HEIGHT_FRACTION }]}
+    >
+      <SheetHeader title={title} actions={actions} onClose={closePanel} />
+      <ScrollView
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1 },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

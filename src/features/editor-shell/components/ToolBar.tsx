@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton, useIsLandscape } from '@/components/ui';
+import { useClimbActions, useRuntime } from '@/store/hooks';
+import { strings } from '@/strings';
+import { spacing, type Theme, useStyles } from '@/theme';
+
+/** The tools, then undo and redo: a row in portrait and a side rail in landscape. */
+export function ToolBar({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles(createStyles);
+  const isLandscape = useIsLandscape();
+  const { openClimbStore } = useRuntime();
+  const { undoEdit, redoEdit } = useClimbActions();
+  const canUndo = useStore(openClimbStore, ({ history }) => Boolean(history?.undoStack.length));
+  const canRedo = useStore(openClimbStore, ({ history }) => Boolean(history?.redoStack.length));
+
+  return (
+    <View role="toolbar" style={isLandscape ? styles.rail : styles.row}>
+      {children}
+      <View style={[styles.history, isLandscape ? styles.railHistory : styles.rowHistory]}>
+        <IconButton
+          icon="arrow-undo-outline"
+          label={strings.wall.undo}
+          disabled={!canUndo}
+          onPress={undoEdit}
+        />
+        <IconButton
+          icon="arrow-redo-outline"
+          label={strings.wall.redo}
+          disabled={!canRedo}
+          onPress={redoEdit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      paddingLeft: '1%',
+      paddingVertical: 3,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+    rail: { width: 97, padding: spacing.xs, borderLeftWidth: 1, borderColor: colors.border },
+    history: { flexDirection: 'row', borderColor: colors.border },
+    rowHistory: { marginLeft: '0.5%', borderLeftWidth: 1 },
+    railHistory: { marginTop: 'auto', borderTopWidth: 1 },
+  });

@@ -1,0 +1,1 @@
+export { PlaybackScreen } from './screens/PlaybackScreen';

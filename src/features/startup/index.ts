@@ -1,0 +1,2 @@
+export { ErrorBoundary } from './components/ErrorBoundary';
+export { RuntimeProvider } from './components/RuntimeProvider';

@@ -1,0 +1,1 @@
+export { WallEditorScreen } from './screens/WallEditorScreen';

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { BetaEditorScreen } from '@/features/beta-editor';
+import { ClimbDetailScreen } from '@/features/climb-detail';
+import { ClimbListScreen, NewClimbScreen } from '@/features/climbs';
+import { PlaybackScreen } from '@/features/playback';
+import { WallEditorScreen } from '@/features/wall-editor';
+import type { RouteParameters } from '@/routeTypes';
+import { useClimbActions } from '@/store/hooks';
+import { useTheme } from '@/theme';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+// On iOS 26 the back swipe starts anywhere on the screen, and would take over pans and drags.
+const CANVAS_OPTIONS: NativeStackNavigationOptions = {
+  gestureEnabled: false,
+  fullScreenGestureEnabled: false,
+};
+
+// The Holds / Moves switch replaces one editor with the other, and should look like one screen.
+const EDITOR_OPTIONS: NativeStackNavigationOptions = { animation: 'none' };
+
+export function RootNavigator(): ReactElement {
+  const { isDark, colors } = useTheme();
+  const { flushEdits } = useClimbActions();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+
+  return (
+    <NavigationContainer theme={theme} onStateChange={() => void flushEdits()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ClimbList" component={ClimbListScreen} />
+        <Stack.Screen name="NewClimb" component={NewClimbScreen} />
+        <Stack.Group screenOptions={CANVAS_OPTIONS}>
+          <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
+          <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="BetaEditor" component={BetaEditorScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="Playback" component={PlaybackScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

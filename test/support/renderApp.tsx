@@ -1,0 +1,43 @@
+import { configure, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import type { Climb } from '@/domain/types';
+
+import { createTestDevice, type TestDevice } from './testDevice';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export async function startApp(device: TestDevice) {
+  render(<App services={device.services} />);
+  await screen.findByRole('heading', { name: 'Chalkline' });
+}
+
+export async function restartApp(device: TestDevice) {
+  await screen.unmountAsync();
+  await startApp(device);
+}
+
+/** Waits for an enabled control and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeText(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** From the list to Climb Detail. */
+export async function openClimb(name: string) {
+  await pressControl(name);
+  await screen.findByRole('button', { name: 'Edit Wall' });
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+}
+
+/** Starts the app on a new device that has only `climb`, and opens its Climb Detail. */
+export async function startAppWithClimb(climb: Climb) {
+  const device = await createTestDevice();
+  await device.repository.putClimb(climb);
+  await startApp(device);
+  await openClimb(climb.name);
+  return device;
+}

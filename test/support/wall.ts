@@ -1,0 +1,79 @@
+import { AlphaType, ColorType, Picture, Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { WallCanvas } from '@/canvas';
+import { toPixelPoint } from '@/domain/geometry';
+import type { Point } from '@/domain/types';
+import { getViewTransform, toScreenPoint } from '@/domain/viewport';
+import { renderImage } from '@/services/offscreen';
+
+// These act on the wall of the top screen. Points are normalised, as stored coordinates are.
+
+function getWallCanvas() {
+  return screen.UNSAFE_getAllByType(WallCanvas).at(-1);
+}
+
+function getScreenPoint(point: Point) {
+  const { layout, liveTransform } = getWallCanvas().props.viewport;
+  return toScreenPoint(toPixelPoint(point, layout.canvasSize), liveTransform.get());
+}
+
+async function waitForTransform() {
+  await waitFor(() => {
+    const { layout, liveViewport, liveTransform } = getWallCanvas().props.viewport;
+    expect(liveTransform.get()).toEqual(getViewTransform(liveViewport.get(), layout));
+  });
+}
+
+/** Jest lays nothing out, so this gives each visible wall its size. */
+export async function layOutWall(size = { width: 390, height: 520 }) {
+  for (const wall of await screen.findAllByTestId('wall'))
+    fireEvent(wall, 'layout', { nativeEvent: { layout: size } });
+  await waitForTransform();
+}
+
+export async function fireWallGesture(name: 'tap' | 'pan' | 'pinch', events: object[]) {
+  await act(async () => fireGestureHandler(getByGestureTestId(`wall-${name}`), events));
+  await waitForTransform();
+}
+
+export async function tapWall(x: number, y: number) {
+  await fireWallGesture('tap', [getScreenPoint({ x, y })]);
+}
+
+export async function dragOnWall(from: Point, to: Point, endState: State = State.END) {
+  await fireWallGesture('pan', [
+    { state: State.BEGAN, ...getScreenPoint(from) },
+    { state: State.ACTIVE, ...getScreenPoint(from) },
+    getScreenPoint(to),
+    { state: endState, ...getScreenPoint(to) },
+  ]);
+}
+
+/** The colour that the moving layer draws, as #RRGGBBAA. `screenOffsetY` is in screen points. */
+export function readMovingLayerColor(point: Point, screenOffsetY = 0) {
+  const { layout, liveTransform } = getWallCanvas().props.viewport;
+  const { x, y } = toPixelPoint(point, layout.canvasSize);
+  const pictures = within(getWallCanvas())
+    .UNSAFE_getAllByType(Picture)
+    .map(({ props }) => props.picture);
+  const image = renderImage(Skia, { width: 1, height: 1 }, (canvas) => {
+    canvas.clear(Skia.Color('transparent'));
+    canvas.translate(-x, -y - screenOffsetY / liveTransform.get().scale);
+    canvas.drawPicture(pictures.find((picture) => picture.get).get());
+  });
+  const pixel = image.readPixels(0, 0, {
+    width: 1,
+    height: 1,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  return `#${Buffer.from(pixel).toString('hex').toUpperCase()}`;
+}
+
+/** The fill of a limb marker at `point`, read above its letters. */
+export function readMarkerColor(point: Point) {
+  return readMovingLayerColor(point, -8);
+}
