@@ -1,0 +1,35 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import type { AppServices } from '@/services/AppServices';
+import { JPEG_QUALITY } from '@/services/ImageProcessor';
+import { renderJpeg } from '@/services/offscreen';
+import { initializeDatabase } from '@/storage/database';
+import { createMediaDirectoryPath, createMediaFilePath } from '@/storage/mediaFiles';
+import { toPhotoCanvas } from '@/storage/photos';
+import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
+
+import { createRandom } from '../createRandom';
+import { buildSampleClimb } from './buildSampleClimb';
+import { SAMPLE_BOULDER } from './sampleBoulder';
+import { SAMPLE_ROUTE } from './sampleRoute';
+
+/** Adds each sample climb that is not stored yet, so edits to a sample survive a reload. */
+export async function addSampleClimbs(services: AppServices): Promise<void> {
+  const repository = createSqliteClimbRepository(
+    await initializeDatabase(await services.openDatabase()),
+  );
+  for (const sample of [SAMPLE_ROUTE, SAMPLE_BOULDER]) {
+    if (await repository.loadClimb(sample.id)) continue;
+
+    const { photoSize, holds } = sample;
+    const mediaDirectory = createMediaDirectoryPath(services);
+    const path = createMediaFilePath(services, mediaDirectory, 'jpg');
+    const photoBytes = renderJpeg(Skia, photoSize, JPEG_QUALITY, (canvas) =>
+      sample.drawWall({ canvas, random: createRandom(7), ...photoSize }, Object.values(holds)),
+    );
+    await services.files.writeBytes(path, photoBytes);
+    await repository.putClimb(
+      buildSampleClimb(sample, toPhotoCanvas({ path, ...photoSize }), mediaDirectory),
+    );
+  }
+}

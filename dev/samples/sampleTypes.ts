@@ -1,0 +1,38 @@
+import type { ClimbDetails, HoldType, Limb, ProtectionKind, Size, Technique } from '@/domain/types';
+
+import type { Painter } from './painter';
+
+export interface SampleHold {
+  type: HoldType;
+  x: number;
+  y: number;
+  size: number;
+  label?: string;
+}
+
+/** A limb's value is the key of a sample hold, or null to release it. */
+export interface SampleMove extends Partial<Record<Limb, string | null>> {
+  technique?: Technique;
+  note?: string;
+  sectionName?: string;
+  /** The key of a sample protection. */
+  clip?: string;
+}
+
+export interface SampleBeta {
+  name: string;
+  moves: SampleMove[];
+  /** One for each day up to today: the index of the move of a fall, or null for a send. */
+  attempts?: (number | null)[];
+}
+
+export interface SampleClimb {
+  id: string;
+  details: ClimbDetails & { approachNotes: string; conditionsNotes: string };
+  photoSize: Size;
+  drawWall: (painter: Painter, holds: SampleHold[]) => void;
+  holds: Record<string, SampleHold>;
+  protection: Record<string, { kind: ProtectionKind; x: number; y: number; note: string }>;
+  labels: { text: string; x: number; y: number; fontSize: number }[];
+  betas: SampleBeta[];
+}

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { TestContext } from 'node:test';
+
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import sirv from 'sirv';
+
+import { launchChromium } from '@dev/node/launchChromium';
+
+const TIMEOUT_MS = 90_000;
+
+async function servePreview(testContext: TestContext) {
+  const server = createServer(sirv('dev/dist')).listen(0, '127.0.0.1');
+  testContext.after(() => server.close());
+  await once(server, 'listening');
+  return `http://localhost:${server.address().port}`;
+}
+
+/**
+ * Opens the built preview, or the running one at PREVIEW_URL, on an emulated phone with empty
+ * storage. The test fails on an uncaught page error or a request beyond localhost.
+ */
+export async function openPreview(
+  testContext: TestContext,
+  path = '/',
+  options: BrowserContextOptions = {},
+): Promise<Page> {
+  const origin = process.env.PREVIEW_URL ?? (await servePreview(testContext));
+  const browser = await launchChromium();
+  const problems: string[] = [];
+  testContext.after(async () => {
+    await browser.close();
+    assert.deepEqual(problems, []);
+  });
+
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    ...options,
+  });
+  context.setDefaultTimeout(TIMEOUT_MS);
+  context.on('weberror', (webError) => problems.push(webError.error().stack));
+  context.on('request', (request) => {
+    const { hostname } = new URL(request.url());
+    if (hostname && hostname !== 'localhost') problems.push(`Request to ${request.url()}`);
+  });
+  const page = await context.newPage();
+  await page.goto(origin + path);
+  await page.getByRole('heading', { name: 'Chalkline' }).waitFor();
+  return page;
+}
+
+export async function tapControl(
+  page: Page,
+  name: string | RegExp,
+  role: Parameters<Page['getByRole']>[0] = 'button',
+) {
+  await page.getByRole(role, { name, exact: true }).tap();
+}
+
+/** Taps a control that opens the file chooser, and chooses a path or an in-memory file. */
+export async function chooseFile(page: Page, controlName: string, role, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapControl(page, controlName, role);
+  await (await fileChooser).setFiles(file);
+}
+
+/** From the empty list to the Wall Editor. */
+export async function createPhotoClimb(page: Page, name: string, photo) {
+  await tapControl(page, 'Create a climb');
+  await page.getByLabel('Name').fill(name);
+  await chooseFile(page, 'Library', 'radio', photo);
+  await page.getByRole('img', { name: 'Chosen wall photo' }).first().waitFor();
+  await tapControl(page, 'Save');
+  await page.getByRole('tab', { name: 'Holds' }).waitFor();
+}
+
+export async function generatePhoto(page: Page, size) {
+  const dataUrl = await page.evaluate(({ width, height }) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    const context = canvas.getContext('2d');
+    context.fillStyle = '#8a8378';
+    context.fillRect(0, 0, width, height);
+    for (let index = 0; index < 200; index += 1) {
+      context.fillStyle = `hsl(30 10% ${30 + (index % 40)}%)`;
+      context.fillRect((index * 379) % width, (index * 613) % height, 60, 30);
+    }
+    return canvas.toDataURL('image/jpeg');
+  }, size);
+  return {
+    name: 'wall.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(dataUrl.split(',')[1], 'base64'),
+  };
+}
+
+/** Reloads the page once every edit is committed. */
+export async function reloadPreview(page: Page) {
+  const listHeading = page.getByRole('heading', { name: 'Chalkline' });
+  while (!(await listHeading.isVisible())) await tapControl(page, 'Back');
+  // Opening a climb waits for every queued write.
+  await page
+    .getByRole('button', { name: /, Today$/ })
+    .first()
+    .tap();
+  await page.getByRole('button', { name: 'Edit Wall' }).waitFor();
+  await page.reload();
+  await listHeading.waitFor();
+}

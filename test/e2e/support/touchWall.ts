@@ -1,0 +1,61 @@
+import type { Page } from 'playwright-core';
+
+import { interpolatePoint } from '@/domain/geometry';
+import type { Point, Size } from '@/domain/types';
+
+const MOVE_EVENT_COUNT = 8;
+
+async function waitForFrames(page: Page) {
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
+/** Real touch events: each stroke is one finger, from one page point to another. */
+export async function sendStrokes(page: Page, strokes: [Point, Point][], holdMs = 0) {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (progress) =>
+    strokes.map(([from, to], id) => ({ id, ...interpolatePoint(from, to, progress) }));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  await page.waitForTimeout(holdMs);
+  for (let step = 1; step <= MOVE_EVENT_COUNT; step += 1) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(step / MOVE_EVENT_COUNT),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+  await waitForFrames(page);
+}
+
+/** Touches a visible, unzoomed wall at normalised points. */
+export function createWallDriver(page: Page, canvasSize: Size, wallIndex = 0) {
+  async function getPagePoint({ x, y }: Point) {
+    await waitForFrames(page);
+    const box = await page
+      .getByTestId('wall')
+      .filter({ visible: true })
+      .nth(wallIndex)
+      .boundingBox();
+    const scale = Math.min(box.width / canvasSize.width, box.height / canvasSize.height);
+    return {
+      x: box.x + box.width / 2 + (x - 0.5) * canvasSize.width * scale,
+      y: box.y + box.height / 2 + (y - 0.5) * canvasSize.height * scale,
+    };
+  }
+
+  return {
+    getPagePoint,
+    async tap(point: Point) {
+      const { x, y } = await getPagePoint(point);
+      await page.touchscreen.tap(x, y);
+    },
+    async drag(from: Point, to: Point) {
+      await sendStrokes(page, [[await getPagePoint(from), await getPagePoint(to)]]);
+    },
+  };
+}
