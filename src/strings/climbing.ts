@@ -1,3 +1,4 @@
+import type { GearItem } from '@/domain/gearList';
 import type { Discipline, HoldType, Limb, ProtectionKind, Technique } from '@/domain/types';
 
 import { formatCount } from './formatCount';
@@ -58,6 +59,10 @@ export const climbing = {
   moveNumber: (moveNumber: number): string => `Move ${moveNumber}`,
   moveOfTotal: (moveNumber: number, moveCount: number): string =>
     `Move ${moveNumber} of ${moveCount}`,
+  gearList: 'Rack',
+  gearItem: ({ kind, note, count }: GearItem): string =>
+    formatCount(count, kind) + (note ? ` (${note})` : ''),
+  fallCount: (count: number): string => formatCount(count, 'fall'),
   betaCount: (count: number): string => formatCount(count, 'beta'),
   holdCount: (count: number): string => formatCount(count, 'hold'),
   moveCount: (count: number): string => formatCount(count, 'move'),
