@@ -5,6 +5,7 @@ import { deviceMediaPicker } from '@/services/device/deviceMediaPicker';
 
 import { createBrowserFileStore } from './browserFileStore';
 import { browserImageProcessor } from './browserImageProcessor';
+import { createBrowserSharing } from './browserSharing';
 
 /** The phone's own services where their library also runs in a browser, and stand-ins elsewhere. */
 export async function createBrowserServices(): Promise<AppServices> {
@@ -18,5 +19,6 @@ export async function createBrowserServices(): Promise<AppServices> {
     files,
     imageProcessor: browserImageProcessor,
     mediaPicker: deviceMediaPicker,
+    sharing: createBrowserSharing(files),
   };
 }

@@ -9,6 +9,7 @@ import { openNodeDatabase } from './nodeDatabase';
 import { createNodeDrawingContext } from './nodeDrawingContext';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeImageProcessor } from './nodeImageProcessor';
+import { createNodeSharing } from './nodeSharing';
 
 function createMemoryStorage(): StateStorage {
   const values = new Map<string, string>();
@@ -36,5 +37,6 @@ export async function createNodeServices(
     files,
     imageProcessor: createNodeImageProcessor(skia, files),
     mediaPicker: { pickMedia: async () => ({ status: 'cancelled' }) },
+    sharing: createNodeSharing(files),
   };
 }

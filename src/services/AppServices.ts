@@ -4,6 +4,7 @@ import type { DrawingContext } from './DrawingContext';
 import type { FileStore } from './FileStore';
 import type { ImageProcessor } from './ImageProcessor';
 import type { MediaPicker } from './MediaPicker';
+import type { Sharing } from './Sharing';
 import type { SqlExecutor } from './SqlExecutor';
 
 /** Everything that the app needs from the phone. Each entry point hands in its own. */
@@ -16,4 +17,5 @@ export interface AppServices {
   files: FileStore;
   imageProcessor: ImageProcessor;
   mediaPicker: MediaPicker;
+  sharing: Sharing;
 }

@@ -8,6 +8,7 @@ import { loadDeviceDrawingContext } from './deviceDrawingContext';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceImageProcessor } from './deviceImageProcessor';
 import { deviceMediaPicker } from './deviceMediaPicker';
+import { deviceSharing } from './deviceSharing';
 
 export function createDeviceServices(): AppServices {
   return {
@@ -19,5 +20,6 @@ export function createDeviceServices(): AppServices {
     files: deviceFileStore,
     imageProcessor: deviceImageProcessor,
     mediaPicker: deviceMediaPicker,
+    sharing: deviceSharing,
   };
 }

@@ -1,0 +1,18 @@
+import type { FileStore } from '@/services/FileStore';
+import type { OutputDirectory, Sharing } from '@/services/Sharing';
+
+/** Sharing and saving both download the file. */
+export function createBrowserSharing(files: FileStore): Sharing {
+  async function downloadFile(path: string): Promise<void> {
+    const link = document.createElement('a');
+    link.href = files.getUri(path);
+    link.download = path.slice(path.lastIndexOf('/') + 1);
+    link.click();
+  }
+
+  const downloads: OutputDirectory = {
+    saveFile: downloadFile,
+    createSubdirectory: async () => downloads,
+  };
+  return { shareFile: downloadFile, pickDirectory: async () => downloads };
+}
