@@ -3,14 +3,23 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { SourceFile } from '@/services/TransferServices';
+
 /** ClimbDetail and the screens above it show the open climb, so they take no climb id. */
 export type RouteParameters = {
   ClimbList: undefined;
-  NewClimb: undefined;
+  /** With `sourceClimbId`, the new climb starts with that climb's photo, holds and protection. */
+  NewClimb: { sourceClimbId: string } | undefined;
   ClimbDetail: undefined;
   WallEditor: undefined;
   BetaEditor: { betaId: string };
   Playback: { betaId: string };
+  EditClimb: undefined;
+  Compare: undefined;
+  MediaViewer: { mediaId: string };
+  Import: { sourceFiles: SourceFile[] };
+  Settings: undefined;
+  Export: { betaId: string };
 };
 
 export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<

@@ -28,8 +28,9 @@ export async function openBlobStorage(): Promise<BlobStorage> {
 
   for (const request of await cache.keys()) {
     const response = await cache.match(request);
-    if (response)
+    if (response) {
       setEntry(decodeURIComponent(new URL(request.url).pathname.slice(1)), await response.blob());
+    }
   }
 
   return {

@@ -3,9 +3,12 @@ import { openDeviceDatabase } from '@/services/device/deviceDatabase';
 import { loadDeviceDrawingContext } from '@/services/device/deviceDrawingContext';
 import { deviceMediaPicker } from '@/services/device/deviceMediaPicker';
 
+import { createBrowserExportServices } from './browserExportServices';
 import { createBrowserFileStore } from './browserFileStore';
 import { browserImageProcessor } from './browserImageProcessor';
+import { createBrowserMediaServices } from './browserMediaServices';
 import { createBrowserSharing } from './browserSharing';
+import { createBrowserTransferServices } from './browserTransferServices';
 
 /** The phone's own services where their library also runs in a browser, and stand-ins elsewhere. */
 export async function createBrowserServices(): Promise<AppServices> {
@@ -19,6 +22,9 @@ export async function createBrowserServices(): Promise<AppServices> {
     files,
     imageProcessor: browserImageProcessor,
     mediaPicker: deviceMediaPicker,
+    ...createBrowserMediaServices(files),
+    ...createBrowserTransferServices(files),
+    ...createBrowserExportServices(files),
     sharing: createBrowserSharing(files),
   };
 }

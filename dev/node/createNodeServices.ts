@@ -7,9 +7,12 @@ import type { SkiaApi } from '@/services/DrawingContext';
 
 import { openNodeDatabase } from './nodeDatabase';
 import { createNodeDrawingContext } from './nodeDrawingContext';
+import { createNodeExportServices } from './nodeExportServices';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeImageProcessor } from './nodeImageProcessor';
+import { createNodeMediaServices } from './nodeMediaServices';
 import { createNodeSharing } from './nodeSharing';
+import { createNodeTransferServices } from './nodeTransferServices';
 
 function createMemoryStorage(): StateStorage {
   const values = new Map<string, string>();
@@ -37,6 +40,9 @@ export async function createNodeServices(
     files,
     imageProcessor: createNodeImageProcessor(skia, files),
     mediaPicker: { pickMedia: async () => ({ status: 'cancelled' }) },
+    ...createNodeMediaServices(files),
+    ...createNodeTransferServices(files),
+    ...createNodeExportServices(files),
     sharing: createNodeSharing(files),
   };
 }

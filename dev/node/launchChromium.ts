@@ -12,8 +12,9 @@ function findChromium(): string {
   );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 

@@ -26,8 +26,9 @@ export async function openNodeDatabase(fileBytes?: Uint8Array): Promise<NodeData
       const [{ columns, values } = { columns: [], values: [] }] = connection.exec(sql, parameters);
       return values.map((rowValues) => {
         const row: Record<string, unknown> = {};
-        for (let index = 0; index < columns.length; index += 1)
+        for (let index = 0; index < columns.length; index += 1) {
           row[columns[index]] = rowValues[index];
+        }
         return row as Row;
       });
     },

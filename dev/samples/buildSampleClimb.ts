@@ -17,8 +17,9 @@ function buildMove(id: string, sample: SampleMove): Move {
   const limbs: LimbPositions = {};
   for (const limb of LIMBS) {
     const holdId = sample[limb];
-    if (holdId !== undefined)
+    if (holdId !== undefined) {
       limbs[limb] = holdId ? { state: 'onHold', holdId } : { state: 'released' };
+    }
   }
   const { technique = null, note = '', sectionName = null, clip: protectionId = null } = sample;
   return { id, limbs, technique, note, sectionName, protectionId };

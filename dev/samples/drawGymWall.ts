@@ -46,15 +46,18 @@ function drawPlasticHold(
 
 export function drawGymWall(painter: Painter, holds: SampleHold[]): void {
   const { canvas, random, width, height } = painter;
-  for (const { color, corners } of PANELS)
+  for (const { color, corners } of PANELS) {
     canvas.drawPath(createPolygon(painter, corners), createPaint(color));
+  }
   const holePaint = createPaint('rgba(0,0,0,0.35)');
   for (let y = BOLT_HOLE_SPACING / 2; y < height; y += BOLT_HOLE_SPACING) {
-    for (let x = BOLT_HOLE_SPACING / 2; x < width; x += BOLT_HOLE_SPACING)
+    for (let x = BOLT_HOLE_SPACING / 2; x < width; x += BOLT_HOLE_SPACING) {
       canvas.drawCircle(x, y, 2.5, holePaint);
+    }
   }
-  for (const { color, corners } of VOLUME_FACES)
+  for (const { color, corners } of VOLUME_FACES) {
     canvas.drawPath(createPolygon(painter, corners), createPaint(color));
+  }
 
   const occupiedPoints = holds.map((hold) => toPixelPoint(hold, painter));
   holds.forEach(({ type, size }, index) => {

@@ -20,8 +20,9 @@ export interface Painter extends Size {
 export function createPaint(color: string, blurSigma = 0): SkPaint {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
-  if (blurSigma > 0)
+  if (blurSigma > 0) {
     paint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true));
+  }
   return paint;
 }
 

@@ -39,8 +39,9 @@ export function getPose(moves: Move[], moveIndex: number): Pose {
 }
 
 export function isSamePosition(first?: LimbPosition, second?: LimbPosition): boolean {
-  if (first?.state === 'onHold' && second?.state === 'onHold')
+  if (first?.state === 'onHold' && second?.state === 'onHold') {
     return first.holdId === second.holdId;
+  }
   if (first?.state === 'freePoint' && second?.state === 'freePoint') {
     return first.x === second.x && first.y === second.y;
   }

@@ -6,9 +6,19 @@ import {
 import type { ReactElement } from 'react';
 
 import { BetaEditorScreen } from '@/features/beta-editor';
+import { ImportScreen, IncomingFileListener } from '@/features/beta-file';
 import { ClimbDetailScreen } from '@/features/climb-detail';
-import { ClimbListScreen, NewClimbScreen } from '@/features/climbs';
+import {
+  ClimbListScreen,
+  EditClimbScreen,
+  InterruptedPickListener,
+  NewClimbScreen,
+} from '@/features/climbs';
+import { CompareScreen } from '@/features/compare';
+import { ExportScreen } from '@/features/export';
+import { MediaViewerScreen } from '@/features/media';
 import { PlaybackScreen } from '@/features/playback';
+import { SettingsScreen } from '@/features/settings';
 import { WallEditorScreen } from '@/features/wall-editor';
 import type { RouteParameters } from '@/routeTypes';
 import { useClimbActions } from '@/store/hooks';
@@ -36,13 +46,21 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="ClimbList" component={ClimbListScreen} />
         <Stack.Screen name="NewClimb" component={NewClimbScreen} />
+        <Stack.Screen name="EditClimb" component={EditClimbScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Group screenOptions={CANVAS_OPTIONS}>
           <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
           <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="BetaEditor" component={BetaEditorScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <IncomingFileListener />
+      <InterruptedPickListener />
     </NavigationContainer>
   );
 }

@@ -76,8 +76,9 @@ function diffLimbs({ savedItem, item: move }: ItemChange<Move>): RowChanges {
 }
 
 function diffAlignment(savedClimb: Climb | undefined, { photoAlignment }: Climb): RowChanges {
-  if (photoAlignment === (savedClimb?.photoAlignment ?? null))
+  if (photoAlignment === (savedClimb?.photoAlignment ?? null)) {
     return { upsertedRows: [], deletedKeys: [] };
+  }
   // The climb id is this table's whole key.
   return photoAlignment
     ? { upsertedRows: [photoAlignment], deletedKeys: [] }

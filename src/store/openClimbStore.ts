@@ -75,8 +75,9 @@ export function createOpenClimbStore({
       const { history } = get();
       if (!history || !savedHistory || history === savedHistory) return;
       try {
-        if (history.climb !== savedHistory.climb)
+        if (history.climb !== savedHistory.climb) {
           await repository.saveChanges(savedHistory.climb, history.climb);
+        }
         savedHistory = history;
       } catch (cause) {
         activeCoalesceKey = undefined;

@@ -1,10 +1,15 @@
 import { betaEditor } from './betaEditor';
+import { betaFile } from './betaFile';
 import { climbDetail } from './climbDetail';
 import { climbing } from './climbing';
 import { climbForm, climbList } from './climbs';
 import { common } from './common';
+import { compare } from './compare';
 import { errors } from './errors';
+import { exportScreen } from './exportScreen';
+import { media } from './media';
 import { playback } from './playback';
+import { settings } from './settings';
 import { wall } from './wall';
 import { wallEditor } from './wallEditor';
 
@@ -17,6 +22,11 @@ export const strings = {
   common,
   errors,
   playback,
+  betaFile,
+  compare,
+  exportScreen,
+  media,
+  settings,
   wall,
   wallEditor,
 };

@@ -15,8 +15,9 @@ const PHOTO_SIZE = { width: 300, height: 400 };
 const rootDirectories: string[] = [];
 
 afterAll(() => {
-  for (const directory of rootDirectories)
+  for (const directory of rootDirectories) {
     rmSync(directory, { recursive: true, force: true, maxRetries: 3 });
+  }
 });
 
 export function createJpeg(size: Size = PHOTO_SIZE, color = 'gray') {

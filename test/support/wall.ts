@@ -29,8 +29,9 @@ async function waitForTransform() {
 
 /** Jest lays nothing out, so this gives each visible wall its size. */
 export async function layOutWall(size = { width: 390, height: 520 }) {
-  for (const wall of await screen.findAllByTestId('wall'))
+  for (const wall of await screen.findAllByTestId('wall')) {
     fireEvent(wall, 'layout', { nativeEvent: { layout: size } });
+  }
   await waitForTransform();
 }
 

@@ -19,8 +19,9 @@ export function getAccessibilityProps({
   label = strings.wall.canvas,
   stepper,
 }: WallAccessibility = {}): ViewProps {
-  if (!stepper || stepper.count === 0)
+  if (!stepper || stepper.count === 0) {
     return { accessible: true, role: 'img', 'aria-label': label };
+  }
 
   const { index, count, description, onStep, onActivate } = stepper;
   return {

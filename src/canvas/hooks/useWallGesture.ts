@@ -61,8 +61,9 @@ export function useWallGesture({
     .maxDistance(TAP_TOLERANCE)
     .onEnd((event, isSuccessful) => {
       const touch = toWallTouch(fromScreenPoint(event, liveTransform.get()));
-      if (onTap && isSuccessful && !isMultiTouch.get() && isOnCanvas(touch.point))
+      if (onTap && isSuccessful && !isMultiTouch.get() && isOnCanvas(touch.point)) {
         scheduleOnRN(onTap, touch);
+      }
     });
 
   const pan = Gesture.Pan()
@@ -97,16 +98,18 @@ export function useWallGesture({
         layout.canvasSize,
         snapTargets,
       );
-      if (movedDrag.snapTarget && movedDrag.snapTarget !== currentDrag.snapTarget)
+      if (movedDrag.snapTarget && movedDrag.snapTarget !== currentDrag.snapTarget) {
         scheduleOnRN(playLightHaptic);
+      }
       activeDrag?.set(movedDrag);
     })
     .onEnd((_event, isSuccessful) => {
       const endedDrag = activeDrag?.get();
       if (!endedDrag) return settleViewport();
       activeDrag?.set(isSuccessful ? { ...endedDrag, isDropped: true } : null);
-      if (isSuccessful && onDrop)
+      if (isSuccessful && onDrop) {
         scheduleOnRN(onDrop, endedDrag.handleIndex, toWallTouch(endedDrag.pixelPoint));
+      }
     });
 
   const pinch = Gesture.Pinch()

@@ -71,8 +71,9 @@ function drawCenteredParagraph(
 /** Paths and text are drawn around the origin in their own units; this scales those to pixels. */
 function getLocalScale(shape: Shape): number {
   'worklet';
-  if (shape.kind === 'text' || shape.kind === 'paragraph')
+  if (shape.kind === 'text' || shape.kind === 'paragraph') {
     return shape.fontSize / REFERENCE_FONT_SIZE;
+  }
   return shape.kind === 'path' ? shape.scale : 1;
 }
 

@@ -100,7 +100,8 @@ export function buildGlyphShapes(name: GlyphName, placement: GlyphPlacement): Pa
 
   const shapes: PathShape[] = [{ ...path, pathData: body, fill: foreground }];
   if (cutout) shapes.push({ ...path, pathData: cutout, fill: background });
-  if (lines)
+  if (lines) {
     shapes.push({ ...path, pathData: lines, stroke: foreground, strokeWidth: LINE_WIDTH * scale });
+  }
   return shapes;
 }

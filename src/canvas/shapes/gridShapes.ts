@@ -9,16 +9,18 @@ const LONG_SIDE_CELL_COUNT = 15;
 export function buildGridShapes({ width, height }: Size, pixelsPerPoint: number): Shape[] {
   const cellSize = Math.max(width, height) / LONG_SIDE_CELL_COUNT;
   const lines: Point[][] = [];
-  for (let x = cellSize; x < width - 1; x += cellSize)
+  for (let x = cellSize; x < width - 1; x += cellSize) {
     lines.push([
       { x, y: 0 },
       { x, y: height },
     ]);
-  for (let y = cellSize; y < height - 1; y += cellSize)
+  }
+  for (let y = cellSize; y < height - 1; y += cellSize) {
     lines.push([
       { x: 0, y },
       { x: width, y },
     ]);
+  }
   return [
     { kind: 'rect', x: 0, y: 0, width, height, cornerRadius: 0, fill: wallColors.blankCanvas },
     { kind: 'polylines', lines, stroke: wallColors.grid, strokeWidth: 0.75 * pixelsPerPoint },

@@ -78,8 +78,9 @@ function buildLimbShapes(
         ...buildMoveArrow(limb, start, center, pixelsPerPoint),
       );
     }
-    if (limb === selectedLimb)
+    if (limb === selectedLimb) {
       markerShapes.push(...buildSelectedLimbRing(limb, center, pixelsPerPoint));
+    }
     markerShapes.push(...buildLimbMarker(limb, center, !to.contacts[limb], pixelsPerPoint));
   }
   return [...previousPositionShapes, ...markerShapes];

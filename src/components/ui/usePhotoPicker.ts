@@ -25,8 +25,9 @@ export function usePhotoPicker(
     return runAction(async () => {
       const result = await services.mediaPicker.pickMedia('photo', source);
       setDeniedSource(result.status === 'denied' ? source : null);
-      if (result.status === 'picked')
+      if (result.status === 'picked') {
         await onPick(await stagePickedPhoto(services, result.uri), source);
+      }
     });
   }
 

@@ -1,2 +1,4 @@
 export { ClimbListScreen } from './screens/ClimbListScreen';
 export { NewClimbScreen } from './screens/NewClimbScreen';
+export { EditClimbScreen } from './screens/EditClimbScreen';
+export { InterruptedPickListener } from './components/InterruptedPickListener';

@@ -5,10 +5,13 @@ import { Linking } from 'react-native';
 import type { AppServices } from '../AppServices';
 import { openDeviceDatabase } from './deviceDatabase';
 import { loadDeviceDrawingContext } from './deviceDrawingContext';
+import { createDeviceExportServices } from './deviceExportServices';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceImageProcessor } from './deviceImageProcessor';
 import { deviceMediaPicker } from './deviceMediaPicker';
+import { createDeviceMediaServices } from './deviceMediaServices';
 import { deviceSharing } from './deviceSharing';
+import { createDeviceTransferServices } from './deviceTransferServices';
 
 export function createDeviceServices(): AppServices {
   return {
@@ -20,6 +23,9 @@ export function createDeviceServices(): AppServices {
     files: deviceFileStore,
     imageProcessor: deviceImageProcessor,
     mediaPicker: deviceMediaPicker,
+    ...createDeviceMediaServices(),
+    ...createDeviceTransferServices(),
+    ...createDeviceExportServices(),
     sharing: deviceSharing,
   };
 }

@@ -41,8 +41,9 @@ test('an edit is published before it is written', async () => {
 test('edits made faster than the writes are all stored, in order', async () => {
   const store = await openStore();
 
-  for (const id of ['a', 'b', 'c'])
+  for (const id of ['a', 'b', 'c']) {
     store.applyEdit((climb) => addHolds(climb, [buildHold({ id })]));
+  }
   await store.flushEdits();
 
   expect((await store.loadStoredClimb()).holds.map(({ id }) => id)).toEqual(['a', 'b', 'c']);

@@ -20,8 +20,9 @@ interface LimbPickerProps {
 }
 
 function describePosition(holds: Hold[], position: LimbPosition | undefined): string {
-  if (position?.state === 'onHold')
+  if (position?.state === 'onHold') {
     return strings.climbing.holdTypes[getById(holds, position.holdId).type];
+  }
   return strings.betaEditor.limbStates[position?.state ?? 'unset'];
 }
 

@@ -76,8 +76,9 @@ export function useStripReorder({
     const timer = setInterval(() => {
       const overflow = getOverflow(draggedX.get(), stripWidth);
       // An item that starts partly out of view must not scroll the strip until it moves outwards.
-      if (overflow * dragDistance.get() > 0)
+      if (overflow * dragDistance.get() > 0) {
         scrollTo(scrollOffset.get() + overflow * AUTO_SCROLL_GAIN, false);
+      }
     }, AUTO_SCROLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [draggedIndex, draggedX, dragDistance, scrollOffset, scrollTo, stripWidth]);

@@ -1,0 +1,3 @@
+export function IncomingFileListener(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareClimbSheet(_props: { onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { ImportScreen } from './screens/ImportScreen';
+export { IncomingFileListener } from './components/IncomingFileListener';
+export { ShareClimbSheet } from './components/ShareClimbSheet';

@@ -1,0 +1,3 @@
+export function InterruptedPickListener(): null {
+  return null;
+}

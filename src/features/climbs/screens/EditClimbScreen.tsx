@@ -1,0 +1,3 @@
+export function EditClimbScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HoldMediaSection(_props: { holdId: string }): null {
+  return null;
+}

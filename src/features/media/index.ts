@@ -1,0 +1,2 @@
+export { MediaViewerScreen } from './screens/MediaViewerScreen';
+export { HoldMediaSection } from './components/HoldMediaSection';

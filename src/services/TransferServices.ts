@@ -1,0 +1,6 @@
+export type TransferServices = object;
+
+/** A file outside the app that the user picked or opened. */
+export interface SourceFile {
+  uri: string;
+}

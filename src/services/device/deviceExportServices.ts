@@ -1,0 +1,5 @@
+import type { ExportServices } from '../ExportServices';
+
+export function createDeviceExportServices(): ExportServices {
+  return {};
+}

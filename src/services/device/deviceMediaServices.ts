@@ -1,0 +1,5 @@
+import type { MediaServices } from '../MediaServices';
+
+export function createDeviceMediaServices(): MediaServices {
+  return {};
+}

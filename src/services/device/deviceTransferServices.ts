@@ -1,0 +1,5 @@
+import type { TransferServices } from '../TransferServices';
+
+export function createDeviceTransferServices(): TransferServices {
+  return {};
+}
