@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, IconButton, ListRow, ScrollPage } from '@/components/ui';
+import { Button, EmptyState, ScrollPage } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { useAddBeta } from '@/store/useAddBeta';
 import { strings } from '@/strings';
+import { spacing } from '@/theme';
+
+import { BetaRow } from './BetaRow';
 
 export function BetasTab(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
@@ -18,7 +22,6 @@ export function BetasTab(): ReactElement {
     if (betaId) navigation.navigate('BetaEditor', { betaId });
   }
 
-  const newBetaButton = <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />;
   if (betas.length === 0) {
     return (
       <EmptyState
@@ -26,27 +29,39 @@ export function BetasTab(): ReactElement {
         title={climbDetail.noBetasTitle}
         message={climbDetail.noBetasMessage}
       >
-        {newBetaButton}
+        <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
       </EmptyState>
     );
   }
   return (
-    <ScrollPage footer={newBetaButton}>
-      {betas.map(({ id: betaId, name, moves }) => (
-        <ListRow
-          key={betaId}
-          icon="footsteps-outline"
-          title={name}
-          subtitle={strings.climbing.moveCount(moves.length)}
-          onPress={() => navigation.navigate('BetaEditor', { betaId })}
-        >
-          <IconButton
-            icon="play"
-            label={climbDetail.playBeta(name)}
-            onPress={() => navigation.navigate('Playback', { betaId })}
+    <ScrollPage
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            icon="git-compare-outline"
+            label={climbDetail.compare}
+            disabled={betas.length < 2}
+            onPress={() => navigation.navigate('Compare')}
+            style={styles.button}
           />
-        </ListRow>
+          <Button
+            icon="add"
+            label={climbDetail.newBeta}
+            onPress={startNewBeta}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      {betas.map((beta) => (
+        <BetaRow key={beta.id} beta={beta} />
       ))}
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

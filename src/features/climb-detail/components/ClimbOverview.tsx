@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useAnnotationShapes, useViewport, WallCanvas } from '@/canvas';
-import { GradeBadge, Text } from '@/components/ui';
+import { GradeBadge, Text, useIsLandscape } from '@/components/ui';
 import type { Climb } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing, type Theme, useStyles } from '@/theme';
 
 export function ClimbOverview({ climb }: { climb: Climb }): ReactElement {
   const styles = useStyles(createStyles);
+  const isLandscape = useIsLandscape();
   const viewport = useViewport(climb);
   const staticShapes = useAnnotationShapes(climb, viewport);
   const facts = [strings.climbing.disciplines[climb.discipline], climb.location].filter(Boolean);
 
   return (
-    <View style={styles.overview}>
+    <SafeAreaView edges={isLandscape ? ['bottom'] : []} style={styles.overview}>
       <WallCanvas photoUri={climb.photoUri} viewport={viewport} staticShapes={staticShapes} />
       <View style={styles.details}>
         <GradeBadge grade={climb.grade} />
@@ -22,13 +24,13 @@ export function ClimbOverview({ climb }: { climb: Climb }): ReactElement {
           {facts.join(' · ')}
         </Text>
       </View>
-    </View>
+    </SafeAreaView>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    overview: { height: '42%', backgroundColor: colors.surface },
+    overview: { flex: 1, backgroundColor: colors.surface },
     details: {
       flexDirection: 'row',
       alignItems: 'center',
