@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { SourceFile } from '@/services/TransferServices';
+import type { Photo } from '@/storage/photos';
 
 /** ClimbDetail and the screens above it show the open climb, so they take no climb id. */
 export type RouteParameters = {
@@ -12,6 +13,8 @@ export type RouteParameters = {
   NewClimb: { sourceClimbId: string } | undefined;
   ClimbDetail: undefined;
   WallEditor: undefined;
+  PhotoAlignment: { photo: Photo };
+  PhotoCrop: { photoPath: string };
   BetaEditor: { betaId: string };
   Playback: { betaId: string };
   EditClimb: undefined;

@@ -7,5 +7,6 @@ export { WallCanvas, type WallCanvasProps } from './components/WallCanvas';
 export { WallLayout } from './components/WallLayout';
 export { type DragController, useDrag } from './hooks/useDrag';
 export { useLimbDrag } from './hooks/useLimbDrag';
+export { useRevealPoint } from './hooks/useRevealPoint';
 export { useAnnotationShapes, usePoseSequence, usePoseShapes } from './hooks/useShapes';
 export { useViewport, type ViewportController } from './hooks/useViewport';

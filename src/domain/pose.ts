@@ -1,4 +1,5 @@
 import {
+  type FreePoint,
   type Hold,
   type Limb,
   type LimbPosition,
@@ -64,4 +65,10 @@ export function getTargetPoint(
 ): Point | undefined {
   if (position?.state === 'onHold') return holds.find(({ id }) => id === position.holdId);
   return position?.state === 'freePoint' ? position : undefined;
+}
+
+export function listFreePoints(moves: Move[]): FreePoint[] {
+  return moves
+    .flatMap((move) => Object.values(move.limbs))
+    .filter((position) => position.state === 'freePoint');
 }

@@ -1,4 +1,5 @@
 import { getCanvasSize, toPixelPoint } from './geometry';
+import { listFreePoints } from './pose';
 import type { Beta, ClimbCanvas, Hold, LimbTarget, Point } from './types';
 
 /** In screen points, so zooming in separates close targets. */
@@ -67,8 +68,6 @@ export function resolveLimbTarget(
   const hold = findItemAt(wall, wall.holds, touch);
   if (hold) return { state: 'onHold', holdId: hold.id };
 
-  const freePoints = beta.moves
-    .flatMap((move) => Object.values(move.limbs))
-    .filter((position) => position.state === 'freePoint');
+  const freePoints = listFreePoints(beta.moves);
   return findItemAt(wall, freePoints, touch) ?? { state: 'freePoint', ...touch.point };
 }

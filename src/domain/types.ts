@@ -80,8 +80,11 @@ export interface TextLabel extends Point {
   fontSize: number;
 }
 
-export type LimbTarget =
-  { state: 'onHold'; holdId: string } | { state: 'freePoint'; x: number; y: number };
+export interface FreePoint extends Point {
+  state: 'freePoint';
+}
+
+export type LimbTarget = { state: 'onHold'; holdId: string } | FreePoint;
 export type LimbPosition = LimbTarget | { state: 'released' };
 
 /** A limb with no entry is unset. */

@@ -1,7 +1,9 @@
-import { clamp, toNormalizedPoint } from './geometry';
+import { clamp, toNormalizedPoint, toPixelPoint } from './geometry';
 import type { Point, Rect, Size } from './types';
 
 export const MAX_ZOOM = 8;
+/** In screen points. */
+const MIN_EDGE_DISTANCE = 8;
 
 /** What is in view. It is independent of the view's size, so it survives a rotation. */
 export type Viewport = {
@@ -118,4 +120,17 @@ export function fitViewportToBounds(pixelBounds: Rect, layout: ViewLayout): View
     y: pixelBounds.y + pixelBounds.height / 2,
   };
   return clampViewport({ zoom, ...toNormalizedPoint(pixelCenter, canvasSize) }, layout);
+}
+
+/** If `point` is out of view or at its very edge, centres the view on it. */
+export function revealPoint(viewport: Viewport, point: Point, layout: ViewLayout): Viewport {
+  const { canvasSize, viewSize } = layout;
+  const { x, y } = toScreenPoint(
+    toPixelPoint(point, canvasSize),
+    getViewTransform(viewport, layout),
+  );
+  const edgeDistance = Math.min(x, y, viewSize.width - x, viewSize.height - y);
+  return edgeDistance >= MIN_EDGE_DISTANCE
+    ? viewport
+    : clampViewport({ zoom: viewport.zoom, x: point.x, y: point.y }, layout);
 }

@@ -17,6 +17,7 @@ import {
 import { CompareScreen } from '@/features/compare';
 import { ExportScreen } from '@/features/export';
 import { MediaViewerScreen } from '@/features/media';
+import { PhotoAlignmentScreen, PhotoCropScreen } from '@/features/photo-alignment';
 import { PlaybackScreen } from '@/features/playback';
 import { SettingsScreen } from '@/features/settings';
 import { WallEditorScreen } from '@/features/wall-editor';
@@ -53,6 +54,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
           <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="BetaEditor" component={BetaEditorScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="PhotoAlignment" component={PhotoAlignmentScreen} />
+          <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />

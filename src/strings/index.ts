@@ -8,6 +8,7 @@ import { compare } from './compare';
 import { errors } from './errors';
 import { exportScreen } from './exportScreen';
 import { media } from './media';
+import { photoAlignment } from './photoAlignment';
 import { playback } from './playback';
 import { settings } from './settings';
 import { wall } from './wall';
@@ -21,6 +22,7 @@ export const strings = {
   climbList,
   common,
   errors,
+  photoAlignment,
   playback,
   betaFile,
   compare,

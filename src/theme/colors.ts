@@ -57,6 +57,7 @@ export const wallColors = {
   background: '#1A1A1A',
   hintStrip: '#2A2A2A',
   hintText: '#9CA3AF',
+  warning: '#FFB454',
   blankCanvas: '#1A1A2E',
   grid: '#3A3A5A',
   banner: 'rgba(30,58,95,0.92)',

@@ -30,21 +30,10 @@ function listDescendants(node, descendants = []) {
   return descendants;
 }
 
-/** Every function literal that is given for a property of this name. */
-function findPropertyImplementations(nodes, name) {
-  return nodes
-    .filter((node) => ts.isPropertyAssignment(node) && node.name.getText() === name)
-    .map((node) => node.initializer);
-}
-
-function isCallableFrom(worklet, declaration, nodes) {
+function isCallableFrom(worklet, declaration) {
   const sourceFile = declaration.getSourceFile();
   if (UI_RUNTIME_FILE_PATTERN.test(sourceFile.fileName)) return true;
   if (ts.findAncestor(declaration, (node) => node === worklet)) return true;
-  if (ts.isPropertySignature(declaration.parent)) {
-    const implementations = findPropertyImplementations(nodes, declaration.parent.name.getText());
-    return implementations.length > 0 && implementations.every(hasWorkletDirective);
-  }
   // Worklets are not hoisted: one defined below its caller is captured as undefined.
   const isDefinedLater = sourceFile === worklet.getSourceFile() && declaration.pos > worklet.pos;
   return hasWorkletDirective(declaration) && !isDefinedLater;
@@ -68,7 +57,7 @@ export function findPlainCallsInWorklets(program: ts.Program) {
       .getNonNullableType()
       .getCallSignatures();
     return signatures.some(
-      ({ declaration }) => declaration && !isCallableFrom(worklet, declaration, nodes),
+      ({ declaration }) => declaration && !isCallableFrom(worklet, declaration),
     );
   }
 

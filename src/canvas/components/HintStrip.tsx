@@ -5,9 +5,20 @@ import { Text } from '@/components/ui';
 import { spacing, wallColors } from '@/theme';
 
 /** One line beside the wall that says what a touch will do now. */
-export function HintStrip({ hint }: { hint: string }): ReactElement {
+export function HintStrip({
+  hint,
+  isWarning,
+}: {
+  hint: string;
+  isWarning?: boolean;
+}): ReactElement {
   return (
-    <Text variant="chip" isCompact adjustsFontSizeToFit style={styles.hint}>
+    <Text
+      variant="chip"
+      isCompact
+      adjustsFontSizeToFit
+      style={[styles.hint, isWarning && styles.warning]}
+    >
       {hint}
     </Text>
   );
@@ -21,4 +32,5 @@ const styles = StyleSheet.create({
     color: wallColors.hintText,
     backgroundColor: wallColors.hintStrip,
   },
+  warning: { color: wallColors.warning },
 });

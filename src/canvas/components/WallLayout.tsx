@@ -13,7 +13,9 @@ export function WallLayout({ wall, children }: WallLayoutProps): ReactElement {
   return (
     <View style={[styles.container, isLandscape && styles.row]}>
       <View style={styles.wall}>{wall}</View>
-      <View style={isLandscape ? styles.sideControls : styles.bottomControls}>{children}</View>
+      {children ? (
+        <View style={isLandscape ? styles.sideControls : styles.bottomControls}>{children}</View>
+      ) : null}
     </View>
   );
 }

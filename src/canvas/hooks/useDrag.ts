@@ -5,7 +5,6 @@ import type { TouchTarget, WallTouch } from '@/domain/snapping';
 import type { Point } from '@/domain/types';
 
 export interface ActiveDrag {
-  /** The index of the dragged handle in `getHandles`' result. */
   handleIndex: number;
   /** Where the handle would land before snapping, in canvas pixels. */
   pixelPoint: Point;
@@ -18,8 +17,8 @@ export interface ActiveDrag {
 }
 
 export interface DragOptions {
-  /** A worklet that lists what can be dragged. */
-  getHandles: (pixelsPerPoint: number) => TouchTarget[];
+  /** What can be dragged. */
+  handles: TouchTarget[];
   /** True centres the handle under the finger; false keeps the offset at which it was touched. */
   isCenteredOnFinger?: boolean;
   /** Entering one of these gives a light haptic. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { toTouchTarget, type TouchTarget, type WallTouch } from '@/domain/snapping';
+import { toTouchTarget, type WallTouch } from '@/domain/snapping';
 import type { Limb } from '@/domain/types';
 import { useSetting } from '@/store/hooks';
 
@@ -55,18 +55,12 @@ export function useLimbDrag({
   const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
   const snapTargets = useMemo(() => wall.holds.map((hold) => toTouchTarget(wall, hold)), [wall]);
   const frame = transition.to;
+  const markerPoints = offsetOverlappingMarkers(frame, viewport.pixelsPerPoint);
 
   const drag = useDrag({
     isCenteredOnFinger: true,
     snapTargets,
-    getHandles: (pixelsPerPoint): TouchTarget[] => {
-      'worklet';
-      return Object.values(offsetOverlappingMarkers(frame, pixelsPerPoint)).map(({ x, y }) => ({
-        x,
-        y,
-        radius: 0,
-      }));
-    },
+    handles: Object.values(markerPoints).map(({ x, y }) => ({ x, y, radius: 0 })),
     onDrop: (handleIndex, touch) => onDropLimb(frame.setLimbs[handleIndex], touch),
   });
 

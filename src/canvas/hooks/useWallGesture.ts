@@ -35,7 +35,7 @@ export function useWallGesture({
   const { layout, liveViewport, liveTransform, setSettledViewport } = viewport;
   const {
     activeDrag,
-    getHandles,
+    handles = NO_TARGETS,
     onDrop,
     snapTargets = NO_TARGETS,
     isCenteredOnFinger = false,
@@ -76,9 +76,9 @@ export function useWallGesture({
     })
     .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
     .onStart(() => {
-      const transform = liveTransform.get();
-      const handles = getHandles && !isMultiTouch.get() ? getHandles(1 / transform.scale) : [];
-      const startedDrag = startDrag(handles, touchDownPoint.get(), transform, isCenteredOnFinger);
+      const startedDrag = isMultiTouch.get()
+        ? null
+        : startDrag(handles, touchDownPoint.get(), liveTransform.get(), isCenteredOnFinger);
       activeDrag?.set(startedDrag);
       if (startedDrag) scheduleOnRN(playLightHaptic);
       else if (onViewportGesture) scheduleOnRN(onViewportGesture);

@@ -16,19 +16,23 @@ const ENTRY_OFFSET = 48;
 const DISMISS_DISTANCE = 64;
 const SLIDE_TIMING = { duration: 160 };
 
-interface SheetHeaderProps {
+export interface SheetHeaderProps {
   title: string;
   onClose: () => void;
   actions?: ReactNode;
+  /** Shown instead of the title. */
+  heading?: ReactNode;
 }
 
-export function SheetHeader({ title, onClose, actions }: SheetHeaderProps): ReactElement {
+export function SheetHeader({ title, onClose, actions, heading }: SheetHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="heading" isCompact style={styles.title}>
-        {title}
-      </Text>
+      {heading ?? (
+        <Text role="heading" variant="heading" isCompact style={styles.title}>
+          {title}
+        </Text>
+      )}
       {actions}
       <IconButton icon="close" label={strings.common.close} onPress={onClose} />
     </View>
@@ -37,11 +41,10 @@ export function SheetHeader({ title, onClose, actions }: SheetHeaderProps): Reac
 
 /** A modal bottom sheet with scrolling content. It is open while it is mounted. */
 export function Sheet({
-  title,
-  onClose,
-  actions,
   children,
+  ...headerProps
 }: PropsWithChildren<SheetHeaderProps>): ReactElement {
+  const { title, onClose } = headerProps;
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -67,7 +70,7 @@ export function Sheet({
         <GestureDetector gesture={dismissGesture}>
           <View collapsable={false}>
             <View style={styles.grabber} />
-            <SheetHeader title={title} onClose={onClose} actions={actions} />
+            <SheetHeader {...headerProps} />
           </View>
         </GestureDetector>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

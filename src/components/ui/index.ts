@@ -16,7 +16,7 @@ export { playLightHaptic } from './playLightHaptic';
 export { PromptDialog } from './PromptDialog';
 export { Screen } from './Screen';
 export { ScrollPage } from './ScrollPage';
-export { Sheet, SheetHeader } from './Sheet';
+export { Sheet, SheetHeader, type SheetHeaderProps } from './Sheet';
 export { Slider } from './Slider';
 export { TaskProgress } from './TaskProgress';
 export { Text } from './Text';

@@ -1,21 +1,19 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SheetHeader, useBackButton } from '@/components/ui';
+import { SheetHeader, type SheetHeaderProps, useBackButton } from '@/components/ui';
 import { useClimbActions } from '@/store/hooks';
 import { spacing } from '@/theme';
 
 /** Leaves more than half of a portrait screen to the wall. */
 const MAX_HEIGHT_FRACTION = 0.285;
 
-interface EditorPanelProps extends PropsWithChildren {
-  title: string;
-  actions?: ReactNode;
-  onClose: () => void;
-}
-
 /** A sheet docked beside the wall, which stays in view and keeps taking touches. */
-export function EditorPanel({ title, actions, onClose, children }: EditorPanelProps): ReactElement {
+export function EditorPanel({
+  onClose,
+  children,
+  ...headerProps
+}: PropsWithChildren<SheetHeaderProps>): ReactElement {
   const { width, height } = useWindowDimensions();
   const { flushEdits } = useClimbActions();
 
@@ -28,10 +26,10 @@ export function EditorPanel({ title, actions, onClose, children }: EditorPanelPr
   return (
     <View
       role="region"
-      aria-label={title}
+      aria-label={headerProps.title}
       style={[styles.panel, height >= width && { maxHeight: height * MAX_HEIGHT_FRACTION }]}
     >
-      <SheetHeader title={title} actions={actions} onClose={closePanel} />
+      <SheetHeader {...headerProps} onClose={closePanel} />
       <ScrollView
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
@@ -45,5 +43,5 @@ export function EditorPanel({ title, actions, onClose, children }: EditorPanelPr
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1 },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -4,28 +4,39 @@ import { StyleSheet, View } from 'react-native';
 import { GlyphIcon } from '@/canvas';
 import type { GlyphName } from '@/canvas/shapes/glyphs';
 import { Text, Touchable } from '@/components/ui';
-import { radii, type Theme, useStyles, useTheme } from '@/theme';
+import { HOLD_TYPES, type HoldType, PROTECTION_KINDS, type ProtectionKind } from '@/domain/types';
+import { strings } from '@/strings';
+import { radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
 
-interface GlyphCatalogueProps<Name extends GlyphName> {
+interface CatalogueProps<Name extends GlyphName> {
+  selectedName: Name;
+  onSelect: (name: Name) => void;
+  /** Takes back the sheet's padding, so that captions fit on a small phone. */
+  isInSheet?: boolean;
+}
+
+interface GlyphCatalogueProps<Name extends GlyphName> extends CatalogueProps<Name> {
   label: string;
   names: readonly Name[];
   captions: Record<Name, string>;
-  selectedName: Name;
-  onSelect: (name: Name) => void;
 }
 
-/** Hold types or protection kinds, five to a row. */
-export function GlyphCatalogue<Name extends GlyphName>({
+function GlyphCatalogue<Name extends GlyphName>({
   label,
   names,
   captions,
   selectedName,
   onSelect,
+  isInSheet,
 }: GlyphCatalogueProps<Name>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.grid, isInSheet && styles.gridInSheet]}
+    >
       {names.map((name) => {
         const isSelected = name === selectedName;
         const color = isSelected ? 'onSelected' : 'text';
@@ -54,9 +65,32 @@ export function GlyphCatalogue<Name extends GlyphName>({
   );
 }
 
+export function HoldTypeCatalogue(props: CatalogueProps<HoldType>): ReactElement {
+  return (
+    <GlyphCatalogue
+      {...props}
+      label={strings.wallEditor.holdType}
+      names={HOLD_TYPES}
+      captions={strings.climbing.holdTypes}
+    />
+  );
+}
+
+export function ProtectionCatalogue(props: CatalogueProps<ProtectionKind>): ReactElement {
+  return (
+    <GlyphCatalogue
+      {...props}
+      label={strings.wallEditor.protectionKind}
+      names={PROTECTION_KINDS}
+      captions={strings.climbing.protectionKinds}
+    />
+  );
+}
+
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap' },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+    gridInSheet: { marginHorizontal: -spacing.lg },
     item: {
       width: '19.9%',
       height: 52,

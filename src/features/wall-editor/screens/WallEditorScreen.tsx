@@ -1,32 +1,72 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAnnotationShapes } from '@/canvas';
-import { placeHold, updateHold } from '@/domain/edits/holds';
-import type { WallTouch } from '@/domain/snapping';
-import { HOLD_TYPES, type HoldType } from '@/domain/types';
+import { useAnnotationShapes, useRevealPoint, type WallAccessibility } from '@/canvas';
 import { EditorCanvas, EditorScreen, ToolButton, useEditorViewport } from '@/features/editor-shell';
-import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
+import { ReplacePhotoSheet } from '@/features/photo-alignment';
+import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
-import { GlyphCatalogue } from '../components/GlyphCatalogue';
+import { useAnnotationDrag } from '../hooks/useAnnotationDrag';
+import { useToolContext } from '../hooks/useToolContext';
+import { describeAnnotation, getAnnotationKey } from '../rules/annotations';
+import { createSelectTool } from '../tools/createSelectTool';
+import { useHoldTool } from '../tools/useHoldTool';
+import { useProtectionTool } from '../tools/useProtectionTool';
+import { useTextTool } from '../tools/useTextTool';
+import type { ToolContext } from '../tools/WallTool';
+
+const TOOL_BUTTONS = [
+  { name: 'hold', icon: 'add-circle' },
+  { name: 'protection', icon: 'shield' },
+  { name: 'text', icon: 'text' },
+  { name: 'select', icon: 'hand-left' },
+] as const;
+
+type ToolName = (typeof TOOL_BUTTONS)[number]['name'];
+
+function getAccessibility({
+  climb,
+  annotations,
+  selected,
+  selectAnnotation,
+}: ToolContext): WallAccessibility {
+  const { annotationOfTotal, nothingSelected } = strings.wallEditor;
+  const count = annotations.length;
+  const index = selected ? annotations.indexOf(selected) : -1;
+  const description = selected
+    ? annotationOfTotal(describeAnnotation(climb, selected), index + 1, count)
+    : nothingSelected;
+  const onStep = (nextIndex: number): void =>
+    selectAnnotation(getAnnotationKey(annotations[nextIndex]));
+  return { stepper: { index, count, description, onStep } };
+}
 
 export function WallEditorScreen(): ReactElement {
   const climb = useOpenClimb();
-  const { applyEdit } = useClimbActions();
-  const { createId } = useServices();
+  const [toolName, setToolName] = useState<ToolName>('hold');
+  const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
+  const context = useToolContext(climb);
+  const tools = {
+    hold: useHoldTool(context),
+    protection: useProtectionTool(context),
+    text: useTextTool(context),
+    select: createSelectTool(context),
+  };
+  const tool = tools[toolName];
+
   const viewport = useEditorViewport(climb);
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const [holdType, setHoldType] = useState<HoldType>('jug');
-  const [placedHoldId, setPlacedHoldId] = useState<string | null>(null);
+  const annotationDrag = useAnnotationDrag(
+    climb,
+    tool.draggableAnnotations,
+    context.selected,
+    viewport,
+  );
+  useRevealPoint(viewport, context.selected?.item);
 
-  function handleTap(touch: WallTouch): void {
-    const id = createId();
-    if (applyEdit((current) => placeHold(current, id, holdType, touch))) setPlacedHoldId(id);
-  }
-
-  function selectType(type: HoldType): void {
-    setHoldType(type);
-    if (placedHoldId) applyEdit((current) => updateHold(current, placedHoldId, { type }));
+  function selectTool(name: ToolName): void {
+    setToolName(name);
+    context.selectAnnotation(null);
   }
 
   return (
@@ -39,26 +79,35 @@ export function WallEditorScreen(): ReactElement {
           photoUri={climb.photoUri}
           viewport={viewport}
           staticShapes={staticShapes}
-          onTap={handleTap}
-        />
+          {...annotationDrag}
+          onTap={tool.onTap}
+          accessibility={getAccessibility(context)}
+        >
+          {tool.overlay}
+          {isPhotoSheetOpen && <ReplacePhotoSheet onClose={() => setIsPhotoSheetOpen(false)} />}
+        </EditorCanvas>
       }
-      hint={placedHoldId ? strings.wallEditor.hints.nextHold : strings.wallEditor.hints.firstHold}
+      hint={tool.hint}
       tools={
-        <ToolButton
-          icon="ellipse-outline"
-          label={strings.wallEditor.tools.hold}
-          isSelected
-          onPress={() => setPlacedHoldId(null)}
-        />
+        <>
+          {TOOL_BUTTONS.map(({ name, icon }) => (
+            <ToolButton
+              key={name}
+              icon={name === toolName ? icon : `${icon}-outline`}
+              label={strings.wallEditor.tools[name]}
+              isSelected={name === toolName}
+              onPress={() => selectTool(name)}
+            />
+          ))}
+          <ToolButton
+            icon="image-outline"
+            label={strings.photoAlignment.replacePhoto}
+            onPress={() => setIsPhotoSheetOpen(true)}
+          />
+        </>
       }
     >
-      <GlyphCatalogue
-        label={strings.wallEditor.holdType}
-        names={HOLD_TYPES}
-        captions={strings.climbing.holdTypes}
-        selectedName={holdType}
-        onSelect={selectType}
-      />
+      {tool.panel}
     </EditorScreen>
   );
 }

@@ -1,0 +1,143 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useViewport, WallCanvas } from '@/canvas';
+import { Text, useIsLandscape } from '@/components/ui';
+import type { Climb, ClimbCanvas, PhotoAlignment, Point } from '@/domain/types';
+import { strings } from '@/strings';
+import { radii, spacing, wallColors } from '@/theme';
+
+import { useReferenceDrag } from '../hooks/useReferenceDrag';
+import {
+  buildPreviewShapes,
+  buildProjectedCircles,
+  buildReferencePointShapes,
+  listPreviewCircles,
+} from '../rules/previewShapes';
+import { solveProjection } from '../rules/projection';
+
+interface AlignmentCanvasesProps {
+  climb: Climb;
+  newCanvas: ClimbCanvas;
+  /** Undefined while the reference points are unusable. */
+  projectedClimb: Climb | undefined;
+  alignment: PhotoAlignment;
+  onMovePoints: (side: keyof PhotoAlignment, points: Point[]) => void;
+}
+
+export function AlignmentCanvases({
+  climb,
+  newCanvas,
+  projectedClimb,
+  alignment,
+  onMovePoints,
+}: AlignmentCanvasesProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const oldViewport = useViewport(climb);
+  const newViewport = useViewport(newCanvas);
+  const {
+    liveTransform: oldTransform,
+    layout: { canvasSize: oldSize },
+  } = oldViewport;
+  const {
+    liveTransform: newTransform,
+    layout: { canvasSize: newSize },
+  } = newViewport;
+  const { drag: oldDrag, livePoints: fromPoints } = useReferenceDrag(
+    climb,
+    alignment.fromPoints,
+    (points) => onMovePoints('fromPoints', points),
+  );
+  const { drag: newDrag, livePoints: toPoints } = useReferenceDrag(
+    newCanvas,
+    alignment.toPoints,
+    (points) => onMovePoints('toPoints', points),
+  );
+
+  const [isDragging, setIsDragging] = useState(false);
+  const activeDrags = [oldDrag.activeDrag, newDrag.activeDrag];
+  useAnimatedReaction(
+    () => activeDrags.some((activeDrag) => activeDrag.get() !== null),
+    (isActive, wasActive) => {
+      if (isActive !== wasActive) scheduleOnRN(setIsDragging, isActive);
+    },
+  );
+
+  const oldStaticShapes = useMemo(
+    () => buildPreviewShapes(climb, oldViewport.pixelsPerPoint),
+    [climb, oldViewport.pixelsPerPoint],
+  );
+  const newStaticShapes = useMemo(
+    () =>
+      projectedClimb && !isDragging
+        ? buildPreviewShapes(projectedClimb, newViewport.pixelsPerPoint)
+        : [],
+    [projectedClimb, isDragging, newViewport.pixelsPerPoint],
+  );
+  const liveCircles = useMemo(
+    () => (isDragging ? listPreviewCircles(climb) : []),
+    [climb, isDragging],
+  );
+
+  const oldMovingShapes = useDerivedValue(() =>
+    buildReferencePointShapes(fromPoints.get(), oldSize, 1 / oldTransform.get().scale),
+  );
+  const newMovingShapes = useDerivedValue(() => {
+    const pixelsPerPoint = 1 / newTransform.get().scale;
+    const referenceShapes = buildReferencePointShapes(toPoints.get(), newSize, pixelsPerPoint);
+    if (liveCircles.length === 0) return referenceShapes;
+    const projection = solveProjection(
+      { fromPoints: fromPoints.get(), toPoints: toPoints.get() },
+      oldSize,
+      newSize,
+    );
+    return [...buildProjectedCircles(liveCircles, projection, pixelsPerPoint), ...referenceShapes];
+  });
+
+  const { oldPhoto, newPhoto } = strings.photoAlignment;
+  return (
+    <View style={[styles.canvases, isLandscape && styles.row]}>
+      <WallCanvas
+        photoUri={climb.photoUri}
+        viewport={oldViewport}
+        staticShapes={oldStaticShapes}
+        movingShapes={oldMovingShapes}
+        drag={oldDrag}
+        accessibility={{ label: oldPhoto }}
+      >
+        <Text variant="caption" color="onHeader" style={styles.tag}>
+          {oldPhoto}
+        </Text>
+      </WallCanvas>
+      <WallCanvas
+        photoUri={newCanvas.photoUri}
+        viewport={newViewport}
+        staticShapes={newStaticShapes}
+        movingShapes={newMovingShapes}
+        drag={newDrag}
+        accessibility={{ label: newPhoto }}
+      >
+        <Text variant="caption" color="onHeader" style={styles.tag}>
+          {newPhoto}
+        </Text>
+      </WallCanvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvases: { flex: 1, gap: 2, backgroundColor: wallColors.hintStrip },
+  row: { flexDirection: 'row' },
+  tag: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: wallColors.overlay,
+    pointerEvents: 'none',
+  },
+});

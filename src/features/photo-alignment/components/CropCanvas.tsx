@@ -1,0 +1,66 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { useDrag, useViewport, WallCanvas } from '@/canvas';
+import { toNormalizedPoint } from '@/domain/geometry';
+import { toTouchTarget } from '@/domain/snapping';
+import type { Climb, Rect } from '@/domain/types';
+import { spacing, wallColors } from '@/theme';
+
+import { getCorners, moveCorner } from '../rules/crop';
+import { buildCropShapes, buildPreviewShapes } from '../rules/previewShapes';
+
+interface CropCanvasProps {
+  climb: Climb;
+  crop: Rect;
+  onChange: (crop: Rect) => void;
+}
+
+export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactElement {
+  const viewport = useViewport(climb);
+  const {
+    liveTransform,
+    pixelsPerPoint,
+    layout: { canvasSize },
+  } = viewport;
+  const staticShapes = useMemo(
+    () => buildPreviewShapes(climb, pixelsPerPoint),
+    [climb, pixelsPerPoint],
+  );
+  const handles = getCorners(crop).map((corner) => toTouchTarget(climb, corner));
+  const drag = useDrag({
+    handles,
+    onDrop: (cornerIndex, { point }) => onChange(moveCorner(crop, cornerIndex, point)),
+  });
+
+  const { activeDrag } = drag;
+  const movingShapes = useDerivedValue(() => {
+    const currentDrag = activeDrag.get();
+    const liveCrop = currentDrag
+      ? moveCorner(
+          crop,
+          currentDrag.handleIndex,
+          toNormalizedPoint(currentDrag.pixelPoint, canvasSize),
+        )
+      : crop;
+    return buildCropShapes(liveCrop, canvasSize, 1 / liveTransform.get().scale);
+  });
+
+  return (
+    <View style={styles.frame}>
+      <WallCanvas
+        photoUri={climb.photoUri}
+        viewport={viewport}
+        staticShapes={staticShapes}
+        movingShapes={movingShapes}
+        drag={drag}
+      />
+    </View>
+  );
+}
+
+// The padding keeps the corners out of Android's back gesture zone at the screen's edges.
+const styles = StyleSheet.create({
+  frame: { flex: 1, padding: spacing.xxl, backgroundColor: wallColors.background },
+});

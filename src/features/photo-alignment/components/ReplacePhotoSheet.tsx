@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Button, PermissionNotice, Sheet, Text, usePhotoPicker } from '@/components/ui';
+import { listFreePoints } from '@/domain/pose';
+import type { Climb } from '@/domain/types';
+import type { AppNavigation } from '@/routeTypes';
+import { useOpenClimb } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import { useReplacePhoto } from '../hooks/useReplacePhoto';
+import { createInitialAlignment } from '../rules/referencePoints';
+
+function needsAlignment({ holds, protection, labels, betas }: Climb): boolean {
+  return (
+    holds.length + protection.length + labels.length > 0 ||
+    betas.some(({ moves }) => listFreePoints(moves).length > 0)
+  );
+}
+
+export function ReplacePhotoSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const climb = useOpenClimb();
+  const { photoUri } = climb;
+  const replacePhoto = useReplacePhoto();
+  const { common, photoAlignment } = strings;
+
+  const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(async (photo) => {
+    if (needsAlignment(climb)) navigation.navigate('PhotoAlignment', { photo });
+    else await replacePhoto(photo, createInitialAlignment([]));
+    onClose();
+  });
+
+  function openCropScreen(photoPath: string): void {
+    navigation.navigate('PhotoCrop', { photoPath });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={photoAlignment.replacePhoto}
+      actions={isBusy && <ActivityIndicator aria-label={common.loading} />}
+      onClose={onClose}
+    >
+      <Text color="mutedText">{photoAlignment.sheetMessage}</Text>
+      {deniedSource && <PermissionNotice message={common.permissionDenied[deniedSource]} />}
+      <Button
+        variant="secondary"
+        icon="camera-outline"
+        label={common.mediaSources.camera}
+        disabled={isBusy}
+        onPress={() => pickPhoto('camera')}
+      />
+      <Button
+        variant="secondary"
+        icon="images-outline"
+        label={common.mediaSources.library}
+        disabled={isBusy}
+        onPress={() => pickPhoto('library')}
+      />
+      {photoUri !== null && (
+        <Button
+          variant="secondary"
+          icon="crop-outline"
+          label={photoAlignment.cropAndRotate}
+          disabled={isBusy}
+          onPress={() => openCropScreen(photoUri)}
+        />
+      )}
+    </Sheet>
+  );
+}

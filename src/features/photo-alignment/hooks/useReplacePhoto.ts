@@ -1,0 +1,28 @@
+import type { PhotoAlignment } from '@/domain/types';
+import { type Photo, storePhoto, toPhotoCanvas } from '@/storage/photos';
+import { useClimbActions, useOpenClimb, useServices, useToast } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import { reprojectClimb } from '../rules/reprojectClimb';
+
+/** Returns a function that puts the open climb on a staged photo, as one undo step. */
+export function useReplacePhoto(): (
+  stagedPhoto: Photo,
+  alignment: PhotoAlignment,
+) => Promise<void> {
+  const services = useServices();
+  const { mediaDirectory } = useOpenClimb();
+  const { applyEdit } = useClimbActions();
+  const { showToast } = useToast();
+
+  return async (stagedPhoto, alignment) => {
+    const canvas = toPhotoCanvas(await storePhoto(services, stagedPhoto, mediaDirectory));
+    applyEdit((current) => {
+      const { climb, clampedCount } = reprojectClimb(current, canvas, alignment);
+      if (clampedCount > 0) {
+        showToast(strings.photoAlignment.clampedWarning(clampedCount), 'warning');
+      }
+      return climb;
+    });
+  };
+}

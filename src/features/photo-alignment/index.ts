@@ -1,0 +1,3 @@
+export { ReplacePhotoSheet } from './components/ReplacePhotoSheet';
+export { PhotoAlignmentScreen } from './screens/PhotoAlignmentScreen';
+export { PhotoCropScreen } from './screens/PhotoCropScreen';

@@ -1,0 +1,138 @@
+import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
+import { strokeWithOutline } from '@/canvas/shapes/outline';
+import type { Shape } from '@/canvas/shapes/types';
+import { findLastEditedBeta } from '@/domain/edits/betas';
+import { getCanvasSize, getDirection, toPixelPoint, translatePoint } from '@/domain/geometry';
+import { listFreePoints } from '@/domain/pose';
+import { toTouchTarget, type TouchTarget } from '@/domain/snapping';
+import type { Climb, Point, Rect, Size } from '@/domain/types';
+import { wallColors } from '@/theme/colors';
+
+import { getCorners } from './crop';
+import { getLocalSimilarity, type Projection, projectPixelPoint } from './projection';
+
+// In screen points.
+const DOT_RADIUS = 4;
+const REFERENCE_RING_RADIUS = 13;
+const NUMBER_RADIUS = 9;
+const CORNER_LENGTH = 22;
+
+const REFERENCE_COLORS = ['#FFD60A', '#5AC8FA', '#FF8AD8', '#8CF26B'];
+
+function listPreviewFreePoints(climb: Climb): Point[] {
+  return listFreePoints(findLastEditedBeta(climb)?.moves ?? []);
+}
+
+/** The annotations, and a dot for each free point of the last edited beta. */
+export function buildPreviewShapes(climb: Climb, pixelsPerPoint: number): Shape[] {
+  const dots = listPreviewFreePoints(climb).map((point): Shape => ({
+    kind: 'circle',
+    ...toPixelPoint(point, getCanvasSize(climb)),
+    radius: DOT_RADIUS * pixelsPerPoint,
+    fill: wallColors.foreground,
+    stroke: wallColors.outline,
+    strokeWidth: 2 * pixelsPerPoint,
+  }));
+  return [...buildAnnotationShapes(climb, pixelsPerPoint), ...dots];
+}
+
+/** The same as plain circles, which are cheap enough to project on every frame of a drag. */
+export function listPreviewCircles(climb: Climb): TouchTarget[] {
+  const points = [
+    ...climb.holds,
+    ...climb.protection,
+    ...climb.labels,
+    ...listPreviewFreePoints(climb),
+  ];
+  return points.map((point) => toTouchTarget(climb, point));
+}
+
+export function buildProjectedCircles(
+  circles: TouchTarget[],
+  projection: Projection,
+  pixelsPerPoint: number,
+): Shape[] {
+  'worklet';
+  // A degenerate set of reference points has no solution.
+  if (!projection.every(Number.isFinite)) return [];
+  return circles.map((circle) => {
+    const { x, y } = projectPixelPoint(projection, circle);
+    const radius = Math.max(
+      circle.radius * getLocalSimilarity(projection, circle).scale,
+      DOT_RADIUS * pixelsPerPoint,
+    );
+    return {
+      kind: 'circle',
+      x,
+      y,
+      radius,
+      stroke: wallColors.highlight,
+      strokeWidth: 2 * pixelsPerPoint,
+    };
+  });
+}
+
+export function buildReferencePointShapes(
+  points: Point[],
+  canvasSize: Size,
+  pixelsPerPoint: number,
+): Shape[] {
+  'worklet';
+  return points.flatMap((point, index) => {
+    const color = REFERENCE_COLORS[index];
+    const { x, y } = toPixelPoint(point, canvasSize);
+    const numberOffset = (REFERENCE_RING_RADIUS + NUMBER_RADIUS) * pixelsPerPoint;
+    const numberCenter = { x: point.x < 0.5 ? x + numberOffset : x - numberOffset, y };
+    const outlinedFill = {
+      fill: color,
+      stroke: wallColors.outline,
+      strokeWidth: 2 * pixelsPerPoint,
+    };
+    return [
+      ...strokeWithOutline(
+        { kind: 'circle', x, y, radius: REFERENCE_RING_RADIUS * pixelsPerPoint },
+        color,
+        3,
+        pixelsPerPoint,
+      ),
+      { kind: 'circle', x, y, radius: 2 * pixelsPerPoint, ...outlinedFill },
+      { kind: 'circle', ...numberCenter, radius: NUMBER_RADIUS * pixelsPerPoint, ...outlinedFill },
+      {
+        kind: 'text',
+        text: `${index + 1}`,
+        ...numberCenter,
+        fontSize: 14 * pixelsPerPoint,
+        fill: wallColors.outline,
+      },
+    ];
+  });
+}
+
+/** Dims what is cropped away, and marks the corners. */
+export function buildCropShapes(crop: Rect, canvasSize: Size, pixelsPerPoint: number): Shape[] {
+  'worklet';
+  const corners = getCorners(crop).map((corner) => toPixelPoint(corner, canvasSize));
+  // Opposite windings leave the inner contour unfilled.
+  const canvasOutline = getCorners({ x: 0, y: 0, ...canvasSize }).reverse();
+  const brackets = corners.map((corner, index) => {
+    const [start, end] = [corners[(index + 3) % 4], corners[(index + 1) % 4]].map((neighbor) =>
+      translatePoint(corner, getDirection(corner, neighbor), CORNER_LENGTH * pixelsPerPoint),
+    );
+    return [start, corner, end];
+  });
+  return [
+    { kind: 'polylines', lines: [canvasOutline, corners], fill: wallColors.outline, opacity: 0.65 },
+    {
+      kind: 'polylines',
+      lines: [[...corners, corners[0]]],
+      stroke: wallColors.foreground,
+      strokeWidth: pixelsPerPoint,
+    },
+    ...strokeWithOutline(
+      { kind: 'polylines', lines: brackets },
+      wallColors.highlight,
+      7,
+      pixelsPerPoint,
+    ),
+  ];
+}

@@ -1,0 +1,68 @@
+import { updateHold } from '@/domain/edits/holds';
+import { updateLabel } from '@/domain/edits/labels';
+import { updateProtection } from '@/domain/edits/protection';
+import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import {
+  findTargetIndex,
+  toTouchTarget,
+  type TouchTarget,
+  type WallTouch,
+} from '@/domain/snapping';
+import { countCodePoints } from '@/domain/text';
+import type { Climb, Hold, Point, Protection, TextLabel } from '@/domain/types';
+import { describeHold, describeProtection } from '@/strings/describeMove';
+
+/** As a fraction of the font size. Close enough for a touch target. */
+const AVERAGE_CHARACTER_WIDTH = 0.55;
+
+export type Annotation =
+  | { kind: 'hold'; item: Hold }
+  | { kind: 'protection'; item: Protection }
+  | { kind: 'label'; item: TextLabel };
+
+export interface AnnotationKey {
+  kind: Annotation['kind'];
+  id: string;
+}
+
+/** From the bottom of the wall to the top. */
+export function listAnnotations({ holds, protection, labels }: Climb): Annotation[] {
+  return [
+    ...holds.map((item): Annotation => ({ kind: 'hold', item })),
+    ...protection.map((item): Annotation => ({ kind: 'protection', item })),
+    ...labels.map((item): Annotation => ({ kind: 'label', item })),
+  ].sort((a, b) => b.item.y - a.item.y);
+}
+
+export function getAnnotationKey({ kind, item }: Annotation): AnnotationKey {
+  return { kind, id: item.id };
+}
+
+export function getAnnotationTarget(climb: Climb, { kind, item }: Annotation): TouchTarget {
+  const target = toTouchTarget(climb, item);
+  if (kind !== 'label') return target;
+  const pixelFontSize = (item.fontSize / 1000) * climb.photoWidth;
+  const halfLength =
+    ((countCodePoints(item.text) - 1) * AVERAGE_CHARACTER_WIDTH * pixelFontSize) / 2;
+  return { ...target, radius: pixelFontSize * 0.6, halfLength };
+}
+
+export function findAnnotationAt(
+  climb: Climb,
+  annotations: Annotation[],
+  touch: WallTouch,
+): Annotation | undefined {
+  const targets = annotations.map((annotation) => getAnnotationTarget(climb, annotation));
+  const pixelPoint = toPixelPoint(touch.point, getCanvasSize(climb));
+  return annotations[findTargetIndex(targets, pixelPoint, touch.pixelsPerPoint)];
+}
+
+export function moveAnnotation(climb: Climb, { kind, item }: Annotation, point: Point): Climb {
+  const updateItem = { hold: updateHold, protection: updateProtection, label: updateLabel }[kind];
+  return updateItem(climb, item.id, point);
+}
+
+export function describeAnnotation(climb: Climb, { kind, item }: Annotation): string {
+  if (kind === 'hold') return describeHold(item);
+  return kind === 'protection' ? describeProtection(climb, item) : item.text;
+}

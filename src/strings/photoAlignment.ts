@@ -1,0 +1,28 @@
+import { formatCount } from './formatCount';
+
+export const photoAlignment = {
+  replacePhoto: 'Replace Photo',
+  sheetMessage: 'Holds and moves stay on the rock.',
+  cropAndRotate: 'Crop and rotate',
+  alignTitle: 'Line Up the Photos',
+  oldPhoto: 'Old',
+  newPhoto: 'New',
+  oldPhotoStep: 'Old: put the points on spots you recognise',
+  newPhotoStep: 'New: drag each point to the same spot',
+  anotherAngle: 'Taken from another angle?',
+  apply: 'Apply',
+  problems: {
+    tooClose: 'Move the points further apart.',
+    collinear: 'Three points are almost in a line. Spread them out.',
+    crossed: 'The points cross. Check that the numbers match.',
+  },
+  allOnPhoto: 'All marks land on the photo. Pinch to zoom.',
+  outsidePhoto: (count: number): string =>
+    `${formatCount(count, 'mark falls', 'marks fall')} outside and will move to the edge.`,
+  clampedWarning: (count: number): string =>
+    `${formatCount(count, 'mark was', 'marks were')} outside the photo and moved to its edge.`,
+  cropTitle: 'Crop and Rotate',
+  cropHint: 'Drag the corners to crop.',
+  rotateLeft: 'Rotate left',
+  rotateRight: 'Rotate right',
+};
