@@ -1,6 +1,7 @@
 export const betaEditor = {
-  tools: { move: 'Edit move', note: 'Note', figure: 'Figure', play: 'Play' },
+  tools: { move: 'Edit move', note: 'Note', clip: 'Clip', figure: 'Figure', play: 'Play' },
   hints: {
+    clip: (moveNumber: number): string => `Tap the piece that you clip in move ${moveNumber}.`,
     placeLimb: (limbName: string): string =>
       `Tap a hold or bare rock for the ${limbName.toLowerCase()}.`,
     editOrAdd: (limbName: string): string =>
@@ -16,6 +17,13 @@ export const betaEditor = {
   insertAfter: 'Insert move after',
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',
+  startSection: 'Start a section here',
+  renameSection: 'Rename section',
+  removeSection: 'Remove section name',
+  sectionTitle: (moveNumber: number): string => `Section from move ${moveNumber}`,
+  sectionName: 'Section name',
+  sectionNamePlaceholder: 'Crux',
+  removeClip: 'Remove clip',
   newBetaFromHere: 'New beta from here',
   betaCopied: (moveNumber: number): string =>
     `Copied up to move ${moveNumber}. Now try another finish.`,

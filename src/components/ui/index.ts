@@ -4,6 +4,7 @@ export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Dialog, DialogButtons } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { FallBadge } from './FallBadge';
 export { GradeBadge } from './GradeBadge';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

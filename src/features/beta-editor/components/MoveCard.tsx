@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { MoveNumber, Text } from '@/components/ui';
+import { FallBadge, Icon, MoveNumber, Text } from '@/components/ui';
 import { LIMBS } from '@/domain/types';
 import { radii, type Theme, useStyles } from '@/theme';
 
@@ -29,7 +29,11 @@ export function MoveCard({ moveIndex, isSelected, ...item }: MoveCardProps): Rea
             isReleased={item[limb] === 'released'}
           />
         ))}
+        {item.hasClip && changedLimbs.length < 3 && (
+          <Icon name="link" size={16} color="warningText" />
+        )}
       </View>
+      <FallBadge fallCount={item.fallCount} style={styles.fallBadge} />
       <Text variant="badge" color={item.techniqueName ? 'accentText' : 'mutedText'} isCompact>
         {item.techniqueName ?? item.description}
       </Text>
@@ -51,5 +55,6 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.inset,
     },
     selected: { borderColor: colors.accent },
+    fallBadge: { position: 'absolute', top: 1, right: 1 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   });

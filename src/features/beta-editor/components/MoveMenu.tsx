@@ -14,10 +14,17 @@ interface MoveMenuProps {
   beta: Beta;
   moveIndex: number;
   actions: MoveActions;
+  onNameSection: () => void;
   onClose: () => void;
 }
 
-export function MoveMenu({ beta, moveIndex, actions, onClose }: MoveMenuProps): ReactElement {
+export function MoveMenu({
+  beta,
+  moveIndex,
+  actions,
+  onNameSection,
+  onClose,
+}: MoveMenuProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const addBeta = useAddBeta();
   const { showToast } = useToast();
@@ -28,6 +35,29 @@ export function MoveMenu({ beta, moveIndex, actions, onClose }: MoveMenuProps): 
     if (!betaId) return;
     navigation.replace('BetaEditor', { betaId });
     showToast(betaEditor.betaCopied(moveIndex + 1));
+  }
+
+  const { sectionName, protectionId } = beta.moves[moveIndex];
+  const routeActions: MenuAction[] = [
+    {
+      icon: 'bookmark-outline',
+      label: sectionName ? betaEditor.renameSection : betaEditor.startSection,
+      onPress: onNameSection,
+    },
+  ];
+  if (sectionName) {
+    routeActions.push({
+      icon: 'remove-circle-outline',
+      label: betaEditor.removeSection,
+      onPress: () => actions.updateMove({ sectionName: null }),
+    });
+  }
+  if (protectionId) {
+    routeActions.push({
+      icon: 'unlink-outline',
+      label: betaEditor.removeClip,
+      onPress: () => actions.updateMove({ protectionId: null }),
+    });
   }
 
   const menuActions: MenuAction[] = [
@@ -54,6 +84,7 @@ export function MoveMenu({ beta, moveIndex, actions, onClose }: MoveMenuProps): 
       disabled: moveIndex === beta.moves.length - 1,
       onPress: () => actions.reorderMove(moveIndex, moveIndex + 1),
     },
+    ...routeActions,
     { icon: 'git-branch-outline', label: betaEditor.newBetaFromHere, onPress: copyBetaUpToMove },
     {
       icon: 'trash-outline',

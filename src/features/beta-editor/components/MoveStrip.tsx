@@ -17,6 +17,7 @@ import { buildStripItem } from '../rules/stripItems';
 import {
   clampScrollOffset,
   getDropIndex,
+  SECTION_HEADING_HEIGHT,
   STRIP_HEIGHT,
   STRIP_ITEM_WIDTH,
 } from '../rules/stripLayout';
@@ -42,6 +43,7 @@ export function MoveStrip({
   const [stripWidth, setStripWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const moveCount = beta.moves.length;
+  const hasSections = beta.moves.some(({ sectionName }) => sectionName !== null);
 
   const scrollTo = useCallback(
     (offset: number, animated: boolean) =>
@@ -73,7 +75,7 @@ export function MoveStrip({
   return (
     <View style={styles.row}>
       <View
-        style={styles.strip}
+        style={[styles.strip, hasSections && styles.stripWithSections]}
         onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
       >
         <FlashList
@@ -86,6 +88,7 @@ export function MoveStrip({
               {...buildStripItem(climb, beta, poses, index)}
               moveIndex={index}
               isSelected={index === selectedIndex}
+              hasSectionHeading={hasSections}
               dragDistance={dragDistance}
               onSelect={actions.selectMove}
               onDragStart={startDrag}
@@ -124,8 +127,10 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.xs, paddingLeft: 6, paddingRight: spacing.sm },
     strip: { flex: 1, height: STRIP_HEIGHT },
+    stripWithSections: { height: STRIP_HEIGHT + SECTION_HEADING_HEIGHT },
     dropSlot: {
       position: 'absolute',
+      bottom: 0,
       width: STRIP_ITEM_WIDTH,
       height: STRIP_HEIGHT,
       borderRadius: radii.md,
@@ -134,5 +139,11 @@ const createStyles = ({ colors }: Theme) =>
       pointerEvents: 'none',
     },
     draggedCard: { position: 'absolute', top: -STRIP_HEIGHT * 0.7, pointerEvents: 'none' },
-    addButton: { borderRadius: radii.md, borderWidth: 1.5, borderColor: colors.border },
+    addButton: {
+      alignSelf: 'flex-end',
+      height: STRIP_HEIGHT,
+      borderRadius: radii.md,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+    },
   });

@@ -5,13 +5,15 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Touchable } from '@/components/ui';
-import { strings } from '@/strings';
 
 import { MoveCard, type MoveCardProps } from './MoveCard';
+import { SectionHeading } from './SectionHeading';
+import { getStripItemLabel } from '../rules/stripItems';
 
 const LONG_PRESS_MS = 300;
 
 interface MoveStripItemProps extends MoveCardProps {
+  hasSectionHeading: boolean;
   dragDistance: SharedValue<number>;
   onSelect: (moveIndex: number) => void;
   onDragStart: (moveIndex: number) => void;
@@ -20,16 +22,14 @@ interface MoveStripItemProps extends MoveCardProps {
 
 /** A tap selects the move, and a long press starts to drag it. */
 export const MoveStripItem = memo(function MoveStripItem({
+  hasSectionHeading,
   dragDistance,
   onSelect,
   onDragStart,
   onDragEnd,
   ...cardProps
 }: MoveStripItemProps): ReactElement {
-  const { moveIndex, isSelected, description, techniqueName } = cardProps;
-  const label = [`${strings.climbing.moveNumber(moveIndex + 1)}: ${description}`, techniqueName]
-    .filter(Boolean)
-    .join(', ');
+  const { moveIndex, isSelected, sectionName } = cardProps;
 
   const dragGesture = Gesture.Pan()
     .withTestId(`move-drag-${moveIndex}`)
@@ -47,10 +47,11 @@ export const MoveStripItem = memo(function MoveStripItem({
       <View collapsable={false}>
         <Touchable
           role="radio"
-          aria-label={label}
+          aria-label={getStripItemLabel(moveIndex, cardProps)}
           aria-checked={isSelected}
           onPress={() => onSelect(moveIndex)}
         >
+          {hasSectionHeading && <SectionHeading sectionName={sectionName} />}
           <MoveCard {...cardProps} />
         </Touchable>
       </View>

@@ -2,6 +2,7 @@ import { clamp } from '@/domain/geometry';
 
 export const STRIP_ITEM_WIDTH = 114;
 export const STRIP_HEIGHT = 52;
+export const SECTION_HEADING_HEIGHT = 15;
 
 /** The index at which a dragged item lands. `contentX` is its left edge in the list's content. */
 export function getDropIndex(contentX: number, moveCount: number): number {

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Move } from '@/domain/types';
+import { ToolButton } from '@/features/editor-shell';
+import type { AppNavigation } from '@/routeTypes';
+import { strings } from '@/strings';
+
+/** What the editor is doing besides placing limbs. */
+export type BetaTool = 'menu' | 'section' | 'note' | 'clip' | 'skeleton';
+
+interface BetaToolsProps {
+  betaId: string;
+  move: Move;
+  canClip: boolean;
+  activeTool: BetaTool | null;
+  onSelectTool: (tool: BetaTool | null) => void;
+}
+
+export function BetaTools({
+  betaId,
+  move,
+  canClip,
+  activeTool,
+  onSelectTool,
+}: BetaToolsProps): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const { tools } = strings.betaEditor;
+  const toggleTool = (tool: BetaTool): void => onSelectTool(tool === activeTool ? null : tool);
+
+  return (
+    <>
+      <ToolButton
+        icon="ellipsis-horizontal-circle-outline"
+        label={tools.move}
+        onPress={() => toggleTool('menu')}
+      />
+      <ToolButton
+        icon={move.note ? 'document-text' : 'document-text-outline'}
+        label={tools.note}
+        onPress={() => toggleTool('note')}
+      />
+      {canClip && (
+        <ToolButton
+          icon="link-outline"
+          label={tools.clip}
+          isSelected={activeTool === 'clip'}
+          onPress={() => toggleTool('clip')}
+        />
+      )}
+      <ToolButton icon="body-outline" label={tools.figure} onPress={() => toggleTool('skeleton')} />
+      <ToolButton
+        isAccented
+        icon="play"
+        label={tools.play}
+        onPress={() => navigation.navigate('Playback', { betaId })}
+      />
+    </>
+  );
+}
