@@ -1,1 +1,79 @@
-export const betaFile = {};
+import { formatCount } from './formatCount';
+
+const ASK_AGAIN = 'Ask for it to be sent again.';
+
+export const betaFile = {
+  importFile: 'Import a .beta file',
+  importTitle: 'Import',
+  import: 'Import',
+  reading: 'Reading the file…',
+  importing: 'Importing…',
+  imported: (name: string): string => `Imported “${name}”`,
+  chooseAnother: 'Choose another file',
+  mediaCount: (count: number): string => formatCount(count, 'media item'),
+  missingMedia: (count: number): string =>
+    count === 1
+      ? '1 media item is missing from the file, and will show as a placeholder.'
+      : `${count} media items are missing from the file, and will show as placeholders.`,
+  missingWallPhoto:
+    'The wall photo is missing from the file. The marks show on a grid until you use Replace Photo.',
+
+  alreadyExists: 'You already have this climb',
+  keepBoth: 'Keep both',
+  replace: 'Replace',
+  replaceDiscards: (name: string, contents: string, editDate: string): string =>
+    `Replace discards your “${name}” (${contents}) and its notes. Last edited: ${editDate}.`,
+  attemptsKept: 'Your attempts are kept.',
+  attemptsDiscarded: (count: number): string =>
+    `You also lose ${formatCount(count, 'logged attempt')}.`,
+
+  importingFile: (fileNumber: number, fileCount: number): string =>
+    `Importing file ${fileNumber} of ${fileCount}…`,
+  batchSummary: (addedCount: number, skippedCount: number, refusedCount: number): string =>
+    `${addedCount} added, ${skippedCount} skipped, ${refusedCount} refused`,
+  batchStopped: (count: number): string => `Stopped with ${formatCount(count, 'file')} to go.`,
+  skippedHint: 'To replace a climb or keep both, import its file on its own.',
+  results: { added: 'Added', skipped: 'Skipped: you already have it' },
+  unnamedFile: 'Unnamed file',
+
+  shareTitle: 'Share climb',
+  shareHint: 'Friends open the file in Chalkline and get the wall, betas, notes and media.',
+  attemptsNotShared: 'Your attempts stay on this phone.',
+  shareFile: (size: string): string => `Share file (${size})`,
+  withVideos: (size: string): string => `Share with videos (${size})`,
+  withoutVideos: (size: string): string => `Share without videos (${size})`,
+  tooLarge: (size: string): string => `At ${size}, this climb is too big for one file.`,
+  tooLargeWithVideos: (size: string): string =>
+    `With its videos this climb is ${size}, too big for one file. You can leave them out.`,
+  preparing: 'Preparing the file…',
+
+  unreadableTitle: 'This file could not be read',
+  updateTitle: 'Update the app to open this file',
+  freeSpace: 'Free up some space on this phone, then try again.',
+  openFailed: 'It could not be opened. Save it to this phone, then try again.',
+  fileProblems: {
+    notZip: 'It is not a .beta file, which is a zip archive.',
+    truncated: `Its end is cut off. ${ASK_AGAIN}`,
+    damaged: `The archive is damaged. ${ASK_AGAIN}`,
+    crcMismatch: `Part of it is damaged: its checksum is wrong. ${ASK_AGAIN}`,
+    sizeMismatch: `Part of it is not the size that it claims to be. ${ASK_AGAIN}`,
+    encrypted: 'It is locked with a password. Zip it again without one.',
+    compressionUnsupported:
+      'It uses an unusual kind of compression. Zip it again with the standard one.',
+    manifestMissing: 'There is no climb in it: manifest.json is missing.',
+    manifestAmbiguous: 'It holds more than one manifest.json. Zip each climb on its own.',
+    manifestTooLarge: 'Its manifest.json is over 16 MB.',
+    manifestNotJson: 'Its manifest.json is not valid JSON in UTF-8.',
+    formatUnknown: 'It is in another app’s format.',
+    versionTooNew: 'It was made by a newer version of Chalkline.',
+    mediaTooLarge: 'A video or other media file in it is over 200 MB.',
+  },
+  fieldProblems: {
+    invalidValue: (field: string): string => `A value is missing or out of range: ${field}.`,
+    invalidLink: (field: string): string => `A link is not an http or https address: ${field}.`,
+    duplicateKey: (field: string): string =>
+      `It has a duplicate where each must be unique: ${field}.`,
+    danglingReference: (field: string): string =>
+      `It refers to something that is not in the file: ${field}.`,
+  },
+};

@@ -8,7 +8,7 @@ function getUri(path: string): string {
     : Paths.join(Paths.document, path);
 }
 
-function prepareOutputFile(path: string): File {
+export function prepareOutputFile(path: string): File {
   const file = new File(getUri(path));
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

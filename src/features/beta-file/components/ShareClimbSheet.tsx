@@ -1,3 +1,61 @@
-export function ShareClimbSheet(_props: { onClose: () => void }): null {
-  return null;
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Sheet, TaskProgress, Text, useLongTask } from '@/components/ui';
+import { useClimbActions, useOpenClimb, useServices, useToast } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import { ShareOptions } from './ShareOptions';
+import { listAttempts } from '../rules/conflictResolution';
+import { planSharing, type SharePlans } from '../services/planSharing';
+import { type BetaFilePlan, writeBetaFile } from '../services/writeBetaFile';
+
+/** Android's share sheet lists few apps for a MIME type that they do not know. */
+const SHARED_MIME_TYPE = 'application/octet-stream';
+
+/** Shares the open climb as a `.beta` file. */
+export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const services = useServices();
+  const climb = useOpenClimb();
+  const { flushEdits } = useClimbActions();
+  const { reportError } = useToast();
+  const task = useLongTask();
+  const [plans, setPlans] = useState<SharePlans | null>(null);
+
+  const handleError = useEffectEvent((error: unknown) => {
+    reportError(error);
+    onClose();
+  });
+  useEffect(() => {
+    let isCurrent = true;
+    flushEdits()
+      .then(() => planSharing(services.files, climb))
+      .then((nextPlans) => isCurrent && setPlans(nextPlans))
+      .catch((error: unknown) => handleError(error));
+    return () => {
+      isCurrent = false;
+    };
+  }, [flushEdits, services, climb]);
+
+  function shareFile(plan: BetaFilePlan): Promise<void> {
+    return task.runTask(async (context) => {
+      const path = await writeBetaFile(services, plan, context);
+      onClose();
+      // The receiving app reads the file later, so it stays until the next start.
+      await services.sharing.shareFile(path, SHARED_MIME_TYPE);
+    });
+  }
+
+  const text = strings.betaFile;
+  return (
+    <Sheet title={text.shareTitle} onClose={onClose}>
+      <Text variant="secondary" color="mutedText">
+        {text.shareHint}
+        {listAttempts(climb).length > 0 && ` ${text.attemptsNotShared}`}
+      </Text>
+      {!plans && <ActivityIndicator aria-label={strings.common.loading} />}
+      {plans && !task.isRunning && <ShareOptions plans={plans} onShare={shareFile} />}
+      {task.isRunning && <TaskProgress label={text.preparing} task={task} />}
+    </Sheet>
+  );
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { BrandMark, Button, ConfirmDialog, EmptyState, IconButton, Screen } from '@/components/ui';
 import type { ClimbSummary } from '@/domain/types';
+import { usePickBetaFiles } from '@/features/beta-file';
 import type { ScreenProps } from '@/routeTypes';
 import { useClimbActions, useRuntime, useToast } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';
@@ -31,6 +32,7 @@ export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): React
     [showClimb, reportError],
   );
   const startNewClimb = (): void => navigation.navigate('NewClimb');
+  const pickFiles = usePickBetaFiles((sourceFiles) => navigation.push('Import', { sourceFiles }));
 
   return (
     <Screen
@@ -40,6 +42,24 @@ export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): React
           <BrandMark size={24} />
         </View>
       }
+      headerRight={
+        <>
+          {summaries.length > 0 && (
+            <IconButton
+              variant="header"
+              icon="download-outline"
+              label={strings.betaFile.importFile}
+              onPress={pickFiles}
+            />
+          )}
+          <IconButton
+            variant="header"
+            icon="settings-outline"
+            label={strings.settings.title}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
     >
       {summaries.length === 0 ? (
         <EmptyState
@@ -48,6 +68,12 @@ export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): React
           message={strings.climbList.emptyMessage}
         >
           <Button icon="add" label={strings.climbList.createClimb} onPress={startNewClimb} />
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={strings.betaFile.importFile}
+            onPress={pickFiles}
+          />
         </EmptyState>
       ) : (
         <View style={styles.list}>

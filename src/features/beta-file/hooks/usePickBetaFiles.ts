@@ -1,0 +1,15 @@
+import { useAsyncAction } from '@/components/ui';
+import type { SourceFile } from '@/services/TransferServices';
+import { useServices } from '@/store/hooks';
+
+/** Returns a function that opens the system's file picker. `onPick` is not called on cancel. */
+export function usePickBetaFiles(onPick: (sourceFiles: SourceFile[]) => void): () => Promise<void> {
+  const { documentPicker } = useServices();
+  const { runAction } = useAsyncAction();
+
+  return () =>
+    runAction(async () => {
+      const sourceFiles = await documentPicker.pickFiles();
+      if (sourceFiles.length > 0) onPick(sourceFiles);
+    });
+}

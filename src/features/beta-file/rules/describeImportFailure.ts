@@ -1,0 +1,27 @@
+import { isStorageFullError } from '@/domain/errors';
+import { strings } from '@/strings';
+import { getErrorMessage } from '@/strings/getErrorMessage';
+
+import { BetaFileError, type BetaFileProblem } from './BetaFileError';
+
+export interface ImportFailure {
+  title: string;
+  /** Names the cause. */
+  message: string;
+}
+
+function describeProblem(problem: BetaFileProblem): string {
+  if ('limitName' in problem) return strings.errors.byLimit[problem.limitName];
+  if ('field' in problem) return strings.betaFile.fieldProblems[problem.code](problem.field);
+  return strings.betaFile.fileProblems[problem.code];
+}
+
+export function describeImportFailure(error: unknown): ImportFailure {
+  const text = strings.betaFile;
+  if (isStorageFullError(error)) return { title: getErrorMessage(error), message: text.freeSpace };
+  if (!(error instanceof BetaFileError)) {
+    return { title: text.unreadableTitle, message: getErrorMessage(error, text.openFailed) };
+  }
+  const title = error.problem.code === 'versionTooNew' ? text.updateTitle : text.unreadableTitle;
+  return { title, message: describeProblem(error.problem) };
+}

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+
+import { LIMITS, SKELETON_SCALE_RANGE, TEXT_LIMITS } from '@/domain/limits';
+import { countCodePoints } from '@/domain/text';
+import {
+  DISCIPLINES,
+  HOLD_TYPES,
+  LIMBS,
+  MEDIA_KINDS,
+  PROTECTION_KINDS,
+  TECHNIQUES,
+} from '@/domain/types';
+
+export const FORMAT_NAME = 'beta';
+export const FORMAT_VERSION = 1;
+export const MANIFEST_NAME = 'manifest.json';
+export const MAX_MANIFEST_BYTES = 16 * 2 ** 20;
+
+const MAX_CANVAS_SIDE = 65_535;
+const MAX_VOICE_NOTE_MS = 120_000;
+
+// SQLite's bindings end a string at a NUL, and UTF-8 has no encoding for a lone surrogate.
+const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
+
+const id = z.string().regex(/^[^\0\ud800-\udfff]{1,200}$/u);
+const text = z.string().overwrite((value) => value.replace(UNSTORABLE_PATTERN, '\ufffd'));
+const index = z.int().min(0);
+const fraction = z.number().min(0).max(1);
+const point = z.object({ x: fraction, y: fraction });
+const annotation = point.extend({ id, climbId: id });
+
+// The list sorts timestamps as text, so they have to be in UTC.
+const timestamp = z.iso
+  .datetime({ offset: true })
+  .transform((value) => (value.endsWith('Z') ? value : new Date(value).toISOString()));
+
+function limitText(maxLength: number): z.ZodString {
+  // A code point takes at most two UTF-16 units, so a longer string need not be counted.
+  return text.refine(
+    (value) =>
+      value.length <= maxLength ||
+      (value.length <= 2 * maxLength && countCodePoints(value) <= maxLength),
+  );
+}
+
+const climbFields = z.object({
+  id,
+  name: limitText(TEXT_LIMITS.climbName).min(1),
+  discipline: z.enum(DISCIPLINES),
+  grade: limitText(TEXT_LIMITS.grade),
+  location: text,
+  photoWidth: z.int().min(1).max(MAX_CANVAS_SIDE),
+  photoHeight: z.int().min(1).max(MAX_CANVAS_SIDE),
+  approachNotes: text,
+  conditionsNotes: text,
+  skeletonScale: z.number().min(SKELETON_SCALE_RANGE.min).max(SKELETON_SCALE_RANGE.max).default(1),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+
+export const climbSchema = z.discriminatedUnion('canvasType', [
+  climbFields.extend({ canvasType: z.literal('photo'), photoUri: z.string().min(1) }),
+  climbFields.extend({ canvasType: z.literal('blank'), photoUri: z.null().default(null) }),
+]);
+
+const referencePoints = z.union([z.tuple([point, point]), z.tuple([point, point, point, point])]);
+
+export const alignmentSchema = z
+  .object({ fromPoints: referencePoints, toPoints: referencePoints })
+  .refine(({ fromPoints, toPoints }) => fromPoints.length === toPoints.length)
+  .nullable()
+  .default(null);
+
+const limbKey = z.object({ moveId: id, limb: z.enum(LIMBS) });
+
+export const ROW_SCHEMAS = {
+  holds: annotation.extend({
+    type: z.enum(HOLD_TYPES),
+    size: z.number().positive().max(1),
+    rotation: z.number().min(-360).max(360),
+    label: text,
+  }),
+  protection: annotation.extend({ kind: z.enum(PROTECTION_KINDS), note: text }),
+  labels: annotation.extend({
+    text: limitText(TEXT_LIMITS.labelText).min(1),
+    fontSize: z.int().min(1).max(1000),
+  }),
+  betas: z.object({
+    id,
+    climbId: id,
+    name: limitText(TEXT_LIMITS.betaName).min(1),
+    order: index,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  }),
+  moves: z.object({
+    id,
+    betaId: id,
+    index,
+    technique: z.enum(TECHNIQUES).nullable().default(null),
+    note: limitText(TEXT_LIMITS.moveNote),
+    sectionName: limitText(TEXT_LIMITS.sectionName).min(1).nullable().default(null),
+    protectionId: id.nullable().default(null),
+  }),
+  limbs: z.discriminatedUnion('state', [
+    limbKey.extend({ state: z.literal('onHold'), holdId: id }),
+    limbKey.extend({ state: z.literal('freePoint'), ...point.shape }),
+    limbKey.extend({ state: z.literal('released') }),
+    limbKey.extend({ state: z.literal('unset') }),
+  ]),
+  media: z
+    .object({
+      id,
+      ownerType: z.enum(['climb', 'hold']),
+      ownerId: id,
+      kind: z.enum(MEDIA_KINDS),
+      uri: text.min(1),
+      durationMs: z.int().min(0).nullable().default(null),
+      title: text,
+      createdAt: timestamp,
+    })
+    .refine(({ kind, durationMs }) => kind !== 'voice' || (durationMs ?? 0) <= MAX_VOICE_NOTE_MS, {
+      path: ['durationMs'],
+    }),
+  attempts: z.object({
+    id,
+    betaId: id,
+    index,
+    outcome: z.enum(['sent', 'fell']),
+    moveId: id.nullable().default(null),
+    deletedMoveIndex: index.lt(LIMITS.moveCount).nullable().default(null),
+    note: limitText(TEXT_LIMITS.attemptNote),
+    createdAt: timestamp,
+  }),
+};
+
+export type TableName = keyof typeof ROW_SCHEMAS;
+
+/** Every value is in range, but keys and references are not checked yet. */
+export type Manifest = { [Name in TableName]: z.output<(typeof ROW_SCHEMAS)[Name]>[] } & {
+  climb: z.output<typeof climbSchema>;
+  photoAlignment: z.output<typeof alignmentSchema>;
+};

@@ -1,0 +1,49 @@
+import { assertNotCancelled, TaskCancelledError, type TaskContext } from '@/services/longTask';
+import type { SourceFile } from '@/services/TransferServices';
+import { createStagingPath } from '@/storage/mediaFiles';
+import type { AppRuntime } from '@/store/appRuntime';
+
+import { getStepContext } from './getStepContext';
+import { importClimb } from './importClimb';
+import { stageArchive } from './stageArchive';
+
+export type ImportResult =
+  | { status: 'added' | 'skipped'; climbId: string; climbName: string }
+  | { status: 'refused'; sourceFile: SourceFile; error: unknown };
+
+/** Imports a file with no preview. A climb that is already stored is skipped. */
+export async function importFile(
+  runtime: AppRuntime,
+  sourceFile: SourceFile,
+  context: TaskContext,
+): Promise<ImportResult> {
+  const { services, repository } = runtime;
+  const stagingDirectory = createStagingPath(services);
+  try {
+    const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
+    const { id: climbId, name: climbName } = archive.climb;
+    if (await repository.loadClimb(climbId)) return { status: 'skipped', climbId, climbName };
+    await importClimb(runtime, archive, 'duplicate', context);
+    return { status: 'added', climbId, climbName };
+  } catch (error) {
+    if (error instanceof TaskCancelledError) throw error;
+    return { status: 'refused', sourceFile, error };
+  } finally {
+    await services.files.removePath(stagingDirectory);
+  }
+}
+
+/** Each file is its own transaction, so cancelling keeps the climbs reported so far. */
+export async function importBatch(
+  runtime: AppRuntime,
+  sourceFiles: SourceFile[],
+  onResult: (result: ImportResult) => void,
+  context: TaskContext,
+): Promise<void> {
+  for (const [index, sourceFile] of sourceFiles.entries()) {
+    assertNotCancelled(context.signal);
+    const stepContext = getStepContext(context, index, sourceFiles.length);
+    onResult(await importFile(runtime, sourceFile, stepContext));
+    stepContext.onProgress(1);
+  }
+}

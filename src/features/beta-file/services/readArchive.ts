@@ -1,0 +1,63 @@
+import type { Climb } from '@/domain/types';
+import type { FileReadHandle } from '@/services/FileStore';
+import type { Checkpoint } from '@/services/longTask';
+
+import { BetaFileError } from '../rules/BetaFileError';
+import { listClimbFiles } from '../rules/climbFiles';
+import { indexEntries } from '../rules/indexEntries';
+import { MAX_MANIFEST_BYTES } from '../rules/manifestSchema';
+import { manifestToClimb } from '../rules/manifestToClimb';
+import { parseManifest } from '../rules/parseManifest';
+import { readZipDirectory, type ZipEntry } from '../zip/readZipDirectory';
+import { readDataOffset, readZipEntry } from '../zip/readZipEntry';
+
+const MAX_MEDIA_BYTES = 200 * 2 ** 20;
+
+export interface ArchiveContent {
+  /** Its file paths are the manifest's, and must never reach the FileStore. */
+  climb: Climb;
+  /** By the manifest's path. A missing file has no entry. */
+  mediaEntries: Map<string, ZipEntry>;
+}
+
+async function readManifestBytes(
+  file: FileReadHandle,
+  entry: ZipEntry,
+  checkpoint: Checkpoint,
+): Promise<Uint8Array> {
+  if (entry.size > MAX_MANIFEST_BYTES) throw new BetaFileError({ code: 'manifestTooLarge' });
+  const bytes = new Uint8Array(entry.size);
+  await readZipEntry(file, entry, (offset, chunk) => {
+    bytes.set(chunk, offset);
+    return checkpoint(0);
+  });
+  return bytes;
+}
+
+/** Validates all of a `.beta` file but the content of its media. Throws a BetaFileError. */
+export async function readArchive(
+  file: FileReadHandle,
+  createId: () => string,
+  checkpoint: Checkpoint,
+): Promise<ArchiveContent> {
+  const entries = await readZipDirectory(file);
+  const { manifestEntry, findEntry } = indexEntries(entries);
+  const manifest = parseManifest(await readManifestBytes(file, manifestEntry, checkpoint));
+  await checkpoint(0);
+  const climb = manifestToClimb(manifest, createId);
+
+  const mediaEntries = new Map<string, ZipEntry>();
+  for (const { path } of listClimbFiles(climb)) {
+    const entry = findEntry(path);
+    if (!entry) continue;
+    if (entry.size > MAX_MEDIA_BYTES) throw new BetaFileError({ code: 'mediaTooLarge' });
+    mediaEntries.set(path, entry);
+  }
+
+  // Unused entries too: one with a damaged name would otherwise pass for a missing file.
+  for (const entry of entries) {
+    await readDataOffset(file, entry);
+    await checkpoint(0);
+  }
+  return { climb, mediaEntries };
+}

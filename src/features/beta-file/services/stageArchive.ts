@@ -1,0 +1,22 @@
+import type { AppServices } from '@/services/AppServices';
+import { createCheckpoint, type TaskContext } from '@/services/longTask';
+import type { SourceFile } from '@/services/TransferServices';
+
+import type { StagedArchive } from './extractFiles';
+import { readArchive } from './readArchive';
+import { withFile } from '../zip/fileHandles';
+
+/** Copies the file into `stagingDirectory`, which the caller removes, and validates it. */
+export async function stageArchive(
+  { stageSourceFile, files, createId }: AppServices,
+  sourceFile: SourceFile,
+  stagingDirectory: string,
+  context: TaskContext,
+): Promise<StagedArchive> {
+  const archivePath = `${stagingDirectory}/archive.zip`;
+  await stageSourceFile(sourceFile, archivePath);
+  const content = await withFile(files.openForReading(archivePath), (file) =>
+    readArchive(file, createId, createCheckpoint(context)),
+  );
+  return { ...content, archivePath };
+}

@@ -1,0 +1,22 @@
+import type { FileReadHandle, FileWriteHandle } from '@/services/FileStore';
+
+/** Runs `task` on the file and closes it, whatever the outcome. */
+export async function withFile<Handle extends FileReadHandle | FileWriteHandle, Result>(
+  pendingFile: Promise<Handle>,
+  task: (file: Handle) => Promise<Result>,
+): Promise<Result> {
+  const file = await pendingFile;
+  try {
+    return await task(file);
+  } finally {
+    await file.close();
+  }
+}
+
+export async function openBytes(bytes: Uint8Array): Promise<FileReadHandle> {
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+    close: async () => undefined,
+  };
+}
