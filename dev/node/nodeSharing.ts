@@ -1,14 +1,23 @@
 import { basename } from 'node:path';
 
 import type { FileStore } from '@/services/FileStore';
-import type { OutputDirectory, Sharing } from '@/services/Sharing';
+import { getNumberedName, type OutputDirectory, type Sharing } from '@/services/Sharing';
 
 /** Shared files are copied to `external/shared`, and the picked directory is `external/saved`. */
 export function createNodeSharing(files: FileStore): Sharing {
+  async function getUnusedPath(directory: string, name: string): Promise<string> {
+    const takenPaths = await files.listDirectory(directory);
+    for (let copyNumber = 1; ; copyNumber += 1) {
+      const path = `${directory}/${getNumberedName(name, copyNumber)}`;
+      if (!takenPaths.includes(path)) return path;
+    }
+  }
+
   function toOutputDirectory(directory: string): OutputDirectory {
     return {
-      saveFile: (path) => files.copyFile(path, `${directory}/${basename(path)}`),
-      createSubdirectory: async (name) => toOutputDirectory(`${directory}/${name}`),
+      saveFile: async (path) =>
+        files.copyFile(path, await getUnusedPath(directory, basename(path))),
+      createSubdirectory: async (name) => toOutputDirectory(await getUnusedPath(directory, name)),
     };
   }
   return {

@@ -11,3 +11,8 @@ export interface Sharing {
   /** Null if the user cancels. */
   pickDirectory(): Promise<OutputDirectory | null>;
 }
+
+/** "Arete.beta" for `copyNumber` 1, then "Arete (2).beta". */
+export function getNumberedName(name: string, copyNumber: number): string {
+  return copyNumber === 1 ? name : name.replace(/(\.[^.]+)?$/, ` (${copyNumber})$1`);
+}

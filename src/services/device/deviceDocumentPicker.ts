@@ -10,7 +10,6 @@ export const deviceDocumentPicker: DocumentPicker = {
       multiple: true,
       // Android would copy on the UI thread.
       copyToCacheDirectory: false,
-      base64: false,
     });
     return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
   },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { type LongTask, useLongTask } from '@/components/ui';
-import type { AppNavigation } from '@/routeTypes';
+import type { AppNavigation, RouteParameters } from '@/routeTypes';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/TransferServices';
 import { createStagingPath } from '@/storage/mediaFiles';
@@ -14,6 +14,9 @@ import { BetaFileError } from '../rules/BetaFileError';
 import type { ConflictResolution } from '../rules/conflictResolution';
 import { importClimb } from '../services/importClimb';
 import { type ImportPreview, previewImport } from '../services/previewImport';
+
+/** Showing the imported climb would close these, and drop what was typed in them. */
+const FORM_SCREENS: (keyof RouteParameters)[] = ['NewClimb', 'EditClimb'];
 
 type ImportState =
   | { status: 'reading' }
@@ -63,6 +66,10 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
     };
   }, [runtime, reportError]);
 
+  function isAboveForm(): boolean {
+    return navigation.getState().routes.some(({ name }) => FORM_SCREENS.includes(name));
+  }
+
   async function showImportedClimb(climbId: string): Promise<void> {
     try {
       await showClimb(climbId);
@@ -78,7 +85,8 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
       try {
         const climb = await importClimb(runtime, archive, conflictResolution, context);
         showToast(strings.betaFile.imported(climb.name));
-        await showImportedClimb(climb.id);
+        if (conflictResolution !== 'replace' && isAboveForm()) navigation.goBack();
+        else await showImportedClimb(climb.id);
       } catch (error) {
         // Any other failure shows a toast and leaves the preview, for another try.
         if (!(error instanceof BetaFileError)) throw error;

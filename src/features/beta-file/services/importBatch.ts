@@ -1,10 +1,10 @@
-import { assertNotCancelled, TaskCancelledError, type TaskContext } from '@/services/longTask';
+import { TaskCancelledError, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/TransferServices';
 import { createStagingPath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
-import { getStepContext } from './getStepContext';
 import { importClimb } from './importClimb';
+import { runSteps } from './runSteps';
 import { stageArchive } from './stageArchive';
 
 export type ImportResult =
@@ -40,10 +40,7 @@ export async function importBatch(
   onResult: (result: ImportResult) => void,
   context: TaskContext,
 ): Promise<void> {
-  for (const [index, sourceFile] of sourceFiles.entries()) {
-    assertNotCancelled(context.signal);
-    const stepContext = getStepContext(context, index, sourceFiles.length);
-    onResult(await importFile(runtime, sourceFile, stepContext));
-    stepContext.onProgress(1);
-  }
+  await runSteps(sourceFiles, context, async (sourceFile, stepContext) =>
+    onResult(await importFile(runtime, sourceFile, stepContext)),
+  );
 }

@@ -1,3 +1,56 @@
-export function SettingsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ListRow, Screen, ScrollPage } from '@/components/ui';
+import { usePickBetaFiles } from '@/features/beta-file';
+import type { ScreenProps } from '@/routeTypes';
+import { useRuntime } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import { AboutCard } from '../components/AboutCard';
+import { BackupDialog } from '../components/BackupDialog';
+import { SettingsSection } from '../components/SettingsSection';
+import { StorageRow } from '../components/StorageRow';
+import { useBackup } from '../hooks/useBackup';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const climbCount = useStore(useRuntime().climbListStore, ({ summaries }) => summaries.length);
+  const { task, results, startBackup, dismissResults } = useBackup();
+  const pickFiles = usePickBetaFiles((sourceFiles) => navigation.push('Import', { sourceFiles }));
+  const text = strings.settings;
+
+  return (
+    <Screen title={text.title}>
+      <ScrollPage>
+        <SettingsSection title={text.backup}>
+          <ListRow
+            icon="archive-outline"
+            title={text.backUpAll}
+            subtitle={climbCount > 0 ? text.backUpHint : text.nothingToBackUp}
+            onPress={climbCount > 0 ? startBackup : undefined}
+          />
+          <ListRow
+            icon="download-outline"
+            title={text.restore}
+            subtitle={text.restoreHint}
+            onPress={pickFiles}
+          />
+        </SettingsSection>
+        <SettingsSection title={text.storage}>
+          <StorageRow key={climbCount} climbCount={climbCount} />
+        </SettingsSection>
+        <SettingsSection title={text.about}>
+          <AboutCard />
+        </SettingsSection>
+      </ScrollPage>
+      {results && (
+        <BackupDialog
+          task={task}
+          results={results}
+          climbCount={climbCount}
+          onClose={dismissResults}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+import { ListRow, useLongTask } from '@/components/ui';
+import { useRuntime } from '@/store/hooks';
+import { strings } from '@/strings';
+import { formatByteCount } from '@/strings/formatByteCount';
+
+import { measureStorage, type StorageUsage } from '../services/measureStorage';
+
+/** Measures once, on mount. */
+export function StorageRow({ climbCount }: { climbCount: number }): ReactElement {
+  const runtime = useRuntime();
+  const { runTask } = useLongTask();
+  const [usage, setUsage] = useState<StorageUsage | null>(null);
+
+  const startMeasuring = useEffectEvent(() =>
+    runTask(async (context) => setUsage(await measureStorage(runtime, context))),
+  );
+  useEffect(() => void startMeasuring(), []);
+
+  const text = strings.settings;
+  const details = [text.climbCount(climbCount)];
+  if (usage && usage.availableBytes !== null) {
+    details.push(text.storageAvailable(formatByteCount(usage.availableBytes)));
+  }
+  return (
+    <ListRow
+      icon="server-outline"
+      title={usage ? text.storageUsed(formatByteCount(usage.usedBytes)) : text.measuringStorage}
+      subtitle={details.join(' · ')}
+    />
+  );
+}
