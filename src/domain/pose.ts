@@ -54,10 +54,6 @@ export function getChangedLimbs(previousPose: Pose | undefined, pose: Pose): Lim
   return LIMBS.filter((limb) => !isSamePosition(previousPose?.[limb], pose[limb]));
 }
 
-export function isOnHold(position: LimbPosition | undefined, holdId: string): boolean {
-  return position?.state === 'onHold' && position.holdId === holdId;
-}
-
 /** Where the limb touches the wall; undefined if it is released or unset. */
 export function getTargetPoint(
   holds: Hold[],

@@ -41,12 +41,12 @@ function diffList<Item extends Identified>(
   const changes: ListChanges<Item> = { upsertedRows: [], deletedKeys: [], changedItems: [] };
   if (savedItems === items) return changes;
 
-  const unmatchedItems = new Map(savedItems.map((item) => [item.id, item]));
+  const displacedItems = savedItems.filter((item, index) => item !== items[index]);
+  const unmatchedItems = new Map(displacedItems.map((item) => [item.id, item]));
   items.forEach((item, index) => {
-    if (item !== savedItems[index]) {
-      changes.upsertedRows.push({ ...toRow(item), index });
-      changes.changedItems.push({ savedItem: unmatchedItems.get(item.id), item });
-    }
+    if (item === savedItems[index]) return;
+    changes.upsertedRows.push({ ...toRow(item), index });
+    changes.changedItems.push({ savedItem: unmatchedItems.get(item.id), item });
     unmatchedItems.delete(item.id);
   });
   changes.deletedKeys = Array.from(unmatchedItems.keys(), (id) => ({ id }));

@@ -1,7 +1,8 @@
 import { AlphaType, ColorType, Picture, Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DeviceEventEmitter } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { WallCanvas } from '@/canvas';
 import { toPixelPoint } from '@/domain/geometry';
@@ -13,6 +14,11 @@ import { renderImage } from '@/services/offscreen';
 
 function getWallCanvas() {
   return screen.UNSAFE_getAllByType(WallCanvas).at(-1);
+}
+
+function getWallGesture(name: string) {
+  const { gesture } = within(getWallCanvas()).UNSAFE_getAllByType(GestureDetector)[0].props;
+  return gesture.toGestureArray().find(({ config }) => config.testId === `wall-${name}`);
 }
 
 function getScreenPoint(point: Point) {
@@ -27,16 +33,17 @@ async function waitForTransform() {
   });
 }
 
-/** Jest lays nothing out, so this gives each visible wall its size. */
+/** Jest lays nothing out, so this gives each visible wall its size and waits for its photo. */
 export async function layOutWall(size = { width: 390, height: 520 }) {
   for (const wall of await screen.findAllByTestId('wall')) {
     fireEvent(wall, 'layout', { nativeEvent: { layout: size } });
   }
   await waitForTransform();
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 }
 
 export async function fireWallGesture(name: 'tap' | 'pan' | 'pinch', events: object[]) {
-  await act(async () => fireGestureHandler(getByGestureTestId(`wall-${name}`), events));
+  await act(async () => fireGestureHandler(getWallGesture(name), events));
   await waitForTransform();
 }
 
@@ -77,4 +84,29 @@ export function readMovingLayerColor(point: Point, screenOffsetY = 0) {
 /** The fill of a limb marker at `point`, read above its letters. */
 export function readMarkerColor(point: Point) {
   return readMovingLayerColor(point, -8);
+}
+
+/** Starts a gesture and sends one event per animation frame. Returns a function that ends it. */
+export async function emitWallGestureFrames(
+  name: 'pan' | 'pinch',
+  frameCount: number,
+  getEvent: (frame: number) => object,
+) {
+  const { handlerTag } = getWallGesture(name);
+  const emitEvent = (eventName, frame, states) =>
+    act(async () => {
+      DeviceEventEmitter.emit(eventName, { handlerTag, ...getEvent(frame), ...states });
+      await new Promise(requestAnimationFrame);
+    });
+
+  await emitEvent('onGestureHandlerStateChange', 0, {
+    oldState: State.UNDETERMINED,
+    state: State.BEGAN,
+  });
+  await emitEvent('onGestureHandlerStateChange', 0, { oldState: State.BEGAN, state: State.ACTIVE });
+  for (let frame = 1; frame <= frameCount; frame += 1) {
+    await emitEvent('onGestureHandlerEvent', frame, { state: State.ACTIVE });
+  }
+  return (state: State) =>
+    emitEvent('onGestureHandlerStateChange', frameCount, { oldState: State.ACTIVE, state });
 }

@@ -9,6 +9,7 @@ import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 import { radii, spacing, wallColors } from '@/theme';
 
+import { recordStaticLayer } from '../staticLayer';
 import { Magnifier } from './Magnifier';
 import { getAccessibilityProps, type WallAccessibility } from './wallAccessibility';
 import { WallBackground } from './WallBackground';
@@ -44,7 +45,10 @@ export function WallCanvas({
   const photo = usePhoto(photoUri);
   const gesture = useWallGesture(gestureOptions);
 
-  const staticPicture = useMemo(() => recordShapes(drawing, staticShapes), [drawing, staticShapes]);
+  const staticPictures = useMemo(
+    () => recordStaticLayer(drawing, staticShapes),
+    [drawing, staticShapes],
+  );
   const movingPicture = useDerivedValue(() => recordShapes(drawing, movingShapes?.get() ?? []));
   const transform = useDerivedValue(() => {
     const { x, y, scale } = liveTransform.get();
@@ -67,7 +71,8 @@ export function WallCanvas({
           pixelsPerPoint={pixelsPerPoint}
         />
       )}
-      {!areShapesHidden && <Picture picture={staticPicture} />}
+      {!areShapesHidden &&
+        staticPictures.map((picture, index) => <Picture key={index} picture={picture} />)}
     </>
   );
 

@@ -124,14 +124,29 @@ export function buildLabelShape(canvas: ClimbCanvas, label: TextLabel): Paragrap
   return buildUserText(label.text, center, (label.fontSize / 1000) * canvas.photoWidth);
 }
 
-/** The holds, protection and labels of a climb. */
+const shapesByHold = new WeakMap<Hold, { inputs: string; shapes: Shape[] }>();
+
+/**
+ * The holds, protection and labels of a climb. An unchanged hold gets the same shape objects as
+ * last time, which lets the static layer reuse its recording.
+ */
 export function buildAnnotationShapes(annotations: Annotations, pixelsPerPoint: number): Shape[] {
-  const { holds, protection, labels, media } = annotations;
+  const { canvasType, photoWidth, photoHeight, holds, protection, labels, media } = annotations;
   const mediaOwnerIds = new Set(media.map(({ ownerId }) => ownerId));
+  const sharedInputs = [canvasType, photoWidth, photoHeight, pixelsPerPoint].join();
+
+  function getHoldShapes(hold: Hold): Shape[] {
+    const hasMedia = mediaOwnerIds.has(hold.id);
+    const inputs = sharedInputs + hasMedia;
+    const cached = shapesByHold.get(hold);
+    if (cached?.inputs === inputs) return cached.shapes;
+    const shapes = buildHoldShapes(annotations, hold, pixelsPerPoint, hasMedia);
+    shapesByHold.set(hold, { inputs, shapes });
+    return shapes;
+  }
+
   return [
-    ...holds.flatMap((hold) =>
-      buildHoldShapes(annotations, hold, pixelsPerPoint, mediaOwnerIds.has(hold.id)),
-    ),
+    ...holds.flatMap(getHoldShapes),
     ...protection.flatMap((item) => buildProtectionShapes(annotations, item, pixelsPerPoint)),
     ...labels.map((label) => buildLabelShape(annotations, label)),
   ];

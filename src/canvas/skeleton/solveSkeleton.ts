@@ -11,10 +11,10 @@ import type { Limb, Point } from '@/domain/types';
 import { type ContactPoints, getLimbLength, getLimbRoot, type Torso } from './solveTorso';
 
 /** Where a right limb's joint points: elbows down and out, knees up and out. */
-const ELBOW_DIRECTION = { x: 0.6, y: 0.8 };
+const ELBOW_DIRECTION = { x: 0.66, y: 0.75 };
 const KNEE_DIRECTION = { x: 0.75, y: -0.66 };
 /** Part of a bend goes away from the wall, so less of it shows from behind. */
-const FORESHORTENING = 0.8;
+const FORESHORTENING = 0.72;
 
 export interface LimbChain {
   /** Shoulder or hip. */
@@ -49,7 +49,7 @@ function solveLimbChain(
   'worklet';
   const root = getLimbRoot(torso, limb, bodyHeight);
   const length = getLimbLength(limb, bodyHeight);
-  const end = contact ?? translatePoint(root, { x: getLimbSide(limb) * 0.2, y: 0.94 }, length);
+  const end = contact ?? translatePoint(root, { x: getLimbSide(limb) * 0.3, y: 0.91 }, length);
   return { root, joint: solveJoint(limb, root, end, length), end };
 }
 

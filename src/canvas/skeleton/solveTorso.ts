@@ -12,13 +12,15 @@ import { BODY } from './proportions';
 
 const ITERATION_COUNT = 12;
 /** Added to the feet-to-hands vector, so that a bunched or sideways pose stays head up. */
-const UPRIGHT_BIAS = 0.3;
+const UPRIGHT_BIAS = 0.5;
 /** The share of the hand-to-foot span, beyond the torso, that the arms take. */
 const ARM_SHARE = 0.42;
+/** Climbers hang below their hands even when the feet are high. In body heights. */
+const MIN_ARM_DROP = 0.19;
 /** How far the hips shift from under the hands towards over the feet. */
-const WEIGHT_SHIFT = 0.35;
-/** A limb folds to no less than this fraction of its length. */
-const MIN_EXTENSION = 0.36;
+const WEIGHT_SHIFT = 0.25;
+/** The hips stay at least this far above the lower foot. In body heights. */
+const MIN_HIP_HEIGHT = 0.1;
 
 /** The pixel points of the limbs that touch the wall. */
 export type ContactPoints = Partial<Record<Limb, Point>>;
@@ -50,7 +52,7 @@ function getCenter(first?: Point, second?: Point): Point | undefined {
   return first && second ? interpolatePoint(first, second, 0.5) : (first ?? second);
 }
 
-function estimateTorso(hands: Point, feet: Point, bodyHeight: number): Torso {
+function estimateTorso(hands: Point, feet: Point, lowerFootY: number, bodyHeight: number): Torso {
   'worklet';
   const torsoLength = BODY.torsoLength * bodyHeight;
   const downward = getDirection(hands, {
@@ -59,15 +61,19 @@ function estimateTorso(hands: Point, feet: Point, bodyHeight: number): Torso {
   });
   const armDrop = clamp(
     (getDistance(hands, feet) - torsoLength) * ARM_SHARE,
-    0.08 * bodyHeight,
+    MIN_ARM_DROP * bodyHeight,
     BODY.armLength * bodyHeight,
   );
   const neck = translatePoint(hands, downward, armDrop);
   const pelvis = translatePoint(neck, downward, torsoLength);
-  return { neck, pelvis: { x: pelvis.x + (feet.x - pelvis.x) * WEIGHT_SHIFT, y: pelvis.y } };
+  const lift = clamp(pelvis.y - (lowerFootY - MIN_HIP_HEIGHT * bodyHeight), 0, armDrop);
+  return {
+    neck: { x: neck.x, y: neck.y - lift },
+    pelvis: { x: pelvis.x + (feet.x - pelvis.x) * WEIGHT_SHIFT, y: pelvis.y - lift },
+  };
 }
 
-/** One relaxation step: each limb pulls or pushes its end of the torso into its range. */
+/** One relaxation step: each overstretched limb pulls its end of the torso towards its contact. */
 function relaxTorso(torso: Torso, contacts: ContactPoints, bodyHeight: number): Torso {
   'worklet';
   let { neck, pelvis } = torso;
@@ -75,9 +81,8 @@ function relaxTorso(torso: Torso, contacts: ContactPoints, bodyHeight: number): 
     const contact = contacts[limb];
     if (!contact) continue;
     const root = getLimbRoot(torso, limb, bodyHeight);
-    const length = getLimbLength(limb, bodyHeight);
-    const distance = getDistance(root, contact);
-    const correction = (distance - clamp(distance, MIN_EXTENSION * length, length)) / 3;
+    const correction =
+      Math.max(0, getDistance(root, contact) - getLimbLength(limb, bodyHeight)) / 3;
     if (isHand(limb)) neck = translatePoint(neck, getDirection(root, contact), correction);
     else pelvis = translatePoint(pelvis, getDirection(root, contact), correction);
   }
@@ -99,8 +104,9 @@ export function solveTorso(contacts: ContactPoints, bodyHeight: number): Torso |
     (footCenter && { x: footCenter.x, y: footCenter.y - 1.1 * bodyHeight });
   if (!hands) return undefined;
   const feet = footCenter ?? { x: hands.x, y: hands.y + 1.05 * bodyHeight };
+  const lowerFootY = Math.max(contacts.LF?.y ?? feet.y, contacts.RF?.y ?? feet.y);
 
-  let torso = estimateTorso(hands, feet, bodyHeight);
+  let torso = estimateTorso(hands, feet, lowerFootY, bodyHeight);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     torso = relaxTorso(torso, contacts, bodyHeight);
   }

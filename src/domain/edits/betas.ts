@@ -1,13 +1,6 @@
 import { getById, mapChanged, mergeChanges, removeById } from '../collections';
 import { assertWithinLimit } from '../limits';
-import {
-  type Beta,
-  type Climb,
-  type LimbPosition,
-  type LimbPositions,
-  LIMBS,
-  type Move,
-} from '../types';
+import { type Beta, type Climb, type Move } from '../types';
 import { createMove } from './moves';
 
 export type BetaIdentity = Pick<Beta, 'id' | 'name' | 'createdAt'>;
@@ -50,20 +43,4 @@ export function mapMoves(betas: Beta[], transform: (move: Move) => Move): Beta[]
   return mapChanged(betas, (beta) =>
     mergeChanges(beta, { moves: mapChanged(beta.moves, transform) }),
   );
-}
-
-/** Transforms every limb position of every beta. Unchanged moves keep their references. */
-export function mapLimbPositions(
-  betas: Beta[],
-  transform: (position: LimbPosition) => LimbPosition,
-): Beta[] {
-  return mapMoves(betas, (move) => {
-    let limbs: LimbPositions = move.limbs;
-    for (const limb of LIMBS) {
-      const position = limbs[limb];
-      const nextPosition = position && transform(position);
-      if (nextPosition !== position) limbs = { ...limbs, [limb]: nextPosition };
-    }
-    return limbs === move.limbs ? move : { ...move, limbs };
-  });
 }

@@ -1,10 +1,31 @@
 import { getById, mapChanged, mergeChanges, updateById } from '../collections';
 import { assertWithinLimit } from '../limits';
 import { isSamePosition } from '../pose';
-import type { Beta, Limb, LimbPosition, LimbPositions, Move } from '../types';
+import {
+  type Beta,
+  type Limb,
+  type LimbPosition,
+  type LimbPositions,
+  LIMBS,
+  type Move,
+} from '../types';
 
 export function createMove(id: string, limbs: LimbPositions = {}): Move {
   return { id, limbs, technique: null, note: '', sectionName: null, protectionId: null };
+}
+
+/** Returns `move` itself if `transform` changes no position. */
+export function mapLimbPositions(
+  move: Move,
+  transform: (position: LimbPosition) => LimbPosition,
+): Move {
+  let { limbs } = move;
+  for (const limb of LIMBS) {
+    const position = limbs[limb];
+    const nextPosition = position && transform(position);
+    if (nextPosition !== position) limbs = { ...limbs, [limb]: nextPosition };
+  }
+  return limbs === move.limbs ? move : { ...move, limbs };
 }
 
 export function getMoveIndex(beta: Beta, moveId: string): number {

@@ -4,6 +4,7 @@ import { interpolatePoint } from '@/domain/geometry';
 import type { Point, Size } from '@/domain/types';
 
 const MOVE_EVENT_COUNT = 8;
+const FLING_TIMEOUT_MS = 100;
 
 async function waitForFrames(page: Page) {
   await page.evaluate(
@@ -27,6 +28,8 @@ export async function sendStrokes(page: Page, strokes: [Point, Point][], holdMs 
       touchPoints: getTouchPoints(step / MOVE_EVENT_COUNT),
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium ignores a tap during a fling.
+  await page.waitForTimeout(FLING_TIMEOUT_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
   await waitForFrames(page);

@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui';
-import { type Technique, TECHNIQUES } from '@/domain/types';
+import { Chip, useIsLandscape } from '@/components/ui';
+import { type Point, type Technique, TECHNIQUES } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -19,23 +19,28 @@ export const TechniqueChips = memo(function TechniqueChips({
   selectedTechnique,
   actions,
 }: TechniqueChipsProps): ReactElement {
+  const isLandscape = useIsLandscape();
   const scrollRef = useRef<ScrollView>(null);
-  const chipOffsetsRef = useRef(new Map<Technique, number>());
+  const chipOffsetsRef = useRef(new Map<Technique, Point>());
 
   useEffect(() => {
     const offset = selectedTechnique && chipOffsetsRef.current.get(selectedTechnique);
-    if (offset) scrollRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET) });
-  }, [selectedTechnique]);
+    if (offset) {
+      scrollRef.current?.scrollTo(
+        isLandscape ? { y: offset.y } : { x: Math.max(0, offset.x - SELECTED_CHIP_INSET) },
+      );
+    }
+  }, [selectedTechnique, isLandscape]);
 
   return (
     <ScrollView
       ref={scrollRef}
-      horizontal
+      horizontal={!isLandscape}
       role="group"
       aria-label={strings.betaEditor.technique}
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, isLandscape && styles.wrapped]}
     >
       {TECHNIQUES.map((technique) => {
         const isSelected = technique === selectedTechnique;
@@ -43,7 +48,7 @@ export const TechniqueChips = memo(function TechniqueChips({
           <View
             key={technique}
             onLayout={({ nativeEvent }) =>
-              chipOffsetsRef.current.set(technique, nativeEvent.layout.x)
+              chipOffsetsRef.current.set(technique, nativeEvent.layout)
             }
           >
             <Chip
@@ -61,5 +66,6 @@ export const TechniqueChips = memo(function TechniqueChips({
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chips: { gap: 6, paddingHorizontal: spacing.sm },
 });

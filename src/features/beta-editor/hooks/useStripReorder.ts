@@ -43,16 +43,18 @@ export function useStripReorder({
   const dragDistance = useSharedValue(0);
   const draggedX = useDerivedValue(() => startX.get() + dragDistance.get());
 
-  // Read through a ref, so that the callbacks stay the same and strip items skip renders.
-  const latestRef = useRef({ draggedIndex, moveCount });
+  // Read through refs, so that the callbacks stay the same and strip items skip renders.
+  const draggedIndexRef = useRef(0);
+  const moveCountRef = useRef(moveCount);
   useEffect(() => {
-    latestRef.current = { draggedIndex, moveCount };
-  }, [draggedIndex, moveCount]);
+    moveCountRef.current = moveCount;
+  }, [moveCount]);
 
   const startDrag = useCallback(
     (moveIndex: number) => {
       playLightHaptic();
       startX.set(moveIndex * STRIP_ITEM_WIDTH - scrollOffset.get());
+      draggedIndexRef.current = moveIndex;
       setDraggedIndex(moveIndex);
     },
     [startX, scrollOffset],
@@ -60,15 +62,13 @@ export function useStripReorder({
 
   const endDrag = useCallback(
     (isSuccessful: boolean) => {
-      const latest = latestRef.current;
       setDraggedIndex(null);
-      if (!isSuccessful || latest.draggedIndex === null) return;
-      onReorder(
-        latest.draggedIndex,
-        getDropIndex(draggedX.get() + scrollOffset.get(), latest.moveCount),
-      );
+      const contentX = startX.get() + dragDistance.get() + scrollOffset.get();
+      if (isSuccessful) {
+        onReorder(draggedIndexRef.current, getDropIndex(contentX, moveCountRef.current));
+      }
     },
-    [draggedX, scrollOffset, onReorder],
+    [startX, dragDistance, scrollOffset, onReorder],
   );
 
   useEffect(() => {

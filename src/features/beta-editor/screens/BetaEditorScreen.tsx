@@ -143,4 +143,4 @@ export function BetaEditorScreen({ route }: ScreenProps<'BetaEditor'>): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: 5, paddingVertical: 5 } });
+const styles = StyleSheet.create({ controls: { flexShrink: 1, gap: 5, paddingVertical: 5 } });

@@ -41,13 +41,13 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
-      paddingLeft: '1%',
+      paddingLeft: 3,
       paddingVertical: 3,
       borderTopWidth: 1,
       borderColor: colors.border,
     },
     rail: { width: 97, padding: spacing.xs, borderLeftWidth: 1, borderColor: colors.border },
     history: { flexDirection: 'row', borderColor: colors.border },
-    rowHistory: { marginLeft: '0.5%', borderLeftWidth: 1 },
+    rowHistory: { borderLeftWidth: 1 },
     railHistory: { marginTop: 'auto', borderTopWidth: 1 },
   });

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { radii, type Theme, useStyles } from '@/theme';
+
+const NARROW_SCREEN_WIDTH = 340;
 
 interface ToolButtonProps {
   icon: IconName;
@@ -21,6 +23,7 @@ export function ToolButton({
   isAccented,
 }: ToolButtonProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
   const idleColor = isAccented ? 'accentText' : 'text';
   const color = isSelected ? 'onSelected' : idleColor;
   return (
@@ -29,11 +32,15 @@ export function ToolButton({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.button, isSelected && styles.selected]}
+      style={[
+        styles.button,
+        label.includes(' ') && styles.wrappable,
+        isSelected && styles.selected,
+      ]}
     >
       <Icon name={icon} size={20} color={color} />
       <Text
-        variant="caption"
+        variant={width < NARROW_SCREEN_WIDTH ? 'badge' : 'caption'}
         color={color}
         maxFontSizeMultiplier={1.1}
         numberOfLines={2}
@@ -49,7 +56,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     button: {
       flexGrow: 1,
-      flexShrink: 1,
       maxHeight: 72,
       alignItems: 'center',
       justifyContent: 'center',
@@ -57,6 +63,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingVertical: 2,
       borderRadius: radii.sm,
     },
+    wrappable: { flexShrink: 1 },
     selected: { backgroundColor: colors.selected },
     label: { lineHeight: 13, textAlign: 'center' },
   });

@@ -1,5 +1,6 @@
-import { mapLimbPositions } from '@/domain/edits/betas';
+import { mapMoves } from '@/domain/edits/betas';
 import { roundFontSize } from '@/domain/edits/labels';
+import { mapLimbPositions } from '@/domain/edits/moves';
 import {
   clamp,
   clampToCanvas,
@@ -68,8 +69,10 @@ export function reprojectClimb(
     holds: climb.holds.map(projectHold),
     protection: climb.protection.map(projectItem),
     labels: climb.labels.map(projectLabel),
-    betas: mapLimbPositions(climb.betas, (position) =>
-      position.state === 'freePoint' ? projectItem(position) : position,
+    betas: mapMoves(climb.betas, (move) =>
+      mapLimbPositions(move, (position) =>
+        position.state === 'freePoint' ? projectItem(position) : position,
+      ),
     ),
     photoAlignment: alignment,
   };

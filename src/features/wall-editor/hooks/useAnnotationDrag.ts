@@ -27,12 +27,7 @@ function buildSelectionOutline(target: TouchTarget, pixelsPerPoint: number): Sha
     height: 2 * radius,
     cornerRadius: radius,
   };
-  return strokeWithOutline(
-    { ...capsule, dashLength: 6 * pixelsPerPoint },
-    wallColors.highlight,
-    2,
-    pixelsPerPoint,
-  );
+  return strokeWithOutline(capsule, wallColors.highlight, 2.5, pixelsPerPoint);
 }
 
 /** Outlines the selected annotation, and lets the outline of a draggable one follow the finger. */

@@ -1,0 +1,194 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import {
+  buildAttempt,
+  buildBeta,
+  buildClimb,
+  buildHold,
+  buildMoves,
+  buildProtection,
+  onFreePoint,
+  onHold,
+} from '@test/support/builders';
+import { pressControl, startAppWithClimb, typeText } from '@test/support/renderApp';
+import { dragOnWall, layOutWall, tapWall } from '@test/support/wall';
+
+const START = {
+  LH: onFreePoint(0.3, 0.5),
+  RH: onFreePoint(0.6, 0.5),
+  LF: onFreePoint(0.3, 0.9),
+  RF: onFreePoint(0.6, 0.9),
+};
+const CRIMP = buildHold({ id: 'crimp', type: 'crimp', x: 0.3, y: 0.2 });
+
+async function openEditor(betaFields = {}, climbFields = {}) {
+  const beta = buildBeta({
+    moves: buildMoves(START, { RH: onHold('crimp') }, { LF: onFreePoint(0.3, 0.7) }),
+    ...betaFields,
+  });
+  const device = await startAppWithClimb(
+    buildClimb({ holds: [CRIMP], betas: [beta], ...climbFields }),
+  );
+  await pressControl('Edit Wall');
+  await pressControl('Moves', 'tab');
+  await layOutWall();
+  return device;
+}
+
+async function loadMoves(device) {
+  return (await device.loadLatestClimb()).betas.at(-1).moves;
+}
+
+function listStripLabels() {
+  return screen
+    .getAllByRole('radio', { name: /^Move \d/ })
+    .map(({ props }) => props.accessibilityLabel)
+    .sort();
+}
+
+test('dragging a limb near a hold adds a move to that hold', async () => {
+  const device = await openEditor({ moves: buildMoves(START) });
+
+  await dragOnWall(START.LH, { x: 0.33, y: 0.21 });
+
+  expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([
+    START,
+    { LH: onHold('crimp') },
+  ]);
+});
+
+test('an interrupted drag changes nothing', async () => {
+  const device = await openEditor({ moves: buildMoves(START) });
+
+  await dragOnWall(START.LH, CRIMP, State.CANCELLED);
+
+  expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([START]);
+});
+
+test('Move earlier swaps the move with the one before it', async () => {
+  await openEditor();
+
+  await pressControl('Edit move');
+  await pressControl('Move earlier');
+
+  expect(listStripLabels()).toEqual([
+    'Move 1: Start',
+    'Move 2: Left foot up',
+    'Move 3: Right hand to crimp',
+  ]);
+});
+
+test('dragging a strip item by one width moves it by one index', async () => {
+  await openEditor();
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('move-drag-1'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX: 120 },
+      { state: State.END, translationX: 120 },
+    ]),
+  );
+
+  expect(listStripLabels()).toEqual([
+    'Move 1: Start',
+    'Move 2: Left foot up',
+    'Move 3: Right hand to crimp',
+  ]);
+});
+
+test('"Same as before" removes the change of the selected limb', async () => {
+  await openEditor();
+
+  await pressControl('Same as before');
+
+  expect(listStripLabels()[2]).toBe('Move 3: Stay in position');
+});
+
+test('a technique chip sets the technique of the selected move', async () => {
+  const device = await openEditor();
+
+  await pressControl('Heel hook', 'checkbox');
+
+  expect((await loadMoves(device)).map(({ technique }) => technique)).toEqual([
+    null,
+    null,
+    'heelHook',
+  ]);
+});
+
+test('a note stops at 280 characters and is saved on leaving the screen', async () => {
+  const device = await openEditor();
+  await pressControl('Note');
+
+  await typeText('Move note', '🧗'.repeat(281));
+  await pressControl('Back');
+
+  expect((await loadMoves(device))[2].note).toBe('🧗'.repeat(280));
+});
+
+test('"New beta from here" copies the beta up to the selected move', async () => {
+  const device = await openEditor();
+  await pressControl(/^Move 2/, 'radio');
+
+  await pressControl('Edit move');
+  await pressControl('New beta from here');
+
+  expect(await screen.findByRole('heading', { name: 'Beta 2' })).toBeVisible();
+  expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([
+    START,
+    { RH: onHold('crimp') },
+  ]);
+});
+
+test('undoing the creation of the open beta leads back to Climb Detail', async () => {
+  await openEditor({}, { betas: [] });
+
+  await pressControl('Undo');
+
+  expect(await screen.findByText('No betas yet')).toBeVisible();
+});
+
+test('the 201st move gets a message that names the limit', async () => {
+  await openEditor({ moves: buildMoves(...Array(200).fill({})) });
+
+  await pressControl('Add move');
+
+  expect(await screen.findByText('A beta can have up to 200 moves.')).toBeVisible();
+});
+
+test('a move can start a named section', async () => {
+  const device = await openEditor();
+
+  await pressControl('Edit move');
+  await pressControl('Start a section here');
+  await typeText('Section name', ' Crux ');
+  await pressControl('Save');
+
+  expect((await loadMoves(device))[2].sectionName).toBe('Crux');
+});
+
+test('Clip and a tap on a bolt make the selected move clip it', async () => {
+  await openEditor({}, { protection: [buildProtection({ x: 0.8, y: 0.3 })] });
+
+  await pressControl('Clip', 'radio');
+  await tapWall(0.8, 0.3);
+
+  expect(listStripLabels()[2]).toBe('Move 3: Left foot up, clip bolt 1');
+});
+
+test('a wall with no protection has no Clip tool', async () => {
+  await openEditor();
+
+  expect(screen.queryByRole('radio', { name: 'Clip' })).toBeNull();
+});
+
+test('the strip counts the falls at a move', async () => {
+  const moves = buildMoves(START, { RH: onHold('crimp') });
+
+  await openEditor({ moves, attempts: [buildAttempt({ outcome: 'fell', moveId: moves[1].id })] });
+
+  expect(listStripLabels()[1]).toBe('Move 2: Right hand to crimp, 1 fall');
+});

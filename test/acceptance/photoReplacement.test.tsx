@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildClimb, buildHold } from '@test/support/builders';
+import { pointCloseTo } from '@test/support/matchers';
+import { openClimb, pressControl, startApp } from '@test/support/renderApp';
+import { createJpeg, createTestDevice } from '@test/support/testDevice';
+import { dragOnWall, layOutWall } from '@test/support/wall';
+
+const HOLDS = [
+  buildHold({ x: 0.5, y: 0.1 }),
+  buildHold({ x: 0.5, y: 0.9 }),
+  buildHold({ x: 0.9, y: 0.5 }),
+];
+
+let device;
+let originalClimb;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  originalClimb = await device.addPhotoClimb(buildClimb({ name: 'Roof', holds: HOLDS }), {
+    width: 400,
+    height: 400,
+  });
+  device.setPickedMedia(createJpeg({ width: 800, height: 400 }));
+  await startApp(device);
+  await openClimb('Roof');
+  await pressControl('Edit Wall');
+  await pressControl('Replace Photo');
+});
+
+/** The reference points start on the first two holds. */
+async function alignNewPhoto(firstPoint, secondPoint) {
+  await pressControl('Library');
+  await screen.findByRole('heading', { name: 'Line Up the Photos' });
+  await layOutWall();
+  await dragOnWall(HOLDS[0], firstPoint);
+  await dragOnWall(HOLDS[1], secondPoint);
+}
+
+async function applyAndLoadClimb() {
+  await pressControl('Apply');
+  await screen.findByRole('tab', { name: 'Holds' });
+  return device.loadLatestClimb();
+}
+
+test('acceptance 6: holds keep their positions relative to the two aligned points', async () => {
+  await alignNewPhoto({ x: 0.25, y: 0.3 }, { x: 0.25, y: 0.7 });
+
+  const climb = await applyAndLoadClimb();
+
+  expect(climb).toMatchObject({
+    photoWidth: 800,
+    holds: [pointCloseTo(0.25, 0.3), pointCloseTo(0.25, 0.7), pointCloseTo(0.35, 0.5)],
+  });
+});
+
+test('a replacement warns with the count of clamped marks', async () => {
+  await alignNewPhoto({ x: 0.95, y: 0.1 }, { x: 0.95, y: 0.9 });
+
+  await applyAndLoadClimb();
+
+  expect(screen.getByText('1 mark was outside the photo and moved to its edge.')).toBeVisible();
+});
+
+test('reference points that are too close cannot be applied', async () => {
+  await alignNewPhoto({ x: 0.5, y: 0.5 }, { x: 0.5, y: 0.55 });
+
+  expect(screen.getByText('Move the points further apart.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('one undo brings back the old photo and the old positions', async () => {
+  await alignNewPhoto({ x: 0.25, y: 0.3 }, { x: 0.25, y: 0.7 });
+  await applyAndLoadClimb();
+
+  await pressControl('Undo');
+  await layOutWall();
+
+  expect(await device.loadLatestClimb()).toEqual({
+    ...originalClimb,
+    updatedAt: expect.any(String),
+  });
+  expect(device.listFiles()).toContain(originalClimb.photoUri);
+});
+
+test('a crop and a rotation keep the holds on the rock', async () => {
+  await pressControl('Crop and rotate');
+  await layOutWall();
+  await dragOnWall({ x: 0, y: 0 }, { x: 0.5, y: 0 });
+  await pressControl('Rotate right');
+
+  const climb = await applyAndLoadClimb();
+
+  expect(climb).toMatchObject({
+    photoWidth: 400,
+    photoHeight: 200,
+    holds: [pointCloseTo(0.9, 0), pointCloseTo(0.1, 0), pointCloseTo(0.5, 0.8)],
+  });
+});
