@@ -1,7 +1,7 @@
 import { getById, mapChanged, mergeChanges, removeById } from '../collections';
 import { assertWithinLimit } from '../limits';
-import { type Beta, type Climb, type Move } from '../types';
-import { createMove } from './moves';
+import { type Beta, type Climb, type LimbPosition, type Move } from '../types';
+import { createMove, mapMoveLimbs } from './moves';
 
 export type BetaIdentity = Pick<Beta, 'id' | 'name' | 'createdAt'>;
 
@@ -43,4 +43,11 @@ export function mapMoves(betas: Beta[], transform: (move: Move) => Move): Beta[]
   return mapChanged(betas, (beta) =>
     mergeChanges(beta, { moves: mapChanged(beta.moves, transform) }),
   );
+}
+
+export function mapLimbPositions(
+  betas: Beta[],
+  transform: (position: LimbPosition) => LimbPosition,
+): Beta[] {
+  return mapMoves(betas, (move) => mapMoveLimbs(move, transform));
 }

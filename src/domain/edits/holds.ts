@@ -10,7 +10,7 @@ import {
   type Move,
 } from '../types';
 import { mapMoves } from './betas';
-import { mapLimbPositions } from './moves';
+import { mapMoveLimbs } from './moves';
 
 const NEW_HOLD_SCREEN_RADIUS = 18;
 
@@ -63,7 +63,7 @@ export function deleteHold(climb: Climb, holdId: string): Climb {
     holds: removeById(climb.holds, holdId),
     betas: mapMoves(climb.betas, (move) =>
       isHoldInMove(move, holdId)
-        ? mapLimbPositions(move, (position) =>
+        ? mapMoveLimbs(move, (position) =>
             isOnHold(position, holdId) ? { state: 'freePoint', x, y } : position,
           )
         : move,

@@ -15,7 +15,7 @@ export function createMove(id: string, limbs: LimbPositions = {}): Move {
 }
 
 /** Returns `move` itself if `transform` changes no position. */
-export function mapLimbPositions(
+export function mapMoveLimbs(
   move: Move,
   transform: (position: LimbPosition) => LimbPosition,
 ): Move {

@@ -1,6 +1,5 @@
-import { mapMoves } from '@/domain/edits/betas';
+import { mapLimbPositions } from '@/domain/edits/betas';
 import { roundFontSize } from '@/domain/edits/labels';
-import { mapLimbPositions } from '@/domain/edits/moves';
 import {
   clamp,
   clampToCanvas,
@@ -69,10 +68,8 @@ export function reprojectClimb(
     holds: climb.holds.map(projectHold),
     protection: climb.protection.map(projectItem),
     labels: climb.labels.map(projectLabel),
-    betas: mapMoves(climb.betas, (move) =>
-      mapLimbPositions(move, (position) =>
-        position.state === 'freePoint' ? projectItem(position) : position,
-      ),
+    betas: mapLimbPositions(climb.betas, (position) =>
+      position.state === 'freePoint' ? projectItem(position) : position,
     ),
     photoAlignment: alignment,
   };
