@@ -1,0 +1,56 @@
+import type { Size } from '@/domain/types';
+
+import type { VideoFrame } from '../VideoEncoder';
+import { createPicture, type Picture } from './picture';
+import { encodeSlice, type ReferenceFrame } from './slice';
+
+const KEYFRAME_QP = 26;
+const PREDICTED_FRAME_QP = 28;
+const QP_RETRY_STEP = 4;
+const MAX_QP = 51;
+const MAX_KEYFRAME_INTERVAL = 240;
+
+/** ITU-T H.264, clause A.3.1, at level 3.1: a quarter of the 384 bytes of 3,600 macroblocks. */
+const MAX_FRAME_BYTE_COUNT = 345_600;
+
+export interface EncodedFrame {
+  nalUnit: Uint8Array;
+  isKeyframe: boolean;
+}
+
+export interface H264Encoder {
+  /** What a decoder shows for the latest frame. */
+  picture: Picture;
+  /** `onRowEncoded` is awaited between rows of macroblocks, and may throw to stop. */
+  encodeFrame(frame: VideoFrame, onRowEncoded: () => Promise<void>): Promise<EncodedFrame>;
+}
+
+export function createH264Encoder(size: Size): H264Encoder {
+  const reference: ReferenceFrame = { size, picture: createPicture(size), pixelRows: [] };
+  let frameNumber = 0;
+  let keyframeCount = 0;
+
+  return {
+    picture: reference.picture,
+
+    async encodeFrame(frame, onRowEncoded) {
+      const encodeWithQp = (qp: number): Promise<Uint8Array> =>
+        encodeSlice(reference, frame, { frameNumber, keyframeCount, qp }, onRowEncoded);
+
+      if (frame.isSceneCut) frameNumber = 0;
+      let qp = frameNumber === 0 ? KEYFRAME_QP : PREDICTED_FRAME_QP;
+      let nalUnit = await encodeWithQp(qp);
+      while (nalUnit.length > MAX_FRAME_BYTE_COUNT && qp < MAX_QP) {
+        // The first attempt overwrote the reference, which only a keyframe does not need.
+        frameNumber = 0;
+        qp = Math.min(qp + QP_RETRY_STEP, MAX_QP);
+        nalUnit = await encodeWithQp(qp);
+      }
+
+      const isKeyframe = frameNumber === 0;
+      if (isKeyframe) keyframeCount += 1;
+      frameNumber = (frameNumber + 1) % MAX_KEYFRAME_INTERVAL;
+      return { nalUnit, isKeyframe };
+    },
+  };
+}

@@ -1,0 +1,67 @@
+// The syntax of one macroblock: ITU-T H.264, clause 7.3.5.
+
+import type { Point } from '@/domain/types';
+
+import { writeChromaDcBlock, writeResidualBlock } from './cavlc';
+import type { NalUnitWriter } from './NalUnitWriter';
+import { BLOCK_X, BLOCK_Y } from './picture';
+import { CHROMA_PATTERNS, type ResidualCoder } from './residual';
+
+// Table 9-4 (a): coded_block_pattern by codeNum.
+const INTRA_PATTERNS = [
+  47, 31, 15, 0, 23, 27, 29, 30, 7, 11, 13, 14, 39, 43, 45, 46, 16, 3, 5, 10, 12, 19, 21, 26, 28,
+  35, 37, 42, 44, 1, 2, 4, 8, 17, 18, 20, 24, 6, 9, 22, 25, 32, 33, 34, 36, 40, 38, 41,
+];
+const INTER_PATTERNS = [
+  0, 16, 1, 2, 4, 8, 32, 3, 5, 10, 12, 15, 47, 7, 11, 13, 14, 6, 9, 31, 35, 37, 42, 44, 33, 34, 36,
+  40, 39, 43, 45, 46, 17, 18, 20, 24, 19, 21, 26, 28, 23, 27, 29, 30, 22, 25, 38, 41,
+];
+
+/** Clause 7.3.5.3. */
+function writeResidual(
+  writer: NalUnitWriter,
+  { luma, chroma }: ResidualCoder,
+  { x, y }: Point,
+  codedBlockPattern: number,
+): void {
+  for (let index = 0; index < 16; index += 1) {
+    if (((codedBlockPattern >> (index >> 2)) & 1) === 0) continue;
+    const list = luma.levels[index];
+    writeResidualBlock(writer, list, 16, luma.plane, x + BLOCK_X[index], y + BLOCK_Y[index]);
+  }
+
+  const chromaPattern = codedBlockPattern >> 4;
+  if (chromaPattern === CHROMA_PATTERNS.none) return;
+  for (const { dcLevels } of chroma) writeChromaDcBlock(writer, dcLevels);
+  if (chromaPattern === CHROMA_PATTERNS.dcOnly) return;
+  for (const { plane, acLevels } of chroma) {
+    for (let index = 0; index < 4; index += 1) {
+      const blockX = (x >> 1) + BLOCK_X[index];
+      const blockY = (y >> 1) + BLOCK_Y[index];
+      writeResidualBlock(writer, acLevels[index], 15, plane, blockX, blockY);
+    }
+  }
+}
+
+/** Writes the macroblock at `pixelPoint`, whose levels are in `coder`. */
+export function writeMacroblock(
+  writer: NalUnitWriter,
+  coder: ResidualCoder,
+  pixelPoint: Point,
+  codedBlockPattern: number,
+): void {
+  writer.writeUnsignedGolomb(0); // mb_type: I_NxN in an I slice, P_L0_16x16 in a P slice
+  if (coder.isIntra) {
+    // The predicted mode is DC wherever the neighbours use DC or do not exist (clause 8.3.1.1).
+    writer.writeBits(0xffff, 16); // prev_intra4x4_pred_mode_flag of each block
+    writer.writeUnsignedGolomb(0); // intra_chroma_pred_mode: DC
+  } else {
+    writer.writeSignedGolomb(0); // mvd_l0, horizontal
+    writer.writeSignedGolomb(0); // mvd_l0, vertical
+  }
+  const patterns = coder.isIntra ? INTRA_PATTERNS : INTER_PATTERNS;
+  writer.writeUnsignedGolomb(patterns.indexOf(codedBlockPattern));
+  if (codedBlockPattern === 0) return;
+  writer.writeSignedGolomb(0); // mb_qp_delta
+  writeResidual(writer, coder, pixelPoint, codedBlockPattern);
+}

@@ -1,0 +1,50 @@
+// Pictures, macroblocks and blocks: ITU-T H.264, clause 6.
+
+import type { Size } from '@/domain/types';
+
+export const MACROBLOCK_SIZE = 16;
+
+/** The position of each 4 × 4 block in its macroblock (Figure 6-10). Chroma has the first four. */
+export const BLOCK_X = [0, 4, 0, 4, 8, 12, 8, 12, 0, 4, 0, 4, 8, 12, 8, 12];
+export const BLOCK_Y = [0, 0, 4, 4, 0, 0, 4, 4, 8, 8, 12, 12, 8, 8, 12, 12];
+
+export interface Plane {
+  width: number;
+  /** Row by row. Storing a value clamps it, which is the standard's Clip1. */
+  samples: Uint8ClampedArray;
+  /** TotalCoeff of each 4 × 4 block in the current slice, row by row. */
+  levelCounts: Uint8Array;
+}
+
+/** The 4:2:0 picture that a decoder reconstructs, from which the next one is predicted. */
+export type Picture = [luma: Plane, blueChroma: Plane, redChroma: Plane];
+
+/** A macroblock of the frame that is being encoded. */
+export interface SourceMacroblock {
+  /** The position of its top left pixel in the frame. */
+  x: number;
+  y: number;
+  /** The 16 lines of the frame that start at `y`. A pixel is 0xAABBGGRR. */
+  pixels: Int32Array;
+  /** Bit N is set if luma block N is to be coded. */
+  blockMask: number;
+}
+
+function createPlane(width: number, height: number): Plane {
+  return {
+    width,
+    samples: new Uint8ClampedArray(width * height),
+    levelCounts: new Uint8Array((width * height) / 16),
+  };
+}
+
+export function createPicture({ width, height }: Size): Picture {
+  if (width % MACROBLOCK_SIZE !== 0 || height % MACROBLOCK_SIZE !== 0) {
+    throw new Error(`size ${width} × ${height} is not a multiple of ${MACROBLOCK_SIZE}`);
+  }
+  return [
+    createPlane(width, height),
+    createPlane(width / 2, height / 2),
+    createPlane(width / 2, height / 2),
+  ];
+}

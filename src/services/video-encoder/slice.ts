@@ -1,0 +1,76 @@
+// One slice, which is a whole frame: ITU-T H.264, clause 7.3.4.
+
+import type { Size } from '@/domain/types';
+
+import type { VideoFrame } from '../VideoEncoder';
+import { findChangedBlocks, markDirtyMacroblocks } from './changeDetection';
+import { type SliceHeader, startSlice } from './headers';
+import { writeMacroblock } from './macroblockLayer';
+import { MACROBLOCK_SIZE, type Picture } from './picture';
+import { codeResidual, createResidualCoder } from './residual';
+
+const ALL_BLOCKS = 0xffff;
+
+/** What the encoder keeps of the previous frame. Encoding a slice updates it in place. */
+export interface ReferenceFrame {
+  size: Size;
+  picture: Picture;
+  /** The source pixels of each row of macroblocks. */
+  pixelRows: Int32Array[];
+}
+
+function readMacroblockRow(frame: VideoFrame, y: number, width: number): Int32Array {
+  const bytes = frame.readPixels({ x: 0, y, width, height: MACROBLOCK_SIZE });
+  return new Int32Array(bytes.buffer, bytes.byteOffset, width * MACROBLOCK_SIZE);
+}
+
+/** Returns the slice's NAL unit. `onRowEncoded` is awaited between rows of macroblocks. */
+export async function encodeSlice(
+  { size, picture, pixelRows }: ReferenceFrame,
+  frame: VideoFrame,
+  header: SliceHeader,
+  onRowEncoded: () => Promise<void>,
+): Promise<Uint8Array> {
+  const isIntra = header.frameNumber === 0;
+  const columnCount = size.width / MACROBLOCK_SIZE;
+  const dirtyRects = isIntra ? [{ x: 0, y: 0, ...size }] : frame.dirtyRects;
+  const dirtyFlags = markDirtyMacroblocks(dirtyRects, size);
+  const coder = createResidualCoder(picture, header.qp, isIntra);
+  const writer = startSlice(header);
+  for (const plane of picture) plane.levelCounts.fill(0);
+
+  /** The address after the latest macroblock that was written. */
+  let nextAddress = 0;
+
+  function encodeRow(row: number): void {
+    const y = row * MACROBLOCK_SIZE;
+    const pixels = readMacroblockRow(frame, y, size.width);
+    for (let column = 0; column < columnCount; column += 1) {
+      const address = row * columnCount + column;
+      if (dirtyFlags[address] === 0) continue;
+      const x = column * MACROBLOCK_SIZE;
+      const blockMask = isIntra ? ALL_BLOCKS : findChangedBlocks(pixels, pixelRows[row], x);
+      if (blockMask === 0) continue;
+      const macroblock = { x, y, pixels, blockMask };
+      const codedBlockPattern = codeResidual(coder, macroblock);
+      if (!isIntra) {
+        if (codedBlockPattern === 0) continue;
+        writer.writeUnsignedGolomb(address - nextAddress); // mb_skip_run
+      }
+      writeMacroblock(writer, coder, macroblock, codedBlockPattern);
+      nextAddress = address + 1;
+    }
+    pixelRows[row] = pixels;
+  }
+
+  let dirtyAddress = dirtyFlags.indexOf(1);
+  while (dirtyAddress !== -1) {
+    const row = Math.floor(dirtyAddress / columnCount);
+    encodeRow(row);
+    await onRowEncoded();
+    dirtyAddress = dirtyFlags.indexOf(1, (row + 1) * columnCount);
+  }
+  const skippedCount = dirtyFlags.length - nextAddress;
+  if (skippedCount > 0) writer.writeUnsignedGolomb(skippedCount); // mb_skip_run
+  return writer.finishUnit();
+}
