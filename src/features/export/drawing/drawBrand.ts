@@ -1,0 +1,63 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { drawShapes } from '@/canvas/renderers/drawShapes';
+import type { Shape } from '@/canvas/shapes/types';
+import type { Rect } from '@/domain/types';
+import type { DrawingContext } from '@/services/DrawingContext';
+import { strings } from '@/strings';
+import { buildBrandMarkSvg } from '@/theme/brandMark';
+import { lightColors, wallColors } from '@/theme/colors';
+
+// In the units of the mark, which is 100 × 100.
+const BADGE = { x: -40, y: -28, width: 500, height: 156, cornerRadius: 78 };
+const STROKE_WIDTH = 9;
+
+const SCALE = 0.24;
+const MARGIN = 14;
+
+/** CanvasKit cannot draw SVG, so the mark's line and circles are read from its markup. */
+function buildMarkShapes(): Shape[] {
+  const markup = buildBrandMarkSvg();
+  const lines = [...markup.matchAll(/<path d="([^"]+)"/g)].map(([, pathData]): Shape => ({
+    kind: 'path',
+    pathData,
+    x: 0,
+    y: 0,
+    scale: 1,
+    rotation: 0,
+    stroke: wallColors.foreground,
+    strokeWidth: STROKE_WIDTH,
+  }));
+  const circles = [...markup.matchAll(/cx="(\d+)" cy="(\d+)" r="(\d+)"/g)].map(
+    ([, x, y, radius]): Shape => ({
+      kind: 'circle',
+      x: Number(x),
+      y: Number(y),
+      radius: Number(radius),
+      stroke: lightColors.accent,
+      strokeWidth: STROKE_WIDTH,
+    }),
+  );
+  return [...lines, ...circles];
+}
+
+/** A small badge with the app's mark and name, in the bottom right corner of `area`. */
+export function drawBrand(canvas: SkCanvas, drawing: DrawingContext, area: Rect): void {
+  canvas.save();
+  canvas.translate(area.x + area.width - MARGIN, area.y + area.height - MARGIN);
+  canvas.scale(SCALE, SCALE);
+  canvas.translate(-BADGE.x - BADGE.width, -BADGE.y - BADGE.height);
+  drawShapes(canvas, drawing, [
+    { kind: 'rect', ...BADGE, fill: wallColors.outline, opacity: 0.75 },
+    ...buildMarkShapes(),
+    {
+      kind: 'text',
+      text: strings.common.appName,
+      x: 262,
+      y: 50,
+      fontSize: 74,
+      fill: wallColors.foreground,
+    },
+  ]);
+  canvas.restore();
+}

@@ -1,0 +1,64 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { getSections } from '@/domain/sections';
+import { strings } from '@/strings';
+import { darkColors, lightColors } from '@/theme/colors';
+
+import { drawBadge, drawText, fillRect } from './drawText';
+import type { VideoScene } from './videoScene';
+import { getMoveText, joinDetails } from '../rules/exportText';
+
+const HORIZONTAL_PADDING = 24;
+const VERTICAL_PADDING = 12;
+const PROGRESS_BAR_HEIGHT = 6;
+const NUMBER_ROW_HEIGHT = 36;
+const NEXT_ROW_HEIGHT = 34;
+const DESCRIPTION_HEIGHT_SHARE = 0.42;
+const NUMBER_STYLE = { fontSize: 26, color: darkColors.accentText };
+const TECHNIQUE_STYLE = {
+  fontSize: 22,
+  color: lightColors.onPrimary,
+  background: lightColors.primary,
+};
+const DESCRIPTION_STYLE = { fontSize: 38, color: darkColors.text };
+const NOTE_STYLE = { fontSize: 26, color: lightColors.border };
+const NEXT_STYLE = { fontSize: 22, color: darkColors.mutedText };
+
+/** Draws a move's number, section, technique, description and note, and the next move if it fits. */
+export function drawCaption(canvas: SkCanvas, scene: VideoScene, moveIndex: number): void {
+  const { drawing, source, route } = scene;
+  const area = scene.layout.caption;
+  const { moves } = source.beta;
+  const { description, technique, note } = getMoveText(source, route.poses, moveIndex);
+  const section = getSections(moves).findLast(({ firstMoveIndex }) => firstMoveIndex <= moveIndex);
+
+  const track = { ...area, height: PROGRESS_BAR_HEIGHT };
+  const progressWidth = (area.width * (moveIndex + 1)) / moves.length;
+  fillRect(canvas, drawing, area, darkColors.surface);
+  fillRect(canvas, drawing, track, darkColors.border);
+  fillRect(canvas, drawing, { ...track, width: progressWidth }, lightColors.accent);
+
+  const x = area.x + HORIZONTAL_PADDING;
+  const width = area.width - 2 * HORIZONTAL_PADDING;
+  const bottom = area.y + area.height - VERTICAL_PADDING;
+  let y = area.y + PROGRESS_BAR_HEIGHT + VERTICAL_PADDING;
+
+  const rightCenter = { x: x + width, y: y + NUMBER_ROW_HEIGHT / 2 };
+  const techniqueWidth = technique
+    ? drawBadge(canvas, drawing, technique, TECHNIQUE_STYLE, rightCenter)
+    : 0;
+  const moveNumber = strings.climbing.moveOfTotal(moveIndex + 1, moves.length);
+  const numberBox = { x, y, width: width - techniqueWidth, height: NUMBER_ROW_HEIGHT };
+  drawText(canvas, drawing, joinDetails([moveNumber, section?.name]), NUMBER_STYLE, numberBox);
+  y += NUMBER_ROW_HEIGHT;
+
+  const height = (bottom - y) * (note ? DESCRIPTION_HEIGHT_SHARE : 1);
+  y += drawText(canvas, drawing, description, DESCRIPTION_STYLE, { x, y, width, height });
+  if (note) y += drawText(canvas, drawing, note, NOTE_STYLE, { x, y, width, height: bottom - y });
+
+  const nextBox = { x, y: bottom - NEXT_ROW_HEIGHT, width, height: NEXT_ROW_HEIGHT };
+  if (moveIndex + 1 < moves.length && y <= nextBox.y) {
+    const next = getMoveText(source, route.poses, moveIndex + 1);
+    drawText(canvas, drawing, strings.exportScreen.nextMove(next.description), NEXT_STYLE, nextBox);
+  }
+}

@@ -1,0 +1,89 @@
+import type { ClipOp, SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import { drawShapes } from '@/canvas/renderers/drawShapes';
+import { buildGridShapes } from '@/canvas/shapes/gridShapes';
+import type { Rect, Size } from '@/domain/types';
+import type { ViewTransform } from '@/domain/viewport';
+import type { DrawingContext } from '@/services/DrawingContext';
+import type { Checkpoint } from '@/services/longTask';
+import { drawImage } from '@/storage/loadImage';
+import { wallColors } from '@/theme/colors';
+
+import { drawBrand } from './drawBrand';
+import { fillRect } from './drawText';
+import type { WallView } from '../rules/wallViews';
+import type { CroppedPhoto } from '../services/cropPhoto';
+
+// Skia's enums are values of a module that loads React Native; the compiler checks this copy.
+const INTERSECT_CLIP: ClipOp.Intersect = 1;
+
+// Drawing blocks the JS thread, so a wall is drawn in parts.
+const BAND_HEIGHT = 16;
+const SHAPE_BATCH_SIZE = 40;
+
+export interface WallResources {
+  drawing: DrawingContext;
+  canvasSize: Size;
+  /** Null draws the grid. */
+  photo: CroppedPhoto<SkImage> | null;
+}
+
+export function drawClipped(canvas: SkCanvas, clip: Rect, draw: () => void): void {
+  canvas.save();
+  canvas.clipRect(clip, INTERSECT_CLIP, false);
+  draw();
+  canvas.restore();
+}
+
+/** Maps `crop`, in canvas pixels, onto `area`. */
+export function getCropTransform(crop: Rect, area: Rect): ViewTransform {
+  const scale = area.width / crop.width;
+  return { scale, x: area.x - crop.x * scale, y: area.y - crop.y * scale };
+}
+
+function drawInCanvasPixels(canvas: SkCanvas, crop: Rect, area: Rect, draw: () => void): void {
+  const { scale, x, y } = getCropTransform(crop, area);
+  drawClipped(canvas, area, () => {
+    canvas.translate(x, y);
+    canvas.scale(scale, scale);
+    draw();
+  });
+}
+
+/** Draws only the view's shapes into `area`. */
+export function drawViewShapes(
+  canvas: SkCanvas,
+  drawing: DrawingContext,
+  { crop, shapes }: WallView,
+  area: Rect,
+): void {
+  drawInCanvasPixels(canvas, crop, area, () => drawShapes(canvas, drawing, shapes));
+}
+
+/** Fills `area` with the background, the app's mark and the view's shapes. */
+export async function drawWall(
+  canvas: SkCanvas,
+  { drawing, canvasSize, photo }: WallResources,
+  view: WallView,
+  area: Rect,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const { crop, pixelsPerPoint, shapes } = view;
+  const drawBackground = (): void =>
+    photo
+      ? drawImage(canvas, photo.content, photo.area)
+      : drawShapes(canvas, drawing, buildGridShapes(canvasSize, pixelsPerPoint));
+
+  fillRect(canvas, drawing, area, wallColors.background);
+  for (let offsetY = 0; offsetY < area.height; offsetY += BAND_HEIGHT) {
+    await checkpoint(offsetY / area.height);
+    const band = { ...area, y: area.y + offsetY, height: BAND_HEIGHT };
+    drawClipped(canvas, band, () => drawInCanvasPixels(canvas, crop, area, drawBackground));
+  }
+  drawBrand(canvas, drawing, area);
+  for (let start = 0; start < shapes.length; start += SHAPE_BATCH_SIZE) {
+    await checkpoint(1);
+    const batch = shapes.slice(start, start + SHAPE_BATCH_SIZE);
+    drawViewShapes(canvas, drawing, { ...view, shapes: batch }, area);
+  }
+}

@@ -1,0 +1,87 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Rect } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
+import { copyToOpaqueImage, createSurface, readRgbaPixels } from '@/services/offscreen';
+import type { VideoFrame, VideoSource } from '@/services/VideoEncoder';
+
+import { drawCaption } from './drawCaption';
+import { drawClipped, drawViewShapes, getCropTransform } from './drawWall';
+import { buildMovingLayer, drawStaticLayer, type VideoScene } from './videoScene';
+import { getCoveredRects } from '../rules/coveredRects';
+import { FRAME_RATE, getMotionProgress, MOTION_FRAME_COUNT } from '../rules/videoLayout';
+import type { WallView } from '../rules/wallViews';
+
+export interface VideoRenderer extends VideoSource {
+  dispose(): void;
+}
+
+/** The frame pixels that the view's shapes cover when it is drawn into `area`. */
+function getFrameRects({ crop, shapes }: WallView, area: Rect): Rect[] {
+  const { scale, x, y } = getCropTransform(crop, area);
+  return shapes
+    .flatMap((shape) => getCoveredRects(shape, crop, 1 / scale))
+    .map((rect) => ({
+      x: rect.x * scale + x,
+      y: rect.y * scale + y,
+      width: rect.width * scale,
+      height: rect.height * scale,
+    }));
+}
+
+/** Draws every frame on one surface, over a static layer that is drawn once for each cut. */
+export function createVideoRenderer(scene: VideoScene): VideoRenderer {
+  const { drawing, layout, cropsByMove } = scene;
+  const surface = createSurface(drawing.skia, layout.size);
+  const canvas = surface.getCanvas();
+  let staticLayer: SkImage | undefined;
+  let climberRects: Rect[] = [];
+
+  async function cutToMove(moveIndex: number, checkpoint: Checkpoint): Promise<void> {
+    await drawStaticLayer(canvas, scene, moveIndex, checkpoint);
+    const previousLayer = staticLayer;
+    staticLayer = copyToOpaqueImage(drawing.skia, canvas, layout.size);
+    previousLayer?.dispose();
+    await checkpoint(1);
+  }
+
+  /** Returns the areas that changed: where the climber was, and where it is now. */
+  function redrawClimber(moveIndex: number, progress: number): Rect[] {
+    const view = buildMovingLayer(scene, moveIndex, progress);
+    const previousRects = climberRects;
+    climberRects = getFrameRects(view, layout.wall);
+    drawClipped(canvas, layout.wall, () => staticLayer && canvas.drawImage(staticLayer, 0, 0));
+    drawViewShapes(canvas, drawing, view, layout.wall);
+    return [...previousRects, ...climberRects];
+  }
+
+  async function renderFrame(frameIndex: number, checkpoint: Checkpoint): Promise<VideoFrame> {
+    const moveIndex = Math.floor(frameIndex / FRAME_RATE);
+    const frameInMove = frameIndex % FRAME_RATE;
+    const isSceneCut = frameInMove === 0 && cropsByMove[moveIndex] !== cropsByMove[moveIndex - 1];
+    if (isSceneCut) await cutToMove(moveIndex, checkpoint);
+
+    let dirtyRects: Rect[] = [];
+    if (frameIndex === 0) {
+      dirtyRects = redrawClimber(0, 1);
+    } else if (moveIndex > 0 && frameInMove < MOTION_FRAME_COUNT) {
+      dirtyRects = redrawClimber(moveIndex, getMotionProgress(frameInMove));
+    }
+    if (frameInMove === 0) {
+      drawCaption(canvas, scene, moveIndex);
+      dirtyRects.push(layout.caption);
+    }
+    return { isSceneCut, dirtyRects, readPixels: (area) => readRgbaPixels(canvas, area) };
+  }
+
+  return {
+    size: layout.size,
+    frameRate: FRAME_RATE,
+    frameCount: cropsByMove.length * FRAME_RATE,
+    renderFrame,
+    dispose() {
+      staticLayer?.dispose();
+      surface.dispose();
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
+import type { Rect } from '@/domain/types';
+import type { DrawingContext } from '@/services/DrawingContext';
+import type { Checkpoint } from '@/services/longTask';
+
+import { getUnion } from '../rules/framing';
+import { buildRouteGeometry, type RouteGeometry } from '../rules/routeGeometry';
+import { getVideoCrops } from '../rules/videoCrops';
+import { getVideoLayout, type VideoLayout } from '../rules/videoLayout';
+import { buildStaticShapes, type WallView } from '../rules/wallViews';
+import { type CroppedPhoto, cropPhotoToImage } from '../services/cropPhoto';
+import type { ExportRuntime, ExportSource } from '../types';
+import { drawHeading } from './drawHeading';
+import { drawWall } from './drawWall';
+
+/** Markers in a video that fills a phone's width are about as large as in the app. */
+const FRAME_PIXELS_PER_POINT = 1.6;
+
+/** Everything that drawing a frame needs. */
+export interface VideoScene {
+  drawing: DrawingContext;
+  source: ExportSource;
+  route: RouteGeometry;
+  layout: VideoLayout;
+  cropsByMove: Rect[];
+  photo: CroppedPhoto<SkImage> | null;
+}
+
+/** The caller disposes the scene's photo. */
+export async function loadVideoScene(
+  runtime: ExportRuntime,
+  source: ExportSource,
+  signal: AbortSignal,
+): Promise<VideoScene> {
+  const route = buildRouteGeometry(source);
+  const layout = getVideoLayout(route.canvasSize);
+  const cropsByMove = getVideoCrops(route, layout.wall);
+  const crop = getUnion(cropsByMove);
+  const scale = layout.wall.width / Math.min(...cropsByMove.map(({ width }) => width));
+  const maxSide = Math.ceil(Math.max(crop.width, crop.height) * scale);
+  const photo = await cropPhotoToImage(runtime, { climb: source.climb, crop, maxSide }, signal);
+  return { drawing: runtime.drawing, source, route, layout, cropsByMove, photo };
+}
+
+function getFraming(
+  { cropsByMove, layout }: VideoScene,
+  moveIndex: number,
+): Omit<WallView, 'shapes'> {
+  const crop = cropsByMove[moveIndex];
+  return { crop, pixelsPerPoint: (FRAME_PIXELS_PER_POINT * crop.width) / layout.wall.width };
+}
+
+/** Draws what stays the same from one cut to the next: the heading and the wall. */
+export async function drawStaticLayer(
+  canvas: SkCanvas,
+  scene: VideoScene,
+  moveIndex: number,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const { drawing, source, route, layout, photo } = scene;
+  const framing = getFraming(scene, moveIndex);
+  const view = { ...framing, shapes: buildStaticShapes(source.climb, framing.pixelsPerPoint) };
+  drawHeading(canvas, drawing, source, layout.heading);
+  const resources = { drawing, canvasSize: route.canvasSize, photo };
+  await drawWall(canvas, resources, view, layout.wall, checkpoint);
+}
+
+/** The climber at `progress` (0 to 1) through a move. */
+export function buildMovingLayer(scene: VideoScene, moveIndex: number, progress: number): WallView {
+  const { crop, pixelsPerPoint } = getFraming(scene, moveIndex);
+  const style = { pixelsPerPoint, isSkeletonVisible: scene.source.isSkeletonVisible };
+  const shapes = buildPoseShapes(scene.route.transitions[moveIndex], progress, style);
+  return { crop, pixelsPerPoint, shapes };
+}

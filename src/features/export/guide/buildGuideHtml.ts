@@ -1,0 +1,63 @@
+import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
+import { getSections } from '@/domain/sections';
+import { createCheckpoint, type TaskContext } from '@/services/longTask';
+import type { PageLayout } from '@/services/Printer';
+
+import { joinDetails } from '../rules/exportText';
+import { getUnion } from '../rules/framing';
+import { buildRouteGeometry } from '../rules/routeGeometry';
+import { buildSnapshot } from '../rules/wallViews';
+import { cropPhotoToDataUri } from '../services/cropPhoto';
+import type { ExportRuntime, ExportSource } from '../types';
+import { buildGuideStyles } from './guideStyles';
+import { buildMoveRowMarkup } from './moveRowMarkup';
+import { buildGuideOverview, buildSummaryMarkup } from './summaryMarkup';
+import { buildBackgroundDefinition } from './wallMarkup';
+
+const MAX_PHOTO_SIDE = 1600;
+const CONTENT_SECURITY_POLICY =
+  "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
+
+/** A self-contained document: it embeds its photo and fonts, and may load nothing else. */
+export async function buildGuideHtml(
+  { services }: ExportRuntime,
+  source: ExportSource,
+  page: PageLayout,
+  task: TaskContext,
+): Promise<string> {
+  const { climb, beta } = source;
+  const checkpoint = createCheckpoint(task);
+  const route = buildRouteGeometry(source);
+  await checkpoint(0);
+  const overview = buildGuideOverview(source, route);
+  await checkpoint(0);
+  const summary = buildSummaryMarkup(source, overview);
+
+  const sections = getSections(beta.moves);
+  const crops = [overview.crop];
+  const rows: string[] = [];
+  for (let moveIndex = 0; moveIndex < beta.moves.length; moveIndex += 1) {
+    await checkpoint(moveIndex / beta.moves.length);
+    const snapshot = buildSnapshot(source, route, moveIndex);
+    const section = sections.find(({ firstMoveIndex }) => firstMoveIndex === moveIndex);
+    crops.push(snapshot.crop);
+    rows.push(buildMoveRowMarkup(source, route, moveIndex, snapshot, section));
+  }
+
+  const request = { climb, crop: getUnion(crops), maxSide: MAX_PHOTO_SIDE };
+  const photo = await cropPhotoToDataUri(services, request, task.signal);
+  return `<!DOCTYPE html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+  <title>${escapeMarkup(joinDetails([climb.name, beta.name]))}</title>
+  <style>${buildGuideStyles(page, await services.printer.loadFonts())}</style>
+</head>
+<body>
+  ${buildBackgroundDefinition(photo, route.canvasSize)}
+  ${summary}
+  ${rows.join('\n')}
+</body>
+</html>`;
+}

@@ -1,0 +1,51 @@
+import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
+import type { Section } from '@/domain/sections';
+import { type Limb, LIMBS } from '@/domain/types';
+import { strings } from '@/strings';
+
+import { describeLimbPosition, getMoveText } from '../rules/exportText';
+import type { RouteGeometry } from '../rules/routeGeometry';
+import type { WallView } from '../rules/wallViews';
+import type { ExportSource } from '../types';
+import { buildWallMarkup } from './wallMarkup';
+
+/** A changed limb has a filled marker and bold text, so that it stands out without colour. */
+export function buildLimbMarkup(limb: Limb, text: string, isChanged: boolean): string {
+  return `<li class="limb${isChanged ? ' changed' : ''}"><span class="marker ${limb}">${limb}</span><span>${escapeMarkup(text)}</span></li>`;
+}
+
+/** "Crux moves 9–14" */
+export function buildSectionMarkup({ name, firstMoveIndex, lastMoveIndex }: Section): string {
+  const range = strings.exportScreen.guide.moveRange(firstMoveIndex + 1, lastMoveIndex + 1);
+  return `<bdi>${escapeMarkup(name)}</bdi> <small>${range}</small>`;
+}
+
+/** `section` is the one that this move starts. Its heading is in the row, so both share a page. */
+export function buildMoveRowMarkup(
+  source: ExportSource,
+  { poses, transitions }: RouteGeometry,
+  moveIndex: number,
+  snapshot: WallView,
+  section: Section | undefined,
+): string {
+  const { description, technique, note } = getMoveText(source, poses, moveIndex);
+  const limbs = LIMBS.map((limb) =>
+    buildLimbMarkup(
+      limb,
+      describeLimbPosition(source.climb, poses[moveIndex][limb]),
+      transitions[moveIndex].to.changedLimbs.includes(limb),
+    ),
+  );
+  return `<article>
+    ${section ? `<h2 class="section">${buildSectionMarkup(section)}</h2>` : ''}
+    <div class="move">
+      <div class="snapshot">${buildWallMarkup(snapshot)}</div>
+      <div class="details">
+        <p class="number">${strings.climbing.moveNumber(moveIndex + 1)}${technique && ` <span class="technique">${technique}</span>`}</p>
+        <h3>${escapeMarkup(description)}</h3>
+        <ul class="limbs">${limbs.join('')}</ul>
+        ${note && `<p class="note" dir="auto">${escapeMarkup(note)}</p>`}
+      </div>
+    </div>
+  </article>`;
+}

@@ -1,0 +1,61 @@
+import type { Shape } from '@/canvas/shapes/types';
+import { getBounds, getDistance, interpolatePoint } from '@/domain/geometry';
+import type { Point, Rect } from '@/domain/types';
+
+function getSegmentBounds(start: Point, end: Point, padding: number): Rect {
+  return {
+    x: Math.min(start.x, end.x) - padding,
+    y: Math.min(start.y, end.y) - padding,
+    width: Math.abs(end.x - start.x) + 2 * padding,
+    height: Math.abs(end.y - start.y) + 2 * padding,
+  };
+}
+
+/** Short segments cover a diagonal line with far less area than its bounding box does. */
+function getLineRects(line: Point[], padding: number, maxSegmentLength: number): Rect[] {
+  const rects: Rect[] = [];
+  for (let index = 1; index < line.length; index += 1) {
+    const length = getDistance(line[index - 1], line[index]);
+    const segmentCount = Math.max(1, Math.ceil(length / maxSegmentLength));
+    let start = line[index - 1];
+    for (let segment = 1; segment <= segmentCount; segment += 1) {
+      const end = interpolatePoint(line[index - 1], line[index], segment / segmentCount);
+      rects.push(getSegmentBounds(start, end, padding));
+      start = end;
+    }
+  }
+  return rects;
+}
+
+// In frame pixels.
+const ANTIALIASING_MARGIN = 2;
+const MAX_SEGMENT_LENGTH = 48;
+
+/**
+ * Rectangles that together cover everything that `shape` draws inside `crop`. `pixelSize` is the
+ * length of one frame pixel on the canvas.
+ */
+export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Rect[] {
+  const padding = (shape.strokeWidth ?? 1) / 2 + ANTIALIASING_MARGIN * pixelSize;
+  switch (shape.kind) {
+    case 'circle':
+      return [getSegmentBounds(shape, shape, shape.radius + padding)];
+    case 'rect': {
+      const corner = { x: shape.x + shape.width, y: shape.y + shape.height };
+      return [getSegmentBounds(shape, corner, padding)];
+    }
+    case 'text':
+      // No Latin letter is wider than the font size.
+      return [getSegmentBounds(shape, shape, (shape.text.length * shape.fontSize) / 2 + padding)];
+    case 'polylines':
+      return shape.lines.flatMap((line) =>
+        shape.fill
+          ? getBounds(line, padding)
+          : getLineRects(line, padding, MAX_SEGMENT_LENGTH * pixelSize),
+      );
+    case 'path':
+    case 'paragraph':
+      // Only a renderer knows their extent.
+      return [crop];
+  }
+}

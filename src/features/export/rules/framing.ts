@@ -1,0 +1,43 @@
+// Every rectangle and point here is in canvas pixels.
+
+import { clamp, getBounds } from '@/domain/geometry';
+import type { Point, Rect, Size } from '@/domain/types';
+import { fitViewportToBounds, fromScreenPoint, getViewTransform } from '@/domain/viewport';
+
+/** The bounding box of one or more rectangles. */
+export function getUnion(rects: Rect[]): Rect {
+  const corners = rects.flatMap(({ x, y, width, height }) => [
+    { x, y },
+    { x: x + width, y: y + height },
+  ]);
+  return getBounds(corners, 0);
+}
+
+export function containsPoint({ x, y, width, height }: Rect, point: Point): boolean {
+  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
+}
+
+/** The whole pixels of `limits` that `rect` touches. */
+export function intersectPixels(rect: Rect, limits: Rect): Rect {
+  const clampX = (value: number): number => clamp(value, limits.x, limits.x + limits.width);
+  const clampY = (value: number): number => clamp(value, limits.y, limits.y + limits.height);
+  const x = clampX(Math.floor(rect.x));
+  const y = clampY(Math.floor(rect.y));
+  return {
+    x,
+    y,
+    width: clampX(Math.ceil(rect.x + rect.width)) - x,
+    height: clampY(Math.ceil(rect.y + rect.height)) - y,
+  };
+}
+
+/** What a view shows when it frames `bounds`. It can reach past a canvas of another shape. */
+export function getCrop(bounds: Rect, canvasSize: Size, viewSize: Size): Rect {
+  const layout = { canvasSize, viewSize };
+  const transform = getViewTransform(fitViewportToBounds(bounds, layout), layout);
+  return {
+    ...fromScreenPoint({ x: 0, y: 0 }, transform),
+    width: viewSize.width / transform.scale,
+    height: viewSize.height / transform.scale,
+  };
+}

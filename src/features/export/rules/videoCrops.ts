@@ -1,0 +1,59 @@
+import type { Rect, Size } from '@/domain/types';
+
+import { getCrop, getUnion, intersectPixels } from './framing';
+import type { RouteGeometry } from './routeGeometry';
+
+/** In a taller crop, the climber is too small to follow on a phone. */
+const MAX_CROP_BODY_HEIGHTS = 3.25;
+
+type RouteExtent = Pick<RouteGeometry, 'bounds' | 'boundsByMove' | 'bodyHeight' | 'canvasSize'>;
+
+interface MoveGroup {
+  bounds: Rect | null;
+  moveCount: number;
+}
+
+/** Splits the moves into the longest runs that fit in `maxSize`. */
+function groupMoves({ boundsByMove, canvasSize }: RouteExtent, maxSize: Size): MoveGroup[] {
+  const groups: MoveGroup[] = [{ bounds: null, moveCount: 0 }];
+  for (const moveBounds of boundsByMove) {
+    const group = groups[groups.length - 1];
+    const bounds = moveBounds && intersectPixels(moveBounds, { x: 0, y: 0, ...canvasSize });
+    const union = group.bounds && bounds ? getUnion([group.bounds, bounds]) : null;
+    if (union && (union.width > maxSize.width || union.height > maxSize.height)) {
+      groups.push({ bounds, moveCount: 1 });
+    } else {
+      group.bounds = union ?? group.bounds ?? bounds;
+      group.moveCount += 1;
+    }
+  }
+  return groups;
+}
+
+function growToSize(rect: Rect, minSize: Size): Rect {
+  const width = Math.max(rect.width, minSize.width);
+  const height = Math.max(rect.height, minSize.height);
+  return {
+    x: rect.x - (width - rect.width) / 2,
+    y: rect.y - (height - rect.height) / 2,
+    width,
+    height,
+  };
+}
+
+/**
+ * The part of the canvas that the video shows during each move. Consecutive moves share one
+ * object until the climber would leave it; the video cuts wherever the object changes.
+ */
+export function getVideoCrops(route: RouteExtent, viewSize: Size): Rect[] {
+  const { canvasSize, bodyHeight } = route;
+  const tallestBounds = { x: 0, y: 0, width: 1, height: MAX_CROP_BODY_HEIGHTS * bodyHeight };
+  const largestCrop = getCrop(tallestBounds, canvasSize, viewSize);
+  const maxSize = { width: Math.ceil(largestCrop.width), height: Math.ceil(largestCrop.height) };
+  const groups = groupMoves(route, maxSize);
+  return groups.flatMap(({ bounds, moveCount }) => {
+    // Equal sizes keep the climber's size the same across cuts.
+    const framedBounds = bounds && groups.length > 1 ? growToSize(bounds, maxSize) : route.bounds;
+    return new Array<Rect>(moveCount).fill(getCrop(framedBounds, canvasSize, viewSize));
+  });
+}

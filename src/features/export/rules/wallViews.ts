@@ -1,0 +1,82 @@
+import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
+import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
+import type { Shape } from '@/canvas/shapes/types';
+import { clamp, toPixelPoint } from '@/domain/geometry';
+import type { Pose } from '@/domain/pose';
+import type { Climb, Hold, Point, Rect } from '@/domain/types';
+
+import type { ExportSource } from '../types';
+import { containsPoint, getCrop } from './framing';
+import { buildMoveLabelShapes } from './moveLabels';
+import type { RouteGeometry } from './routeGeometry';
+
+/** In points. */
+const SNAPSHOT_SIZE = { width: 330, height: 275 };
+
+/** A part of the wall with what is drawn over the photo or the grid. */
+export interface WallView {
+  /** In canvas pixels. */
+  crop: Rect;
+  pixelsPerPoint: number;
+  shapes: Shape[];
+}
+
+/** In points. The route's shape decides the height. */
+export interface OverviewLimits {
+  width: number;
+  minHeight: number;
+  maxHeight: number;
+}
+
+/** Without the badges for a hold's media, which cannot be opened in an export. */
+export function buildStaticShapes(climb: Climb, pixelsPerPoint: number): Shape[] {
+  return buildAnnotationShapes({ ...climb, media: [] }, pixelsPerPoint);
+}
+
+function getUsedHolds(holds: Hold[], poses: Pose[]): Hold[] {
+  const positions = poses.flatMap((pose) => Object.values(pose));
+  const usedIds = new Set(
+    positions.flatMap((position) => (position.state === 'onHold' ? position.holdId : [])),
+  );
+  return holds.filter(({ id }) => usedIds.has(id));
+}
+
+/** The whole route, with its moves numbered. */
+export function buildOverview(
+  climb: Climb,
+  route: RouteGeometry,
+  { width, minHeight, maxHeight }: OverviewLimits,
+): WallView {
+  const { bounds, canvasSize } = route;
+  const height = clamp((width * bounds.height) / bounds.width, minHeight, maxHeight);
+  const crop = getCrop(bounds, canvasSize, { width, height });
+  const pixelsPerPoint = crop.width / width;
+  const shapes = [
+    ...buildStaticShapes(climb, pixelsPerPoint),
+    ...buildMoveLabelShapes(route, crop, pixelsPerPoint),
+  ];
+  return { crop, pixelsPerPoint, shapes };
+}
+
+/** The climber after one move. Of the holds, it marks only those in use before or after it. */
+export function buildSnapshot(
+  { climb, isSkeletonVisible }: ExportSource,
+  route: RouteGeometry,
+  moveIndex: number,
+): WallView {
+  const { canvasSize, poses, transitions } = route;
+  const crop = getCrop(route.boundsByMove[moveIndex] ?? route.bounds, canvasSize, SNAPSHOT_SIZE);
+  const pixelsPerPoint = crop.width / SNAPSHOT_SIZE.width;
+  const isInCrop = (point: Point): boolean => containsPoint(crop, toPixelPoint(point, canvasSize));
+  const visiblePart = {
+    ...climb,
+    holds: getUsedHolds(climb.holds, poses.slice(Math.max(0, moveIndex - 1), moveIndex + 1)),
+    protection: climb.protection.filter(isInCrop),
+    labels: climb.labels.filter(isInCrop),
+  };
+  const shapes = [
+    ...buildStaticShapes(visiblePart, pixelsPerPoint),
+    ...buildPoseShapes(transitions[moveIndex], 1, { pixelsPerPoint, isSkeletonVisible }),
+  ];
+  return { crop, pixelsPerPoint, shapes };
+}

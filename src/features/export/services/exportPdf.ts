@@ -1,0 +1,41 @@
+import type { AppServices } from '@/services/AppServices';
+import { assertNotCancelled, assertSpaceAvailable } from '@/services/longTask';
+import { createStagingPath } from '@/storage/mediaFiles';
+import { writeOutputFile } from '@/storage/outputFiles';
+
+import { buildGuideHtml } from '../guide/buildGuideHtml';
+import { getExportFileName } from '../rules/exportText';
+import { getPageLayout } from '../rules/pageLayout';
+import type { Exporter } from '../types';
+import { waitForNativeCall } from './waitForNativeCall';
+
+const ESTIMATED_BYTE_COUNT = 5_000_000;
+/** Printing takes the rest, and reports no progress. */
+const HTML_PROGRESS_SHARE = 0.6;
+
+async function removeTemporaryFile(services: AppServices, uri: string): Promise<void> {
+  const path = createStagingPath(services);
+  await services.files.moveFromUri(uri, path);
+  await services.files.removePath(path);
+}
+
+export const exportPdf: Exporter = async (runtime, source, { signal, onProgress }) => {
+  const { services } = runtime;
+  await assertSpaceAvailable(services.files, ESTIMATED_BYTE_COUNT);
+  const page = getPageLayout(services.getRegionCode());
+  const html = await buildGuideHtml(runtime, source, page, {
+    signal,
+    onProgress: (fraction) => onProgress(fraction * HTML_PROGRESS_SHARE),
+  });
+  onProgress(HTML_PROGRESS_SHARE);
+
+  return writeOutputFile(services, getExportFileName(source, 'pdf'), async (path) => {
+    const uri = await waitForNativeCall(
+      services.printer.printToFile(html, page),
+      signal,
+      (lateUri) => removeTemporaryFile(services, lateUri),
+    );
+    await services.files.moveFromUri(uri, path);
+    assertNotCancelled(signal);
+  });
+};

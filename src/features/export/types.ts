@@ -1,0 +1,22 @@
+import type { Beta, Climb } from '@/domain/types';
+import type { TaskContext } from '@/services/longTask';
+import type { AppRuntime } from '@/store/appRuntime';
+
+export const EXPORT_FORMATS = ['pdf', 'video', 'card'] as const;
+
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export type ExportRuntime = Pick<AppRuntime, 'services' | 'drawing'>;
+
+export interface ExportSource {
+  climb: Climb;
+  beta: Beta;
+  isSkeletonVisible: boolean;
+}
+
+/** Returns the FileStore path of the result. If it throws, it leaves no file. */
+export type Exporter = (
+  runtime: ExportRuntime,
+  source: ExportSource,
+  task: TaskContext,
+) => Promise<string>;
