@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { Identified } from '@/domain/collections';
 import { type Beta, type Climb, LIMBS, type Move } from '@/domain/types';
 
@@ -17,9 +19,11 @@ import {
 interface RowChanges {
   upsertedRows: object[];
   deletedKeys: object[];
+  /** Rows of which only the index changed. */
+  reindexedRows?: [id: string, index: number][];
 }
 
-export interface TableChanges extends RowChanges {
+export interface TableChanges extends Required<RowChanges> {
   table: Table;
 }
 
@@ -28,26 +32,34 @@ interface ItemChange<Item> {
   item: Item;
 }
 
-interface ListChanges<Item> extends RowChanges {
+interface ListChanges<Item> extends Required<RowChanges> {
   changedItems: ItemChange<Item>[];
 }
 
-/** An item has changed if its reference or its index has. */
+/** An item has changed if its reference has. */
 function diffList<Item extends Identified>(
   savedItems: Item[] = [],
   items: Item[],
   toRow: (item: Item) => object = (item) => item,
 ): ListChanges<Item> {
-  const changes: ListChanges<Item> = { upsertedRows: [], deletedKeys: [], changedItems: [] };
+  const changes: ListChanges<Item> = {
+    upsertedRows: [],
+    deletedKeys: [],
+    reindexedRows: [],
+    changedItems: [],
+  };
   if (savedItems === items) return changes;
 
   const displacedItems = savedItems.filter((item, index) => item !== items[index]);
   const unmatchedItems = new Map(displacedItems.map((item) => [item.id, item]));
   items.forEach((item, index) => {
     if (item === savedItems[index]) return;
-    changes.upsertedRows.push({ ...toRow(item), index });
-    changes.changedItems.push({ savedItem: unmatchedItems.get(item.id), item });
+    const savedItem = unmatchedItems.get(item.id);
     unmatchedItems.delete(item.id);
+    if (item !== savedItem) changes.changedItems.push({ savedItem, item });
+    const isSameRow = item === savedItem || (savedItem && shallow(toRow(savedItem), toRow(item)));
+    if (!isSameRow) changes.upsertedRows.push({ ...toRow(item), index });
+    else if (savedItem !== savedItems[index]) changes.reindexedRows.push([item.id, index]);
   });
   changes.deletedKeys = Array.from(unmatchedItems.keys(), (id) => ({ id }));
   return changes;
@@ -89,6 +101,7 @@ function combineChanges(table: Table, changes: RowChanges[]): TableChanges {
   return {
     table,
     upsertedRows: changes.flatMap(({ upsertedRows }) => upsertedRows),
+    reindexedRows: changes.flatMap(({ reindexedRows = [] }) => reindexedRows),
     deletedKeys: changes.flatMap(({ deletedKeys }) => deletedKeys),
   };
 }

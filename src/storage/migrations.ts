@@ -1,6 +1,8 @@
 /**
  * Script N takes the database from `user_version` N to N + 1. Released scripts never change.
  * Rows are keyed by climb id and row id, so an imported id cannot refer to another climb's row.
+ * A table with a foreign key index keeps its rowid; without one, SQLite ignores that index and
+ * scans all of the climb's rows for each deleted parent.
  */
 export const MIGRATIONS = [
   `
@@ -76,7 +78,7 @@ export const MIGRATIONS = [
     note TEXT NOT NULL,
     PRIMARY KEY (climbId, id),
     FOREIGN KEY (climbId, betaId) REFERENCES Beta ON DELETE CASCADE
-  ) STRICT, WITHOUT ROWID;
+  ) STRICT;
   CREATE INDEX MoveByBeta ON Move (climbId, betaId);
 
   CREATE TABLE LimbPosition (
@@ -92,7 +94,7 @@ export const MIGRATIONS = [
     FOREIGN KEY (climbId, holdId) REFERENCES Hold,
     CHECK ((state = 'onHold') = (holdId IS NOT NULL)),
     CHECK ((state = 'freePoint') = (x IS NOT NULL AND y IS NOT NULL))
-  ) STRICT, WITHOUT ROWID;
+  ) STRICT;
   CREATE INDEX LimbPositionByHold ON LimbPosition (climbId, holdId);
 
   CREATE TABLE MediaItem (
@@ -133,7 +135,7 @@ export const MIGRATIONS = [
     PRIMARY KEY (climbId, id),
     FOREIGN KEY (climbId, betaId) REFERENCES Beta ON DELETE CASCADE,
     FOREIGN KEY (climbId, moveId) REFERENCES Move
-  ) STRICT, WITHOUT ROWID;
+  ) STRICT;
   CREATE INDEX AttemptByBeta ON Attempt (climbId, betaId);
   CREATE INDEX AttemptByMove ON Attempt (climbId, moveId);
   `,

@@ -92,6 +92,13 @@ export function buildUpsertSql({ name, keyColumns, valueColumns, indexColumn }: 
     ON CONFLICT DO UPDATE SET ${updatedColumns.map((column) => `${column} = excluded.${column}`).join()}`;
 }
 
+/** Parameters: the climb id and a JSON array of [id, index] pairs. */
+export function buildReindexSql({ name, indexColumn }: Table): string {
+  return `
+    WITH pair AS MATERIALIZED (SELECT value ->> 0 AS rowId, value ->> 1 AS rowIndex FROM json_each(?2))
+    UPDATE ${name} SET "${indexColumn}" = rowIndex FROM pair WHERE climbId = ?1 AND id = pair.rowId`;
+}
+
 /** Parameters: the climb id and a JSON array of row keys. */
 export function buildDeleteSql({ name, keyColumns }: Table): string {
   const keyValues = ['?1', ...keyColumns.map((column) => listJsonFields([column]))];

@@ -2,7 +2,7 @@ import type { Climb } from '@/domain/types';
 import type { SqlExecutor } from '@/services/SqlExecutor';
 
 import { diffClimb } from './diffClimb';
-import { buildDeleteSql, buildUpsertSql, CLIMB_COLUMNS } from './tables';
+import { buildDeleteSql, buildReindexSql, buildUpsertSql, CLIMB_COLUMNS } from './tables';
 
 // Assigning `id`, even to itself, would make SQLite scan the climb's rows in every child table.
 const UPDATED_COLUMNS = CLIMB_COLUMNS.filter((column) => column !== 'id');
@@ -22,13 +22,16 @@ export async function writeClimb(
     CLIMB_COLUMNS.map((column) => climb[column]),
   );
 
+  async function runBatch(statement: string, rows: object[]): Promise<void> {
+    if (rows.length > 0) await sql.runStatement(statement, [climb.id, JSON.stringify(rows)]);
+  }
+
   const changes = diffClimb(savedClimb, climb);
-  for (const { table, upsertedRows } of changes) {
-    if (upsertedRows.length === 0) continue;
-    await sql.runStatement(buildUpsertSql(table), [climb.id, JSON.stringify(upsertedRows)]);
+  for (const { table, upsertedRows, reindexedRows } of changes) {
+    await runBatch(buildUpsertSql(table), upsertedRows);
+    await runBatch(buildReindexSql(table), reindexedRows);
   }
   for (const { table, deletedKeys } of changes.toReversed()) {
-    if (deletedKeys.length === 0) continue;
-    await sql.runStatement(buildDeleteSql(table), [climb.id, JSON.stringify(deletedKeys)]);
+    await runBatch(buildDeleteSql(table), deletedKeys);
   }
 }
