@@ -26,7 +26,7 @@ export interface ZipEntry {
   nameByteCount: number;
   isEncrypted: boolean;
   compressionMethod: number;
-  /** Signed, as the crc-32 package computes it. */
+  /** Signed, as `updateCrc` returns it. */
   crc: number;
   compressedSize: number;
   size: number;

@@ -1,9 +1,9 @@
-import { buf as updateCrc } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import type { FileReadHandle } from '@/services/FileStore';
 
 import type { ZipEntry } from './readZipDirectory';
+import { updateCrc } from './updateCrc';
 import { assertIntact, decodeName, hasRecord, LOCAL_HEADER, readView } from './zipRecords';
 import { BetaFileError } from '../rules/BetaFileError';
 

@@ -1,4 +1,3 @@
-import { buf as updateCrc } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 
 import type { FileReadHandle, FileWriteHandle } from '@/services/FileStore';
@@ -6,6 +5,7 @@ import type { Checkpoint } from '@/services/longTask';
 
 import { withFile } from './fileHandles';
 import { STORED_CHUNK_BYTES, STORED_METHOD } from './readZipEntry';
+import { updateCrc } from './updateCrc';
 import { CENTRAL_HEADER, DATA_DESCRIPTOR, END_RECORD, LOCAL_HEADER } from './zipRecords';
 
 /** fflate writes no zip64 fields. */
@@ -49,7 +49,7 @@ export async function writeZip(
     await checkpoint(outputOffset / zipSize);
   }
 
-  // fflate's own ZipPassThrough computes the CRC five times as slowly without a JIT.
+  // fflate's own ZipPassThrough computes the CRC about four times as slowly without a JIT.
   async function addEntry(name: string, input: FileReadHandle): Promise<void> {
     const entry: ZipInputFile = { filename: name, compression: STORED_METHOD, size: 0, crc: 0 };
     zip.add(entry);
