@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/AppServices';
 import { MAX_PHOTO_SIDE } from '@/storage/photos';
+import { eraseBoxes, readVideoInfo } from '@/storage/videoMetadata';
 
 import type { ClimbFile } from '../rules/climbFiles';
 import { hasLocationMetadata } from '../rules/hasLocationMetadata';
@@ -9,7 +10,10 @@ export async function removeLocation(
   { files, imageProcessor }: AppServices,
   { kind, path }: ClimbFile,
 ): Promise<void> {
-  if (kind === 'photo' && hasLocationMetadata(await files.readBytes(path))) {
+  if (kind === 'video') {
+    const videoInfo = await readVideoInfo(files, path);
+    if (videoInfo) await eraseBoxes(files, path, videoInfo.metadataBoxes);
+  } else if (kind === 'photo' && hasLocationMetadata(await files.readBytes(path))) {
     const { uri } = await imageProcessor.encodeJpeg(files.getUri(path), {
       maxSide: MAX_PHOTO_SIDE,
     });
