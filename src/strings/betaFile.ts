@@ -52,7 +52,7 @@ export const betaFile = {
   freeSpace: 'Free up some space on this phone, then try again.',
   openFailed: 'It could not be opened. Save it to this phone, then try again.',
   fileProblems: {
-    notZip: 'It is not a .beta file, which is a zip archive.',
+    notZip: 'It is not a zip archive, so it is not a .beta file.',
     truncated: `Its end is cut off. ${ASK_AGAIN}`,
     damaged: `The archive is damaged. ${ASK_AGAIN}`,
     crcMismatch: `Part of it is damaged: its checksum is wrong. ${ASK_AGAIN}`,

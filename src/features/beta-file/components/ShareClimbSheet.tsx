@@ -37,8 +37,8 @@ export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElem
     };
   }, [flushEdits, services, climb]);
 
-  function shareFile(plan: BetaFilePlan): Promise<void> {
-    return task.runTask(async (context) => {
+  function shareFile(plan: BetaFilePlan): void {
+    void task.runTask(async (context) => {
       const path = await writeBetaFile(services, plan, context);
       onClose();
       // The receiving app reads the file later, so it stays until the next start.

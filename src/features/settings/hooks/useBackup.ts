@@ -9,7 +9,7 @@ interface Backup {
   task: LongTask;
   /** The climbs saved so far. Null until a directory is picked, and after `dismissResults`. */
   results: BackupResult[] | null;
-  startBackup: () => Promise<void>;
+  startBackup: () => void;
   dismissResults: () => void;
 }
 
@@ -22,8 +22,8 @@ export function useBackup(): Backup {
     setResults((previousResults) => [...(previousResults ?? []), result]);
   }
 
-  function startBackup(): Promise<void> {
-    return task.runTask(async (context) => {
+  function startBackup(): void {
+    void task.runTask(async (context) => {
       const parentDirectory = await runtime.services.sharing.pickDirectory();
       if (!parentDirectory) return;
       setResults([]);

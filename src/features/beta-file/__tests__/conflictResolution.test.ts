@@ -1,0 +1,54 @@
+import { buildAttempt, buildBeta, buildClimb, buildMove } from '@test/support/builders';
+
+import {
+  carryOverAttempts,
+  countDiscardedAttempts,
+  duplicateClimb,
+} from '../rules/conflictResolution';
+
+const moves = [buildMove(), buildMove()];
+const fall = buildAttempt({ outcome: 'fell', moveId: moves[1].id });
+const beta = buildBeta({ moves });
+const existingClimb = buildClimb({ betas: [{ ...beta, attempts: [fall] }] });
+
+test('a beta that remains keeps its attempts', () => {
+  const climb = carryOverAttempts(existingClimb, buildClimb({ betas: [beta] }));
+
+  expect(climb.betas[0].attempts).toEqual([fall]);
+});
+
+test('a fall at a move that the file lacks keeps the index of that move', () => {
+  const climb = carryOverAttempts(
+    existingClimb,
+    buildClimb({ betas: [{ ...beta, moves: [moves[0]] }] }),
+  );
+
+  expect(climb.betas[0].attempts).toMatchObject([{ moveId: null, deletedMoveIndex: 1 }]);
+});
+
+test('the attempts of a backup replace the stored ones', () => {
+  const send = buildAttempt();
+
+  const climb = carryOverAttempts(
+    existingClimb,
+    buildClimb({ betas: [{ ...beta, attempts: [send] }] }),
+  );
+
+  expect(climb.betas[0].attempts).toEqual([send]);
+});
+
+test('the attempts of a beta that the file lacks count as discarded', () => {
+  expect(countDiscardedAttempts(existingClimb, buildClimb({ betas: [buildBeta()] }))).toBe(1);
+});
+
+test('a duplicate gets the first number that no name has', () => {
+  const climb = duplicateClimb(buildClimb({ name: 'Roof' }), ['Roof', 'Roof (2)'], () => 'id');
+
+  expect(climb.name).toBe('Roof (3)');
+});
+
+test('the name of a duplicate stays within the limit', () => {
+  const climb = duplicateClimb(buildClimb({ name: 'x'.repeat(80) }), [], () => 'id');
+
+  expect(climb.name).toBe(`${'x'.repeat(76)} (2)`);
+});

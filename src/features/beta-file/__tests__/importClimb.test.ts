@@ -1,0 +1,173 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { listFilePaths } from '@/domain/edits/climb';
+import { TaskCancelledError } from '@/services/longTask';
+import {
+  addFullClimb,
+  createRunningDevice,
+  editManifest,
+  exportClimb,
+  importBytes,
+  importOverExisting,
+  listAppFiles,
+  readManifest,
+  stageBytes,
+  TASK_CONTEXT,
+} from '@test/support/betaFiles';
+
+import { describeImportFailure } from '../rules/describeImportFailure';
+import { importClimb } from '../services/importClimb';
+
+let sender;
+let recipient;
+let climb;
+let file;
+
+beforeEach(async () => {
+  sender = await createRunningDevice();
+  recipient = await createRunningDevice();
+  climb = await addFullClimb(sender);
+  file = await exportClimb(sender, climb);
+});
+
+/** Imports the file with `bytes` as its one media item, and returns what is stored. */
+async function importMedia(kind, bytes) {
+  const entries = { ...unzipSync(file), 'media/photo-1.jpg': new Uint8Array(bytes) };
+  await importBytes(
+    recipient,
+    editManifest(zipSync(entries), ({ media }) => (media[0].kind = kind)),
+  );
+  const { media } = await recipient.loadLatestClimb();
+  return Buffer.from(await recipient.services.files.readBytes(media[0].uri));
+}
+
+function createPhotoWithSegment(payload) {
+  const jpeg = unzipSync(file)['media/wall.jpg'];
+  const header = Buffer.from([0xff, 0xe1, 0, payload.length + 2]);
+  return Buffer.concat([jpeg.slice(0, 2), header, Buffer.from(payload, 'latin1'), jpeg.slice(2)]);
+}
+
+function createBox(type, payload) {
+  return `\0\0\0${String.fromCharCode(payload.length + 8)}${type}${payload}`;
+}
+
+test.each([
+  [
+    'big-endian EXIF',
+    'Exif\0\0MM\0*\0\0\0\x08\0\x01\x88\x25\0\x04\0\0\0\x01\0\0\0\x1a\0\0\0\0\0\0 44.49N',
+  ],
+  [
+    'little-endian EXIF',
+    'Exif\0\0II*\0\x08\0\0\0\x01\0\x25\x88\x04\0\x01\0\0\0\x1a\0\0\0\0\0\0\0\0\0 44.49N',
+  ],
+  ['XMP', 'http://ns.adobe.com/xap/1.0/\0<rdf:Description exif:GPSLatitude="44.49N"/>'],
+])('a photo loses a location in %s', async (_, metadata) => {
+  const storedPhoto = await importMedia('photo', createPhotoWithSegment(metadata));
+
+  expect(storedPhoto.includes('JFIF')).toBe(true);
+  expect(storedPhoto.includes('44.49N')).toBe(false);
+});
+
+test('a photo with EXIF but no location keeps its bytes', async () => {
+  const photo = createPhotoWithSegment('Exif\0\0MM\0*\0\0\0\x08\0\0\0\0\0\0');
+
+  expect(await importMedia('photo', photo)).toEqual(photo);
+});
+
+test('a video loses its location', async () => {
+  const header = createBox('mvhd', '\0'.repeat(32));
+  const video = createBox('moov', header + createBox('udta', '44.49N'));
+
+  const storedVideo = await importMedia('video', strToU8(video));
+
+  expect(storedVideo.toString()).toBe(
+    createBox('moov', header + createBox('free', '\0'.repeat(6))),
+  );
+});
+
+test('a video that contains zip signatures keeps its bytes', async () => {
+  const video = Buffer.from('start PK\x07\x08 PK\x03\x04 PK\x01\x02 PK\x05\x06 end');
+  await importMedia('video', video);
+  const storedFile = await exportClimb(recipient, await recipient.loadLatestClimb());
+
+  const { media } = await importOverExisting(sender, storedFile, 'replace');
+
+  expect(Buffer.from(await sender.services.files.readBytes(media[0].uri))).toEqual(video);
+});
+
+test('a missing file keeps its row as a placeholder, also when shared again', async () => {
+  const { 'media/photo-1.jpg': closeUp, ...entries } = unzipSync(file);
+
+  await importBytes(recipient, zipSync(entries));
+
+  const sharedFile = await exportClimb(recipient, await recipient.loadLatestClimb());
+  expect(Object.keys(unzipSync(sharedFile))).toEqual(['manifest.json', 'media/wall.jpg']);
+  expect(readManifest(sharedFile)).toEqual(readManifest(file));
+});
+
+test('no name from the file becomes a path', async () => {
+  const name = '../../escaped.html';
+  const renamedFile = editManifest(file, ({ media }) => (media[0].uri = name));
+
+  await importBytes(recipient, zipSync({ ...unzipSync(renamedFile), [name]: strToU8('content') }));
+
+  const generatedPath = expect.stringMatching(/^climbs\/[\da-f-]{36}\/[\da-f-]{36}\.jpg$/);
+  expect(listAppFiles(recipient)).toEqual([generatedPath, generatedPath]);
+});
+
+test('row ids that another climb uses leave that climb unchanged', async () => {
+  await importBytes(sender, await exportClimb(sender, { ...climb, id: 'other', labels: [] }));
+
+  expect(await sender.repository.listClimbs()).toHaveLength(2);
+  expect(await sender.repository.loadClimb(climb.id)).toEqual(climb);
+});
+
+test('too little space is reported and nothing is written', async () => {
+  recipient.services.files.getAvailableBytes = async () => 100;
+
+  const { error } = await importBytes(recipient, file);
+
+  expect(describeImportFailure(error).title).toBe('Not enough space');
+  expect(listAppFiles(recipient)).toEqual([]);
+});
+
+test('a cancelled import leaves nothing', async () => {
+  const archive = await stageBytes(recipient, file);
+  const context = { ...TASK_CONTEXT, signal: AbortSignal.abort() };
+
+  await expect(importClimb(recipient.runtime, archive, 'duplicate', context)).rejects.toThrow(
+    TaskCancelledError,
+  );
+
+  expect(await recipient.repository.listClimbs()).toEqual([]);
+  expect(listAppFiles(recipient)).toEqual([]);
+});
+
+test('a duplicate shares no id and no file with the original', async () => {
+  const duplicate = await importOverExisting(sender, file, 'duplicate');
+
+  expect(JSON.stringify(duplicate)).not.toMatch(
+    /"(climb|hold|protection|label|beta|move|media|attempt)-\d+"/,
+  );
+  expect(listAppFiles(sender)).toEqual([climb, duplicate].flatMap(listFilePaths).sort());
+});
+
+test('the references of a duplicate follow its new ids', async () => {
+  const duplicate = await importOverExisting(sender, file, 'duplicate');
+
+  const { holds, protection, moves, limbs, media, attempts } = readManifest(
+    await exportClimb(sender, duplicate),
+  );
+  expect([limbs[0].holdId, media[0].ownerId, moves[1].protectionId, attempts[0].moveId]).toEqual([
+    holds[0].id,
+    holds[0].id,
+    protection[0].id,
+    moves[1].id,
+  ]);
+});
+
+test('replacing a climb removes its old files', async () => {
+  const replacement = await importOverExisting(sender, file, 'replace');
+
+  expect(listAppFiles(sender)).toEqual(listFilePaths(replacement).sort());
+});

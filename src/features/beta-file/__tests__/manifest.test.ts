@@ -1,0 +1,141 @@
+import { strFromU8, strToU8 } from 'fflate';
+
+import { buildFullClimb } from '@test/support/builders';
+
+import { BetaFileError } from '../rules/BetaFileError';
+import { manifestToClimb } from '../rules/manifestToClimb';
+import { parseManifest } from '../rules/parseManifest';
+import { serializeManifest } from '../rules/serializeManifest';
+
+function readEditedManifest(edit) {
+  const manifest = JSON.parse(strFromU8(serializeManifest(buildFullClimb())));
+  edit(manifest);
+  return manifestToClimb(parseManifest(strToU8(JSON.stringify(manifest))), () => 'generated-id');
+}
+
+/** `field` is a path such as `holds[0].x`. */
+function readWithField(field, value) {
+  const keys = field.match(/\w+/g);
+  return readEditedManifest((manifest) => {
+    keys.slice(0, -1).reduce((parent, key) => parent[key], manifest)[keys.at(-1)] = value;
+  });
+}
+
+test.each([
+  ['version', '1'],
+  ['holds', undefined],
+  ['climb.id', 'other\0climb'],
+  ['climb.name', ''],
+  ['climb.name', 'x'.repeat(81)],
+  ['climb.discipline', 'ice'],
+  ['climb.photoWidth', 0],
+  ['climb.skeletonScale', 3],
+  ['climb.updatedAt', '2026-02-30T10:00:00Z'],
+  ['holds[1].x', 1.01],
+  ['holds[0].size', 0],
+  ['labels[0].fontSize', 1.5],
+  ['moves[0].index', -1],
+  ['moves[0].sectionName', ''],
+  ['limbs[0].holdId', null],
+  ['limbs[1].x', null],
+  ['attempts[0].outcome', 'flashed'],
+])('%s set to %j is an invalid value', (field, value) => {
+  expect(() => readWithField(field, value)).toThrow(
+    new BetaFileError({ code: 'invalidValue', field }).message,
+  );
+});
+
+test.each([
+  'holds[0].climbId',
+  'betas[1].climbId',
+  'moves[0].betaId',
+  'moves[1].protectionId',
+  'limbs[0].moveId',
+  'limbs[0].holdId',
+  'media[0].ownerId',
+  'attempts[0].betaId',
+  'attempts[0].moveId',
+])('%s must refer to a row of the file', (field) => {
+  expect(() => readWithField(field, 'unknown-id')).toThrow(
+    new BetaFileError({ code: 'danglingReference', field }),
+  );
+});
+
+test.each([
+  ['holds[1].id', ({ holds }) => (holds[1].id = holds[0].id)],
+  ['moves[2].id', ({ moves }) => (moves[2].id = moves[0].id)],
+  ['moves[1].index', ({ moves }) => (moves[1].index = 0)],
+  ['limbs[1].limb', ({ limbs }) => (limbs[1].limb = 'LH')],
+])('a duplicate in %s is refused', (field, edit) => {
+  expect(() => readEditedManifest(edit)).toThrow(
+    new BetaFileError({ code: 'duplicateKey', field }),
+  );
+});
+
+test.each([
+  ['holds', 301, 'holdCount'],
+  ['betas', 21, 'betaCount'],
+  ['moves', 202, 'moveCount'],
+])('%s with %i rows exceeds %s', (tableName, rowCount, limitName) => {
+  function addRows({ [tableName]: rows }) {
+    while (rows.length < rowCount)
+      rows.push({ ...rows[0], id: `extra-${rows.length}`, index: rows.length });
+  }
+
+  expect(() => readEditedManifest(addRows)).toThrow(
+    new BetaFileError({ code: 'limitExceeded', limitName }),
+  );
+});
+
+test.each(['javascript:alert(1)', 'file:///climbs', 'example.org'])(
+  'the link %s is refused',
+  (uri) => {
+    expect(() =>
+      readEditedManifest(({ media }) => Object.assign(media[0], { kind: 'link', uri })),
+    ).toThrow(new BetaFileError({ code: 'invalidLink', field: 'media[0].uri' }));
+  },
+);
+
+test('a voice note over two minutes is refused', () => {
+  const voiceNote = { kind: 'voice', durationMs: 120_001 };
+
+  expect(() => readEditedManifest(({ media }) => Object.assign(media[0], voiceNote))).toThrow(
+    'media[0].durationMs',
+  );
+});
+
+test('text limits count code points', () => {
+  expect(readWithField('climb.name', '🧗'.repeat(80)).name).toBe('🧗'.repeat(80));
+});
+
+test('characters that SQLite cannot store become U+FFFD', () => {
+  expect(readWithField('climb.location', 'a\0b\ud800c').location).toBe('a\ufffdb\ufffdc');
+});
+
+test('a timestamp with an offset is stored in UTC', () => {
+  const climb = readWithField('climb.updatedAt', '2026-05-01T12:00:00+02:00');
+
+  expect(climb.updatedAt).toBe('2026-05-01T10:00:00.000Z');
+});
+
+test('a beta with no move rows gets one empty move', () => {
+  const climb = readEditedManifest(({ moves }) => moves.pop());
+
+  expect(climb.betas[1].moves).toMatchObject([{ id: 'generated-id', limbs: {} }]);
+});
+
+test('the optional fields have defaults', () => {
+  const climb = readEditedManifest((manifest) => {
+    delete manifest.attempts;
+    delete manifest.photoAlignment;
+    delete manifest.climb.skeletonScale;
+    delete manifest.moves[0].sectionName;
+    delete manifest.moves[1].protectionId;
+  });
+
+  expect(climb).toMatchObject({ skeletonScale: 1, photoAlignment: null });
+  expect(climb.betas[0]).toMatchObject({
+    attempts: [],
+    moves: [{ sectionName: null }, { protectionId: null }],
+  });
+});

@@ -1,0 +1,68 @@
+import {
+  addFullClimb,
+  createRunningDevice,
+  exportClimb,
+  listAppFiles,
+  loadClimbContent,
+  stageBytes,
+  TASK_CONTEXT,
+} from '@test/support/betaFiles';
+
+import { importClimb } from '../services/importClimb';
+
+/** Calls `onCall` before every method of `target` and of the file handles that it opens. */
+function interceptCalls(target, onCall) {
+  for (const [name, method] of Object.entries(target)) {
+    if (typeof method !== 'function' || name === 'getUri') continue;
+    target[name] = async (...parameters) => {
+      if (name === 'close') await method();
+      onCall(name, parameters[0]);
+      const result = await method(...parameters);
+      if (name.startsWith('openFor')) interceptCalls(result, onCall);
+      return result;
+    };
+  }
+}
+
+test('a failure at any file or database call up to the commit leaves the old climb whole', async () => {
+  const device = await createRunningDevice();
+  const climb = await addFullClimb(device, { name: 'Old' });
+  const archive = await stageBytes(device, await exportClimb(device, { ...climb, name: 'New' }));
+  const expectedContent = await loadClimbContent(device, climb.id);
+  const expectedFiles = listAppFiles(device);
+
+  const failedCalls = [];
+  let callsUntilFailure = Infinity;
+  function failWhenDue(name, firstParameter) {
+    callsUntilFailure -= 1;
+    if (callsUntilFailure !== 0) return;
+    failedCalls.push(firstParameter === 'COMMIT' ? 'COMMIT' : name);
+    throw new Error('Injected failure');
+  }
+  interceptCalls(device.services.files, failWhenDue);
+  interceptCalls(await device.services.openDatabase(), failWhenDue);
+
+  while (!failedCalls.includes('COMMIT')) {
+    callsUntilFailure = failedCalls.length + 1;
+
+    await expect(importClimb(device.runtime, archive, 'replace', TASK_CONTEXT)).rejects.toThrow(
+      'Injected failure',
+    );
+
+    expect(await loadClimbContent(device, climb.id)).toEqual(expectedContent);
+    expect(listAppFiles(device)).toEqual(expectedFiles);
+  }
+  expect(failedCalls).toEqual(expect.arrayContaining(['read', 'write', 'close', 'runStatement']));
+});
+
+test('a failure to remove the old files does not undo the replacement', async () => {
+  const device = await createRunningDevice();
+  const climb = await addFullClimb(device, { name: 'Old' });
+  const archive = await stageBytes(device, await exportClimb(device, { ...climb, name: 'New' }));
+  const oldContent = await loadClimbContent(device, climb.id);
+  device.services.files.removePath = () => Promise.reject(new Error('Injected failure'));
+
+  await importClimb(device.runtime, archive, 'replace', TASK_CONTEXT);
+
+  expect(await loadClimbContent(device, climb.id)).toEqual({ ...oldContent, name: 'New' });
+});

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
+
+import {
+  addFullClimb,
+  exportClimb,
+  loadClimbContent,
+  setPickedFiles,
+} from '@test/support/betaFiles';
+import { buildClimb, buildMediaItem } from '@test/support/builders';
+import { pressControl, restartApp, startApp } from '@test/support/renderApp';
+import { createTestDevice } from '@test/support/testDevice';
+
+async function startBackup(device) {
+  await startApp(device);
+  await pressControl('Settings');
+  await pressControl(/^Back up all climbs/);
+}
+
+function listSavedFiles(device) {
+  return device.listFiles().filter((path) => path.startsWith('external/saved/'));
+}
+
+async function addVideoClimb(device, byteCount) {
+  const video = buildMediaItem({ ownerType: 'climb', ownerId: 'roof', kind: 'video' });
+  await device.services.files.writeBytes(video.uri, new Uint8Array(byteCount));
+  await device.repository.putClimb(buildClimb({ id: 'roof', name: 'Roof', media: [video] }));
+}
+
+test('a backup writes one file per climb into a dated directory, also for equal names', async () => {
+  const device = await createTestDevice();
+  await device.repository.putClimb(buildClimb({ name: 'Roof' }));
+  await device.repository.putClimb(buildClimb({ name: 'Roof' }));
+
+  await startBackup(device);
+  await screen.findByText('Backup finished');
+
+  expect(device.listFiles().map((path) => path.replace(/\d{4}-\d\d-\d\d/, 'DATE'))).toEqual([
+    'external/saved/Chalkline backup DATE/Roof (2).beta',
+    'external/saved/Chalkline backup DATE/Roof.beta',
+  ]);
+});
+
+test('a backup restores every climb on a new phone, attempts included', async () => {
+  const oldPhone = await createTestDevice();
+  const newPhone = await createTestDevice();
+  const climbs = [await addFullClimb(oldPhone), await addFullClimb(oldPhone)];
+  await startBackup(oldPhone);
+  await screen.findByText('Backup finished');
+  newPhone.services.documentPicker.pickFiles = async () =>
+    listSavedFiles(oldPhone).map((path) => ({ uri: oldPhone.services.files.getUri(path) }));
+
+  await restartApp(newPhone);
+  await pressControl('Settings');
+  await pressControl(/^Restore or import climbs/);
+  await screen.findByText('2 added, 0 skipped, 0 refused');
+
+  for (const { id } of climbs) {
+    expect(await loadClimbContent(newPhone, id)).toEqual(await loadClimbContent(oldPhone, id));
+  }
+});
+
+test('importing several files sums up what was added, skipped and refused', async () => {
+  const device = await createTestDevice();
+  const existingClimb = buildClimb();
+  await device.repository.putClimb(existingClimb);
+  setPickedFiles(device, {
+    'notes.txt': strToU8('Not a climb'),
+    'existing.beta': await exportClimb(device, existingClimb),
+    'new.beta': await exportClimb(device, buildClimb({ name: 'Slab' })),
+  });
+  await startApp(device);
+
+  await pressControl('Import a .beta file');
+
+  expect(await screen.findByText('1 added, 1 skipped, 1 refused')).toBeVisible();
+  expect(screen.getByText('notes.txt')).toBeVisible();
+  await pressControl('Done');
+  expect(await screen.findByText('Slab')).toBeVisible();
+});
+
+test('a backup that runs out of space says that it did not finish', async () => {
+  const device = await createTestDevice();
+  await device.repository.putClimb(buildClimb());
+  device.services.files.getAvailableBytes = async () => 0;
+
+  await startBackup(device);
+
+  expect(await screen.findByText('It stopped after 0 of 1 climb.')).toBeVisible();
+  expect(screen.getByText('Not enough space', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a climb over 4 GiB is backed up without its videos, with a warning', async () => {
+  const device = await createTestDevice();
+  await addVideoClimb(device, 1);
+  device.services.files.getSize = async () => 2 ** 32;
+
+  await startBackup(device);
+
+  expect(await screen.findByText(/^“Roof” is too big for one file/)).toBeVisible();
+  expect(listSavedFiles(device)).toHaveLength(1);
+});
+
+test('Settings shows the storage that the database and the files use', async () => {
+  const device = await createTestDevice();
+  await addVideoClimb(device, 3e6);
+  await startApp(device);
+
+  await pressControl('Settings');
+
+  expect(await screen.findByText('3.1 MB used')).toBeVisible();
+});

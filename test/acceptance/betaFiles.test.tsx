@@ -1,0 +1,198 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { App } from '@/App';
+import {
+  addFullClimb,
+  createSourceFile,
+  editManifest,
+  exportClimb,
+  listAppFiles,
+  loadClimbContent,
+  readManifest,
+  setPickedFiles,
+} from '@test/support/betaFiles';
+import { buildClimb, buildMediaItem } from '@test/support/builders';
+import { openClimb, pressControl, restartApp, startApp, typeText } from '@test/support/renderApp';
+import { createTestDevice } from '@test/support/testDevice';
+import { layOutWall, tapWall } from '@test/support/wall';
+
+async function pickFile(device, bytes) {
+  setPickedFiles(device, { 'climb.beta': bytes });
+  await pressControl('Import a .beta file');
+}
+
+async function waitForSharedFile({ services }, fileName) {
+  const path = `external/shared/${fileName}`;
+  await waitFor(async () => expect(await services.files.getSize(path)).toBeGreaterThan(0));
+  return services.files.readBytes(path);
+}
+
+/** Returns a function that opens a file in the running app, as another app would. */
+function connectIncomingFiles(device) {
+  const subscribe = jest.spyOn(device.services.incomingFiles, 'subscribe');
+  return async (bytes) => {
+    const sourceFile = await createSourceFile(device, bytes);
+    await act(async () => subscribe.mock.lastCall[0]([sourceFile]));
+  };
+}
+
+async function createFile(fields = {}) {
+  const sender = await createTestDevice();
+  return exportClimb(sender, await addFullClimb(sender, fields));
+}
+
+async function openShareSheetWithVideo(reportedVideoSize) {
+  const device = await createTestDevice();
+  const video = buildMediaItem({ ownerType: 'climb', ownerId: 'roof', kind: 'video' });
+  await device.services.files.writeBytes(video.uri, new Uint8Array(10));
+  await device.repository.putClimb(buildClimb({ id: 'roof', name: 'Roof', media: [video] }));
+  await startApp(device);
+  await openClimb('Roof');
+  const { getSize } = device.services.files;
+  device.services.files.getSize = async (path) =>
+    path === video.uri ? reportedVideoSize : getSize(path);
+  await pressControl('Share');
+  return device;
+}
+
+test('1. a fresh install shows the empty state with Create and Import', async () => {
+  await startApp(await createTestDevice());
+
+  expect(screen.getByRole('heading', { name: 'No climbs yet' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Create a climb' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Import a .beta file' })).toBeVisible();
+});
+
+test('9. a shared climb imports on another device with everything but its attempts', async () => {
+  const sender = await createTestDevice();
+  const recipient = await createTestDevice();
+  const { id } = await addFullClimb(sender, { name: 'Arête [V5]', skeletonScale: 1.25 });
+  const expectedContent = await loadClimbContent(sender, id);
+  expectedContent.betas[0].attempts = [];
+  await startApp(sender);
+  await openClimb('Arête [V5]');
+
+  await pressControl('Share');
+  await pressControl(/^Share file/);
+  const file = await waitForSharedFile(sender, 'Arête V5.beta');
+  await restartApp(recipient);
+  await pickFile(recipient, file);
+  await screen.findByText('2 betas · 2 holds · 1 media item');
+  await pressControl('Import');
+  await screen.findByRole('button', { name: 'Edit Wall' });
+
+  expect(await loadClimbContent(recipient, id)).toEqual(expectedContent);
+});
+
+test('10. a renamed text file shows an error and adds no climb', async () => {
+  const device = await createTestDevice();
+  await startApp(device);
+
+  await pickFile(device, strToU8('Left hand to the crimp'));
+
+  expect(await screen.findByText('This file could not be read')).toBeVisible();
+  expect(await device.repository.listClimbs()).toEqual([]);
+  await pressControl('Back');
+  await waitFor(() => expect(listAppFiles(device)).toEqual([]));
+});
+
+test('a file of a later version asks for an update', async () => {
+  const device = await createTestDevice();
+  await startApp(device);
+
+  await pickFile(
+    device,
+    editManifest(await createFile(), (manifest) => (manifest.version = 2)),
+  );
+
+  expect(await screen.findByText('Update the app to open this file')).toBeVisible();
+});
+
+test('the preview says what is missing from the file', async () => {
+  const device = await createTestDevice();
+  const { 'manifest.json': manifest } = unzipSync(await createFile());
+  await startApp(device);
+
+  await pickFile(device, zipSync({ 'manifest.json': manifest }));
+
+  expect(await screen.findByText(/^1 media item is missing/)).toBeVisible();
+  expect(screen.getByText(/^The wall photo is missing from the file/)).toBeVisible();
+});
+
+test('a file that launches the app opens the preview', async () => {
+  const device = await createTestDevice();
+  const sourceFile = await createSourceFile(device, await createFile({ name: 'Roof' }));
+  device.services.incomingFiles.subscribe = (listener) => {
+    listener([sourceFile]);
+    return () => undefined;
+  };
+
+  render(<App services={device.services} />);
+
+  expect(await screen.findByRole('heading', { name: 'Roof' })).toBeVisible();
+});
+
+test('Replace on the open climb closes its editor and shows the new content', async () => {
+  const device = await createTestDevice();
+  const openFile = connectIncomingFiles(device);
+  const climb = await addFullClimb(device, { name: 'Old' });
+  const file = await exportClimb(device, { ...climb, name: 'New' });
+  await startApp(device);
+  await openClimb('Old');
+  await pressControl('Edit Wall');
+  await layOutWall();
+  await tapWall(0.8, 0.8);
+
+  await openFile(file);
+  await screen.findByText(/^Replace discards your “Old” \(2 betas, 3 holds, 1 media item\)/);
+  await pressControl('Replace');
+  await pressControl('Edit Wall');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled();
+  expect(await device.loadLatestClimb()).toMatchObject({ name: 'New', holds: climb.holds });
+});
+
+test('Keep both adds a numbered copy', async () => {
+  const device = await createTestDevice();
+  const file = await exportClimb(device, await addFullClimb(device, { name: 'Roof' }));
+  await startApp(device);
+
+  await pickFile(device, file);
+  await pressControl('Keep both');
+
+  expect(await screen.findByRole('heading', { name: 'Roof (2)' })).toBeVisible();
+  expect(await device.repository.listClimbs()).toHaveLength(2);
+});
+
+test('importing over the New Climb form keeps what was typed', async () => {
+  const device = await createTestDevice();
+  const openFile = connectIncomingFiles(device);
+  const file = await createFile();
+  await startApp(device);
+  await pressControl('Create a climb');
+  await typeText('Name', 'Slab');
+
+  await openFile(file);
+  await pressControl('Import');
+
+  expect(await screen.findByDisplayValue('Slab')).toBeVisible();
+});
+
+test('a climb with videos can be shared without them', async () => {
+  const device = await openShareSheetWithVideo(150e6);
+  await screen.findByRole('button', { name: 'Share with videos (150 MB)' });
+
+  await pressControl('Share without videos (1 KB)');
+
+  expect(readManifest(await waitForSharedFile(device, 'Roof.beta')).media).toEqual([]);
+});
+
+test('a climb over 4 GiB is offered only without its videos', async () => {
+  await openShareSheetWithVideo(2 ** 32);
+
+  expect(await screen.findByText(/4.3 GB, too big for one file/)).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Share with/ })).toHaveAccessibleName(
+    /without videos/,
+  );
+});

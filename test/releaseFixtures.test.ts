@@ -1,0 +1,45 @@
+// Each directory in fixtures/ was written by that release and never changes. climb.json is the
+// climb that its database and its `.beta` file hold, with a row in every table.
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { unzipSync } from 'fflate';
+
+import { initializeDatabase } from '@/storage/database';
+import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
+import { openNodeDatabase } from '@dev/node/nodeDatabase';
+
+import { createRunningDevice, importBytes, loadClimbContent } from './support/betaFiles';
+
+const FIXTURES_DIRECTORY = path.join(__dirname, 'fixtures');
+
+describe.each(readdirSync(FIXTURES_DIRECTORY).filter((name) => /^\d/.test(name)))(
+  'release %s',
+  (version) => {
+    const readFixture = (name) => readFileSync(path.join(FIXTURES_DIRECTORY, version, name));
+    const expectedClimb = JSON.parse(readFixture('climb.json').toString());
+
+    test('its database opens with every row', async () => {
+      const sql = await openNodeDatabase(new Uint8Array(readFixture('chalkline.db')));
+
+      const repository = createSqliteClimbRepository(await initializeDatabase(sql));
+
+      expect(await repository.loadClimb(expectedClimb.id)).toMatchObject(expectedClimb);
+    });
+
+    test('its .beta file imports with every row and photo', async () => {
+      const device = await createRunningDevice();
+      const file = new Uint8Array(readFixture('climb.beta'));
+      const readEntry = (name) => Buffer.from(unzipSync(file)[name]).toString('hex');
+      const { mediaDirectory, media, ...expectedFields } = expectedClimb;
+
+      await importBytes(device, file);
+
+      expect(await loadClimbContent(device, expectedClimb.id)).toMatchObject({
+        ...expectedFields,
+        photoUri: readEntry('media/wall.jpg'),
+        media: media.with(0, { ...media[0], uri: readEntry('media/photo-1.jpg') }),
+      });
+    });
+  },
+);
