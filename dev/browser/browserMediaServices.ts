@@ -1,6 +1,22 @@
+import { takePendingDevicePick } from '@/services/device/deviceMediaPicker';
+import { DeviceVideoPlayer } from '@/services/device/DeviceVideoPlayer';
 import type { FileStore } from '@/services/FileStore';
 import type { MediaServices } from '@/services/MediaServices';
 
+import { playBrowserAudio } from './browserAudioPlayer';
+import { browserAudioRecorder } from './browserAudioRecorder';
+import { captureBrowserVideoFrame } from './browserVideoFrame';
+
 export function createBrowserMediaServices(_files: FileStore): MediaServices {
-  return {};
+  return {
+    audioRecorder: browserAudioRecorder,
+    playAudio: playBrowserAudio,
+    captureVideoFrame: captureBrowserVideoFrame,
+    VideoPlayer: DeviceVideoPlayer,
+    takePendingPick: takePendingDevicePick,
+
+    async openLink(url) {
+      window.open(url, '_blank', 'noopener,noreferrer');
+    },
+  };
 }

@@ -1,12 +1,12 @@
 import type { MediaSource } from '@/domain/types';
 
+export type PickKind = 'photo' | 'video';
+
 export type PickResult =
   /** `uri` is a temporary copy for FileStore.moveFromUri. */
-  | { status: 'picked'; uri: string; durationMs: number | null }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface MediaPicker {
   /** Asks for the source's permission first. */
-  pickMedia(kind: 'photo' | 'video', source: MediaSource): Promise<PickResult>;
+  pickMedia(kind: PickKind, source: MediaSource): Promise<PickResult>;
 }

@@ -14,7 +14,6 @@ export const climbDetail = {
   duplicateBeta: 'Duplicate',
   copySuffix: (copyNumber: number): string => (copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`),
   exportBeta: 'Export',
-  renameBetaTitle: 'Rename beta',
   betaName: 'Beta name',
   deleteBeta: 'Delete beta',
   deleteBetaTitle: (name: string): string => `Delete “${name}”?`,

@@ -13,7 +13,7 @@ export const climbList = {
 };
 
 export const climbForm = {
-  newTitle: 'New Climb',
+  titles: { create: 'New Climb', edit: 'Edit Climb' },
   name: 'Name',
   namePlaceholder: 'What do you call it?',
   nameRequired: 'Give the climb a name.',
@@ -25,7 +25,9 @@ export const climbForm = {
   wall: 'Wall',
   blank: 'Blank',
   chosenPhoto: 'Chosen wall photo',
-  discardTitle: 'Discard this climb?',
+  sameWall: (name: string): string => `Same wall as “${name}”`,
+  sameWallDetail: 'Its holds and protection come with it.',
+  discardTitles: { create: 'Discard this climb?', edit: 'Discard your changes?' },
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
 };

@@ -1,1 +1,41 @@
-export const media = {};
+import type { MediaKind } from '@/domain/types';
+
+export const media = {
+  kinds: { photo: 'Close-up', voice: 'Voice note', video: 'Video', link: 'Link' } satisfies Record<
+    MediaKind,
+    string
+  >,
+  open: (title: string): string => `Open ${title}`,
+  play: (title: string): string => `Play ${title}`,
+  stop: (title: string): string => `Stop ${title}`,
+  delete: (title: string): string => `Delete ${title}`,
+  title: 'Title',
+  deleteTitle: (title: string): string => `Delete “${title}”?`,
+  deleteMessage: 'It is removed from this climb. This can’t be undone.',
+  unavailable: 'Unavailable',
+  unavailableTitle: 'This file can’t be opened',
+  unavailableMessage: 'It is missing, damaged, or in a format that this device can’t read.',
+
+  emptyTitle: 'No videos or links yet',
+  emptyMessage: 'Keep your attempts and other people’s beta with the climb.',
+
+  addVideo: 'Add video',
+  videoTooLarge: (megabytes: number, maxMegabytes: number): string =>
+    `This video is ${megabytes} MB, and the limit is ${maxMegabytes} MB. Trim it and try again.`,
+  videoUnreadable: 'This video could not be added. It is damaged, or not an MP4 or MOV file.',
+
+  addLink: 'Add link',
+  linkAddress: 'Web address',
+  linkAddressPlaceholder: 'youtu.be/…',
+  linkTitlePlaceholder: 'Optional',
+  linkInvalid: 'Enter a web address, such as https://example.com.',
+  linkFailed: 'This link could not be opened.',
+
+  holdHint: 'Add a close-up of this hold, or say how you take it.',
+  record: 'Record',
+  stopRecording: 'Stop',
+  recordingTime: (elapsed: string, limit: string): string => `Recording ${elapsed} of ${limit}`,
+  recordingFailed: 'The voice note could not be recorded.',
+  recordingTooShort: 'That was too short to keep. Tap Record, speak, then tap Stop.',
+  microphoneDenied: 'Chalkline has no access to the microphone. Allow it in Settings.',
+};

@@ -1,2 +1,5 @@
-export { MediaViewerScreen } from './screens/MediaViewerScreen';
+export { ClimbMediaTab } from './components/ClimbMediaTab';
 export { HoldMediaSection } from './components/HoldMediaSection';
+export { HoldMediaStrip } from './components/HoldMediaStrip';
+export { useThumbnailUri } from './hooks/useThumbnailUri';
+export { MediaViewerScreen } from './screens/MediaViewerScreen';

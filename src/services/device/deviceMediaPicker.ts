@@ -1,6 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import type { MediaPicker } from '../MediaPicker';
+import type { MediaPicker, PickResult } from '../MediaPicker';
 
 const SOURCES = {
   camera: {
@@ -13,15 +13,23 @@ const SOURCES = {
   },
 };
 
+function toPickResult(result: ImagePicker.ImagePickerResult | null): PickResult {
+  return result?.assets ? { status: 'picked', uri: result.assets[0].uri } : { status: 'cancelled' };
+}
+
 export const deviceMediaPicker: MediaPicker = {
   async pickMedia(kind, source) {
     const { requestPermission, launchPicker } = SOURCES[source];
     const permission = await requestPermission();
     if (!permission.granted) return { status: 'denied' };
-
-    const result = await launchPicker({ mediaTypes: kind === 'photo' ? 'images' : 'videos' });
-    if (result.canceled) return { status: 'cancelled' };
-    const [{ uri, duration }] = result.assets;
-    return { status: 'picked', uri, durationMs: duration ? Math.round(duration) : null };
+    return toPickResult(await launchPicker({ mediaTypes: kind === 'photo' ? 'images' : 'videos' }));
   },
 };
+
+export async function takePendingDevicePick(): Promise<PickResult> {
+  const result = await ImagePicker.getPendingResultAsync();
+  if (result && 'code' in result) {
+    throw new Error(`The pending pick failed with code ${result.code}: ${result.message}`);
+  }
+  return toPickResult(result);
+}

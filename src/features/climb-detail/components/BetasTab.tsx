@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, ScrollPage } from '@/components/ui';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { useAddBeta } from '@/store/useAddBeta';
 import { strings } from '@/strings';
-import { spacing } from '@/theme';
 
 import { BetaRow } from './BetaRow';
 
 export function BetasTab(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { betas } = useOpenClimb();
+  const { id: climbId, betas } = useOpenClimb();
   const addBeta = useAddBeta();
   const { climbDetail } = strings;
 
@@ -21,6 +20,15 @@ export function BetasTab(): ReactElement {
     const betaId = addBeta({ isUndoable: false });
     if (betaId) navigation.navigate('BetaEditor', { betaId });
   }
+
+  const newClimbButton = (
+    <Button
+      variant="text"
+      icon="duplicate-outline"
+      label={climbDetail.newClimbOnWall}
+      onPress={() => navigation.navigate('NewClimb', { sourceClimbId: climbId })}
+    />
+  );
 
   if (betas.length === 0) {
     return (
@@ -30,38 +38,29 @@ export function BetasTab(): ReactElement {
         message={climbDetail.noBetasMessage}
       >
         <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
+        {newClimbButton}
       </EmptyState>
     );
   }
   return (
     <ScrollPage
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             variant="secondary"
             icon="git-compare-outline"
             label={climbDetail.compare}
             disabled={betas.length < 2}
             onPress={() => navigation.navigate('Compare')}
-            style={styles.button}
           />
-          <Button
-            icon="add"
-            label={climbDetail.newBeta}
-            onPress={startNewBeta}
-            style={styles.button}
-          />
-        </View>
+          <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
+        </ButtonRow>
       }
     >
       {betas.map((beta) => (
         <BetaRow key={beta.id} beta={beta} />
       ))}
+      {newClimbButton}
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

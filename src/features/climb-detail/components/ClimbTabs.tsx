@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
 
 import { Icon } from '@/components/ui';
+import { ClimbMediaTab } from '@/features/media';
 import { strings } from '@/strings';
 import { fonts, useTheme } from '@/theme';
 
@@ -38,6 +39,7 @@ export const ClimbTabs = memo(function ClimbTabs(): ReactElement {
       })}
     >
       <Tabs.Screen name="Betas" component={BetasTab} />
+      <Tabs.Screen name="Media" component={ClimbMediaTab} />
       <Tabs.Screen name="Notes" component={NotesTab} />
     </Tabs.Navigator>
   );

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { BrandMark, GradeBadge, Text, Touchable } from '@/components/ui';
 import type { ClimbSummary } from '@/domain/types';
+import { useThumbnailUri } from '@/features/media';
 import { strings } from '@/strings';
 import { formatRelativeDate } from '@/strings/formatRelativeDate';
 import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
-
-import { useThumbnailUri } from '../hooks/useThumbnailUri';
 
 interface ClimbCardProps {
   summary: ClimbSummary;
@@ -40,7 +39,7 @@ export const ClimbCard = memo(function ClimbCard({
     >
       <View style={styles.photo}>
         <BrandMark size={56} lineColor={wallColors.grid} holdColor={wallColors.grid} />
-        {thumbnailUri !== null && (
+        {thumbnailUri ? (
           <Image
             source={thumbnailUri}
             accessibilityLabel=""
@@ -48,7 +47,7 @@ export const ClimbCard = memo(function ClimbCard({
             cachePolicy="memory"
             style={styles.thumbnail}
           />
-        )}
+        ) : null}
         <View style={styles.badges}>
           <Text variant="caption" color="onHeader" isCompact style={styles.discipline}>
             {discipline}

@@ -6,8 +6,13 @@ import { strings } from '@/strings';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+interface DiscardGuardProps {
+  title: string;
+  hasChanges: boolean;
+}
+
 /** Asks before going back from a form that has unsaved input. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
+export function DiscardGuard({ title, hasChanges }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -19,7 +24,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
   if (!blockedAction) return null;
   return (
     <ConfirmDialog
-      title={strings.climbForm.discardTitle}
+      title={title}
       message={strings.climbForm.discardMessage}
       confirmLabel={strings.climbForm.discard}
       onConfirm={() => navigation.dispatch(blockedAction)}

@@ -1,33 +1,48 @@
 import { BLANK_CANVAS, createClimb } from '@/domain/edits/climb';
-import type { ClimbDetails } from '@/domain/types';
+import { AppError } from '@/domain/errors';
+import { getCanvasSize } from '@/domain/geometry';
+import type { Climb, ClimbDetails } from '@/domain/types';
 import { createMediaDirectoryPath, removeMediaDirectory } from '@/storage/mediaFiles';
 import { type Photo, storePhoto, toPhotoCanvas } from '@/storage/photos';
 import type { AppRuntime } from '@/store/appRuntime';
 
+type ClimbStorage = Pick<AppRuntime, 'services' | 'repository'>;
+type CopiedFields = Pick<Climb, 'photoWidth' | 'photoHeight' | 'holds' | 'protection'>;
+
 /** Stores a climb on a copy of `photo`, or on a blank canvas, and returns its id. */
 export async function saveNewClimb(
-  { services, repository }: Pick<AppRuntime, 'services' | 'repository'>,
+  { services, repository }: ClimbStorage,
   details: ClimbDetails,
   photo: Photo | null,
+  copiedFields?: CopiedFields,
 ): Promise<string> {
   const id = services.createId();
   const mediaDirectory = createMediaDirectoryPath(services);
+  const createdAt = new Date().toISOString();
   try {
     const canvas = photo
       ? toPhotoCanvas(await storePhoto(services, photo, mediaDirectory))
       : BLANK_CANVAS;
-    await repository.putClimb(
-      createClimb({
-        ...details,
-        ...canvas,
-        id,
-        mediaDirectory,
-        createdAt: new Date().toISOString(),
-      }),
-    );
+    const climb = createClimb({ ...details, ...canvas, id, mediaDirectory, createdAt });
+    await repository.putClimb({ ...climb, ...copiedFields });
     return id;
   } catch (error) {
     await removeMediaDirectory(services.files, mediaDirectory);
     throw error;
   }
+}
+
+/** Stores a climb with the photo, holds and protection of another, and returns its id. */
+export async function saveClimbOnSameWall(
+  storage: ClimbStorage,
+  details: ClimbDetails,
+  sourceClimbId: string,
+): Promise<string> {
+  const source = await storage.repository.loadClimb(sourceClimbId);
+  if (!source) throw new AppError('climbNotFound', `sourceClimbId ${sourceClimbId} is not stored`);
+  const { photoUri, photoWidth, photoHeight, holds, protection } = source;
+  // An imported climb can lack its photo file. The copy then has a blank canvas of the same size.
+  const hasPhoto = photoUri !== null && (await storage.services.files.getSize(photoUri)) !== null;
+  const photo = hasPhoto ? { path: photoUri, ...getCanvasSize(source) } : null;
+  return saveNewClimb(storage, details, photo, { photoWidth, photoHeight, holds, protection });
 }

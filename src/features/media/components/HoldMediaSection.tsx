@@ -1,3 +1,94 @@
-export function HoldMediaSection(_props: { holdId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button, PermissionNotice, Text, usePhotoPicker } from '@/components/ui';
+import { deleteMediaItem, listHoldMedia } from '@/domain/edits/media';
+import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
+import { strings } from '@/strings';
+import { spacing } from '@/theme';
+
+import { MEDIA_SOURCES } from './mediaSources';
+import { MediaTile } from './MediaTile';
+import { RecordingBar } from './RecordingBar';
+import { MEDIA_TILE_SIZE } from './VoiceNoteButton';
+import { useAttachMedia } from '../hooks/useAttachMedia';
+import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
+import { useVoiceNoteRecorder } from '../hooks/useVoiceNoteRecorder';
+import { getMediaTitle } from '../rules/getMediaTitle';
+
+/** A hold's close-ups and voice notes. Adding or deleting one is an undo step. */
+export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
+  const items = listHoldMedia(useOpenClimb(), [holdId]);
+  const { files } = useServices();
+  const { applyEdit } = useClimbActions();
+  const { attachFile } = useAttachMedia(holdId);
+  const player = useVoiceNotePlayer(items);
+  const recorder = useVoiceNoteRecorder(holdId);
+  const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(({ path }) =>
+    attachFile({ kind: 'photo', uri: files.getUri(path), extension: 'jpg', durationMs: null }),
+  );
+
+  function startRecording(): void {
+    player.stopPlaying();
+    void recorder.startRecording();
+  }
+
+  return (
+    <View style={styles.section}>
+      {recorder.elapsedMs === null ? (
+        <View style={styles.row}>
+          {MEDIA_SOURCES.map(({ source, icon, label }) => (
+            <Button
+              key={source}
+              variant="secondary"
+              icon={icon}
+              label={label}
+              disabled={isBusy}
+              onPress={() => pickPhoto(source)}
+              style={styles.button}
+            />
+          ))}
+          <Button
+            variant="secondary"
+            icon="mic-outline"
+            label={strings.media.record}
+            disabled={recorder.isPermissionDenied}
+            onPress={startRecording}
+            style={styles.button}
+          />
+        </View>
+      ) : (
+        <RecordingBar elapsedMs={recorder.elapsedMs} onStop={recorder.stopRecording} />
+      )}
+      {deniedSource && <PermissionNotice message={strings.common.permissionDenied[deniedSource]} />}
+      <View style={styles.row}>
+        {items.map((item) => (
+          <MediaTile
+            key={item.id}
+            item={item}
+            title={getMediaTitle(item, items)}
+            player={player}
+            disabled={recorder.elapsedMs !== null}
+            onDelete={() => applyEdit((climb) => deleteMediaItem(climb, item.id))}
+          />
+        ))}
+        {isBusy && (
+          <ActivityIndicator aria-label={strings.common.loading} style={MEDIA_TILE_SIZE} />
+        )}
+        {!isBusy && items.length === 0 && (
+          <Text variant="secondary" color="mutedText" style={styles.hint}>
+            {strings.media.holdHint}
+          </Text>
+        )}
+      </View>
+      {recorder.isPermissionDenied && <PermissionNotice message={strings.media.microphoneDenied} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: 6 },
+  hint: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, EmptyState, MenuSheet, PermissionNotice, ScrollPage } from '@/components/ui';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useOpenClimb } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import { AddLinkDialog } from './AddLinkDialog';
+import { MediaCard } from './MediaCard';
+import { MEDIA_SOURCES } from './mediaSources';
+import { useVideoPicker } from '../hooks/useVideoPicker';
+import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
+import { getMediaTitle } from '../rules/getMediaTitle';
+
+/** The open climb's own media, newest first. */
+export function ClimbMediaTab(): ReactElement {
+  const items = useOpenClimb().media.filter(({ ownerType }) => ownerType === 'climb');
+  const player = useVoiceNotePlayer(items);
+  const { isBusy, deniedSource, pickMedia } = useVideoPicker();
+  const [overlay, setOverlay] = useState<'videoSource' | 'link' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const { media } = strings;
+
+  const addControls = (
+    <>
+      {deniedSource && <PermissionNotice message={strings.common.permissionDenied[deniedSource]} />}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="link-outline"
+          label={media.addLink}
+          onPress={() => setOverlay('link')}
+        />
+        <Button
+          icon="videocam-outline"
+          label={media.addVideo}
+          isBusy={isBusy}
+          onPress={() => setOverlay('videoSource')}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <>
+      {items.length === 0 ? (
+        <EmptyState icon="film-outline" title={media.emptyTitle} message={media.emptyMessage}>
+          {addControls}
+        </EmptyState>
+      ) : (
+        <ScrollPage footer={addControls}>
+          {items.toReversed().map((item) => (
+            <MediaCard
+              key={item.id}
+              item={item}
+              title={getMediaTitle(item, items)}
+              player={player}
+            />
+          ))}
+        </ScrollPage>
+      )}
+      {overlay === 'videoSource' && (
+        <MenuSheet
+          title={media.addVideo}
+          actions={MEDIA_SOURCES.map(({ source, icon, label }) => ({
+            icon,
+            label,
+            onPress: () => pickMedia(source),
+          }))}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'link' && <AddLinkDialog onClose={closeOverlay} />}
+    </>
+  );
+}

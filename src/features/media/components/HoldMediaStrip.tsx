@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { MediaItem } from '@/domain/types';
+import { spacing } from '@/theme';
+
+import { MediaTile } from './MediaTile';
+import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
+import { getMediaTitle } from '../rules/getMediaTitle';
+
+interface HoldMediaStripProps {
+  items: MediaItem[];
+  /** Called as an item is opened or played. */
+  onOpen: () => void;
+}
+
+/** A read-only row of close-ups and voice notes, laid over the bottom left of the wall. */
+export function HoldMediaStrip({ items, onOpen }: HoldMediaStripProps): ReactElement {
+  const player = useVoiceNotePlayer(items);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.tiles}
+    >
+      {items.map((item) => (
+        <MediaTile
+          key={item.id}
+          item={item}
+          title={getMediaTitle(item, items)}
+          player={player}
+          onOpen={onOpen}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', left: 0, bottom: 0, maxWidth: '100%' },
+  tiles: { gap: spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type IconName, ListRow, Text, Touchable } from '@/components/ui';
+import { ItemMenuButton } from '@/components/ui/ItemMenuButton';
+import { deleteMediaItem, renameMediaItem } from '@/domain/edits/media';
+import type { MediaItem, MediaKind } from '@/domain/types';
+import { useClimbActions } from '@/store/hooks';
+import { strings } from '@/strings';
+import { formatDuration } from '@/strings/formatDuration';
+import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
+
+import { MediaThumbnail } from './MediaThumbnail';
+import { VoiceNoteButton } from './VoiceNoteButton';
+import { useOpenMediaItem } from '../hooks/useOpenMediaItem';
+import type { VoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
+
+const KIND_ICONS: Record<MediaKind, IconName> = {
+  photo: 'image-outline',
+  voice: 'mic-outline',
+  video: 'videocam-outline',
+  link: 'link-outline',
+};
+
+interface MediaCardProps {
+  item: MediaItem;
+  title: string;
+  player: VoiceNotePlayer;
+}
+
+/** One of the climb's own items. */
+export function MediaCard({ item, title, player }: MediaCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { applyEdit } = useClimbActions();
+  const openMediaItem = useOpenMediaItem();
+  const { id, kind, uri, durationMs } = item;
+  const { media } = strings;
+
+  function renameItem(newTitle: string): void {
+    applyEdit((climb) => renameMediaItem(climb, id, newTitle), { isUndoable: false });
+  }
+
+  function deleteItem(): void {
+    applyEdit((climb) => deleteMediaItem(climb, id), { isUndoable: false });
+  }
+
+  return (
+    <View style={styles.card}>
+      {(kind === 'video' || kind === 'photo') && (
+        <Touchable
+          aria-label={kind === 'video' ? media.play(title) : media.open(title)}
+          onPress={() => openMediaItem(item)}
+        >
+          <MediaThumbnail item={item} style={styles.thumbnail} />
+          {durationMs !== null && (
+            <Text variant="chip" color="onHeader" isCompact style={styles.duration}>
+              {formatDuration(durationMs)}
+            </Text>
+          )}
+        </Touchable>
+      )}
+      <ListRow
+        icon={KIND_ICONS[kind]}
+        title={title}
+        subtitle={kind === 'link' ? uri : undefined}
+        onPress={kind === 'link' ? () => openMediaItem(item) : undefined}
+      >
+        {kind === 'voice' && <VoiceNoteButton note={item} title={title} player={player} />}
+        <ItemMenuButton
+          name={title}
+          renameDialog={{ label: media.title, onSubmit: renameItem }}
+          deleteDialog={{
+            title: media.deleteTitle(title),
+            message: media.deleteMessage,
+            confirmLabel: media.delete(media.kinds[kind].toLowerCase()),
+            onConfirm: deleteItem,
+          }}
+        />
+      </ListRow>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: { overflow: 'hidden', borderRadius: radii.row, backgroundColor: colors.surface },
+    thumbnail: { height: 200 },
+    duration: {
+      position: 'absolute',
+      right: spacing.sm,
+      bottom: spacing.sm,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: 2,
+      borderRadius: radii.sm,
+      backgroundColor: wallColors.overlay,
+    },
+  });

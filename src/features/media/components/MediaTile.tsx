@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, Touchable } from '@/components/ui';
+import type { MediaItem } from '@/domain/types';
+import { strings } from '@/strings';
+import { radii, type Theme, useStyles } from '@/theme';
+
+import { MediaThumbnail } from './MediaThumbnail';
+import { MEDIA_TILE_SIZE, VoiceNoteButton } from './VoiceNoteButton';
+import { useOpenMediaItem } from '../hooks/useOpenMediaItem';
+import type { VoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
+
+interface MediaTileProps {
+  item: MediaItem;
+  title: string;
+  player: VoiceNotePlayer;
+  disabled?: boolean;
+  /** Called as the item is opened or played. */
+  onOpen?: () => void;
+  onDelete?: () => void;
+}
+
+/** One of a hold's items. A tap plays a voice note, and opens any other kind. */
+export function MediaTile({
+  item,
+  title,
+  player,
+  disabled,
+  onOpen,
+  onDelete,
+}: MediaTileProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const openMediaItem = useOpenMediaItem();
+
+  function openItem(): void {
+    onOpen?.();
+    openMediaItem(item);
+  }
+
+  return (
+    <View style={styles.tile}>
+      {item.kind === 'voice' ? (
+        <VoiceNoteButton
+          note={item}
+          title={title}
+          player={player}
+          disabled={disabled}
+          onPlay={onOpen}
+        />
+      ) : (
+        <Touchable
+          aria-label={strings.media.open(title)}
+          disabled={disabled}
+          onPress={openItem}
+          style={styles.preview}
+        >
+          {item.kind === 'link' ? (
+            <Icon name="link-outline" color="accentText" />
+          ) : (
+            <MediaThumbnail item={item} style={MEDIA_TILE_SIZE} />
+          )}
+        </Touchable>
+      )}
+      {onDelete && (
+        <IconButton icon="trash-outline" label={strings.media.delete(title)} onPress={onDelete} />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    tile: {
+      flexDirection: 'row',
+      overflow: 'hidden',
+      borderRadius: radii.md,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      backgroundColor: colors.inset,
+    },
+    preview: { ...MEDIA_TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
+  });

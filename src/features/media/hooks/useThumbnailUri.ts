@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+
+import { createTaskQueue } from '@/domain/taskQueue';
+import type { MediaKind } from '@/domain/types';
+import { ensureThumbnail } from '@/storage/photos';
+import { useServices } from '@/store/hooks';
+
+import { ensureVideoThumbnail } from '../services/ensureVideoThumbnail';
+
+// One at a time, so that two cards never write the same file and recycled cards can be skipped.
+const enqueueTask = createTaskQueue();
+
+/** Undefined while the thumbnail is being made; null if the file is missing or unreadable. */
+export function useThumbnailUri(
+  path: string | null,
+  kind: MediaKind = 'photo',
+): string | null | undefined {
+  const services = useServices();
+  const [thumbnail, setThumbnail] = useState<{ path: string; uri: string | null }>();
+
+  useEffect(() => {
+    if (!path) return undefined;
+    let isCurrent = true;
+    void enqueueTask(async () => {
+      if (!isCurrent) return;
+      const [result] = await Promise.allSettled([
+        kind === 'video' ? ensureVideoThumbnail(services, path) : ensureThumbnail(services, path),
+      ]);
+      const uri = result.status === 'fulfilled' ? services.files.getUri(result.value) : null;
+      if (isCurrent) setThumbnail({ path, uri });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [services, path, kind]);
+
+  if (!path) return null;
+  return thumbnail?.path === path ? thumbnail.uri : undefined;
+}

@@ -1,0 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { RecordedAudio } from '@/services/MediaServices';
+import { createStagingPath } from '@/storage/mediaFiles';
+import { useServices, useToast } from '@/store/hooks';
+import { strings } from '@/strings';
+import { getErrorMessage } from '@/strings/getErrorMessage';
+
+import { useAttachMedia } from './useAttachMedia';
+import { useMicrophonePermission } from './useMicrophonePermission';
+import { MAX_VOICE_NOTE_MS, MIN_VOICE_NOTE_MS } from '../rules/mediaLimits';
+
+interface VoiceNoteRecorder {
+  isPermissionDenied: boolean;
+  /** Null while nothing is being recorded. */
+  elapsedMs: number | null;
+  startRecording: () => Promise<void>;
+  stopRecording: () => void;
+}
+
+/** Records a note for the hold. However the recording ends, even by unmounting, it is attached. */
+export function useVoiceNoteRecorder(holdId: string): VoiceNoteRecorder {
+  const services = useServices();
+  const { audioRecorder, files } = services;
+  const { showToast } = useToast();
+  const { attachFile } = useAttachMedia(holdId);
+  const { isPermissionDenied, requestPermission } = useMicrophonePermission();
+  const controllerRef = useRef<AbortController | null>(null);
+  const [elapsedMs, setElapsedMs] = useState<number | null>(null);
+
+  const stopRecording = useCallback(() => controllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => stopRecording, [stopRecording]));
+
+  async function recordInForeground(signal: AbortSignal): Promise<RecordedAudio> {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') stopRecording();
+    });
+    setElapsedMs(0);
+    try {
+      return await audioRecorder.recordAudio(MAX_VOICE_NOTE_MS, {
+        signal,
+        onProgress: setElapsedMs,
+      });
+    } finally {
+      subscription.remove();
+    }
+  }
+
+  async function recordNote(signal: AbortSignal): Promise<void> {
+    if (!(await requestPermission()) || signal.aborted) return;
+    const audio = await recordInForeground(signal);
+    if (audio.durationMs < MIN_VOICE_NOTE_MS) {
+      // The staging directory is emptied at the next start.
+      await files.moveFromUri(audio.uri, createStagingPath(services));
+      return showToast(strings.media.recordingTooShort, 'warning');
+    }
+    const durationMs = Math.min(audio.durationMs, MAX_VOICE_NOTE_MS);
+    await attachFile({ ...audio, kind: 'voice', durationMs });
+  }
+
+  async function startRecording(): Promise<void> {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    try {
+      await recordNote(controllerRef.current.signal);
+    } catch (error) {
+      showToast(getErrorMessage(error, strings.media.recordingFailed), 'error');
+    }
+    controllerRef.current = null;
+    setElapsedMs(null);
+  }
+
+  return { isPermissionDenied, elapsedMs, startRecording, stopRecording };
+}

@@ -1,0 +1,8 @@
+import type { MediaItem } from '@/domain/types';
+import { strings } from '@/strings';
+
+/** The item's own title, or its kind and its number among `items` of that kind: "Video 2". */
+export function getMediaTitle(item: MediaItem, items: MediaItem[]): string {
+  const itemNumber = items.filter(({ kind }) => kind === item.kind).indexOf(item) + 1;
+  return item.title || `${strings.media.kinds[item.kind]} ${itemNumber}`;
+}

@@ -1,0 +1,64 @@
+import type { FileReadHandle } from '@/services/FileStore';
+
+const HEADER_SIZE = 8;
+const EXTENDED_HEADER_SIZE = 16;
+/** Values of the 32-bit size field that have a special meaning. */
+const SIZE_TO_END = 0;
+const SIZE_EXTENDED = 1;
+
+export const BOX_TYPE_OFFSET = 4;
+
+/** A box of an MP4 or MOV file. Offsets count from the start of the file. */
+export interface Box {
+  type: string;
+  offset: number;
+  payloadOffset: number;
+  endOffset: number;
+}
+
+export async function readView(
+  file: FileReadHandle,
+  offset: number,
+  length: number,
+): Promise<DataView> {
+  const bytes = await file.read(offset, length);
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+export function getFourCharacterCode(view: DataView, offset: number): string {
+  return String.fromCharCode(...[0, 1, 2, 3].map((index) => view.getUint8(offset + index)));
+}
+
+/** Null unless a complete box lies between `offset` and `parentEndOffset`. */
+async function readBox(
+  file: FileReadHandle,
+  offset: number,
+  parentEndOffset: number,
+): Promise<Box | null> {
+  const maxSize = parentEndOffset - offset;
+  if (maxSize < HEADER_SIZE) return null;
+  const header = await readView(file, offset, EXTENDED_HEADER_SIZE);
+  let size = header.getUint32(0);
+  let headerSize = HEADER_SIZE;
+  if (size === SIZE_TO_END) {
+    size = maxSize;
+  } else if (size === SIZE_EXTENDED && maxSize >= EXTENDED_HEADER_SIZE) {
+    size = Number(header.getBigUint64(HEADER_SIZE));
+    headerSize = EXTENDED_HEADER_SIZE;
+  }
+  if (size < headerSize || size > maxSize) return null;
+  const type = getFourCharacterCode(header, BOX_TYPE_OFFSET);
+  return { type, offset, payloadOffset: offset + headerSize, endOffset: offset + size };
+}
+
+/** The children of `parent`, or the top-level boxes. Bytes after the last box are ignored. */
+export async function listBoxes(file: FileReadHandle, parent?: Box): Promise<Box[]> {
+  const endOffset = parent?.endOffset ?? file.size;
+  const boxes: Box[] = [];
+  let box = await readBox(file, parent?.payloadOffset ?? 0, endOffset);
+  while (box) {
+    boxes.push(box);
+    box = await readBox(file, box.endOffset, endOffset);
+  }
+  return boxes;
+}
