@@ -2,6 +2,7 @@ import {
   AudioModule,
   type AudioRecorder as NativeRecorder,
   getRecordingPermissionsAsync,
+  type NativeAudioModule,
   RecordingPresets,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
@@ -9,6 +10,8 @@ import { Platform } from 'react-native';
 
 import type { AudioOptions, AudioRecorder } from '../MediaServices';
 import { setAudioMode } from './deviceAudioMode';
+
+const nativeModule: NativeAudioModule = AudioModule;
 
 const POLL_INTERVAL_MS = 200;
 
@@ -62,8 +65,7 @@ export const deviceAudioRecorder: AudioRecorder = {
   async recordAudio(maxDurationMs, options) {
     await setAudioMode('recording');
     // useAudioRecorder would release the recorder on unmount, before the note is saved.
-    const { AudioRecorder: RecorderClass } = AudioModule;
-    const recorder = new RecorderClass(NATIVE_OPTIONS);
+    const recorder = new nativeModule.AudioRecorder(NATIVE_OPTIONS);
     try {
       await recorder.prepareToRecordAsync(PRESET);
       recorder.record({ forDuration: maxDurationMs / 1000 });

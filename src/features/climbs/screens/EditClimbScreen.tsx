@@ -22,8 +22,9 @@ export function EditClimbScreen({ navigation }: ScreenProps<'EditClimb'>): React
     await flushEdits();
     // A failed write has been rolled back and reported, and the form stays open with its text.
     const { history } = openClimbStore.getState();
-    if (history && shallow(getDetails(history.climb), validDetails))
+    if (history && shallow(getDetails(history.climb), validDetails)) {
       navigation.popTo('ClimbDetail');
+    }
   }
 
   return <ClimbForm mode="edit" details={details} onChange={setDetails} onSave={saveDetails} />;

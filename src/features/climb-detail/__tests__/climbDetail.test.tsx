@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { changeAppState } from '@test/support/appState';
+import { buildBeta, buildClimb, buildFullClimb, buildMoves } from '@test/support/builders';
+import {
+  openClimb,
+  pressControl,
+  startApp,
+  startAppWithClimb,
+  typeText,
+} from '@test/support/renderApp';
+import { createTestDevice } from '@test/support/testDevice';
+
+import { getCopyName } from '../rules/getCopyName';
+
+let device;
+
+async function chooseBetaAction(label) {
+  await pressControl('More actions for Static');
+  await pressControl(label);
+}
+
+describe('a climb with one beta', () => {
+  beforeEach(async () => {
+    const beta = buildBeta({ name: 'Static', moves: buildMoves({}, {}, {}) });
+    device = await startAppWithClimb(buildClimb({ name: 'Roof', betas: [beta] }));
+  });
+
+  test('cannot be compared', () => {
+    expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+  });
+
+  test('Duplicate adds a beta with the same moves', async () => {
+    await chooseBetaAction('Duplicate');
+
+    expect(await screen.findByRole('button', { name: 'Static copy' })).toHaveTextContent(/3 moves/);
+  });
+
+  test('Rename changes the name of the beta', async () => {
+    await chooseBetaAction('Rename');
+    await typeText('Beta name', ' Tall beta ');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: 'Play Tall beta' })).toBeVisible();
+  });
+
+  test('Delete removes the beta after confirmation', async () => {
+    await chooseBetaAction('Delete');
+    await pressControl('Delete beta');
+
+    expect(await screen.findByText('No betas yet')).toBeVisible();
+  });
+
+  test('notes typed just before the app goes to the background are saved', async () => {
+    await pressControl(/^Notes/);
+    await pressControl('Add notes');
+
+    await typeText('Conditions', 'Shade after 3');
+    await changeAppState('background');
+
+    expect(await device.loadLatestClimb()).toMatchObject({ conditionsNotes: 'Shade after 3' });
+  });
+
+  test('Edit Climb saves the details', async () => {
+    await pressControl('Edit Climb');
+    await typeText('Name', 'Big roof');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Big roof' })).toBeVisible();
+  });
+
+  test('Edit Climb keeps the form when the write fails', async () => {
+    await pressControl('Edit Climb');
+    await typeText('Name', 'Big roof');
+    const database = await device.services.openDatabase();
+    jest
+      .spyOn(database, 'runStatement')
+      .mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Not enough space')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Big roof');
+  });
+});
+
+describe('New climb on this wall', () => {
+  let source;
+
+  beforeEach(async () => {
+    device = await createTestDevice();
+    source = await device.addPhotoClimb(
+      buildFullClimb({
+        name: 'Spray wall',
+        location: 'Garage',
+        updatedAt: '2020-01-01T00:00:00.000Z',
+      }),
+    );
+    await startApp(device);
+    await openClimb('Spray wall');
+    await pressControl('New climb on this wall');
+    await typeText('Name', 'Problem 2');
+    await pressControl('Save');
+    await screen.findByRole('tab', { name: 'Holds' });
+  });
+
+  test('copies the location, holds and protection, and nothing else', async () => {
+    expect(await device.loadLatestClimb()).toMatchObject({
+      name: 'Problem 2',
+      location: 'Garage',
+      holds: source.holds,
+      protection: source.protection,
+      labels: [],
+      betas: [],
+      media: [],
+    });
+  });
+
+  test('gives the new climb its own photo file', async () => {
+    const { photoUri, mediaDirectory } = await device.loadLatestClimb();
+
+    expect(await device.services.files.listDirectory(mediaDirectory)).toEqual([photoUri]);
+    expect(photoUri).not.toBe(source.photoUri);
+  });
+});
+
+test('a second copy of a beta gets a number', () => {
+  expect(getCopyName('Static', [buildBeta({ name: 'Static copy' })])).toBe('Static copy 2');
+});
+
+test('the name of a copy stays within 40 characters', () => {
+  expect(getCopyName('x'.repeat(40), [])).toBe(`${'x'.repeat(35)} copy`);
+});
