@@ -3,4 +3,11 @@ export const playback = {
   pause: 'Pause',
   previousMove: 'Previous move',
   nextMove: 'Next move',
+  scrubber: 'Go to move',
+  speed: (speed: number): string => `${speed}×`,
+  speedLabel: (speed: number): string => `Speed ${speed}×`,
+  loop: 'Loop',
+  export: 'Export',
+  followClimber: 'Follow climber',
+  frameRoute: 'Frame route',
 };

@@ -1,27 +1,78 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { LimbBadge } from '@/canvas';
+import { Text, useIsLandscape } from '@/components/ui';
+import { getChangedLimbs, type Pose } from '@/domain/pose';
+import type { Move } from '@/domain/types';
 import { strings } from '@/strings';
-import { spacing } from '@/theme';
+import { fonts, radii, spacing, type Theme, useStyles } from '@/theme';
+
+// The height does not depend on the text, so that the wall keeps its size from move to move.
+const MIN_HEIGHT = 124;
+const WINDOW_HEIGHT_SHARE = 0.15;
 
 interface MoveCaptionProps {
+  moves: Move[];
+  poses: Pose[];
   moveIndex: number;
-  moveCount: number;
   description: string;
 }
 
-export function MoveCaption({ moveIndex, moveCount, description }: MoveCaptionProps): ReactElement {
+export function MoveCaption({
+  moves,
+  poses,
+  moveIndex,
+  description,
+}: MoveCaptionProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const isLandscape = useIsLandscape();
+  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const { technique, note } = moves[moveIndex];
+  const pose = poses[moveIndex];
+
   return (
-    <View style={styles.caption}>
-      <Text variant="label" color="mutedText">
-        {strings.climbing.moveOfTotal(moveIndex + 1, moveCount)}
-      </Text>
-      <Text variant="display" numberOfLines={2}>
-        {description}
-      </Text>
+    <View style={isLandscape ? styles.fill : { height }}>
+      <ScrollView
+        key={moveIndex}
+        tabIndex={0}
+        persistentScrollbar
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.facts}>
+          <Text variant="heading" color="mutedText">
+            {strings.climbing.moveOfTotal(moveIndex + 1, moves.length)}
+          </Text>
+          {getChangedLimbs(poses[moveIndex - 1], pose).map((limb) => (
+            <LimbBadge key={limb} limb={limb} isReleased={pose[limb]?.state === 'released'} />
+          ))}
+          {technique && (
+            <Text variant="heading" color="onSelected" style={styles.technique}>
+              {strings.climbing.techniques[technique]}
+            </Text>
+          )}
+        </View>
+        <Text variant="display">{description}</Text>
+        {note ? (
+          <Text variant="heading" style={styles.note}>
+            {note}
+          </Text>
+        ) : null}
+      </ScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ caption: { minHeight: 116, padding: spacing.lg } });
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+    technique: {
+      marginLeft: 'auto',
+      paddingHorizontal: spacing.md,
+      borderRadius: radii.md,
+      backgroundColor: colors.selected,
+    },
+    note: { fontFamily: fonts.regular },
+  });

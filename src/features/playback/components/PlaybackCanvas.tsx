@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
+
+import { useAnnotationShapes, usePoseShapes, type WallAccessibility, WallCanvas } from '@/canvas';
+import type { Climb } from '@/domain/types';
+
+import type { AutoViewportController } from '../hooks/useAutoViewport';
+import type { ClimberPosition } from '../rules/autoViewport';
+
+interface PlaybackCanvasProps extends ClimberPosition, PropsWithChildren {
+  climb: Climb;
+  moveProgress: DerivedValue<number>;
+  autoViewport: AutoViewportController;
+  accessibility: WallAccessibility;
+}
+
+/** The wall with one beta's climber. */
+export function PlaybackCanvas({
+  climb,
+  sequence,
+  moveIndex,
+  moveProgress,
+  autoViewport: { viewport, setIsManual },
+  accessibility,
+  children,
+}: PlaybackCanvasProps): ReactElement {
+  const staticShapes = useAnnotationShapes(climb, viewport);
+  const movingShapes = usePoseShapes(sequence, moveIndex, moveProgress, viewport);
+  return (
+    <WallCanvas
+      photoUri={climb.photoUri}
+      viewport={viewport}
+      staticShapes={staticShapes}
+      movingShapes={movingShapes}
+      accessibility={accessibility}
+      onViewportGesture={() => setIsManual(true)}
+    >
+      {children}
+    </WallCanvas>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+
+import { useViewport, type ViewportController } from '@/canvas';
+import type { ClimbCanvas, Rect } from '@/domain/types';
+import type { ViewLayout } from '@/domain/viewport';
+
+import { type ClimberPosition, getAutoViewport } from '../rules/autoViewport';
+
+export interface AutoViewportController {
+  viewport: ViewportController;
+  /** Whether the automatic viewport follows the climber, or shows the whole route. */
+  isFollowing: boolean;
+  /** True once the user has panned or zoomed. */
+  isManual: boolean;
+  setIsManual: (isManual: boolean) => void;
+}
+
+interface AutoViewportOptions {
+  routeBounds: Rect | null;
+  climbers: ClimberPosition[];
+  motionDurationMs: number;
+}
+
+/** A viewport that keeps the climbers in view until the user takes over. */
+export function useAutoViewport(
+  canvas: ClimbCanvas,
+  { routeBounds, climbers, motionDurationMs }: AutoViewportOptions,
+): AutoViewportController {
+  const viewport = useViewport(canvas);
+  const { layout, isMeasured, animateViewport } = viewport;
+  const [isManual, setIsManual] = useState(false);
+  const appliedLayoutRef = useRef<ViewLayout>(null);
+  const { x, y, zoom, isFollowing } = getAutoViewport(routeBounds, climbers, layout);
+
+  const applyViewport = useEffectEvent(() => {
+    // The first layout and a rotation are not animated.
+    animateViewport({ x, y, zoom }, appliedLayoutRef.current === layout ? motionDurationMs : 0);
+    appliedLayoutRef.current = layout;
+  });
+  useLayoutEffect(() => {
+    if (isMeasured && !isManual) applyViewport();
+  }, [isMeasured, isManual, layout, x, y, zoom]);
+
+  return { viewport, isFollowing, isManual, setIsManual };
+}
