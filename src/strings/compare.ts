@@ -1,1 +1,30 @@
-export const compare = {};
+import { formatCount } from './formatCount';
+
+export const compare = {
+  title: 'Compare',
+  chooseBeta: (side: string): string => `Choose beta ${side}`,
+  chosenBeta: (side: string, name: string): string => `Beta ${side}: ${name}`,
+  wall: (side: string): string => `Wall of beta ${side}`,
+  noMove: '—',
+  differenceSign: '≠',
+  lineUp: 'Line up',
+  nextDifference: 'Next difference',
+  stepOfTotal: (stepNumber: number, stepCount: number): string =>
+    `Step ${stepNumber} of ${stepCount}`,
+  stepLabel: (stepNumber: number, isDifferent: boolean): string =>
+    `Step ${stepNumber}, ${isDifferent ? 'different' : 'same'}`,
+  differenceCount: (count: number): string =>
+    count === 0 ? 'No differences' : formatCount(count, 'difference'),
+
+  sameMove: 'Same move in both',
+  onlyOneMove: (side: string): string => `Only ${side} has a move here`,
+  noLimb: 'no limb',
+  noTechnique: 'no technique',
+  and: ' and ',
+  differentLimbs: (limbsA: string, limbsB: string): string => `A moves ${limbsA}, B ${limbsB}`,
+  differentTargets: (limbs: string, limbCount: number): string =>
+    `${limbs} ${limbCount === 1 ? 'goes to a different place' : 'go to different places'}`,
+  releasedOnly: (limb: string, side: string): string => `${limb} lets go only in ${side}`,
+  differentTechniques: (techniqueA: string, techniqueB: string): string =>
+    `${techniqueA} in A, ${techniqueB} in B`,
+};

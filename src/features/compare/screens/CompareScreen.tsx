@@ -1,3 +1,77 @@
-export function CompareScreen(): null {
-  return null;
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { WallLayout } from '@/canvas';
+import { Chip, Screen } from '@/components/ui';
+import {
+  AutoViewportButton,
+  getRouteBounds,
+  KeepAwakeWhileFocused,
+  PlaybackControls,
+  useAutoViewport,
+} from '@/features/playback';
+import { useOpenClimb } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import { ComparePane } from '../components/ComparePane';
+import { DifferenceSummary } from '../components/DifferenceSummary';
+import { StepStrip } from '../components/StepStrip';
+import { useComparison } from '../hooks/useComparison';
+import { SIDES } from '../rules/alignMoveSequences';
+import { getShownMoveIndex } from '../rules/stepNavigation';
+
+export function CompareScreen(): ReactElement {
+  // Nothing is edited here, and a snapshot keeps both betas even if a failed write removes one.
+  const [climb] = useState(useOpenClimb());
+  const comparison = useComparison(climb);
+  const { sides, steps, playback, isAligned, toggleAligned } = comparison;
+  const routeBounds = useMemo(
+    () => getRouteBounds([sides.A.sequence, sides.B.sequence]),
+    [sides.A.sequence, sides.B.sequence],
+  );
+  const autoViewport = useAutoViewport(climb, {
+    routeBounds,
+    climbers: SIDES.map((side) => ({
+      sequence: sides[side].sequence,
+      moveIndex: getShownMoveIndex(steps, playback.moveIndex, side),
+    })),
+    motionDurationMs: playback.motionDurationMs,
+  });
+
+  return (
+    <Screen title={strings.compare.title} subtitle={climb.name} background="surface">
+      <KeepAwakeWhileFocused />
+      <WallLayout
+        wall={
+          <View style={styles.panes}>
+            <ComparePane
+              side="A"
+              climb={climb}
+              comparison={comparison}
+              autoViewport={autoViewport}
+            />
+            <ComparePane side="B" climb={climb} comparison={comparison} autoViewport={autoViewport}>
+              <AutoViewportButton autoViewport={autoViewport} />
+            </ComparePane>
+          </View>
+        }
+      >
+        <DifferenceSummary comparison={comparison} />
+        <StepStrip comparison={comparison} />
+        <PlaybackControls
+          playback={playback}
+          leadingControl={
+            <Chip
+              role="checkbox"
+              label={strings.compare.lineUp}
+              isSelected={isAligned}
+              onPress={toggleAligned}
+            />
+          }
+        />
+      </WallLayout>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row', gap: 2 } });

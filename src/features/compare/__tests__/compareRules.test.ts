@@ -1,0 +1,92 @@
+import { getPoses } from '@/domain/pose';
+import { buildMove, onFreePoint, onHold, RELEASED } from '@test/support/builders';
+
+import { alignMoveSequences, pairMovesByIndex } from '../rules/alignMoveSequences';
+import { describeDifference } from '../rules/describeDifference';
+import { getMoveChanges } from '../rules/moveChanges';
+
+const CANVAS_SIZE = { width: 1000, height: 2000 };
+const START = { limbs: { LH: onHold('start'), RH: onHold('start') } };
+
+function moveTo(limb, holdId, fields = {}) {
+  return { limbs: { [limb]: onHold(holdId) }, ...fields };
+}
+
+function buildChanges(...moveFields) {
+  const moves = [START, ...moveFields].map(buildMove);
+  return getMoveChanges(moves, getPoses(moves));
+}
+
+function formatSteps(steps) {
+  return steps
+    .map(({ A, B, isDifferent }) => `${A ?? '-'}${isDifferent ? '≠' : '='}${B ?? '-'}`)
+    .join(' ');
+}
+
+describe('two moves', () => {
+  const freeMove = (x, y) => ({ limbs: { LH: onFreePoint(x, y) } });
+
+  test.each([
+    ['their notes differ', moveTo('LH', 'a', { note: 'Hard' }), moveTo('LH', 'a')],
+    [
+      'one sets a limb where it already is',
+      { limbs: { LH: onHold('a'), RH: onHold('start') } },
+      moveTo('LH', 'a'),
+    ],
+    ['free points are 9 pixels apart', freeMove(0.5, 0.5), freeMove(0.509, 0.5)],
+  ])('are the same when %s', (_case, moveA, moveB) => {
+    expect(
+      formatSteps(pairMovesByIndex(buildChanges(moveA), buildChanges(moveB), CANVAS_SIZE)),
+    ).toBe('0=0 1=1');
+  });
+
+  describe.each([
+    ['A moves left hand, B right hand', moveTo('LH', 'a'), moveTo('RH', 'a')],
+    ['A moves no limb, B right hand', {}, moveTo('RH', 'a')],
+    ['Left foot goes to a different place', moveTo('LF', 'a'), moveTo('LF', 'b')],
+    ['Left hand goes to a different place', freeMove(0.5, 0.5), freeMove(0.5, 0.509)],
+    ['Left hand lets go only in B', moveTo('LH', 'a'), { limbs: { LH: RELEASED } }],
+    ['Dyno in A, no technique in B', moveTo('LH', 'a', { technique: 'dyno' }), moveTo('LH', 'a')],
+  ])('where "%s"', (expected, moveA, moveB) => {
+    const changesA = buildChanges(moveA);
+    const changesB = buildChanges(moveB);
+
+    test('differ', () => {
+      expect(formatSteps(pairMovesByIndex(changesA, changesB, CANVAS_SIZE))).toBe('0=0 1≠1');
+    });
+
+    test('are described so', () => {
+      expect(describeDifference(changesA[1], changesB[1], CANVAS_SIZE)).toBe(expected);
+    });
+  });
+});
+
+describe('with one extra foot move', () => {
+  const short = buildChanges(moveTo('LH', 'a'), moveTo('RH', 'b'));
+  const long = buildChanges(moveTo('RF', 'foot'), moveTo('LH', 'a'), moveTo('RH', 'b'));
+
+  test('pairing by index marks every later step', () => {
+    expect(formatSteps(pairMovesByIndex(short, long, CANVAS_SIZE))).toBe('0=0 1≠1 2≠2 -≠3');
+  });
+
+  test('in B, the alignment marks one step', () => {
+    expect(formatSteps(alignMoveSequences(short, long, CANVAS_SIZE))).toBe('0=0 -≠1 1=2 2=3');
+  });
+
+  test('in A, the alignment marks one step', () => {
+    expect(formatSteps(alignMoveSequences(long, short, CANVAS_SIZE))).toBe('0=0 1≠- 2=1 3=2');
+  });
+});
+
+test('the alignment pairs differing moves of the same limb', () => {
+  const changesA = buildChanges(moveTo('LH', 'a'));
+  const changesB = buildChanges(moveTo('RF', 'foot'), moveTo('LH', 'b'));
+
+  expect(formatSteps(alignMoveSequences(changesA, changesB, CANVAS_SIZE))).toBe('0=0 -≠1 1≠2');
+});
+
+test('a beta of only its start aligns with a longer one', () => {
+  const steps = alignMoveSequences(buildChanges(moveTo('LH', 'a')), buildChanges(), CANVAS_SIZE);
+
+  expect(formatSteps(steps)).toBe('0=0 1≠-');
+});

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Sheet, Text, Touchable } from '@/components/ui';
+import type { Beta } from '@/domain/types';
+import { strings } from '@/strings';
+import { spacing } from '@/theme';
+
+import type { Side } from '../rules/alignMoveSequences';
+
+interface BetaPickerProps {
+  side: Side;
+  betas: Beta[];
+  chosenBeta: Beta;
+  onChoose: (beta: Beta) => void;
+}
+
+export function BetaPicker({ side, betas, chosenBeta, onChoose }: BetaPickerProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function chooseBeta(beta: Beta): void {
+    setIsOpen(false);
+    onChoose(beta);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={strings.compare.chosenBeta(side, chosenBeta.name)}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Text variant="heading" color="accentText" isCompact style={styles.side}>
+          {side}
+        </Text>
+        <Text variant="label" isCompact style={styles.chosenName}>
+          {chosenBeta.name}
+        </Text>
+        <Icon name="chevron-down" size={16} color="mutedText" />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={strings.compare.chooseBeta(side)} onClose={() => setIsOpen(false)}>
+          {betas.map((beta) => (
+            <Touchable
+              key={beta.id}
+              role="radio"
+              aria-label={beta.name}
+              aria-checked={beta === chosenBeta}
+              onPress={() => chooseBeta(beta)}
+              style={styles.option}
+            >
+              <Icon
+                name={beta === chosenBeta ? 'radio-button-on' : 'radio-button-off'}
+                color="accentText"
+              />
+              <Text style={styles.optionName}>{beta.name}</Text>
+              <Text variant="secondary" color="mutedText">
+                {strings.climbing.moveCount(beta.moves.length)}
+              </Text>
+            </Touchable>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  side: { flexShrink: 0 },
+  chosenName: { flexShrink: 1 },
+  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  optionName: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { useMemo, useState } from 'react';
+
+import { buildPoseSequence, type PoseSequence } from '@/canvas/shapes/poseFrames';
+import type { Beta, Climb } from '@/domain/types';
+import { type Playback, usePlayback } from '@/features/playback';
+
+import {
+  alignMoveSequences,
+  type ComparisonStep,
+  pairMovesByIndex,
+  type Side,
+} from '../rules/alignMoveSequences';
+import { getMoveChanges, type MoveChange } from '../rules/moveChanges';
+import { getShownMoveIndex } from '../rules/stepNavigation';
+
+export interface ComparedBeta {
+  beta: Beta;
+  sequence: PoseSequence;
+  changes: MoveChange[];
+}
+
+export interface Comparison {
+  sides: Record<Side, ComparedBeta>;
+  steps: ComparisonStep[];
+  /** Plays `steps`, so its `moveIndex` is a step index. */
+  playback: Playback;
+  isAligned: boolean;
+  toggleAligned: () => void;
+  /** Choosing the other side's beta swaps the two. */
+  chooseBeta: (side: Side, beta: Beta) => void;
+}
+
+function useComparedBeta(climb: Climb, beta: Beta): ComparedBeta {
+  return useMemo(() => {
+    const sequence = buildPoseSequence(climb, beta.moves);
+    return { beta, sequence, changes: getMoveChanges(beta.moves, sequence.poses) };
+  }, [climb, beta]);
+}
+
+function buildSteps(
+  sideA: ComparedBeta,
+  sideB: ComparedBeta,
+  isAligned: boolean,
+): ComparisonStep[] {
+  const pairMoves = isAligned ? alignMoveSequences : pairMovesByIndex;
+  return pairMoves(sideA.changes, sideB.changes, sideA.sequence.canvasSize);
+}
+
+/** Starts with the first two betas of `climb`, which must not change. */
+export function useComparison(climb: Climb): Comparison {
+  const [betas, setBetas] = useState({ A: climb.betas[0], B: climb.betas[1] });
+  const [isAligned, setIsAligned] = useState(false);
+  const sideA = useComparedBeta(climb, betas.A);
+  const sideB = useComparedBeta(climb, betas.B);
+  const indexSteps = useMemo(() => buildSteps(sideA, sideB, false), [sideA, sideB]);
+  const alignedSteps = useMemo(() => buildSteps(sideA, sideB, true), [sideA, sideB]);
+  const steps = isAligned ? alignedSteps : indexSteps;
+  const playback = usePlayback(steps.length);
+
+  function toggleAligned(): void {
+    const moveIndexA = getShownMoveIndex(steps, playback.moveIndex, 'A');
+    const otherSteps = isAligned ? indexSteps : alignedSteps;
+    playback.goToMove(otherSteps.findIndex((step) => step.A === moveIndexA));
+    setIsAligned(!isAligned);
+  }
+
+  function chooseBeta(side: Side, beta: Beta): void {
+    if (beta === betas[side]) return;
+    const isOnOtherSide = beta === betas.A || beta === betas.B;
+    setBetas(isOnOtherSide ? { A: betas.B, B: betas.A } : { ...betas, [side]: beta });
+    playback.goToMove(0);
+  }
+
+  return { sides: { A: sideA, B: sideB }, steps, playback, isAligned, toggleAligned, chooseBeta };
+}
+
+/** Null if the side has no move at the step. */
+export function findChange(
+  { sides, steps }: Comparison,
+  stepIndex: number,
+  side: Side,
+): MoveChange | null {
+  const moveIndex = steps[stepIndex][side];
+  return moveIndex === null ? null : sides[side].changes[moveIndex];
+}

@@ -1,0 +1,64 @@
+import type { Limb, Size } from '@/domain/types';
+import { strings } from '@/strings';
+
+import { isSameTarget, type MoveChange } from './moveChanges';
+
+const { climbing, compare } = strings;
+
+function describeLimbs(limbs: Limb[]): string {
+  return (
+    limbs.map((limb) => climbing.limbs[limb].toLowerCase()).join(compare.and) || compare.noLimb
+  );
+}
+
+function describeTechnique({ technique }: MoveChange): string {
+  return technique ? climbing.techniques[technique].toLowerCase() : compare.noTechnique;
+}
+
+/** Covers the limbs that both moves change. */
+function describeTargets(changeA: MoveChange, changeB: MoveChange, canvasSize: Size): string[] {
+  const phrases: string[] = [];
+  const placedLimbs: Limb[] = [];
+  for (const limb of changeA.changedLimbs) {
+    const positionA = changeA.pose[limb];
+    const positionB = changeB.pose[limb];
+    if (!changeB.changedLimbs.includes(limb) || isSameTarget(positionA, positionB, canvasSize)) {
+      continue;
+    }
+    if (positionA?.state === 'released' || positionB?.state === 'released') {
+      const side = positionA?.state === 'released' ? 'A' : 'B';
+      phrases.push(compare.releasedOnly(describeLimbs([limb]), side));
+    } else {
+      placedLimbs.push(limb);
+    }
+  }
+  if (placedLimbs.length === 0) return phrases;
+  return [compare.differentTargets(describeLimbs(placedLimbs), placedLimbs.length), ...phrases];
+}
+
+/** One line about a step. A side with no move there is null. */
+export function describeDifference(
+  changeA: MoveChange | null,
+  changeB: MoveChange | null,
+  canvasSize: Size,
+): string {
+  if (!changeA || !changeB) return compare.onlyOneMove(changeA ? 'A' : 'B');
+
+  const phrases: string[] = [];
+  if (changeA.limbMask !== changeB.limbMask) {
+    phrases.push(
+      compare.differentLimbs(
+        describeLimbs(changeA.changedLimbs),
+        describeLimbs(changeB.changedLimbs),
+      ),
+    );
+  }
+  phrases.push(...describeTargets(changeA, changeB, canvasSize));
+  if (changeA.technique !== changeB.technique) {
+    phrases.push(
+      compare.differentTechniques(describeTechnique(changeA), describeTechnique(changeB)),
+    );
+  }
+  const sentence = phrases.join('; ') || compare.sameMove;
+  return sentence[0].toUpperCase() + sentence.slice(1);
+}

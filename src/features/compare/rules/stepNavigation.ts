@@ -1,0 +1,12 @@
+import type { ComparisonStep, Side } from './alignMoveSequences';
+
+/** The side's move at the step or, if it has none there, its latest earlier move. */
+export function getShownMoveIndex(steps: ComparisonStep[], stepIndex: number, side: Side): number {
+  return steps.slice(0, stepIndex + 1).findLast((step) => step[side] !== null)?.[side] ?? 0;
+}
+
+/** The next step that differs, wrapping round to the first. -1 if no step differs. */
+export function findNextDifference(steps: ComparisonStep[], stepIndex: number): number {
+  const laterIndex = steps.findIndex(({ isDifferent }, index) => isDifferent && index > stepIndex);
+  return laterIndex >= 0 ? laterIndex : steps.findIndex(({ isDifferent }) => isDifferent);
+}
