@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { HoldType } from '@/domain/types';
 import type { SourceFile } from '@/services/TransferServices';
 import type { Photo } from '@/storage/photos';
 
@@ -15,6 +16,7 @@ export type RouteParameters = {
   WallEditor: undefined;
   PhotoAlignment: { photo: Photo };
   PhotoCrop: { photoPath: string };
+  HoldDetection: { photoPath: string; holdType: HoldType };
   BetaEditor: { betaId: string };
   Playback: { betaId: string };
   EditClimb: undefined;

@@ -16,6 +16,7 @@ import {
 } from '@/features/climbs';
 import { CompareScreen } from '@/features/compare';
 import { ExportScreen } from '@/features/export';
+import { HoldDetectionScreen } from '@/features/hold-detection';
 import { MediaViewerScreen } from '@/features/media';
 import { PhotoAlignmentScreen, PhotoCropScreen } from '@/features/photo-alignment';
 import { PlaybackScreen } from '@/features/playback';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
           <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="BetaEditor" component={BetaEditorScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="HoldDetection" component={HoldDetectionScreen} />
           <Stack.Screen name="PhotoAlignment" component={PhotoAlignmentScreen} />
           <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />

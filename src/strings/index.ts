@@ -7,6 +7,7 @@ import { common } from './common';
 import { compare } from './compare';
 import { errors } from './errors';
 import { exportScreen } from './exportScreen';
+import { holdDetection } from './holdDetection';
 import { media } from './media';
 import { photoAlignment } from './photoAlignment';
 import { playback } from './playback';
@@ -23,6 +24,7 @@ export const strings = {
   common,
   errors,
   photoAlignment,
+  holdDetection,
   playback,
   betaFile,
   compare,

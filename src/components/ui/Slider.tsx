@@ -12,7 +12,8 @@ interface SliderProps {
   min: number;
   max: number;
   step?: number;
-  onChange: (value: number) => void;
+  disabled?: boolean;
+  onChange?: (value: number) => void;
   onRelease?: (value: number) => void;
 }
 
@@ -22,10 +23,12 @@ export function Slider({
   min,
   max,
   step,
+  disabled,
   onChange,
   onRelease,
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
+  const tintColor = disabled ? colors.border : colors.accent;
   return (
     <View style={styles.row}>
       <Text variant="label" aria-hidden isCompact style={styles.label}>
@@ -38,12 +41,13 @@ export function Slider({
         minimumValue={min}
         maximumValue={max}
         step={step}
+        disabled={disabled}
         tapToSeek
         onValueChange={onChange}
         onSlidingComplete={onRelease}
-        minimumTrackTintColor={colors.accent}
+        minimumTrackTintColor={tintColor}
         maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.accent}
+        thumbTintColor={tintColor}
         style={styles.slider}
       />
     </View>

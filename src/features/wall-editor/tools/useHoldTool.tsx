@@ -1,15 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { Button } from '@/components/ui';
 import { placeHold, updateHold } from '@/domain/edits/holds';
 import type { WallTouch } from '@/domain/snapping';
 import type { HoldType } from '@/domain/types';
+import type { AppNavigation } from '@/routeTypes';
 import { useClimbActions, useServices } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import type { ToolContext, WallTool } from './WallTool';
 import { HoldTypeCatalogue } from '../components/GlyphCatalogue';
 
-export function useHoldTool({ selected, selectAnnotation }: ToolContext): WallTool {
+export function useHoldTool({
+  climb: { photoUri },
+  selected,
+  selectAnnotation,
+}: ToolContext): WallTool {
+  const navigation = useNavigation<AppNavigation>();
   const { applyEdit } = useClimbActions();
   const { createId } = useServices();
   const [holdType, setHoldType] = useState<HoldType>('jug');
@@ -30,6 +38,18 @@ export function useHoldTool({ selected, selectAnnotation }: ToolContext): WallTo
     hint: strings.wallEditor.hints[selected ? 'nextHold' : 'firstHold'],
     onTap,
     draggableAnnotations: selected ? [selected] : [],
-    panel: <HoldTypeCatalogue selectedName={holdType} onSelect={selectType} />,
+    panel: (
+      <>
+        <HoldTypeCatalogue selectedName={holdType} onSelect={selectType} />
+        {photoUri !== null && (
+          <Button
+            variant="text"
+            icon="color-wand-outline"
+            label={strings.holdDetection.title}
+            onPress={() => navigation.navigate('HoldDetection', { photoPath: photoUri, holdType })}
+          />
+        )}
+      </>
+    ),
   };
 }

@@ -1,0 +1,56 @@
+import { useRef, useState } from 'react';
+
+import { useAsyncAction } from '@/components/ui';
+import { AppError } from '@/domain/errors';
+import type { Point } from '@/domain/types';
+import { useRuntime } from '@/store/hooks';
+
+import { type DetectedHold, detectHolds } from '../rules/detectHolds';
+import type { IndexedImage } from '../rules/indexedImage';
+import { readIndexedImage } from '../services/readIndexedImage';
+
+interface Detection {
+  tap: Point;
+  tolerance: number;
+  holds: DetectedHold[];
+}
+
+interface HoldDetection {
+  detection: Detection | null;
+  isDetecting: boolean;
+  runDetection: (tap: Point, tolerance: number) => Promise<void>;
+  clearDetection: () => void;
+}
+
+export function useHoldDetection(photoPath: string): HoldDetection {
+  const { imageCache, drawing } = useRuntime();
+  const { isRunning, runAction } = useAsyncAction();
+  const imageRef = useRef<IndexedImage>(null);
+  const [detection, setDetection] = useState<Detection | null>(null);
+
+  async function loadIndexedImage(): Promise<IndexedImage> {
+    try {
+      const photo = await imageCache.acquireImage(photoPath);
+      if (!photo) throw new AppError('imageUndecodable', `photoPath ${photoPath} is not an image`);
+      return readIndexedImage(drawing.skia, photo);
+    } finally {
+      await imageCache.releaseImage(photoPath);
+    }
+  }
+
+  function runDetection(tap: Point, tolerance: number): Promise<void> {
+    return runAction(async () => {
+      // The detection blocks the JS thread, so the progress indicator is given a frame to appear.
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+      imageRef.current ??= await loadIndexedImage();
+      setDetection({ tap, tolerance, holds: detectHolds(imageRef.current, tap, tolerance) });
+    });
+  }
+
+  return {
+    detection,
+    isDetecting: isRunning,
+    runDetection,
+    clearDetection: () => setDetection(null),
+  };
+}

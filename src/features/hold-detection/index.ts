@@ -1,0 +1,1 @@
+export { HoldDetectionScreen } from './screens/HoldDetectionScreen';

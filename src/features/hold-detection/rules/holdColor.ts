@@ -1,0 +1,55 @@
+import type { Point } from '@/domain/types';
+
+import { type IndexedImage, sampleEllipse } from './indexedImage';
+import { getColorDifference, getMedianColor, type Oklab } from './oklab';
+
+// In pixels.
+const TAP_RADIUS = 8;
+const WALL_RADII = [40, 60, 80];
+
+/** The share of the pixels under the finger that is taken to be bare hold. */
+const HOLD_PIXEL_SHARE = 0.5;
+
+// With less contrast than both of these, the tap is on bare wall or the photo is too dark.
+const MIN_COLOR_CONTRAST = 0.05;
+const MIN_LIGHTNESS_CONTRAST = 0.18;
+
+// Daylight and lamps tint a black or white hold blue or yellow, but hardly green or red.
+const MAX_NEUTRAL_A = 0.025;
+const MAX_NEUTRAL_B = 0.042;
+/** Glossy black mirrors the sky, and white plastic is cream. */
+const TYPICAL_NEUTRAL_B = { black: -0.015, white: 0.02 };
+const MAX_BLACK_LIGHTNESS = 0.55;
+
+export interface HoldColor extends Oklab {
+  family: 'chromatic' | 'black' | 'white';
+}
+
+/** Above 1, a colour is no longer neutral. */
+export function getTint(a: number, b: number): number {
+  return Math.hypot(a / MAX_NEUTRAL_A, b / MAX_NEUTRAL_B);
+}
+
+/** The colour of the tapped hold: of the pixels under the finger, those least like the wall. */
+export function sampleHoldColor(image: IndexedImage, tap: Point): HoldColor | null {
+  const wallColor = getMedianColor(
+    WALL_RADII.flatMap((radius) => sampleEllipse(image, tap, radius, radius, 32)),
+  );
+  const colors = [0.2, 0.4, 0.6, 0.8, 1]
+    .flatMap((fraction) =>
+      sampleEllipse(image, tap, fraction * TAP_RADIUS, fraction * TAP_RADIUS, 16),
+    )
+    .sort(
+      (first, second) =>
+        getColorDifference(second, wallColor) - getColorDifference(first, wallColor),
+    );
+  const color = getMedianColor(colors.slice(0, colors.length * HOLD_PIXEL_SHARE));
+  const hasContrast =
+    getColorDifference(color, wallColor) >= MIN_COLOR_CONTRAST ||
+    Math.abs(color.lightness - wallColor.lightness) >= MIN_LIGHTNESS_CONTRAST;
+  if (!hasContrast) return null;
+
+  const family = color.lightness < MAX_BLACK_LIGHTNESS ? 'black' : 'white';
+  const isNeutral = getTint(color.a, color.b - TYPICAL_NEUTRAL_B[family]) <= 1;
+  return { ...color, family: isNeutral ? family : 'chromatic' };
+}

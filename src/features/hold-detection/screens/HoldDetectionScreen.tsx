@@ -1,0 +1,154 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { HintStrip, useAnnotationShapes, WallLayout } from '@/canvas';
+import { strokeWithOutline } from '@/canvas/shapes/outline';
+import type { Shape } from '@/canvas/shapes/types';
+import { Button, Screen, Slider } from '@/components/ui';
+import { addHolds } from '@/domain/edits/holds';
+import { toTouchTarget, type WallTouch } from '@/domain/snapping';
+import type { ClimbCanvas } from '@/domain/types';
+import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
+import type { ScreenProps } from '@/routeTypes';
+import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
+import { strings } from '@/strings';
+import { spacing, wallColors } from '@/theme';
+
+import { useHoldDetection } from '../hooks/useHoldDetection';
+import type { DetectedHold } from '../rules/detectHolds';
+import {
+  createSuggestedHolds,
+  getRingSize,
+  listSuggestions,
+  NO_CORRECTIONS,
+  toggleSuggestion,
+} from '../rules/suggestions';
+
+function buildSuggestionRing(
+  canvas: ClimbCanvas,
+  suggestion: DetectedHold,
+  pixelsPerPoint: number,
+): Shape[] {
+  const circle = toTouchTarget(canvas, { ...suggestion, size: getRingSize(suggestion) });
+  return strokeWithOutline(
+    { kind: 'circle', ...circle, dashLength: 5 * pixelsPerPoint },
+    wallColors.highlight,
+    2,
+    pixelsPerPoint,
+  );
+}
+
+export function HoldDetectionScreen({
+  navigation,
+  route,
+}: ScreenProps<'HoldDetection'>): ReactElement {
+  const { photoPath, holdType } = route.params;
+  const climb = useOpenClimb();
+  const { applyEdit } = useClimbActions();
+  const { createId } = useServices();
+  const { detection, isDetecting, runDetection, clearDetection } = useHoldDetection(photoPath);
+  const [corrections, setCorrections] = useState(NO_CORRECTIONS);
+  const suggestions = useMemo(
+    () => listSuggestions(climb, detection?.holds ?? [], corrections),
+    [climb, detection, corrections],
+  );
+  const hasFoundHolds = detection !== null && detection.holds.length > 0;
+  const { title, hints, ...labels } = strings.holdDetection;
+
+  const viewport = useEditorViewport(climb);
+  const { pixelsPerPoint } = viewport;
+  const annotationShapes = useAnnotationShapes(climb, viewport);
+  const staticShapes = useMemo(
+    () => [
+      ...annotationShapes,
+      ...suggestions.flatMap((suggestion) =>
+        buildSuggestionRing(climb, suggestion, pixelsPerPoint),
+      ),
+    ],
+    [annotationShapes, climb, suggestions, pixelsPerPoint],
+  );
+
+  function getHint(): string {
+    if (isDetecting) return hints.searching;
+    if (!detection) return hints.tapHold;
+    if (!hasFoundHolds) return hints.nothingFound;
+    return suggestions.length > 0 ? hints.review : hints.allMarked;
+  }
+
+  function handleTap(touch: WallTouch): void {
+    if (hasFoundHolds) {
+      setCorrections((current) => toggleSuggestion(climb, detection.holds, current, touch));
+    } else void runDetection(touch.point, 1);
+  }
+
+  function restartDetection(): void {
+    clearDetection();
+    setCorrections(NO_CORRECTIONS);
+  }
+
+  function addSuggestions(): void {
+    const holds = createSuggestedHolds(suggestions, holdType, createId);
+    if (applyEdit((current) => addHolds(current, holds))) navigation.popTo('WallEditor');
+  }
+
+  return (
+    <Screen title={title} subtitle={climb.name} background="surface">
+      <WallLayout
+        wall={
+          <>
+            <EditorCanvas
+              photoUri={photoPath}
+              viewport={viewport}
+              staticShapes={staticShapes}
+              onTap={handleTap}
+            >
+              {isDetecting && (
+                <ActivityIndicator
+                  aria-label={hints.searching}
+                  size="large"
+                  color={wallColors.highlight}
+                  style={styles.progress}
+                />
+              )}
+            </EditorCanvas>
+            <HintStrip hint={getHint()} isWarning={getHint() === hints.nothingFound} />
+          </>
+        }
+      >
+        <View style={styles.controls}>
+          <Slider
+            label={labels.tolerance}
+            min={0.4}
+            max={1.6}
+            step={0.15}
+            value={detection?.tolerance ?? 1}
+            disabled={!hasFoundHolds}
+            onRelease={(tolerance) => detection && runDetection(detection.tap, tolerance)}
+          />
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              label={labels.anotherColor}
+              disabled={!hasFoundHolds}
+              onPress={restartDetection}
+              style={styles.action}
+            />
+            <Button
+              label={labels.addHolds(suggestions.length)}
+              disabled={suggestions.length === 0}
+              onPress={addSuggestions}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      </WallLayout>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { position: 'absolute', inset: 0, backgroundColor: wallColors.overlay },
+  controls: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});
