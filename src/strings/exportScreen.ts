@@ -45,8 +45,12 @@ export const exportScreen = {
     conditions: 'Conditions',
     sections: 'Sections',
     legend: 'Key',
-    legendNote:
-      'The numbers on the wall are moves. In each move, a filled marker shows what moves.',
+    legendNotes: {
+      numbers: 'The numbers on the wall are moves.',
+      clips: 'White ones are clips.',
+      releases: 'Black ones let go.',
+      markers: 'Beside each move, the limbs that change are filled in.',
+    },
     moveRange: (first: number, last: number): string =>
       first === last ? `move ${first}` : `moves ${first}–${last}`,
     limbStates: { freePoint: 'On the wall', released: 'Let go', unset: 'Not placed' },

@@ -1,6 +1,9 @@
-import { BASELINE_OFFSET, type Shape } from '../shapes/types';
+import { BASELINE_OFFSET, type CircleShape, type PathShape, type Shape } from '../shapes/types';
 
 type Attributes = Record<string, string | number | undefined>;
+
+const CIRCLE_PATH_RADIUS = 29;
+const CIRCLE_PATH_DATA = 'M29 0C29 16 16 29 0 29S-29 16 -29 0S-16 -29 0 -29S29 -16 29 0Z';
 
 /** Makes `text` safe inside an element or a quoted attribute of HTML or SVG. */
 export function escapeMarkup(text: string): string {
@@ -21,10 +24,8 @@ function buildElement(tagName: string, attributes: Attributes, text = ''): strin
   return text ? `${markup}>${escapeMarkup(text)}</${tagName}>` : `${markup}/>`;
 }
 
-function buildGeometry(shape: Shape, paint: Attributes): string {
+function buildGeometry(shape: Exclude<Shape, CircleShape>, paint: Attributes): string {
   switch (shape.kind) {
-    case 'circle':
-      return buildElement('circle', { cx: shape.x, cy: shape.y, r: shape.radius, ...paint });
     case 'rect': {
       const { x, y, width, height, cornerRadius } = shape;
       return buildElement('rect', { x, y, width, height, rx: cornerRadius, ...paint });
@@ -52,7 +53,14 @@ function buildGeometry(shape: Shape, paint: Attributes): string {
   }
 }
 
-function buildShapeMarkup(shape: Shape): string {
+/** Chromium prints a `<circle>` as up to 32 curves, where these four are the same bytes each time. */
+function toPathShape({ radius, ...circle }: CircleShape): PathShape {
+  const scale = radius / CIRCLE_PATH_RADIUS;
+  return { ...circle, kind: 'path', pathData: CIRCLE_PATH_DATA, scale, rotation: 0 };
+}
+
+function buildShapeMarkup(sourceShape: Shape): string {
+  const shape = sourceShape.kind === 'circle' ? toPathShape(sourceShape) : sourceShape;
   const { fill, stroke, strokeWidth = 1, dashLength, opacity } = shape;
   const localScale = shape.kind === 'path' ? shape.scale : 1;
   // Two elements, because react-native-svg has no paint-order to put the stroke under the fill.

@@ -18,15 +18,19 @@ import type { LevelList } from './quantization';
 const MAX_TRAILING_ONE_COUNT = 3;
 const MAX_SUFFIX_LENGTH = 6;
 
+const TOKEN_TABLES_BY_NC = Array.from({ length: 17 }, (_, nC) => {
+  if (nC < 2) return COEFF_TOKENS_NC_0;
+  if (nC < 4) return COEFF_TOKENS_NC_2;
+  return nC < 8 ? COEFF_TOKENS_NC_4 : COEFF_TOKENS_NC_8;
+});
+
 /** Clause 9.2.1: nC is the mean level count of the blocks to the left and above. */
 function selectTokenTable({ levelCounts, width }: Plane, x: number, y: number): CodeTable {
   const index = (y >> 2) * (width >> 2) + (x >> 2);
   const left = x > 0 ? levelCounts[index - 1] : 0;
   const above = y > 0 ? levelCounts[index - (width >> 2)] : 0;
   const nC = x > 0 && y > 0 ? (left + above + 1) >> 1 : left + above;
-  if (nC < 2) return COEFF_TOKENS_NC_0;
-  if (nC < 4) return COEFF_TOKENS_NC_2;
-  return nC < 8 ? COEFF_TOKENS_NC_4 : COEFF_TOKENS_NC_8;
+  return TOKEN_TABLES_BY_NC[nC];
 }
 
 /** Clause 9.2.2.1: level_prefix is that many zeros and a one, and level_suffix follows it. */

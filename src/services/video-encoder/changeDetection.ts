@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@/domain/types';
 
-import { BLOCK_X, BLOCK_Y, MACROBLOCK_SIZE } from './picture';
+import { BLOCK_OFFSETS, MACROBLOCK_SIZE } from './picture';
 
 /** A flag for each macroblock, row by row: 1 if one of `dirtyRects` touches it. */
 export function markDirtyMacroblocks(dirtyRects: Rect[], size: Size): Uint8Array {
@@ -25,8 +25,8 @@ export function markDirtyMacroblocks(dirtyRects: Rect[], size: Size): Uint8Array
 export function findChangedBlocks(pixels: Int32Array, previous: Int32Array, x: number): number {
   const stride = pixels.length / MACROBLOCK_SIZE;
   let blockMask = 0;
-  for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
-    const start = BLOCK_Y[blockIndex] * stride + x + BLOCK_X[blockIndex];
+  BLOCK_OFFSETS.forEach(({ left, top }, blockIndex) => {
+    const start = top * stride + x + left;
     const end = start + stride * 4;
     for (let line = start; line < end; line += stride) {
       if (
@@ -39,6 +39,6 @@ export function findChangedBlocks(pixels: Int32Array, previous: Int32Array, x: n
         break;
       }
     }
-  }
+  });
   return blockMask;
 }

@@ -4,7 +4,6 @@ import type { Point } from '@/domain/types';
 
 import { writeChromaDcBlock, writeResidualBlock } from './cavlc';
 import type { NalUnitWriter } from './NalUnitWriter';
-import { BLOCK_X, BLOCK_Y } from './picture';
 import { CHROMA_PATTERNS, type ResidualCoder } from './residual';
 
 // Table 9-4 (a): coded_block_pattern by codeNum.
@@ -26,19 +25,17 @@ function writeResidual(
 ): void {
   for (let index = 0; index < 16; index += 1) {
     if (((codedBlockPattern >> (index >> 2)) & 1) === 0) continue;
-    const list = luma.levels[index];
-    writeResidualBlock(writer, list, 16, luma.plane, x + BLOCK_X[index], y + BLOCK_Y[index]);
+    const { left, top, levelList } = luma.blocks[index];
+    writeResidualBlock(writer, levelList, 16, luma.plane, x + left, y + top);
   }
 
   const chromaPattern = codedBlockPattern >> 4;
   if (chromaPattern === CHROMA_PATTERNS.none) return;
-  for (const { dcLevels } of chroma) writeChromaDcBlock(writer, dcLevels);
+  for (const { dcLevelList } of chroma) writeChromaDcBlock(writer, dcLevelList);
   if (chromaPattern === CHROMA_PATTERNS.dcOnly) return;
-  for (const { plane, acLevels } of chroma) {
-    for (let index = 0; index < 4; index += 1) {
-      const blockX = (x >> 1) + BLOCK_X[index];
-      const blockY = (y >> 1) + BLOCK_Y[index];
-      writeResidualBlock(writer, acLevels[index], 15, plane, blockX, blockY);
+  for (const { plane, blocks } of chroma) {
+    for (const { left, top, levelList } of blocks) {
+      writeResidualBlock(writer, levelList, 15, plane, (x >> 1) + left, (y >> 1) + top);
     }
   }
 }

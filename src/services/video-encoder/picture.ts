@@ -4,9 +4,19 @@ import type { Size } from '@/domain/types';
 
 export const MACROBLOCK_SIZE = 16;
 
-/** The position of each 4 × 4 block in its macroblock (Figure 6-10). Chroma has the first four. */
-export const BLOCK_X = [0, 4, 0, 4, 8, 12, 8, 12, 0, 4, 0, 4, 8, 12, 8, 12];
-export const BLOCK_Y = [0, 0, 4, 4, 0, 0, 4, 4, 8, 8, 12, 12, 8, 8, 12, 12];
+/** Where a 4 × 4 block starts in its macroblock, in samples. */
+export interface BlockOffset {
+  left: number;
+  top: number;
+}
+
+/** In coding order: by quadrant, and likewise within each (clause 6.4.3). Chroma has the first four. */
+export const BLOCK_OFFSETS: BlockOffset[] = [0, 1, 2, 3].flatMap((quadrant) =>
+  [0, 1, 2, 3].map((block) => ({
+    left: (quadrant & 1) * 8 + (block & 1) * 4,
+    top: (quadrant >> 1) * 8 + (block >> 1) * 4,
+  })),
+);
 
 export interface Plane {
   width: number;

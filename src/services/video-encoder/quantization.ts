@@ -1,5 +1,7 @@
 // Quantization, and the scaling that reverses it: ITU-T H.264, clauses 8.5.8 to 8.5.12.1.
 
+import { transformChromaDc } from './transform';
+
 /** Table 8-13: the block index of each position in the zigzag scan. */
 const ZIGZAG_SCAN = [0, 1, 4, 8, 5, 2, 3, 6, 9, 12, 13, 10, 7, 11, 14, 15];
 
@@ -94,11 +96,16 @@ export function quantizeBlock(
   list.count = count;
 }
 
-/** Replaces four transformed chroma DC coefficients with their levels, and fills `list`. */
-export function quantizeChromaDc(values: Int32Array, quantizer: Quantizer, list: LevelList): void {
+/** As `quantizeBlock`, for the DC coefficients of four chroma blocks (clause 8.5.11). */
+export function quantizeChromaDc(
+  values: Int32Array,
+  { multipliers, scales }: Quantizer,
+  list: LevelList,
+): void {
+  transformChromaDc(values);
   list.count = 0;
   for (let position = 0; position < 4; position += 1) {
-    const product = (values[position] * quantizer.multipliers[0]) >> 1;
+    const product = (values[position] * multipliers[0]) >> 1;
     const magnitude = (Math.abs(product) + FIXED_POINT_ROUNDING) >> FRACTION_BIT_COUNT;
     values[position] = product < 0 ? -magnitude : magnitude;
     if (magnitude === 0) continue;
@@ -106,9 +113,7 @@ export function quantizeChromaDc(values: Int32Array, quantizer: Quantizer, list:
     list.positions[list.count] = position;
     list.count += 1;
   }
-}
-
-/** Clause 8.5.11.2. */
-export function scaleChromaDc(value: number, { scales }: Quantizer): number {
-  return (value * scales[0]) >> 1;
+  if (list.count === 0) return;
+  transformChromaDc(values);
+  for (let index = 0; index < 4; index += 1) values[index] = (values[index] * scales[0]) >> 1;
 }

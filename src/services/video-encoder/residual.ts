@@ -2,7 +2,13 @@
 
 import { convertChromaBlocks, convertLumaBlock } from './colorConversion';
 import { predictChromaBlocks, predictLumaBlock } from './intraPrediction';
-import { BLOCK_X, BLOCK_Y, type Picture, type Plane, type SourceMacroblock } from './picture';
+import {
+  BLOCK_OFFSETS,
+  type BlockOffset,
+  type Picture,
+  type Plane,
+  type SourceMacroblock,
+} from './picture';
 import {
   createLevelList,
   createQuantizer,
@@ -11,69 +17,77 @@ import {
   quantizeBlock,
   quantizeChromaDc,
   type Quantizer,
-  scaleChromaDc,
 } from './quantization';
-import { addInverseTransform, transformChromaDc, transformResidual } from './transform';
+import { addInverseTransform, transformResidual } from './transform';
 
 /** CodedBlockPatternChroma (Table 7-15). */
 export const CHROMA_PATTERNS = { none: 0, dcOnly: 1, dcAndAc: 2 };
 
-interface ChromaComponent {
+interface Block extends BlockOffset {
+  /** Source samples, which coding replaces with coefficients. */
+  values: Int32Array;
+  levelList: LevelList;
+}
+
+interface Component {
   plane: Plane;
-  blocks: Int32Array[];
+  quantizer: Quantizer;
+  blocks: Block[];
+}
+
+interface ChromaComponent extends Component {
   dcValues: Int32Array;
-  dcLevels: LevelList;
-  acLevels: LevelList[];
+  dcLevelList: LevelList;
 }
 
 /** The state of one slice. Its buffers hold the latest macroblock, so coding allocates nothing. */
 export interface ResidualCoder {
   isIntra: boolean;
-  lumaQuantizer: Quantizer;
-  chromaQuantizer: Quantizer;
-  luma: { plane: Plane; block: Int32Array; levels: LevelList[] };
+  luma: Component;
   chroma: ChromaComponent[];
+}
+
+function createComponent(plane: Plane, qp: number, blockCount: number): Component {
+  const blocks = BLOCK_OFFSETS.slice(0, blockCount).map(({ left, top }) => ({
+    left,
+    top,
+    values: new Int32Array(16),
+    levelList: createLevelList(),
+  }));
+  return { plane, quantizer: createQuantizer(qp), blocks };
 }
 
 export function createResidualCoder(picture: Picture, qp: number, isIntra: boolean): ResidualCoder {
   const [lumaPlane, ...chromaPlanes] = picture;
   return {
     isIntra,
-    lumaQuantizer: createQuantizer(qp),
-    chromaQuantizer: createQuantizer(getChromaQp(qp)),
-    luma: {
-      plane: lumaPlane,
-      block: new Int32Array(16),
-      levels: Array.from({ length: 16 }, createLevelList),
-    },
+    luma: createComponent(lumaPlane, qp, 16),
     chroma: chromaPlanes.map((plane) => ({
-      plane,
-      blocks: Array.from({ length: 4 }, () => new Int32Array(16)),
+      ...createComponent(plane, getChromaQp(qp), 4),
       dcValues: new Int32Array(4),
-      dcLevels: createLevelList(),
-      acLevels: Array.from({ length: 4 }, createLevelList),
+      dcLevelList: createLevelList(),
     })),
   };
 }
 
 /** Returns CodedBlockPatternLuma: a bit for each 8 × 8 quadrant that has a level. */
-function codeLuma(coder: ResidualCoder, { x, y, pixels, blockMask }: SourceMacroblock): number {
-  const { plane, block, levels } = coder.luma;
+function codeLuma(
+  { isIntra, luma: { plane, quantizer, blocks } }: ResidualCoder,
+  { x, y, pixels, blockMask }: SourceMacroblock,
+): number {
   const { width } = plane;
   let pattern = 0;
   for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
-    const list = levels[blockIndex];
-    list.count = 0;
+    const { left, top, values, levelList } = blocks[blockIndex];
+    levelList.count = 0;
     if (((blockMask >> blockIndex) & 1) === 0) continue;
-    const blockX = x + BLOCK_X[blockIndex];
-    const lineIndex = BLOCK_Y[blockIndex];
-    const offset = (y + lineIndex) * width + blockX;
-    if (coder.isIntra) predictLumaBlock(plane, blockX, y + lineIndex);
-    convertLumaBlock(pixels, lineIndex * width + blockX, width, block);
-    transformResidual(block, plane, offset);
-    quantizeBlock(block, 0, coder.lumaQuantizer, list);
-    if (list.count === 0) continue;
-    addInverseTransform(block, plane, offset);
+    const offset = (y + top) * width + x + left;
+    if (isIntra) predictLumaBlock(plane, x + left, y + top);
+    convertLumaBlock(pixels, top * width + x + left, width, values);
+    transformResidual(values, plane, offset);
+    quantizeBlock(values, 0, quantizer, levelList);
+    if (levelList.count === 0) continue;
+    addInverseTransform(values, plane, offset);
     pattern |= 1 << (blockIndex >> 2);
   }
   return pattern;
@@ -84,38 +98,35 @@ function hasQuadrant(blockMask: number, quadrant: number): boolean {
   return ((blockMask >> (quadrant * 4)) & 0xf) !== 0;
 }
 
-/** Codes the source samples in `component.blocks`, and returns one of CHROMA_PATTERNS. */
-function codeChromaComponent(
-  { isIntra, chromaQuantizer }: ResidualCoder,
-  { plane, blocks, dcValues, dcLevels, acLevels }: ChromaComponent,
+/** Codes the source samples in the component's blocks, and returns one of CHROMA_PATTERNS. */
+function codeChroma(
+  { plane, quantizer, blocks, dcValues, dcLevelList }: ChromaComponent,
   { x, y, blockMask }: SourceMacroblock,
+  isIntra: boolean,
 ): number {
-  const origin = (y >> 1) * plane.width + (x >> 1);
-  const offsets = [origin, origin + 4, origin + plane.width * 4, origin + plane.width * 4 + 4];
+  const { width } = plane;
+  const origin = (y >> 1) * width + (x >> 1);
   if (isIntra) predictChromaBlocks(plane, x >> 1, y >> 1);
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const block = blocks[quadrant];
+    const { left, top, values, levelList } = blocks[quadrant];
     if (hasQuadrant(blockMask, quadrant)) {
-      transformResidual(block, plane, offsets[quadrant]);
-      quantizeBlock(block, 1, chromaQuantizer, acLevels[quadrant]);
+      transformResidual(values, plane, origin + top * width + left);
+      quantizeBlock(values, 1, quantizer, levelList);
     } else {
-      block.fill(0);
-      acLevels[quadrant].count = 0;
+      values.fill(0);
+      levelList.count = 0;
     }
-    dcValues[quadrant] = block[0];
+    dcValues[quadrant] = values[0];
   }
+  quantizeChromaDc(dcValues, quantizer, dcLevelList);
 
-  transformChromaDc(dcValues);
-  quantizeChromaDc(dcValues, chromaQuantizer, dcLevels);
-  transformChromaDc(dcValues);
-
-  let pattern = dcLevels.count > 0 ? CHROMA_PATTERNS.dcOnly : CHROMA_PATTERNS.none;
+  let pattern = dcLevelList.count > 0 ? CHROMA_PATTERNS.dcOnly : CHROMA_PATTERNS.none;
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const block = blocks[quadrant];
-    const hasAcLevels = acLevels[quadrant].count > 0;
-    if (hasAcLevels) pattern = CHROMA_PATTERNS.dcAndAc;
-    block[0] = scaleChromaDc(dcValues[quadrant], chromaQuantizer);
-    if (hasAcLevels || block[0] !== 0) addInverseTransform(block, plane, offsets[quadrant]);
+    const { left, top, values, levelList } = blocks[quadrant];
+    if (levelList.count > 0) pattern = CHROMA_PATTERNS.dcAndAc;
+    else if (dcValues[quadrant] === 0) continue;
+    values[0] = dcValues[quadrant];
+    addInverseTransform(values, plane, origin + top * width + left);
   }
   return pattern;
 }
@@ -128,12 +139,13 @@ export function codeResidual(coder: ResidualCoder, macroblock: SourceMacroblock)
   const red = coder.chroma[1];
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
     if (!hasQuadrant(blockMask, quadrant)) continue;
-    const offset = x + (BLOCK_Y[quadrant] * width + BLOCK_X[quadrant]) * 2;
-    convertChromaBlocks(pixels, offset, width, blue.blocks[quadrant], red.blocks[quadrant]);
+    const { left, top, values } = blue.blocks[quadrant];
+    const offset = x + (top * width + left) * 2;
+    convertChromaBlocks(pixels, offset, width, values, red.blocks[quadrant].values);
   }
   const chromaPattern = Math.max(
-    codeChromaComponent(coder, blue, macroblock),
-    codeChromaComponent(coder, red, macroblock),
+    codeChroma(blue, macroblock, coder.isIntra),
+    codeChroma(red, macroblock, coder.isIntra),
   );
   return (chromaPattern << 4) | codeLuma(coder, macroblock);
 }

@@ -11,7 +11,7 @@ import type { ExportSource } from '../types';
 import { PreviewStatus } from './PreviewStatus';
 
 /** Of the window's height: about what the header and the controls leave. */
-const HEIGHT_SHARES = { portrait: 0.47, landscape: 0.66 };
+const HEIGHT_SHARES = { portrait: 0.5, landscape: 0.66 };
 
 interface ImagePreviewProps {
   label: string;

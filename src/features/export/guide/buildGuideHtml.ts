@@ -11,7 +11,7 @@ import { cropPhotoToDataUri } from '../services/cropPhoto';
 import type { ExportRuntime, ExportSource } from '../types';
 import { buildGuideStyles } from './guideStyles';
 import { buildMoveRowMarkup } from './moveRowMarkup';
-import { buildGuideOverview, buildSummaryMarkup } from './summaryMarkup';
+import { buildSummary } from './summaryMarkup';
 import { buildBackgroundDefinition } from './wallMarkup';
 
 const MAX_PHOTO_SIDE = 1600;
@@ -29,12 +29,10 @@ export async function buildGuideHtml(
   const checkpoint = createCheckpoint(task);
   const route = buildRouteGeometry(source);
   await checkpoint(0);
-  const overview = buildGuideOverview(source, route);
-  await checkpoint(0);
-  const summary = buildSummaryMarkup(source, overview);
+  const summary = buildSummary(source, route);
 
   const sections = getSections(beta.moves);
-  const crops = [overview.crop];
+  const crops = [summary.crop];
   const rows: string[] = [];
   for (let moveIndex = 0; moveIndex < beta.moves.length; moveIndex += 1) {
     await checkpoint(moveIndex / beta.moves.length);
@@ -56,7 +54,7 @@ export async function buildGuideHtml(
 </head>
 <body>
   ${buildBackgroundDefinition(photo, route.canvasSize)}
-  ${summary}
+  ${summary.markup}
   ${rows.join('\n')}
 </body>
 </html>`;

@@ -38,7 +38,7 @@ const LAYOUT_STYLES = `
   article { break-inside: avoid }
   .section { padding: 8pt 0 3pt; font-size: 16pt; border-bottom: 2pt solid ${colors.text} }
   .move { display: flex; align-items: flex-start; padding: 6pt 0; border-top: 0.75pt solid ${colors.border} }
-  .snapshot { width: 36.5%; margin-right: 3% }
+  .snapshot { width: 34.5%; margin-right: 3% }
   .details { flex: 1; min-width: 0 }
   .number { font-size: 12pt; font-weight: 700; color: ${colors.accentText} }
   .technique { padding: 0 7pt; margin-left: 4pt; border: 1pt solid; border-radius: 9pt; font-size: 10pt; color: ${colors.text} }

@@ -1,20 +1,21 @@
 import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
 import { getGearList } from '@/domain/gearList';
 import { getSections } from '@/domain/sections';
-import { LIMBS } from '@/domain/types';
+import { LIMBS, type Rect } from '@/domain/types';
 import { strings } from '@/strings';
 import { buildBrandMarkSvg } from '@/theme/brandMark';
 import { lightColors } from '@/theme/colors';
 
 import { getSubtitle, joinDetails } from '../rules/exportText';
+import { getMoveLabels } from '../rules/moveLabels';
 import type { RouteGeometry } from '../rules/routeGeometry';
-import { buildOverview, type WallView } from '../rules/wallViews';
+import { buildOverview } from '../rules/wallViews';
 import type { ExportSource } from '../types';
 import { buildLimbMarkup, buildSectionMarkup } from './moveRowMarkup';
 import { buildWallMarkup } from './wallMarkup';
 
 // At their tallest, both fit on a Letter page under a title of three lines.
-const NARROW_OVERVIEW_LIMITS = { width: 480, minHeight: 360, maxHeight: 800 };
+const NARROW_OVERVIEW_LIMITS = { width: 480, minHeight: 360, maxHeight: 840 };
 const WIDE_OVERVIEW_LIMITS = { width: 760, minHeight: 400, maxHeight: 760 };
 
 const { guide } = strings.exportScreen;
@@ -54,24 +55,35 @@ function buildDetailsMarkup({ climb, beta }: ExportSource): string {
   ].join('');
 }
 
-/** The overview takes the whole width of the page if no details go beside it. */
-export function buildGuideOverview(source: ExportSource, route: RouteGeometry): WallView {
-  const limits = buildDetailsMarkup(source) ? NARROW_OVERVIEW_LIMITS : WIDE_OVERVIEW_LIMITS;
-  return buildOverview(source.climb, route, limits);
+function buildLegendMarkup(route: RouteGeometry): string {
+  const labels = getMoveLabels(route);
+  const items = LIMBS.map((limb) => buildLimbMarkup(limb, strings.climbing.limbs[limb], true));
+  const notes = [
+    guide.legendNotes.numbers,
+    labels.some(({ limb }) => !limb) ? guide.legendNotes.clips : '',
+    labels.some(({ isRelease }) => isRelease) ? guide.legendNotes.releases : '',
+    guide.legendNotes.markers,
+  ];
+  return `<h2>${guide.legend}</h2><ul class="limbs">${items.join('')}</ul><p><small>${notes.join(' ')}</small></p>`;
+}
+
+export interface Summary {
+  markup: string;
+  /** The canvas pixels that the overview shows. */
+  crop: Rect;
 }
 
 /** What comes before the moves: the title, the whole route, its key and the details. */
-export function buildSummaryMarkup(source: ExportSource, overview: WallView): string {
+export function buildSummary(source: ExportSource, route: RouteGeometry): Summary {
   const details = buildDetailsMarkup(source);
-  const legendItems = LIMBS.map((limb) =>
-    buildLimbMarkup(limb, strings.climbing.limbs[limb], true),
-  );
-  return `${buildHeaderMarkup(source)}
-    <section class="summary${details ? '' : ' wide'}">
+  const isWide = !details && route.canvasSize.width >= route.bounds.height;
+  const limits = isWide ? WIDE_OVERVIEW_LIMITS : NARROW_OVERVIEW_LIMITS;
+  const overview = buildOverview(source.climb, route, limits);
+  const markup = `${buildHeaderMarkup(source)}
+    <section class="summary${isWide ? ' wide' : ''}">
       <div class="overview">${buildWallMarkup(overview)}</div>
-      <h2>${guide.legend}</h2>
-      <ul class="limbs">${legendItems.join('')}</ul>
-      <p><small>${guide.legendNote}</small></p>
+      ${buildLegendMarkup(route)}
       ${details}
     </section>`;
+  return { markup, crop: overview.crop };
 }

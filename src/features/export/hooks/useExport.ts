@@ -11,13 +11,13 @@ export interface ExportedFile {
   isSaveDenied: boolean;
   /** True while it is being saved or shared. */
   isBusy: boolean;
-  saveFile: () => Promise<void>;
-  shareFile: () => Promise<void>;
+  saveFile: () => void;
+  shareFile: () => void;
 }
 
 export interface ExportController {
   task: LongTask;
-  startExport: () => Promise<void>;
+  startExport: () => void;
   /** Null until this format has been exported. */
   file: ExportedFile | null;
 }
@@ -35,8 +35,8 @@ export function useExport(source: ExportSource, format: ExportFormat): ExportCon
   const [deniedPath, setDeniedPath] = useState<string | null>(null);
   const handler = FILE_HANDLERS[format];
 
-  function startExport(): Promise<void> {
-    return task.runTask(async (context) => {
+  function startExport(): void {
+    void task.runTask(async (context) => {
       const exportedPath = await handler.exportBeta(runtime, source, context);
       setPathsByFormat((paths) => ({ ...paths, [format]: exportedPath }));
     });
@@ -53,8 +53,9 @@ export function useExport(source: ExportSource, format: ExportFormat): ExportCon
   const file: ExportedFile = {
     isSaveDenied: path === deniedPath,
     isBusy,
-    saveFile: () => runAction(() => saveFile(path)),
-    shareFile: () => runAction(() => runtime.services.sharing.shareFile(path, handler.mimeType)),
+    saveFile: () => void runAction(() => saveFile(path)),
+    shareFile: () =>
+      void runAction(() => runtime.services.sharing.shareFile(path, handler.mimeType)),
   };
   return { task, startExport, file };
 }

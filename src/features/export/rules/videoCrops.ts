@@ -1,4 +1,5 @@
 import type { Rect, Size } from '@/domain/types';
+import { getFitScale } from '@/domain/viewport';
 
 import { getCrop, getUnion, intersectPixels } from './framing';
 import type { RouteGeometry } from './routeGeometry';
@@ -20,7 +21,10 @@ function groupMoves({ boundsByMove, canvasSize }: RouteExtent, maxSize: Size): M
     const group = groups[groups.length - 1];
     const bounds = moveBounds && intersectPixels(moveBounds, { x: 0, y: 0, ...canvasSize });
     const union = group.bounds && bounds ? getUnion([group.bounds, bounds]) : null;
-    if (union && (union.width > maxSize.width || union.height > maxSize.height)) {
+    if (
+      union &&
+      (union.width > Math.ceil(maxSize.width) || union.height > Math.ceil(maxSize.height))
+    ) {
       groups.push({ bounds, moveCount: 1 });
     } else {
       group.bounds = union ?? group.bounds ?? bounds;
@@ -49,11 +53,13 @@ export function getVideoCrops(route: RouteExtent, viewSize: Size): Rect[] {
   const { canvasSize, bodyHeight } = route;
   const tallestBounds = { x: 0, y: 0, width: 1, height: MAX_CROP_BODY_HEIGHTS * bodyHeight };
   const largestCrop = getCrop(tallestBounds, canvasSize, viewSize);
-  const maxSize = { width: Math.ceil(largestCrop.width), height: Math.ceil(largestCrop.height) };
-  const groups = groupMoves(route, maxSize);
-  return groups.flatMap(({ bounds, moveCount }) => {
-    // Equal sizes keep the climber's size the same across cuts.
-    const framedBounds = bounds && groups.length > 1 ? growToSize(bounds, maxSize) : route.bounds;
+  const isShort = groupMoves(route, largestCrop).length === 1;
+  // A video that has cuts anyway keeps inside the canvas, so that no bars show beside it.
+  const scale = isShort ? 1 : Math.min(1, getFitScale(largestCrop, canvasSize));
+  const cropSize = { width: largestCrop.width * scale, height: largestCrop.height * scale };
+  return groupMoves(route, cropSize).flatMap(({ bounds, moveCount }) => {
+    // Equal crops keep the climber's size the same across cuts.
+    const framedBounds = bounds && !isShort ? growToSize(bounds, cropSize) : route.bounds;
     return new Array<Rect>(moveCount).fill(getCrop(framedBounds, canvasSize, viewSize));
   });
 }

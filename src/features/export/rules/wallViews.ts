@@ -58,7 +58,7 @@ export function buildOverview(
   return { crop, pixelsPerPoint, shapes };
 }
 
-/** The climber after one move. Of the holds, it marks only those in use before or after it. */
+/** The climber after one move. Other holds are not marked, which keeps a long PDF small. */
 export function buildSnapshot(
   { climb, isSkeletonVisible }: ExportSource,
   route: RouteGeometry,
@@ -68,9 +68,11 @@ export function buildSnapshot(
   const crop = getCrop(route.boundsByMove[moveIndex] ?? route.bounds, canvasSize, SNAPSHOT_SIZE);
   const pixelsPerPoint = crop.width / SNAPSHOT_SIZE.width;
   const isInCrop = (point: Point): boolean => containsPoint(crop, toPixelPoint(point, canvasSize));
+  const posesOfMove = poses.slice(Math.max(0, moveIndex - 1), moveIndex + 1);
   const visiblePart = {
     ...climb,
-    holds: getUsedHolds(climb.holds, poses.slice(Math.max(0, moveIndex - 1), moveIndex + 1)),
+    // A photo shows the holds itself, and the pose highlights those in use.
+    holds: climb.canvasType === 'blank' ? getUsedHolds(climb.holds, posesOfMove) : [],
     protection: climb.protection.filter(isInCrop),
     labels: climb.labels.filter(isInCrop),
   };
