@@ -1,0 +1,72 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { createNodeDrawingContext } from '@dev/node/nodeDrawingContext';
+import { buildFullClimb } from '@test/support/builders';
+import { buildFiveMoveClimb, createTask, toExportSource } from '@test/support/exportFixtures';
+
+import { createVideoRenderer } from '../drawing/videoRenderer';
+import { buildMovingLayer, loadVideoScene } from '../drawing/videoScene';
+import { containsPoint } from '../rules/framing';
+import { getVideoCrops } from '../rules/videoCrops';
+
+const VIEW_SIZE = { width: 100, height: 100 };
+
+function loadScene(source) {
+  const runtime = { services: {}, drawing: createNodeDrawingContext(Skia) };
+  return loadVideoScene(runtime, source, createTask().signal);
+}
+
+/** A climber of 400 pixels who is at each of `tops` in turn. */
+function buildRoute(tops) {
+  const boundsByMove = tops.map((y) => ({ x: 1900, y, width: 200, height: 400 }));
+  const bounds = { ...boundsByMove.at(-1), height: tops[0] - tops.at(-1) + 400 };
+  return { canvasSize: { width: 4000, height: 4000 }, bodyHeight: 400, boundsByMove, bounds };
+}
+
+function getVerticalRanges(crops) {
+  return crops.map(({ y, height }) => `${Math.round(y)}-${Math.round(y + height)}`);
+}
+
+test('a short route is framed once, closer than the whole canvas', () => {
+  const crops = getVideoCrops(buildRoute([2000, 1600]), VIEW_SIZE);
+
+  expect(getVerticalRanges(crops)).toEqual(['1600-2400', '1600-2400']);
+});
+
+test('a long route cuts at the move that would leave the frame', () => {
+  const crops = getVideoCrops(buildRoute([3000, 2100, 2000, 1100]), VIEW_SIZE);
+
+  expect(getVerticalRanges(crops)).toEqual(['2100-3400', '2100-3400', '1100-2400', '1100-2400']);
+});
+
+test.each([true, false])(
+  'the figure is drawn according to isSkeletonVisible %s',
+  async (isSkeletonVisible) => {
+    const scene = await loadScene(toExportSource(buildFiveMoveClimb(), isSkeletonVisible));
+
+    const { shapes } = buildMovingLayer(scene, 0, 1);
+
+    expect(shapes.some(({ kind }) => kind === 'polylines')).toBe(isSkeletonVisible);
+  },
+);
+
+test('no pixel changes outside the dirty areas of a frame', async () => {
+  const renderer = createVideoRenderer(await loadScene(toExportSource(buildFullClimb())));
+  const { size, frameCount } = renderer;
+  const unreportedPoints = [];
+  let previousPixels;
+
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+    const frame = await renderer.renderFrame(frameIndex, async () => undefined);
+    const pixels = new Int32Array(frame.readPixels({ x: 0, y: 0, ...size }).buffer);
+    for (let index = 0; index < pixels.length && !frame.isSceneCut; index += 1) {
+      if (pixels[index] === previousPixels[index]) continue;
+      const point = { x: (index % size.width) + 0.5, y: Math.floor(index / size.width) + 0.5 };
+      if (!frame.dirtyRects.some((rect) => containsPoint(rect, point)))
+        unreportedPoints.push(point);
+    }
+    previousPixels = pixels;
+  }
+
+  expect(unreportedPoints).toEqual([]);
+});

@@ -1,0 +1,60 @@
+import { writeResidualBlock } from '../cavlc';
+import * as tables from '../cavlcTables';
+import { NalUnitWriter } from '../NalUnitWriter';
+import { createPicture } from '../picture';
+
+/** The bits between the NAL unit's header and its trailing bits. */
+function getPayloadBits(write) {
+  const writer = new NalUnitWriter(1);
+  write(writer);
+  const bytes = [...writer.finishUnit().subarray(1)];
+  return bytes
+    .map((byte) => byte.toString(2).padStart(8, '0'))
+    .join('')
+    .replace(/10*$/, '');
+}
+
+test.each([
+  [0, '1'],
+  [1, '010'],
+  [6, '00111'],
+  [3600, '00000000000111000010001'],
+])('the unsigned Exp-Golomb code of %i is %s', (value, expectedBits) => {
+  expect(getPayloadBits((writer) => writer.writeUnsignedGolomb(value))).toBe(expectedBits);
+});
+
+test.each([
+  [0, '1'],
+  [1, '010'],
+  [-2, '00101'],
+])('the signed Exp-Golomb code of %i is %s', (value, expectedBits) => {
+  expect(getPayloadBits((writer) => writer.writeSignedGolomb(value))).toBe(expectedBits);
+});
+
+test('a start code in the payload gets an emulation prevention byte', () => {
+  const writer = new NalUnitWriter(5);
+
+  writer.writeBits(0x000001, 24);
+
+  expect([...writer.finishUnit()]).toEqual([0x65, 0, 0, 3, 1, 0x80]);
+});
+
+test('CAVLC writes a block as its token, signs, levels, zero count and zero runs', () => {
+  const list = { count: 5, levels: [3, 1, -1, -1, 1], positions: [1, 3, 4, 5, 7] };
+  const [plane] = createPicture({ width: 16, height: 16 });
+
+  const bits = getPayloadBits((writer) => writeResidualBlock(writer, list, 16, plane, 0, 0));
+
+  expect(bits).toBe(['0000100', '011', '10010', '111', '101101'].join(''));
+});
+
+test.each(Object.entries(tables))('no code in %s is a prefix of another', (name, table) => {
+  const codeSets = name.startsWith('COEFF_TOKENS') ? [table.flat()] : table;
+
+  const ambiguousCodes = codeSets.flatMap((codes) => {
+    const words = codes.map(({ value, bitCount }) => value.toString(2).padStart(bitCount, '0'));
+    return words.filter((word) => words.filter((other) => other.startsWith(word)).length > 1);
+  });
+
+  expect(ambiguousCodes).toEqual([]);
+});

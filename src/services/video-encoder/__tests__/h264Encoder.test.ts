@@ -1,0 +1,81 @@
+import { markDirtyMacroblocks } from '../changeDetection';
+import { createH264Encoder } from '../h264Encoder';
+
+const SIZE = { width: 32, height: 32 };
+const BLACK = [0, 0, 0, 255];
+const RED = [255, 0, 0, 255];
+
+function encodeSolidFrame(encoder, rgba, fields = {}) {
+  const frame = {
+    isSceneCut: false,
+    dirtyRects: [{ x: 0, y: 0, ...SIZE }],
+    readPixels: ({ width, height }) =>
+      new Uint8Array(width * height * 4).map((_, index) => rgba[index % 4]),
+    ...fields,
+  };
+  return encoder.encodeFrame(frame, async () => undefined);
+}
+
+test.each([
+  ['luma', 0, 63],
+  ['blue chroma', 1, 102],
+  ['red chroma', 2, 240],
+])('red is reconstructed with the %s of BT.709', async (_, planeIndex, expectedSample) => {
+  const encoder = createH264Encoder(SIZE);
+
+  await encodeSolidFrame(encoder, RED);
+
+  expect(Math.abs(encoder.picture[planeIndex].samples[0] - expectedSample)).toBeLessThanOrEqual(2);
+});
+
+test('an unchanged frame takes 5 bytes', async () => {
+  const encoder = createH264Encoder(SIZE);
+  await encodeSolidFrame(encoder, RED);
+
+  const { nalUnit } = await encodeSolidFrame(encoder, RED);
+
+  expect(nalUnit).toHaveLength(5);
+});
+
+test('a frame with no dirty area is not read', async () => {
+  const encoder = createH264Encoder(SIZE);
+  const readPixels = jest.fn();
+  await encodeSolidFrame(encoder, RED);
+
+  await encodeSolidFrame(encoder, RED, { dirtyRects: [], readPixels });
+
+  expect(readPixels).not.toHaveBeenCalled();
+});
+
+test('a scene cut is a keyframe', async () => {
+  const encoder = createH264Encoder(SIZE);
+  await encodeSolidFrame(encoder, RED);
+
+  const { isKeyframe } = await encodeSolidFrame(encoder, BLACK, { isSceneCut: true });
+
+  expect(isKeyframe).toBe(true);
+});
+
+test('without a cut, every 240th frame is a keyframe', async () => {
+  const encoder = createH264Encoder(SIZE);
+  const keyframeIndices = [];
+
+  for (let index = 0; index < 500; index += 1) {
+    const { isKeyframe } = await encodeSolidFrame(encoder, RED, { dirtyRects: [] });
+    if (isKeyframe) keyframeIndices.push(index);
+  }
+
+  expect(keyframeIndices).toEqual([0, 240, 480]);
+});
+
+test('a size that is not whole macroblocks is refused', () => {
+  expect(() => createH264Encoder({ width: 30, height: 32 })).toThrow(
+    'size 30 × 32 is not a multiple of 16',
+  );
+});
+
+test('a dirty area that reaches past the frame marks only the macroblocks inside', () => {
+  const flags = markDirtyMacroblocks([{ x: 20, y: -40, width: 90, height: 41 }], SIZE);
+
+  expect([...flags]).toEqual([0, 1, 0, 0]);
+});
