@@ -51,3 +51,9 @@ test('a tap on moss on textured rock finds nothing', () => {
 
   expect(detectHolds(image, TAP)).toEqual([]);
 });
+
+test('a tap on the bolt in the middle of a hold finds the colour of the hold', () => {
+  const image = createWallImage([...DISCS, [100, 150, 9, [20, 20, 20]]]);
+
+  expect(detectHolds(image, { x: 0.5, y: 0.75 })).toHaveLength(2);
+});

@@ -5,6 +5,7 @@ import { getColorDifference, getMedianColor, type Oklab } from './oklab';
 
 // In pixels.
 const TAP_RADIUS = 8;
+const WIDE_TAP_RADIUS = 20;
 const WALL_RADII = [40, 60, 80];
 
 /** The share of the pixels under the finger that is taken to be bare hold. */
@@ -30,15 +31,15 @@ export function getTint(a: number, b: number): number {
   return Math.hypot(a / MAX_NEUTRAL_A, b / MAX_NEUTRAL_B);
 }
 
-/** The colour of the tapped hold: of the pixels under the finger, those least like the wall. */
-export function sampleHoldColor(image: IndexedImage, tap: Point): HoldColor | null {
-  const wallColor = getMedianColor(
-    WALL_RADII.flatMap((radius) => sampleEllipse(image, tap, radius, radius, 32)),
-  );
+/** Of the pixels within `radius` of the tap, the colour of those least like the wall. */
+function sampleDisc(
+  image: IndexedImage,
+  tap: Point,
+  radius: number,
+  wallColor: Oklab,
+): HoldColor | null {
   const colors = [0.2, 0.4, 0.6, 0.8, 1]
-    .flatMap((fraction) =>
-      sampleEllipse(image, tap, fraction * TAP_RADIUS, fraction * TAP_RADIUS, 16),
-    )
+    .flatMap((fraction) => sampleEllipse(image, tap, fraction * radius, fraction * radius, 16))
     .sort(
       (first, second) =>
         getColorDifference(second, wallColor) - getColorDifference(first, wallColor),
@@ -52,4 +53,16 @@ export function sampleHoldColor(image: IndexedImage, tap: Point): HoldColor | nu
   const family = color.lightness < MAX_BLACK_LIGHTNESS ? 'black' : 'white';
   const isNeutral = getTint(color.a, color.b - TYPICAL_NEUTRAL_B[family]) <= 1;
   return { ...color, family: isNeutral ? family : 'chromatic' };
+}
+
+/** The colour of the tapped hold; null on bare wall. `tap` is in pixels. */
+export function sampleHoldColor(image: IndexedImage, tap: Point): HoldColor | null {
+  const wallColor = getMedianColor(
+    WALL_RADII.flatMap((radius) => sampleEllipse(image, tap, radius, radius, 32)),
+  );
+  const samples = [TAP_RADIUS, WIDE_TAP_RADIUS].map((radius) =>
+    sampleDisc(image, tap, radius, wallColor),
+  );
+  // The middle of a coloured hold is often a bolt, a pocket or chalk.
+  return samples.find((sample) => sample?.family === 'chromatic') ?? samples[0];
 }
