@@ -31,6 +31,7 @@ test.each([
   ['climb.photoWidth', 0],
   ['climb.skeletonScale', 3],
   ['climb.updatedAt', '2026-02-30T10:00:00Z'],
+  ['climb.updatedAt', '9999-12-31T23:59:59-23:59'],
   ['holds[1].x', 1.01],
   ['holds[0].size', 0],
   ['labels[0].fontSize', 1.5],

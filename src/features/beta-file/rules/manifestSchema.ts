@@ -32,7 +32,8 @@ const annotation = point.extend({ id, climbId: id });
 // The list sorts timestamps as text, so they have to be in UTC.
 const timestamp = z.iso
   .datetime({ offset: true })
-  .transform((value) => (value.endsWith('Z') ? value : new Date(value).toISOString()));
+  .transform((value) => (value.endsWith('Z') ? value : new Date(value).toISOString()))
+  .pipe(z.iso.datetime());
 
 function limitText(maxLength: number): z.ZodString {
   // A code point takes at most two UTF-16 units, so a longer string need not be counted.
