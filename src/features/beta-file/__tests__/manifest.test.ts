@@ -79,8 +79,9 @@ test.each([
   ['moves', 202, 'moveCount'],
 ])('%s with %i rows exceeds %s', (tableName, rowCount, limitName) => {
   function addRows({ [tableName]: rows }) {
-    while (rows.length < rowCount)
+    while (rows.length < rowCount) {
       rows.push({ ...rows[0], id: `extra-${rows.length}`, index: rows.length });
+    }
   }
 
   expect(() => readEditedManifest(addRows)).toThrow(

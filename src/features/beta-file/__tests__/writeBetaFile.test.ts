@@ -33,7 +33,7 @@ test('an onHold row has null coordinates', async () => {
   expect(limbs[0]).toMatchObject({ limb: 'LH', state: 'onHold', x: null, y: null });
 });
 
-test.each([0, 256 * 1024, 600_000])('a file of %i bytes is stored whole', async (byteCount) => {
+test.each([0, 512 * 1024, 600_000])('a file of %i bytes is stored whole', async (byteCount) => {
   const device = await createTestDevice();
   const climb = await addFullClimb(device);
   const bytes = new Uint8Array(byteCount).map((_, index) => index % 251);

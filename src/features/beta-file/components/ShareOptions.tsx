@@ -17,8 +17,9 @@ export function ShareOptions({ plans, onShare }: ShareOptionsProps): ReactElemen
   const { fullPlan, planWithoutVideos } = plans;
   const text = strings.betaFile;
   const fullSize = formatByteCount(fullPlan.byteCount);
-  if ((planWithoutVideos ?? fullPlan).isTooLarge)
+  if ((planWithoutVideos ?? fullPlan).isTooLarge) {
     return <Notice message={text.tooLarge(fullSize)} />;
+  }
 
   return (
     <>

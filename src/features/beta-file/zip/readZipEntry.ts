@@ -8,7 +8,7 @@ import { assertIntact, decodeName, hasRecord, LOCAL_HEADER, readView } from './z
 import { BetaFileError } from '../rules/BetaFileError';
 
 export const STORED_METHOD = 0;
-export const STORED_CHUNK_BYTES = 256 * 1024;
+export const STORED_CHUNK_BYTES = 512 * 1024;
 const DEFLATE_METHOD = 8;
 /** Deflate expands by at most 1032:1, so one chunk inflates to at most 16.5 MiB. */
 const DEFLATED_CHUNK_BYTES = 16 * 1024;

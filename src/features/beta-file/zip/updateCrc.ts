@@ -14,8 +14,9 @@ let wordTables: WordTables | undefined;
 function createWordTables(): WordTables {
   const byteTable = new Int32Array(2 ** 8).map((_, value) => {
     let register = value;
-    for (let bit = 0; bit < 8; bit += 1)
+    for (let bit = 0; bit < 8; bit += 1) {
       register = (register >>> 1) ^ (register & 1 ? POLYNOMIAL : 0);
+    }
     return register;
   });
   const shiftByte = (register: number): number => byteTable[register & 0xff] ^ (register >>> 8);
