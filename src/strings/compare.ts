@@ -18,10 +18,10 @@ export const compare = {
 
   sameMove: 'Same move in both',
   onlyOneMove: (side: string): string => `Only ${side} has a move here`,
-  noLimb: 'no limb',
   noTechnique: 'no technique',
   and: ' and ',
   differentLimbs: (limbsA: string, limbsB: string): string => `A moves ${limbsA}, B ${limbsB}`,
+  movedOnly: (limbs: string, side: string): string => `only ${side} moves ${limbs}`,
   differentTargets: (limbs: string, limbCount: number): string =>
     `${limbs} ${limbCount === 1 ? 'goes to a different place' : 'go to different places'}`,
   releasedOnly: (limb: string, side: string): string => `${limb} lets go only in ${side}`,

@@ -28,5 +28,5 @@ export async function addCloseUp(device: TestDevice) {
 export async function addVoiceNote() {
   await pressControl('Record');
   await pressControl('Stop');
-  await screen.findByRole('button', { name: 'Play Voice note 1', disabled: false });
+  await screen.findByRole('button', { name: /^Play Voice note 1/, disabled: false });
 }

@@ -30,6 +30,7 @@ export const ClimbTabs = memo(function ClimbTabs(): ReactElement {
         tabBarInactiveTintColor: colors.mutedText,
         tabBarStyle: { backgroundColor: colors.surface, borderColor: colors.border },
         tabBarLabelStyle: { fontFamily: fonts.semiBold, fontWeight: 'normal', fontSize: 11 },
+        tabBarIconStyle: { height: 22 },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}

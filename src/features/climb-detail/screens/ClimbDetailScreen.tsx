@@ -50,15 +50,10 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
       }
     >
       <View style={[styles.fill, isLandscape && styles.row]}>
-        <View
-          style={[
-            isLandscape ? styles.sideOverview : styles.topOverview,
-            isKeyboardVisible && styles.hidden,
-          ]}
-        >
+        <View style={isLandscape ? styles.sideOverview : styles.topOverview}>
           <ClimbOverview climb={climb} />
         </View>
-        <View style={styles.fill}>
+        <View style={isKeyboardVisible ? StyleSheet.absoluteFill : styles.fill}>
           <ClimbTabs />
         </View>
       </View>
@@ -72,5 +67,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   topOverview: { height: '40%' },
   sideOverview: { width: '42%' },
-  hidden: { display: 'none' },
 });

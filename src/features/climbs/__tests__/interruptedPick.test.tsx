@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { pressControl, restartApp, startApp, typeText } from '@test/support/renderApp';
@@ -21,7 +21,8 @@ test('the form and its photo return after the app is destroyed with the camera o
   fireEvent.press(screen.getByRole('radio', { name: 'Camera' }));
   await waitFor(() => expect(services.mediaPicker.pickMedia).toHaveBeenCalled());
 
-  await screen.rerenderAsync(<App key="restarted" services={services} />);
+  await screen.unmountAsync();
+  render(<App services={services} />);
 
   expect(await screen.findByLabelText('Chosen wall photo')).toBeVisible();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Roof');

@@ -42,7 +42,7 @@ describe('two moves', () => {
 
   describe.each([
     ['A moves left hand, B right hand', moveTo('LH', 'a'), moveTo('RH', 'a')],
-    ['A moves no limb, B right hand', {}, moveTo('RH', 'a')],
+    ['Only B moves right hand', {}, moveTo('RH', 'a')],
     ['Left foot goes to a different place', moveTo('LF', 'a'), moveTo('LF', 'b')],
     ['Left hand goes to a different place', freeMove(0.5, 0.5), freeMove(0.5, 0.509)],
     ['Left hand lets go only in B', moveTo('LH', 'a'), { limbs: { LH: RELEASED } }],

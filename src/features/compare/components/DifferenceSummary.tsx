@@ -49,6 +49,6 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
   fill: { flex: 1 },
-  twoLines: { height: 46 },
+  twoLines: { height: 50 },
   description: { paddingHorizontal: spacing.md },
 });

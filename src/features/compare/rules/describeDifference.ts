@@ -6,13 +6,20 @@ import { isSameTarget, type MoveChange } from './moveChanges';
 const { climbing, compare } = strings;
 
 function describeLimbs(limbs: Limb[]): string {
-  return (
-    limbs.map((limb) => climbing.limbs[limb].toLowerCase()).join(compare.and) || compare.noLimb
-  );
+  return limbs.map((limb) => climbing.limbs[limb].toLowerCase()).join(compare.and);
 }
 
 function describeTechnique({ technique }: MoveChange): string {
   return technique ? climbing.techniques[technique].toLowerCase() : compare.noTechnique;
+}
+
+/** Covers the limbs that only one of the moves changes. */
+function describeUnsharedLimbs(limbsA: Limb[], limbsB: Limb[]): string[] {
+  const onlyA = describeLimbs(limbsA.filter((limb) => !limbsB.includes(limb)));
+  const onlyB = describeLimbs(limbsB.filter((limb) => !limbsA.includes(limb)));
+  if (onlyA && onlyB) return [compare.differentLimbs(onlyA, onlyB)];
+  if (onlyA) return [compare.movedOnly(onlyA, 'A')];
+  return onlyB ? [compare.movedOnly(onlyB, 'B')] : [];
 }
 
 /** Covers the limbs that both moves change. */
@@ -44,16 +51,10 @@ export function describeDifference(
 ): string {
   if (!changeA || !changeB) return compare.onlyOneMove(changeA ? 'A' : 'B');
 
-  const phrases: string[] = [];
-  if (changeA.limbMask !== changeB.limbMask) {
-    phrases.push(
-      compare.differentLimbs(
-        describeLimbs(changeA.changedLimbs),
-        describeLimbs(changeB.changedLimbs),
-      ),
-    );
-  }
-  phrases.push(...describeTargets(changeA, changeB, canvasSize));
+  const phrases = [
+    ...describeUnsharedLimbs(changeA.changedLimbs, changeB.changedLimbs),
+    ...describeTargets(changeA, changeB, canvasSize),
+  ];
   if (changeA.technique !== changeB.technique) {
     phrases.push(
       compare.differentTechniques(describeTechnique(changeA), describeTechnique(changeB)),

@@ -94,7 +94,7 @@ describe('a picked video', () => {
   test('that the player cannot decode shows a placeholder', async () => {
     const VideoPlayer = jest.spyOn(device.services, 'VideoPlayer');
     await pickVideo();
-    await pressControl('Play Video 1');
+    await pressControl(/^Play Video 1/);
     await waitFor(() => expect(VideoPlayer).toHaveBeenCalled());
 
     await act(async () => VideoPlayer.mock.lastCall[0].onError());

@@ -95,7 +95,7 @@ describe('a recording', () => {
   test('stops the note that is playing', async () => {
     const playAudio = jest.spyOn(device.services, 'playAudio');
     await addVoiceNote();
-    await pressControl('Play Voice note 1');
+    await pressControl(/^Play Voice note 1/);
 
     await pressControl('Record');
 
@@ -107,7 +107,7 @@ test('a voice note that cannot be decoded is marked as unavailable', async () =>
   jest.spyOn(device.services, 'playAudio').mockRejectedValue(new Error('Source error'));
   await addVoiceNote();
 
-  await pressControl('Play Voice note 1');
+  await pressControl(/^Play Voice note 1/);
 
   expect(await screen.findByText('Unavailable')).toBeVisible();
 });
@@ -121,9 +121,9 @@ describe('after the microphone is denied', () => {
   });
 
   test('an existing note still plays', async () => {
-    await pressControl('Play Voice note 1');
+    await pressControl(/^Play Voice note 1/);
 
-    expect(await screen.findByRole('button', { name: 'Stop Voice note 1' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /^Stop Voice note 1/ })).toBeVisible();
   });
 
   test('allowing it in the system settings enables Record', async () => {

@@ -28,6 +28,8 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
     attachFile({ kind: 'photo', uri: files.getUri(path), extension: 'jpg', durationMs: null }),
   );
 
+  const isHintVisible = items.length === 0 && !isBusy && !recorder.isPermissionDenied;
+
   function startRecording(): void {
     player.stopPlaying();
     void recorder.startRecording();
@@ -75,7 +77,7 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
         {isBusy && (
           <ActivityIndicator aria-label={strings.common.loading} style={MEDIA_TILE_SIZE} />
         )}
-        {!isBusy && items.length === 0 && (
+        {isHintVisible && (
           <Text variant="secondary" color="mutedText" style={styles.hint}>
             {strings.media.holdHint}
           </Text>

@@ -35,6 +35,8 @@ export function MediaCard({ item, title, player }: MediaCardProps): ReactElement
   const openMediaItem = useOpenMediaItem();
   const { id, kind, uri, durationMs } = item;
   const { media } = strings;
+  const action = kind === 'video' ? media.play(title) : media.open(title);
+  const duration = durationMs === null ? null : formatDuration(durationMs);
 
   function renameItem(newTitle: string): void {
     applyEdit((climb) => renameMediaItem(climb, id, newTitle), { isUndoable: false });
@@ -48,13 +50,13 @@ export function MediaCard({ item, title, player }: MediaCardProps): ReactElement
     <View style={styles.card}>
       {(kind === 'video' || kind === 'photo') && (
         <Touchable
-          aria-label={kind === 'video' ? media.play(title) : media.open(title)}
+          aria-label={duration ? `${action}, ${duration}` : action}
           onPress={() => openMediaItem(item)}
         >
           <MediaThumbnail item={item} style={styles.thumbnail} />
-          {durationMs !== null && (
+          {duration !== null && (
             <Text variant="chip" color="onHeader" isCompact style={styles.duration}>
-              {formatDuration(durationMs)}
+              {duration}
             </Text>
           )}
         </Touchable>

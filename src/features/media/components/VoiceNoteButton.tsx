@@ -30,7 +30,9 @@ export function VoiceNoteButton({
   const isUnavailable = isMissing || player.failedIds.includes(note.id);
   const isPlaying = player.playingId === note.id;
   const timeMs = isPlaying ? player.positionMs : note.durationMs;
-  const caption = timeMs === null ? strings.media.kinds.voice : formatDuration(timeMs);
+  const time = timeMs === null ? strings.media.kinds.voice : formatDuration(timeMs);
+  const caption = isUnavailable ? strings.media.unavailable : time;
+  const action = isPlaying ? strings.media.stop(title) : strings.media.play(title);
 
   function playNote(): void {
     onPlay?.();
@@ -39,7 +41,7 @@ export function VoiceNoteButton({
 
   return (
     <Touchable
-      aria-label={isPlaying ? strings.media.stop(title) : strings.media.play(title)}
+      aria-label={`${action}, ${caption}`}
       disabled={disabled || isMissing}
       onPress={isPlaying ? player.stopPlaying : playNote}
       style={styles.button}
@@ -50,7 +52,7 @@ export function VoiceNoteButton({
         <Icon name={isPlaying ? 'stop-circle' : 'volume-high'} size={26} color="accentText" />
       )}
       <Text variant="caption" isCompact>
-        {isUnavailable ? strings.media.unavailable : caption}
+        {caption}
       </Text>
     </Touchable>
   );

@@ -28,7 +28,9 @@ export interface Playback {
 
 export function usePlayback(moveCount: number, isLooping = false): Playback {
   const [speed] = useSetting('playbackSpeed');
-  const [moveIndex, setMoveIndex] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  // A failed write can take moves away while they are shown.
+  const moveIndex = Math.min(requestedIndex, moveCount - 1);
   const [isPlaying, setIsPlaying] = useState(false);
   const moveProgress = useSharedValue(0);
   const motionDurationMs = MOTION_DURATION_MS / speed;
@@ -45,7 +47,7 @@ export function usePlayback(moveCount: number, isLooping = false): Playback {
       withTiming(nextIndex, { duration: motionDurationMs }),
     );
     moveProgress.set(nextIndex === moveIndex + 1 ? motion : nextIndex);
-    setMoveIndex(nextIndex);
+    setRequestedIndex(nextIndex);
   }
 
   const finishMove = useEffectEvent(() => {

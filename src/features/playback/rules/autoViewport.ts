@@ -16,9 +16,9 @@ import {
 /** In screen points. The limb markers hide the body of a smaller climber. */
 const MIN_CLIMBER_SCREEN_HEIGHT = 170;
 /** The area around a followed climber, in body heights. It holds most poses at one zoom. */
-const FOLLOW_AREA = { width: 1.3, height: 1.8 };
+const FOLLOW_AREA = { width: 1.1, height: 1.8 };
 /** Following must enlarge the climber by at least this factor to be worth the motion. */
-const MIN_FOLLOW_GAIN = 1.3;
+const MIN_FOLLOW_GAIN = 1.25;
 
 export interface ClimberPosition {
   sequence: PoseSequence;

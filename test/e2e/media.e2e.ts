@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, test } from 'node:test';
+
+import {
+  chooseFile,
+  createPhotoClimb,
+  generatePhoto,
+  openPreview,
+  tapControl,
+} from './support/preview';
+import { createWallDriver } from './support/touchWall';
+
+const PHOTO_SIZE = { width: 600, height: 800 };
+const HOLD = { x: 0.5, y: 0.4 };
+const VIDEO_ARGUMENTS =
+  '-v error -f lavfi -i testsrc=d=3:r=10 -pix_fmt yuv420p -metadata location=+48.4046+002.6921/';
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-media-'));
+after(() => rmSync(outputDirectory, { recursive: true }));
+
+function readTags(videoPath) {
+  return execFileSync('ffprobe', ['-v', 'error', '-show_entries', 'format_tags', videoPath], {
+    encoding: 'utf8',
+  });
+}
+
+async function openNewClimb(testContext) {
+  const page = await openPreview(testContext, '/', { permissions: ['microphone'] });
+  await createPhotoClimb(page, 'Roof', await generatePhoto(page, PHOTO_SIZE));
+  return page;
+}
+
+for (const extension of ['mp4', 'mov']) {
+  test(`an attached ${extension} video plays, and has lost its location`, async (testContext) => {
+    const videoPath = path.join(outputDirectory, `send.${extension}`);
+    execFileSync('ffmpeg', [...VIDEO_ARGUMENTS.split(' '), videoPath]);
+    assert.match(readTags(videoPath), /48\.4046/);
+    const page = await openNewClimb(testContext);
+
+    await tapControl(page, 'Back');
+    await tapControl(page, 'Media', 'tab');
+    await tapControl(page, 'Add video');
+    await chooseFile(page, 'Library', 'button', videoPath);
+    await page.getByText('0:03').waitFor();
+    await tapControl(page, /^Play Video 1/);
+    await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+
+    const storedBytes = await page.evaluate(async () => {
+      const response = await fetch(document.querySelector('video').src);
+      return [...new Uint8Array(await response.arrayBuffer())];
+    });
+    writeFileSync(videoPath, Buffer.from(storedBytes));
+    assert.doesNotMatch(readTags(videoPath), /48\.4046/);
+  });
+}
+
+test('a voice note recorded on a hold plays from Playback', async (testContext) => {
+  const page = await openNewClimb(testContext);
+  const wall = createWallDriver(page, PHOTO_SIZE);
+  await wall.tap(HOLD);
+  await tapControl(page, 'Select', 'radio');
+  await wall.tap(HOLD);
+  await tapControl(page, 'Media', 'tab');
+
+  await tapControl(page, 'Record');
+  await page.getByText(/Recording 0:0[3-9] of 2:00/).waitFor();
+  await tapControl(page, 'Moves', 'tab');
+  await page.getByRole('button', { name: 'Add move' }).waitFor();
+  await wall.tap(HOLD);
+  await tapControl(page, 'Play');
+  await tapControl(page, /^Play Voice note 1/);
+
+  await page
+    .getByRole('button', { name: /^Stop Voice note 1/ })
+    .getByText(/0:0[1-9]/)
+    .waitFor();
+  const finishedNote = page.getByRole('button', { name: /^Play Voice note 1/ });
+  assert.match(await finishedNote.innerText(), /0:\d\d/);
+});
