@@ -1,7 +1,7 @@
 import { buildBox, buildMovieHeader, buildVideoFile, LOCATION } from '@test/support/buildVideoFile';
 import { createTestDevice } from '@test/support/testDevice';
 
-import { eraseBoxes, readVideoInfo } from '../services/videoMetadata';
+import { eraseBoxes, readVideoInfo } from '../videoMetadata';
 
 const MOVIE_HEADER = buildMovieHeader(1000);
 const FREE_BOX = buildBox('free', Buffer.alloc(LOCATION.length));
