@@ -7,6 +7,11 @@ import { createTestDevice, type TestDevice } from './testDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Real SQLite and file calls finish between a test's steps, where act() cannot wrap their updates.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export async function startApp(device: TestDevice) {
   render(<App services={device.services} />);
   await screen.findByRole('heading', { name: 'Chalkline' });

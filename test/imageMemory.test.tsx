@@ -1,0 +1,40 @@
+import { Skia } from '@shopify/react-native-skia';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { buildClimb } from './support/builders';
+import { openClimb, pressControl, startApp, typeText } from './support/renderApp';
+import { createTestDevice } from './support/testDevice';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the list shows a thumbnail, not the full photo', async () => {
+  const device = await createTestDevice();
+  await device.addPhotoClimb(buildClimb());
+
+  await startApp(device);
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(Image).props.source).toContain('/cache/thumbnails/'),
+  );
+});
+
+test('opening and closing 50 climbs keeps no Skia image alive', async () => {
+  const device = await createTestDevice();
+  const names = Array.from({ length: 50 }, (_, index) => `Climb${index + 10}`);
+  for (const name of names) {
+    await device.addPhotoClimb(buildClimb({ name }), { width: 30, height: 40 });
+  }
+  const decodeImage = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
+  await startApp(device);
+
+  for (const name of names) {
+    await typeText('Search climbs', name);
+    await openClimb(name);
+    await pressControl('Back');
+  }
+
+  const images = decodeImage.mock.results.map(({ value }) => value);
+  expect(images.length).toBeGreaterThanOrEqual(50);
+  await waitFor(() => expect(images.filter(({ ref }) => !ref.isDeleted()).length).toBe(0));
+});
