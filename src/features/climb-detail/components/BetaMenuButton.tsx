@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { MenuAction } from '@/components/ui';
-import { ItemMenuButton } from '@/components/ui/ItemMenuButton';
+import { ItemMenuButton, type MenuAction } from '@/components/ui';
 import { mergeChanges } from '@/domain/collections';
 import { deleteBeta, editBeta } from '@/domain/edits/betas';
 import { TEXT_LIMITS } from '@/domain/limits';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, ScrollPage } from '@/components/ui';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Button, ButtonRow, EmptyState, ScrollPage } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { useAddBeta } from '@/store/useAddBeta';
