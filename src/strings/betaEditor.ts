@@ -1,6 +1,7 @@
 export const betaEditor = {
   tools: { move: 'Edit move', note: 'Note', clip: 'Clip', figure: 'Figure', play: 'Play' },
   hints: {
+    closePanel: 'Tap the wall when you are done.',
     clip: (moveNumber: number): string => `Tap the piece that you clip in move ${moveNumber}.`,
     placeLimb: (limbName: string): string =>
       `Tap a hold or bare rock for the ${limbName.toLowerCase()}.`,

@@ -143,12 +143,44 @@ test('"New beta from here" copies the beta up to the selected move', async () =>
   ]);
 });
 
-test('undoing the creation of the open beta leads back to Climb Detail', async () => {
+test('undoing the creation of the only beta leads to the Wall Editor', async () => {
   await openEditor({}, { betas: [] });
 
   await pressControl('Undo');
 
-  expect(await screen.findByText('No betas yet')).toBeVisible();
+  expect(await screen.findByRole('tab', { name: 'Holds', selected: true })).toBeVisible();
+});
+
+test('undoing "New beta from here" shows the original beta', async () => {
+  await openEditor();
+  await pressControl('Edit move');
+  await pressControl('New beta from here');
+  await screen.findByRole('heading', { name: 'Beta 2' });
+
+  await pressControl('Undo');
+
+  expect(await screen.findByRole('heading', { name: 'Beta 1' })).toBeVisible();
+});
+
+test('each undo selects the move that it changes', async () => {
+  await openEditor();
+  await pressControl('Dyno', 'checkbox');
+  await pressControl(/^Move 2/, 'radio');
+  await pressControl('Flag', 'checkbox');
+
+  await pressControl('Undo');
+  await pressControl('Undo');
+
+  expect(screen.getByRole('radio', { name: /^Move 3/ })).toBeChecked();
+});
+
+test('a tap on the wall while the note is open moves no limb', async () => {
+  const device = await openEditor({ moves: buildMoves(START) });
+  await pressControl('Note');
+
+  await tapWall(0.9, 0.1);
+
+  expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([START]);
 });
 
 test('the 201st move gets a message that names the limit', async () => {

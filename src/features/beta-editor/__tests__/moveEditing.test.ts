@@ -1,6 +1,12 @@
 import { buildBeta, buildMoves, onHold } from '@test/support/builders';
 
-import { dropLimb, placeSelectedLimb, resolveSelection, selectMove } from '../rules/moveEditing';
+import {
+  deleteSelectedMove,
+  dropLimb,
+  placeSelectedLimb,
+  resolveSelection,
+  selectMove,
+} from '../rules/moveEditing';
 
 const START = { LH: onHold('a'), RH: onHold('b'), LF: onHold('c'), RF: onHold('d') };
 
@@ -47,8 +53,36 @@ test('a drop on the hold that the limb is on adds no move', () => {
   expect(listLimbs(dropLimb(startEditing(0, START), 'LH', onHold('a'), 'new'))).toEqual([START]);
 });
 
-test('the selection goes to the previous move when its move is removed', () => {
-  const beta = buildBeta({ moves: buildMoves({}, {}, {}) });
+test('deleting a move selects the previous move with the limb that it changes', () => {
+  const state = startEditing(2, START, { RH: onHold('e') }, { LF: onHold('f') }, {});
 
-  expect(resolveSelection(beta, { moveId: 'removed', moveIndex: 2, limb: 'LH' }).moveIndex).toBe(1);
+  expect(deleteSelectedMove(state).selection).toMatchObject({ moveIndex: 1, limb: 'RH' });
+});
+
+test('deleting the only move selects the first limb again', () => {
+  const state = ['a', 'b', 'c', 'd'].map(onHold).reduce(placeSelectedLimb, startEditing(0, {}));
+
+  expect(deleteSelectedMove(state).selection.limb).toBe('LH');
+});
+
+test('undoing the placement of a start limb selects that limb again', () => {
+  const before = startEditing(0, { LH: onHold('a') });
+  const after = placeSelectedLimb(before, onHold('b'));
+
+  expect(resolveSelection(after, before.beta).limb).toBe('RH');
+});
+
+test('undoing a deletion selects the restored move', () => {
+  const before = startEditing(2, START, {}, {}, {});
+
+  expect(resolveSelection(deleteSelectedMove(before), before.beta).moveIndex).toBe(2);
+});
+
+test('undoing a reorder keeps the same move selected', () => {
+  const state = startEditing(1, START, {}, {});
+  const [first, second, third] = state.beta.moves;
+
+  expect(resolveSelection(state, { ...state.beta, moves: [first, third, second] }).moveIndex).toBe(
+    2,
+  );
 });

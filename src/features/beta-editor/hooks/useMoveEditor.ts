@@ -1,15 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { getById } from '@/domain/collections';
 import { editBeta } from '@/domain/edits/betas';
-import { deleteMove, reorderMove, resetLimb, updateMove } from '@/domain/edits/moves';
+import { reorderMove, resetLimb, updateMove } from '@/domain/edits/moves';
 import { resolveLimbTarget, type WallTouch } from '@/domain/snapping';
 import type { Beta, Climb, Limb, Move } from '@/domain/types';
-import { useClimbActions, useServices } from '@/store/hooks';
+import { useClimbActions, useRuntime, useServices } from '@/store/hooks';
 import type { EditOptions, OpenClimbActions } from '@/store/openClimbStore';
 
 import {
+  deleteSelectedMove,
   dropLimb,
   insertEmptyMove,
   type MoveEditingState,
@@ -37,7 +38,7 @@ type Transition = (state: MoveEditingState, climb: Climb) => MoveEditingState;
 // Actions read the stores, not a render's values, so taps that arrive between renders all land.
 function createMoveActions(
   betaId: string,
-  selectionStore: StoreApi<MoveSelection>,
+  editingStore: StoreApi<MoveEditingState>,
   applyEdit: OpenClimbActions['applyEdit'],
   createId: () => string,
 ): MoveActions {
@@ -45,10 +46,10 @@ function createMoveActions(
     applyEdit((climb) => {
       const beta = getById(climb.betas, betaId);
       const next = transition(
-        { beta, selection: resolveSelection(beta, selectionStore.getState()) },
+        { beta, selection: resolveSelection(editingStore.getState(), beta) },
         climb,
       );
-      selectionStore.setState(next.selection);
+      editingStore.setState(next);
       return editBeta(climb, betaId, () => next.beta);
     }, options);
   }
@@ -63,7 +64,8 @@ function createMoveActions(
   return {
     selectMove: (moveIndex) =>
       applyTransition(({ beta, selection }) => selectMove(beta, moveIndex, selection.limb)),
-    selectLimb: (limb) => selectionStore.setState({ limb }),
+    selectLimb: (limb) =>
+      editingStore.setState(({ selection }) => ({ selection: { ...selection, limb } })),
     placeLimb: (touch) =>
       applyTransition((state, climb) =>
         placeSelectedLimb(state, resolveLimbTarget(climb, state.beta, touch)),
@@ -82,7 +84,7 @@ function createMoveActions(
       ),
     updateMove: (changes, options) =>
       editSelectedMove((beta, { moveId }) => updateMove(beta, moveId, changes), options),
-    deleteMove: () => editSelectedMove((beta, { moveId }) => deleteMove(beta, moveId)),
+    deleteMove: () => applyTransition(deleteSelectedMove),
   };
 }
 
@@ -90,12 +92,26 @@ function createMoveActions(
 export function useMoveEditor(beta: Beta): { selection: MoveSelection; actions: MoveActions } {
   const { applyEdit } = useClimbActions();
   const { createId } = useServices();
-  const [selectionStore] = useState(() =>
-    createStore(() => selectMove(beta, beta.moves.length - 1).selection),
-  );
+  const { openClimbStore } = useRuntime();
+  const [editingStore] = useState(() => createStore(() => selectMove(beta, beta.moves.length - 1)));
   const actions = useMemo(
-    () => createMoveActions(beta.id, selectionStore, applyEdit, createId),
-    [beta.id, selectionStore, applyEdit, createId],
+    () => createMoveActions(beta.id, editingStore, applyEdit, createId),
+    [beta.id, editingStore, applyEdit, createId],
   );
-  return { selection: resolveSelection(beta, useStore(selectionStore)), actions };
+
+  // Each undo or redo is compared with the version just before it, not with the last action's.
+  useEffect(
+    () =>
+      openClimbStore.subscribe(({ history }) => {
+        const latestBeta = history?.climb.betas.find(({ id }) => id === beta.id);
+        if (!latestBeta) return;
+        editingStore.setState((state) => ({
+          beta: latestBeta,
+          selection: resolveSelection(state, latestBeta),
+        }));
+      }),
+    [openClimbStore, editingStore, beta.id],
+  );
+
+  return { selection: resolveSelection(useStore(editingStore), beta), actions };
 }

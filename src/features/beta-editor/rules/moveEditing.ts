@@ -1,16 +1,14 @@
-import { createMove, insertMove, setLimbPosition } from '@/domain/edits/moves';
-import { clamp } from '@/domain/geometry';
+import { createMove, deleteMove, insertMove, setLimbPosition } from '@/domain/edits/moves';
 import { getChangedLimbs, getPose, isSamePosition } from '@/domain/pose';
 import { type Beta, type Limb, type LimbPosition, LIMBS, type LimbTarget } from '@/domain/types';
 
 export interface MoveSelection {
   moveId: string;
-  /** Where the move was when it was selected, in case an undo or a deletion removes it. */
   moveIndex: number;
   limb: Limb;
 }
 
-/** `selection` is resolved against `beta`. */
+/** `selection` refers to a move of `beta`. */
 export interface MoveEditingState {
   beta: Beta;
   selection: MoveSelection;
@@ -29,13 +27,6 @@ function getChangedLimbsAt(beta: Beta, moveIndex: number): Limb[] {
   return getChangedLimbs(getPose(beta.moves, moveIndex - 1), getPose(beta.moves, moveIndex));
 }
 
-/** Follows the selected move by id. If it is gone, selects the move that was before it. */
-export function resolveSelection(beta: Beta, selection: MoveSelection): MoveSelection {
-  const moveIndex = beta.moves.findIndex(({ id }) => id === selection.moveId);
-  const fallbackIndex = clamp(selection.moveIndex - 1, 0, beta.moves.length - 1);
-  return createSelection(beta, moveIndex >= 0 ? moveIndex : fallbackIndex, selection.limb);
-}
-
 /** Selects the move, with a limb that is still unset, or else with the limb that it changes. */
 export function selectMove(
   beta: Beta,
@@ -45,6 +36,37 @@ export function selectMove(
   const limb =
     findUnsetLimb(beta, moveIndex) ?? getChangedLimbsAt(beta, moveIndex).at(0) ?? defaultLimb;
   return { beta, selection: createSelection(beta, moveIndex, limb) };
+}
+
+/** The move that shows the difference between two versions of a beta. */
+function findAffectedMoveIndex(previous: MoveEditingState, { moves }: Beta): number {
+  const previousMoves = previous.beta.moves;
+  if (moves.length < previousMoves.length) {
+    const removedIndex = previousMoves.findIndex((move, index) => move !== moves[index]);
+    return Math.max(0, removedIndex - 1);
+  }
+
+  const isChangedAt = (index: number): boolean => moves[index] !== previousMoves[index];
+  const selectedIndex = moves.findIndex(({ id }) => id === previous.selection.moveId);
+  if (moves.length === previousMoves.length && isChangedAt(selectedIndex)) return selectedIndex;
+  const changedIndex = moves.findIndex((_move, index) => isChangedAt(index));
+  return changedIndex >= 0 ? changedIndex : selectedIndex;
+}
+
+/** The selection once an undo, a redo or a deletion has turned `previous.beta` into `beta`. */
+export function resolveSelection(previous: MoveEditingState, beta: Beta): MoveSelection {
+  if (beta.moves === previous.beta.moves) return previous.selection;
+
+  const { moveId, limb } = previous.selection;
+  const moveIndex = findAffectedMoveIndex(previous, beta);
+  return beta.moves[moveIndex].id === moveId
+    ? createSelection(beta, moveIndex, findUnsetLimb(beta, moveIndex) ?? limb)
+    : selectMove(beta, moveIndex, limb).selection;
+}
+
+export function deleteSelectedMove(state: MoveEditingState): MoveEditingState {
+  const beta = deleteMove(state.beta, state.selection.moveId);
+  return { beta, selection: resolveSelection(state, beta) };
 }
 
 /** A tap: edits the selected move, then selects the next unset limb if there is one. */

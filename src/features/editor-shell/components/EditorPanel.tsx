@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SheetHeader, type SheetHeaderProps, useBackButton } from '@/components/ui';
@@ -17,11 +17,9 @@ export function EditorPanel({
   const { width, height } = useWindowDimensions();
   const { flushEdits } = useClimbActions();
 
-  function closePanel(): void {
-    void flushEdits();
-    onClose();
-  }
-  useBackButton(closePanel);
+  useBackButton(onClose);
+  // A text field that unmounts while it has the focus gets no blur event.
+  useEffect(() => () => void flushEdits(), [flushEdits]);
 
   return (
     <View
@@ -29,7 +27,7 @@ export function EditorPanel({
       aria-label={headerProps.title}
       style={[styles.panel, height >= width && { maxHeight: height * MAX_HEIGHT_FRACTION }]}
     >
-      <SheetHeader {...headerProps} onClose={closePanel} />
+      <SheetHeader {...headerProps} onClose={onClose} />
       <ScrollView
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
