@@ -12,13 +12,20 @@ interface DialogProps extends PropsWithChildren {
   title: string;
   message?: string;
   onClose: () => void;
+  onScrimPress?: () => void;
 }
 
 /** It is open while it is mounted. */
-export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  message,
+  onClose,
+  onScrimPress,
+  children,
+}: DialogProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Overlay onClose={onClose} style={styles.overlay}>
+    <Overlay onClose={onClose} onScrimPress={onScrimPress} style={styles.overlay}>
       <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">

@@ -36,6 +36,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
 interface OverlayProps extends PropsWithChildren {
   /** Called for a tap on the scrim, Android's back button and the screen reader's escape. */
   onClose: () => void;
+  /** Replaces `onClose` for a tap on the scrim. */
+  onScrimPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -46,7 +48,12 @@ interface OverlayProps extends PropsWithChildren {
  * The portal delivers new children one render late, which would make a text cursor jump: keep a
  * TextField's state in a component inside the overlay.
  */
-export function Overlay({ onClose, style, children }: OverlayProps): ReactElement {
+export function Overlay({
+  onClose,
+  onScrimPress = onClose,
+  style,
+  children,
+}: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const setOverlayCount = use(OverlayCountContext);
   useBackButton(onClose);
@@ -62,7 +69,13 @@ export function Overlay({ onClose, style, children }: OverlayProps): ReactElemen
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, style]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          testID="scrim"
+          tabIndex={-1}
+          onPress={onScrimPress}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </View>
     </Portal>

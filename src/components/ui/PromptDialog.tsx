@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { strings } from '@/strings';
 
@@ -52,13 +53,13 @@ function PromptForm({
   );
 }
 
-/** Asks for one line of text. */
+/** Asks for one line of text. A tap beside it only dismisses the keyboard, so no text is lost. */
 export function PromptDialog({
   title,
   ...formProps
 }: PromptFormProps & { title: string }): ReactElement {
   return (
-    <Dialog title={title} onClose={formProps.onClose}>
+    <Dialog title={title} onClose={formProps.onClose} onScrimPress={Keyboard.dismiss}>
       <PromptForm {...formProps} />
     </Dialog>
   );

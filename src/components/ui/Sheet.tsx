@@ -54,8 +54,8 @@ export function Sheet({
   const dismissGesture = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    .onEnd(({ translationY }, isSuccessful) => {
+      if (isSuccessful && translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
       offset.set(withTiming(0, SLIDE_TIMING));
     });
 
