@@ -41,6 +41,28 @@ test('a picked type applies to the hold just placed and to the following ones', 
   ]);
 });
 
+test.each([
+  ['Hold', 'holds'],
+  ['Protection', 'protection'],
+])('a double tap with the %s tool places one annotation', async (toolName, field) => {
+  const device = await openEditor(toolName);
+
+  await tapWall(0.2, 0.2);
+  await tapWall(0.21, 0.2);
+
+  expect((await device.loadLatestClimb())[field]).toHaveLength(1);
+});
+
+test('the catalogue shows the type that an undo restores', async () => {
+  await openEditor('Hold');
+  await tapWall(0.2, 0.2);
+  await pressControl('Crimp', 'radio');
+
+  await pressControl('Undo');
+
+  expect(screen.getByRole('radio', { name: 'Jug' })).toBeChecked();
+});
+
 test('the 301st hold gets a message that names the limit', async () => {
   await openEditor('Hold', { holds: Array.from({ length: 300 }, () => buildHold()) });
 
@@ -70,6 +92,16 @@ test('the Text tool places what is typed', async () => {
   expect((await device.loadLatestClimb()).labels).toMatchObject([
     { text: 'Rest 休', ...pointCloseTo(0.2, 0.4) },
   ]);
+});
+
+test('a tap beside the text prompt keeps what is typed', async () => {
+  await openEditor('Text');
+  await tapWall(0.2, 0.4);
+  await typeText('Text on the wall', 'Rest');
+
+  await fireEventAsync.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+
+  expect(screen.getByLabelText('Text on the wall')).toHaveDisplayValue('Rest');
 });
 
 test('a label left empty cannot be saved', async () => {

@@ -1,7 +1,7 @@
 import { updateHold } from '@/domain/edits/holds';
 import { updateLabel } from '@/domain/edits/labels';
 import { updateProtection } from '@/domain/edits/protection';
-import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import { getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
 import {
   findTargetIndex,
   toTouchTarget,
@@ -14,6 +14,8 @@ import { describeHold, describeProtection } from '@/strings/describeMove';
 
 /** As a fraction of the font size. Close enough for a touch target. */
 const AVERAGE_CHARACTER_WIDTH = 0.55;
+/** In screen points: how far apart the two taps of a double tap land. */
+const COINCIDENCE_DISTANCE = 6;
 
 export type Annotation =
   | { kind: 'hold'; item: Hold }
@@ -55,6 +57,21 @@ export function findAnnotationAt(
   const targets = annotations.map((annotation) => getAnnotationTarget(climb, annotation));
   const pixelPoint = toPixelPoint(touch.point, getCanvasSize(climb));
   return annotations[findTargetIndex(targets, pixelPoint, touch.pixelsPerPoint)];
+}
+
+/** The annotation of that `kind` whose centre is under the touch. */
+export function findCoincidentAnnotation(
+  climb: Climb,
+  kind: Annotation['kind'],
+  touch: WallTouch,
+): Annotation | undefined {
+  const pixelPoint = toPixelPoint(touch.point, getCanvasSize(climb));
+  return listAnnotations(climb).find(
+    (annotation) =>
+      annotation.kind === kind &&
+      getDistance(toTouchTarget(climb, annotation.item), pixelPoint) <=
+        COINCIDENCE_DISTANCE * touch.pixelsPerPoint,
+  );
 }
 
 export function moveAnnotation(climb: Climb, { kind, item }: Annotation, point: Point): Climb {

@@ -3,14 +3,14 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui';
 import { placeHold, updateHold } from '@/domain/edits/holds';
-import type { WallTouch } from '@/domain/snapping';
 import type { HoldType } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
-import { useClimbActions, useServices } from '@/store/hooks';
+import { useClimbActions } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import type { ToolContext, WallTool } from './WallTool';
 import { HoldTypeCatalogue } from '../components/GlyphCatalogue';
+import { usePlacement } from '../hooks/usePlacement';
 
 export function useHoldTool({
   climb: { photoUri },
@@ -19,18 +19,14 @@ export function useHoldTool({
 }: ToolContext): WallTool {
   const navigation = useNavigation<AppNavigation>();
   const { applyEdit } = useClimbActions();
-  const { createId } = useServices();
-  const [holdType, setHoldType] = useState<HoldType>('jug');
-
-  function onTap(touch: WallTouch): void {
-    const id = createId();
-    if (applyEdit((climb) => placeHold(climb, id, holdType, touch))) {
-      selectAnnotation({ kind: 'hold', id });
-    }
-  }
+  const [pickedType, setPickedType] = useState<HoldType>('jug');
+  const holdType = selected?.kind === 'hold' ? selected.item.type : pickedType;
+  const onTap = usePlacement('hold', selectAnnotation, (climb, id, touch) =>
+    placeHold(climb, id, holdType, touch),
+  );
 
   function selectType(type: HoldType): void {
-    setHoldType(type);
+    setPickedType(type);
     if (selected) applyEdit((climb) => updateHold(climb, selected.item.id, { type }));
   }
 

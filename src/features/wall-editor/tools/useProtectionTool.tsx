@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { addProtection, updateProtection } from '@/domain/edits/protection';
-import type { WallTouch } from '@/domain/snapping';
 import type { ProtectionKind } from '@/domain/types';
-import { useClimbActions, useServices } from '@/store/hooks';
+import { useClimbActions } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import type { ToolContext, WallTool } from './WallTool';
 import { ProtectionCatalogue } from '../components/GlyphCatalogue';
+import { usePlacement } from '../hooks/usePlacement';
 
 export function useProtectionTool({
   climb: { discipline },
@@ -15,20 +15,16 @@ export function useProtectionTool({
   selectAnnotation,
 }: ToolContext): WallTool {
   const { applyEdit } = useClimbActions();
-  const { createId } = useServices();
-  const [protectionKind, setProtectionKind] = useState<ProtectionKind>(
+  const [pickedKind, setPickedKind] = useState<ProtectionKind>(
     discipline === 'trad' ? 'cam' : 'bolt',
   );
-
-  function onTap({ point }: WallTouch): void {
-    const protection = { id: createId(), kind: protectionKind, ...point, note: '' };
-    if (applyEdit((climb) => addProtection(climb, protection))) {
-      selectAnnotation({ kind: 'protection', id: protection.id });
-    }
-  }
+  const protectionKind = selected?.kind === 'protection' ? selected.item.kind : pickedKind;
+  const onTap = usePlacement('protection', selectAnnotation, (climb, id, { point }) =>
+    addProtection(climb, { id, kind: protectionKind, ...point, note: '' }),
+  );
 
   function selectKind(kind: ProtectionKind): void {
-    setProtectionKind(kind);
+    setPickedKind(kind);
     if (selected) applyEdit((climb) => updateProtection(climb, selected.item.id, { kind }));
   }
 
