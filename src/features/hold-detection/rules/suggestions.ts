@@ -1,5 +1,5 @@
 import { getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
-import { findItemAt, type WallTouch } from '@/domain/snapping';
+import type { WallTouch } from '@/domain/snapping';
 import type { Climb, ClimbCanvas, Hold, HoldType } from '@/domain/types';
 
 import type { DetectedHold } from './detectHolds';
@@ -8,6 +8,8 @@ import type { DetectedHold } from './detectHolds';
 const RING_MARGIN = 1.25;
 /** A foothold is smaller than this share of the route's upper-quartile size. */
 const MAX_FOOTHOLD_SHARE = 0.5;
+/** In screen points. Less than a limb snaps over, since a tap further out means another hold. */
+const MIN_TAP_RADIUS = 14;
 
 /** The climber's corrections. They outlast a change of tolerance. */
 export interface Corrections {
@@ -19,6 +21,11 @@ export const NO_CORRECTIONS: Corrections = { added: [], removed: [] };
 
 function getUpperQuartileSize(holds: DetectedHold[]): number {
   return holds.map(({ size }) => size).sort((a, b) => a - b)[Math.floor(holds.length * 0.75)];
+}
+
+/** Each detection makes new objects, so holds are compared by their centres. */
+function includesCenter(holds: DetectedHold[], { x, y }: DetectedHold): boolean {
+  return holds.some((hold) => hold.x === x && hold.y === y);
 }
 
 function isInsideAny(canvas: ClimbCanvas, hold: DetectedHold, others: DetectedHold[]): boolean {
@@ -36,15 +43,34 @@ export function listSuggestions(
   detectedHolds: DetectedHold[],
   { added, removed }: Corrections,
 ): DetectedHold[] {
-  const isRemoved = (hold: DetectedHold): boolean =>
-    removed.some(({ x, y }) => x === hold.x && y === hold.y);
   const keptHolds = detectedHolds.filter(
-    (hold) => !isRemoved(hold) && !isInsideAny(climb, hold, added),
+    (hold) => !includesCenter(removed, hold) && !isInsideAny(climb, hold, added),
   );
   return [...keptHolds, ...added].filter((hold) => !isInsideAny(climb, hold, climb.holds));
 }
 
-/** A tap on a suggestion drops it; any other tap adds one. */
+export function getRingSize({ size }: DetectedHold): number {
+  return Math.min(size * RING_MARGIN, 1);
+}
+
+function findTappedHold(
+  canvas: ClimbCanvas,
+  holds: DetectedHold[],
+  touch: WallTouch,
+): DetectedHold | undefined {
+  const minRadius = MIN_TAP_RADIUS * touch.pixelsPerPoint;
+  const canvasSize = getCanvasSize(canvas);
+  const getTapDistance = (hold: DetectedHold): number =>
+    getDistance(toPixelPoint(hold, canvasSize), toPixelPoint(touch.point, canvasSize));
+  return holds
+    .filter(
+      (hold) => getTapDistance(hold) <= Math.max(getRingSize(hold) * canvasSize.width, minRadius),
+    )
+    .sort((a, b) => getTapDistance(a) - getTapDistance(b))
+    .at(0);
+}
+
+/** A tap drops a suggestion, restores a dropped one with its fitted size, or adds a new one. */
 export function toggleSuggestion(
   climb: Climb,
   detectedHolds: DetectedHold[],
@@ -52,21 +78,18 @@ export function toggleSuggestion(
   touch: WallTouch,
 ): Corrections {
   const { added, removed } = corrections;
-  const tappedHold = findItemAt(climb, listSuggestions(climb, detectedHolds, corrections), touch);
+  const suggestions = listSuggestions(climb, detectedHolds, corrections);
+  const restorableHolds = detectedHolds.filter((hold) => includesCenter(removed, hold));
+  const tappedHold = findTappedHold(climb, [...suggestions, ...restorableHolds], touch);
   if (!tappedHold) {
-    return {
-      added: [
-        ...added,
-        { ...touch.point, size: getUpperQuartileSize(detectedHolds) * MAX_FOOTHOLD_SHARE },
-      ],
-      removed,
-    };
+    const size = getUpperQuartileSize(detectedHolds) * MAX_FOOTHOLD_SHARE;
+    return { added: [...added, { ...touch.point, size }], removed };
   }
-  return { added: added.filter((hold) => hold !== tappedHold), removed: [...removed, tappedHold] };
-}
 
-export function getRingSize({ size }: DetectedHold): number {
-  return Math.min(size * RING_MARGIN, 1);
+  const isOtherHold = (hold: DetectedHold): boolean => !includesCenter([tappedHold], hold);
+  if (added.includes(tappedHold)) return { added: added.filter(isOtherHold), removed };
+  if (restorableHolds.includes(tappedHold)) return { added, removed: removed.filter(isOtherHold) };
+  return { added, removed: [...removed, tappedHold] };
 }
 
 export function createSuggestedHolds(
