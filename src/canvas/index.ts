@@ -2,6 +2,7 @@
 export { GlyphIcon } from './components/GlyphIcon';
 export { HintStrip } from './components/HintStrip';
 export { LimbBadge } from './components/LimbBadge';
+export { ResetViewButton } from './components/ResetViewButton';
 export type { WallAccessibility } from './components/wallAccessibility';
 export { WallCanvas, type WallCanvasProps } from './components/WallCanvas';
 export { WallLayout } from './components/WallLayout';

@@ -69,6 +69,15 @@ test('reference points that are too close cannot be applied', async () => {
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 
+test('a reference point can be dragged by its number', async () => {
+  await alignNewPhoto(HOLDS[0], HOLDS[1]);
+
+  // 0.07 of the width is 27 screen points, which is beyond the snap distance.
+  await dragOnWall({ x: 0.43, y: 0.1 }, { x: 0.43, y: 0.3 });
+
+  expect((await applyAndLoadClimb()).holds[0]).toMatchObject(pointCloseTo(0.5, 0.3));
+});
+
 test('one undo brings back the old photo and the old positions', async () => {
   await alignNewPhoto({ x: 0.25, y: 0.3 }, { x: 0.25, y: 0.7 });
   await applyAndLoadClimb();

@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { flexDirection: 'row' },
   wall: { flex: 1, minHeight: 80 },
-  sideControls: { width: '42%', maxWidth: 380 },
+  // The minimum fits the widest row of controls: six touch targets with their gaps.
+  sideControls: { width: '42%', minWidth: 304, maxWidth: 380 },
   bottomControls: { flexShrink: 1 },
 });

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WallCanvas, type WallCanvasProps } from '@/canvas';
+import { ResetViewButton, WallCanvas, type WallCanvasProps } from '@/canvas';
 import { IconButton } from '@/components/ui';
 import type { WallTouch } from '@/domain/snapping';
-import { FIT_VIEWPORT } from '@/domain/viewport';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -15,7 +14,6 @@ export function EditorCanvas({
   children,
   ...canvasProps
 }: WallCanvasProps): ReactElement {
-  const { viewport } = canvasProps;
   const [areShapesHidden, setAreShapesHidden] = useState(false);
 
   // An edit must be visible, so a tap shows the annotations again.
@@ -38,14 +36,7 @@ export function EditorCanvas({
           label={areShapesHidden ? strings.wall.showMarks : strings.wall.hideMarks}
           onPress={() => setAreShapesHidden(!areShapesHidden)}
         />
-        {viewport.settledViewport.zoom > 1 && (
-          <IconButton
-            variant="overlay"
-            icon="contract-outline"
-            label={strings.wall.resetView}
-            onPress={() => viewport.animateViewport(FIT_VIEWPORT)}
-          />
-        )}
+        <ResetViewButton viewport={canvasProps.viewport} />
       </View>
       {children}
     </WallCanvas>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton, useIsLandscape } from '@/components/ui';
@@ -18,7 +18,17 @@ export function ToolBar({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View role="toolbar" style={isLandscape ? styles.rail : styles.row}>
-      {children}
+      {isLandscape ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.railTools}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
       <View style={[styles.history, isLandscape ? styles.railHistory : styles.rowHistory]}>
         <IconButton
           icon="arrow-undo-outline"
@@ -47,7 +57,8 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.border,
     },
     rail: { width: 97, padding: spacing.xs, borderLeftWidth: 1, borderColor: colors.border },
+    railTools: { flexGrow: 1 },
     history: { flexDirection: 'row', borderColor: colors.border },
     rowHistory: { borderLeftWidth: 1 },
-    railHistory: { marginTop: 'auto', borderTopWidth: 1 },
+    railHistory: { borderTopWidth: 1 },
   });

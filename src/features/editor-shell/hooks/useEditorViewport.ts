@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useViewport, type ViewportController } from '@/canvas';
@@ -8,9 +9,9 @@ import { useRuntime } from '@/store/hooks';
 export function useEditorViewport(canvas: ClimbCanvas): ViewportController {
   const { editorStore } = useRuntime();
   const viewport = useViewport(canvas, editorStore.getState().viewport);
-  useEffect(
-    () => editorStore.setState({ viewport: viewport.settledViewport }),
-    [editorStore, viewport.settledViewport],
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) editorStore.setState({ viewport: viewport.settledViewport });
+  }, [editorStore, isFocused, viewport.settledViewport]);
   return viewport;
 }

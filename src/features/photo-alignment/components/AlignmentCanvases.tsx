@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useViewport, WallCanvas } from '@/canvas';
-import { Text, useIsLandscape } from '@/components/ui';
+import { useViewport } from '@/canvas';
+import { useIsLandscape } from '@/components/ui';
 import type { Climb, ClimbCanvas, PhotoAlignment, Point } from '@/domain/types';
 import { strings } from '@/strings';
-import { radii, spacing, wallColors } from '@/theme';
+import { wallColors } from '@/theme';
 
+import { TitledCanvas } from './TitledCanvas';
 import { useReferenceDrag } from '../hooks/useReferenceDrag';
 import {
   buildPreviewShapes,
@@ -46,12 +47,12 @@ export function AlignmentCanvases({
     layout: { canvasSize: newSize },
   } = newViewport;
   const { drag: oldDrag, livePoints: fromPoints } = useReferenceDrag(
-    climb,
+    oldViewport,
     alignment.fromPoints,
     (points) => onMovePoints('fromPoints', points),
   );
   const { drag: newDrag, livePoints: toPoints } = useReferenceDrag(
-    newCanvas,
+    newViewport,
     alignment.toPoints,
     (points) => onMovePoints('toPoints', points),
   );
@@ -99,30 +100,22 @@ export function AlignmentCanvases({
   const { oldPhoto, newPhoto } = strings.photoAlignment;
   return (
     <View style={[styles.canvases, isLandscape && styles.row]}>
-      <WallCanvas
+      <TitledCanvas
+        title={oldPhoto}
         photoUri={climb.photoUri}
         viewport={oldViewport}
         staticShapes={oldStaticShapes}
         movingShapes={oldMovingShapes}
         drag={oldDrag}
-        accessibility={{ label: oldPhoto }}
-      >
-        <Text variant="caption" color="onHeader" style={styles.tag}>
-          {oldPhoto}
-        </Text>
-      </WallCanvas>
-      <WallCanvas
+      />
+      <TitledCanvas
+        title={newPhoto}
         photoUri={newCanvas.photoUri}
         viewport={newViewport}
         staticShapes={newStaticShapes}
         movingShapes={newMovingShapes}
         drag={newDrag}
-        accessibility={{ label: newPhoto }}
-      >
-        <Text variant="caption" color="onHeader" style={styles.tag}>
-          {newPhoto}
-        </Text>
-      </WallCanvas>
+      />
     </View>
   );
 }
@@ -130,14 +123,4 @@ export function AlignmentCanvases({
 const styles = StyleSheet.create({
   canvases: { flex: 1, gap: 2, backgroundColor: wallColors.hintStrip },
   row: { flexDirection: 'row' },
-  tag: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.sm,
-    backgroundColor: wallColors.overlay,
-    pointerEvents: 'none',
-  },
 });

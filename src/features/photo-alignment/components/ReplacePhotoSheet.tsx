@@ -27,6 +27,8 @@ export function ReplacePhotoSheet({ onClose }: { onClose: () => void }): ReactEl
   const { common, photoAlignment } = strings;
 
   const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(async (photo) => {
+    // Encoding takes seconds. If the editor was left meanwhile, another climb can be the open one.
+    if (!navigation.isFocused()) return;
     if (needsAlignment(climb)) navigation.navigate('PhotoAlignment', { photo });
     else await replacePhoto(photo, createInitialAlignment([]));
     onClose();

@@ -1,9 +1,10 @@
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { type DragController, useDrag } from '@/canvas';
-import { getCanvasSize, toNormalizedPoint } from '@/domain/geometry';
-import { toTouchTarget } from '@/domain/snapping';
-import type { ClimbCanvas, Point } from '@/domain/types';
+import { type DragController, useDrag, type ViewportController } from '@/canvas';
+import { toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
+import type { Point } from '@/domain/types';
+
+import { REFERENCE_POINT_EXTENT } from '../rules/previewShapes';
 
 interface ReferenceDrag {
   drag: DragController;
@@ -12,12 +13,14 @@ interface ReferenceDrag {
 }
 
 export function useReferenceDrag(
-  canvas: ClimbCanvas,
+  { layout: { canvasSize }, pixelsPerPoint }: ViewportController,
   points: Point[],
   onChange: (points: Point[]) => void,
 ): ReferenceDrag {
-  const canvasSize = getCanvasSize(canvas);
-  const handles = points.map((point) => toTouchTarget(canvas, point));
+  const handles = points.map((point) => ({
+    ...toPixelPoint(point, canvasSize),
+    radius: REFERENCE_POINT_EXTENT * pixelsPerPoint,
+  }));
   const drag = useDrag({
     handles,
     onDrop: (handleIndex, { point }) => onChange(points.toSpliced(handleIndex, 1, point)),

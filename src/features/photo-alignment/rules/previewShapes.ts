@@ -15,6 +15,8 @@ import { getLocalSimilarity, type Projection, projectPixelPoint } from './projec
 const DOT_RADIUS = 4;
 const REFERENCE_RING_RADIUS = 13;
 const NUMBER_RADIUS = 9;
+/** From a reference point to the far edge of its number. */
+export const REFERENCE_POINT_EXTENT = REFERENCE_RING_RADIUS + 2 * NUMBER_RADIUS;
 const CORNER_LENGTH = 22;
 
 const REFERENCE_COLORS = ['#FFD60A', '#5AC8FA', '#FF8AD8', '#8CF26B'];

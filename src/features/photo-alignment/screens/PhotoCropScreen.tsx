@@ -48,10 +48,10 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   }
 
   async function applyCrop(): Promise<void> {
-    await replacePhoto(
-      await stagePhoto(services, photoPath, photoCrop),
-      getCropAlignment(photoCrop),
-    );
+    const photo = await stagePhoto(services, photoPath, photoCrop);
+    // Encoding takes seconds, and leaving the screen meanwhile cancels the crop.
+    if (!navigation.isFocused()) return;
+    await replacePhoto(photo, getCropAlignment(photoCrop));
     navigation.popTo('WallEditor');
   }
 
