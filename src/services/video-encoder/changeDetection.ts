@@ -42,3 +42,15 @@ export function findChangedBlocks(pixels: Int32Array, previous: Int32Array, x: n
   });
   return blockMask;
 }
+
+/** True if every pixel of the macroblock at `x` in a row is the same. */
+export function isSolidColor(pixels: Int32Array, x: number): boolean {
+  const size = MACROBLOCK_SIZE;
+  const color = pixels[x];
+  for (let line = x; line < pixels.length; line += pixels.length / size) {
+    for (let index = line; index < line + size; index += 1) {
+      if (pixels[index] !== color) return false;
+    }
+  }
+  return true;
+}

@@ -1,5 +1,5 @@
-// DC intra prediction: ITU-T H.264, clause 8.3. The prediction is written into the plane, where a
-// predicted frame finds the previous picture, so both kinds of frame code their residual alike.
+// DC intra prediction: ITU-T H.264, clause 8.3. The prediction is written into the plane, over
+// the previous picture, so intra and inter macroblocks code their residual alike.
 
 import type { Plane } from './picture';
 

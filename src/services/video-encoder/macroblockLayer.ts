@@ -1,9 +1,8 @@
 // The syntax of one macroblock: ITU-T H.264, clause 7.3.5.
 
-import type { Point } from '@/domain/types';
-
 import { writeChromaDcBlock, writeResidualBlock } from './cavlc';
 import type { NalUnitWriter } from './NalUnitWriter';
+import type { SourceMacroblock } from './picture';
 import { CHROMA_PATTERNS, type ResidualCoder } from './residual';
 
 // Table 9-4 (a): coded_block_pattern by codeNum.
@@ -20,7 +19,7 @@ const INTER_PATTERNS = [
 function writeResidual(
   writer: NalUnitWriter,
   { luma, chroma }: ResidualCoder,
-  { x, y }: Point,
+  { x, y }: SourceMacroblock,
   codedBlockPattern: number,
 ): void {
   for (let index = 0; index < 16; index += 1) {
@@ -40,15 +39,17 @@ function writeResidual(
   }
 }
 
-/** Writes the macroblock at `pixelPoint`, whose levels are in `coder`. */
+/** Writes a macroblock whose levels are in `coder`. */
 export function writeMacroblock(
   writer: NalUnitWriter,
   coder: ResidualCoder,
-  pixelPoint: Point,
+  macroblock: SourceMacroblock,
   codedBlockPattern: number,
+  isKeyframe: boolean,
 ): void {
-  writer.writeUnsignedGolomb(0); // mb_type: I_NxN in an I slice, P_L0_16x16 in a P slice
-  if (coder.isIntra) {
+  // mb_type: 0 is I_NxN in an I slice. In a P slice, 0 is P_L0_16x16 and 5 is I_NxN.
+  writer.writeUnsignedGolomb(macroblock.isIntra && !isKeyframe ? 5 : 0);
+  if (macroblock.isIntra) {
     // The predicted mode is DC wherever the neighbours use DC or do not exist (clause 8.3.1.1).
     writer.writeBits(0xffff, 16); // prev_intra4x4_pred_mode_flag of each block
     writer.writeUnsignedGolomb(0); // intra_chroma_pred_mode: DC
@@ -56,9 +57,9 @@ export function writeMacroblock(
     writer.writeSignedGolomb(0); // mvd_l0, horizontal
     writer.writeSignedGolomb(0); // mvd_l0, vertical
   }
-  const patterns = coder.isIntra ? INTRA_PATTERNS : INTER_PATTERNS;
+  const patterns = macroblock.isIntra ? INTRA_PATTERNS : INTER_PATTERNS;
   writer.writeUnsignedGolomb(patterns.indexOf(codedBlockPattern));
   if (codedBlockPattern === 0) return;
   writer.writeSignedGolomb(0); // mb_qp_delta
-  writeResidual(writer, coder, pixelPoint, codedBlockPattern);
+  writeResidual(writer, coder, macroblock, codedBlockPattern);
 }

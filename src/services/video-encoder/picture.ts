@@ -38,6 +38,8 @@ export interface SourceMacroblock {
   pixels: Int32Array;
   /** Bit N is set if luma block N is to be coded. */
   blockMask: number;
+  /** True to predict it from its neighbours, false to predict it from the previous picture. */
+  isIntra: boolean;
 }
 
 function createPlane(width: number, height: number): Plane {

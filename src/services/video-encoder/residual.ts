@@ -42,7 +42,6 @@ interface ChromaComponent extends Component {
 
 /** The state of one slice. Its buffers hold the latest macroblock, so coding allocates nothing. */
 export interface ResidualCoder {
-  isIntra: boolean;
   luma: Component;
   chroma: ChromaComponent[];
 }
@@ -57,10 +56,9 @@ function createComponent(plane: Plane, qp: number, blockCount: number): Componen
   return { plane, quantizer: createQuantizer(qp), blocks };
 }
 
-export function createResidualCoder(picture: Picture, qp: number, isIntra: boolean): ResidualCoder {
+export function createResidualCoder(picture: Picture, qp: number): ResidualCoder {
   const [lumaPlane, ...chromaPlanes] = picture;
   return {
-    isIntra,
     luma: createComponent(lumaPlane, qp, 16),
     chroma: chromaPlanes.map((plane) => ({
       ...createComponent(plane, getChromaQp(qp), 4),
@@ -72,8 +70,8 @@ export function createResidualCoder(picture: Picture, qp: number, isIntra: boole
 
 /** Returns CodedBlockPatternLuma: a bit for each 8 × 8 quadrant that has a level. */
 function codeLuma(
-  { isIntra, luma: { plane, quantizer, blocks } }: ResidualCoder,
-  { x, y, pixels, blockMask }: SourceMacroblock,
+  { plane, quantizer, blocks }: Component,
+  { x, y, pixels, blockMask, isIntra }: SourceMacroblock,
 ): number {
   const { width } = plane;
   let pattern = 0;
@@ -101,8 +99,7 @@ function hasQuadrant(blockMask: number, quadrant: number): boolean {
 /** Codes the source samples in the component's blocks, and returns one of CHROMA_PATTERNS. */
 function codeChroma(
   { plane, quantizer, blocks, dcValues, dcLevelList }: ChromaComponent,
-  { x, y, blockMask }: SourceMacroblock,
-  isIntra: boolean,
+  { x, y, blockMask, isIntra }: SourceMacroblock,
 ): number {
   const { width } = plane;
   const origin = (y >> 1) * width + (x >> 1);
@@ -143,9 +140,6 @@ export function codeResidual(coder: ResidualCoder, macroblock: SourceMacroblock)
     const offset = x + (top * width + left) * 2;
     convertChromaBlocks(pixels, offset, width, values, red.blocks[quadrant].values);
   }
-  const chromaPattern = Math.max(
-    codeChroma(blue, macroblock, coder.isIntra),
-    codeChroma(red, macroblock, coder.isIntra),
-  );
-  return (chromaPattern << 4) | codeLuma(coder, macroblock);
+  const chromaPattern = Math.max(codeChroma(blue, macroblock), codeChroma(red, macroblock));
+  return (chromaPattern << 4) | codeLuma(coder.luma, macroblock);
 }

@@ -3,7 +3,7 @@
 import type { Size } from '@/domain/types';
 
 import type { VideoFrame } from '../VideoEncoder';
-import { findChangedBlocks, markDirtyMacroblocks } from './changeDetection';
+import { findChangedBlocks, isSolidColor, markDirtyMacroblocks } from './changeDetection';
 import { type SliceHeader, startSlice } from './headers';
 import { writeMacroblock } from './macroblockLayer';
 import { MACROBLOCK_SIZE, type Picture } from './picture';
@@ -31,11 +31,11 @@ export async function encodeSlice(
   header: SliceHeader,
   onRowEncoded: () => Promise<void>,
 ): Promise<Uint8Array> {
-  const isIntra = header.frameNumber === 0;
+  const isKeyframe = header.frameNumber === 0;
   const columnCount = size.width / MACROBLOCK_SIZE;
-  const dirtyRects = isIntra ? [{ x: 0, y: 0, ...size }] : frame.dirtyRects;
+  const dirtyRects = isKeyframe ? [{ x: 0, y: 0, ...size }] : frame.dirtyRects;
   const dirtyFlags = markDirtyMacroblocks(dirtyRects, size);
-  const coder = createResidualCoder(picture, header.qp, isIntra);
+  const coder = createResidualCoder(picture, header.qp);
   const writer = startSlice(header);
   for (const plane of picture) plane.levelCounts.fill(0);
 
@@ -49,15 +49,17 @@ export async function encodeSlice(
       const address = row * columnCount + column;
       if (dirtyFlags[address] === 0) continue;
       const x = column * MACROBLOCK_SIZE;
-      const blockMask = isIntra ? ALL_BLOCKS : findChangedBlocks(pixels, pixelRows[row], x);
-      if (blockMask === 0) continue;
-      const macroblock = { x, y, pixels, blockMask };
+      const changedBlocks = isKeyframe ? ALL_BLOCKS : findChangedBlocks(pixels, pixelRows[row], x);
+      if (changedBlocks === 0) continue;
+      // Predicting a solid area from the previous picture would leave a faint copy of what was there.
+      const isIntra = isKeyframe || isSolidColor(pixels, x);
+      const macroblock = { x, y, pixels, blockMask: isIntra ? ALL_BLOCKS : changedBlocks, isIntra };
       const codedBlockPattern = codeResidual(coder, macroblock);
-      if (!isIntra) {
-        if (codedBlockPattern === 0) continue;
+      if (!isKeyframe) {
+        if (codedBlockPattern === 0 && !isIntra) continue;
         writer.writeUnsignedGolomb(address - nextAddress); // mb_skip_run
       }
-      writeMacroblock(writer, coder, macroblock, codedBlockPattern);
+      writeMacroblock(writer, coder, macroblock, codedBlockPattern, isKeyframe);
       nextAddress = address + 1;
     }
     pixelRows[row] = pixels;

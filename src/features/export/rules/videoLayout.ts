@@ -2,7 +2,7 @@ import type { Rect, Size } from '@/domain/types';
 
 /** A move lasts one second, so this is also the frame count of a move. */
 export const FRAME_RATE = 24;
-export const MOTION_FRAME_COUNT = 12;
+export const MOTION_FRAME_COUNT = 11;
 
 /** In frame pixels. */
 export interface VideoLayout {
