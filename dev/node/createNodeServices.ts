@@ -27,8 +27,9 @@ function createMemoryStorage(): StateStorage {
 export async function createNodeServices(
   skia: SkiaApi,
   rootDirectory: string,
+  databaseBytes?: Uint8Array,
 ): Promise<AppServices> {
-  const database = await openNodeDatabase();
+  const database = await openNodeDatabase(databaseBytes);
   const drawing = createNodeDrawingContext(skia);
   const files = createNodeFileStore(rootDirectory);
   return {

@@ -18,7 +18,7 @@ export function createFakeAudioRecorder(files: FileStore): AudioRecorder {
     async recordAudio(_maxDurationMs, { signal, onProgress }) {
       onProgress(RECORDING_DURATION_MS);
       await waitForAbort(signal);
-      const path = `${CACHE_PREFIX}recorder/${randomUUID()}.m4a`;
+      const path = `${CACHE_PREFIX}Audio/${randomUUID()}.m4a`;
       await files.writeBytes(path, new Uint8Array(16));
       return { uri: files.getUri(path), extension: 'm4a', durationMs: RECORDING_DURATION_MS };
     },

@@ -5,14 +5,34 @@ import type { SqlExecutor, SqlValue } from '@/services/SqlExecutor';
 const sqlJsPromise = initializeSqlJs();
 
 export interface NodeDatabase extends SqlExecutor {
-  connection: Database;
+  /** The bytes of the database file, or undefined while a transaction is open. */
+  exportUnlessInTransaction(): Uint8Array | undefined;
+}
+
+// sql.js does not expose sqlite3_get_autocommit, but BEGIN fails inside a transaction.
+function isInTransaction(connection: Database): boolean {
+  try {
+    connection.exec('BEGIN; ROLLBACK');
+    return false;
+  } catch (error) {
+    if (String(error).includes('within a transaction')) return true;
+    throw error;
+  }
 }
 
 /** Real SQLite in memory, optionally starting from the bytes of a database file. */
 export async function openNodeDatabase(fileBytes?: Uint8Array): Promise<NodeDatabase> {
   const connection = new (await sqlJsPromise).Database(fileBytes);
   return {
-    connection,
+    isInTransaction: async () => isInTransaction(connection),
+
+    exportUnlessInTransaction() {
+      if (isInTransaction(connection)) return undefined;
+      const bytes = connection.export();
+      // export() reopens the connection, which resets its pragmas.
+      connection.exec('PRAGMA foreign_keys = ON');
+      return bytes;
+    },
 
     async executeScript(sql) {
       connection.exec(sql);
@@ -31,17 +51,6 @@ export async function openNodeDatabase(fileBytes?: Uint8Array): Promise<NodeData
         }
         return row as Row;
       });
-    },
-
-    // sql.js does not expose sqlite3_get_autocommit, but BEGIN fails inside a transaction.
-    async isInTransaction() {
-      try {
-        connection.exec('BEGIN; ROLLBACK');
-        return false;
-      } catch (error) {
-        if (String(error).includes('within a transaction')) return true;
-        throw error;
-      }
     },
   };
 }

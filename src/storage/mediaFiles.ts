@@ -7,6 +7,18 @@ export const CLIMBS_DIRECTORY = 'climbs';
 const THUMBNAILS_DIRECTORY = `${CACHE_PREFIX}thumbnails`;
 const STAGING_DIRECTORY = `${CACHE_PREFIX}staging`;
 
+/** Where Expo's modules write a result before the app moves it into its own directories. */
+const MODULE_OUTPUT_DIRECTORIES = [
+  'Audio',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'Print',
+  'VideoThumbnails',
+].map((name) => CACHE_PREFIX + name);
+/** Not emptied with the others, as it can hold the photo of an interrupted pick. */
+export const PICKER_OUTPUT_DIRECTORY = `${CACHE_PREFIX}ImagePicker`;
+
 type IdSource = Pick<AppServices, 'createId'>;
 
 export function createMediaDirectoryPath({ createId }: IdSource): string {
@@ -44,14 +56,16 @@ export async function removeMediaDirectory(
 }
 
 /**
- * Removes staged files and files that no row refers to. A file is written before its row, so
+ * Removes temporary files and files that no row refers to. A file is written before its row, so
  * this must finish before anything else writes.
  */
 export async function removeOrphanedFiles(
   files: FileStore,
   repository: ClimbRepository,
 ): Promise<void> {
-  await files.removePath(STAGING_DIRECTORY);
+  for (const path of [STAGING_DIRECTORY, ...MODULE_OUTPUT_DIRECTORIES]) {
+    await files.removePath(path);
+  }
   const referencedPaths = new Set(await repository.listFilePaths());
   for (const mediaDirectory of await files.listDirectory(CLIMBS_DIRECTORY)) {
     const paths = await files.listDirectory(mediaDirectory);

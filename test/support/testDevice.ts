@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -26,16 +26,24 @@ export function createJpeg(size: Size = PHOTO_SIZE, color = 'gray') {
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
-/** One phone: a real SQLite database and a real directory, which outlive an app restart. */
-export async function createTestDevice() {
+/**
+ * One phone: a real SQLite database and a real directory, which outlive an app restart. It starts
+ * empty, or as a copy of `source`.
+ */
+export async function createTestDevice(source?: {
+  rootDirectory: string;
+  databaseBytes: Uint8Array;
+}) {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-'));
   rootDirectories.push(rootDirectory);
-  const services = await createNodeServices(Skia, rootDirectory);
+  if (source) cpSync(source.rootDirectory, rootDirectory, { recursive: true });
+  const services = await createNodeServices(Skia, rootDirectory, source?.databaseBytes);
   const repository = createSqliteClimbRepository(
     await initializeDatabase(await services.openDatabase()),
   );
 
   return {
+    rootDirectory,
     services,
     repository,
 
@@ -56,11 +64,11 @@ export async function createTestDevice() {
     },
 
     /** Makes the camera and the library return a new temporary file with these bytes. */
-    setPickedMedia(bytes: Uint8Array, extension = 'jpg', durationMs: number | null = null) {
+    setPickedMedia(bytes: Uint8Array, extension = 'jpg') {
       services.mediaPicker.pickMedia = async () => {
-        const pickedPath = `cache/picker/${services.createId()}.${extension}`;
+        const pickedPath = `cache/ImagePicker/${services.createId()}.${extension}`;
         await services.files.writeBytes(pickedPath, bytes);
-        return { status: 'picked', uri: services.files.getUri(pickedPath), durationMs };
+        return { status: 'picked', uri: services.files.getUri(pickedPath) };
       };
     },
 

@@ -7,22 +7,9 @@ import {
   stageBytes,
   TASK_CONTEXT,
 } from '@test/support/betaFiles';
+import { interceptCalls } from '@test/support/interceptCalls';
 
 import { importClimb } from '../services/importClimb';
-
-/** Calls `onCall` before every method of `target` and of the file handles that it opens. */
-function interceptCalls(target, onCall) {
-  for (const [name, method] of Object.entries(target)) {
-    if (typeof method !== 'function' || name === 'getUri') continue;
-    target[name] = async (...parameters) => {
-      if (name === 'close') await method();
-      onCall(name, parameters[0]);
-      const result = await method(...parameters);
-      if (name.startsWith('openFor')) interceptCalls(result, onCall);
-      return result;
-    };
-  }
-}
 
 test('a failure at any file or database call up to the commit leaves the old climb whole', async () => {
   const device = await createRunningDevice();
@@ -33,9 +20,9 @@ test('a failure at any file or database call up to the commit leaves the old cli
 
   const failedCalls = [];
   let callsUntilFailure = Infinity;
-  function failWhenDue(name, firstParameter) {
+  function failWhenDue(invoke, name, [firstParameter]) {
     callsUntilFailure -= 1;
-    if (callsUntilFailure !== 0) return;
+    if (callsUntilFailure !== 0) return invoke();
     failedCalls.push(firstParameter === 'COMMIT' ? 'COMMIT' : name);
     throw new Error('Injected failure');
   }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { type PhotoPicker, useAsyncAction, usePhotoPicker } from '@/components/ui';
 import type { ClimbDetails, MediaSource } from '@/domain/types';
+import { PICKER_OUTPUT_DIRECTORY } from '@/storage/mediaFiles';
 import type { Photo } from '@/storage/photos';
 import { useServices, useToast } from '@/store/hooks';
 
@@ -22,7 +23,7 @@ export function useResumablePhotoPicker({
   onRestoreDetails,
   onPick,
 }: ResumablePhotoPickerOptions): PhotoPicker {
-  const { settingsStorage } = useServices();
+  const { files, settingsStorage } = useServices();
   const { reportError } = useToast();
   const { runAction } = useAsyncAction();
   const photoPicker = usePhotoPicker(onPick);
@@ -32,6 +33,7 @@ export function useResumablePhotoPicker({
     if (!draft) return;
     onRestoreDetails(draft.details);
     await photoPicker.resumePick(draft.source);
+    await files.removePath(PICKER_OUTPUT_DIRECTORY);
   });
   useEffect(() => {
     restoreDraft().catch(reportError);

@@ -1,0 +1,34 @@
+import { createFakePrinter } from '@dev/fakes/fakePrinter';
+import { createFakeVideoEncoder } from '@dev/fakes/fakeVideoEncoder';
+import { buildBeta, buildClimb } from '@test/support/builders';
+import { openClimb, pressControl } from '@test/support/renderApp';
+
+import { testFaults } from './testFaults';
+
+async function seed(device) {
+  device.services.printer = createFakePrinter(device.services);
+  device.services.videoEncoder = createFakeVideoEncoder(device.services.files);
+  await device.addPhotoClimb(buildClimb({ name: 'Roof', betas: [buildBeta()] }), {
+    width: 30,
+    height: 40,
+  });
+}
+
+testFaults('backing up', {
+  seed,
+  navigate: () => pressControl('Settings'),
+  buttons: [/^Back up all climbs/],
+});
+
+for (const formatName of ['PDF', 'Video', 'Card']) {
+  testFaults(`exporting a ${formatName}`, {
+    seed,
+    async navigate() {
+      await openClimb('Roof');
+      await pressControl('More actions for Beta 1');
+      await pressControl('Export');
+      await pressControl(formatName, 'radio');
+    },
+    buttons: [/^Export /, 'Save to device'],
+  });
+}

@@ -1,0 +1,104 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { screen } from '@testing-library/react-native';
+
+import { listAppFiles, loadClimbContent } from '@test/support/betaFiles';
+import { startApp } from '@test/support/renderApp';
+import { createTestDevice, type TestDevice } from '@test/support/testDevice';
+
+import { type Operation, runOperation, waitUntilIdle } from './runOperation';
+
+const TIMEOUT_MS = 900_000;
+const GENERATED_VALUE_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}|"[a-z]+-\d+"|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+
+/** `state` is every climb with its files' contents, without generated ids and timestamps. */
+async function restartAndInspect(device: TestDevice) {
+  await startApp(device);
+  await waitUntilIdle();
+  await screen.unmountAsync();
+
+  const summaries = await device.repository.listClimbs();
+  const climbs = await Promise.all(summaries.map(({ id }) => loadClimbContent(device, id)));
+  const referencedPaths = await device.repository.listFilePaths();
+  return {
+    state: JSON.stringify(climbs).replace(GENERATED_VALUE_PATTERN, ''),
+    orphanedFiles: listAppFiles(device).filter(
+      (path) => !referencedPaths.some((referencedPath) => path.includes(referencedPath)),
+    ),
+    externalFileCount: device.listFiles().length - listAppFiles(device).length,
+  };
+}
+
+/** Runs the operation with no fault, and copies what a crash before each call would leave. */
+async function recordCrashes(operation: Operation) {
+  const crashedDevices = [];
+  let committedBytes;
+  const { device, callNames } = await runOperation(
+    operation,
+    async (callIndex, { rootDirectory, services }) => {
+      const sql = await services.openDatabase();
+      committedBytes = sql.exportUnlessInTransaction() ?? committedBytes;
+      crashedDevices[callIndex] = await createTestDevice({
+        rootDirectory,
+        databaseBytes: committedBytes,
+      });
+    },
+  );
+  const before = await restartAndInspect(crashedDevices[0]);
+  const after = await restartAndInspect(device);
+  expect(after).not.toEqual(before);
+  return { callNames, crashedDevices, before, after };
+}
+
+function listProblems({ state, orphanedFiles }, { before, after }) {
+  const problems = orphanedFiles.map((path) => `orphaned ${path}`);
+  if (state !== before.state && state !== after.state) {
+    problems.push('neither the old state nor the new one');
+  }
+  return problems;
+}
+
+/** Defines the two fault tests of an operation that writes. */
+export function testFaults(operationName: string, operation: Operation) {
+  describe(operationName, () => {
+    let recording;
+
+    beforeAll(async () => {
+      recording = await recordCrashes(operation);
+    }, TIMEOUT_MS);
+
+    test(
+      'loses nothing to a crash at any database or file call',
+      async () => {
+        for (const [callIndex, callName] of recording.callNames.entries()) {
+          const problems = listProblems(
+            await restartAndInspect(recording.crashedDevices[callIndex]),
+            recording,
+          );
+
+          expect({ callIndex, callName, problems }).toEqual({ callIndex, callName, problems: [] });
+        }
+      },
+      TIMEOUT_MS,
+    );
+
+    test(
+      'loses nothing to a failure of any database or file call, and reports it',
+      async () => {
+        for (const [callIndex, callName] of recording.callNames.entries()) {
+          const { device, hasMessage } = await runOperation(operation, (index) => {
+            if (index === callIndex) throw new Error('Injected failure');
+          });
+
+          const result = await restartAndInspect(device);
+          const problems = listProblems(result, recording);
+          if (!hasMessage && !isDeepStrictEqual(result, recording.after)) {
+            problems.push('no message');
+          }
+          expect({ callIndex, callName, problems }).toEqual({ callIndex, callName, problems: [] });
+        }
+      },
+      TIMEOUT_MS,
+    );
+  });
+}
