@@ -56,7 +56,7 @@ async function openShareSheetWithVideo(reportedVideoSize) {
   return device;
 }
 
-test('1. a fresh install shows the empty state with Create and Import', async () => {
+test('acceptance 1: a fresh install shows the empty state with Create and Import', async () => {
   await startApp(await createTestDevice());
 
   expect(screen.getByRole('heading', { name: 'No climbs yet' })).toBeVisible();
@@ -64,7 +64,7 @@ test('1. a fresh install shows the empty state with Create and Import', async ()
   expect(screen.getByRole('button', { name: 'Import a .beta file' })).toBeVisible();
 });
 
-test('9. a shared climb imports on another device with everything but its attempts', async () => {
+test('acceptance 9: a shared climb imports on another device with everything but its attempts', async () => {
   const sender = await createTestDevice();
   const recipient = await createTestDevice();
   const { id } = await addFullClimb(sender, { name: 'Arête [V5]', skeletonScale: 1.25 });
@@ -85,7 +85,7 @@ test('9. a shared climb imports on another device with everything but its attemp
   expect(await loadClimbContent(recipient, id)).toEqual(expectedContent);
 });
 
-test('10. a renamed text file shows an error and adds no climb', async () => {
+test('acceptance 10: a renamed text file shows an error and adds no climb', async () => {
   const device = await createTestDevice();
   await startApp(device);
 
