@@ -19,6 +19,10 @@ export const TEXT_LIMITS = {
   attemptNote: 280,
 } as const;
 
+export const BYTES_PER_MEGABYTE = 2 ** 20;
+export const MAX_VIDEO_MEGABYTES = 200;
+export const MAX_VOICE_NOTE_MS = 120_000;
+
 export const SKELETON_SCALE_RANGE = { min: 0.5, max: 2 } as const;
 
 export class LimitError extends Error {

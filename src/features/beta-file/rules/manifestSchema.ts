@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LIMITS, SKELETON_SCALE_RANGE, TEXT_LIMITS } from '@/domain/limits';
+import { LIMITS, MAX_VOICE_NOTE_MS, SKELETON_SCALE_RANGE, TEXT_LIMITS } from '@/domain/limits';
 import { countCodePoints } from '@/domain/text';
 import {
   DISCIPLINES,
@@ -17,7 +17,6 @@ export const MANIFEST_NAME = 'manifest.json';
 export const MAX_MANIFEST_BYTES = 16 * 2 ** 20;
 
 const MAX_CANVAS_SIDE = 65_535;
-const MAX_VOICE_NOTE_MS = 120_000;
 
 // SQLite's bindings end a string at a NUL, and UTF-8 has no encoding for a lone surrogate.
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;

@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
 import type { Climb } from '@/domain/types';
 import type { FileReadHandle } from '@/services/FileStore';
 import type { Checkpoint } from '@/services/longTask';
@@ -11,7 +12,7 @@ import { parseManifest } from '../rules/parseManifest';
 import { readZipDirectory, type ZipEntry } from '../zip/readZipDirectory';
 import { readDataOffset, readZipEntry } from '../zip/readZipEntry';
 
-const MAX_MEDIA_BYTES = 200 * 2 ** 20;
+const MAX_MEDIA_BYTES = MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE;
 
 export interface ArchiveContent {
   /** Its file paths are the manifest's, and must never reach the FileStore. */

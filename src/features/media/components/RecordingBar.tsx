@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Text } from '@/components/ui';
+import { MAX_VOICE_NOTE_MS } from '@/domain/limits';
 import { strings } from '@/strings';
 import { formatDuration } from '@/strings/formatDuration';
 import { spacing } from '@/theme';
-
-import { MAX_VOICE_NOTE_MS } from '../rules/mediaLimits';
 
 interface RecordingBarProps {
   elapsedMs: number;

@@ -1,11 +1,11 @@
 import { type MediaPickerController, useMediaPicker } from '@/components/ui/useMediaPicker';
+import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
 import { createStagingPath } from '@/storage/mediaFiles';
 import { eraseBoxes, readVideoInfo } from '@/storage/videoMetadata';
 import { useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import { useAttachMedia } from './useAttachMedia';
-import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '../rules/mediaLimits';
 
 /** Picks a video, removes its location and attaches it to the open climb. */
 export function useVideoPicker(): MediaPickerController {

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { MAX_VOICE_NOTE_MS } from '@/domain/limits';
 import type { RecordedAudio } from '@/services/MediaServices';
 import { createStagingPath } from '@/storage/mediaFiles';
 import { useServices, useToast } from '@/store/hooks';
@@ -10,7 +11,9 @@ import { getErrorMessage } from '@/strings/getErrorMessage';
 
 import { useAttachMedia } from './useAttachMedia';
 import { useMicrophonePermission } from './useMicrophonePermission';
-import { MAX_VOICE_NOTE_MS, MIN_VOICE_NOTE_MS } from '../rules/mediaLimits';
+
+/** Android's recorder writes no valid file when it is stopped at once. */
+const MIN_VOICE_NOTE_MS = 300;
 
 interface VoiceNoteRecorder {
   isPermissionDenied: boolean;
