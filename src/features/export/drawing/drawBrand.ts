@@ -5,7 +5,7 @@ import type { Shape } from '@/canvas/shapes/types';
 import type { Rect } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 import { strings } from '@/strings';
-import { buildBrandMarkSvg } from '@/theme/brandMark';
+import { BRAND_MARK } from '@/theme/brandMark';
 import { lightColors, wallColors } from '@/theme/colors';
 
 // In the units of the mark, which is 100 × 100.
@@ -15,31 +15,24 @@ const STROKE_WIDTH = 9;
 const SCALE = 0.24;
 const MARGIN = 14;
 
-/** CanvasKit cannot draw SVG, so the mark's line and circles are read from its markup. */
-function buildMarkShapes(): Shape[] {
-  const markup = buildBrandMarkSvg();
-  const lines = [...markup.matchAll(/<path d="([^"]+)"/g)].map(([, pathData]): Shape => ({
+const MARK_SHAPES: Shape[] = [
+  {
     kind: 'path',
-    pathData,
+    pathData: BRAND_MARK.pathData,
     x: 0,
     y: 0,
     scale: 1,
     rotation: 0,
     stroke: wallColors.foreground,
     strokeWidth: STROKE_WIDTH,
-  }));
-  const circles = [...markup.matchAll(/cx="(\d+)" cy="(\d+)" r="(\d+)"/g)].map(
-    ([, x, y, radius]): Shape => ({
-      kind: 'circle',
-      x: Number(x),
-      y: Number(y),
-      radius: Number(radius),
-      stroke: lightColors.accent,
-      strokeWidth: STROKE_WIDTH,
-    }),
-  );
-  return [...lines, ...circles];
-}
+  },
+  ...BRAND_MARK.circles.map((circle): Shape => ({
+    kind: 'circle',
+    ...circle,
+    stroke: lightColors.accent,
+    strokeWidth: STROKE_WIDTH,
+  })),
+];
 
 /** A small badge with the app's mark and name, in the bottom right corner of `area`. */
 export function drawBrand(canvas: SkCanvas, drawing: DrawingContext, area: Rect): void {
@@ -49,7 +42,7 @@ export function drawBrand(canvas: SkCanvas, drawing: DrawingContext, area: Rect)
   canvas.translate(-BADGE.x - BADGE.width, -BADGE.y - BADGE.height);
   drawShapes(canvas, drawing, [
     { kind: 'rect', ...BADGE, fill: wallColors.outline, opacity: 0.75 },
-    ...buildMarkShapes(),
+    ...MARK_SHAPES,
     {
       kind: 'text',
       text: strings.common.appName,
