@@ -1,4 +1,4 @@
 import { runExpo } from './expoCli';
 
-runExpo(['export', 'dev', '--platform', 'web', '--no-minify']);
+runExpo(['export', '--platform', 'web', '--no-minify'], 'dev');
 console.log('Built the browser preview in dev/dist.');
