@@ -16,6 +16,7 @@ const MIME_TYPES = [
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-prebuild-'));
 let infoPlist;
+let mainActivity;
 let mainManifest;
 let releaseManifest;
 let libraryManifests;
@@ -60,6 +61,10 @@ before(async () => {
 
   runExpo(['prebuild', '--no-install'], projectDirectory);
   const sourceSetDirectory = path.join(projectDirectory, 'android/app/src');
+  mainActivity = readFileSync(
+    path.join(sourceSetDirectory, 'main/java/app/chalkline/MainActivity.kt'),
+    'utf8',
+  );
   mainManifest = await readManifest(path.join(sourceSetDirectory, 'main/AndroidManifest.xml'));
   releaseManifest = await readManifest(
     path.join(sourceSetDirectory, 'release/AndroidManifest.xml'),
@@ -106,6 +111,17 @@ for (const actionName of ['SEND', 'SEND_MULTIPLE']) {
     );
   });
 }
+
+test('Android discards a repeated launch intent before any library reads it', () => {
+  assert.match(mainActivity, /setIntent\(Intent\(Intent\.ACTION_MAIN\)\)[^}]*super\.onCreate/);
+});
+
+test('Android stores an intent that arrives while the app is starting', () => {
+  assert.match(
+    mainActivity,
+    /override fun onNewIntent\(intent: Intent\) {[^}]*setIntent\(intent\)/,
+  );
+});
 
 test('iOS has exactly these usage texts', () => {
   const usageTexts = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));

@@ -3,12 +3,10 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import type { IncomingFiles, SourceFile } from '../TransferServices';
 
-/** expo-sharing announces Android's SEND intent with this URL. */
-const SHARE_URL = 'chalkline://expo-sharing';
-
-function takeSourceFiles(url: string): SourceFile[] {
-  if (Platform.OS === 'ios') return url.startsWith('file:') ? [{ uri: url }] : [];
-  if (url !== SHARE_URL) return url.startsWith('content:') ? [{ uri: url }] : [];
+function takeSourceFiles(url: string | null): SourceFile[] {
+  if (Platform.OS === 'ios') return url?.startsWith('file:') ? [{ uri: url }] : [];
+  if (url?.startsWith('content:')) return [{ uri: url }];
+  // A SEND intent comes with expo-sharing's own URL, or with none if JavaScript had not started.
   const payloads = getSharedPayloads();
   clearSharedPayloads();
   return payloads.map(({ value }) => ({ uri: value }));
@@ -19,7 +17,7 @@ export function createDeviceIncomingFiles(): IncomingFiles {
   return {
     subscribe(listener) {
       function handleUrl(url: string | null): void {
-        const sourceFiles = url ? takeSourceFiles(url) : [];
+        const sourceFiles = takeSourceFiles(url);
         if (sourceFiles.length > 0) listener(sourceFiles);
       }
 
