@@ -22,7 +22,12 @@ export const deviceMediaPicker: MediaPicker = {
     const { requestPermission, launchPicker } = SOURCES[source];
     const permission = await requestPermission();
     if (!permission.granted) return { status: 'denied' };
-    return toPickResult(await launchPicker({ mediaTypes: kind === 'photo' ? 'images' : 'videos' }));
+    const result = await launchPicker({
+      mediaTypes: kind === 'photo' ? 'images' : 'videos',
+      // Without it, picking fails for a video that iOS has offloaded to iCloud Photos.
+      shouldDownloadFromNetwork: true,
+    });
+    return toPickResult(result);
   },
 };
 
