@@ -114,10 +114,12 @@ test('characters that SQLite cannot store become U+FFFD', () => {
   expect(readWithField('climb.location', 'a\0b\ud800c').location).toBe('a\ufffdb\ufffdc');
 });
 
-test('a timestamp with an offset is stored in UTC', () => {
-  const climb = readWithField('climb.updatedAt', '2026-05-01T12:00:00+02:00');
-
-  expect(climb.updatedAt).toBe('2026-05-01T10:00:00.000Z');
+test.each([
+  ['2026-05-01T12:00:00+02:00', '2026-05-01T10:00:00.000Z'],
+  ['2026-05-01T12:00:00.123456', '2026-05-01T12:00:00.123Z'],
+  ['2026-05-01', '2026-05-01T00:00:00.000Z'],
+])('the timestamp %s is stored as %s', (timestamp, expected) => {
+  expect(readWithField('climb.updatedAt', timestamp).updatedAt).toBe(expected);
 });
 
 test('a beta with no move rows gets one empty move', () => {

@@ -28,10 +28,17 @@ const fraction = z.number().min(0).max(1);
 const point = z.object({ x: fraction, y: fraction });
 const annotation = point.extend({ id, climbId: id });
 
-// The list sorts timestamps as text, so they have to be in UTC.
-const timestamp = z.iso
-  .datetime({ offset: true })
-  .transform((value) => (value.endsWith('Z') ? value : new Date(value).toISOString()))
+const offsetTime = z.iso.datetime({ offset: true });
+const localTime = z.iso.datetime({ local: true });
+
+// The list sorts timestamps as text, so they have to be in UTC. One with no zone counts as UTC.
+const timestamp = z
+  .union([
+    z.iso.datetime(),
+    offsetTime.transform((value) => new Date(value).toISOString()),
+    localTime.transform((value) => new Date(`${value}Z`).toISOString()),
+    z.iso.date().transform((value) => new Date(value).toISOString()),
+  ])
   .pipe(z.iso.datetime());
 
 function limitText(maxLength: number): z.ZodString {
