@@ -79,6 +79,18 @@ test('importing several files sums up what was added, skipped and refused', asyn
   expect(await screen.findByText('Slab')).toBeVisible();
 });
 
+test('cancelling an import of several files does not wait for a slow copy', async () => {
+  const device = await createTestDevice();
+  setPickedFiles(device, { 'first.beta': strToU8(''), 'second.beta': strToU8('') });
+  device.services.stageSourceFile = () => new Promise(() => undefined);
+  await startApp(device);
+  await pressControl('Import a .beta file');
+
+  await pressControl('Cancel');
+
+  expect(await screen.findByText('Stopped with 2 files to go.')).toBeVisible();
+});
+
 test('a backup that runs out of space says that it did not finish', async () => {
   const device = await createTestDevice();
   await device.repository.putClimb(buildClimb());

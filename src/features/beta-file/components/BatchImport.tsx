@@ -32,6 +32,12 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
   );
   useEffect(() => void startImport(), []);
 
+  // The summary does not wait for the native copy of the current file, which cannot be stopped.
+  function cancelTask(): void {
+    task.cancelTask();
+    setIsFinished(true);
+  }
+
   const text = strings.betaFile;
   const added = results.filter(({ status }) => status === 'added');
   const skipped = results.filter(({ status }) => status === 'skipped');
@@ -42,7 +48,10 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
   if (!isFinished) {
     return (
       <ScrollPage>
-        <TaskProgress label={text.importingFile(fileNumber, sourceFiles.length)} task={task} />
+        <TaskProgress
+          label={text.importingFile(fileNumber, sourceFiles.length)}
+          task={{ ...task, cancelTask }}
+        />
       </ScrollPage>
     );
   }
