@@ -21,8 +21,8 @@ export interface EncodedFrame {
 export interface H264Encoder {
   /** What a decoder shows for the latest frame. */
   picture: Picture;
-  /** `onRowEncoded` is awaited between rows of macroblocks, and may throw to stop. */
-  encodeFrame(frame: VideoFrame, onRowEncoded: () => Promise<void>): Promise<EncodedFrame>;
+  /** `onBatchEncoded` is awaited between batches of macroblocks, and may throw to stop. */
+  encodeFrame(frame: VideoFrame, onBatchEncoded: () => Promise<void>): Promise<EncodedFrame>;
 }
 
 export function createH264Encoder(size: Size): H264Encoder {
@@ -33,9 +33,9 @@ export function createH264Encoder(size: Size): H264Encoder {
   return {
     picture: reference.picture,
 
-    async encodeFrame(frame, onRowEncoded) {
+    async encodeFrame(frame, onBatchEncoded) {
       const encodeWithQp = (qp: number): Promise<Uint8Array> =>
-        encodeSlice(reference, frame, { frameNumber, keyframeCount, qp }, onRowEncoded);
+        encodeSlice(reference, frame, { frameNumber, keyframeCount, qp }, onBatchEncoded);
 
       if (frame.isSceneCut) frameNumber = 0;
       let qp = frameNumber === 0 ? KEYFRAME_QP : PREDICTED_FRAME_QP;

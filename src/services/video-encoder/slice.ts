@@ -10,6 +10,8 @@ import { MACROBLOCK_SIZE, type Picture } from './picture';
 import { codeResidual, createResidualCoder } from './residual';
 
 const ALL_BLOCKS = 0xffff;
+/** This many macroblocks of a keyframe take about 10 ms without a JIT. */
+const BATCH_SIZE = 16;
 
 /** What the encoder keeps of the previous frame. Encoding a slice updates it in place. */
 export interface ReferenceFrame {
@@ -24,12 +26,12 @@ function readMacroblockRow(frame: VideoFrame, y: number, width: number): Int32Ar
   return new Int32Array(bytes.buffer, bytes.byteOffset, width * MACROBLOCK_SIZE);
 }
 
-/** Returns the slice's NAL unit. `onRowEncoded` is awaited between rows of macroblocks. */
+/** Returns the slice's NAL unit. `onBatchEncoded` is awaited between batches of macroblocks. */
 export async function encodeSlice(
   { size, picture, pixelRows }: ReferenceFrame,
   frame: VideoFrame,
   header: SliceHeader,
-  onRowEncoded: () => Promise<void>,
+  onBatchEncoded: () => Promise<void>,
 ): Promise<Uint8Array> {
   const isKeyframe = header.frameNumber === 0;
   const columnCount = size.width / MACROBLOCK_SIZE;
@@ -42,34 +44,36 @@ export async function encodeSlice(
   /** The address after the latest macroblock that was written. */
   let nextAddress = 0;
 
-  function encodeRow(row: number): void {
+  function encodeMacroblock(row: number, column: number, pixels: Int32Array): void {
+    const address = row * columnCount + column;
+    const x = column * MACROBLOCK_SIZE;
     const y = row * MACROBLOCK_SIZE;
-    const pixels = readMacroblockRow(frame, y, size.width);
-    for (let column = 0; column < columnCount; column += 1) {
-      const address = row * columnCount + column;
-      if (dirtyFlags[address] === 0) continue;
-      const x = column * MACROBLOCK_SIZE;
-      const changedBlocks = isKeyframe ? ALL_BLOCKS : findChangedBlocks(pixels, pixelRows[row], x);
-      if (changedBlocks === 0) continue;
-      // Predicting a solid area from the previous picture would leave a faint copy of what was there.
-      const isIntra = isKeyframe || isSolidColor(pixels, x);
-      const macroblock = { x, y, pixels, blockMask: isIntra ? ALL_BLOCKS : changedBlocks, isIntra };
-      const codedBlockPattern = codeResidual(coder, macroblock);
-      if (!isKeyframe) {
-        if (codedBlockPattern === 0 && !isIntra) continue;
-        writer.writeUnsignedGolomb(address - nextAddress); // mb_skip_run
-      }
-      writeMacroblock(writer, coder, macroblock, codedBlockPattern, isKeyframe);
-      nextAddress = address + 1;
+    const changedBlocks = isKeyframe ? ALL_BLOCKS : findChangedBlocks(pixels, pixelRows[row], x);
+    if (changedBlocks === 0) return;
+    // Predicting a solid area from the previous picture would leave a faint copy of what was there.
+    const isIntra = isKeyframe || isSolidColor(pixels, x);
+    const macroblock = { x, y, pixels, blockMask: isIntra ? ALL_BLOCKS : changedBlocks, isIntra };
+    const codedBlockPattern = codeResidual(coder, macroblock);
+    if (!isKeyframe) {
+      if (codedBlockPattern === 0 && !isIntra) return;
+      writer.writeUnsignedGolomb(address - nextAddress); // mb_skip_run
     }
-    pixelRows[row] = pixels;
+    writeMacroblock(writer, coder, macroblock, codedBlockPattern, isKeyframe);
+    nextAddress = address + 1;
   }
 
+  let dirtyCount = 0;
   let dirtyAddress = dirtyFlags.indexOf(1);
   while (dirtyAddress !== -1) {
     const row = Math.floor(dirtyAddress / columnCount);
-    encodeRow(row);
-    await onRowEncoded();
+    const pixels = readMacroblockRow(frame, row * MACROBLOCK_SIZE, size.width);
+    for (let column = 0; column < columnCount; column += 1) {
+      if (dirtyFlags[row * columnCount + column] === 0) continue;
+      encodeMacroblock(row, column, pixels);
+      dirtyCount += 1;
+      if (dirtyCount % BATCH_SIZE === 0) await onBatchEncoded();
+    }
+    pixelRows[row] = pixels;
     dirtyAddress = dirtyFlags.indexOf(1, (row + 1) * columnCount);
   }
   const skippedCount = dirtyFlags.length - nextAddress;
