@@ -1,3 +1,4 @@
+import { readView } from '@/services/fileHandles';
 import type { FileReadHandle } from '@/services/FileStore';
 
 const HEADER_SIZE = 8;
@@ -16,16 +17,7 @@ export interface Box {
   endOffset: number;
 }
 
-export async function readView(
-  file: FileReadHandle,
-  offset: number,
-  length: number,
-): Promise<DataView> {
-  const bytes = await file.read(offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
-export function getFourCharacterCode(view: DataView, offset: number): string {
+function getFourCharacterCode(view: DataView, offset: number): string {
   return String.fromCharCode(...[0, 1, 2, 3].map((index) => view.getUint8(offset + index)));
 }
 
@@ -61,4 +53,24 @@ export async function listBoxes(file: FileReadHandle, parent?: Box): Promise<Box
     box = await readBox(file, box.endOffset, endOffset);
   }
   return boxes;
+}
+
+/** Follows `types` down from `parent`, or from the top level, taking the first match of each. */
+export async function findBox(
+  file: FileReadHandle,
+  [type, ...childTypes]: string[],
+  parent?: Box,
+): Promise<Box | undefined> {
+  const box = (await listBoxes(file, parent)).find((child) => child.type === type);
+  return box && childTypes.length > 0 ? findBox(file, childTypes, box) : box;
+}
+
+/** The code that starts `offset` bytes into the box's payload. Null if the box is too short. */
+export async function readFourCharacterCode(
+  file: FileReadHandle,
+  { payloadOffset, endOffset }: Box,
+  offset: number,
+): Promise<string | null> {
+  if (payloadOffset + offset + 4 > endOffset) return null;
+  return getFourCharacterCode(await readView(file, payloadOffset + offset, 4), 0);
 }

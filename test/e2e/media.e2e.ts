@@ -17,7 +17,8 @@ import { createWallDriver } from './support/touchWall';
 const PHOTO_SIZE = { width: 600, height: 800 };
 const HOLD = { x: 0.5, y: 0.4 };
 const VIDEO_ARGUMENTS =
-  '-v error -f lavfi -i testsrc=d=3:r=10 -pix_fmt yuv420p -metadata location=+48.4046+002.6921/';
+  '-v error -f lavfi -i testsrc=d=3:r=10 -f srt -i - -c:s mov_text -pix_fmt yuv420p -metadata location=+48.4046+002.6921/';
+const GPS_SUBTITLES = '1\n00:00:01,000 --> 00:00:02,000\nGPS 48.4046 2.6921\n';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-media-'));
 after(() => rmSync(outputDirectory, { recursive: true }));
@@ -37,7 +38,7 @@ async function openNewClimb(testContext) {
 for (const extension of ['mp4', 'mov']) {
   test(`an attached ${extension} video plays, and has lost its location`, async (testContext) => {
     const videoPath = path.join(outputDirectory, `send.${extension}`);
-    execFileSync('ffmpeg', [...VIDEO_ARGUMENTS.split(' '), videoPath]);
+    execFileSync('ffmpeg', [...VIDEO_ARGUMENTS.split(' '), videoPath], { input: GPS_SUBTITLES });
     assert.match(readTags(videoPath), /48\.4046/);
     const page = await openNewClimb(testContext);
 
@@ -55,6 +56,7 @@ for (const extension of ['mp4', 'mov']) {
     });
     writeFileSync(videoPath, Buffer.from(storedBytes));
     assert.doesNotMatch(readTags(videoPath), /48\.4046/);
+    assert.equal(Buffer.from(storedBytes).includes('48.4046'), false);
   });
 }
 

@@ -8,7 +8,7 @@ import { importClimb } from '@/features/beta-file/services/importClimb';
 import { readArchive } from '@/features/beta-file/services/readArchive';
 import { stageArchive } from '@/features/beta-file/services/stageArchive';
 import { planBetaFile, writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
-import { openBytes } from '@/features/beta-file/zip/fileHandles';
+import { openBytes } from '@/services/fileHandles';
 import { startRuntime } from '@/store/appRuntime';
 
 import { buildFullClimb } from './builders';

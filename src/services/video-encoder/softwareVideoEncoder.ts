@@ -1,5 +1,6 @@
 import type { StreamTargetChunk } from 'mediabunny';
 
+import { withFile } from '../fileHandles';
 import type { FileStore, FileWriteHandle } from '../FileStore';
 import { createCheckpoint, type TaskContext } from '../longTask';
 import type { VideoEncoder, VideoSource } from '../VideoEncoder';
@@ -67,13 +68,7 @@ async function writeMp4(
 /** Encodes H.264 in TypeScript. See docs/video-encoder.md. */
 export function createSoftwareVideoEncoder(files: FileStore): VideoEncoder {
   return {
-    async encodeVideo(source, path, task) {
-      const file = await files.openForWriting(path);
-      try {
-        await writeMp4(source, file, task);
-      } finally {
-        await file.close();
-      }
-    },
+    encodeVideo: (source, path, task) =>
+      withFile(files.openForWriting(path), (file) => writeMp4(source, file, task)),
   };
 }

@@ -1,10 +1,10 @@
 import type { AppServices } from '@/services/AppServices';
+import { withFile } from '@/services/fileHandles';
 import { assertSpaceAvailable, type Checkpoint } from '@/services/longTask';
 
 import type { ArchiveContent } from './readArchive';
 import { removeLocation } from './removeLocation';
 import type { RenamedFile } from '../rules/climbFiles';
-import { withFile } from '../zip/fileHandles';
 import { readZipEntry } from '../zip/readZipEntry';
 
 export interface StagedArchive extends ArchiveContent {

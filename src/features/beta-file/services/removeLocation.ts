@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/AppServices';
 import { MAX_PHOTO_SIDE } from '@/storage/photos';
-import { eraseBoxes, readVideoInfo } from '@/storage/videoMetadata';
+import { removeVideoLocation } from '@/storage/videoLocation';
 
 import type { ClimbFile } from '../rules/climbFiles';
 import { hasLocationMetadata } from '../rules/hasLocationMetadata';
@@ -11,8 +11,7 @@ export async function removeLocation(
   { kind, path }: ClimbFile,
 ): Promise<void> {
   if (kind === 'video') {
-    const videoInfo = await readVideoInfo(files, path);
-    if (videoInfo) await eraseBoxes(files, path, videoInfo.metadataBoxes);
+    await removeVideoLocation(files, path);
   } else if (kind === 'photo' && hasLocationMetadata(await files.readBytes(path))) {
     const { uri } = await imageProcessor.encodeJpeg(files.getUri(path), {
       maxSide: MAX_PHOTO_SIDE,

@@ -1,10 +1,10 @@
 import type { AppServices } from '@/services/AppServices';
+import { withFile } from '@/services/fileHandles';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/TransferServices';
 
 import type { StagedArchive } from './extractFiles';
 import { readArchive } from './readArchive';
-import { withFile } from '../zip/fileHandles';
 
 /** Copies the file into `stagingDirectory`, which the caller removes, and validates it. */
 export async function stageArchive(

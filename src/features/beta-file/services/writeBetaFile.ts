@@ -1,5 +1,6 @@
 import type { Climb } from '@/domain/types';
 import type { AppServices } from '@/services/AppServices';
+import { openBytes, withFile } from '@/services/fileHandles';
 import type { FileStore } from '@/services/FileStore';
 import { assertSpaceAvailable, createCheckpoint, type TaskContext } from '@/services/longTask';
 import { toFileName, writeOutputFile } from '@/storage/outputFiles';
@@ -7,7 +8,6 @@ import { toFileName, writeOutputFile } from '@/storage/outputFiles';
 import { getExtension, renameClimbFiles } from '../rules/climbFiles';
 import { MANIFEST_NAME, MAX_MANIFEST_BYTES } from '../rules/manifestSchema';
 import { serializeManifest } from '../rules/serializeManifest';
-import { openBytes, withFile } from '../zip/fileHandles';
 import { getZipSize, MAX_ZIP_BYTES, writeZip, type ZipSource } from '../zip/writeZip';
 
 export interface BetaFilePlan {

@@ -8,7 +8,7 @@ import {
   getUint64,
   hasRecord,
   LOCAL_HEADER,
-  readView,
+  readExactView,
   ZIP64_END_RECORD,
   ZIP64_LOCATOR,
 } from './zipRecords';
@@ -40,7 +40,7 @@ interface DirectoryLocation {
 }
 
 async function readZip64Location(file: FileReadHandle, offset: number): Promise<DirectoryLocation> {
-  const record = await readView(file, offset, ZIP64_END_RECORD.size);
+  const record = await readExactView(file, offset, ZIP64_END_RECORD.size);
   assertIntact(hasRecord(record, 0, ZIP64_END_RECORD));
   return {
     entryCount: getUint64(record, 32),
@@ -51,11 +51,11 @@ async function readZip64Location(file: FileReadHandle, offset: number): Promise<
 
 async function locateDirectory(file: FileReadHandle): Promise<DirectoryLocation> {
   const tailSize = Math.min(file.size, ZIP64_LOCATOR.size + END_RECORD.size + MAX_COMMENT_LENGTH);
-  const tail = await readView(file, file.size - tailSize, tailSize);
+  const tail = await readExactView(file, file.size - tailSize, tailSize);
   let endOffset = tailSize - END_RECORD.size;
   while (endOffset >= 0 && !hasRecord(tail, endOffset, END_RECORD)) endOffset -= 1;
   if (endOffset < 0) {
-    const head = await readView(file, 0, Math.min(file.size, LOCAL_HEADER.size));
+    const head = await readExactView(file, 0, Math.min(file.size, LOCAL_HEADER.size));
     throw new BetaFileError({ code: hasRecord(head, 0, LOCAL_HEADER) ? 'truncated' : 'notZip' });
   }
 
@@ -121,7 +121,7 @@ function parseEntry(directory: DataView, offset: number): { entry: ZipEntry; nex
 export async function readZipDirectory(file: FileReadHandle): Promise<ZipEntry[]> {
   const location = await locateDirectory(file);
   assertIntact(location.size <= MAX_DIRECTORY_BYTES);
-  const directory = await readView(file, location.offset, location.size);
+  const directory = await readExactView(file, location.offset, location.size);
 
   const entries: ZipEntry[] = [];
   let offset = 0;

@@ -1,9 +1,9 @@
 import { Zip, type ZipInputFile } from 'fflate';
 
+import { withFile } from '@/services/fileHandles';
 import type { FileReadHandle, FileWriteHandle } from '@/services/FileStore';
 import type { Checkpoint } from '@/services/longTask';
 
-import { withFile } from './fileHandles';
 import { STORED_CHUNK_BYTES, STORED_METHOD } from './readZipEntry';
 import { updateCrc } from './updateCrc';
 import { CENTRAL_HEADER, DATA_DESCRIPTOR, END_RECORD, LOCAL_HEADER } from './zipRecords';

@@ -1,3 +1,4 @@
+import { readView } from '@/services/fileHandles';
 import type { FileReadHandle } from '@/services/FileStore';
 
 import { BetaFileError } from '../rules/BetaFileError';
@@ -31,14 +32,13 @@ export function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-export async function readView(
+export async function readExactView(
   file: FileReadHandle,
   offset: number,
   length: number,
 ): Promise<DataView> {
   assertIntact(offset + length <= file.size);
-  const bytes = await file.read(offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  return readView(file, offset, length);
 }
 
 export function decodeName(view: DataView, offset: number, length: number): string {

@@ -1,7 +1,8 @@
 import { type MediaPickerController, useMediaPicker } from '@/components/ui/useMediaPicker';
 import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
 import { createStagingPath } from '@/storage/mediaFiles';
-import { eraseBoxes, readVideoInfo } from '@/storage/videoMetadata';
+import { removeVideoLocation } from '@/storage/videoLocation';
+import { readVideoInfo } from '@/storage/videoMetadata';
 import { useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 
@@ -23,9 +24,8 @@ export function useVideoPicker(): MediaPickerController {
     const videoInfo = await readVideoInfo(files, path);
     if (!videoInfo) return showToast(strings.media.videoUnreadable, 'error');
 
-    const { extension, durationMs, metadataBoxes } = videoInfo;
-    await eraseBoxes(files, path, metadataBoxes);
-    await attachFile({ kind: 'video', uri: files.getUri(path), extension, durationMs });
+    await removeVideoLocation(files, path);
+    await attachFile({ kind: 'video', uri: files.getUri(path), ...videoInfo });
   }
 
   return useMediaPicker('video', async (pickedUri) => {

@@ -1,4 +1,4 @@
-import type { FileReadHandle, FileWriteHandle } from '@/services/FileStore';
+import type { FileReadHandle, FileWriteHandle } from './FileStore';
 
 /** Runs `task` on the file and closes it, whatever the outcome. */
 export async function withFile<Handle extends FileReadHandle | FileWriteHandle, Result>(
@@ -19,4 +19,14 @@ export async function openBytes(bytes: Uint8Array): Promise<FileReadHandle> {
     read: async (offset, length) => bytes.subarray(offset, offset + length),
     close: async () => undefined,
   };
+}
+
+/** The view is shorter than `length` only at the end of the file. */
+export async function readView(
+  file: FileReadHandle,
+  offset: number,
+  length: number,
+): Promise<DataView> {
+  const bytes = await file.read(offset, length);
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
