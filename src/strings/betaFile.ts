@@ -34,6 +34,8 @@ export const betaFile = {
   batchStopped: (count: number): string => `Stopped with ${formatCount(count, 'file')} to go.`,
   skippedHint: 'To replace a climb or keep both, import its file on its own.',
   results: { added: 'Added', skipped: 'Skipped: you already have it' },
+  addedIncomplete: (count: number): string =>
+    `Added, with ${formatCount(count, 'media item')} missing from the file`,
   unnamedFile: 'Unnamed file',
 
   shareTitle: 'Share climb',

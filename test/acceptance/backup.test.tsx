@@ -79,6 +79,20 @@ test('importing several files sums up what was added, skipped and refused', asyn
   expect(await screen.findByText('Slab')).toBeVisible();
 });
 
+test('importing several files says which climb lacks media', async () => {
+  const device = await createTestDevice();
+  const video = buildMediaItem({ ownerType: 'climb', ownerId: 'roof', kind: 'video' });
+  setPickedFiles(device, {
+    'roof.beta': await exportClimb(device, buildClimb({ id: 'roof', media: [video] })),
+    'slab.beta': await exportClimb(device, buildClimb()),
+  });
+  await startApp(device);
+
+  await pressControl('Import a .beta file');
+
+  expect(await screen.findByText('Added, with 1 media item missing from the file')).toBeVisible();
+});
+
 test('cancelling an import of several files does not wait for a slow copy', async () => {
   const device = await createTestDevice();
   setPickedFiles(device, { 'first.beta': strToU8(''), 'second.beta': strToU8('') });

@@ -15,6 +15,12 @@ const ICONS = {
 } as const;
 
 function describeResult(result: ImportResult): { name: string; outcome: string } {
+  if (result.status === 'added' && result.missingFileCount > 0) {
+    return {
+      name: result.climbName,
+      outcome: strings.betaFile.addedIncomplete(result.missingFileCount),
+    };
+  }
   if (result.status !== 'refused') {
     return { name: result.climbName, outcome: strings.betaFile.results[result.status] };
   }

@@ -6,9 +6,11 @@ import type { AppRuntime } from '@/store/appRuntime';
 import { importClimb } from './importClimb';
 import { runSteps } from './runSteps';
 import { stageArchive } from './stageArchive';
+import { listClimbFiles } from '../rules/climbFiles';
 
 export type ImportResult =
-  | { status: 'added' | 'skipped'; climbId: string; climbName: string }
+  | { status: 'added'; climbId: string; climbName: string; missingFileCount: number }
+  | { status: 'skipped'; climbId: string; climbName: string }
   | { status: 'refused'; sourceFile: SourceFile; error: unknown };
 
 /** Imports a file with no preview. A climb that is already stored is skipped. */
@@ -24,7 +26,8 @@ export async function importFile(
     const { id: climbId, name: climbName } = archive.climb;
     if (await repository.loadClimb(climbId)) return { status: 'skipped', climbId, climbName };
     await importClimb(runtime, archive, 'duplicate', context);
-    return { status: 'added', climbId, climbName };
+    const missingFileCount = listClimbFiles(archive.climb).length - archive.mediaEntries.size;
+    return { status: 'added', climbId, climbName, missingFileCount };
   } catch (error) {
     if (error instanceof TaskCancelledError) throw error;
     return { status: 'refused', sourceFile, error };
