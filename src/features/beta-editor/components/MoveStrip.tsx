@@ -54,10 +54,11 @@ export function MoveStrip({
     [moveCount, stripWidth],
   );
   // A new last move can only be scrolled to once the content has grown, hence `contentWidth`.
-  useEffect(
-    () => scrollTo((selectedIndex + 0.5) * STRIP_ITEM_WIDTH - stripWidth / 2, true),
-    [scrollTo, selectedIndex, stripWidth, contentWidth],
-  );
+  useEffect(() => {
+    const offset = (selectedIndex + 0.5) * STRIP_ITEM_WIDTH - stripWidth / 2;
+    // Animating a long scroll would render every move on the way.
+    scrollTo(offset, Math.abs(offset - scrollOffset.get()) <= stripWidth);
+  }, [scrollTo, scrollOffset, selectedIndex, stripWidth, contentWidth]);
 
   const { draggedIndex, dragDistance, draggedX, startDrag, endDrag } = useStripReorder({
     moveCount,

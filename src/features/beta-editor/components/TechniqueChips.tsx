@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, useIsLandscape } from '@/components/ui';
@@ -23,7 +23,7 @@ export const TechniqueChips = memo(function TechniqueChips({
   const scrollRef = useRef<ScrollView>(null);
   const chipOffsetsRef = useRef(new Map<Technique, Point>());
 
-  useEffect(() => {
+  const scrollToSelectedChip = useCallback(() => {
     const offset = selectedTechnique && chipOffsetsRef.current.get(selectedTechnique);
     if (offset) {
       scrollRef.current?.scrollTo(
@@ -31,6 +31,12 @@ export const TechniqueChips = memo(function TechniqueChips({
       );
     }
   }, [selectedTechnique, isLandscape]);
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
+
+  function handleChipLayout(technique: Technique, offset: Point): void {
+    chipOffsetsRef.current.set(technique, offset);
+    if (technique === selectedTechnique) scrollToSelectedChip();
+  }
 
   return (
     <ScrollView
@@ -47,9 +53,7 @@ export const TechniqueChips = memo(function TechniqueChips({
         return (
           <View
             key={technique}
-            onLayout={({ nativeEvent }) =>
-              chipOffsetsRef.current.set(technique, nativeEvent.layout)
-            }
+            onLayout={({ nativeEvent }) => handleChipLayout(technique, nativeEvent.layout)}
           >
             <Chip
               role="checkbox"
