@@ -46,6 +46,19 @@ describe('colour', () => {
     );
   });
 
+  test('a tap in a dull pocket samples the vivid hold around it', () => {
+    const lime = [110, 170, 40];
+    const tap = { x: 100, y: 100 };
+    const pocketImage = createWallImage([
+      [100, 100, 24, lime],
+      [100, 100, 9, [90, 95, 40]],
+    ]);
+
+    expect(sampleHoldColor(pocketImage, tap)).toEqual(
+      sampleHoldColor(createWallImage([[100, 100, 24, lime]]), tap),
+    );
+  });
+
   test('red in shade is close to red', () => {
     expect(createMeasure(RED)(convertToOklab(120, 15, 22))).toBeLessThan(0.5);
   });

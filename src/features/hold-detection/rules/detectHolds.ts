@@ -22,8 +22,8 @@ const TAP_MARGIN = 6;
 // `edgeAllowance` over a region's diameter is added to `maxDistance`, since the colour of a small
 // hold is mixed with the wall's. Shadows, bolt holes and chalk are black or white too, so those
 // colours need stricter limits.
-const CHROMATIC_LIMITS = { minArea: 20, maxDistance: 0.55, edgeAllowance: 1, maxClutter: 1 };
-const NEUTRAL_LIMITS = { minArea: 45, maxDistance: 0.4, edgeAllowance: 0, maxClutter: 0.6 };
+const CHROMATIC_LIMITS = { minArea: 20, maxDistance: 0.55, edgeAllowance: 1, maxWallVariation: 1 };
+const NEUTRAL_LIMITS = { minArea: 45, maxDistance: 0.4, edgeAllowance: 0, maxWallVariation: 0.6 };
 
 export type DetectedHold = Pick<Hold, 'x' | 'y' | 'size'>;
 
@@ -43,7 +43,7 @@ export function detectHolds(image: IndexedImage, tap: Point, tolerance = 1): Det
   const tapColor = sampleHoldColor(image, pixelTap);
   if (!tapColor || isNaturalRock(image)) return [];
 
-  const { minArea, maxDistance, edgeAllowance, maxClutter } =
+  const { minArea, maxDistance, edgeAllowance, maxWallVariation } =
     tapColor.family === 'chromatic' ? CHROMATIC_LIMITS : NEUTRAL_LIMITS;
   const regions = findRegions(image, tapColor, minArea);
   const [tappedRegion] = regions
@@ -58,7 +58,7 @@ export function detectHolds(image: IndexedImage, tap: Point, tolerance = 1): Det
       ({ color, area }) =>
         getDistance(color) <= tolerance * (maxDistance + edgeAllowance / Math.sqrt(area)),
     )
-    .filter((region) => contrastsWithWall(region, maxClutter));
+    .filter((region) => contrastsWithWall(region, maxWallVariation));
   return removeFragmentsAndTags(matches)
     .flatMap(splitComponent)
     .map((circle) => ({ ...toNormalizedPoint(circle, image), size: circle.radius / image.width }));

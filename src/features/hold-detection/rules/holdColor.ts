@@ -1,7 +1,7 @@
 import type { Point } from '@/domain/types';
 
 import { type IndexedImage, sampleEllipse } from './indexedImage';
-import { getColorDifference, getMedianColor, type Oklab } from './oklab';
+import { getChroma, getColorDifference, getMedianColor, type Oklab } from './oklab';
 
 // In pixels.
 const TAP_RADIUS = 8;
@@ -10,6 +10,8 @@ const WALL_RADII = [40, 60, 80];
 
 /** The share of the pixels under the finger that is taken to be bare hold. */
 const HOLD_PIXEL_SHARE = 0.5;
+/** With less of the wide disc's chroma than this, the narrow disc is not on bare hold. */
+const MIN_CHROMA_RATIO = 0.75;
 
 // With less contrast than both of these, the tap is on bare wall or the photo is too dark.
 const MIN_COLOR_CONTRAST = 0.05;
@@ -60,9 +62,12 @@ export function sampleHoldColor(image: IndexedImage, tap: Point): HoldColor | nu
   const wallColor = getMedianColor(
     WALL_RADII.flatMap((radius) => sampleEllipse(image, tap, radius, radius, 32)),
   );
-  const samples = [TAP_RADIUS, WIDE_TAP_RADIUS].map((radius) =>
+  const [narrow, wide] = [TAP_RADIUS, WIDE_TAP_RADIUS].map((radius) =>
     sampleDisc(image, tap, radius, wallColor),
   );
   // The middle of a coloured hold is often a bolt, a pocket or chalk.
-  return samples.find((sample) => sample?.family === 'chromatic') ?? samples[0];
+  if (wide?.family !== 'chromatic') return narrow;
+  const isNarrowReliable =
+    narrow?.family === 'chromatic' && getChroma(narrow) >= MIN_CHROMA_RATIO * getChroma(wide);
+  return isNarrowReliable ? narrow : wide;
 }

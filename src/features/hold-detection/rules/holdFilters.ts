@@ -36,13 +36,13 @@ export function hasHoldShape({ area, bounds }: Component): boolean {
   return area <= MAX_AREA && area >= MIN_COMPACTNESS * Math.max(bounds.width, bounds.height) ** 2;
 }
 
-/** `maxClutter` limits how much the surrounding wall varies, as a share of the contrast. */
+/** `maxWallVariation` limits how much the surrounding wall varies, as a share of the contrast. */
 export function contrastsWithWall(
   { color, wallColor, wallVariation }: Region,
-  maxClutter: number,
+  maxWallVariation: number,
 ): boolean {
   const contrast = getColorDifference(color, wallColor);
-  return contrast >= MIN_CONTRAST && wallVariation <= maxClutter * contrast;
+  return contrast >= MIN_CONTRAST && wallVariation <= maxWallVariation * contrast;
 }
 
 /** Chalk and glare break a hold's colour into patches. */

@@ -1,7 +1,7 @@
 import { type Circle, type Component, findComponents, type Mask } from './components';
 
-/** Two holds touch if the waist between them is narrower than this share of the thinner one. */
-const WAIST_RATIO = 0.55;
+/** Two holds touch if their junction is narrower than this share of the thinner one. */
+const MAX_JUNCTION_RATIO = 0.55;
 /** In pixels. Anything thinner is a bulge in a ragged outline, not a hold. */
 const MIN_PART_RADIUS = 3;
 /** As shares of the radius of the thickest part. */
@@ -63,7 +63,7 @@ function findParts({ width, height }: Mask, distances: Uint16Array, erosion: num
   for (let offset = 0; offset < distances.length; offset += 1) {
     if (distances[offset] > erosion) bits[offset] = 1;
   }
-  const minThickness = Math.max(erosion / WAIST_RATIO, 3 * MIN_PART_RADIUS);
+  const minThickness = Math.max(erosion / MAX_JUNCTION_RATIO, 3 * MIN_PART_RADIUS);
   return findComponents({ width, height, bits }, 1)
     .filter((core) => getMaxValue(distances, width, core) >= minThickness)
     .map((core) => ({ ...core.center, radius: getRadius(core) + erosion / 3 }));

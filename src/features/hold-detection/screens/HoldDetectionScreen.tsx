@@ -24,14 +24,18 @@ import {
   toggleSuggestion,
 } from '../rules/suggestions';
 
+/** In screen points. A smaller ring is too short for its dashes and hides its hold. */
+const MIN_RING_RADIUS = 6.5;
+
 function buildSuggestionRing(
   canvas: ClimbCanvas,
   suggestion: DetectedHold,
   pixelsPerPoint: number,
 ): Shape[] {
   const circle = toTouchTarget(canvas, { ...suggestion, size: getRingSize(suggestion) });
+  const radius = Math.max(circle.radius, MIN_RING_RADIUS * pixelsPerPoint);
   return strokeWithOutline(
-    { kind: 'circle', ...circle, dashLength: 5 * pixelsPerPoint },
+    { kind: 'circle', ...circle, radius, dashLength: 5 * pixelsPerPoint },
     wallColors.highlight,
     2,
     pixelsPerPoint,
