@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClimb, buildHold } from '@test/support/builders';
 import { pointCloseTo } from '@test/support/matchers';
@@ -105,4 +105,26 @@ test('a crop and a rotation keep the holds on the rock', async () => {
     photoHeight: 200,
     holds: [pointCloseTo(0.9, 0), pointCloseTo(0.1, 0), pointCloseTo(0.5, 0.8)],
   });
+});
+
+test('leaving the screen while a crop is encoded keeps the photo', async () => {
+  await pressControl('Crop and rotate');
+  await layOutWall();
+  await dragOnWall({ x: 0, y: 0 }, { x: 0.5, y: 0 });
+  let finishEncoding;
+  const encoding = new Promise((resolve) => (finishEncoding = resolve));
+  const { files, imageProcessor } = device.services;
+  const encodedImage = await imageProcessor.encodeJpeg(files.getUri(originalClimb.photoUri), {
+    maxSide: 200,
+  });
+  jest.spyOn(imageProcessor, 'encodeJpeg').mockReturnValueOnce(encoding);
+  // pressControl would wait for the encoding.
+  fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+
+  await pressControl('Back');
+  finishEncoding(encodedImage);
+  await waitFor(() => expect(device.listFiles().map(files.getUri)).not.toContain(encodedImage.uri));
+  await pressControl('Back');
+
+  expect((await device.loadLatestClimb()).photoUri).toBe(originalClimb.photoUri);
 });
