@@ -1,5 +1,5 @@
 export const betaEditor = {
-  tools: { move: 'Edit move', note: 'Note', clip: 'Clip', figure: 'Figure', play: 'Play' },
+  tools: { move: 'Edit move', note: 'Note', clip: 'Clip', skeleton: 'Figure', play: 'Play' },
   hints: {
     closePanel: 'Tap the wall when you are done.',
     clip: (moveNumber: number): string => `Tap the piece that you clip in move ${moveNumber}.`,
@@ -31,6 +31,6 @@ export const betaEditor = {
   deleteMove: 'Delete move',
   moveNote: 'Move note',
   moveNotePlaceholder: 'Hips in, then go again',
-  showFigure: 'Show figure',
-  figureSize: 'Size',
+  showSkeleton: 'Show figure',
+  skeletonSize: 'Size',
 };

@@ -1,8 +1,8 @@
 export const wall = {
   canvas: 'Wall',
   resetView: 'Reset view',
-  hideMarks: 'Hide marks',
-  showMarks: 'Show marks',
+  hideAnnotations: 'Hide marks',
+  showAnnotations: 'Show marks',
   photoMissing: 'The wall photo is missing',
   undo: 'Undo',
   redo: 'Redo',

@@ -48,7 +48,11 @@ export function BetaTools({
           onPress={() => toggleTool('clip')}
         />
       )}
-      <ToolButton icon="body-outline" label={tools.figure} onPress={() => toggleTool('skeleton')} />
+      <ToolButton
+        icon="body-outline"
+        label={tools.skeleton}
+        onPress={() => toggleTool('skeleton')}
+      />
       <ToolButton
         isAccented
         icon="play"

@@ -22,17 +22,17 @@ export function SkeletonPanel({
   }
 
   return (
-    <EditorPanel title={strings.betaEditor.tools.figure} onClose={onClose}>
+    <EditorPanel title={strings.betaEditor.tools.skeleton} onClose={onClose}>
       <Chip
         role="checkbox"
         icon={isVisible ? 'checkmark' : undefined}
-        label={strings.betaEditor.showFigure}
+        label={strings.betaEditor.showSkeleton}
         isSelected={isVisible}
         onPress={() => setIsVisible(!isVisible)}
       />
       {isVisible && (
         <Slider
-          label={strings.betaEditor.figureSize}
+          label={strings.betaEditor.skeletonSize}
           {...SKELETON_SCALE_RANGE}
           value={scale}
           onChange={setScale}

@@ -33,7 +33,7 @@ export function EditorCanvas({
         <IconButton
           variant="overlay"
           icon={areShapesHidden ? 'eye-off' : 'eye-outline'}
-          label={areShapesHidden ? strings.wall.showMarks : strings.wall.hideMarks}
+          label={areShapesHidden ? strings.wall.showAnnotations : strings.wall.hideAnnotations}
           onPress={() => setAreShapesHidden(!areShapesHidden)}
         />
         <ResetViewButton viewport={canvasProps.viewport} />
