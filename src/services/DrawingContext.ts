@@ -1,4 +1,10 @@
-import type { SkData, SkFont, Skia, SkTypefaceFontProvider } from '@shopify/react-native-skia';
+import type {
+  SkData,
+  SkFont,
+  Skia,
+  SkParagraphBuilder,
+  SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
 
 export type SkiaApi = typeof Skia;
 
@@ -12,6 +18,8 @@ export interface DrawingContext {
   skia: SkiaApi;
   font: SkFont;
   fontProvider: SkTypefaceFontProvider;
+  /** Shared, on the JS thread only: each native builder counts as 1 MB until it is collected. */
+  paragraphBuilder: SkParagraphBuilder;
 }
 
 export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingContext {
@@ -19,5 +27,10 @@ export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingCo
   if (!typeface) throw new Error('fontData is not a font that FreeType can read');
   const fontProvider = skia.TypefaceFontProvider.Make();
   fontProvider.registerFont(typeface, DRAWING_FONT_FAMILY);
-  return { skia, font: skia.Font(typeface, REFERENCE_FONT_SIZE), fontProvider };
+  return {
+    skia,
+    font: skia.Font(typeface, REFERENCE_FONT_SIZE),
+    fontProvider,
+    paragraphBuilder: skia.ParagraphBuilder.Make({}, fontProvider),
+  };
 }

@@ -37,7 +37,7 @@ export const settings = {
   version: (version: string): string => `Version ${version}`,
   privacyStatement: [
     'Your climbs stay on this phone. Chalkline has no account, makes no network requests, and collects no data about you.',
-    'Something leaves the phone only when you share or save it. Photos and videos never carry where they were taken.',
+    'Something leaves the phone only when you share or save it. Chalkline removes the location from the photos and videos you add.',
     'Android’s cloud backup is off for Chalkline. An iPhone’s own backup includes your climbs if you have it turned on.',
   ],
 };

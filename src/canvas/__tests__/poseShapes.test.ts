@@ -104,7 +104,8 @@ describe('the skeleton', () => {
     LF: { x: 450, y: 580 },
     RF: { x: 550, y: 580 },
   };
-  const solveFor = (contacts) => solveSkeleton(solveTorso(contacts, 400), contacts, 400);
+  const solveFor = (contacts) =>
+    solveSkeleton(solveTorso(contacts, 400), contacts, 400, { width: 1000, height: 1000 });
 
   test('ends every limb exactly on its contact, with finite joints', () => {
     const property = fc.property(anyContacts, (contacts) => {
@@ -130,6 +131,14 @@ describe('the skeleton', () => {
     const { root, end } = getLastFrame(START, { LH: RELEASED }).skeleton.LH;
 
     expect(end.y - root.y).toBeGreaterThan(100);
+  });
+
+  test('keeps a released foot on the canvas near the ground', () => {
+    const sitStart = { LH: onFreePoint(0.3, 0.7), RH: onFreePoint(0.7, 0.7), LF: RELEASED };
+
+    expect(
+      getLastFrame({ ...sitStart, RF: onFreePoint(0.6, 0.98) }).skeleton.LF.end.y,
+    ).toBeLessThan(1000);
   });
 
   test('keeps its torso when all four limbs let go', () => {

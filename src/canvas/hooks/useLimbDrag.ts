@@ -37,7 +37,7 @@ function moveContact(frame: PoseFrame, limb: Limb, contact: Contact): PoseFrame 
     ...frame,
     contacts,
     changedLimbs: [limb],
-    skeleton: solveSkeleton(torso, contacts, frame.bodyHeight),
+    skeleton: solveSkeleton(torso, contacts, frame.bodyHeight, frame.canvasSize),
   };
 }
 

@@ -54,12 +54,13 @@ function drawCenteredText(
 
 function drawCenteredParagraph(
   canvas: SkCanvas,
-  { skia, fontProvider }: DrawingContext,
+  { paragraphBuilder }: DrawingContext,
   text: string,
   paint: SkPaint,
 ): void {
   'worklet';
-  const paragraph = skia.ParagraphBuilder.Make({}, fontProvider)
+  paragraphBuilder.reset();
+  const paragraph = paragraphBuilder
     .pushStyle({ fontFamilies: [DRAWING_FONT_FAMILY], fontSize: REFERENCE_FONT_SIZE }, paint)
     .addText(text)
     .build();

@@ -12,6 +12,9 @@ const MAX_BADGE_RADIUS = 8;
 const CAPTION_FONT_SIZE = 11;
 export const PROTECTION_RADIUS = 12;
 
+/** Of the canvas's longer side, so that protection does not cover a wall that is shown small. */
+const MAX_PROTECTION_SHARE = 0.028;
+
 /** Where the type badge sits on the ring of an unrotated hold, clockwise from the top. */
 const TYPE_BADGE_DEGREES = 45;
 
@@ -115,7 +118,10 @@ export function buildProtectionShapes(
   pixelsPerPoint: number,
 ): Shape[] {
   const center = toPixelPoint(protection, getCanvasSize(canvas));
-  const radius = PROTECTION_RADIUS * pixelsPerPoint;
+  const radius = Math.min(
+    PROTECTION_RADIUS * pixelsPerPoint,
+    MAX_PROTECTION_SHARE * Math.max(canvas.photoWidth, canvas.photoHeight),
+  );
   return buildGlyphBadge(protection.kind, { ...center, radius, foreground: wallColors.protection });
 }
 

@@ -31,6 +31,7 @@ export interface PoseFrame {
   changedLimbs: Limb[];
   contacts: Contacts;
   skeleton: Skeleton;
+  canvasSize: Size;
   bodyHeight: number;
   /** The protection clipped so far, in order. */
   ropePoints: Point[];
@@ -92,14 +93,15 @@ function findTorso(
 }
 
 export function getPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
-  const { poses, contactsByMove, clipPointsByMove, bodyHeight } = sequence;
+  const { canvasSize, poses, contactsByMove, clipPointsByMove, bodyHeight } = sequence;
   const contacts = contactsByMove[moveIndex];
   return {
     setLimbs: LIMBS.filter((limb) => poses[moveIndex][limb]),
     changedLimbs: getChangedLimbs(poses[moveIndex - 1], poses[moveIndex]),
     contacts,
-    skeleton: solveSkeleton(findTorso(sequence, moveIndex), contacts, bodyHeight),
+    skeleton: solveSkeleton(findTorso(sequence, moveIndex), contacts, bodyHeight, canvasSize),
     bodyHeight,
+    canvasSize,
     ropePoints: clipPointsByMove.slice(0, moveIndex + 1).filter((point) => point !== undefined),
   };
 }

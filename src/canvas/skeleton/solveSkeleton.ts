@@ -6,7 +6,7 @@ import {
   translatePoint,
 } from '@/domain/geometry';
 import { getLimbSide, isHand } from '@/domain/pose';
-import type { Limb, Point } from '@/domain/types';
+import type { Limb, Point, Size } from '@/domain/types';
 
 import { type ContactPoints, getLimbLength, getLimbRoot, type Torso } from './solveTorso';
 
@@ -15,6 +15,11 @@ const ELBOW_DIRECTION = { x: 0.66, y: 0.75 };
 const KNEE_DIRECTION = { x: 0.75, y: -0.66 };
 /** Part of a bend goes away from the wall, so less of it shows from behind. */
 const FORESHORTENING = 0.72;
+
+// As fractions of a hanging limb's length.
+const HANGING_EXTENSION = 0.96;
+const HANGING_DROP = 0.91;
+const EDGE_MARGIN = 0.14;
 
 export interface LimbChain {
   /** Shoulder or hip. */
@@ -40,29 +45,39 @@ function solveJoint(limb: Limb, root: Point, end: Point, length: number): Point 
   return translatePoint(interpolatePoint(root, end, 0.5), normal, side * bend * FORESHORTENING);
 }
 
-function solveLimbChain(
-  torso: Torso,
-  limb: Limb,
-  contact: Point | undefined,
-  bodyHeight: number,
-): LimbChain {
+/** Stays on the canvas, so that the limb's marker can be seen and dragged. */
+function getHangingEnd(limb: Limb, root: Point, length: number, { width, height }: Size): Point {
   'worklet';
-  const root = getLimbRoot(torso, limb, bodyHeight);
-  const length = getLimbLength(limb, bodyHeight);
-  const end = contact ?? translatePoint(root, { x: getLimbSide(limb) * 0.3, y: 0.91 }, length);
-  return { root, joint: solveJoint(limb, root, end, length), end };
+  const margin = EDGE_MARGIN * length;
+  const drop = clamp(height - margin - root.y, 0, HANGING_DROP * length);
+  const sideDistance = Math.sqrt((HANGING_EXTENSION * length) ** 2 - drop ** 2);
+  return {
+    x: clamp(root.x + getLimbSide(limb) * sideDistance, margin, width - margin),
+    y: root.y + drop,
+  };
 }
 
 /** Each limb ends exactly on its contact, stretching if it must. A limb with none hangs. */
-export function solveSkeleton(torso: Torso, contacts: ContactPoints, bodyHeight: number): Skeleton {
+export function solveSkeleton(
+  torso: Torso,
+  contacts: ContactPoints,
+  bodyHeight: number,
+  canvasSize: Size,
+): Skeleton {
   'worklet';
+  const solveChain = (limb: Limb): LimbChain => {
+    const root = getLimbRoot(torso, limb, bodyHeight);
+    const length = getLimbLength(limb, bodyHeight);
+    const end = contacts[limb] ?? getHangingEnd(limb, root, length, canvasSize);
+    return { root, joint: solveJoint(limb, root, end, length), end };
+  };
   return {
     neck: torso.neck,
     pelvis: torso.pelvis,
-    LH: solveLimbChain(torso, 'LH', contacts.LH, bodyHeight),
-    RH: solveLimbChain(torso, 'RH', contacts.RH, bodyHeight),
-    LF: solveLimbChain(torso, 'LF', contacts.LF, bodyHeight),
-    RF: solveLimbChain(torso, 'RF', contacts.RF, bodyHeight),
+    LH: solveChain('LH'),
+    RH: solveChain('RH'),
+    LF: solveChain('LF'),
+    RF: solveChain('RF'),
   };
 }
 

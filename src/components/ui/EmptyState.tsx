@@ -1,10 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** In less room the icon would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ICON = 320;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -14,9 +17,16 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills its parent. The children are its buttons. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const [hasRoomForIcon, setHasRoomForIcon] = useState(true);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Icon name={icon} size={80} color="mutedText" />
+    <ScrollView
+      onLayout={({ nativeEvent }) =>
+        setHasRoomForIcon(nativeEvent.layout.height >= MIN_HEIGHT_FOR_ICON)
+      }
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {hasRoomForIcon && <Icon name={icon} size={80} color="mutedText" />}
       <Text role="heading" variant="title" style={styles.text}>
         {title}
       </Text>

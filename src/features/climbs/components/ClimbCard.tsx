@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BrandMark, GradeBadge, Text, Touchable } from '@/components/ui';
 import type { ClimbSummary } from '@/domain/types';
@@ -8,6 +8,9 @@ import { useThumbnailUri } from '@/features/media';
 import { strings } from '@/strings';
 import { formatRelativeDate } from '@/strings/formatRelativeDate';
 import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
+
+/** On a phone in landscape, a square photo would push the name off the screen. */
+const MIN_HEIGHT_FOR_SQUARE_PHOTO = 480;
 
 interface ClimbCardProps {
   summary: ClimbSummary;
@@ -21,6 +24,7 @@ export const ClimbCard = memo(function ClimbCard({
   onDelete,
 }: ClimbCardProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
   const thumbnailUri = useThumbnailUri(summary.photoUri);
   const discipline = strings.climbing.disciplines[summary.discipline];
   const betaCount = strings.climbing.betaCount(summary.betaCount);
@@ -37,7 +41,7 @@ export const ClimbCard = memo(function ClimbCard({
       onLongPress={() => onDelete(summary)}
       style={styles.card}
     >
-      <View style={styles.photo}>
+      <View style={[styles.photo, height < MIN_HEIGHT_FOR_SQUARE_PHOTO && styles.widePhoto]}>
         <BrandMark size={56} lineColor={wallColors.grid} holdColor={wallColors.grid} />
         {thumbnailUri ? (
           <Image
@@ -48,25 +52,23 @@ export const ClimbCard = memo(function ClimbCard({
             style={styles.thumbnail}
           />
         ) : null}
-        <View style={styles.badges}>
-          <Text variant="caption" color="onHeader" isCompact style={styles.discipline}>
-            {discipline}
-          </Text>
-          <GradeBadge grade={summary.grade} />
-        </View>
       </View>
-      <View style={styles.details}>
-        <Text variant="strong" numberOfLines={1}>
-          {summary.name}
+      <Text variant="strong" numberOfLines={1} style={styles.name}>
+        {summary.name}
+      </Text>
+      <View style={styles.badges}>
+        <Text variant="caption" color="onHeader" isCompact style={styles.discipline}>
+          {discipline}
         </Text>
-        <View style={styles.facts}>
-          <Text variant="chip" color="mutedText">
-            {betaCount}
-          </Text>
-          <Text variant="chip" color="mutedText">
-            {editedDate}
-          </Text>
-        </View>
+        <GradeBadge grade={summary.grade} />
+      </View>
+      <View style={styles.facts}>
+        <Text variant="chip" color="mutedText">
+          {betaCount}
+        </Text>
+        <Text variant="chip" color="mutedText">
+          {editedDate}
+        </Text>
       </View>
     </Touchable>
   );
@@ -89,6 +91,7 @@ const createStyles = ({ colors }: Theme) =>
       borderTopRightRadius: radii.lg,
       backgroundColor: wallColors.blankCanvas,
     },
+    widePhoto: { aspectRatio: 1.6 },
     thumbnail: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     badges: {
       position: 'absolute',
@@ -107,11 +110,13 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.sm,
       backgroundColor: wallColors.overlay,
     },
-    details: { gap: 2, padding: spacing.md },
+    name: { marginTop: spacing.md, marginHorizontal: spacing.md },
     facts: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
+      margin: spacing.md,
+      marginTop: 2,
     },
   });

@@ -1,12 +1,12 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SheetHeader, type SheetHeaderProps, useBackButton } from '@/components/ui';
+import { SheetHeader, type SheetHeaderProps, useBackButton, useIsLandscape } from '@/components/ui';
 import { useClimbActions } from '@/store/hooks';
 import { spacing } from '@/theme';
 
-/** Leaves more than half of a portrait screen to the wall. */
-const MAX_HEIGHT_FRACTION = 0.285;
+/** Leaves more than half of a usual phone's screen to the wall. */
+const MAX_PORTRAIT_HEIGHT = 224;
 
 /** A sheet docked beside the wall, which stays in view and keeps taking touches. */
 export function EditorPanel({
@@ -14,7 +14,7 @@ export function EditorPanel({
   children,
   ...headerProps
 }: PropsWithChildren<SheetHeaderProps>): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const { flushEdits } = useClimbActions();
 
   useBackButton(onClose);
@@ -25,7 +25,7 @@ export function EditorPanel({
     <View
       role="region"
       aria-label={headerProps.title}
-      style={[styles.panel, height >= width && { maxHeight: height * MAX_HEIGHT_FRACTION }]}
+      style={[styles.panel, !isLandscape && { maxHeight: MAX_PORTRAIT_HEIGHT }]}
     >
       <SheetHeader {...headerProps} onClose={onClose} />
       <ScrollView
