@@ -29,7 +29,7 @@ export function limitSize({ width, height }: Size, maxSide: number): Size {
   };
 }
 
-export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
+function rotateSize({ width, height }: Size, quarterTurns: number): Size {
   return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
 }
 

@@ -3,7 +3,7 @@ import { CACHE_PREFIX, type FileStore } from '@/services/FileStore';
 
 import type { ClimbRepository } from './ClimbRepository';
 
-export const CLIMBS_DIRECTORY = 'climbs';
+const CLIMBS_DIRECTORY = 'climbs';
 const THUMBNAILS_DIRECTORY = `${CACHE_PREFIX}thumbnails`;
 const STAGING_DIRECTORY = `${CACHE_PREFIX}staging`;
 

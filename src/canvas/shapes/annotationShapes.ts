@@ -49,7 +49,7 @@ function buildGlyphBadge(name: GlyphName, placement: Omit<GlyphPlacement, 'backg
   ];
 }
 
-export function buildHoldShapes(
+function buildHoldShapes(
   canvas: ClimbCanvas,
   hold: Hold,
   pixelsPerPoint: number,
@@ -112,7 +112,7 @@ export function buildHoldShapes(
   return shapes;
 }
 
-export function buildProtectionShapes(
+function buildProtectionShapes(
   canvas: ClimbCanvas,
   protection: Protection,
   pixelsPerPoint: number,
@@ -125,7 +125,7 @@ export function buildProtectionShapes(
   return buildGlyphBadge(protection.kind, { ...center, radius, foreground: wallColors.protection });
 }
 
-export function buildLabelShape(canvas: ClimbCanvas, label: TextLabel): ParagraphShape {
+function buildLabelShape(canvas: ClimbCanvas, label: TextLabel): ParagraphShape {
   const center = toPixelPoint(label, getCanvasSize(canvas));
   return buildUserText(label.text, center, (label.fontSize / 1000) * canvas.photoWidth);
 }

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ThemeColors, typography, useTheme } from '@/theme';
 
 /** Text in bars of a fixed size grows only this much with the system's text size. */
-export const COMPACT_FONT_SCALE = 1.3;
+const COMPACT_FONT_SCALE = 1.3;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
