@@ -5,11 +5,13 @@ import type { MediaServices } from '@/services/MediaServices';
 
 import { playBrowserAudio } from './browserAudioPlayer';
 import { browserAudioRecorder } from './browserAudioRecorder';
+import { createBrowserSpeech } from './browserSpeech';
 import { captureBrowserVideoFrame } from './browserVideoFrame';
 
 export function createBrowserMediaServices(_files: FileStore): MediaServices {
   return {
     audioRecorder: browserAudioRecorder,
+    speech: createBrowserSpeech(),
     playAudio: playBrowserAudio,
     captureVideoFrame: captureBrowserVideoFrame,
     VideoPlayer: DeviceVideoPlayer,

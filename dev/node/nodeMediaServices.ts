@@ -6,6 +6,7 @@ import { createFakeAudioRecorder, playFakeAudio } from './fakeAudio';
 export function createNodeMediaServices(files: FileStore): MediaServices {
   return {
     audioRecorder: createFakeAudioRecorder(files),
+    speech: { hasVoice: async () => true, speakText: async () => undefined },
     playAudio: playFakeAudio,
     VideoPlayer: () => null,
     takePendingPick: async () => ({ status: 'cancelled' }),

@@ -24,6 +24,13 @@ export interface AudioRecorder {
   recordAudio(maxDurationMs: number, options: AudioOptions): Promise<RecordedAudio>;
 }
 
+export interface Speech {
+  /** Whether the phone has a voice for `language`, an ISO 639-1 code. */
+  hasVoice(language: string): Promise<boolean>;
+  /** Resolves when the utterance ends or `signal` aborts. A faulty engine may never end it. */
+  speakText(text: string, language: string, signal: AbortSignal): Promise<void>;
+}
+
 export interface VideoPlayerProps {
   uri: string;
   /** Called if the file cannot be decoded. */
@@ -32,6 +39,7 @@ export interface VideoPlayerProps {
 
 export interface MediaServices {
   audioRecorder: AudioRecorder;
+  speech: Speech;
   /** Resolves when the audio ends or `signal` aborts. Rejects if it cannot be decoded. */
   playAudio: (uri: string, options: AudioOptions) => Promise<void>;
   /** Returns the first frame as a temporary JPEG for FileStore.moveFromUri. */

@@ -6,11 +6,13 @@ import type { MediaServices } from '../MediaServices';
 import { playDeviceAudio } from './deviceAudioPlayer';
 import { deviceAudioRecorder } from './deviceAudioRecorder';
 import { takePendingDevicePick } from './deviceMediaPicker';
+import { deviceSpeech } from './deviceSpeech';
 import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 
 export function createDeviceMediaServices(): MediaServices {
   return {
     audioRecorder: deviceAudioRecorder,
+    speech: deviceSpeech,
     playAudio: playDeviceAudio,
     VideoPlayer: DeviceVideoPlayer,
     takePendingPick: takePendingDevicePick,
