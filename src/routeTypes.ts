@@ -19,6 +19,11 @@ export type RouteParameters = {
   HoldDetection: { photoPath: string; holdType: HoldType };
   BetaEditor: { betaId: string };
   Playback: { betaId: string };
+  RecallQuiz: { betaId: string };
+  GearList: { betaId: string };
+  Attempts: { betaId: string };
+  /** The list of moves opens at `moveIndex`, or else at the latest fall. */
+  LogAttempt: { betaId: string; moveIndex?: number };
   EditClimb: undefined;
   Compare: undefined;
   MediaViewer: { mediaId: string };

@@ -1,5 +1,36 @@
-import type { Attempt } from './types';
+import { removeById } from './collections';
+import type { Attempt, Beta, Move } from './types';
+
+export function addAttempt(beta: Beta, attempt: Attempt): Beta {
+  return { ...beta, attempts: [...beta.attempts, attempt] };
+}
+
+export function deleteAttempt(beta: Beta, attemptId: string): Beta {
+  return { ...beta, attempts: removeById(beta.attempts, attemptId) };
+}
 
 export function countFallsAtMove(attempts: Attempt[], moveId: string): number {
   return attempts.filter((attempt) => attempt.moveId === moveId).length;
+}
+
+export function isSent({ attempts }: Beta): boolean {
+  return attempts.some(({ outcome }) => outcome === 'sent');
+}
+
+/** Null for a send. A fall whose move was deleted keeps that move's index, within `moves`. */
+export function getFallMoveIndex(attempt: Attempt, moves: Move[]): number | null {
+  if (attempt.outcome === 'sent') return null;
+  if (attempt.moveId === null) return Math.min(attempt.deletedMoveIndex ?? 0, moves.length - 1);
+  return moves.findIndex(({ id }) => id === attempt.moveId);
+}
+
+/** Oldest first. */
+export function listFallMoveIndices({ attempts, moves }: Beta): number[] {
+  return attempts.flatMap((attempt) => getFallMoveIndex(attempt, moves) ?? []);
+}
+
+/** The highest move index among the falls; null if there is no fall. */
+export function getMaxMoveIndex(beta: Beta): number | null {
+  const moveIndices = listFallMoveIndices(beta);
+  return moveIndices.length > 0 ? Math.max(...new Set(moveIndices)) : null;
 }

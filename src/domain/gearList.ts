@@ -23,3 +23,7 @@ export function getGearList(protection: Protection[], moves: Move[]): GearItem[]
   }
   return [...itemsByKey.values()];
 }
+
+export function hasClips(moves: Move[]): boolean {
+  return moves.some(({ protectionId }) => protectionId !== null);
+}

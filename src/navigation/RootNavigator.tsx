@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AttemptsScreen, LogAttemptScreen } from '@/features/attempts';
 import { BetaEditorScreen } from '@/features/beta-editor';
 import { ImportScreen, IncomingFileListener } from '@/features/beta-file';
 import { ClimbDetailScreen } from '@/features/climb-detail';
@@ -16,10 +17,12 @@ import {
 } from '@/features/climbs';
 import { CompareScreen } from '@/features/compare';
 import { ExportScreen } from '@/features/export';
+import { GearListScreen } from '@/features/gear-list';
 import { HoldDetectionScreen } from '@/features/hold-detection';
 import { MediaViewerScreen } from '@/features/media';
 import { PhotoAlignmentScreen, PhotoCropScreen } from '@/features/photo-alignment';
 import { PlaybackScreen } from '@/features/playback';
+import { RecallQuizScreen } from '@/features/recall-quiz';
 import { SettingsScreen } from '@/features/settings';
 import { WallEditorScreen } from '@/features/wall-editor';
 import type { RouteParameters } from '@/routeTypes';
@@ -51,6 +54,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="EditClimb" component={EditClimbScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="GearList" component={GearListScreen} />
+        <Stack.Screen name="Attempts" component={AttemptsScreen} />
+        <Stack.Screen name="LogAttempt" component={LogAttemptScreen} />
         <Stack.Group screenOptions={CANVAS_OPTIONS}>
           <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
           <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
@@ -59,6 +65,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PhotoAlignment" component={PhotoAlignmentScreen} />
           <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
+          <Stack.Screen name="RecallQuiz" component={RecallQuizScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />

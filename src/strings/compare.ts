@@ -13,6 +13,7 @@ export const compare = {
     `Step ${stepNumber} of ${stepCount}`,
   stepLabel: (stepNumber: number, isDifferent: boolean): string =>
     `Step ${stepNumber}, ${isDifferent ? 'different' : 'same'}`,
+  fallCount: (side: string, count: number): string => `${formatCount(count, 'fall')} in ${side}`,
   differenceCount: (count: number): string =>
     count === 0 ? 'No differences' : formatCount(count, 'difference'),
 

@@ -1,3 +1,4 @@
+import { attempts } from './attempts';
 import { betaEditor } from './betaEditor';
 import { betaFile } from './betaFile';
 import { climbDetail } from './climbDetail';
@@ -7,15 +8,18 @@ import { common } from './common';
 import { compare } from './compare';
 import { errors } from './errors';
 import { exportScreen } from './exportScreen';
+import { gearList } from './gearList';
 import { holdDetection } from './holdDetection';
 import { media } from './media';
 import { photoAlignment } from './photoAlignment';
 import { playback } from './playback';
+import { recallQuiz } from './recallQuiz';
 import { settings } from './settings';
 import { wall } from './wall';
 import { wallEditor } from './wallEditor';
 
 export const strings = {
+  attempts,
   betaEditor,
   climbDetail,
   climbForm,
@@ -29,7 +33,9 @@ export const strings = {
   betaFile,
   compare,
   exportScreen,
+  gearList,
   media,
+  recallQuiz,
   settings,
   wall,
   wallEditor,

@@ -13,6 +13,7 @@ export { ItemMenuButton } from './ItemMenuButton';
 export { ListRow } from './ListRow';
 export { type MenuAction, MenuSheet } from './MenuSheet';
 export { MoveNumber } from './MoveNumber';
+export { MoveRow } from './MoveRow';
 export { Overlay } from './Overlay';
 export { PermissionNotice } from './PermissionNotice';
 export { playLightHaptic } from './playLightHaptic';

@@ -6,6 +6,7 @@ import { mergeChanges } from '@/domain/collections';
 import { deleteBeta, editBeta } from '@/domain/edits/betas';
 import { TEXT_LIMITS } from '@/domain/limits';
 import type { Beta } from '@/domain/types';
+import { useProjectActions } from '@/features/playback';
 import type { AppNavigation } from '@/routeTypes';
 import { useClimbActions, useOpenClimb } from '@/store/hooks';
 import { useAddBeta } from '@/store/useAddBeta';
@@ -18,6 +19,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   const { betas } = useOpenClimb();
   const { applyEdit } = useClimbActions();
   const addBeta = useAddBeta();
+  const projectActions = useProjectActions(beta);
   const { climbDetail } = strings;
   const betaId = beta.id;
 
@@ -32,6 +34,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   }
 
   const actions: MenuAction[] = [
+    ...projectActions,
     {
       icon: 'footsteps-outline',
       label: climbDetail.editBeta,

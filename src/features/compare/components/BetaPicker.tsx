@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Sheet, Text, Touchable } from '@/components/ui';
 import type { Beta } from '@/domain/types';
 import { strings } from '@/strings';
+import { summarizeAttempts } from '@/strings/describeAttempts';
 import { spacing } from '@/theme';
 
 import type { Side } from '../rules/alignMoveSequences';
@@ -53,7 +54,14 @@ export function BetaPicker({ side, betas, chosenBeta, onChoose }: BetaPickerProp
                 name={beta === chosenBeta ? 'radio-button-on' : 'radio-button-off'}
                 color="accentText"
               />
-              <Text style={styles.optionName}>{beta.name}</Text>
+              <View style={styles.optionName}>
+                <Text>{beta.name}</Text>
+                {beta.attempts.length > 0 && (
+                  <Text variant="secondary" color="mutedText">
+                    {summarizeAttempts(beta)}
+                  </Text>
+                )}
+              </View>
               <Text variant="secondary" color="mutedText">
                 {strings.climbing.moveCount(beta.moves.length)}
               </Text>

@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { Text } from '@/components/ui';
+import { FallBadge, Text } from '@/components/ui';
 import type { Climb } from '@/domain/types';
 import { type AutoViewportController, PlaybackCanvas } from '@/features/playback';
 import { strings } from '@/strings';
@@ -10,8 +10,9 @@ import { describeMove } from '@/strings/describeMove';
 import { spacing, wallColors } from '@/theme';
 
 import { BetaPicker } from './BetaPicker';
-import type { Comparison } from '../hooks/useComparison';
+import { type Comparison, countFalls } from '../hooks/useComparison';
 import type { Side } from '../rules/alignMoveSequences';
+import { insertIdleMove } from '../rules/insertIdleMove';
 import { getShownMoveIndex } from '../rules/stepNavigation';
 
 interface ComparePaneProps extends PropsWithChildren {
@@ -33,7 +34,12 @@ export function ComparePane({
   const { beta, sequence } = sides[side];
   const { moveIndex: stepIndex, moveProgress: stepProgress, goToMove: goToStep } = playback;
   const hasMove = steps[stepIndex][side] !== null;
-  const moveIndex = getShownMoveIndex(steps, stepIndex, side);
+  const latestMoveIndex = getShownMoveIndex(steps, stepIndex, side);
+  const shownSequence = useMemo(
+    () => (hasMove ? sequence : insertIdleMove(sequence, latestMoveIndex)),
+    [hasMove, sequence, latestMoveIndex],
+  );
+  const moveIndex = hasMove ? latestMoveIndex : latestMoveIndex + 1;
   const moveProgress = useDerivedValue(() =>
     hasMove ? moveIndex + stepProgress.get() - stepIndex : moveIndex,
   );
@@ -51,7 +57,7 @@ export function ComparePane({
       />
       <PlaybackCanvas
         climb={climb}
-        sequence={sequence}
+        sequence={shownSequence}
         moveIndex={moveIndex}
         moveProgress={moveProgress}
         autoViewport={autoViewport}
@@ -63,6 +69,7 @@ export function ComparePane({
         {children}
       </PlaybackCanvas>
       <View style={styles.caption}>
+        <FallBadge fallCount={countFalls(comparison, stepIndex, side)} />
         <Text
           variant="chip"
           color="onHeader"
@@ -82,9 +89,12 @@ const styles = StyleSheet.create({
   // A fixed height, because two canvases that share a viewport must have the same size.
   caption: {
     height: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     backgroundColor: wallColors.hintStrip,
   },
-  description: { textAlign: 'center' },
+  description: { flexShrink: 1, textAlign: 'center' },
 });

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { FallBadge, Icon, Text, Touchable } from '@/components/ui';
 import { strings } from '@/strings';
 import { radii, type Theme, useStyles } from '@/theme';
 
-import { type Comparison, findChange } from '../hooks/useComparison';
-import type { Side } from '../rules/alignMoveSequences';
+import { type Comparison, countFalls, findChange } from '../hooks/useComparison';
+import { type Side, SIDES } from '../rules/alignMoveSequences';
 
-export const STEP_COLUMN_SIZE = { width: 68, height: 72 };
+export const STEP_COLUMN_SIZE = { width: 68, height: 88 };
+/** The room above and below a column into which its fall badges extend. */
+export const BADGE_MARGIN = 8;
 const COLUMN_MARGIN = 2;
 const MAX_BADGE_COUNT = 2;
 
@@ -49,10 +51,17 @@ export function StepColumn({ comparison, stepIndex }: StepColumnProps): ReactEle
   const { steps, playback } = comparison;
   const { isDifferent } = steps[stepIndex];
   const isSelected = stepIndex === playback.moveIndex;
+  const fallCounts = {
+    A: countFalls(comparison, stepIndex, 'A'),
+    B: countFalls(comparison, stepIndex, 'B'),
+  };
+  const fallLabels = SIDES.filter((side) => fallCounts[side] > 0).map((side) =>
+    strings.compare.fallCount(side, fallCounts[side]),
+  );
   return (
     <Touchable
       role="radio"
-      aria-label={strings.compare.stepLabel(stepIndex + 1, isDifferent)}
+      aria-label={[strings.compare.stepLabel(stepIndex + 1, isDifferent), ...fallLabels].join(', ')}
       aria-checked={isSelected}
       onPress={() => playback.goToMove(stepIndex)}
       style={[styles.column, isDifferent && styles.different, isSelected && styles.selected]}
@@ -62,6 +71,8 @@ export function StepColumn({ comparison, stepIndex }: StepColumnProps): ReactEle
         {isDifferent ? strings.compare.differenceSign : ''}
       </Text>
       <MoveCell comparison={comparison} stepIndex={stepIndex} side="B" />
+      <FallBadge fallCount={fallCounts.A} style={styles.fallsA} />
+      <FallBadge fallCount={fallCounts.B} style={styles.fallsB} />
     </Touchable>
   );
 }
@@ -70,9 +81,10 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     column: {
       width: STEP_COLUMN_SIZE.width - 2 * COLUMN_MARGIN,
-      height: STEP_COLUMN_SIZE.height,
+      height: STEP_COLUMN_SIZE.height - 2 * BADGE_MARGIN,
       alignItems: 'center',
       marginHorizontal: COLUMN_MARGIN,
+      marginVertical: BADGE_MARGIN,
       borderRadius: radii.md,
       borderWidth: 2,
       borderColor: 'transparent',
@@ -81,5 +93,7 @@ const createStyles = ({ colors }: Theme) =>
     different: { backgroundColor: `${colors.warning}33` },
     selected: { borderColor: colors.text },
     cell: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    fallsA: { position: 'absolute', top: -BADGE_MARGIN - 2, left: -2 },
+    fallsB: { position: 'absolute', bottom: -BADGE_MARGIN - 2, left: -2 },
     sign: { height: 16, lineHeight: 17 },
   });

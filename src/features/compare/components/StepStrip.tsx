@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
-import { STEP_COLUMN_SIZE, StepColumn } from './StepColumn';
+import { BADGE_MARGIN, STEP_COLUMN_SIZE, StepColumn } from './StepColumn';
 import type { Comparison } from '../hooks/useComparison';
 import { type ComparisonStep, SIDES } from '../rules/alignMoveSequences';
 
@@ -49,7 +49,12 @@ export function StepStrip({ comparison }: { comparison: Comparison }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  strip: { height: STEP_COLUMN_SIZE.height, flexDirection: 'row', marginBottom: spacing.sm },
-  sideLabels: { justifyContent: 'space-between', paddingLeft: spacing.md, padding: spacing.xs },
+  strip: { height: STEP_COLUMN_SIZE.height, flexDirection: 'row', marginTop: -BADGE_MARGIN },
+  sideLabels: {
+    marginVertical: BADGE_MARGIN,
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    padding: spacing.xs,
+  },
   list: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { buildPoseSequence, type PoseSequence } from '@/canvas/shapes/poseFrames';
+import { countFallsAtMove } from '@/domain/attempts';
 import type { Beta, Climb } from '@/domain/types';
 import { type Playback, usePlayback } from '@/features/playback';
 
@@ -82,4 +83,10 @@ export function findChange(
 ): MoveChange | null {
   const moveIndex = steps[stepIndex][side];
   return moveIndex === null ? null : sides[side].changes[moveIndex];
+}
+
+export function countFalls({ sides, steps }: Comparison, stepIndex: number, side: Side): number {
+  const { attempts, moves } = sides[side].beta;
+  const moveIndex = steps[stepIndex][side];
+  return moveIndex === null ? 0 : countFallsAtMove(attempts, moves[moveIndex].id);
 }

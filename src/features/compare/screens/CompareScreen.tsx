@@ -5,6 +5,7 @@ import { WallLayout } from '@/canvas';
 import { Chip, Screen } from '@/components/ui';
 import {
   AutoViewportButton,
+  getAutoViewport,
   getRouteBounds,
   KeepAwakeWhileFocused,
   PlaybackControls,
@@ -29,14 +30,15 @@ export function CompareScreen(): ReactElement {
     () => getRouteBounds([sides.A.sequence, sides.B.sequence]),
     [sides.A.sequence, sides.B.sequence],
   );
-  const autoViewport = useAutoViewport(climb, {
-    routeBounds,
-    climbers: SIDES.map((side) => ({
-      sequence: sides[side].sequence,
-      moveIndex: getShownMoveIndex(steps, playback.moveIndex, side),
-    })),
-    motionDurationMs: playback.motionDurationMs,
-  });
+  const climbers = SIDES.map((side) => ({
+    sequence: sides[side].sequence,
+    moveIndex: getShownMoveIndex(steps, playback.moveIndex, side),
+  }));
+  const autoViewport = useAutoViewport(
+    climb,
+    (layout) => getAutoViewport(routeBounds, climbers, layout),
+    playback.motionDurationMs,
+  );
 
   return (
     <Screen title={strings.compare.title} subtitle={climb.name} background="surface">

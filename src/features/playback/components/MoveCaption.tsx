@@ -17,6 +17,7 @@ interface MoveCaptionProps {
   poses: Pose[];
   moveIndex: number;
   description: string;
+  sectionName?: string;
 }
 
 export function MoveCaption({
@@ -24,6 +25,7 @@ export function MoveCaption({
   poses,
   moveIndex,
   description,
+  sectionName,
 }: MoveCaptionProps): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
@@ -46,6 +48,11 @@ export function MoveCaption({
           {getChangedLimbs(poses[moveIndex - 1], pose).map((limb) => (
             <LimbBadge key={limb} limb={limb} isReleased={pose[limb]?.state === 'released'} />
           ))}
+          {sectionName !== undefined && (
+            <Text variant="heading" color="accentText" numberOfLines={1} style={styles.section}>
+              {sectionName}
+            </Text>
+          )}
           {technique && (
             <Text variant="heading" color="onSelected" style={styles.technique}>
               {strings.climbing.techniques[technique]}
@@ -68,6 +75,7 @@ const createStyles = ({ colors }: Theme) =>
     fill: { flex: 1 },
     content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
     facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+    section: { flexGrow: 1, flexShrink: 1, flexBasis: 48 },
     technique: {
       marginLeft: 'auto',
       paddingHorizontal: spacing.md,

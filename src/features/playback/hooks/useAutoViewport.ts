@@ -1,10 +1,10 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { useViewport, type ViewportController } from '@/canvas';
-import type { ClimbCanvas, Rect } from '@/domain/types';
+import type { ClimbCanvas } from '@/domain/types';
 import type { ViewLayout } from '@/domain/viewport';
 
-import { type ClimberPosition, getAutoViewport } from '../rules/autoViewport';
+import type { AutoViewport } from '../rules/autoViewport';
 
 export interface AutoViewportController {
   viewport: ViewportController;
@@ -15,22 +15,17 @@ export interface AutoViewportController {
   setIsManual: (isManual: boolean) => void;
 }
 
-interface AutoViewportOptions {
-  routeBounds: Rect | null;
-  climbers: ClimberPosition[];
-  motionDurationMs: number;
-}
-
-/** A viewport that keeps the climbers in view until the user takes over. */
+/** A viewport that moves to `getTargetViewport`'s result until the user takes over. */
 export function useAutoViewport(
   canvas: ClimbCanvas,
-  { routeBounds, climbers, motionDurationMs }: AutoViewportOptions,
+  getTargetViewport: (layout: ViewLayout) => AutoViewport,
+  motionDurationMs?: number,
 ): AutoViewportController {
   const viewport = useViewport(canvas);
   const { layout, isMeasured, animateViewport } = viewport;
   const [isManual, setIsManual] = useState(false);
   const appliedLayoutRef = useRef<ViewLayout>(null);
-  const { x, y, zoom, isFollowing } = getAutoViewport(routeBounds, climbers, layout);
+  const { x, y, zoom, isFollowing } = getTargetViewport(layout);
 
   const applyViewport = useEffectEvent(() => {
     // The first layout and a rotation are not animated.

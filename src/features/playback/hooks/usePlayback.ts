@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import {
   type SharedValue,
   useSharedValue,
@@ -7,6 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getFullRange, isInRange, type MoveRange } from '@/domain/sections';
 import { useSetting } from '@/store/hooks';
 
 /** At 1× speed. The limbs move for the first part of each move, then rest. */
@@ -22,53 +24,89 @@ export interface Playback {
   isPlaying: boolean;
   /** Also pauses. */
   goToMove: (moveIndex: number) => void;
+  playFromMove: (moveIndex: number) => void;
   togglePlaying: () => void;
   pausePlaying: () => void;
 }
 
-export function usePlayback(moveCount: number, isLooping = false): Playback {
+export interface PlaybackOptions {
+  loopRange?: MoveRange | null;
+  /** Called for each move shown. The move's duration starts once it resolves; it never rejects. */
+  narrateMove?: (moveIndex: number, signal: AbortSignal) => Promise<void>;
+}
+
+export function usePlayback(
+  moveCount: number,
+  { loopRange, narrateMove }: PlaybackOptions = {},
+): Playback {
   const [speed] = useSetting('playbackSpeed');
-  const [requestedIndex, setRequestedIndex] = useState(0);
+  // An object, so that a request for the current move restarts the effects, as a one-move loop needs.
+  const [request, setRequest] = useState({ moveIndex: 0 });
   // A failed write can take moves away while they are shown.
-  const moveIndex = Math.min(requestedIndex, moveCount - 1);
+  const moveIndex = Math.min(request.moveIndex, moveCount - 1);
   const [isPlaying, setIsPlaying] = useState(false);
+  const [isNarrationPending, setIsNarrationPending] = useState(false);
+  const isNarrating = isNarrationPending && narrateMove !== undefined;
   const moveProgress = useSharedValue(0);
   const motionDurationMs = MOTION_DURATION_MS / speed;
-  const isAtEnd = moveIndex === moveCount - 1;
-  const followingIndex = isAtEnd ? 0 : moveIndex + 1;
+  const range = loopRange ?? getFullRange(moveCount);
+  const hasNextMove = isInRange(moveIndex + 1, range);
+  const followingIndex = hasNextMove ? moveIndex + 1 : range.firstMoveIndex;
 
-  const pausePlaying = useCallback(() => setIsPlaying(false), []);
+  const pausePlaying = useCallback(() => {
+    setIsPlaying(false);
+    setIsNarrationPending(false);
+  }, []);
   useFocusEffect(useCallback(() => pausePlaying, [pausePlaying]));
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') pausePlaying();
+    });
+    return () => subscription.remove();
+  }, [pausePlaying]);
 
-  function showMove(nextIndex: number): void {
+  function showMove(nextIndex: number, isAnimated: boolean): void {
     // With the system's reduced motion setting on, Reanimated skips to the end value.
     const motion = withSequence(
-      withTiming(moveIndex, { duration: 0 }),
+      withTiming(nextIndex - 1, { duration: 0 }),
       withTiming(nextIndex, { duration: motionDurationMs }),
     );
-    moveProgress.set(nextIndex === moveIndex + 1 ? motion : nextIndex);
-    setRequestedIndex(nextIndex);
+    moveProgress.set(isAnimated ? motion : nextIndex);
+    setRequest({ moveIndex: nextIndex });
+    setIsNarrationPending(true);
   }
-
-  const finishMove = useEffectEvent(() => {
-    if (isAtEnd && !isLooping) pausePlaying();
-    else showMove(followingIndex);
-  });
-  useEffect(() => {
-    if (!isPlaying) return undefined;
-    const timer = setTimeout(finishMove, MOVE_DURATION_MS / speed);
-    return () => clearTimeout(timer);
-  }, [isPlaying, moveIndex, speed]);
 
   function goToMove(nextIndex: number): void {
-    pausePlaying();
-    showMove(nextIndex);
+    setIsPlaying(false);
+    showMove(nextIndex, nextIndex === moveIndex + 1);
   }
 
-  function togglePlaying(): void {
-    if (!isPlaying) showMove(followingIndex);
-    setIsPlaying(!isPlaying);
+  function playFromMove(nextIndex: number): void {
+    setIsPlaying(true);
+    showMove(nextIndex, nextIndex > 0);
   }
+
+  const narrateShownMove = useEffectEvent(async (signal: AbortSignal) => {
+    await narrateMove?.(moveIndex, signal);
+  });
+  useEffect(() => {
+    if (!isNarrating) return undefined;
+    const controller = new AbortController();
+    void narrateShownMove(controller.signal).then(() => {
+      if (!controller.signal.aborted) setIsNarrationPending(false);
+    });
+    return () => controller.abort();
+  }, [isNarrating, request]);
+
+  const finishMove = useEffectEvent(() => {
+    if (hasNextMove || loopRange) playFromMove(followingIndex);
+    else pausePlaying();
+  });
+  useEffect(() => {
+    if (!isPlaying || isNarrating) return undefined;
+    const timer = setTimeout(finishMove, MOVE_DURATION_MS / speed);
+    return () => clearTimeout(timer);
+  }, [isPlaying, isNarrating, request, speed]);
 
   return {
     moveIndex,
@@ -77,7 +115,8 @@ export function usePlayback(moveCount: number, isLooping = false): Playback {
     motionDurationMs,
     isPlaying,
     goToMove,
-    togglePlaying,
+    playFromMove,
+    togglePlaying: isPlaying ? pausePlaying : () => playFromMove(followingIndex),
     pausePlaying,
   };
 }

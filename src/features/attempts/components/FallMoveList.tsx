@@ -1,0 +1,69 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FallBadge, MoveRow, Text, Touchable } from '@/components/ui';
+import { countFallsAtMove } from '@/domain/attempts';
+import { getPoses } from '@/domain/pose';
+import type { Beta, Climb, Move } from '@/domain/types';
+import { strings } from '@/strings';
+import { describeMove } from '@/strings/describeMove';
+import { spacing } from '@/theme';
+
+const PRECEDING_ROW_COUNT = 2;
+
+interface FallMoveListProps {
+  climb: Climb;
+  beta: Beta;
+  /** This move is highlighted, and in view at first. */
+  initialMoveIndex?: number;
+  onChoose: (moveIndex: number) => void;
+}
+
+export function FallMoveList({
+  climb,
+  beta,
+  initialMoveIndex,
+  onChoose,
+}: FallMoveListProps): ReactElement {
+  const poses = useMemo(() => getPoses(beta.moves), [beta.moves]);
+
+  function renderMove({ item: move, index }: ListRenderItemInfo<Move>): ReactElement {
+    const description = describeMove(climb, beta.moves, poses, index);
+    return (
+      <View style={styles.item}>
+        {move.sectionName !== null && (
+          <Text role="heading" variant="strong" color="accentText">
+            {move.sectionName}
+          </Text>
+        )}
+        <Touchable
+          aria-label={`${strings.attempts.fellAtMove(index + 1)}: ${description}`}
+          onPress={() => onChoose(index)}
+        >
+          <MoveRow
+            moveIndex={index}
+            text={description}
+            detail={move.technique && strings.climbing.techniques[move.technique]}
+            isHighlighted={index === initialMoveIndex}
+          >
+            <FallBadge fallCount={countFallsAtMove(beta.attempts, move.id)} />
+          </MoveRow>
+        </Touchable>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={beta.moves}
+      renderItem={renderMove}
+      keyExtractor={({ id }) => id}
+      initialScrollIndex={Math.max(0, (initialMoveIndex ?? 0) - PRECEDING_ROW_COUNT)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { gap: spacing.xs, paddingBottom: spacing.xs } });

@@ -1,0 +1,2 @@
+export { AttemptsScreen } from './screens/AttemptsScreen';
+export { LogAttemptScreen } from './screens/LogAttemptScreen';

@@ -1,0 +1,1 @@
+export { GearListScreen } from './screens/GearListScreen';

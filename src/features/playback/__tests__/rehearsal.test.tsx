@@ -1,0 +1,138 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { changeAppState } from '@test/support/appState';
+import {
+  buildBeta,
+  buildClimb,
+  buildHold,
+  buildMove,
+  buildProtection,
+  onFreePoint,
+  onHold,
+  RELEASED,
+} from '@test/support/builders';
+import { pressControl, startAppWithClimb } from '@test/support/renderApp';
+
+const HOLD = buildHold({ type: 'crimp', label: 'the tooth' });
+const CAM = buildProtection({ kind: 'cam', note: '0.5 purple' });
+const MOVES = [
+  buildMove({ limbs: { LH: onFreePoint(0.4, 0.6), RF: onFreePoint(0.6, 0.8) } }),
+  buildMove({
+    limbs: { LH: onHold(HOLD.id) },
+    technique: 'dyno',
+    note: 'Commit',
+    sectionName: 'Crux',
+    protectionId: CAM.id,
+  }),
+  buildMove({ limbs: { RF: onFreePoint(0.6, 0.7) } }),
+  buildMove({ limbs: { RF: RELEASED }, sectionName: 'Finish' }),
+];
+
+let speech;
+let utterances;
+
+async function startNarration() {
+  await pressControl('More actions for Beta 1');
+  await pressControl('Listen');
+}
+
+beforeEach(async () => {
+  const device = await startAppWithClimb(
+    buildClimb({ holds: [HOLD], protection: [CAM], betas: [buildBeta({ moves: MOVES })] }),
+  );
+  utterances = [];
+  speech = device.services.speech;
+  speech.speakText = (text, _language, signal) =>
+    new Promise((resolve, reject) => utterances.push({ text, signal, resolve, reject }));
+  await pressControl('Play Beta 1');
+  await screen.findByText('Move 1 of 4');
+});
+
+describe('sections', () => {
+  test('the caption joins the scrubber in naming the current section', async () => {
+    await pressControl('Next move');
+
+    expect(screen.getAllByText('Crux', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  test('a looped section returns to its first move', async () => {
+    await pressControl('Loop', 'checkbox');
+    await pressControl('Crux (moves 2–3)');
+    await screen.findByText('Move 3 of 4');
+
+    expect(await screen.findByText('Move 2 of 4')).toBeVisible();
+  });
+
+  test('a looped section of one move repeats it', async () => {
+    await pressControl('Loop', 'checkbox');
+    await pressControl('Finish (move 4)');
+    await startNarration();
+
+    utterances[0].resolve();
+
+    await waitFor(() => expect(utterances[1]?.text).toBe('Right foot lets go'));
+  });
+});
+
+describe('narration', () => {
+  beforeEach(() => startNarration());
+
+  test('speaks the limb, hold type and technique, and no user text', async () => {
+    await pressControl('Next move');
+
+    expect(utterances.at(-1).text).toBe('Left hand to crimp, place cam. Dyno');
+  });
+
+  test('advances once the utterance ends', async () => {
+    utterances[0].resolve();
+
+    expect(await screen.findByText('Move 2 of 4')).toBeVisible();
+  });
+
+  test.each(['Pause', 'Next move', 'Stop listening', 'Back'])(
+    '"%s" stops the utterance',
+    async (label) => {
+      await pressControl(label);
+
+      expect(utterances[0].signal.aborted).toBe(true);
+    },
+  );
+
+  test('stops when the app goes to the background', async () => {
+    await changeAppState('background');
+
+    expect(utterances[0].signal.aborted).toBe(true);
+  });
+
+  test('reports a speech error, and playback continues', async () => {
+    utterances[0].reject(new Error('synthesis failed'));
+
+    expect(await screen.findByText(/voice isn’t working/)).toBeVisible();
+    expect(await screen.findByText('Move 2 of 4')).toBeVisible();
+  });
+
+  test('reports an utterance that never ends, and playback continues', async () => {
+    expect(await screen.findByText(/voice isn’t working/)).toBeVisible();
+    expect(await screen.findByText('Move 2 of 4')).toBeVisible();
+  });
+});
+
+test('with no voice, narration says so and playback continues', async () => {
+  speech.hasVoice = async () => false;
+
+  await startNarration();
+
+  expect(await screen.findByText(/has no English voice/)).toBeVisible();
+  expect(await screen.findByText('Move 2 of 4')).toBeVisible();
+});
+
+test('the next move is not scheduled while one is spoken', async () => {
+  await pressControl('More actions for Beta 1');
+  const listenButton = await screen.findByRole('button', { name: 'Listen' });
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+
+  await fireEventAsync.press(listenButton);
+
+  expect(setTimeoutSpy).not.toHaveBeenCalledWith(expect.any(Function), 1000);
+  setTimeoutSpy.mockRestore();
+});

@@ -1,0 +1,101 @@
+import { buildPoseSequence } from '@/canvas/shapes/poseFrames';
+import {
+  buildClimb,
+  buildHold,
+  buildMove,
+  buildMoves,
+  onFreePoint,
+  onHold,
+  RELEASED,
+} from '@test/support/builders';
+
+import { isTouchOnTarget } from '../rules/isTouchOnTarget';
+import { buildQuestions, getVisibleMoves } from '../rules/questions';
+import { getQuestionBounds } from '../rules/quizBounds';
+import { createQuizState, reduceQuizState } from '../rules/quizState';
+
+const START = { LH: onFreePoint(0.4, 0.6), RH: onFreePoint(0.6, 0.6) };
+
+describe('buildQuestions', () => {
+  const moves = buildMoves(START, {}, { LH: onFreePoint(0.4, 0.5) }, { RH: RELEASED });
+
+  test('skips the start and a move that changes nothing', () => {
+    expect(buildQuestions(moves, null).map(({ moveIndex }) => moveIndex)).toEqual([2, 3]);
+  });
+
+  test('asks the first move of a later section', () => {
+    expect(buildQuestions(moves, { firstMoveIndex: 3, lastMoveIndex: 3 })).toEqual([
+      { moveIndex: 3, parts: ['RH'] },
+    ]);
+  });
+});
+
+test('getVisibleMoves hides the parts that are not answered yet', () => {
+  const move = buildMove({
+    limbs: { LH: RELEASED, RH: onFreePoint(0.6, 0.4) },
+    protectionId: 'bolt',
+  });
+
+  const [, visibleMove] = getVisibleMoves([buildMove(), move], 1, ['LH']);
+
+  expect(visibleMove).toEqual({ ...move, limbs: { LH: RELEASED }, protectionId: null });
+});
+
+test('a revealed move counts as one miss, whatever follows', () => {
+  const actions = [
+    { type: 'skip' },
+    { type: 'skip' },
+    { type: 'answer', part: 'RH', isOnTarget: false },
+  ];
+
+  const state = actions.reduce(reduceQuizState, createQuizState([{ moveIndex: 1, parts: ['LH'] }]));
+
+  expect(state.missedQuestions).toHaveLength(1);
+});
+
+describe('isTouchOnTarget', () => {
+  const BODY_HEIGHT = 600;
+  const climb = buildClimb({
+    holds: [buildHold({ id: 'expected', x: 0.5 }), buildHold({ x: 0.56 })],
+  });
+
+  test.each([
+    ['accepts bare rock just beside the hold', onHold('expected'), 0.44, true],
+    ['refuses a neighbouring hold', onHold('expected'), 0.56, false],
+    ['accepts a touch near a free point', onFreePoint(0.2, 0.5), 0.28, true],
+    ['refuses a touch far from a free point', onFreePoint(0.2, 0.5), 0.3, false],
+    ['refuses any touch for a released limb', RELEASED, 0.5, false],
+  ])('%s', (_name, position, x, expected) => {
+    const touch = { point: { x, y: 0.5 }, pixelsPerPoint: 1 };
+
+    expect(isTouchOnTarget(climb, touch, position, BODY_HEIGHT)).toBe(expected);
+  });
+});
+
+describe('getQuestionBounds', () => {
+  function getBoundsByMove(...limbsByMove) {
+    const moves = buildMoves(...limbsByMove);
+    const sequence = { ...buildPoseSequence(buildClimb(), moves), bodyHeight: 200 };
+    return getQuestionBounds(sequence, buildQuestions(moves, null));
+  }
+
+  test('centres on the known pose, and extends equally far on both sides to fit the answer', () => {
+    const bounds = getBoundsByMove(START, { RH: onFreePoint(0.9, 0.4) }).get(1);
+
+    expect(bounds).toEqual({ x: 50, y: 550, width: 900, height: 700 });
+  });
+
+  test('gives a short move the same size as a long one', () => {
+    const boundsByMove = getBoundsByMove(
+      START,
+      { LH: onFreePoint(0.4, 0.58) },
+      { RH: onFreePoint(0.6, 0.2) },
+    );
+
+    expect(boundsByMove.get(1).height).toBeCloseTo(boundsByMove.get(2).height);
+  });
+
+  test('has no area for a move that starts with no limb on the wall', () => {
+    expect(getBoundsByMove({}, START).has(1)).toBe(false);
+  });
+});

@@ -1,0 +1,1 @@
+export { RecallQuizScreen } from './screens/RecallQuizScreen';
