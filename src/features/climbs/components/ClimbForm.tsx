@@ -2,12 +2,11 @@ import { type PropsWithChildren, type ReactElement, useRef, useState } from 'rea
 import type { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { Button, Screen, ScrollPage, useAsyncAction } from '@/components/ui';
+import { Button, DiscardGuard, Screen, ScrollPage, useAsyncAction } from '@/components/ui';
 import type { ClimbDetails } from '@/domain/types';
 import { strings } from '@/strings';
 
 import { ClimbDetailsFields } from './ClimbDetailsFields';
-import { DiscardGuard } from './DiscardGuard';
 
 interface ClimbFormProps extends PropsWithChildren {
   mode: 'create' | 'edit';
@@ -64,6 +63,8 @@ export function ClimbForm({
       </ScrollPage>
       <DiscardGuard
         title={climbForm.discardTitles[mode]}
+        message={climbForm.discardMessage}
+        confirmLabel={climbForm.discard}
         hasChanges={hasUnsavedPhoto || !shallow(details, initialDetails)}
       />
     </Screen>

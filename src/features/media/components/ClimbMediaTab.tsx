@@ -1,7 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, EmptyState, MenuSheet, PermissionNotice, ScrollPage } from '@/components/ui';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  MenuSheet,
+  PermissionNotice,
+  ScrollPage,
+} from '@/components/ui';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, ListRow, Text, Touchable } from '@/components/ui';
-import { ItemMenuButton } from '@/components/ui/ItemMenuButton';
+import { type IconName, ItemMenuButton, ListRow, Text, Touchable } from '@/components/ui';
 import { deleteMediaItem, renameMediaItem } from '@/domain/edits/media';
 import type { MediaItem, MediaKind } from '@/domain/types';
 import { useClimbActions } from '@/store/hooks';

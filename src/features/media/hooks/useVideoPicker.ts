@@ -1,4 +1,4 @@
-import { type MediaPickerController, useMediaPicker } from '@/components/ui/useMediaPicker';
+import { type MediaPickerController, useMediaPicker } from '@/components/ui';
 import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
 import { createStagingPath } from '@/storage/mediaFiles';
 import { removeVideoLocation } from '@/storage/videoLocation';

@@ -1,18 +1,24 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ui';
-import { strings } from '@/strings';
+import { ConfirmDialog } from './ConfirmDialog';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface DiscardGuardProps {
   title: string;
+  message: string;
+  confirmLabel: string;
   hasChanges: boolean;
 }
 
 /** Asks before going back from a form that has unsaved input. */
-export function DiscardGuard({ title, hasChanges }: DiscardGuardProps): ReactElement | null {
+export function DiscardGuard({
+  title,
+  message,
+  confirmLabel,
+  hasChanges,
+}: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -25,8 +31,8 @@ export function DiscardGuard({ title, hasChanges }: DiscardGuardProps): ReactEle
   return (
     <ConfirmDialog
       title={title}
-      message={strings.climbForm.discardMessage}
-      confirmLabel={strings.climbForm.discard}
+      message={message}
+      confirmLabel={confirmLabel}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
