@@ -6,7 +6,7 @@ import type { Point, Size } from '@/domain/types';
 const MOVE_EVENT_COUNT = 8;
 const FLING_TIMEOUT_MS = 100;
 
-async function waitForFrames(page: Page) {
+export async function waitForFrames(page: Page) {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );

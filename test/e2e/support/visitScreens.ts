@@ -1,0 +1,149 @@
+import type { Page } from 'playwright-core';
+
+import { chooseFile, generatePhoto, tapControl } from './preview';
+import { createWallDriver } from './touchWall';
+
+const SAMPLE_ROUTE_SIZE = { width: 1100, height: 2000 };
+const LONGEST_TEXT = 'Where the wild walls wander west of the Wetterhorn '.repeat(6);
+
+/** Called once each screen, sheet or dialog is open. */
+type Inspect = (name: string) => Promise<void>;
+
+/** Opens something with the named control, inspects it, and closes it again. */
+async function inspectBehind(
+  page: Page,
+  inspect: Inspect,
+  opener: string | RegExp,
+  closer: string | RegExp,
+) {
+  await tapControl(page, opener);
+  await inspect(String(opener).replace(/\W+/g, ' ').trim());
+  await tapControl(page, closer);
+}
+
+async function visitEmptyStates(page: Page, inspect: Inspect) {
+  await inspect('Empty list');
+  await inspectBehind(page, inspect, 'Settings', 'Back');
+  await chooseFile(page, 'Import a .beta file', 'button', {
+    name: 'text.beta',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('text'),
+  });
+  await page.getByText('This file could not be read').waitFor();
+  await inspect('Refused import');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Create a climb');
+  await tapControl(page, 'Save');
+  await inspect('New Climb');
+  await page.getByLabel('Name').fill('Blank');
+  await inspectBehind(page, inspect, 'Back', 'Cancel');
+  await inspectBehind(page, inspect, 'Save', 'Back');
+  for (const tabName of ['Notes', 'Media', 'Betas']) {
+    await tapControl(page, tabName, 'tab');
+    await inspect(`Empty ${tabName}`);
+  }
+  await inspectBehind(page, inspect, 'New Beta', 'Back');
+}
+
+async function visitClimbDetail(page: Page, inspect: Inspect) {
+  await tapControl(page, 'Edit Climb');
+  for (const name of ['Name', 'Grade', 'Location']) {
+    await page.getByRole('textbox', { name }).fill(LONGEST_TEXT);
+  }
+  await inspect('Edit Climb');
+  await tapControl(page, 'Save');
+  await inspectBehind(page, inspect, 'More actions for Pocket beta', 'Rename');
+  await page.getByLabel('Beta name').fill(LONGEST_TEXT);
+  await inspect('Rename');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Media', 'tab');
+  await tapControl(page, 'Add link');
+  await page.getByLabel('Web address').fill('example.org/topo');
+  await inspect('Add link');
+  await tapControl(page, 'Save');
+  for (const tabName of ['Media', 'Notes', 'Betas']) {
+    await tapControl(page, tabName, 'tab');
+    await inspect(tabName);
+  }
+  await inspectBehind(page, inspect, 'Compare', 'Back');
+}
+
+async function visitWallEditor(page: Page, inspect: Inspect) {
+  const wall = createWallDriver(page, SAMPLE_ROUTE_SIZE);
+  await inspectBehind(page, inspect, 'Edit Wall', 'Find by colour');
+  await inspect('Find by colour');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Select', 'radio');
+  await wall.tap({ x: 0.32, y: 0.25 });
+  await inspect('Protection sheet');
+  await wall.tap({ x: 0.28, y: 0.39 });
+  await inspect('Label sheet');
+  await wall.tap({ x: 0.61, y: 0.42 });
+  await inspect('Hold sheet');
+  await inspectBehind(page, inspect, 'Delete hold', 'Cancel');
+  await tapControl(page, 'Media', 'tab');
+  const photo = await generatePhoto(page, { width: 900, height: 1200 });
+  await chooseFile(page, 'Library', 'button', photo);
+  await inspectBehind(page, inspect, 'Open Close-up 1', 'Back');
+  await inspect('Hold media');
+  await inspectBehind(page, inspect, 'Replace Photo', 'Crop and rotate');
+  await inspect('Crop');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Replace Photo');
+  await chooseFile(page, 'Library', 'button', photo);
+  await page.getByRole('button', { name: 'Apply' }).waitFor();
+  await inspect('Photo alignment');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Back');
+}
+
+async function visitBetaEditor(page: Page, inspect: Inspect) {
+  await tapControl(page, /^More actions for Where/);
+  await tapControl(page, 'Edit');
+  await inspect('Beta Editor');
+  await inspectBehind(page, inspect, 'Edit move', 'Close');
+  await inspectBehind(page, inspect, 'Figure', 'Close');
+  await tapControl(page, 'Note');
+  await page.getByLabel('Move note').fill(LONGEST_TEXT);
+  await inspect('Move note');
+  await tapControl(page, 'Back');
+}
+
+async function visitPlayback(page: Page, inspect: Inspect) {
+  await tapControl(page, /^Play Where/);
+  await tapControl(page, 'Next move');
+  await inspect('Playback');
+  await inspectBehind(page, inspect, 'Export', 'Back');
+  await tapControl(page, 'Back');
+}
+
+async function visitSharing(page: Page, inspect: Inspect) {
+  const download = page.waitForEvent('download');
+  await inspectBehind(page, inspect, 'Share', /^Share file/);
+  const filePath = await (await download).path();
+  await tapControl(page, 'Back');
+  await inspect('List');
+  await chooseFile(page, 'Import a .beta file', 'button', filePath);
+  await page.getByRole('button', { name: 'Keep both' }).waitFor();
+  await inspect('Import');
+  await tapControl(page, 'Back');
+  await page.getByText('Pink Tooth').click({ delay: 1000 });
+  await page.getByRole('dialog').waitFor();
+  await inspect('Delete climb');
+}
+
+/** From an empty preview: every screen when empty, then on the sample route with the longest names. */
+export async function visitScreens(page: Page, inspect: Inspect) {
+  await visitEmptyStates(page, inspect);
+  await page.goto(new URL('/?sample', page.url()).href);
+  await tapControl(page, /^Blue Streak/);
+  for (const visit of [
+    visitClimbDetail,
+    visitWallEditor,
+    visitBetaEditor,
+    visitPlayback,
+    visitSharing,
+  ]) {
+    await visit(page, inspect);
+  }
+}
