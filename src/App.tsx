@@ -15,12 +15,13 @@ export function App({ services }: { services: AppServices }): ReactElement {
       <SafeAreaProvider>
         <ThemeProvider>
           <StatusBar style="light" />
-          <ErrorBoundary>
-            <RuntimeProvider services={services}>
+          <RuntimeProvider services={services}>
+            {/* Retry keeps the runtime: a second one would race with this one's pending writes. */}
+            <ErrorBoundary>
               <RootNavigator />
               <Toast />
-            </RuntimeProvider>
-          </ErrorBoundary>
+            </ErrorBoundary>
+          </RuntimeProvider>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,8 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { strings } from '@/strings';
 import { buildClimb } from '@test/support/builders';
-import { pressControl } from '@test/support/renderApp';
+import { pressControl, startApp } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
 
 test('Retry opens the same climbs after the database failed to open', async () => {
@@ -24,4 +25,21 @@ test('a database from a newer release asks for an update', async () => {
   render(<App services={services} />);
 
   expect(await screen.findByText(/Update the app to open them/)).toBeVisible();
+});
+
+test('Retry after a render error shows the climbs without a second startup', async () => {
+  const device = await createTestDevice();
+  await device.repository.putClimb(buildClimb({ name: 'Roof' }));
+  const openDatabase = jest.spyOn(device.services, 'openDatabase');
+  await startApp(device);
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(strings.climbList, 'deleteTitle').mockImplementation(() => {
+    throw new Error('Injected failure');
+  });
+  await fireEventAsync(await screen.findByText('Roof'), 'longPress');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Roof')).toBeVisible();
+  expect(openDatabase).toHaveBeenCalledTimes(1);
 });
