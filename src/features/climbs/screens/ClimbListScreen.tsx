@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -27,9 +27,16 @@ export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): React
     }, [flushEdits, refreshClimbs, reportError]),
   );
 
+  // Not useAsyncAction, whose state would render every card again.
+  const isOpeningRef = useRef(false);
   const openClimb = useCallback(
-    ({ id }: ClimbSummary) => void showClimb(id).catch(reportError),
-    [showClimb, reportError],
+    async ({ id }: ClimbSummary) => {
+      if (isOpeningRef.current || !navigation.isFocused()) return;
+      isOpeningRef.current = true;
+      await showClimb(id).catch(reportError);
+      isOpeningRef.current = false;
+    },
+    [navigation, showClimb, reportError],
   );
   const startNewClimb = (): void => navigation.navigate('NewClimb');
   const pickFiles = usePickBetaFiles((sourceFiles) => navigation.push('Import', { sourceFiles }));
