@@ -27,3 +27,8 @@ export function limitTextInput(previousText: string, text: string, maxLength: nu
   }
   return appendSuffix(codePoints.join(''), unchangedSuffix.join(''), maxLength);
 }
+
+/** SQLite's bindings end a string at a NUL, and UTF-8 has no encoding for a lone surrogate. */
+export function replaceUnstorableCharacters(text: string): string {
+  return text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
+}

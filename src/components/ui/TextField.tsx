@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { limitTextInput } from '@/domain/text';
+import { limitTextInput, replaceUnstorableCharacters } from '@/domain/text';
 import { radii, spacing, type Theme, typography, useStyles, useTheme } from '@/theme';
 
 import { Text } from './Text';
@@ -37,6 +37,10 @@ export function TextField({
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
 
+  function handleChangeText(text: string): void {
+    onChangeText(replaceUnstorableCharacters(limitTextInput(props.value, text, maxLength)));
+  }
+
   function handleBlur(): void {
     setIsFocused(false);
     onBlur?.();
@@ -51,7 +55,7 @@ export function TextField({
         {...props}
         aria-label={label}
         placeholderTextColor={colors.mutedText}
-        onChangeText={(text) => onChangeText(limitTextInput(props.value, text, maxLength))}
+        onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

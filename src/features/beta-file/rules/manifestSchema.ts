@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS, MAX_VOICE_NOTE_MS, SKELETON_SCALE_RANGE, TEXT_LIMITS } from '@/domain/limits';
-import { countCodePoints } from '@/domain/text';
+import { countCodePoints, replaceUnstorableCharacters } from '@/domain/text';
 import {
   DISCIPLINES,
   HOLD_TYPES,
@@ -18,11 +18,8 @@ export const MAX_MANIFEST_BYTES = 16 * 2 ** 20;
 
 const MAX_CANVAS_SIDE = 65_535;
 
-// SQLite's bindings end a string at a NUL, and UTF-8 has no encoding for a lone surrogate.
-const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
-
 const id = z.string().regex(/^[^\0\ud800-\udfff]{1,200}$/u);
-const text = z.string().overwrite((value) => value.replace(UNSTORABLE_PATTERN, '\ufffd'));
+const text = z.string().overwrite(replaceUnstorableCharacters);
 const index = z.int().min(0);
 const fraction = z.number().min(0).max(1);
 const point = z.object({ x: fraction, y: fraction });
