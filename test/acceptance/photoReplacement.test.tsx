@@ -54,7 +54,7 @@ test('acceptance 6: holds keep their positions relative to the two aligned point
   });
 });
 
-test('a replacement warns with the count of clamped marks', async () => {
+test('a replacement warns with the count of clamped annotations', async () => {
   await alignNewPhoto({ x: 0.95, y: 0.1 }, { x: 0.95, y: 0.9 });
 
   await applyAndLoadClimb();
@@ -127,4 +127,25 @@ test('leaving the screen while a crop is encoded keeps the photo', async () => {
   await pressControl('Back');
 
   expect((await device.loadLatestClimb()).photoUri).toBe(originalClimb.photoUri);
+});
+
+const listStagedFiles = () =>
+  device.listFiles().filter((path) => path.startsWith('cache/staging/'));
+
+test('leaving the crop screen removes the rotated previews', async () => {
+  await pressControl('Crop and rotate');
+  await pressControl('Rotate right');
+  await pressControl('Rotate right');
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(listStagedFiles()).toEqual([]));
+});
+
+test('leaving the alignment screen removes the picked photo', async () => {
+  await alignNewPhoto(HOLDS[0], HOLDS[1]);
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(listStagedFiles()).toEqual([]));
 });

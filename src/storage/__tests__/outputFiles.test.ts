@@ -39,3 +39,16 @@ test('writeOutputFile removes a partial file when writing fails', async () => {
   await expect(result).rejects.toThrow('Injected failure');
   expect(listFiles()).toEqual([]);
 });
+
+test('writeOutputFile keeps the latest three files of each type', async () => {
+  const { services, listFiles } = await createTestDevice();
+
+  for (const fileName of ['A.pdf', 'B.beta', 'C.beta', 'D.beta', 'E.beta', 'F.beta']) {
+    await writeOutputFile(services, fileName, (outputPath) =>
+      services.files.writeBytes(outputPath, new Uint8Array(1)),
+    );
+  }
+
+  const fileNames = listFiles().map((path) => path.split('/').at(-1));
+  expect(fileNames.sort()).toEqual(['A.pdf', 'D.beta', 'E.beta', 'F.beta']);
+});

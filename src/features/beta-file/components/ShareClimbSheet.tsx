@@ -41,7 +41,7 @@ export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElem
     void task.runTask(async (context) => {
       const path = await writeBetaFile(services, plan, context);
       onClose();
-      // The receiving app reads the file later, so it stays until the next start.
+      // The receiving app reads the file later, so it is not removed here.
       await services.sharing.shareFile(path, SHARED_MIME_TYPE);
     });
   }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { ClimbDetails } from '@/domain/types';
 import { useRuntime } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';
+import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
 
 import { type CanvasChoice, CanvasSourcePicker } from './CanvasSourcePicker';
 import { ClimbForm } from './ClimbForm';
@@ -18,6 +19,7 @@ export function NewWallForm(): ReactElement {
   const [details, setDetails] = useState(EMPTY_DETAILS);
   const [choice, setChoice] = useState<CanvasChoice>({ source: 'blank' });
   const photo = choice.source === 'blank' ? null : choice.photo;
+  useStagedFileCleanup(photo?.path ?? null);
   const photoPicker = useResumablePhotoPicker({
     details,
     onRestoreDetails: setDetails,

@@ -23,8 +23,8 @@ export interface ExportController {
 }
 
 /**
- * A finished file stays in the staging directory until the next start, because an app that it
- * was shared with may read it after this screen has closed.
+ * A finished file stays in the staging directory, because an app that it was shared with may
+ * read it after this screen has closed.
  */
 export function useExport(source: ExportSource, format: ExportFormat): ExportController {
   const runtime = useRuntime();

@@ -8,6 +8,7 @@ import type { PhotoAlignment, Point } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
 import { toPhotoCanvas } from '@/storage/photos';
 import { useOpenClimb } from '@/store/hooks';
+import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -34,6 +35,7 @@ export function PhotoAlignmentScreen({
   route,
 }: ScreenProps<'PhotoAlignment'>): ReactElement {
   const { photo } = route.params;
+  useStagedFileCleanup(photo.path);
   const climb = useOpenClimb();
   const replacePhoto = useReplacePhoto();
   const { isRunning, runAction } = useAsyncAction();

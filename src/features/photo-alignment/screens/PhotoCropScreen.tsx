@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/routeTypes';
 import { getImageGeometry } from '@/services/ImageProcessor';
 import { MAX_PHOTO_SIDE, stagePhoto, toPhotoCanvas } from '@/storage/photos';
 import { useOpenClimb, useServices } from '@/store/hooks';
+import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -24,6 +25,8 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   const { isRunning, runAction } = useAsyncAction();
   const [photoCrop, setPhotoCrop] = useState(NO_CROP);
   const [rotatedClimb, setRotatedClimb] = useState(climb);
+  const [rotatedPhotoPath, setRotatedPhotoPath] = useState<string | null>(null);
+  useStagedFileCleanup(rotatedPhotoPath);
   const { photoAlignment } = strings;
 
   const { clampedCount } = useMemo(() => {
@@ -44,6 +47,7 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
     const rotation = { ...NO_CROP, quarterTurns: rotatedCrop.quarterTurns };
     const canvas = toPhotoCanvas(await stagePhoto(services, photoPath, rotation));
     setRotatedClimb(reprojectClimb(climb, canvas, getCropAlignment(rotation)).climb);
+    setRotatedPhotoPath(canvas.photoUri);
     setPhotoCrop(rotatedCrop);
   }
 
