@@ -39,7 +39,7 @@ export async function openNodeDatabase(fileBytes?: Uint8Array): Promise<NodeData
     },
 
     async runStatement(sql, parameters) {
-      connection.run(sql, parameters);
+      return connection.run(sql, parameters).getRowsModified();
     },
 
     async queryRows<Row>(sql: string, parameters: SqlValue[]) {

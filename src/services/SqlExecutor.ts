@@ -3,7 +3,8 @@ export type SqlValue = string | number | null;
 /** One SQLite connection. */
 export interface SqlExecutor {
   executeScript(sql: string): Promise<void>;
-  runStatement(sql: string, parameters: SqlValue[]): Promise<void>;
+  /** Resolves to the number of rows that the statement changed. */
+  runStatement(sql: string, parameters: SqlValue[]): Promise<number>;
   queryRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   isInTransaction(): Promise<boolean>;
 }

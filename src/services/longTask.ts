@@ -20,6 +20,10 @@ export function assertNotCancelled(signal: AbortSignal): void {
   if (signal.aborted) throw new TaskCancelledError();
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 export type Checkpoint = (fraction: number) => Promise<void>;
 
 /**
@@ -31,7 +35,7 @@ export function createCheckpoint({ signal, onProgress }: TaskContext): Checkpoin
   return async (fraction) => {
     if (Date.now() - lastYieldTime >= MAX_BLOCKING_MS) {
       onProgress(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldTime = Date.now();
     }
     assertNotCancelled(signal);

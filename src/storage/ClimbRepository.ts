@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { Climb, ClimbSummary } from '@/domain/types';
 
 /** Every write is one transaction. */
@@ -7,9 +8,21 @@ export interface ClimbRepository {
   loadClimb(climbId: string): Promise<Climb | null>;
   /** Stores the whole climb, replacing any climb that has its id. */
   putClimb(climb: Climb): Promise<void>;
-  /** Writes what differs between `savedClimb`, which is the stored state, and `climb`. */
+  /**
+   * Writes what differs between `savedClimb`, which is the stored state, and `climb`. Rejects if
+   * the climb has since been deleted or replaced.
+   */
   saveChanges(savedClimb: Climb, climb: Climb): Promise<void>;
   deleteClimb(climbId: string): Promise<void>;
   /** The FileStore paths that the rows of all climbs refer to. */
   listFilePaths(): Promise<string[]>;
+}
+
+export async function loadExistingClimb(
+  repository: ClimbRepository,
+  climbId: string,
+): Promise<Climb> {
+  const climb = await repository.loadClimb(climbId);
+  if (!climb) throw new AppError('climbNotFound', `climbId ${climbId} is not stored`);
+  return climb;
 }

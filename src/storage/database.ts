@@ -9,10 +9,10 @@ type DatabaseTask<Result> = (sql: SqlExecutor) => Promise<Result>;
 /** Runs tasks one at a time, since statements on one connection would share a transaction. */
 export interface Database {
   runQueries<Result>(task: DatabaseTask<Result>): Promise<Result>;
-  runTransaction(task: DatabaseTask<void>): Promise<void>;
+  runTransaction(task: DatabaseTask<unknown>): Promise<void>;
 }
 
-async function runInTransaction(sql: SqlExecutor, task: DatabaseTask<void>): Promise<void> {
+async function runInTransaction(sql: SqlExecutor, task: DatabaseTask<unknown>): Promise<void> {
   try {
     await sql.executeScript('BEGIN');
     await task(sql);

@@ -1,22 +1,11 @@
 import type { AppServices } from '@/services/AppServices';
 import { CACHE_PREFIX, type FileStore } from '@/services/FileStore';
 
-import type { ClimbRepository } from './ClimbRepository';
-
-const CLIMBS_DIRECTORY = 'climbs';
+export const CLIMBS_DIRECTORY = 'climbs';
 const THUMBNAILS_DIRECTORY = `${CACHE_PREFIX}thumbnails`;
-const STAGING_DIRECTORY = `${CACHE_PREFIX}staging`;
+export const STAGING_DIRECTORY = `${CACHE_PREFIX}staging`;
 
-/** Where Expo's modules write a result before the app moves it into its own directories. */
-const MODULE_OUTPUT_DIRECTORIES = [
-  'Audio',
-  'DocumentPicker',
-  'ExpoAudio',
-  'ImageManipulator',
-  'Print',
-  'VideoThumbnails',
-].map((name) => CACHE_PREFIX + name);
-/** Not emptied with the others, as it can hold the photo of an interrupted pick. */
+/** Not emptied by the startup scan, as it can hold the photo of an interrupted pick. */
 export const PICKER_OUTPUT_DIRECTORY = `${CACHE_PREFIX}ImagePicker`;
 
 type IdSource = Pick<AppServices, 'createId'>;
@@ -53,24 +42,4 @@ export async function removeMediaDirectory(
 ): Promise<void> {
   await files.removePath(`${THUMBNAILS_DIRECTORY}/${mediaDirectory}`);
   await files.removePath(mediaDirectory);
-}
-
-/**
- * Removes temporary files and files that no row refers to. A file is written before its row, so
- * this must finish before anything else writes.
- */
-export async function removeOrphanedFiles(
-  files: FileStore,
-  repository: ClimbRepository,
-): Promise<void> {
-  for (const path of [STAGING_DIRECTORY, ...MODULE_OUTPUT_DIRECTORIES]) {
-    await files.removePath(path);
-  }
-  const referencedPaths = new Set(await repository.listFilePaths());
-  for (const mediaDirectory of await files.listDirectory(CLIMBS_DIRECTORY)) {
-    const paths = await files.listDirectory(mediaDirectory);
-    const orphanedPaths = paths.filter((path) => !referencedPaths.has(path));
-    if (orphanedPaths.length === paths.length) await removeMediaDirectory(files, mediaDirectory);
-    else for (const path of orphanedPaths) await removeMediaFile(files, path);
-  }
 }

@@ -3,7 +3,7 @@ import type { ClimbSummary } from '@/domain/types';
 import type { ClimbRepository } from './ClimbRepository';
 import type { Database } from './database';
 import { readClimb } from './readClimb';
-import { writeClimb } from './writeClimb';
+import { insertClimb, updateClimb } from './writeClimb';
 
 const LIST_CLIMBS_SQL = `
   SELECT id, name, discipline, grade, location, photoUri, mediaDirectory, updatedAt,
@@ -26,11 +26,11 @@ export function createSqliteClimbRepository(database: Database): ClimbRepository
     putClimb: (climb) =>
       database.runTransaction(async (sql) => {
         await sql.runStatement(DELETE_CLIMB_SQL, [climb.id]);
-        await writeClimb(sql, undefined, climb);
+        await insertClimb(sql, climb);
       }),
 
     saveChanges: (savedClimb, climb) =>
-      database.runTransaction((sql) => writeClimb(sql, savedClimb, climb)),
+      database.runTransaction((sql) => updateClimb(sql, savedClimb, climb)),
 
     deleteClimb: (climbId) =>
       database.runTransaction((sql) => sql.runStatement(DELETE_CLIMB_SQL, [climbId])),

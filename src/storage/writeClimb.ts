@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { Climb } from '@/domain/types';
 import type { SqlExecutor } from '@/services/SqlExecutor';
 
@@ -7,21 +8,19 @@ import { buildDeleteSql, buildReindexSql, buildUpsertSql, CLIMB_COLUMNS } from '
 // Assigning `id`, even to itself, would make SQLite scan the climb's rows in every child table.
 const UPDATED_COLUMNS = CLIMB_COLUMNS.filter((column) => column !== 'id');
 
-const UPSERT_CLIMB_SQL = `
-  INSERT INTO Climb (${CLIMB_COLUMNS.join()}) VALUES (${CLIMB_COLUMNS.map(() => '?').join()})
-  ON CONFLICT DO UPDATE SET ${UPDATED_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}`;
+const INSERT_CLIMB_SQL = `
+  INSERT INTO Climb (${CLIMB_COLUMNS.join()}) VALUES (${CLIMB_COLUMNS.map(() => '?').join()})`;
 
-/** Writes the rows that differ from `savedClimb`; all of them if it is undefined. */
-export async function writeClimb(
+// An import that replaces a climb keeps its id, and gives it a new mediaDirectory.
+const UPDATE_CLIMB_SQL = `
+  UPDATE Climb SET ${UPDATED_COLUMNS.map((column) => `${column} = ?`).join()}
+  WHERE id = ? AND mediaDirectory = ?`;
+
+async function writeChildRows(
   sql: SqlExecutor,
   savedClimb: Climb | undefined,
   climb: Climb,
 ): Promise<void> {
-  await sql.runStatement(
-    UPSERT_CLIMB_SQL,
-    CLIMB_COLUMNS.map((column) => climb[column]),
-  );
-
   async function runBatch(statement: string, rows: object[]): Promise<void> {
     if (rows.length > 0) await sql.runStatement(statement, [climb.id, JSON.stringify(rows)]);
   }
@@ -34,4 +33,25 @@ export async function writeClimb(
   for (const { table, deletedKeys } of changes.toReversed()) {
     await runBatch(buildDeleteSql(table), deletedKeys);
   }
+}
+
+export async function insertClimb(sql: SqlExecutor, climb: Climb): Promise<void> {
+  const values = CLIMB_COLUMNS.map((column) => climb[column]);
+  await sql.runStatement(INSERT_CLIMB_SQL, values);
+  await writeChildRows(sql, undefined, climb);
+}
+
+/** Writes the rows that differ from `savedClimb`. */
+export async function updateClimb(
+  sql: SqlExecutor,
+  savedClimb: Climb,
+  climb: Climb,
+): Promise<void> {
+  const { id, mediaDirectory } = savedClimb;
+  const values = UPDATED_COLUMNS.map((column) => climb[column]);
+  const rowCount = await sql.runStatement(UPDATE_CLIMB_SQL, [...values, id, mediaDirectory]);
+  if (rowCount === 0) {
+    throw new AppError('climbNotFound', `climbId ${id} has been deleted or replaced`);
+  }
+  await writeChildRows(sql, savedClimb, climb);
 }

@@ -5,7 +5,7 @@ import type { DrawingContext } from '@/services/DrawingContext';
 import type { ClimbRepository } from '@/storage/ClimbRepository';
 import { initializeDatabase } from '@/storage/database';
 import { createImageCache, type ImageCache } from '@/storage/imageCache';
-import { removeOrphanedFiles } from '@/storage/mediaFiles';
+import { createOrphanedFileScan } from '@/storage/orphanedFiles';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
 
 import { type ClimbListState, createClimbListStore } from './climbListStore';
@@ -40,7 +40,14 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
   const repository = createSqliteClimbRepository(database);
   const climbListStore = createClimbListStore(repository, files);
   await climbListStore.getState().refreshClimbs();
-  await removeOrphanedFiles(files, repository).catch(reportError);
+
+  const { prepareScan, cleanDirectory, cleanAllDirectories } = createOrphanedFileScan(
+    files,
+    repository,
+    reportError,
+  );
+  await prepareScan();
+  void cleanAllDirectories();
 
   return {
     services,
@@ -48,7 +55,7 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
     drawing,
     imageCache: createImageCache(drawing.skia, files),
     climbListStore,
-    openClimbStore: createOpenClimbStore({ repository, files, reportError }),
+    openClimbStore: createOpenClimbStore({ repository, files, cleanDirectory, reportError }),
     editorStore: createEditorStore(),
     settingsStore,
     toastStore,

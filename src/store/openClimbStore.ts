@@ -6,7 +6,8 @@ import { AppError } from '@/domain/errors';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { Climb, ClimbEdit } from '@/domain/types';
 import type { FileStore } from '@/services/FileStore';
-import type { ClimbRepository } from '@/storage/ClimbRepository';
+import { type ClimbRepository, loadExistingClimb } from '@/storage/ClimbRepository';
+import type { OrphanedFileScan } from '@/storage/orphanedFiles';
 
 import { createFileTracker } from './fileTracker';
 import {
@@ -31,12 +32,19 @@ export interface EditOptions {
   coalesceKey?: string;
 }
 
+type ClimbIdentity = Pick<Climb, 'id' | 'mediaDirectory'>;
+
 export interface OpenClimbActions {
   openClimb: (climbId: string) => Promise<void>;
   /** Saves pending edits and drops the undo history, if that climb is still the open one. */
   closeClimb: (climbId: string) => Promise<void>;
   /** Publishes the edit and queues its write. If `edit` throws, reports that and returns false. */
   applyEdit: (edit: ClimbEdit, options?: EditOptions) => boolean;
+  /**
+   * For an edit that follows asynchronous work, by when another climb can be the open one.
+   * Rejects if the edit is not applied.
+   */
+  applyEditToClimb: (climb: ClimbIdentity, edit: ClimbEdit, options?: EditOptions) => Promise<void>;
   undoEdit: () => void;
   redoEdit: () => void;
   /** Resolves once every edit so far is either written or, after a failure, rolled back. */
@@ -50,6 +58,7 @@ export interface OpenClimbState extends OpenClimbActions {
 interface Dependencies {
   repository: ClimbRepository;
   files: FileStore;
+  cleanDirectory: OrphanedFileScan['cleanDirectory'];
   reportError: (error: unknown) => void;
 }
 
@@ -57,6 +66,7 @@ interface Dependencies {
 export function createOpenClimbStore({
   repository,
   files,
+  cleanDirectory,
   reportError,
 }: Dependencies): StoreApi<OpenClimbState> {
   return createStore<OpenClimbState>((set, get) => {
@@ -131,19 +141,41 @@ export function createOpenClimbStore({
       await flushEdits();
     }
 
+    async function loadHistory(climbId: string): Promise<void> {
+      let climb: Climb;
+      // An edit that arrives during the read is written before its history is replaced.
+      do {
+        await writePendingEdits();
+        climb = await loadExistingClimb(repository, climbId);
+        await cleanDirectory(climb.mediaDirectory);
+      } while (get().history !== savedHistory);
+      fileTracker = createFileTracker(files);
+      fileTracker.trackFiles(climb);
+      savedHistory = createHistory(climb);
+      set({ history: savedHistory });
+    }
+
+    async function editClimb(
+      { id, mediaDirectory }: ClimbIdentity,
+      edit: ClimbEdit,
+      options: EditOptions = {},
+    ): Promise<void> {
+      const isOpen = get().history?.climb.id === id;
+      const climb = isOpen ? getHistory().climb : await loadExistingClimb(repository, id);
+      if (climb.mediaDirectory !== mediaDirectory) {
+        throw new AppError('climbNotFound', `climbId ${id} has been replaced`);
+      }
+      if (isOpen) return publishEdit(edit(climb), options);
+      const updatedAt = new Date().toISOString();
+      await repository.saveChanges(climb, stampEditTime(climb, edit(climb), updatedAt));
+    }
+
     return {
       history: null,
 
       async openClimb(climbId) {
         await dropHistory();
-        await enqueueTask(async () => {
-          const climb = await repository.loadClimb(climbId);
-          if (!climb) throw new AppError('climbNotFound', `climbId ${climbId} is not stored`);
-          fileTracker = createFileTracker(files);
-          fileTracker.trackFiles(climb);
-          savedHistory = createHistory(climb);
-          set({ history: savedHistory });
-        });
+        await enqueueTask(() => loadHistory(climbId));
       },
 
       async closeClimb(climbId) {
@@ -160,6 +192,8 @@ export function createOpenClimbStore({
         }
       },
 
+      applyEditToClimb: (climb, edit, options) =>
+        enqueueTask(() => editClimb(climb, edit, options)),
       undoEdit: () => restoreSnapshot(undoStep(getHistory())),
       redoEdit: () => restoreSnapshot(redoStep(getHistory())),
       flushEdits,

@@ -21,7 +21,9 @@ jest.mock('expo-sqlite', () => ({
     const database = await jest.requireActual('@dev/node/nodeDatabase').openNodeDatabase();
     return {
       execAsync: database.executeScript,
-      runAsync: database.runStatement,
+      runAsync: async (sql, parameters) => ({
+        changes: await database.runStatement(sql, parameters),
+      }),
       getAllAsync: database.queryRows,
       isInTransactionAsync: database.isInTransaction,
     };

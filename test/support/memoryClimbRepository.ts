@@ -1,4 +1,5 @@
 import { listFilePaths } from '@/domain/edits/climb';
+import { AppError } from '@/domain/errors';
 import type { Climb } from '@/domain/types';
 import type { ClimbRepository } from '@/storage/ClimbRepository';
 
@@ -33,7 +34,12 @@ export function createMemoryClimbRepository(): ClimbRepository {
       [...climbs.values()].map(toSummary).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
     loadClimb: async (climbId) => climbs.get(climbId) ?? null,
     putClimb: async (climb) => void climbs.set(climb.id, climb),
-    saveChanges: async (_savedClimb, climb) => void climbs.set(climb.id, climb),
+    async saveChanges({ id, mediaDirectory }, climb) {
+      if (climbs.get(id)?.mediaDirectory !== mediaDirectory) {
+        throw new AppError('climbNotFound', `climbId ${id} has been deleted or replaced`);
+      }
+      climbs.set(id, climb);
+    },
     deleteClimb: async (climbId) => void climbs.delete(climbId),
     listFilePaths: async () => [...climbs.values()].flatMap(listFilePaths),
   };

@@ -11,9 +11,7 @@ export async function openDeviceDatabase(): Promise<SqlExecutor> {
   const connection = sharedConnection;
   return {
     executeScript: (sql) => connection.execAsync(sql),
-    runStatement: async (sql, parameters) => {
-      await connection.runAsync(sql, parameters);
-    },
+    runStatement: async (sql, parameters) => (await connection.runAsync(sql, parameters)).changes,
     queryRows: (sql, parameters) => connection.getAllAsync(sql, parameters),
     isInTransaction: () => connection.isInTransactionAsync(),
   };

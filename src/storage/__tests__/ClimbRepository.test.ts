@@ -71,6 +71,28 @@ describe.each([
     expect(await repository.loadClimb(climb.id)).toEqual(editedClimb);
   });
 
+  test('saveChanges does not recreate a deleted climb', async () => {
+    const climb = buildClimb();
+    await repository.putClimb(climb);
+    await repository.deleteClimb(climb.id);
+
+    const result = repository.saveChanges(climb, { ...climb, name: 'Edited' });
+
+    await expect(result).rejects.toMatchObject({ code: 'climbNotFound' });
+    expect(await repository.listClimbs()).toEqual([]);
+  });
+
+  test('saveChanges does not overwrite the replacement of a climb', async () => {
+    const climb = buildClimb({ id: 'same', mediaDirectory: 'climbs/old' });
+    const replacement = buildClimb({ id: 'same', mediaDirectory: 'climbs/new' });
+    await repository.putClimb(replacement);
+
+    const result = repository.saveChanges(climb, { ...climb, name: 'Edited' });
+
+    await expect(result).rejects.toMatchObject({ code: 'climbNotFound' });
+    expect(await repository.loadClimb('same')).toEqual(replacement);
+  });
+
   test('deleteClimb leaves another climb that has the same row ids', async () => {
     const climb = buildFullClimb();
     await repository.putClimb(climb);

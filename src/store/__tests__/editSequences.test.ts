@@ -106,7 +106,12 @@ test('after any edits, undos and redos, the climb in SQLite equals the one in me
     fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
     async (steps) => {
       const reportError = jest.fn();
-      const store = createOpenClimbStore({ repository, files: services.files, reportError });
+      const store = createOpenClimbStore({
+        repository,
+        files: services.files,
+        cleanDirectory: async () => undefined,
+        reportError,
+      });
       const { openClimb, applyEdit, undoEdit, redoEdit, flushEdits } = store.getState();
       await repository.putClimb(buildFullClimb({ id: 'climb' }));
       await openClimb('climb');

@@ -15,6 +15,7 @@ async function openStore(climb = buildClimb({ name: 'Original' })) {
   const store = createOpenClimbStore({
     repository,
     files,
+    cleanDirectory: async () => undefined,
     reportError: (error) => messages.push(getErrorMessage(error)),
   });
   await repository.putClimb(climb);

@@ -1,6 +1,6 @@
-import { AppError } from '@/domain/errors';
 import type { TaskContext } from '@/services/longTask';
 import type { OutputDirectory } from '@/services/Sharing';
+import { loadExistingClimb } from '@/storage/ClimbRepository';
 import type { AppRuntime } from '@/store/appRuntime';
 
 import { runSteps } from './runSteps';
@@ -20,8 +20,7 @@ async function backUpClimb(
   context: TaskContext,
 ): Promise<BackupResult> {
   const { files } = services;
-  const climb = await repository.loadClimb(climbId);
-  if (!climb) throw new AppError('climbNotFound', `climbId ${climbId} is not stored`);
+  const climb = await loadExistingClimb(repository, climbId);
 
   const fullPlan = await planBetaFile(files, climb);
   const plan = fullPlan.isTooLarge ? await planBetaFile(files, omitVideos(climb)) : fullPlan;

@@ -1,7 +1,7 @@
 import { BLANK_CANVAS, createClimb } from '@/domain/edits/climb';
-import { AppError } from '@/domain/errors';
 import { getCanvasSize } from '@/domain/geometry';
 import type { Climb, ClimbDetails } from '@/domain/types';
+import { loadExistingClimb } from '@/storage/ClimbRepository';
 import { createMediaDirectoryPath, removeMediaDirectory } from '@/storage/mediaFiles';
 import { type Photo, storePhoto, toPhotoCanvas } from '@/storage/photos';
 import type { AppRuntime } from '@/store/appRuntime';
@@ -38,8 +38,7 @@ export async function saveClimbOnSameWall(
   details: ClimbDetails,
   sourceClimbId: string,
 ): Promise<string> {
-  const source = await storage.repository.loadClimb(sourceClimbId);
-  if (!source) throw new AppError('climbNotFound', `sourceClimbId ${sourceClimbId} is not stored`);
+  const source = await loadExistingClimb(storage.repository, sourceClimbId);
   const { photoUri, photoWidth, photoHeight, holds, protection } = source;
   // An imported climb can lack its photo file. The copy then has a blank canvas of the same size.
   const hasPhoto = photoUri !== null && (await storage.services.files.getSize(photoUri)) !== null;

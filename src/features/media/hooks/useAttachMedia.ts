@@ -1,5 +1,5 @@
 import { addMediaItem } from '@/domain/edits/media';
-import type { MediaItem } from '@/domain/types';
+import type { ClimbEdit, MediaItem } from '@/domain/types';
 import { createMediaFilePath } from '@/storage/mediaFiles';
 import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
 
@@ -20,33 +20,29 @@ interface MediaAttacher {
 /** Adds media to a hold, as an undo step, or without `holdId` to the open climb itself. */
 export function useAttachMedia(holdId?: string): MediaAttacher {
   const services = useServices();
-  const { id: climbId, mediaDirectory } = useOpenClimb();
-  const { applyEdit } = useClimbActions();
+  const climb = useOpenClimb();
+  const { applyEdit, applyEditToClimb } = useClimbActions();
+  const editOptions = { isUndoable: holdId !== undefined };
 
-  function addItem(content: MediaContent): boolean {
+  function createEdit(content: MediaContent): ClimbEdit {
     const item = { ...content, id: services.createId(), createdAt: new Date().toISOString() };
-    return applyEdit(
-      (climb) => {
-        if (climb.id !== climbId) throw new Error(`climbId ${climbId} is no longer open`);
-        return addMediaItem(climb, item, holdId);
-      },
-      { isUndoable: holdId !== undefined },
-    );
+    return (currentClimb) => addMediaItem(currentClimb, item, holdId);
   }
 
   return {
     attachLink(url, title) {
-      addItem({ kind: 'link', uri: url, durationMs: null, title });
+      applyEdit(createEdit({ kind: 'link', uri: url, durationMs: null, title }), editOptions);
     },
 
     async attachFile({ kind, uri, extension, durationMs }) {
-      const path = createMediaFilePath(services, mediaDirectory, extension);
-      let isAdded = false;
+      const path = createMediaFilePath(services, climb.mediaDirectory, extension);
+      const edit = createEdit({ kind, uri: path, durationMs, title: '' });
       try {
         await services.files.moveFromUri(uri, path);
-        isAdded = addItem({ kind, uri: path, durationMs, title: '' });
-      } finally {
-        if (!isAdded) await services.files.removePath(path);
+        await applyEditToClimb(climb, edit, editOptions);
+      } catch (error) {
+        await services.files.removePath(path);
+        throw error;
       }
     },
   };

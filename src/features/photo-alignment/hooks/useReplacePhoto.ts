@@ -11,14 +11,14 @@ export function useReplacePhoto(): (
   alignment: PhotoAlignment,
 ) => Promise<void> {
   const services = useServices();
-  const { mediaDirectory } = useOpenClimb();
-  const { applyEdit } = useClimbActions();
+  const openClimb = useOpenClimb();
+  const { applyEditToClimb } = useClimbActions();
   const { showToast } = useToast();
 
   return async (stagedPhoto, alignment) => {
-    const canvas = toPhotoCanvas(await storePhoto(services, stagedPhoto, mediaDirectory));
-    applyEdit((current) => {
-      const { climb, clampedCount } = reprojectClimb(current, canvas, alignment);
+    const canvas = toPhotoCanvas(await storePhoto(services, stagedPhoto, openClimb.mediaDirectory));
+    await applyEditToClimb(openClimb, (currentClimb) => {
+      const { climb, clampedCount } = reprojectClimb(currentClimb, canvas, alignment);
       if (clampedCount > 0) {
         showToast(strings.photoAlignment.clampedWarning(clampedCount), 'warning');
       }
