@@ -4,7 +4,7 @@ import type { Move, Protection, ProtectionKind } from './types';
 export interface GearItem {
   /** A bolt takes a quickdraw. */
   kind: Exclude<ProtectionKind, 'bolt'>;
-  /** The protection's note, which usually gives its size. */
+  /** The protection's note, which usually gives its size. A bolt's note is not about the gear. */
   note: string;
   count: number;
 }
@@ -16,7 +16,7 @@ export function getGearList(protection: Protection[], moves: Move[]): GearItem[]
   for (const protectionId of usedIds) {
     const used = getById(protection, protectionId);
     const kind = used.kind === 'bolt' ? 'quickdraw' : used.kind;
-    const note = used.note.trim();
+    const note = used.kind === 'bolt' ? '' : used.note.trim();
     const key = `${kind} ${note.toLowerCase()}`;
     const item = itemsByKey.get(key) ?? { kind, note, count: 0 };
     itemsByKey.set(key, { ...item, count: item.count + 1 });

@@ -5,6 +5,7 @@ import { getGearList } from '../gearList';
 const protection = [
   buildProtection({ id: 'bolt1' }),
   buildProtection({ id: 'bolt2' }),
+  buildProtection({ id: 'rustyBolt', note: 'Rusty' }),
   buildProtection({ id: 'smallCam', kind: 'cam', note: '0.5' }),
   buildProtection({ id: 'largeCam', kind: 'cam', note: '2' }),
 ];
@@ -26,4 +27,8 @@ test('gear is listed in the order of first use, with counts', () => {
 
 test('protection clipped twice counts once', () => {
   expect(listGearFor(['bolt1', 'bolt1'])).toMatchObject([{ count: 1 }]);
+});
+
+test('a bolt with a note takes the same quickdraw as any other', () => {
+  expect(listGearFor(['bolt1', 'rustyBolt'])).toEqual([{ kind: 'quickdraw', note: '', count: 2 }]);
 });

@@ -9,6 +9,7 @@ import { findSection, getSections } from '@/domain/sections';
 import type { ScreenProps } from '@/routeTypes';
 import { useBeta } from '@/store/useBeta';
 import { strings } from '@/strings';
+import { capitalizeFirstLetter } from '@/strings/capitalizeFirstLetter';
 import { describeProtection } from '@/strings/describeMove';
 import { radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
 
@@ -49,7 +50,7 @@ export function GearListScreen({ route }: ScreenProps<'GearList'>): ReactElement
                 <MoveRow
                   key={id}
                   moveIndex={moveIndex}
-                  text={strings.gearList.protection(
+                  text={capitalizeFirstLetter(
                     describeProtection(climb, getById(climb.protection, protectionId)),
                   )}
                   detail={findSection(sections, moveIndex)?.name}
