@@ -26,6 +26,8 @@ export const compare = {
   differentTargets: (limbs: string, limbCount: number): string =>
     `${limbs} ${limbCount === 1 ? 'goes to a different place' : 'go to different places'}`,
   releasedOnly: (limb: string, side: string): string => `${limb} lets go only in ${side}`,
+  clippedOnly: (side: string): string => `only ${side} clips here`,
+  differentProtection: 'A and B clip different pieces',
   differentTechniques: (techniqueA: string, techniqueB: string): string =>
     `${techniqueA} in A, ${techniqueB} in B`,
 };

@@ -46,6 +46,8 @@ describe('two moves', () => {
     ['Left foot goes to a different place', moveTo('LF', 'a'), moveTo('LF', 'b')],
     ['Left hand goes to a different place', freeMove(0.5, 0.5), freeMove(0.5, 0.509)],
     ['Left hand lets go only in B', moveTo('LH', 'a'), { limbs: { LH: RELEASED } }],
+    ['Only B clips here', {}, { protectionId: 'bolt1' }],
+    ['A and B clip different pieces', { protectionId: 'bolt1' }, { protectionId: 'bolt2' }],
     ['Dyno in A, no technique in B', moveTo('LH', 'a', { technique: 'dyno' }), moveTo('LH', 'a')],
   ])('where "%s"', (expected, moveA, moveB) => {
     const changesA = buildChanges(moveA);

@@ -1,5 +1,6 @@
 import type { Limb, Size } from '@/domain/types';
 import { strings } from '@/strings';
+import { capitalizeFirstLetter } from '@/strings/capitalizeFirstLetter';
 
 import { isSameTarget, type MoveChange } from './moveChanges';
 
@@ -43,6 +44,12 @@ function describeTargets(changeA: MoveChange, changeB: MoveChange, canvasSize: S
   return [compare.differentTargets(describeLimbs(placedLimbs), placedLimbs.length), ...phrases];
 }
 
+function describeClips(changeA: MoveChange, changeB: MoveChange): string[] {
+  if (changeA.protectionId === changeB.protectionId) return [];
+  if (changeA.protectionId && changeB.protectionId) return [compare.differentProtection];
+  return [compare.clippedOnly(changeA.protectionId ? 'A' : 'B')];
+}
+
 /** One line about a step. A side with no move there is null. */
 export function describeDifference(
   changeA: MoveChange | null,
@@ -54,12 +61,12 @@ export function describeDifference(
   const phrases = [
     ...describeUnsharedLimbs(changeA.changedLimbs, changeB.changedLimbs),
     ...describeTargets(changeA, changeB, canvasSize),
+    ...describeClips(changeA, changeB),
   ];
   if (changeA.technique !== changeB.technique) {
     phrases.push(
       compare.differentTechniques(describeTechnique(changeA), describeTechnique(changeB)),
     );
   }
-  const sentence = phrases.join('; ') || compare.sameMove;
-  return sentence[0].toUpperCase() + sentence.slice(1);
+  return capitalizeFirstLetter(phrases.join('; ') || compare.sameMove);
 }

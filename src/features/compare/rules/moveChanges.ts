@@ -12,6 +12,7 @@ export interface MoveChange {
   limbMask: number;
   pose: Pose;
   technique: Technique | null;
+  protectionId: string | null;
 }
 
 const LIMB_BITS: Record<Limb, number> = { LH: 1, RH: 2, LF: 4, RF: 8 };
@@ -21,7 +22,8 @@ export function getMoveChanges(moves: Move[], poses: Pose[]): MoveChange[] {
   return poses.map((pose, moveIndex) => {
     const changedLimbs = getChangedLimbs(poses[moveIndex - 1], pose);
     const limbMask = changedLimbs.reduce((mask, limb) => mask | LIMB_BITS[limb], 0);
-    return { moveIndex, changedLimbs, limbMask, pose, technique: moves[moveIndex].technique };
+    const { technique, protectionId } = moves[moveIndex];
+    return { moveIndex, changedLimbs, limbMask, pose, technique, protectionId };
   });
 }
 
@@ -39,8 +41,12 @@ export function isSameTarget(
 }
 
 export function isSameChange(first: MoveChange, second: MoveChange, canvasSize: Size): boolean {
-  if (first.limbMask !== second.limbMask || first.technique !== second.technique) return false;
-  return first.changedLimbs.every((limb) =>
-    isSameTarget(first.pose[limb], second.pose[limb], canvasSize),
+  return (
+    first.limbMask === second.limbMask &&
+    first.technique === second.technique &&
+    first.protectionId === second.protectionId &&
+    first.changedLimbs.every((limb) =>
+      isSameTarget(first.pose[limb], second.pose[limb], canvasSize),
+    )
   );
 }
