@@ -13,10 +13,11 @@ export const recallQuiz = {
     drag: 'Drag a limb to where it goes, or pick one below.',
     dragOrClip: 'Drag a limb to where it goes, or tap a piece to clip it.',
     placeLimb: (limbName: string): string => `Tap where the ${limbName.toLowerCase()} goes.`,
-    revealed: 'Take in the move, then carry on.',
+    revealed: 'This counts as a miss, unless you knew it.',
   },
   show: 'Show',
   continue: 'Continue',
+  markCorrect: 'I knew it',
   score: (correctCount: number, questionCount: number): string =>
     `${correctCount} of ${questionCount} right`,
   perfectMessage: 'No misses. You know these moves.',

@@ -51,6 +51,16 @@ describe('a beta with a move for each hand', () => {
     expect(screen.getByText('What’s move 2?')).toBeVisible();
   });
 
+  test('I knew it counts a revealed move as correct, with no touch on the wall', async () => {
+    await pressControl('Show');
+    await pressControl('Continue');
+    await pressControl('Show');
+
+    await pressControl('I knew it');
+
+    expect(await screen.findByText('1 of 2 right')).toBeVisible();
+  });
+
   describe('after Show and a correct answer', () => {
     beforeEach(async () => {
       await pressControl('Show');

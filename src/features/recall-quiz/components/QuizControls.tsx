@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Button, Touchable } from '@/components/ui';
+import { Button, ButtonRow, Touchable } from '@/components/ui';
 import { LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { MAX_CONTENT_WIDTH, radii, spacing, type Theme, useStyles } from '@/theme';
 
 import type { Quiz, QuizInput } from '../hooks/useQuizInput';
 
-/** The controls are the same for every question of a beta, so that they give no answer away. */
+/**
+ * The controls are the same for every question of a beta, so that they give no answer away.
+ * A revealed move can be marked correct, which is how a screen reader's user answers.
+ */
 export function QuizControls({ quiz, input }: { quiz: Quiz; input: QuizInput }): ReactElement {
   const styles = useStyles(createStyles);
   const isRevealed = quiz.state.missReason !== null;
@@ -43,10 +46,17 @@ export function QuizControls({ quiz, input }: { quiz: Quiz; input: QuizInput }):
         )}
       </View>
       {isRevealed ? (
-        <Button
-          label={strings.recallQuiz.continue}
-          onPress={() => quiz.dispatch({ type: 'continue' })}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={strings.recallQuiz.markCorrect}
+            onPress={() => quiz.dispatch({ type: 'markCorrect' })}
+          />
+          <Button
+            label={strings.recallQuiz.continue}
+            onPress={() => quiz.dispatch({ type: 'continue' })}
+          />
+        </ButtonRow>
       ) : (
         <Button
           variant="secondary"

@@ -15,7 +15,8 @@ export type QuizAction =
   | { type: 'start'; questions: Question[] }
   | { type: 'answer'; part: MovePart; isOnTarget: boolean }
   | { type: 'skip' }
-  | { type: 'continue' };
+  | { type: 'continue' }
+  | { type: 'markCorrect' };
 
 export function createQuizState(questions: Question[]): QuizState {
   return { questions, questionIndex: 0, visibleParts: [], missReason: null, missedQuestions: [] };
@@ -37,6 +38,10 @@ function revealMove(
 export function reduceQuizState(state: QuizState, action: QuizAction): QuizState {
   if (action.type === 'start') return createQuizState(action.questions);
   if (action.type === 'continue') return state.missReason ? advanceQuestion(state) : state;
+  if (action.type === 'markCorrect') {
+    const missedQuestions = state.missedQuestions.slice(0, -1);
+    return state.missReason ? advanceQuestion({ ...state, missedQuestions }) : state;
+  }
 
   const question = state.questions.at(state.questionIndex);
   if (!question || state.missReason) return state;
