@@ -8,6 +8,7 @@ export const playback = {
   scrubber: 'Go to move',
   speed: (speed: number): string => `${speed}×`,
   speedLabel: (speed: number): string => `Speed ${speed}×`,
+  singleMoveHint: 'Nothing to play yet. Edit this beta to add moves.',
   loop: 'Loop',
   wholeBeta: 'Whole beta',
   sectionOption: ({ name, firstMoveIndex, lastMoveIndex }: Section): string =>

@@ -31,11 +31,6 @@ const MOVES = [
 let speech;
 let utterances;
 
-async function startNarration() {
-  await pressControl('More actions for Beta 1');
-  await pressControl('Listen');
-}
-
 beforeEach(async () => {
   const device = await startAppWithClimb(
     buildClimb({ holds: [HOLD], protection: [CAM], betas: [buildBeta({ moves: MOVES })] }),
@@ -66,7 +61,7 @@ describe('sections', () => {
   test('a looped section of one move repeats it', async () => {
     await pressControl('Loop', 'checkbox');
     await pressControl('Finish (move 4)');
-    await startNarration();
+    await pressControl('Listen');
 
     utterances[0].resolve();
 
@@ -75,7 +70,7 @@ describe('sections', () => {
 });
 
 describe('narration', () => {
-  beforeEach(() => startNarration());
+  beforeEach(() => pressControl('Listen'));
 
   test('speaks the limb, hold type and technique, and no user text', async () => {
     await pressControl('Next move');
@@ -98,6 +93,14 @@ describe('narration', () => {
     },
   );
 
+  test('repeats a move that a pause cut short', async () => {
+    await pressControl('Pause');
+
+    await pressControl('Play');
+
+    expect(utterances.map(({ text }) => text)).toEqual(['Start', 'Start']);
+  });
+
   test('stops when the app goes to the background', async () => {
     await changeAppState('background');
 
@@ -117,17 +120,25 @@ describe('narration', () => {
   });
 });
 
+test('narration that is enabled at the last move begins at the start', async () => {
+  await fireEventAsync(screen.getByLabelText('Go to move'), 'valueChange', 4);
+  await screen.findByText('Move 4 of 4');
+
+  await pressControl('Listen');
+
+  expect(utterances.map(({ text }) => text)).toEqual(['Start']);
+});
+
 test('with no voice, narration says so and playback continues', async () => {
   speech.hasVoice = async () => false;
 
-  await startNarration();
+  await pressControl('Listen');
 
   expect(await screen.findByText(/has no English voice/)).toBeVisible();
   expect(await screen.findByText('Move 2 of 4')).toBeVisible();
 });
 
 test('the next move is not scheduled while one is spoken', async () => {
-  await pressControl('More actions for Beta 1');
   const listenButton = await screen.findByRole('button', { name: 'Listen' });
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 

@@ -65,6 +65,7 @@ export function MoveCaption({
             {note}
           </Text>
         ) : null}
+        {moves.length === 1 && <Text color="mutedText">{strings.playback.singleMoveHint}</Text>}
       </ScrollView>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { IconButton, type MenuAction, MenuSheet } from '@/components/ui';
+import { IconButton, MenuSheet } from '@/components/ui';
 import type { Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
@@ -23,7 +23,11 @@ export function PlaybackHeaderButtons({
 }: PlaybackHeaderButtonsProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const projectActions = useProjectActions(beta, playback.moveIndex);
+  // Playback opens at index 0, so only a later move is one that the user chose.
+  const projectActions = useProjectActions(
+    beta,
+    playback.moveIndex > 0 ? playback.moveIndex : undefined,
+  );
   const { start, stop } = strings.playback.narration;
 
   function openMenu(): void {
@@ -31,18 +35,19 @@ export function PlaybackHeaderButtons({
     setIsMenuOpen(true);
   }
 
-  function startNarration(): void {
-    narration.setIsEnabled(true);
-    playback.playFromMove(playback.moveIndex);
+  function toggleNarration(): void {
+    narration.setIsEnabled(!narration.isEnabled);
+    if (!narration.isEnabled) playback.playFromShownMove();
   }
-
-  const narrationAction: MenuAction = narration.isEnabled
-    ? { icon: 'volume-high', label: stop, onPress: () => narration.setIsEnabled(false) }
-    : { icon: 'volume-high-outline', label: start, onPress: startNarration };
 
   return (
     <>
-      {narration.isEnabled && <IconButton variant="header" {...narrationAction} />}
+      <IconButton
+        variant="header"
+        icon={narration.isEnabled ? 'volume-mute-outline' : 'volume-high-outline'}
+        label={narration.isEnabled ? stop : start}
+        onPress={toggleNarration}
+      />
       <IconButton
         variant="header"
         icon="download-outline"
@@ -58,7 +63,7 @@ export function PlaybackHeaderButtons({
       {isMenuOpen && (
         <MenuSheet
           title={beta.name}
-          actions={[narrationAction, ...projectActions]}
+          actions={projectActions}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -8,6 +8,8 @@ import { spacing, type Theme, useStyles } from '@/theme';
 
 /** Roughly how far the centre of the slider's thumb stays from each end of the slider. */
 const THUMB_INSET = 12;
+/** As a percentage of the track. A narrower section has room for only a letter or two. */
+const MIN_NAMED_WIDTH = 8;
 
 export interface SectionMarkersProps {
   sections: Section[];
@@ -46,7 +48,7 @@ export const SectionMarkers = memo(function SectionMarkers({
               allowFontScaling={false}
               style={styles.name}
             >
-              {name}
+              {end - start >= MIN_NAMED_WIDTH && name}
             </Text>
           </View>
         );

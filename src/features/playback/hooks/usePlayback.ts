@@ -25,6 +25,8 @@ export interface Playback {
   /** Also pauses. */
   goToMove: (moveIndex: number) => void;
   playFromMove: (moveIndex: number) => void;
+  /** Repeats the move shown before it goes on. At the last move it restarts instead. */
+  playFromShownMove: () => void;
   togglePlaying: () => void;
   pausePlaying: () => void;
 }
@@ -86,6 +88,17 @@ export function usePlayback(
     showMove(nextIndex, nextIndex > 0);
   }
 
+  function playFromShownMove(): void {
+    playFromMove(hasNextMove ? moveIndex : range.firstMoveIndex);
+  }
+
+  function togglePlaying(): void {
+    if (isPlaying) pausePlaying();
+    // The pause may have cut the narration of the move shown.
+    else if (narrateMove) playFromShownMove();
+    else playFromMove(followingIndex);
+  }
+
   const narrateShownMove = useEffectEvent(async (signal: AbortSignal) => {
     await narrateMove?.(moveIndex, signal);
   });
@@ -116,7 +129,8 @@ export function usePlayback(
     isPlaying,
     goToMove,
     playFromMove,
-    togglePlaying: isPlaying ? pausePlaying : () => playFromMove(followingIndex),
+    playFromShownMove,
+    togglePlaying,
     pausePlaying,
   };
 }
