@@ -24,13 +24,20 @@ export function getFallMoveIndex(attempt: Attempt, moves: Move[]): number | null
   return moves.findIndex(({ id }) => id === attempt.moveId);
 }
 
-/** Oldest first. */
-export function listFallMoveIndices({ attempts, moves }: Beta): number[] {
-  return attempts.flatMap((attempt) => getFallMoveIndex(attempt, moves) ?? []);
+/** The highest move index among the falls; null if there is no fall. */
+export function getMaxMoveIndex({ attempts, moves }: Beta): number | null {
+  // Every beta's row calls this, so it does not search `moves` once for each attempt.
+  const fallMoveIds = new Set(attempts.map(({ moveId }) => moveId));
+  const maxMoveIndex = attempts.reduce(
+    (maximum, { deletedMoveIndex }) => Math.max(maximum, deletedMoveIndex ?? 0),
+    moves.findLastIndex(({ id }) => fallMoveIds.has(id)),
+  );
+  const hasFall = attempts.some(({ outcome }) => outcome === 'fell');
+  return hasFall ? Math.min(maxMoveIndex, moves.length - 1) : null;
 }
 
-/** The highest move index among the falls; null if there is no fall. */
-export function getMaxMoveIndex(beta: Beta): number | null {
-  const moveIndices = listFallMoveIndices(beta);
-  return moveIndices.length > 0 ? Math.max(...new Set(moveIndices)) : null;
+/** Null if there is no fall. */
+export function getLatestFallMoveIndex({ attempts, moves }: Beta): number | null {
+  const latestFall = attempts.findLast(({ outcome }) => outcome === 'fell');
+  return latestFall ? getFallMoveIndex(latestFall, moves) : null;
 }

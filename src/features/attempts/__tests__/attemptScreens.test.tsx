@@ -35,6 +35,23 @@ test('the third tap logs a send, and the row shows it', async () => {
   expect(await screen.findByText(/1 attempt Sent/)).toBeVisible();
 });
 
+test('once a beta has an attempt, its row logs another in two taps', async () => {
+  await pressControl(/^Fell at move 2:/);
+
+  await pressControl('Log attempt: Beta 1');
+  await pressControl('Sent');
+
+  expect(await screen.findByText(/2 attempts Sent/)).toBeVisible();
+});
+
+test('deleting a beta warns that its attempts are lost', async () => {
+  await pressControl('Sent');
+
+  await chooseBetaAction('Delete');
+
+  expect(await screen.findByText(/^Its moves and 1 logged attempt go with it/)).toBeVisible();
+});
+
 test('a fall is stored with its move and its trimmed note', async () => {
   await typeText('Note (optional)', ' Foot slipped ');
   await pressControl(/^Fell at move 3:/);

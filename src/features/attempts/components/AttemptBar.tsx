@@ -6,12 +6,7 @@ import { getFallMoveIndex } from '@/domain/attempts';
 import type { Attempt, Move } from '@/domain/types';
 import { type Theme, useStyles } from '@/theme';
 
-export const MAX_BAR_HEIGHT = 130;
-
-/** The top counts as one more step, so a fall at the last move is shorter than a send. */
-export function getBarHeight(moveIndex: number, moveCount: number): number {
-  return ((moveIndex + 1) / (moveCount + 1)) * MAX_BAR_HEIGHT;
-}
+import { getBarHeight } from '../rules/chartLayout';
 
 export function AttemptBar({ attempt, moves }: { attempt: Attempt; moves: Move[] }): ReactElement {
   const styles = useStyles(createStyles);

@@ -16,7 +16,7 @@ interface FallMoveListProps {
   climb: Climb;
   beta: Beta;
   /** This move is highlighted, and in view at first. */
-  initialMoveIndex?: number;
+  initialMoveIndex: number | null;
   onChoose: (moveIndex: number) => void;
 }
 

@@ -1,17 +1,16 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
-  ConfirmDialog,
+  DiscardGuard,
   Screen,
   Text,
   TextField,
   useAsyncAction,
   useIsLandscape,
 } from '@/components/ui';
-import { listFallMoveIndices } from '@/domain/attempts';
+import { getLatestFallMoveIndex } from '@/domain/attempts';
 import { TEXT_LIMITS } from '@/domain/limits';
 import type { Attempt } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
@@ -31,25 +30,21 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
   const { showToast } = useToast();
   const isLandscape = useIsLandscape();
   const [note, setNote] = useState('');
-  const [status, setStatus] = useState<'editing' | 'confirmingDiscard' | 'closing'>('editing');
-  const [initialMoveIndex] = useState(
-    () => route.params.moveIndex ?? listFallMoveIndices(beta).at(-1),
-  );
+  const [isSaved, setIsSaved] = useState(false);
+  const [initialMoveIndex] = useState(() => route.params.moveIndex ?? getLatestFallMoveIndex(beta));
   const { attempts } = strings;
 
-  usePreventRemove(note.trim() !== '' && status !== 'closing', () =>
-    setStatus('confirmingDiscard'),
-  );
+  // In an effect, so that DiscardGuard has stopped blocking by then.
   useEffect(() => {
-    if (status === 'closing') navigation.goBack();
-  }, [status, navigation]);
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   function logAttempt(result: Pick<Attempt, 'outcome' | 'moveId'>, message: string): void {
-    if (status === 'closing') return;
+    if (isSaved) return;
     void runAction(async () => {
       if (!(await saveAttempt({ ...result, note: note.trim() }))) return;
       showToast(message);
-      setStatus('closing');
+      setIsSaved(true);
     });
   }
 
@@ -88,15 +83,12 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
           />
         </View>
       </View>
-      {status === 'confirmingDiscard' && (
-        <ConfirmDialog
-          title={attempts.discardTitle}
-          message={strings.climbForm.discardMessage}
-          confirmLabel={strings.climbForm.discard}
-          onConfirm={() => setStatus('closing')}
-          onClose={() => setStatus('editing')}
-        />
-      )}
+      <DiscardGuard
+        title={attempts.discardTitle}
+        message={attempts.discardMessage}
+        confirmLabel={attempts.discard}
+        hasChanges={note.trim() !== '' && !isSaved}
+      />
     </Screen>
   );
 }
