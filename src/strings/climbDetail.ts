@@ -1,7 +1,11 @@
+import { formatCount } from './formatCount';
+
 export const climbDetail = {
   editWall: 'Edit Wall',
   editClimb: 'Edit Climb',
   share: 'Share',
+  expandWall: 'Enlarge wall',
+  collapseWall: 'Shrink wall',
   newClimbOnWall: 'New climb on this wall',
   tabs: { Betas: 'Betas', Media: 'Media', Notes: 'Notes' },
 
@@ -10,6 +14,7 @@ export const climbDetail = {
   noBetasTitle: 'No betas yet',
   noBetasMessage: 'Map the moves limb by limb, then play them back.',
   playBeta: (name: string): string => `Play ${name}`,
+  betaAction: (label: string, name: string): string => `${label}: ${name}`,
   editBeta: 'Edit',
   duplicateBeta: 'Duplicate',
   copySuffix: (copyNumber: number): string => (copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`),
@@ -17,7 +22,10 @@ export const climbDetail = {
   betaName: 'Beta name',
   deleteBeta: 'Delete beta',
   deleteBetaTitle: (name: string): string => `Delete “${name}”?`,
-  deleteBetaMessage: 'Its moves go with it. This can’t be undone.',
+  deleteBetaMessage: (attemptCount: number): string =>
+    attemptCount === 0
+      ? 'Its moves go with it. This can’t be undone.'
+      : `Its moves and ${formatCount(attemptCount, 'logged attempt')} go with it. This can’t be undone.`,
 
   noNotesTitle: 'No notes yet',
   noNotesMessage: 'Write down how to get there, and when the rock is at its best.',

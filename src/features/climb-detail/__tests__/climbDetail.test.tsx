@@ -30,6 +30,24 @@ describe('a climb with one beta', () => {
     expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
   });
 
+  test('has a plain row, with no project actions', () => {
+    expect(screen.queryByText('Log attempt')).toBeNull();
+  });
+
+  test('Enlarge wall hides the tabs', async () => {
+    await pressControl('Enlarge wall');
+
+    expect(screen.queryByRole('button', { name: 'Play Static' })).toBeNull();
+  });
+
+  test('Shrink wall brings the tabs back', async () => {
+    await pressControl('Enlarge wall');
+
+    await pressControl('Shrink wall');
+
+    expect(screen.getByRole('button', { name: 'Play Static' })).toBeVisible();
+  });
+
   test('Duplicate adds a beta with the same moves', async () => {
     await chooseBetaAction('Duplicate');
 

@@ -59,7 +59,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
       }}
       deleteDialog={{
         title: climbDetail.deleteBetaTitle(beta.name),
-        message: climbDetail.deleteBetaMessage,
+        message: climbDetail.deleteBetaMessage(beta.attempts.length),
         confirmLabel: climbDetail.deleteBeta,
         onConfirm: () => applyEdit((climb) => deleteBeta(climb, betaId), { isUndoable: false }),
       }}

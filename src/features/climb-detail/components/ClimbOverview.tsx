@@ -2,27 +2,71 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useAnnotationShapes, useViewport, WallCanvas } from '@/canvas';
-import { GradeBadge, Text, useIsLandscape } from '@/components/ui';
+import { useAnnotationShapes, WallCanvas } from '@/canvas';
+import { GradeBadge, IconButton, Text, useBackButton, useIsLandscape } from '@/components/ui';
 import type { Climb } from '@/domain/types';
+import { AutoViewportButton, useAutoViewport } from '@/features/playback';
 import { strings } from '@/strings';
 import { spacing, type Theme, useStyles } from '@/theme';
 
-export function ClimbOverview({ climb }: { climb: Climb }): ReactElement {
+import { getOverviewViewport } from '../rules/getOverviewViewport';
+
+interface ClimbOverviewProps {
+  climb: Climb;
+  /** An expanded overview fills the screen, and truncates no text. */
+  isExpanded: boolean;
+  onToggleExpanded: () => void;
+}
+
+function CollapseButton({ onPress }: { onPress: () => void }): ReactElement {
+  useBackButton(onPress);
+  return <IconButton icon="close" label={strings.climbDetail.collapseWall} onPress={onPress} />;
+}
+
+export function ClimbOverview({
+  climb,
+  isExpanded,
+  onToggleExpanded,
+}: ClimbOverviewProps): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
-  const viewport = useViewport(climb);
+  const autoViewport = useAutoViewport(climb, (layout) => ({
+    ...getOverviewViewport([...climb.holds, ...climb.protection, ...climb.labels], layout),
+    isFollowing: false,
+  }));
+  const { viewport, setIsManual } = autoViewport;
   const staticShapes = useAnnotationShapes(climb, viewport);
   const facts = [strings.climbing.disciplines[climb.discipline], climb.location].filter(Boolean);
 
   return (
-    <SafeAreaView edges={isLandscape ? ['bottom'] : []} style={styles.overview}>
-      <WallCanvas photoUri={climb.photoUri} viewport={viewport} staticShapes={staticShapes} />
+    <SafeAreaView edges={isLandscape || isExpanded ? ['bottom'] : []} style={styles.overview}>
+      <WallCanvas
+        photoUri={climb.photoUri}
+        viewport={viewport}
+        staticShapes={staticShapes}
+        onViewportGesture={() => setIsManual(true)}
+      >
+        <AutoViewportButton autoViewport={autoViewport} />
+      </WallCanvas>
       <View style={styles.details}>
         <GradeBadge grade={climb.grade} />
-        <Text variant="label" color="mutedText" numberOfLines={1} style={styles.facts}>
-          {facts.join(' · ')}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="strong" numberOfLines={isExpanded ? undefined : 2}>
+            {climb.name}
+          </Text>
+          <Text variant="secondary" color="mutedText" numberOfLines={isExpanded ? undefined : 1}>
+            {facts.join(' · ')}
+          </Text>
+        </View>
+        {isExpanded ? (
+          <CollapseButton onPress={onToggleExpanded} />
+        ) : (
+          <IconButton
+            icon="expand-outline"
+            label={strings.climbDetail.expandWall}
+            onPress={onToggleExpanded}
+          />
+        )}
       </View>
     </SafeAreaView>
   );
@@ -34,9 +78,10 @@ const createStyles = ({ colors }: Theme) =>
     details: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      gap: spacing.md,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+      paddingVertical: spacing.sm,
     },
-    facts: { flex: 1 },
+    texts: { flex: 1 },
   });

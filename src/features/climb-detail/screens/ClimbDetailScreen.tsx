@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Edge } from 'react-native-safe-area-context';
 
 import { IconButton, Screen, useIsLandscape } from '@/components/ui';
@@ -13,13 +13,22 @@ import { ClimbTabs } from '../components/ClimbTabs';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 
 const SIDE_EDGES: Edge[] = ['left', 'right'];
+/** In a shorter window, the tabs need more than half of the height. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): ReactElement {
   const climb = useOpenClimb();
   const { closeClimb } = useClimbActions();
   const isLandscape = useIsLandscape();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isSharing, setIsSharing] = useState(false);
+  const [isWallExpanded, setIsWallExpanded] = useState(false);
+  const topOverviewStyle =
+    climb.photoHeight > climb.photoWidth && isTallWindow
+      ? styles.tallOverview
+      : styles.shortOverview;
+  const overviewStyle = isLandscape ? styles.sideOverview : topOverviewStyle;
   useEffect(() => () => void closeClimb(climb.id), [closeClimb, climb.id]);
 
   return (
@@ -50,10 +59,19 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
       }
     >
       <View style={[styles.fill, isLandscape && styles.row]}>
-        <View style={isLandscape ? styles.sideOverview : styles.topOverview}>
-          <ClimbOverview climb={climb} />
+        <View style={isWallExpanded ? styles.fill : overviewStyle}>
+          <ClimbOverview
+            climb={climb}
+            isExpanded={isWallExpanded}
+            onToggleExpanded={() => setIsWallExpanded(!isWallExpanded)}
+          />
         </View>
-        <View style={isKeyboardVisible ? StyleSheet.absoluteFill : styles.fill}>
+        <View
+          style={[
+            isKeyboardVisible ? StyleSheet.absoluteFill : styles.fill,
+            isWallExpanded && styles.hidden,
+          ]}
+        >
           <ClimbTabs />
         </View>
       </View>
@@ -65,6 +83,8 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  topOverview: { height: '40%' },
+  hidden: { display: 'none' },
+  shortOverview: { height: '42%' },
+  tallOverview: { height: '50%' },
   sideOverview: { width: '42%' },
 });
