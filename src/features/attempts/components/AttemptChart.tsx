@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
@@ -16,7 +16,11 @@ const AXIS_WIDTH = 64;
 const MAX_BAR_COUNT = 100;
 
 /** A bar for each attempt, grouped by day, over grid lines that mark the sections. */
-export function AttemptChart({ beta: { attempts, moves } }: { beta: Beta }): ReactElement {
+export const AttemptChart = memo(function AttemptChart({
+  beta: { attempts, moves },
+}: {
+  beta: Beta;
+}): ReactElement {
   const styles = useStyles(createStyles);
   const scrollRef = useRef<ScrollView>(null);
 
@@ -65,7 +69,7 @@ export function AttemptChart({ beta: { attempts, moves } }: { beta: Beta }): Rea
       )}
     </>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

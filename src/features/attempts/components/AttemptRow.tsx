@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/components/ui';
@@ -15,10 +15,10 @@ interface AttemptRowProps {
   beta: Beta;
   poses: Pose[];
   attempt: Attempt;
-  onDelete: () => void;
+  onDelete: (attempt: Attempt) => void;
 }
 
-export function AttemptRow({
+export const AttemptRow = memo(function AttemptRow({
   climb,
   beta,
   poses,
@@ -48,11 +48,11 @@ export function AttemptRow({
       <IconButton
         icon="trash-outline"
         label={strings.attempts.deleteLabel(beta.attempts.indexOf(attempt) + 1)}
-        onPress={onDelete}
+        onPress={() => onDelete(attempt)}
       />
     </View>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -61,7 +61,7 @@ export function AttemptsScreen({ navigation, route }: ScreenProps<'Attempts'>): 
                 beta={beta}
                 poses={poses}
                 attempt={item}
-                onDelete={() => setAttemptToDelete(item)}
+                onDelete={setAttemptToDelete}
               />
             )}
           />

@@ -1,17 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  DiscardGuard,
-  Screen,
-  Text,
-  TextField,
-  useAsyncAction,
-  useIsLandscape,
-} from '@/components/ui';
+import { Button, Screen, Text, useAsyncAction, useIsLandscape } from '@/components/ui';
 import { getLatestFallMoveIndex } from '@/domain/attempts';
-import { TEXT_LIMITS } from '@/domain/limits';
 import type { Attempt } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
 import { useToast } from '@/store/hooks';
@@ -19,6 +10,7 @@ import { useBeta } from '@/store/useBeta';
 import { strings } from '@/strings';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
+import { AttemptNoteField } from '../components/AttemptNoteField';
 import { FallMoveList } from '../components/FallMoveList';
 import { useSaveAttempt } from '../hooks/useSaveAttempt';
 
@@ -29,12 +21,12 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
   const { runAction } = useAsyncAction();
   const { showToast } = useToast();
   const isLandscape = useIsLandscape();
-  const [note, setNote] = useState('');
+  const noteRef = useRef('');
   const [isSaved, setIsSaved] = useState(false);
   const [initialMoveIndex] = useState(() => route.params.moveIndex ?? getLatestFallMoveIndex(beta));
   const { attempts } = strings;
 
-  // In an effect, so that DiscardGuard has stopped blocking by then.
+  // In an effect, so that the note's DiscardGuard has stopped blocking by then.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -42,7 +34,7 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
   function logAttempt(result: Pick<Attempt, 'outcome' | 'moveId'>, message: string): void {
     if (isSaved) return;
     void runAction(async () => {
-      if (!(await saveAttempt({ ...result, note: note.trim() }))) return;
+      if (!(await saveAttempt({ ...result, note: noteRef.current }))) return;
       showToast(message);
       setIsSaved(true);
     });
@@ -59,13 +51,11 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
     <Screen title={attempts.logAttempt} subtitle={beta.name}>
       <View style={[styles.content, isLandscape ? styles.row : styles.column]}>
         <View style={[styles.panel, isLandscape && styles.fill]}>
-          <TextField
-            label={attempts.note}
-            placeholder={attempts.notePlaceholder}
-            maxLength={TEXT_LIMITS.attemptNote}
-            returnKeyType="done"
-            value={note}
-            onChangeText={setNote}
+          <AttemptNoteField
+            isSaved={isSaved}
+            onChange={(note) => {
+              noteRef.current = note;
+            }}
           />
           <Button
             icon="checkmark"
@@ -83,12 +73,6 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
           />
         </View>
       </View>
-      <DiscardGuard
-        title={attempts.discardTitle}
-        message={attempts.discardMessage}
-        confirmLabel={attempts.discard}
-        hasChanges={note.trim() !== '' && !isSaved}
-      />
     </Screen>
   );
 }
