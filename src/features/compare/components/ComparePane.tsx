@@ -10,8 +10,9 @@ import { describeMove } from '@/strings/describeMove';
 import { spacing, wallColors } from '@/theme';
 
 import { BetaPicker } from './BetaPicker';
-import { type Comparison, countFalls } from '../hooks/useComparison';
+import type { Comparison } from '../hooks/useComparison';
 import type { Side } from '../rules/alignMoveSequences';
+import { countFalls } from '../rules/comparedBeta';
 import { insertIdleMove } from '../rules/insertIdleMove';
 import { getShownMoveIndex } from '../rules/stepNavigation';
 
@@ -69,7 +70,7 @@ export function ComparePane({
         {children}
       </PlaybackCanvas>
       <View style={styles.caption}>
-        <FallBadge fallCount={countFalls(comparison, stepIndex, side)} />
+        <FallBadge fallCount={countFalls(sides[side], steps[stepIndex][side])} />
         <Text
           variant="chip"
           color="onHeader"

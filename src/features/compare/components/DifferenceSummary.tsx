@@ -5,7 +5,8 @@ import { Button, Text, useIsLandscape } from '@/components/ui';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
-import { type Comparison, findChange } from '../hooks/useComparison';
+import type { Comparison } from '../hooks/useComparison';
+import { findChange } from '../rules/comparedBeta';
 import { describeDifference } from '../rules/describeDifference';
 import { findNextDifference } from '../rules/stepNavigation';
 
@@ -14,6 +15,7 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
   const isLandscape = useIsLandscape();
   const { sides, steps, playback } = comparison;
   const stepIndex = playback.moveIndex;
+  const step = steps[stepIndex];
   const differenceCount = steps.filter(({ isDifferent }) => isDifferent).length;
   const nextDifferenceIndex = findNextDifference(steps, stepIndex);
   const { compare } = strings;
@@ -28,15 +30,15 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
           variant="text"
           label={compare.nextDifference}
           disabled={nextDifferenceIndex === -1 || nextDifferenceIndex === stepIndex}
-          onPress={() => playback.goToMove(nextDifferenceIndex)}
+          onPress={() => playback.playSingleMove(nextDifferenceIndex)}
         />
       </View>
       <View style={isLandscape ? styles.fill : styles.twoLines}>
         <ScrollView key={stepIndex} tabIndex={0} contentContainerStyle={styles.description}>
-          <Text variant="strong" color={steps[stepIndex].isDifferent ? 'text' : 'mutedText'}>
+          <Text variant="strong" color={step.isDifferent ? 'text' : 'mutedText'}>
             {describeDifference(
-              findChange(comparison, stepIndex, 'A'),
-              findChange(comparison, stepIndex, 'B'),
+              findChange(sides.A, step.A),
+              findChange(sides.B, step.B),
               sides.A.sequence.canvasSize,
             )}
           </Text>

@@ -13,7 +13,7 @@ import { type ComparisonStep, SIDES } from '../rules/alignMoveSequences';
 export function StepStrip({ comparison }: { comparison: Comparison }): ReactElement {
   const listRef = useRef<FlashListRef<ComparisonStep>>(null);
   const [listWidth, setListWidth] = useState(0);
-  const { steps, playback } = comparison;
+  const { sides, steps, playback } = comparison;
   const stepIndex = playback.moveIndex;
 
   useEffect(() => {
@@ -39,7 +39,16 @@ export function StepStrip({ comparison }: { comparison: Comparison }): ReactElem
           ref={listRef}
           horizontal
           data={steps}
-          renderItem={({ index }) => <StepColumn comparison={comparison} stepIndex={index} />}
+          renderItem={({ item, index }) => (
+            <StepColumn
+              sideA={sides.A}
+              sideB={sides.B}
+              step={item}
+              stepIndex={index}
+              isSelected={index === stepIndex}
+              onSelect={playback.playSingleMove}
+            />
+          )}
           maintainVisibleContentPosition={{ disabled: true }}
           showsHorizontalScrollIndicator={false}
         />

@@ -1,7 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { buildPoseSequence, type PoseSequence } from '@/canvas/shapes/poseFrames';
-import { countFallsAtMove } from '@/domain/attempts';
 import type { Beta, Climb } from '@/domain/types';
 import { type Playback, usePlayback } from '@/features/playback';
 
@@ -11,14 +9,8 @@ import {
   pairMovesByIndex,
   type Side,
 } from '../rules/alignMoveSequences';
-import { getMoveChanges, type MoveChange } from '../rules/moveChanges';
+import { buildComparedBeta, type ComparedBeta } from '../rules/comparedBeta';
 import { getShownMoveIndex } from '../rules/stepNavigation';
-
-export interface ComparedBeta {
-  beta: Beta;
-  sequence: PoseSequence;
-  changes: MoveChange[];
-}
 
 export interface Comparison {
   sides: Record<Side, ComparedBeta>;
@@ -29,13 +21,6 @@ export interface Comparison {
   toggleAligned: () => void;
   /** Choosing the other side's beta swaps the two. */
   chooseBeta: (side: Side, beta: Beta) => void;
-}
-
-function useComparedBeta(climb: Climb, beta: Beta): ComparedBeta {
-  return useMemo(() => {
-    const sequence = buildPoseSequence(climb, beta.moves);
-    return { beta, sequence, changes: getMoveChanges(beta.moves, sequence.poses) };
-  }, [climb, beta]);
 }
 
 function buildSteps(
@@ -51,8 +36,8 @@ function buildSteps(
 export function useComparison(climb: Climb): Comparison {
   const [betas, setBetas] = useState({ A: climb.betas[0], B: climb.betas[1] });
   const [isAligned, setIsAligned] = useState(false);
-  const sideA = useComparedBeta(climb, betas.A);
-  const sideB = useComparedBeta(climb, betas.B);
+  const sideA = useMemo(() => buildComparedBeta(climb, betas.A), [climb, betas.A]);
+  const sideB = useMemo(() => buildComparedBeta(climb, betas.B), [climb, betas.B]);
   const indexSteps = useMemo(() => buildSteps(sideA, sideB, false), [sideA, sideB]);
   const alignedSteps = useMemo(() => buildSteps(sideA, sideB, true), [sideA, sideB]);
   const steps = isAligned ? alignedSteps : indexSteps;
@@ -73,20 +58,4 @@ export function useComparison(climb: Climb): Comparison {
   }
 
   return { sides: { A: sideA, B: sideB }, steps, playback, isAligned, toggleAligned, chooseBeta };
-}
-
-/** Null if the side has no move at the step. */
-export function findChange(
-  { sides, steps }: Comparison,
-  stepIndex: number,
-  side: Side,
-): MoveChange | null {
-  const moveIndex = steps[stepIndex][side];
-  return moveIndex === null ? null : sides[side].changes[moveIndex];
-}
-
-export function countFalls({ sides, steps }: Comparison, stepIndex: number, side: Side): number {
-  const { attempts, moves } = sides[side].beta;
-  const moveIndex = steps[stepIndex][side];
-  return moveIndex === null ? 0 : countFallsAtMove(attempts, moves[moveIndex].id);
 }

@@ -24,6 +24,8 @@ export interface Playback {
   isPlaying: boolean;
   /** Also pauses. */
   goToMove: (moveIndex: number) => void;
+  /** Animates that move, and stays paused on it. Its identity is stable from move to move. */
+  playSingleMove: (moveIndex: number) => void;
   playFromMove: (moveIndex: number) => void;
   /** Repeats the move shown before it goes on. At the last move it restarts instead. */
   playFromShownMove: () => void;
@@ -67,16 +69,27 @@ export function usePlayback(
     return () => subscription.remove();
   }, [pausePlaying]);
 
-  function showMove(nextIndex: number, isAnimated: boolean): void {
-    // With the system's reduced motion setting on, Reanimated skips to the end value.
-    const motion = withSequence(
-      withTiming(nextIndex - 1, { duration: 0 }),
-      withTiming(nextIndex, { duration: motionDurationMs }),
-    );
-    moveProgress.set(isAnimated ? motion : nextIndex);
-    setRequest({ moveIndex: nextIndex });
-    setIsNarrationPending(true);
-  }
+  const showMove = useCallback(
+    (nextIndex: number, isAnimated: boolean) => {
+      // With the system's reduced motion setting on, Reanimated skips to the end value.
+      const motion = withSequence(
+        withTiming(nextIndex - 1, { duration: 0 }),
+        withTiming(nextIndex, { duration: motionDurationMs }),
+      );
+      moveProgress.set(isAnimated ? motion : nextIndex);
+      setRequest({ moveIndex: nextIndex });
+      setIsNarrationPending(true);
+    },
+    [moveProgress, motionDurationMs],
+  );
+
+  const playSingleMove = useCallback(
+    (nextIndex: number) => {
+      setIsPlaying(false);
+      showMove(nextIndex, nextIndex > 0);
+    },
+    [showMove],
+  );
 
   function goToMove(nextIndex: number): void {
     setIsPlaying(false);
@@ -128,6 +141,7 @@ export function usePlayback(
     motionDurationMs,
     isPlaying,
     goToMove,
+    playSingleMove,
     playFromMove,
     playFromShownMove,
     togglePlaying,
