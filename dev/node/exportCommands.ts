@@ -4,6 +4,7 @@ import { exportPdf } from '@/features/export/services/exportPdf';
 import { exportVideo } from '@/features/export/services/exportVideo';
 import type { Exporter } from '@/features/export/types';
 import type { AppServices } from '@/services/AppServices';
+import { createTaskContext } from '@/services/longTask';
 
 /** Exports the climb's first beta and returns the FileStore path of the result. */
 type ExportCommand = (services: AppServices, climb: Climb) => Promise<string>;
@@ -14,7 +15,7 @@ function createCommand(exportBeta: Exporter): ExportCommand {
     return exportBeta(
       { services, drawing: await services.loadDrawingContext() },
       { climb, beta: climb.betas[0], isSkeletonVisible: true },
-      { signal: new AbortController().signal, onProgress: () => undefined },
+      createTaskContext(),
     );
   };
 }

@@ -9,7 +9,7 @@ import { importFile } from '@/features/beta-file/services/importBatch';
 import { planSharing } from '@/features/beta-file/services/planSharing';
 import { writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
 import type { AppServices } from '@/services/AppServices';
-import type { TaskContext } from '@/services/longTask';
+import { createTaskContext } from '@/services/longTask';
 import { startRuntime } from '@/store/appRuntime';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 
@@ -17,14 +17,9 @@ import { createNodeServices } from '../node/createNodeServices';
 import { EXPORT_COMMANDS } from '../node/exportCommands';
 import { loadNodeSkia } from '../node/nodeDrawingContext';
 
-const TASK_CONTEXT: TaskContext = {
-  signal: new AbortController().signal,
-  onProgress: () => undefined,
-};
-
 async function shareClimb(services: AppServices, climb: Climb): Promise<string> {
   const { fullPlan } = await planSharing(services.files, climb);
-  return writeBetaFile(services, fullPlan, TASK_CONTEXT);
+  return writeBetaFile(services, fullPlan, createTaskContext());
 }
 
 const COMMANDS = new Map(Object.entries({ roundtrip: shareClimb, ...EXPORT_COMMANDS }));
@@ -47,7 +42,7 @@ async function runCommand(commandArguments: string[], rootDirectory: string): Pr
   const services = await createNodeServices(await loadNodeSkia(), rootDirectory);
   const runtime = await startRuntime(services);
   const sourceFile = { uri: pathToFileURL(resolveArgumentPath(input)).href };
-  const result = await importFile(runtime, sourceFile, TASK_CONTEXT);
+  const result = await importFile(runtime, sourceFile, createTaskContext());
   if (result.status === 'refused') {
     const { title, message } = describeImportFailure(result.error);
     console.error(`${title}\n${message}`);

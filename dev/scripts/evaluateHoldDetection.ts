@@ -4,10 +4,9 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
+import { containsPoint, toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
 import type { Point, Rect } from '@/domain/types';
 import { detectHolds } from '@/features/hold-detection/rules/detectHolds';
-import { containsPoint } from '@/features/hold-detection/rules/holdFilters';
 import { readIndexedImage } from '@/features/hold-detection/services/readIndexedImage';
 import { loadImage } from '@/storage/loadImage';
 
@@ -32,7 +31,7 @@ function countMatches(centers: Point[], boxes: Rect[]): number {
   const matchedBoxes = new Set<Rect>();
   for (const center of centers) {
     const box = boxes.find(
-      (candidate) => !matchedBoxes.has(candidate) && containsPoint(candidate, center, 0),
+      (candidate) => !matchedBoxes.has(candidate) && containsPoint(candidate, center),
     );
     if (box) matchedBoxes.add(box);
   }

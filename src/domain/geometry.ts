@@ -68,3 +68,23 @@ export function getBounds(points: Point[], padding: number): Rect {
     height: Math.max(...yValues) + padding - y,
   };
 }
+
+/** The rectangle with these opposite corners, grown by `padding` on each side. */
+export function getRectBetween(first: Point, second: Point, padding = 0): Rect {
+  'worklet';
+  return {
+    x: Math.min(first.x, second.x) - padding,
+    y: Math.min(first.y, second.y) - padding,
+    width: Math.abs(second.x - first.x) + 2 * padding,
+    height: Math.abs(second.y - first.y) + 2 * padding,
+  };
+}
+
+export function containsPoint({ x, y, width, height }: Rect, point: Point, margin = 0): boolean {
+  return (
+    point.x >= x - margin &&
+    point.x <= x + width + margin &&
+    point.y >= y - margin &&
+    point.y <= y + height + margin
+  );
+}

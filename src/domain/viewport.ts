@@ -1,7 +1,7 @@
 import { clamp, toNormalizedPoint, toPixelPoint } from './geometry';
 import type { Point, Rect, Size } from './types';
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 /** In screen points. */
 const MIN_EDGE_DISTANCE = 8;
 
@@ -87,7 +87,7 @@ export function panViewport(viewport: Viewport, screenDelta: Point, layout: View
   return clampViewport({ zoom: viewport.zoom, x: center.x, y: center.y }, layout);
 }
 
-/** Zooms by `factor`, keeping the rock under `focalScreenPoint` in position. */
+/** Zooms by `factor`, keeping the canvas point under `focalScreenPoint` in position. */
 export function zoomViewport(
   viewport: Viewport,
   factor: number,

@@ -10,6 +10,11 @@ export interface TaskContext {
   onProgress: (fraction: number) => void;
 }
 
+/** A context for a task whose progress is not shown. */
+export function createTaskContext(controller = new AbortController()): TaskContext {
+  return { signal: controller.signal, onProgress: () => undefined };
+}
+
 export class TaskCancelledError extends Error {
   constructor() {
     super('The task was cancelled: signal.aborted is true');

@@ -9,6 +9,7 @@ export const STAGING_DIRECTORY = `${CACHE_PREFIX}staging`;
 export const PICKER_OUTPUT_DIRECTORY = `${CACHE_PREFIX}ImagePicker`;
 
 type IdSource = Pick<AppServices, 'createId'>;
+export type FileServices = Pick<AppServices, 'createId' | 'files'>;
 
 export function createMediaDirectoryPath({ createId }: IdSource): string {
   return `${CLIMBS_DIRECTORY}/${createId()}`;
@@ -42,4 +43,25 @@ export async function removeMediaDirectory(
 ): Promise<void> {
   await files.removePath(`${THUMBNAILS_DIRECTORY}/${mediaDirectory}`);
   await files.removePath(mediaDirectory);
+}
+
+/** Removes a file made by a recorder or printer, which has a URI but no FileStore path. */
+export async function removeTemporaryFile(services: FileServices, uri: string): Promise<void> {
+  const path = createStagingPath(services);
+  await services.files.moveFromUri(uri, path);
+  await services.files.removePath(path);
+}
+
+/** Has `store` fill a new media directory and write its rows. A failure removes the directory. */
+export async function storeInNewDirectory<Result>(
+  services: FileServices,
+  store: (mediaDirectory: string) => Promise<Result>,
+): Promise<Result> {
+  const mediaDirectory = createMediaDirectoryPath(services);
+  try {
+    return await store(mediaDirectory);
+  } catch (error) {
+    await removeMediaDirectory(services.files, mediaDirectory);
+    throw error;
+  }
 }

@@ -1,14 +1,11 @@
 import { truncateText } from '@/domain/text';
-import type { AppServices } from '@/services/AppServices';
 
-import { createStagingPath, STAGING_DIRECTORY } from './mediaFiles';
+import { createStagingPath, type FileServices, STAGING_DIRECTORY } from './mediaFiles';
 
 /** At up to 4 bytes a code point, this stays under the usual limit of 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 56;
 /** An app that a file was shared with may read it later, so the latest ones of each type stay. */
 const MAX_FILE_COUNT_PER_EXTENSION = 3;
-
-type OutputServices = Pick<AppServices, 'createId' | 'files'>;
 
 /** Keeps only characters that every file system and Android's URI parser accept. */
 export function toFileName(userText: string, extension: string): string {
@@ -23,10 +20,7 @@ function getSequenceNumber(outputDirectory: string): number {
 }
 
 /** Removes the oldest output with this extension, and returns the directory path for the next. */
-async function rotateOutputDirectories(
-  services: OutputServices,
-  extension: string,
-): Promise<string> {
+async function rotateOutputDirectories(services: FileServices, extension: string): Promise<string> {
   const infix = `-output-${extension}-`;
   const stagedPaths = await services.files.listDirectory(STAGING_DIRECTORY);
   const directories = stagedPaths.filter((path) => path.includes(infix));
@@ -44,7 +38,7 @@ async function rotateOutputDirectories(
  * If `write` fails or is cancelled, no file is left.
  */
 export async function writeOutputFile(
-  services: OutputServices,
+  services: FileServices,
   fileName: string,
   write: (path: string) => Promise<void>,
 ): Promise<string> {

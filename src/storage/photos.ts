@@ -2,11 +2,10 @@ import type { ClimbCanvas, Size } from '@/domain/types';
 import type { AppServices } from '@/services/AppServices';
 import type { ImageOperations } from '@/services/ImageProcessor';
 
-import { createMediaFilePath, createStagingPath, getThumbnailPath } from './mediaFiles';
+import { createMediaFilePath, createStagingPath } from './mediaFiles';
 
 /** Older Android GPUs cannot draw a larger texture. */
 export const MAX_PHOTO_SIDE = 4096;
-const THUMBNAIL_SIDE = 720;
 
 type PhotoServices = Pick<AppServices, 'createId' | 'files' | 'imageProcessor'>;
 
@@ -55,19 +54,4 @@ export async function storePhoto(
 
 export function toPhotoCanvas({ path, width, height }: Photo): ClimbCanvas {
   return { canvasType: 'photo', photoUri: path, photoWidth: width, photoHeight: height };
-}
-
-/** Returns the path of the photo's thumbnail, which is made first if the cache lacks it. */
-export async function ensureThumbnail(
-  { files, imageProcessor }: PhotoServices,
-  photoPath: string,
-): Promise<string> {
-  const thumbnailPath = getThumbnailPath(photoPath);
-  if ((await files.getSize(thumbnailPath)) === null) {
-    const { uri } = await imageProcessor.encodeJpeg(files.getUri(photoPath), {
-      maxSide: THUMBNAIL_SIDE,
-    });
-    await files.moveFromUri(uri, thumbnailPath);
-  }
-  return thumbnailPath;
 }

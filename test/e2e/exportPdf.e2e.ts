@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { exportPdf } from '@/features/export/services/exportPdf';
+import { createTaskContext } from '@/services/longTask';
 import { buildBeta, buildMove, onFreePoint } from '@test/support/builders';
-import { buildFiveMoveClimb, createTask, toExportSource } from '@test/support/exportFixtures';
+import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
 
 import { createExportRuntime, runProgram } from './support/nodeExport';
 
 async function printGuide(testContext, fields = {}) {
   const runtime = await createExportRuntime(testContext);
   const source = toExportSource(buildFiveMoveClimb({ ...runtime.photoCanvas, ...fields }));
-  return runtime.resolvePath(await exportPdf(runtime, source, createTask()));
+  return runtime.resolvePath(await exportPdf(runtime, source, createTaskContext()));
 }
 
 function readPdfText(file) {

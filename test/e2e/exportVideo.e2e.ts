@@ -7,11 +7,11 @@ import { toScreenPoint } from '@/domain/viewport';
 import { getCropTransform } from '@/features/export/drawing/drawWall';
 import { loadVideoScene } from '@/features/export/drawing/videoScene';
 import { exportVideo } from '@/features/export/services/exportVideo';
-import { TaskCancelledError } from '@/services/longTask';
+import { createTaskContext, TaskCancelledError } from '@/services/longTask';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 import { createRandom } from '@dev/createRandom';
 import { reconstructVideo } from '@dev/node/reconstructVideo';
-import { buildFiveMoveClimb, createTask, toExportSource } from '@test/support/exportFixtures';
+import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
 
 import { createExportRuntime, runProgram } from './support/nodeExport';
 
@@ -68,9 +68,9 @@ function createNoiseVideo(contrasts) {
 
 test('the video of five moves', async (testContext) => {
   const runtime = await createExportRuntime(testContext);
-  // A small figure makes the route long enough for a cut.
+  // A small skeleton makes the route long enough for a cut.
   const source = toExportSource(buildFiveMoveClimb({ ...runtime.photoCanvas, skeletonScale: 0.4 }));
-  const file = runtime.resolvePath(await exportVideo(runtime, source, createTask()));
+  const file = runtime.resolvePath(await exportVideo(runtime, source, createTaskContext()));
 
   await testContext.test('is 720p H.264 and lasts five seconds', () => {
     const entries = 'stream=codec_name,profile,width,height,avg_frame_rate:format=duration';
@@ -90,12 +90,16 @@ test('the video of five moves', async (testContext) => {
     runtime.services.videoEncoder = {
       encodeVideo: async (video) => (expectedHashes = await hashReconstructedFrames(video)),
     };
-    await exportVideo(runtime, source, createTask());
+    await exportVideo(runtime, source, createTaskContext());
 
     assert.deepEqual(hashDecodedFrames(file), expectedHashes);
   });
 
-  const { cropsByMove, layout, route } = await loadVideoScene(runtime, source, createTask().signal);
+  const { cropsByMove, layout, route } = await loadVideoScene(
+    runtime,
+    source,
+    createTaskContext().signal,
+  );
   for (const [moveIndex, [limb, target, expectedColor]] of [
     ['RH', { x: 0.6, y: 0.55 }, [0x44, 0x88, 0xff]],
     ['LH', { x: 0.35, y: 0.4 }, [0xff, 0x44, 0x44]],
@@ -123,7 +127,7 @@ test('the video of five moves', async (testContext) => {
 test('a video of noise', async (testContext) => {
   const { services, resolvePath } = await createExportRuntime(testContext);
   const video = createNoiseVideo([8, 16, 24, 40, 255, 0]);
-  await services.videoEncoder.encodeVideo(video, 'noise.mp4', createTask());
+  await services.videoEncoder.encodeVideo(video, 'noise.mp4', createTaskContext());
   const file = resolvePath('noise.mp4');
 
   await testContext.test('decodes to the reconstruction of the encoder, bit for bit', async () => {
@@ -147,7 +151,7 @@ test('a disk that fills during encoding gives "Not enough space" and no file', a
   const result = exportVideo(
     runtime,
     toExportSource(buildFiveMoveClimb(runtime.photoCanvas)),
-    createTask(),
+    createTaskContext(),
   );
 
   assert.equal(await result.catch(getErrorMessage), 'Not enough space');

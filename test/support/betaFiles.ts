@@ -9,12 +9,11 @@ import { readArchive } from '@/features/beta-file/services/readArchive';
 import { stageArchive } from '@/features/beta-file/services/stageArchive';
 import { planBetaFile, writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
 import { openBytes } from '@/services/fileHandles';
+import { createTaskContext } from '@/services/longTask';
 import { startRuntime } from '@/store/appRuntime';
 
 import { buildFullClimb } from './builders';
 import { createJpeg, createTestDevice, type TestDevice } from './testDevice';
-
-export const TASK_CONTEXT = { signal: new AbortController().signal, onProgress: () => undefined };
 
 export type RunningDevice = Awaited<ReturnType<typeof createRunningDevice>>;
 
@@ -35,7 +34,7 @@ export async function addFullClimb(device: TestDevice, fields: Partial<Climb> = 
 /** The bytes of the climb's `.beta` file, attempts included. */
 export async function exportClimb({ services }: TestDevice, climb: Climb) {
   const plan = await planBetaFile(services.files, climb);
-  const path = await writeBetaFile(services, plan, TASK_CONTEXT);
+  const path = await writeBetaFile(services, plan, createTaskContext());
   const bytes = await services.files.readBytes(path);
   await services.files.removePath(path);
   return bytes;
@@ -60,12 +59,12 @@ export function setPickedFiles(device: TestDevice, bytesByName: Record<string, U
 }
 
 export async function importBytes(device: RunningDevice, bytes: Uint8Array) {
-  return importFile(device.runtime, await createSourceFile(device, bytes), TASK_CONTEXT);
+  return importFile(device.runtime, await createSourceFile(device, bytes), createTaskContext());
 }
 
 export async function stageBytes(device: TestDevice, bytes: Uint8Array) {
   const sourceFile = await createSourceFile(device, bytes);
-  return stageArchive(device.services, sourceFile, 'external/staged', TASK_CONTEXT);
+  return stageArchive(device.services, sourceFile, 'external/staged', createTaskContext());
 }
 
 export async function importOverExisting(
@@ -74,7 +73,12 @@ export async function importOverExisting(
   conflictResolution: ConflictResolution,
 ) {
   const archive = await stageBytes(device, bytes);
-  const { id } = await importClimb(device.runtime, archive, conflictResolution, TASK_CONTEXT);
+  const { id } = await importClimb(
+    device.runtime,
+    archive,
+    conflictResolution,
+    createTaskContext(),
+  );
   return device.repository.loadClimb(id);
 }
 

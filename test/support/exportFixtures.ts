@@ -23,7 +23,3 @@ export function buildFiveMoveClimb(fields: Partial<Climb> = {}) {
 export function toExportSource(climb: Climb, isSkeletonVisible = true) {
   return { climb, beta: climb.betas[0], isSkeletonVisible };
 }
-
-export function createTask(controller = new AbortController()) {
-  return { signal: controller.signal, onProgress: () => undefined };
-}

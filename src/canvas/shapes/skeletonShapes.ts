@@ -17,7 +17,7 @@ export function buildSkeletonShapes(
   'worklet';
   const { neck, pelvis, LH, RH, LF, RF } = skeleton;
   const color = wallColors.foreground;
-  // Thinner on a figure that is small on screen, whose limbs would otherwise merge.
+  // Thinner on a skeleton that is small on screen, whose limbs would otherwise merge.
   const lineWidth = clamp((0.025 * bodyHeight) / pixelsPerPoint, 2, 4.5);
   const torsoOutline = [LH.root, RH.root, RF.root, LF.root, LH.root];
   const limbLines = LIMBS.map((limb) => [

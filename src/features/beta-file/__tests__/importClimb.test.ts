@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { listFilePaths } from '@/domain/edits/climb';
-import { TaskCancelledError } from '@/services/longTask';
+import { createTaskContext, TaskCancelledError } from '@/services/longTask';
 import {
   addFullClimb,
   createRunningDevice,
@@ -12,7 +12,6 @@ import {
   listAppFiles,
   readManifest,
   stageBytes,
-  TASK_CONTEXT,
 } from '@test/support/betaFiles';
 import { buildVideoFile, LOCATION } from '@test/support/buildVideoFile';
 
@@ -126,7 +125,7 @@ test('too little space is reported and nothing is written', async () => {
 
 test('a cancelled import leaves nothing', async () => {
   const archive = await stageBytes(recipient, file);
-  const context = { ...TASK_CONTEXT, signal: AbortSignal.abort() };
+  const context = { ...createTaskContext(), signal: AbortSignal.abort() };
 
   await expect(importClimb(recipient.runtime, archive, 'duplicate', context)).rejects.toThrow(
     TaskCancelledError,

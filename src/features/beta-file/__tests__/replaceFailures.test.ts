@@ -1,3 +1,4 @@
+import { createTaskContext } from '@/services/longTask';
 import {
   addFullClimb,
   createRunningDevice,
@@ -5,7 +6,6 @@ import {
   listAppFiles,
   loadClimbContent,
   stageBytes,
-  TASK_CONTEXT,
 } from '@test/support/betaFiles';
 import { interceptCalls } from '@test/support/interceptCalls';
 
@@ -32,9 +32,9 @@ test('a failure at any file or database call up to the commit leaves the old cli
   while (!failedCalls.includes('COMMIT')) {
     callsUntilFailure = failedCalls.length + 1;
 
-    await expect(importClimb(device.runtime, archive, 'replace', TASK_CONTEXT)).rejects.toThrow(
-      'Injected failure',
-    );
+    await expect(
+      importClimb(device.runtime, archive, 'replace', createTaskContext()),
+    ).rejects.toThrow('Injected failure');
 
     expect(await loadClimbContent(device, climb.id)).toEqual(expectedContent);
     expect(listAppFiles(device)).toEqual(expectedFiles);
@@ -49,7 +49,7 @@ test('a failure to remove the old files does not undo the replacement', async ()
   const oldContent = await loadClimbContent(device, climb.id);
   device.services.files.removePath = () => Promise.reject(new Error('Injected failure'));
 
-  await importClimb(device.runtime, archive, 'replace', TASK_CONTEXT);
+  await importClimb(device.runtime, archive, 'replace', createTaskContext());
 
   expect(await loadClimbContent(device, climb.id)).toEqual({ ...oldContent, name: 'New' });
 });

@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 
-import { TaskCancelledError } from '@/services/longTask';
-import { addFullClimb, exportClimb, readManifest, TASK_CONTEXT } from '@test/support/betaFiles';
+import { createTaskContext, TaskCancelledError } from '@/services/longTask';
+import { addFullClimb, exportClimb, readManifest } from '@test/support/betaFiles';
 import { buildClimb } from '@test/support/builders';
 import { createTestDevice } from '@test/support/testDevice';
 
@@ -47,7 +47,7 @@ test.each([0, 512 * 1024, 600_000])('a file of %i bytes is stored whole', async 
 test('cancelling leaves no file', async () => {
   const { services, listFiles } = await createTestDevice();
   const plan = await planBetaFile(services.files, buildClimb());
-  const context = { ...TASK_CONTEXT, signal: AbortSignal.abort() };
+  const context = { ...createTaskContext(), signal: AbortSignal.abort() };
 
   await expect(writeBetaFile(services, plan, context)).rejects.toThrow(TaskCancelledError);
 
@@ -59,7 +59,7 @@ test('too little space is reported before writing', async () => {
   services.files.getAvailableBytes = async () => 100;
   const plan = await planBetaFile(services.files, buildClimb());
 
-  await expect(writeBetaFile(services, plan, TASK_CONTEXT)).rejects.toMatchObject({
+  await expect(writeBetaFile(services, plan, createTaskContext())).rejects.toMatchObject({
     code: 'storageFull',
   });
 });

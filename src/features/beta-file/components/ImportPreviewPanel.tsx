@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnotationShapes, useViewport, WallCanvas, WallLayout } from '@/canvas';
 import { GradeBadge, ScrollPage, Text } from '@/components/ui';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 import { spacing } from '@/theme';
 
 import { Notice } from './Notice';
@@ -18,7 +19,7 @@ export function ImportPreviewPanel({
   const { climb, existingClimb, isWallPhotoMissing, missingMediaCount } = preview;
   const viewport = useViewport(climb);
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const facts = [strings.climbing.disciplines[climb.discipline], climb.location].filter(Boolean);
+  const facts = [strings.climbing.disciplines[climb.discipline], climb.location];
 
   return (
     <WallLayout
@@ -34,10 +35,10 @@ export function ImportPreviewPanel({
           <View style={styles.row}>
             <GradeBadge grade={climb.grade} />
             <Text variant="label" color="mutedText" numberOfLines={1} style={styles.facts}>
-              {facts.join(' · ')}
+              {joinDetails(facts)}
             </Text>
           </View>
-          <Text variant="label">{listContentCounts(climb).join(' · ')}</Text>
+          <Text variant="label">{joinDetails(listContentCounts(climb))}</Text>
         </View>
         {existingClimb && (
           <Notice

@@ -1,9 +1,9 @@
 import type { Climb } from '@/domain/types';
 import { assertNotCancelled, createCheckpoint, type TaskContext } from '@/services/longTask';
 import {
-  createMediaDirectoryPath,
   createMediaFilePath,
   removeMediaDirectory,
+  storeInNewDirectory,
 } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
@@ -22,19 +22,15 @@ async function storeClimb(
   climb: Climb,
   context: TaskContext,
 ): Promise<Climb> {
-  const mediaDirectory = createMediaDirectoryPath(services);
-  const { renamedClimb, renamedFiles } = renameClimbFiles({ ...climb, mediaDirectory }, (file) =>
-    createMediaFilePath(services, mediaDirectory, getExtension(file)),
-  );
-  try {
+  return storeInNewDirectory(services, async (mediaDirectory) => {
+    const { renamedClimb, renamedFiles } = renameClimbFiles({ ...climb, mediaDirectory }, (file) =>
+      createMediaFilePath(services, mediaDirectory, getExtension(file)),
+    );
     await extractFiles(services, archive, renamedFiles, createCheckpoint(context));
     assertNotCancelled(context.signal);
     await repository.putClimb(renamedClimb);
     return renamedClimb;
-  } catch (error) {
-    await removeMediaDirectory(services.files, mediaDirectory);
-    throw error;
-  }
+  });
 }
 
 /**

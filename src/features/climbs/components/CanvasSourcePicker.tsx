@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { PermissionNotice, type PhotoPicker, Text, Tile } from '@/components/ui';
+import { MEDIA_SOURCES, PermissionNotice, type PhotoPicker, Text, Tile } from '@/components/ui';
 import type { MediaSource } from '@/domain/types';
 import type { Photo } from '@/storage/photos';
 import { useServices } from '@/store/hooks';
@@ -24,26 +24,22 @@ export function CanvasSourcePicker({
 }: CanvasSourcePickerProps): ReactElement {
   const { files } = useServices();
   const { isBusy, deniedSource, pickPhoto } = photoPicker;
-  const { mediaSources, permissionDenied } = strings.common;
+  const { permissionDenied } = strings.common;
 
   return (
     <View style={styles.picker}>
       <Text variant="label">{strings.climbForm.wall}</Text>
       <View role="radiogroup" aria-label={strings.climbForm.wall} style={styles.tiles}>
-        <Tile
-          icon="camera-outline"
-          label={mediaSources.camera}
-          isSelected={choice.source === 'camera'}
-          disabled={isBusy}
-          onPress={() => pickPhoto('camera')}
-        />
-        <Tile
-          icon="images-outline"
-          label={mediaSources.library}
-          isSelected={choice.source === 'library'}
-          disabled={isBusy}
-          onPress={() => pickPhoto('library')}
-        />
+        {MEDIA_SOURCES.map(({ source, icon, label }) => (
+          <Tile
+            key={source}
+            icon={icon}
+            label={label}
+            isSelected={choice.source === source}
+            disabled={isBusy}
+            onPress={() => pickPhoto(source)}
+          />
+        ))}
         <Tile
           icon="grid-outline"
           label={strings.climbForm.blank}

@@ -2,7 +2,7 @@ import { BLANK_CANVAS, createClimb } from '@/domain/edits/climb';
 import { getCanvasSize } from '@/domain/geometry';
 import type { Climb, ClimbDetails } from '@/domain/types';
 import { loadExistingClimb } from '@/storage/ClimbRepository';
-import { createMediaDirectoryPath, removeMediaDirectory } from '@/storage/mediaFiles';
+import { storeInNewDirectory } from '@/storage/mediaFiles';
 import { type Photo, storePhoto, toPhotoCanvas } from '@/storage/photos';
 import type { AppRuntime } from '@/store/appRuntime';
 
@@ -17,19 +17,15 @@ export async function saveNewClimb(
   copiedFields?: CopiedFields,
 ): Promise<string> {
   const id = services.createId();
-  const mediaDirectory = createMediaDirectoryPath(services);
   const createdAt = new Date().toISOString();
-  try {
+  return storeInNewDirectory(services, async (mediaDirectory) => {
     const canvas = photo
       ? toPhotoCanvas(await storePhoto(services, photo, mediaDirectory))
       : BLANK_CANVAS;
     const climb = createClimb({ ...details, ...canvas, id, mediaDirectory, createdAt });
     await repository.putClimb({ ...climb, ...copiedFields });
     return id;
-  } catch (error) {
-    await removeMediaDirectory(services.files, mediaDirectory);
-    throw error;
-  }
+  });
 }
 
 /** Stores a climb with the photo, holds and protection of another, and returns its id. */

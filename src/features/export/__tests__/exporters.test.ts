@@ -1,11 +1,11 @@
 import { Skia } from '@shopify/react-native-skia';
 import { waitFor } from '@testing-library/react-native';
 
-import { TaskCancelledError } from '@/services/longTask';
+import { createTaskContext, TaskCancelledError } from '@/services/longTask';
 import { createFakePrinter } from '@dev/fakes/fakePrinter';
 import { createFakeVideoEncoder } from '@dev/fakes/fakeVideoEncoder';
 import { buildBeta, buildFullClimb, buildLabel, buildProtection } from '@test/support/builders';
-import { buildFiveMoveClimb, createTask, toExportSource } from '@test/support/exportFixtures';
+import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
 import { createTestDevice } from '@test/support/testDevice';
 
 import { exportCard } from '../services/exportCard';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-async function runExporter(exportBeta, climb = buildFiveMoveClimb(), task = createTask()) {
+async function runExporter(exportBeta, climb = buildFiveMoveClimb(), task = createTaskContext()) {
   const { services } = device;
   const runtime = { services, drawing: await services.loadDrawingContext() };
   return services.files.readBytes(await exportBeta(runtime, toExportSource(climb), task));
@@ -41,7 +41,7 @@ describe.each([
   test('that is cancelled leaves no file', async () => {
     const controller = new AbortController();
 
-    const result = runExporter(exportBeta, buildFiveMoveClimb(), createTask(controller));
+    const result = runExporter(exportBeta, buildFiveMoveClimb(), createTaskContext(controller));
     controller.abort();
 
     await expect(result).rejects.toThrow(TaskCancelledError);
@@ -152,7 +152,7 @@ test('a PDF that is finished after Cancel is removed', async () => {
     controller.abort();
     return new Promise((resolve) => (finishPrinting = resolve));
   };
-  const result = runExporter(exportPdf, buildFiveMoveClimb(), createTask(controller));
+  const result = runExporter(exportPdf, buildFiveMoveClimb(), createTaskContext(controller));
   await expect(result).rejects.toThrow(TaskCancelledError);
 
   finishPrinting(await printToFile('late'));

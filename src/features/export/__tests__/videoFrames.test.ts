@@ -1,19 +1,20 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import { containsPoint } from '@/domain/geometry';
+import { createTaskContext } from '@/services/longTask';
 import { createNodeDrawingContext } from '@dev/node/nodeDrawingContext';
 import { buildFullClimb } from '@test/support/builders';
-import { buildFiveMoveClimb, createTask, toExportSource } from '@test/support/exportFixtures';
+import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
 
 import { createVideoRenderer } from '../drawing/videoRenderer';
 import { buildMovingLayer, loadVideoScene } from '../drawing/videoScene';
-import { containsPoint } from '../rules/framing';
 import { getVideoCrops } from '../rules/videoCrops';
 
 const VIEW_SIZE = { width: 100, height: 100 };
 
 function loadScene(source) {
   const runtime = { services: {}, drawing: createNodeDrawingContext(Skia) };
-  return loadVideoScene(runtime, source, createTask().signal);
+  return loadVideoScene(runtime, source, createTaskContext().signal);
 }
 
 /** A climber of 400 pixels who is at each of `tops` in turn. */
@@ -40,7 +41,7 @@ test('a long route cuts at the move that would leave the frame', () => {
 });
 
 test.each([true, false])(
-  'the figure is drawn according to isSkeletonVisible %s',
+  'the skeleton is drawn according to isSkeletonVisible %s',
   async (isSkeletonVisible) => {
     const scene = await loadScene(toExportSource(buildFiveMoveClimb(), isSkeletonVisible));
 
@@ -62,8 +63,9 @@ test('no pixel changes outside the dirty areas of a frame', async () => {
     for (let index = 0; index < pixels.length && !frame.isSceneCut; index += 1) {
       if (pixels[index] === previousPixels[index]) continue;
       const point = { x: (index % size.width) + 0.5, y: Math.floor(index / size.width) + 0.5 };
-      if (!frame.dirtyRects.some((rect) => containsPoint(rect, point)))
+      if (!frame.dirtyRects.some((rect) => containsPoint(rect, point))) {
         unreportedPoints.push(point);
+      }
     }
     previousPixels = pixels;
   }

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
 import { usePreview } from '../hooks/usePreview';
-import { joinDetails } from '../rules/exportText';
 import { loadGuideExcerpt } from '../services/loadPreviews';
 import type { ExportSource } from '../types';
 import { MoveSnapshot } from './MoveSnapshot';

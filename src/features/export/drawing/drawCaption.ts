@@ -2,11 +2,12 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getSections } from '@/domain/sections';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 import { darkColors, lightColors } from '@/theme/colors';
 
 import { drawBadge, drawText, fillRect } from './drawText';
 import type { VideoScene } from './videoScene';
-import { getMoveText, joinDetails } from '../rules/exportText';
+import { getMoveText } from '../rules/exportText';
 
 const HORIZONTAL_PADDING = 24;
 const VERTICAL_PADDING = 12;

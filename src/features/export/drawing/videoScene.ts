@@ -5,7 +5,7 @@ import type { Rect } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 import type { Checkpoint } from '@/services/longTask';
 
-import { getUnion } from '../rules/framing';
+import { getUnion } from '../rules/cropGeometry';
 import { buildRouteGeometry, type RouteGeometry } from '../rules/routeGeometry';
 import { getVideoCrops } from '../rules/videoCrops';
 import { getVideoLayout, type VideoLayout } from '../rules/videoLayout';
@@ -44,7 +44,7 @@ export async function loadVideoScene(
   return { drawing: runtime.drawing, source, route, layout, cropsByMove, photo };
 }
 
-function getFraming(
+function getViewAtMove(
   { cropsByMove, layout }: VideoScene,
   moveIndex: number,
 ): Omit<WallView, 'shapes'> {
@@ -60,8 +60,8 @@ export async function drawStaticLayer(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const { drawing, source, route, layout, photo } = scene;
-  const framing = getFraming(scene, moveIndex);
-  const view = { ...framing, shapes: buildStaticShapes(source.climb, framing.pixelsPerPoint) };
+  const { crop, pixelsPerPoint } = getViewAtMove(scene, moveIndex);
+  const view = { crop, pixelsPerPoint, shapes: buildStaticShapes(source.climb, pixelsPerPoint) };
   drawHeading(canvas, drawing, source, layout.heading);
   const resources = { drawing, canvasSize: route.canvasSize, photo };
   await drawWall(canvas, resources, view, layout.wall, checkpoint);
@@ -69,7 +69,7 @@ export async function drawStaticLayer(
 
 /** The climber at `progress` (0 to 1) through a move. */
 export function buildMovingLayer(scene: VideoScene, moveIndex: number, progress: number): WallView {
-  const { crop, pixelsPerPoint } = getFraming(scene, moveIndex);
+  const { crop, pixelsPerPoint } = getViewAtMove(scene, moveIndex);
   const style = { pixelsPerPoint, isSkeletonVisible: scene.source.isSkeletonVisible };
   const shapes = buildPoseShapes(scene.route.transitions[moveIndex], progress, style);
   return { crop, pixelsPerPoint, shapes };

@@ -2,9 +2,9 @@ import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
 import { getSections } from '@/domain/sections';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import type { PageLayout } from '@/services/Printer';
+import { joinDetails } from '@/strings/joinDetails';
 
-import { joinDetails } from '../rules/exportText';
-import { getUnion } from '../rules/framing';
+import { getUnion } from '../rules/cropGeometry';
 import { buildRouteGeometry } from '../rules/routeGeometry';
 import { buildSnapshot } from '../rules/wallViews';
 import { cropPhotoToDataUri } from '../services/cropPhoto';

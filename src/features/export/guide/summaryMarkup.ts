@@ -3,10 +3,11 @@ import { getGearList } from '@/domain/gearList';
 import { getSections } from '@/domain/sections';
 import { LIMBS, type Rect } from '@/domain/types';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 import { buildBrandMarkSvg } from '@/theme/brandMark';
 import { lightColors } from '@/theme/colors';
 
-import { getSubtitle, joinDetails } from '../rules/exportText';
+import { getSubtitle } from '../rules/exportText';
 import { getMoveLabels } from '../rules/moveLabels';
 import type { RouteGeometry } from '../rules/routeGeometry';
 import { buildOverview } from '../rules/wallViews';

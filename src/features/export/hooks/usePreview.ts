@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { createTaskContext } from '@/services/longTask';
 import { useRuntime } from '@/store/hooks';
 
 import type { PreviewLoader } from '../services/loadPreviews';
@@ -18,7 +19,7 @@ export function usePreview<Preview>(
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    loadPreview(runtime, source, { signal, onProgress: () => undefined }).then(
+    loadPreview(runtime, source, createTaskContext(controller)).then(
       (preview) => !signal.aborted && setState({ status: 'loaded', preview }),
       (error: unknown) => !signal.aborted && setState({ status: 'failed', error }),
     );

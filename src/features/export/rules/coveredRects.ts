@@ -1,15 +1,6 @@
 import type { Shape } from '@/canvas/shapes/types';
-import { getBounds, getDistance, interpolatePoint } from '@/domain/geometry';
+import { getBounds, getDistance, getRectBetween, interpolatePoint } from '@/domain/geometry';
 import type { Point, Rect } from '@/domain/types';
-
-function getSegmentBounds(start: Point, end: Point, padding: number): Rect {
-  return {
-    x: Math.min(start.x, end.x) - padding,
-    y: Math.min(start.y, end.y) - padding,
-    width: Math.abs(end.x - start.x) + 2 * padding,
-    height: Math.abs(end.y - start.y) + 2 * padding,
-  };
-}
 
 /** Short segments cover a diagonal line with far less area than its bounding box does. */
 function getLineRects(line: Point[], padding: number, maxSegmentLength: number): Rect[] {
@@ -20,7 +11,7 @@ function getLineRects(line: Point[], padding: number, maxSegmentLength: number):
     let start = line[index - 1];
     for (let segment = 1; segment <= segmentCount; segment += 1) {
       const end = interpolatePoint(line[index - 1], line[index], segment / segmentCount);
-      rects.push(getSegmentBounds(start, end, padding));
+      rects.push(getRectBetween(start, end, padding));
       start = end;
     }
   }
@@ -39,14 +30,14 @@ export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Re
   const padding = (shape.strokeWidth ?? 1) / 2 + ANTIALIASING_MARGIN * pixelSize;
   switch (shape.kind) {
     case 'circle':
-      return [getSegmentBounds(shape, shape, shape.radius + padding)];
+      return [getRectBetween(shape, shape, shape.radius + padding)];
     case 'rect': {
       const corner = { x: shape.x + shape.width, y: shape.y + shape.height };
-      return [getSegmentBounds(shape, corner, padding)];
+      return [getRectBetween(shape, corner, padding)];
     }
     case 'text':
       // No Latin letter is wider than the font size.
-      return [getSegmentBounds(shape, shape, (shape.text.length * shape.fontSize) / 2 + padding)];
+      return [getRectBetween(shape, shape, (shape.text.length * shape.fontSize) / 2 + padding)];
     case 'polylines':
       return shape.lines.flatMap((line) =>
         shape.fill

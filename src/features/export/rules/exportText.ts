@@ -5,6 +5,7 @@ import type { Climb, LimbPosition } from '@/domain/types';
 import { toFileName } from '@/storage/outputFiles';
 import { strings } from '@/strings';
 import { describeHold, describeMove } from '@/strings/describeMove';
+import { joinDetails } from '@/strings/joinDetails';
 
 import type { ExportSource } from '../types';
 
@@ -20,10 +21,6 @@ export interface MoveText {
 
 export function getExportFileName({ climb, beta }: ExportSource, extension: string): string {
   return toFileName(`${truncateText(climb.name, MAX_CLIMB_NAME_LENGTH)} ${beta.name}`, extension);
-}
-
-export function joinDetails(details: (string | null | undefined)[]): string {
-  return details.filter((detail) => detail?.trim()).join(' · ');
 }
 
 /** "Pocket beta · 24 moves · Céüse" */

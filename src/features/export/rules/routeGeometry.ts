@@ -9,7 +9,7 @@ import { getBounds } from '@/domain/geometry';
 import type { Rect } from '@/domain/types';
 
 import type { ExportSource } from '../types';
-import { getUnion, intersectPixels } from './framing';
+import { getUnion, intersectPixels } from './cropGeometry';
 
 /** In body heights. */
 const CLIP_POINT_MARGIN = 0.2;

@@ -1,12 +1,12 @@
 import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
 import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
 import type { Shape } from '@/canvas/shapes/types';
-import { clamp, toPixelPoint } from '@/domain/geometry';
+import { clamp, containsPoint, toPixelPoint } from '@/domain/geometry';
 import type { Pose } from '@/domain/pose';
 import type { Climb, Hold, Point, Rect } from '@/domain/types';
 
 import type { ExportSource } from '../types';
-import { containsPoint, getCrop } from './framing';
+import { getCrop } from './cropGeometry';
 import { buildMoveLabelShapes } from './moveLabels';
 import type { RouteGeometry } from './routeGeometry';
 

@@ -6,12 +6,12 @@ import type { ScreenProps } from '@/routeTypes';
 import { useSetting } from '@/store/hooks';
 import { useBeta } from '@/store/useBeta';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 
 import { ExportActions } from '../components/ExportActions';
 import { ExportPreview } from '../components/ExportPreview';
 import { FormatPicker } from '../components/FormatPicker';
 import { useExport } from '../hooks/useExport';
-import { joinDetails } from '../rules/exportText';
 import type { ExportFormat } from '../types';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {

@@ -7,7 +7,7 @@ import { toJpegDataUri } from '@/services/base64';
 import { loadImage } from '@/storage/loadImage';
 import { createStagingPath } from '@/storage/mediaFiles';
 
-import { intersectPixels } from '../rules/framing';
+import { intersectPixels } from '../rules/cropGeometry';
 import type { ExportRuntime } from '../types';
 import { waitForNativeCall } from './waitForNativeCall';
 

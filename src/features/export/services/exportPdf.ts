@@ -1,6 +1,5 @@
-import type { AppServices } from '@/services/AppServices';
 import { assertNotCancelled, assertSpaceAvailable } from '@/services/longTask';
-import { createStagingPath } from '@/storage/mediaFiles';
+import { removeTemporaryFile } from '@/storage/mediaFiles';
 import { writeOutputFile } from '@/storage/outputFiles';
 
 import { buildGuideHtml } from '../guide/buildGuideHtml';
@@ -12,12 +11,6 @@ import { waitForNativeCall } from './waitForNativeCall';
 const ESTIMATED_BYTE_COUNT = 5_000_000;
 /** Printing takes the rest, and reports no progress. */
 const HTML_PROGRESS_SHARE = 0.6;
-
-async function removeTemporaryFile(services: AppServices, uri: string): Promise<void> {
-  const path = createStagingPath(services);
-  await services.files.moveFromUri(uri, path);
-  await services.files.removePath(path);
-}
 
 export const exportPdf: Exporter = async (runtime, source, { signal, onProgress }) => {
   const { services } = runtime;

@@ -4,16 +4,16 @@ import { JPEG_QUALITY } from '@/services/ImageProcessor';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import { renderJpegAsync } from '@/services/offscreen';
 
+import { type CroppedPhoto, cropPhotoToDataUri } from './cropPhoto';
 import { drawCaption } from '../drawing/drawCaption';
 import { drawViewShapes } from '../drawing/drawWall';
 import { renderCard } from '../drawing/renderCard';
 import { buildMovingLayer, drawStaticLayer, loadVideoScene } from '../drawing/videoScene';
+import { getUnion } from '../rules/cropGeometry';
 import { getMoveText, type MoveText } from '../rules/exportText';
-import { getUnion } from '../rules/framing';
 import { buildRouteGeometry } from '../rules/routeGeometry';
 import { buildSnapshot, type WallView } from '../rules/wallViews';
 import type { ExportRuntime, ExportSource } from '../types';
-import { type CroppedPhoto, cropPhotoToDataUri } from './cropPhoto';
 
 const GUIDE_ROW_COUNT = 3;
 const GUIDE_PHOTO_SIDE = 600;

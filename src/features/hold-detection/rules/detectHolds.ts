@@ -1,16 +1,11 @@
-import { toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
+import { containsPoint, toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
 import type { Hold, Point } from '@/domain/types';
 
 import { createDistanceMeasure } from './colorDistance';
 import { createColorMask } from './colorMask';
 import { findComponents } from './components';
 import { type HoldColor, sampleHoldColor } from './holdColor';
-import {
-  containsPoint,
-  contrastsWithWall,
-  hasHoldShape,
-  removeFragmentsAndTags,
-} from './holdFilters';
+import { contrastsWithWall, hasHoldShape, removeFragmentsAndTags } from './holdFilters';
 import type { IndexedImage } from './indexedImage';
 import { isNaturalRock } from './naturalRock';
 import { measureRegion, type Region } from './regions';

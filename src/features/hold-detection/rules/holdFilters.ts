@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/domain/types';
+import { containsPoint } from '@/domain/geometry';
 
 import type { Component } from './components';
 import { getColorDifference } from './oklab';
@@ -18,19 +18,6 @@ const MAX_TAG_GAP = 14;
 /** A tag is either slimmer or much smaller than a hold. A disc has a compactness of 0.79. */
 const MAX_TAG_COMPACTNESS = 0.6;
 const MAX_TAG_AREA_SHARE = 0.35;
-
-export function containsPoint(
-  { x, y, width, height }: Rect,
-  point: Point,
-  margin: number,
-): boolean {
-  return (
-    point.x >= x - margin &&
-    point.x <= x + width + margin &&
-    point.y >= y - margin &&
-    point.y <= y + height + margin
-  );
-}
 
 export function hasHoldShape({ area, bounds }: Component): boolean {
   return area <= MAX_AREA && area >= MIN_COMPACTNESS * Math.max(bounds.width, bounds.height) ** 2;

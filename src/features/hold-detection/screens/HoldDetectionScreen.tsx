@@ -2,12 +2,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { HintStrip, useAnnotationShapes, WallLayout } from '@/canvas';
-import { strokeWithOutline } from '@/canvas/shapes/outline';
-import type { Shape } from '@/canvas/shapes/types';
 import { Button, Screen, Slider } from '@/components/ui';
 import { addHolds } from '@/domain/edits/holds';
-import { toTouchTarget, type WallTouch } from '@/domain/snapping';
-import type { ClimbCanvas } from '@/domain/types';
+import type { WallTouch } from '@/domain/snapping';
 import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
 import type { ScreenProps } from '@/routeTypes';
 import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
@@ -15,32 +12,13 @@ import { strings } from '@/strings';
 import { spacing, wallColors } from '@/theme';
 
 import { useHoldDetection } from '../hooks/useHoldDetection';
-import type { DetectedHold } from '../rules/detectHolds';
+import { buildSuggestionRing } from '../rules/buildSuggestionRing';
 import {
   createSuggestedHolds,
-  getRingSize,
   listSuggestions,
   NO_CORRECTIONS,
   toggleSuggestion,
 } from '../rules/suggestions';
-
-/** In screen points. A smaller ring is too short for its dashes and hides its hold. */
-const MIN_RING_RADIUS = 6.5;
-
-function buildSuggestionRing(
-  canvas: ClimbCanvas,
-  suggestion: DetectedHold,
-  pixelsPerPoint: number,
-): Shape[] {
-  const circle = toTouchTarget(canvas, { ...suggestion, size: getRingSize(suggestion) });
-  const radius = Math.max(circle.radius, MIN_RING_RADIUS * pixelsPerPoint);
-  return strokeWithOutline(
-    { kind: 'circle', ...circle, radius, dashLength: 5 * pixelsPerPoint },
-    wallColors.highlight,
-    2,
-    pixelsPerPoint,
-  );
-}
 
 export function HoldDetectionScreen({
   navigation,

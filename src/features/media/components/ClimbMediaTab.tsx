@@ -4,6 +4,7 @@ import {
   Button,
   ButtonRow,
   EmptyState,
+  MEDIA_SOURCES,
   MenuSheet,
   PermissionNotice,
   ScrollPage,
@@ -13,7 +14,6 @@ import { strings } from '@/strings';
 
 import { AddLinkDialog } from './AddLinkDialog';
 import { MediaCard } from './MediaCard';
-import { MEDIA_SOURCES } from './mediaSources';
 import { useVideoPicker } from '../hooks/useVideoPicker';
 import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
 import { getMediaTitle } from '../rules/getMediaTitle';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, PermissionNotice, Text, usePhotoPicker } from '@/components/ui';
+import { Button, MEDIA_SOURCES, PermissionNotice, Text, usePhotoPicker } from '@/components/ui';
 import { deleteMediaItem, listHoldMedia } from '@/domain/edits/media';
 import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
-import { MEDIA_SOURCES } from './mediaSources';
 import { MediaTile } from './MediaTile';
 import { RecordingBar } from './RecordingBar';
 import { MEDIA_TILE_SIZE } from './VoiceNoteButton';

@@ -2,10 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { MediaKind } from '@/domain/types';
-import { ensureThumbnail } from '@/storage/photos';
 import { useServices } from '@/store/hooks';
 
-import { ensureVideoThumbnail } from '../services/ensureVideoThumbnail';
+import { ensureThumbnail } from '../services/ensureThumbnail';
 
 // One at a time, so that two cards never write the same file and recycled cards can be skipped.
 const enqueueTask = createTaskQueue();
@@ -23,9 +22,7 @@ export function useThumbnailUri(
     let isCurrent = true;
     void enqueueTask(async () => {
       if (!isCurrent) return;
-      const [result] = await Promise.allSettled([
-        kind === 'video' ? ensureVideoThumbnail(services, path) : ensureThumbnail(services, path),
-      ]);
+      const [result] = await Promise.allSettled([ensureThumbnail(services, path, kind)]);
       const uri = result.status === 'fulfilled' ? services.files.getUri(result.value) : null;
       if (isCurrent) setThumbnail({ path, uri });
     });

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { MAX_VOICE_NOTE_MS } from '@/domain/limits';
 import type { RecordedAudio } from '@/services/MediaServices';
-import { createStagingPath } from '@/storage/mediaFiles';
+import { removeTemporaryFile } from '@/storage/mediaFiles';
 import { useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 import { getErrorMessage } from '@/strings/getErrorMessage';
@@ -26,7 +26,7 @@ interface VoiceNoteRecorder {
 /** Records a note for the hold. However the recording ends, even by unmounting, it is attached. */
 export function useVoiceNoteRecorder(holdId: string): VoiceNoteRecorder {
   const services = useServices();
-  const { audioRecorder, files } = services;
+  const { audioRecorder } = services;
   const { showToast } = useToast();
   const { attachFile } = useAttachMedia(holdId);
   const { isPermissionDenied, requestPermission } = useMicrophonePermission();
@@ -55,8 +55,7 @@ export function useVoiceNoteRecorder(holdId: string): VoiceNoteRecorder {
     if (!(await requestPermission()) || signal.aborted) return;
     const audio = await recordInForeground(signal);
     if (audio.durationMs < MIN_VOICE_NOTE_MS) {
-      // The staging directory is emptied at the next start.
-      await files.moveFromUri(audio.uri, createStagingPath(services));
+      await removeTemporaryFile(services, audio.uri);
       return showToast(strings.media.recordingTooShort, 'warning');
     }
     const durationMs = Math.min(audio.durationMs, MAX_VOICE_NOTE_MS);

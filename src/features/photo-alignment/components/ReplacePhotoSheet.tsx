@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, PermissionNotice, Sheet, Text, usePhotoPicker } from '@/components/ui';
+import {
+  Button,
+  MEDIA_SOURCES,
+  PermissionNotice,
+  Sheet,
+  Text,
+  usePhotoPicker,
+} from '@/components/ui';
 import { listFreePoints } from '@/domain/pose';
 import type { Climb } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
@@ -47,20 +54,16 @@ export function ReplacePhotoSheet({ onClose }: { onClose: () => void }): ReactEl
     >
       <Text color="mutedText">{photoAlignment.sheetMessage}</Text>
       {deniedSource && <PermissionNotice message={common.permissionDenied[deniedSource]} />}
-      <Button
-        variant="secondary"
-        icon="camera-outline"
-        label={common.mediaSources.camera}
-        disabled={isBusy}
-        onPress={() => pickPhoto('camera')}
-      />
-      <Button
-        variant="secondary"
-        icon="images-outline"
-        label={common.mediaSources.library}
-        disabled={isBusy}
-        onPress={() => pickPhoto('library')}
-      />
+      {MEDIA_SOURCES.map(({ source, icon, label }) => (
+        <Button
+          key={source}
+          variant="secondary"
+          icon={icon}
+          label={label}
+          disabled={isBusy}
+          onPress={() => pickPhoto(source)}
+        />
+      ))}
       {photoUri !== null && (
         <Button
           variant="secondary"

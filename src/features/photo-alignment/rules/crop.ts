@@ -1,4 +1,4 @@
-import { clampToCanvas } from '@/domain/geometry';
+import { clampToCanvas, getRectBetween } from '@/domain/geometry';
 import type { PhotoAlignment, Point, Rect } from '@/domain/types';
 
 /** Normalised. */
@@ -21,16 +21,6 @@ export function getCorners({ x, y, width, height }: Rect): Point[] {
     { x: x + width, y: y + height },
     { x, y: y + height },
   ];
-}
-
-function getRectBetween(first: Point, second: Point): Rect {
-  'worklet';
-  return {
-    x: Math.min(first.x, second.x),
-    y: Math.min(first.y, second.y),
-    width: Math.abs(second.x - first.x),
-    height: Math.abs(second.y - first.y),
-  };
 }
 
 /** Moves one corner towards `point`, stopping short of the opposite one. */

@@ -4,6 +4,7 @@ import { ListRow, useLongTask } from '@/components/ui';
 import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 import { formatByteCount } from '@/strings/formatByteCount';
+import { joinDetails } from '@/strings/joinDetails';
 
 import { measureStorage, type StorageUsage } from '../services/measureStorage';
 
@@ -27,7 +28,7 @@ export function StorageRow({ climbCount }: { climbCount: number }): ReactElement
     <ListRow
       icon="server-outline"
       title={usage ? text.storageUsed(formatByteCount(usage.usedBytes)) : text.measuringStorage}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
     />
   );
 }

@@ -1,7 +1,7 @@
 // Every rectangle and point here is in canvas pixels.
 
 import { clamp, getBounds } from '@/domain/geometry';
-import type { Point, Rect, Size } from '@/domain/types';
+import type { Rect, Size } from '@/domain/types';
 import { fitViewportToBounds, fromScreenPoint, getViewTransform } from '@/domain/viewport';
 
 /** The bounding box of one or more rectangles. */
@@ -11,10 +11,6 @@ export function getUnion(rects: Rect[]): Rect {
     { x: x + width, y: y + height },
   ]);
   return getBounds(corners, 0);
-}
-
-export function containsPoint({ x, y, width, height }: Rect, point: Point): boolean {
-  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
 }
 
 /** The whole pixels of `limits` that `rect` touches. */
@@ -31,7 +27,7 @@ export function intersectPixels(rect: Rect, limits: Rect): Rect {
   };
 }
 
-/** What a view shows when it frames `bounds`. It can reach past a canvas of another shape. */
+/** What a view shows when it is fitted to `bounds`. It can reach past a canvas of another shape. */
 export function getCrop(bounds: Rect, canvasSize: Size, viewSize: Size): Rect {
   const layout = { canvasSize, viewSize };
   const transform = getViewTransform(fitViewportToBounds(bounds, layout), layout);

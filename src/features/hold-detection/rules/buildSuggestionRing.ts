@@ -1,0 +1,26 @@
+import { strokeWithOutline } from '@/canvas/shapes/outline';
+import type { Shape } from '@/canvas/shapes/types';
+import { toTouchTarget } from '@/domain/snapping';
+import type { ClimbCanvas } from '@/domain/types';
+import { wallColors } from '@/theme/colors';
+
+import type { DetectedHold } from './detectHolds';
+import { getRingSize } from './suggestions';
+
+/** In screen points. A smaller ring is too short for its dashes and hides its hold. */
+const MIN_RING_RADIUS = 6.5;
+
+export function buildSuggestionRing(
+  canvas: ClimbCanvas,
+  suggestion: DetectedHold,
+  pixelsPerPoint: number,
+): Shape[] {
+  const circle = toTouchTarget(canvas, { ...suggestion, size: getRingSize(suggestion) });
+  const radius = Math.max(circle.radius, MIN_RING_RADIUS * pixelsPerPoint);
+  return strokeWithOutline(
+    { kind: 'circle', ...circle, radius, dashLength: 5 * pixelsPerPoint },
+    wallColors.highlight,
+    2,
+    pixelsPerPoint,
+  );
+}

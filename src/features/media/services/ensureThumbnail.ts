@@ -1,0 +1,23 @@
+import type { MediaKind } from '@/domain/types';
+import type { AppServices } from '@/services/AppServices';
+import { getThumbnailPath } from '@/storage/mediaFiles';
+
+const THUMBNAIL_SIDE = 720;
+
+/** Returns the path of a photo's or video's thumbnail, which is made first if the cache lacks it. */
+export async function ensureThumbnail(
+  { files, imageProcessor, captureVideoFrame }: AppServices,
+  mediaPath: string,
+  kind: MediaKind,
+): Promise<string> {
+  const thumbnailPath = getThumbnailPath(mediaPath);
+  if ((await files.getSize(thumbnailPath)) !== null) return thumbnailPath;
+
+  const mediaUri = files.getUri(mediaPath);
+  const thumbnailUri =
+    kind === 'video'
+      ? await captureVideoFrame(mediaUri)
+      : (await imageProcessor.encodeJpeg(mediaUri, { maxSide: THUMBNAIL_SIDE })).uri;
+  await files.moveFromUri(thumbnailUri, thumbnailPath);
+  return thumbnailPath;
+}
