@@ -11,6 +11,8 @@ import { pressControl, typeText } from '@test/support/renderApp';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
 jest.mock('expo-media-library', () => ({}));
+// jest-expo's mock of getSharedPayloads is asynchronous, and the native function is not.
+jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [], clearSharedPayloads: jest.fn() }));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
