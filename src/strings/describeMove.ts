@@ -9,6 +9,7 @@ import {
 } from '@/domain/pose';
 import type { Climb, Hold, Limb, Move, Point, Protection } from '@/domain/types';
 
+import { capitalizeFirstLetter } from './capitalizeFirstLetter';
 import { climbing } from './climbing';
 
 /** sin 22.5°: divides the plane into eight equal directions. */
@@ -104,6 +105,5 @@ export function describeMove(
   const { protectionId } = moves[moveIndex];
   if (protectionId) phrases.push(describeClip(climb, protectionId, options));
 
-  const sentence = phrases.join(', ') || 'stay in position';
-  return sentence[0].toUpperCase() + sentence.slice(1);
+  return capitalizeFirstLetter(phrases.join(', ') || 'stay in position');
 }

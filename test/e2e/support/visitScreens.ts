@@ -113,7 +113,25 @@ async function visitPlayback(page: Page, inspect: Inspect) {
   await tapControl(page, /^Play Where/);
   await tapControl(page, 'Next move');
   await inspect('Playback');
+  await tapControl(page, 'Loop', 'checkbox');
+  await inspect('Loop');
+  await tapControl(page, 'Close');
   await inspectBehind(page, inspect, 'Export', 'Back');
+  await tapControl(page, 'Back');
+}
+
+async function visitProjectScreens(page: Page, inspect: Inspect) {
+  for (const action of ['Log attempt', 'Attempts', 'Rack']) {
+    await inspectBehind(page, inspect, new RegExp(`^${action}: Where`), 'Back');
+  }
+  await inspectBehind(page, inspect, /^Test me: Where/, 'Choose a section');
+  await tapControl(page, /^Crux/);
+  await inspectBehind(page, inspect, 'Show', 'Continue');
+  while (await page.getByRole('button', { name: 'Show' }).isVisible()) {
+    await tapControl(page, 'Show');
+    await tapControl(page, 'Continue');
+  }
+  await inspect('Test result');
   await tapControl(page, 'Back');
 }
 
@@ -142,6 +160,7 @@ export async function visitScreens(page: Page, inspect: Inspect) {
     visitWallEditor,
     visitBetaEditor,
     visitPlayback,
+    visitProjectScreens,
     visitSharing,
   ]) {
     await visit(page, inspect);

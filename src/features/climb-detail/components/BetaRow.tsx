@@ -10,6 +10,7 @@ import type { Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
 import { summarizeAttempts } from '@/strings/describeAttempts';
+import { joinDetails } from '@/strings/joinDetails';
 import { radii, type Theme, useStyles } from '@/theme';
 
 import { BetaMenuButton } from './BetaMenuButton';
@@ -30,7 +31,7 @@ export function BetaRow({ beta }: { beta: Beta }): ReactElement {
       <ListRow
         icon={isSent(beta) ? 'checkmark-circle' : 'footsteps-outline'}
         title={beta.name}
-        subtitle={facts.join(' · ')}
+        subtitle={joinDetails(facts)}
         onPress={() => navigation.navigate('BetaEditor', { betaId: beta.id })}
       >
         <IconButton

@@ -7,6 +7,7 @@ import { GradeBadge, IconButton, Text, useBackButton, useIsLandscape } from '@/c
 import type { Climb } from '@/domain/types';
 import { AutoViewportButton, useAutoViewport } from '@/features/playback';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 import { spacing, type Theme, useStyles } from '@/theme';
 
 import { getOverviewViewport } from '../rules/getOverviewViewport';
@@ -36,7 +37,7 @@ export function ClimbOverview({
   }));
   const { viewport, setIsManual } = autoViewport;
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const facts = [strings.climbing.disciplines[climb.discipline], climb.location].filter(Boolean);
+  const facts = [strings.climbing.disciplines[climb.discipline], climb.location];
 
   return (
     <SafeAreaView edges={isLandscape || isExpanded ? ['bottom'] : []} style={styles.overview}>
@@ -55,7 +56,7 @@ export function ClimbOverview({
             {climb.name}
           </Text>
           <Text variant="secondary" color="mutedText" numberOfLines={isExpanded ? undefined : 1}>
-            {facts.join(' · ')}
+            {joinDetails(facts)}
           </Text>
         </View>
         {isExpanded ? (

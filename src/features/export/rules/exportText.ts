@@ -4,6 +4,7 @@ import { truncateText } from '@/domain/text';
 import type { Climb, LimbPosition } from '@/domain/types';
 import { toFileName } from '@/storage/outputFiles';
 import { strings } from '@/strings';
+import { capitalizeFirstLetter } from '@/strings/capitalizeFirstLetter';
 import { describeHold, describeMove } from '@/strings/describeMove';
 import { joinDetails } from '@/strings/joinDetails';
 
@@ -46,5 +47,5 @@ export function describeLimbPosition(climb: Climb, position: LimbPosition | unde
     return strings.exportScreen.guide.limbStates[position?.state ?? 'unset'];
   }
   const holdName = describeHold(getById(climb.holds, position.holdId));
-  return holdName[0].toUpperCase() + holdName.slice(1);
+  return capitalizeFirstLetter(holdName);
 }
