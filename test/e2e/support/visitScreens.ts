@@ -124,8 +124,7 @@ async function visitProjectScreens(page: Page, inspect: Inspect) {
   for (const action of ['Log attempt', 'Attempts', 'Rack']) {
     await inspectBehind(page, inspect, new RegExp(`^${action}: Where`), 'Back');
   }
-  await inspectBehind(page, inspect, /^Test me: Where/, 'Choose a section');
-  await tapControl(page, /^Crux/);
+  await inspectBehind(page, inspect, /^Test me: Where/, /^Crux/);
   await inspectBehind(page, inspect, 'Show', 'Continue');
   while (await page.getByRole('button', { name: 'Show' }).isVisible()) {
     await tapControl(page, 'Show');

@@ -30,6 +30,13 @@ export function FallMoveList({
 
   function renderMove({ item: move, index }: ListRenderItemInfo<Move>): ReactElement {
     const description = describeMove(climb, beta.moves, poses, index);
+    const techniqueName = move.technique && strings.climbing.techniques[move.technique];
+    const fallCount = countFallsAtMove(beta.attempts, move.id);
+    const details = [
+      description,
+      techniqueName,
+      fallCount > 0 && strings.climbing.fallCount(fallCount),
+    ];
     return (
       <View style={styles.item}>
         {move.sectionName !== null && (
@@ -38,16 +45,16 @@ export function FallMoveList({
           </Text>
         )}
         <Touchable
-          aria-label={`${strings.attempts.fellAtMove(index + 1)}: ${description}`}
+          aria-label={`${strings.attempts.fellAtMove(index + 1)}: ${details.filter(Boolean).join(', ')}`}
           onPress={() => onChoose(index)}
         >
           <MoveRow
             moveIndex={index}
             text={description}
-            detail={move.technique && strings.climbing.techniques[move.technique]}
+            detail={techniqueName}
             isHighlighted={index === initialMoveIndex}
           >
-            <FallBadge fallCount={countFallsAtMove(beta.attempts, move.id)} />
+            <FallBadge fallCount={fallCount} />
           </MoveRow>
         </Touchable>
       </View>
