@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/domain/geometry';
@@ -16,11 +16,22 @@ import {
 import { buildPoseShapes } from '../shapes/poseShapes';
 import type { Shape } from '../shapes/types';
 
+const MAX_SCALE_DRIFT = 1.25;
+
+/** Ignores small changes of zoom, as a followed view makes on every move. */
+function useStableScale(scale: number): number {
+  const [stableScale, setStableScale] = useState(scale);
+  if (Math.max(scale / stableScale, stableScale / scale) <= MAX_SCALE_DRIFT) return stableScale;
+  setStableScale(scale);
+  return scale;
+}
+
 /** The static layer's shapes. An edit to a beta does not rebuild them. */
 export function useAnnotationShapes(
   annotations: Annotations,
-  { pixelsPerPoint }: ViewportController,
+  viewport: ViewportController,
 ): Shape[] {
+  const pixelsPerPoint = useStableScale(viewport.pixelsPerPoint);
   const { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media } =
     annotations;
   return useMemo(

@@ -24,6 +24,15 @@ const ROUND_JOIN: StrokeJoin.Round = 1;
 
 const UNBOUNDED_WIDTH = 1e6;
 
+/** What the shapes of one `drawShapes` call share. */
+interface DrawPass {
+  canvas: SkCanvas;
+  drawing: DrawingContext;
+  paint: SkPaint;
+  /** By `pathData` or `lines`, since outlines and repeated glyphs use the same path. */
+  paths: Map<unknown, SkPath>;
+}
+
 function createPath(skia: SkiaApi, shape: PathShape | PolylinesShape): SkPath {
   'worklet';
   if (shape.kind === 'path') {
@@ -78,12 +87,7 @@ function getLocalScale(shape: Shape): number {
   return shape.kind === 'path' ? shape.scale : 1;
 }
 
-function drawGeometry(
-  canvas: SkCanvas,
-  drawing: DrawingContext,
-  shape: Shape,
-  paint: SkPaint,
-): void {
+function drawGeometry({ canvas, drawing, paint, paths }: DrawPass, shape: Shape): void {
   'worklet';
   switch (shape.kind) {
     case 'circle':
@@ -99,22 +103,24 @@ function drawGeometry(
       return drawCenteredParagraph(canvas, drawing, shape.text, paint);
     case 'path':
     case 'polylines': {
-      const path = createPath(drawing.skia, shape);
-      canvas.drawPath(path, paint);
-      return path.dispose();
+      const key = shape.kind === 'path' ? shape.pathData : shape.lines;
+      const path = paths.get(key) ?? createPath(drawing.skia, shape);
+      paths.set(key, path);
+      return canvas.drawPath(path, paint);
     }
   }
 }
 
-function drawShape(canvas: SkCanvas, drawing: DrawingContext, shape: Shape, paint: SkPaint): void {
+function drawShape(pass: DrawPass, shape: Shape): void {
   'worklet';
-  const { skia } = drawing;
+  const { paint } = pass;
+  const { skia } = pass.drawing;
   const localScale = getLocalScale(shape);
   const drawWithStyle = (style: PaintStyle, color: string): void => {
     paint.setStyle(style);
     paint.setColor(skia.Color(color));
     if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
-    drawGeometry(canvas, drawing, shape, paint);
+    drawGeometry(pass, shape);
   };
 
   if (shape.stroke) {
@@ -135,6 +141,7 @@ export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Sh
   paint.setAntiAlias(true);
   paint.setStrokeCap(ROUND_CAP);
   paint.setStrokeJoin(ROUND_JOIN);
+  const pass: DrawPass = { canvas, drawing, paint, paths: new Map() };
   for (const shape of shapes) {
     const hasLocalUnits =
       shape.kind === 'path' || shape.kind === 'text' || shape.kind === 'paragraph';
@@ -144,8 +151,9 @@ export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Sh
       if (shape.kind === 'path') canvas.rotate(shape.rotation, 0, 0);
       canvas.scale(getLocalScale(shape), getLocalScale(shape));
     }
-    drawShape(canvas, drawing, shape, paint);
+    drawShape(pass, shape);
     if (hasLocalUnits) canvas.restore();
   }
+  pass.paths.forEach((path) => path.dispose());
   paint.dispose();
 }
