@@ -47,6 +47,8 @@ export async function openPreview(
     if (hostname && hostname !== 'localhost') problems.push(`Request to ${request.url()}`);
   });
   const page = await context.newPage();
+  // Playwright starts to intercept file choosers a moment after its first listener is added.
+  page.on('filechooser', () => undefined);
   await page.goto(origin + path);
   await page.getByRole('heading', { name: 'Chalkline' }).waitFor();
   return page;

@@ -86,6 +86,7 @@ async function visitWallEditor(page: Page, inspect: Inspect) {
   await chooseFile(page, 'Library', 'button', photo);
   await inspectBehind(page, inspect, 'Open Close-up 1', 'Back');
   await inspect('Hold media');
+  await tapControl(page, 'Close');
   await inspectBehind(page, inspect, 'Replace Photo', 'Crop and rotate');
   await inspect('Crop');
   await tapControl(page, 'Back');
