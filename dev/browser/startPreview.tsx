@@ -3,10 +3,12 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 
 import { createBrowserServices } from './createBrowserServices';
+import { preventClickAfterLongPress } from './preventClickAfterLongPress';
 import { addSampleClimbs } from '../samples/addSampleClimbs';
 
 export async function startPreview(): Promise<void> {
   const services = await createBrowserServices();
   if (new URLSearchParams(location.search).has('sample')) await addSampleClimbs(services);
+  preventClickAfterLongPress();
   registerRootComponent(() => <App services={services} />);
 }

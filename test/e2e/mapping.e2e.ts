@@ -8,7 +8,7 @@ import {
   reloadPreview,
   tapControl,
 } from './support/preview';
-import { createWallDriver } from './support/touchWall';
+import { createWallDriver, sendStrokes } from './support/touchWall';
 
 const PHOTO_SIZE = { width: 1200, height: 1600 };
 const HOLDS = [
@@ -48,4 +48,17 @@ test('the sample address loads a boulder and a route with two betas each', async
   await page.getByRole('button', { name: /Sport, 7a\+/ }).waitFor();
 
   assert.equal(await page.getByText('2 betas').count(), 2);
+});
+
+test('a long press on a card leaves the confirmation open', async (testContext) => {
+  const page = await openPreview(testContext, '/?sample');
+  const card = page.getByRole('button', { name: /Boulder, V4/ });
+  await card.tap({ trial: true });
+  const { x, y } = await card.boundingBox();
+  const point = { x: x + 60, y: y + 90 };
+
+  await sendStrokes(page, [[point, point]], 1500);
+
+  await page.getByRole('dialog').waitFor();
+  assert.equal(await page.getByRole('dialog').getAttribute('aria-label'), 'Delete “Pink Tooth”?');
 });
