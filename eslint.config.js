@@ -7,6 +7,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const LAYERS = [
   'navigation',
   'features',
+  'vision',
   'canvas',
   'components',
   'store',

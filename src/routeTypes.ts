@@ -4,7 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { HoldType } from '@/domain/types';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
 
 /** ClimbDetail and the screens above it show the open climb, so they take no climb id. */

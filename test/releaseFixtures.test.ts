@@ -13,11 +13,22 @@ import { createRunningDevice, importBytes, loadClimbContent } from './support/be
 
 const FIXTURES_DIRECTORY = path.join(__dirname, 'fixtures');
 
+/** Release 1.0.0 nests the attempts in their beta. */
+function moveAttemptsToClimb(climb) {
+  return {
+    attempts: climb.betas.flatMap(({ id, attempts = [] }) =>
+      attempts.map((attempt) => ({ ...attempt, betaId: id })),
+    ),
+    ...climb,
+    betas: climb.betas.map(({ attempts, ...beta }) => beta),
+  };
+}
+
 describe.each(readdirSync(FIXTURES_DIRECTORY).filter((name) => /^\d/.test(name)))(
   'release %s',
   (version) => {
     const readFixture = (name) => readFileSync(path.join(FIXTURES_DIRECTORY, version, name));
-    const expectedClimb = JSON.parse(readFixture('climb.json').toString());
+    const expectedClimb = moveAttemptsToClimb(JSON.parse(readFixture('climb.json').toString()));
 
     test('its database opens with every row', async () => {
       const sql = await openNodeDatabase(new Uint8Array(readFixture('chalkline.db')));

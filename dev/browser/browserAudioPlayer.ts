@@ -1,4 +1,4 @@
-import type { AudioOptions } from '@/services/MediaServices';
+import type { AudioOptions } from '@/services/AudioPlayer';
 
 export async function playBrowserAudio(
   uri: string,

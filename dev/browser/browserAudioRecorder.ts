@@ -1,4 +1,4 @@
-import type { AudioRecorder } from '@/services/MediaServices';
+import type { AudioRecorder } from '@/services/AudioRecorder';
 
 const POLL_INTERVAL_MS = 100;
 

@@ -1,6 +1,8 @@
 import { AppError } from '@/domain/errors';
 import { getImageGeometry, type ImageProcessor, JPEG_QUALITY } from '@/services/ImageProcessor';
 
+import { showPreviewNotice } from './showPreviewNotice';
+
 const HEIC_BRAND_PATTERN = /ftyp(hei[cx]|mif1)/;
 
 async function decodeImage(sourceUri: string): Promise<ImageBitmap> {
@@ -9,11 +11,8 @@ async function decodeImage(sourceUri: string): Promise<ImageBitmap> {
     return await createImageBitmap(blob);
   } catch (cause) {
     const isHeic = HEIC_BRAND_PATTERN.test(await blob.slice(0, 12).text());
-    throw new AppError(
-      isHeic ? 'imageFormatUnsupported' : 'imageUndecodable',
-      `createImageBitmap failed for ${sourceUri}`,
-      { cause },
-    );
+    if (isHeic) showPreviewNotice('HEIC photos can’t be read in a browser. Choose a JPEG or PNG.');
+    throw new AppError('imageUndecodable', `createImageBitmap failed for ${sourceUri}`, { cause });
   }
 }
 

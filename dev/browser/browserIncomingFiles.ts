@@ -1,4 +1,4 @@
-import type { IncomingFiles } from '@/services/TransferServices';
+import type { IncomingFiles } from '@/services/IncomingFiles';
 
 /** Dropping files on the page stands in for opening them from another app. */
 export const browserIncomingFiles: IncomingFiles = {

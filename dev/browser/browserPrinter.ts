@@ -19,7 +19,7 @@ export const browserPrinter: Printer = {
   printToFile: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })),
 };
 
-/** Stands in for saving or sharing a file of `browserPrinter`: the dialog can save it as a PDF. */
+/** Substitutes for saving or sharing a file of `browserPrinter`: the dialog can save it as a PDF. */
 export function openPrintDialog(fileUri: string): void {
   document.querySelector('iframe[name=print]')?.remove();
   const frame = Object.assign(document.createElement('iframe'), { name: 'print', src: fileUri });

@@ -1,4 +1,4 @@
-import type { Speech } from '@/services/MediaServices';
+import type { Speech } from '@/services/Speech';
 
 /** In a browser with no voice, expo-speech waits forever for the list of voices. */
 export function createBrowserSpeech(): Speech {

@@ -1,30 +1,50 @@
 import type { AppServices } from '@/services/AppServices';
+import { systemClock } from '@/services/Clock';
 import { openDeviceDatabase } from '@/services/device/deviceDatabase';
+import { deviceDocumentPicker } from '@/services/device/deviceDocumentPicker';
 import { loadDeviceDrawingContext } from '@/services/device/deviceDrawingContext';
 import { deviceMediaPicker } from '@/services/device/deviceMediaPicker';
+import { getDeviceRegionCode } from '@/services/device/deviceRegion';
+import { DeviceVideoPlayer } from '@/services/device/DeviceVideoPlayer';
+import { createSoftwareVideoEncoder } from '@/services/video-encoder/softwareVideoEncoder';
 
-import { createBrowserExportServices } from './browserExportServices';
+import { playBrowserAudio } from './browserAudioPlayer';
+import { browserAudioRecorder } from './browserAudioRecorder';
 import { createBrowserFileStore } from './browserFileStore';
 import { browserImageProcessor } from './browserImageProcessor';
-import { createBrowserMediaServices } from './browserMediaServices';
+import { browserIncomingFiles } from './browserIncomingFiles';
+import { createBrowserPhotoLibrary } from './browserPhotoLibrary';
+import { browserPrinter } from './browserPrinter';
 import { createBrowserSharing } from './browserSharing';
-import { createBrowserTransferServices } from './browserTransferServices';
+import { createBrowserSpeech } from './browserSpeech';
+import { captureBrowserVideoFrame } from './browserVideoFrame';
 
-/** The phone's own services where their library also runs in a browser, and stand-ins elsewhere. */
+/** The phone's own services where their library also runs in a browser, and browser implementations elsewhere. */
 export async function createBrowserServices(): Promise<AppServices> {
   const files = await createBrowserFileStore();
   return {
     createId: () => crypto.randomUUID(),
-    openDatabase: openDeviceDatabase,
+    getRegionCode: getDeviceRegionCode,
     loadDrawingContext: loadDeviceDrawingContext,
+    openDatabase: openDeviceDatabase,
+    openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
     openSystemSettings: async () => alert('Change this site’s permissions from the address bar.'),
-    settingsStorage: localStorage,
+    createVideoThumbnail: captureBrowserVideoFrame,
+    stageSourceFile: ({ uri }, path) => files.moveFromUri(uri, path),
+    audioPlayer: { playAudio: playBrowserAudio },
+    audioRecorder: browserAudioRecorder,
+    clock: systemClock,
+    documentPicker: deviceDocumentPicker,
     files,
     imageProcessor: browserImageProcessor,
+    incomingFiles: browserIncomingFiles,
     mediaPicker: deviceMediaPicker,
-    ...createBrowserMediaServices(files),
-    ...createBrowserTransferServices(files),
-    ...createBrowserExportServices(files),
+    photoLibrary: createBrowserPhotoLibrary(files),
+    printer: browserPrinter,
+    settingsStorage: localStorage,
     sharing: createBrowserSharing(files),
+    speech: createBrowserSpeech(),
+    videoEncoder: createSoftwareVideoEncoder(files),
+    VideoPlayer: DeviceVideoPlayer,
   };
 }

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 
+import { addPreviewStyles } from './addPreviewStyles';
 import { createBrowserServices } from './createBrowserServices';
 import { preventClickAfterLongPress } from './preventClickAfterLongPress';
 import { addSampleClimbs } from '../samples/addSampleClimbs';
@@ -9,6 +10,7 @@ import { addSampleClimbs } from '../samples/addSampleClimbs';
 export async function startPreview(): Promise<void> {
   const services = await createBrowserServices();
   if (new URLSearchParams(location.search).has('sample')) await addSampleClimbs(services);
+  addPreviewStyles();
   preventClickAfterLongPress();
   registerRootComponent(() => <App services={services} />);
 }

@@ -1,18 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { cp } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 
 import type { StateStorage } from 'zustand/middleware';
 
 import type { AppServices } from '@/services/AppServices';
+import { systemClock } from '@/services/Clock';
 import type { SkiaApi } from '@/services/DrawingContext';
+import { createSoftwareVideoEncoder } from '@/services/video-encoder/softwareVideoEncoder';
 
+import { createFakeAudioRecorder, playFakeAudio } from './fakeAudio';
 import { openNodeDatabase } from './nodeDatabase';
 import { createNodeDrawingContext } from './nodeDrawingContext';
-import { createNodeExportServices } from './nodeExportServices';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeImageProcessor } from './nodeImageProcessor';
-import { createNodeMediaServices } from './nodeMediaServices';
+import { createNodePhotoLibrary } from './nodePhotoLibrary';
+import { createNodePrinter } from './nodePrinter';
+import { getNodeRegionCode } from './nodeRegion';
 import { createNodeSharing } from './nodeSharing';
-import { createNodeTransferServices } from './nodeTransferServices';
 
 function createMemoryStorage(): StateStorage {
   const values = new Map<string, string>();
@@ -34,16 +39,32 @@ export async function createNodeServices(
   const files = createNodeFileStore(rootDirectory);
   return {
     createId: () => randomUUID(),
-    openDatabase: async () => database,
+    getRegionCode: getNodeRegionCode,
     loadDrawingContext: async () => drawing,
+    openDatabase: async () => database,
+    openLink: async () => undefined,
     openSystemSettings: async () => undefined,
-    settingsStorage: createMemoryStorage(),
+    createVideoThumbnail: (videoUri) =>
+      Promise.reject(new Error(`Node has no video decoder for videoUri ${videoUri}`)),
+    stageSourceFile: ({ uri }, path) =>
+      cp(fileURLToPath(uri), fileURLToPath(files.getUri(path)), { dereference: true }),
+    audioPlayer: { playAudio: playFakeAudio },
+    audioRecorder: createFakeAudioRecorder(files),
+    clock: systemClock,
+    documentPicker: { pickFiles: async () => [] },
     files,
     imageProcessor: createNodeImageProcessor(skia, files),
-    mediaPicker: { pickMedia: async () => ({ status: 'cancelled' }) },
-    ...createNodeMediaServices(files),
-    ...createNodeTransferServices(files),
-    ...createNodeExportServices(files),
+    incomingFiles: { subscribe: () => () => undefined },
+    mediaPicker: {
+      pickMedia: async () => ({ status: 'cancelled' }),
+      takePendingPick: async () => ({ status: 'cancelled' }),
+    },
+    photoLibrary: createNodePhotoLibrary(files),
+    printer: createNodePrinter(files),
+    settingsStorage: createMemoryStorage(),
     sharing: createNodeSharing(files),
+    speech: { hasVoice: async () => true, speakText: async () => undefined },
+    videoEncoder: createSoftwareVideoEncoder(files),
+    VideoPlayer: () => null,
   };
 }

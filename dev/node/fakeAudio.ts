@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AudioOptions } from '@/services/AudioPlayer';
+import type { AudioRecorder } from '@/services/AudioRecorder';
 import { CACHE_PREFIX, type FileStore } from '@/services/FileStore';
-import type { AudioOptions, AudioRecorder } from '@/services/MediaServices';
 
 const RECORDING_DURATION_MS = 3000;
 

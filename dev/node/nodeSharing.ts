@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 
+import { findUnusedName } from '@/domain/text';
 import type { FileStore } from '@/services/FileStore';
 import { getNumberedName, type OutputDirectory, type Sharing } from '@/services/Sharing';
 
@@ -7,10 +8,10 @@ import { getNumberedName, type OutputDirectory, type Sharing } from '@/services/
 export function createNodeSharing(files: FileStore): Sharing {
   async function getUnusedPath(directory: string, name: string): Promise<string> {
     const takenPaths = await files.listDirectory(directory);
-    for (let copyNumber = 1; ; copyNumber += 1) {
-      const path = `${directory}/${getNumberedName(name, copyNumber)}`;
-      if (!takenPaths.includes(path)) return path;
-    }
+    return findUnusedName(
+      (copyNumber) => `${directory}/${getNumberedName(name, copyNumber)}`,
+      (path) => takenPaths.includes(path),
+    );
   }
 
   function toOutputDirectory(directory: string): OutputDirectory {

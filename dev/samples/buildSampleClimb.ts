@@ -1,4 +1,5 @@
 import { createClimb } from '@/domain/edits/climb';
+import { createMove } from '@/domain/edits/moves';
 import {
   type Attempt,
   type Beta,
@@ -22,24 +23,26 @@ function buildMove(id: string, sample: SampleMove): Move {
     }
   }
   const { technique = null, note = '', sectionName = null, clip: protectionId = null } = sample;
-  return { id, limbs, technique, note, sectionName, protectionId };
+  return { ...createMove(id, limbs), technique, note, sectionName, protectionId };
 }
 
-function buildBeta(
-  id: string,
-  { name, moves: sampleMoves, attempts: fallIndices = [] }: SampleBeta,
-  createdAt: string,
-): Beta {
+function buildBeta(id: string, { name, moves: sampleMoves }: SampleBeta, createdAt: string): Beta {
   const moves = sampleMoves.map((move, index) => buildMove(`${id}-move${index}`, move));
-  const attempts = fallIndices.map((moveIndex, index): Attempt => ({
+  return { id, name, moves, videoId: null, createdAt, updatedAt: createdAt };
+}
+
+function buildAttempts({ id, moves }: Beta, { attempts: fallIndices = [] }: SampleBeta): Attempt[] {
+  return fallIndices.map((moveIndex, index) => ({
     id: `${id}-attempt${index}`,
+    betaId: id,
+    startMoveId: null,
+    fallPoint: null,
     outcome: moveIndex === null ? 'sent' : 'fell',
     moveId: moveIndex === null ? null : moves[moveIndex].id,
     deletedMoveIndex: null,
     note: '',
     createdAt: new Date(Date.now() - (fallIndices.length - 1 - index) * MS_PER_DAY).toISOString(),
   }));
-  return { id, name, moves, attempts, createdAt, updatedAt: createdAt };
 }
 
 export function buildSampleClimb(
@@ -48,11 +51,13 @@ export function buildSampleClimb(
   mediaDirectory: string,
 ): Climb {
   const createdAt = new Date().toISOString();
+  const betas = sample.betas.map((beta, index) => buildBeta(`beta${index}`, beta, createdAt));
   return {
     ...createClimb({ ...sample.details, ...canvas, id: sample.id, mediaDirectory, createdAt }),
     ...sample.details,
     holds: Object.entries(sample.holds).map(([id, hold]) => ({
       id,
+      role: null,
       rotation: 0,
       label: '',
       ...hold,
@@ -62,6 +67,9 @@ export function buildSampleClimb(
       ...protection,
     })),
     labels: sample.labels.map((label, index) => ({ id: `label${index}`, ...label })),
-    betas: sample.betas.map((beta, index) => buildBeta(`beta${index}`, beta, createdAt)),
+    betas,
+    attempts: betas
+      .flatMap((beta, index) => buildAttempts(beta, sample.betas[index]))
+      .sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
   };
 }

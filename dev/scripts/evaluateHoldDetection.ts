@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import { containsPoint, toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
 import type { Point, Rect } from '@/domain/types';
-import { detectHolds } from '@/features/hold-detection/rules/detectHolds';
-import { readIndexedImage } from '@/features/hold-detection/services/readIndexedImage';
 import { loadImage } from '@/storage/loadImage';
+import { detectHolds } from '@/vision/segmentation/detectHolds';
+import { readIndexedImage } from '@/vision/segmentation/readIndexedImage';
 
 import { loadNodeSkia } from '../node/nodeDrawingContext';
 import { createNodeFileStore } from '../node/nodeFileStore';

@@ -1,19 +1,14 @@
-import { removeById } from './collections';
-import type { Attempt, Beta, Move } from './types';
+import type { Attempt, Climb, Move } from './types';
 
-export function addAttempt(beta: Beta, attempt: Attempt): Beta {
-  return { ...beta, attempts: [...beta.attempts, attempt] };
-}
-
-export function deleteAttempt(beta: Beta, attemptId: string): Beta {
-  return { ...beta, attempts: removeById(beta.attempts, attemptId) };
+export function listBetaAttempts({ attempts }: Climb, betaId: string): Attempt[] {
+  return attempts.filter((attempt) => attempt.betaId === betaId);
 }
 
 export function countFallsAtMove(attempts: Attempt[], moveId: string): number {
   return attempts.filter((attempt) => attempt.moveId === moveId).length;
 }
 
-export function isSent({ attempts }: Beta): boolean {
+export function isSent(attempts: Attempt[]): boolean {
   return attempts.some(({ outcome }) => outcome === 'sent');
 }
 
@@ -25,7 +20,7 @@ export function getFallMoveIndex(attempt: Attempt, moves: Move[]): number | null
 }
 
 /** The highest move index among the falls; null if there is no fall. */
-export function getMaxMoveIndex({ attempts, moves }: Beta): number | null {
+export function getMaxMoveIndex(attempts: Attempt[], moves: Move[]): number | null {
   // Every beta's row calls this, so it does not search `moves` once for each attempt.
   const fallMoveIds = new Set(attempts.map(({ moveId }) => moveId));
   const maxMoveIndex = attempts.reduce(
@@ -37,7 +32,7 @@ export function getMaxMoveIndex({ attempts, moves }: Beta): number | null {
 }
 
 /** Null if there is no fall. */
-export function getLatestFallMoveIndex({ attempts, moves }: Beta): number | null {
+export function getLatestFallMoveIndex(attempts: Attempt[], moves: Move[]): number | null {
   const latestFall = attempts.findLast(({ outcome }) => outcome === 'fell');
   return latestFall ? getFallMoveIndex(latestFall, moves) : null;
 }

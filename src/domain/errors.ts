@@ -1,12 +1,7 @@
 export type AppErrorCode =
-  | 'climbNotFound'
-  | 'databaseTooNew'
-  | 'imageUndecodable'
-  | 'imageFormatUnsupported'
-  | 'saveFailed'
-  | 'storageFull';
+  'climbNotFound' | 'databaseTooNew' | 'imageUndecodable' | 'saveFailed' | 'storageFull';
 
-/** A failure that the user is told about; `code` selects the text. */
+/** A failure with a message for the user; `code` selects the text. */
 export class AppError extends Error {
   constructor(
     readonly code: AppErrorCode,

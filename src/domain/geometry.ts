@@ -69,6 +69,15 @@ export function getBounds(points: Point[], padding: number): Rect {
   };
 }
 
+/** The bounding box of one or more rectangles. */
+export function getUnion(rects: Rect[]): Rect {
+  const corners = rects.flatMap(({ x, y, width, height }) => [
+    { x, y },
+    { x: x + width, y: y + height },
+  ]);
+  return getBounds(corners, 0);
+}
+
 /** The rectangle with these opposite corners, grown by `padding` on each side. */
 export function getRectBetween(first: Point, second: Point, padding = 0): Rect {
   'worklet';

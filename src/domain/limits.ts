@@ -4,6 +4,7 @@ export const LIMITS = {
   labelCount: 300,
   moveCount: 200,
   betaCount: 20,
+  detailPhotoCount: 12,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

@@ -4,7 +4,6 @@ import {
   type Limb,
   type LimbPosition,
   type LimbPositions,
-  LIMBS,
   type Move,
   type Point,
 } from './types';
@@ -25,13 +24,6 @@ export function getLimbSide(limb: Limb): number {
   return limb === 'LH' || limb === 'LF' ? -1 : 1;
 }
 
-/** The pose after each move. */
-export function getPoses(moves: Move[]): Pose[] {
-  const poses: Pose[] = [];
-  for (const move of moves) poses.push({ ...poses.at(-1), ...move.limbs });
-  return poses;
-}
-
 /** The pose after the move at `moveIndex`; at -1, every limb is unset. */
 export function getPose(moves: Move[], moveIndex: number): Pose {
   const pose: Pose = {};
@@ -47,11 +39,6 @@ export function isSamePosition(first?: LimbPosition, second?: LimbPosition): boo
     return first.x === second.x && first.y === second.y;
   }
   return first?.state === second?.state;
-}
-
-/** `previousPose` is undefined before the first move. */
-export function getChangedLimbs(previousPose: Pose | undefined, pose: Pose): Limb[] {
-  return LIMBS.filter((limb) => !isSamePosition(previousPose?.[limb], pose[limb]));
 }
 
 /** Where the limb touches the wall; undefined if it is released or unset. */

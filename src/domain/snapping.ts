@@ -8,7 +8,7 @@ const SNAP_DISTANCE = 24;
 export interface WallTouch {
   point: Point;
   /** Canvas pixels per screen point at the current zoom. */
-  pixelsPerPoint: number;
+  canvasPixelsPerScreenPoint: number;
 }
 
 /** A circle in canvas pixels, or a horizontal capsule if it has a `halfLength`. */
@@ -21,7 +21,7 @@ export interface TouchTarget extends Point {
 export function findTargetIndex(
   targets: TouchTarget[],
   pixelPoint: Point,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): number {
   'worklet';
   let nearestIndex = -1;
@@ -34,7 +34,7 @@ export function findTargetIndex(
     );
     if (
       distance < nearestDistance &&
-      distance <= Math.max(radius, SNAP_DISTANCE * pixelsPerPoint)
+      distance <= Math.max(radius, SNAP_DISTANCE * canvasPixelsPerScreenPoint)
     ) {
       nearestIndex = index;
       nearestDistance = distance;
@@ -56,7 +56,7 @@ export function findItemAt<Item extends Point>(
 ): Item | undefined {
   const targets = items.map((item) => toTouchTarget(canvas, item));
   const pixelPoint = toPixelPoint(touch.point, getCanvasSize(canvas));
-  return items[findTargetIndex(targets, pixelPoint, touch.pixelsPerPoint)];
+  return items[findTargetIndex(targets, pixelPoint, touch.canvasPixelsPerScreenPoint)];
 }
 
 /** Snaps to a hold, else to a free point that the beta already uses, else makes a free point. */

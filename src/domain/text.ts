@@ -32,3 +32,14 @@ export function limitTextInput(previousText: string, text: string, maxLength: nu
 export function replaceUnstorableCharacters(text: string): string {
   return text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
 }
+
+/** The first of `formatName(firstNumber)`, `formatName(firstNumber + 1)`, … that is not in use. */
+export function findUnusedName(
+  formatName: (nameNumber: number) => string,
+  isUsed: (name: string) => boolean,
+  firstNumber = 1,
+): string {
+  let nameNumber = firstNumber;
+  while (isUsed(formatName(nameNumber))) nameNumber += 1;
+  return formatName(nameNumber);
+}

@@ -11,8 +11,17 @@ export const HOLD_TYPES = [
   'volume',
   'foothold',
 ] as const;
+export const HOLD_ROLES = ['start', 'finish'] as const;
 export const PROTECTION_KINDS = ['bolt', 'cam', 'nut', 'quickdraw', 'anchor'] as const;
 export const LIMBS = ['LH', 'RH', 'LF', 'RF'] as const;
+export const JOINT_NAMES = [
+  'neck',
+  'pelvis',
+  'leftElbow',
+  'rightElbow',
+  'leftKnee',
+  'rightKnee',
+] as const;
 export const TECHNIQUES = [
   'dyno',
   'mantle',
@@ -38,6 +47,8 @@ export const MEDIA_KINDS = ['photo', 'voice', 'video', 'link'] as const;
 
 export type Discipline = (typeof DISCIPLINES)[number];
 export type HoldType = (typeof HOLD_TYPES)[number];
+export type HoldRole = (typeof HOLD_ROLES)[number];
+export type JointName = (typeof JOINT_NAMES)[number];
 export type ProtectionKind = (typeof PROTECTION_KINDS)[number];
 export type Limb = (typeof LIMBS)[number];
 export type Technique = (typeof TECHNIQUES)[number];
@@ -59,7 +70,9 @@ export interface Rect extends Point, Size {}
 
 export interface Hold extends Point {
   id: string;
-  type: HoldType;
+  /** Null until the user picks one. */
+  type: HoldType | null;
+  role: HoldRole | null;
   /** Radius as a fraction of the canvas's width. */
   size: number;
   /** Clockwise degrees. */
@@ -90,6 +103,9 @@ export type LimbPosition = LimbTarget | { state: 'released' };
 /** A limb with no entry is unset. */
 export type LimbPositions = Partial<Record<Limb, LimbPosition>>;
 
+/** The points can lie outside the canvas. */
+export type Joints = Partial<Record<JointName, Point>>;
+
 export interface Move {
   id: string;
   /** Only the limbs that this move sets; the others carry over. */
@@ -100,15 +116,28 @@ export interface Move {
   sectionName: string | null;
   /** The protection that this move clips or places. */
   protectionId: string | null;
+  /** The time in the beta's video at which the move ends. */
+  videoTimeMs: number | null;
+  /** The climber's bounds at `videoTimeMs`, in fractions of the frame. */
+  videoRect: Rect | null;
+  /** Hints for `solveSkeleton`, from a video or a drag. */
+  joints: Joints | null;
+  /** True if video analysis had low confidence in the move. */
+  needsReview: boolean;
 }
 
 export interface Attempt {
   id: string;
+  betaId: string | null;
   outcome: 'sent' | 'fell';
+  /** The first move of a link; null for an attempt from the ground. */
+  startMoveId: string | null;
   /** The move of a fall. Null for a send, and once that move is deleted. */
   moveId: string | null;
   /** The index that the move of a fall had when it was deleted; otherwise null. */
   deletedMoveIndex: number | null;
+  /** The position of a fall that has no move. It can lie outside the canvas. */
+  fallPoint: Point | null;
   note: string;
   createdAt: string;
 }
@@ -118,8 +147,8 @@ export interface Beta {
   name: string;
   /** Never empty. */
   moves: Move[];
-  /** Oldest first. */
-  attempts: Attempt[];
+  /** The id of a video in the climb's `media`. */
+  videoId: string | null;
   createdAt: string;
   updatedAt: string;
 }
@@ -134,6 +163,15 @@ export interface MediaItem {
   durationMs: number | null;
   title: string;
   createdAt: string;
+}
+
+/** A closer photo of a part of the canvas. Its size is in its own pixels. */
+export interface DetailPhoto extends Size {
+  id: string;
+  /** A FileStore path. The file is absent if an import lacked it. */
+  uri: string;
+  /** Four canvas points, clockwise from the photo's top left. They can lie outside the canvas. */
+  corners: Point[];
 }
 
 /** The reference points of the latest photo replacement: two pairs, or four. */
@@ -161,6 +199,9 @@ export interface Climb extends ClimbDetails, ClimbCanvas {
   id: string;
   /** FileStore path of the climb's files. Generated, because an imported `id` is untrusted. */
   mediaDirectory: string;
+  /** The id of the climb that an import duplicated. Further duplicates keep it. */
+  originId: string | null;
+  isArchived: boolean;
   approachNotes: string;
   conditionsNotes: string;
   /** Multiplies the body height that is estimated from each beta. */
@@ -170,7 +211,10 @@ export interface Climb extends ClimbDetails, ClimbCanvas {
   holds: Hold[];
   protection: Protection[];
   labels: TextLabel[];
+  detailPhotos: DetailPhoto[];
   betas: Beta[];
+  /** Oldest first. */
+  attempts: Attempt[];
   media: MediaItem[];
   photoAlignment: PhotoAlignment | null;
 }

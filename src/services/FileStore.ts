@@ -34,6 +34,6 @@ export interface FileStore {
   removePath(path: string): Promise<void>;
   /** Paths of the direct children; empty for a missing directory. */
   listDirectory(path: string): Promise<string[]>;
-  /** Null if the system does not say. */
+  /** Null if the system does not report it. */
   getAvailableBytes(): Promise<number | null>;
 }

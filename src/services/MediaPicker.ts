@@ -9,4 +9,6 @@ export type PickResult =
 export interface MediaPicker {
   /** Asks for the source's permission first. */
   pickMedia(kind: PickKind, source: MediaSource): Promise<PickResult>;
+  /** Returns, once, the result of a pick during which Android destroyed the activity. */
+  takePendingPick(): Promise<PickResult>;
 }

@@ -25,6 +25,16 @@ export function assertNotCancelled(signal: AbortSignal): void {
   if (signal.aborted) throw new TaskCancelledError();
 }
 
+/** Settles as `task` does, or rejects as soon as `signal` aborts. `task` itself is not stopped. */
+export function rejectOnAbort<Result>(task: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new TaskCancelledError());
+    signal.addEventListener('abort', handleAbort);
+    if (signal.aborted) handleAbort();
+    task.finally(() => signal.removeEventListener('abort', handleAbort)).then(resolve, reject);
+  });
+}
+
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

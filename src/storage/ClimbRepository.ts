@@ -16,6 +16,7 @@ export interface ClimbRepository {
   deleteClimb(climbId: string): Promise<void>;
   /** The FileStore paths that the rows of all climbs refer to. */
   listFilePaths(): Promise<string[]>;
+  getDatabaseBytes(): Promise<number>;
 }
 
 export async function loadExistingClimb(

@@ -7,6 +7,7 @@ import {
   ALIGNMENT_TABLE,
   ATTEMPT_TABLE,
   BETA_TABLE,
+  DETAIL_PHOTO_TABLE,
   HOLD_TABLE,
   LABEL_TABLE,
   LIMB_TABLE,
@@ -72,10 +73,6 @@ function diffMoves({ savedItem, item: beta }: ItemChange<Beta>): ListChanges<Mov
   }));
 }
 
-function diffAttempts({ savedItem, item: beta }: ItemChange<Beta>): RowChanges {
-  return diffList(savedItem?.attempts, beta.attempts, (row) => ({ ...row, betaId: beta.id }));
-}
-
 function diffLimbs({ savedItem, item: move }: ItemChange<Move>): RowChanges {
   const changes: RowChanges = { upsertedRows: [], deletedKeys: [] };
   for (const limb of LIMBS) {
@@ -108,22 +105,19 @@ function combineChanges(table: Table, changes: RowChanges[]): TableChanges {
 
 /** The row changes from `savedClimb` to `climb`, with each table after those it refers to. */
 export function diffClimb(savedClimb: Climb | undefined, climb: Climb): TableChanges[] {
-  const betaChanges = diffList(
-    savedClimb?.betas,
-    climb.betas,
-    ({ moves, attempts, ...row }) => row,
-  );
+  const betaChanges = diffList(savedClimb?.betas, climb.betas, ({ moves, ...row }) => row);
   const moveChanges = betaChanges.changedItems.map(diffMoves);
   const changedMoves = moveChanges.flatMap(({ changedItems }) => changedItems);
   return [
     combineChanges(HOLD_TABLE, [diffList(savedClimb?.holds, climb.holds)]),
     combineChanges(PROTECTION_TABLE, [diffList(savedClimb?.protection, climb.protection)]),
     combineChanges(LABEL_TABLE, [diffList(savedClimb?.labels, climb.labels)]),
+    combineChanges(DETAIL_PHOTO_TABLE, [diffList(savedClimb?.detailPhotos, climb.detailPhotos)]),
     combineChanges(MEDIA_TABLE, [diffList(savedClimb?.media, climb.media)]),
     combineChanges(ALIGNMENT_TABLE, [diffAlignment(savedClimb, climb)]),
     combineChanges(BETA_TABLE, [betaChanges]),
     combineChanges(MOVE_TABLE, moveChanges),
     combineChanges(LIMB_TABLE, changedMoves.map(diffLimbs)),
-    combineChanges(ATTEMPT_TABLE, betaChanges.changedItems.map(diffAttempts)),
+    combineChanges(ATTEMPT_TABLE, [diffList(savedClimb?.attempts, climb.attempts)]),
   ];
 }

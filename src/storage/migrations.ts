@@ -139,4 +139,60 @@ export const MIGRATIONS = [
   CREATE INDEX AttemptByBeta ON Attempt (climbId, betaId);
   CREATE INDEX AttemptByMove ON Attempt (climbId, moveId);
   `,
+  // SQLite cannot drop NOT NULL from a column, so Hold.type and the Attempt table are rebuilt.
+  `
+  ALTER TABLE Climb ADD COLUMN originId TEXT;
+  ALTER TABLE Climb ADD COLUMN isArchived INTEGER NOT NULL DEFAULT 0;
+
+  ALTER TABLE Hold RENAME COLUMN type TO requiredType;
+  ALTER TABLE Hold ADD COLUMN type TEXT;
+  UPDATE Hold SET type = requiredType;
+  ALTER TABLE Hold DROP COLUMN requiredType;
+  ALTER TABLE Hold ADD COLUMN role TEXT;
+
+  ALTER TABLE Beta ADD COLUMN videoId TEXT;
+
+  ALTER TABLE Move ADD COLUMN videoTimeMs REAL;
+  ALTER TABLE Move ADD COLUMN videoRect TEXT;
+  ALTER TABLE Move ADD COLUMN joints TEXT;
+  ALTER TABLE Move ADD COLUMN needsReview INTEGER NOT NULL DEFAULT 0;
+
+  CREATE TABLE DetailPhoto (
+    climbId TEXT NOT NULL REFERENCES Climb ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    "index" INTEGER NOT NULL,
+    uri TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    corners TEXT NOT NULL,
+    PRIMARY KEY (climbId, id)
+  ) STRICT, WITHOUT ROWID;
+
+  ALTER TABLE Attempt RENAME TO BetaAttempt;
+  CREATE TABLE Attempt (
+    climbId TEXT NOT NULL REFERENCES Climb ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    "index" INTEGER NOT NULL,
+    betaId TEXT,
+    outcome TEXT NOT NULL,
+    startMoveId TEXT,
+    moveId TEXT,
+    deletedMoveIndex INTEGER,
+    fallPoint TEXT,
+    note TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    PRIMARY KEY (climbId, id),
+    FOREIGN KEY (climbId, betaId) REFERENCES Beta,
+    FOREIGN KEY (climbId, startMoveId) REFERENCES Move,
+    FOREIGN KEY (climbId, moveId) REFERENCES Move
+  ) STRICT;
+  INSERT INTO Attempt (climbId, id, "index", betaId, outcome, moveId, deletedMoveIndex, note, createdAt)
+  SELECT climbId, id, row_number() OVER (PARTITION BY climbId ORDER BY createdAt, "index") - 1,
+    betaId, outcome, moveId, deletedMoveIndex, note, createdAt
+  FROM BetaAttempt;
+  DROP TABLE BetaAttempt;
+  CREATE INDEX AttemptByBeta ON Attempt (climbId, betaId);
+  CREATE INDEX AttemptByStartMove ON Attempt (climbId, startMoveId);
+  CREATE INDEX AttemptByMove ON Attempt (climbId, moveId);
+  `,
 ];

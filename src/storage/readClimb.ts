@@ -1,41 +1,24 @@
-import type {
-  Attempt,
-  Beta,
-  Climb,
-  Hold,
-  Limb,
-  LimbPosition,
-  MediaItem,
-  Move,
-  PhotoAlignment,
-  Protection,
-  TextLabel,
-} from '@/domain/types';
+import type { Beta, Climb, LimbPosition, Move } from '@/domain/types';
 import type { SqlExecutor } from '@/services/SqlExecutor';
 
 import {
   ALIGNMENT_TABLE,
   ATTEMPT_TABLE,
   BETA_TABLE,
-  buildSelectSql,
   CLIMB_COLUMNS,
+  type ClimbRow,
+  DETAIL_PHOTO_TABLE,
   HOLD_TABLE,
   LABEL_TABLE,
   LIMB_TABLE,
+  type LimbRow,
   MEDIA_TABLE,
   MOVE_TABLE,
   PROTECTION_TABLE,
-  type Table,
+  queryColumns,
 } from './tables';
 
-type ClimbRow = Pick<Climb, (typeof CLIMB_COLUMNS)[number]>;
-type BetaRow = Omit<Beta, 'moves' | 'attempts'>;
-type MoveRow = Omit<Move, 'limbs'> & { betaId: string };
-type AttemptRow = Attempt & { betaId: string };
-type LimbRow = LimbPosition & { moveId: string; limb: Limb };
-type AlignmentRow = Record<keyof PhotoAlignment, string>;
-
-type TableReader = <Row>(table: Table) => Promise<Row[]>;
+const SELECT_CLIMB_SQL = `SELECT ${Object.keys(CLIMB_COLUMNS).join()} FROM Climb WHERE id = ?`;
 
 function toLimbPosition(row: LimbRow): LimbPosition {
   if (row.state === 'onHold') return { state: 'onHold', holdId: row.holdId };
@@ -43,51 +26,38 @@ function toLimbPosition(row: LimbRow): LimbPosition {
   return { state: 'released' };
 }
 
-async function readBetas(readTable: TableReader): Promise<Beta[]> {
+async function readBetas(sql: SqlExecutor, climbId: string): Promise<Beta[]> {
   const betasById = new Map<string, Beta>();
-  for (const row of await readTable<BetaRow>(BETA_TABLE)) {
-    betasById.set(row.id, { ...row, moves: [], attempts: [] });
+  for (const row of await BETA_TABLE.readRows(sql, climbId)) {
+    betasById.set(row.id, { ...row, moves: [] });
   }
 
   const movesById = new Map<string, Move>();
-  for (const row of await readTable<MoveRow>(MOVE_TABLE)) {
-    const { id, technique, note, sectionName, protectionId } = row;
-    const move = { id, limbs: {}, technique, note, sectionName, protectionId };
-    movesById.set(id, move);
-    betasById.get(row.betaId)?.moves.push(move);
+  for (const { betaId, ...fields } of await MOVE_TABLE.readRows(sql, climbId)) {
+    const move = Object.assign(fields, { limbs: {} });
+    movesById.set(move.id, move);
+    betasById.get(betaId)?.moves.push(move);
   }
-  for (const row of await readTable<LimbRow>(LIMB_TABLE)) {
+  for (const row of await LIMB_TABLE.readRows(sql, climbId)) {
     const move = movesById.get(row.moveId);
     if (move) move.limbs[row.limb] = toLimbPosition(row);
-  }
-  for (const { betaId, ...attempt } of await readTable<AttemptRow>(ATTEMPT_TABLE)) {
-    betasById.get(betaId)?.attempts.push(attempt);
   }
   return [...betasById.values()];
 }
 
-async function readAlignment(readTable: TableReader): Promise<PhotoAlignment | null> {
-  const [row] = await readTable<AlignmentRow>(ALIGNMENT_TABLE);
-  return row
-    ? { fromPoints: JSON.parse(row.fromPoints), toPoints: JSON.parse(row.toPoints) }
-    : null;
-}
-
 export async function readClimb(sql: SqlExecutor, climbId: string): Promise<Climb | null> {
-  const [row] = await sql.queryRows<ClimbRow>(
-    `SELECT ${CLIMB_COLUMNS.join()} FROM Climb WHERE id = ?`,
-    [climbId],
-  );
+  const [row] = await queryColumns<ClimbRow>(sql, CLIMB_COLUMNS, SELECT_CLIMB_SQL, [climbId]);
   if (!row) return null;
 
-  const readTable: TableReader = (table) => sql.queryRows(buildSelectSql(table), [climbId]);
   return {
     ...row,
-    holds: await readTable<Hold>(HOLD_TABLE),
-    protection: await readTable<Protection>(PROTECTION_TABLE),
-    labels: await readTable<TextLabel>(LABEL_TABLE),
-    media: await readTable<MediaItem>(MEDIA_TABLE),
-    betas: await readBetas(readTable),
-    photoAlignment: await readAlignment(readTable),
+    holds: await HOLD_TABLE.readRows(sql, climbId),
+    protection: await PROTECTION_TABLE.readRows(sql, climbId),
+    labels: await LABEL_TABLE.readRows(sql, climbId),
+    detailPhotos: await DETAIL_PHOTO_TABLE.readRows(sql, climbId),
+    media: await MEDIA_TABLE.readRows(sql, climbId),
+    betas: await readBetas(sql, climbId),
+    attempts: await ATTEMPT_TABLE.readRows(sql, climbId),
+    photoAlignment: (await ALIGNMENT_TABLE.readRows(sql, climbId)).at(0) ?? null,
   };
 }

@@ -1,8 +1,10 @@
+import { type FileReferences, listFilePaths } from '@/domain/climbFiles';
 import type { ClimbSummary } from '@/domain/types';
 
 import type { ClimbRepository } from './ClimbRepository';
 import type { Database } from './database';
 import { readClimb } from './readClimb';
+import { type Columns, queryColumns } from './tables';
 import { insertClimb, updateClimb } from './writeClimb';
 
 const LIST_CLIMBS_SQL = `
@@ -10,9 +12,22 @@ const LIST_CLIMBS_SQL = `
     (SELECT count(*) FROM Beta WHERE climbId = Climb.id) AS betaCount
   FROM Climb ORDER BY updatedAt DESC`;
 
-const LIST_FILE_PATHS_SQL = `
-  SELECT photoUri AS path FROM Climb WHERE photoUri IS NOT NULL
-  UNION ALL SELECT uri FROM MediaItem WHERE kind <> 'link'`;
+const FILE_REFERENCE_COLUMNS: Columns<FileReferences> = {
+  photoUri: 'scalar',
+  detailPhotos: 'json',
+  media: 'json',
+};
+
+const LIST_FILE_REFERENCES_SQL = `
+  SELECT photoUri,
+    (SELECT json_group_array(json_object('uri', uri))
+      FROM DetailPhoto WHERE climbId = Climb.id) AS detailPhotos,
+    (SELECT json_group_array(json_object('kind', kind, 'uri', uri))
+      FROM MediaItem WHERE climbId = Climb.id) AS media
+  FROM Climb`;
+
+const DATABASE_SIZE_SQL =
+  'SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size';
 
 const DELETE_CLIMB_SQL = 'DELETE FROM Climb WHERE id = ?';
 
@@ -37,8 +52,19 @@ export function createSqliteClimbRepository(database: Database): ClimbRepository
 
     listFilePaths: () =>
       database.runQueries(async (sql) => {
-        const rows = await sql.queryRows<{ path: string }>(LIST_FILE_PATHS_SQL, []);
-        return rows.map(({ path }) => path);
+        const climbs = await queryColumns<FileReferences>(
+          sql,
+          FILE_REFERENCE_COLUMNS,
+          LIST_FILE_REFERENCES_SQL,
+          [],
+        );
+        return climbs.flatMap(listFilePaths);
+      }),
+
+    getDatabaseBytes: () =>
+      database.runQueries(async (sql) => {
+        const [{ byteCount }] = await sql.queryRows<{ byteCount: number }>(DATABASE_SIZE_SQL, []);
+        return byteCount;
       }),
   };
 }

@@ -1,3 +1,30 @@
+import type {
+  Attempt,
+  Beta,
+  Climb,
+  DetailPhoto,
+  Hold,
+  Limb,
+  LimbPosition,
+  MediaItem,
+  Move,
+  PhotoAlignment,
+  Protection,
+  TextLabel,
+} from '@/domain/types';
+import type { SqlExecutor, SqlValue } from '@/services/SqlExecutor';
+
+/** A boolean is stored as 0 or 1, and an object or array as JSON text. */
+type Encoding<Value> = Value extends boolean ? 'boolean' : Value extends object ? 'json' : 'scalar';
+
+type FieldName<Row> = Row extends unknown ? keyof Row : never;
+type FieldValue<Row, Name> = Row extends unknown ? Row[Name & keyof Row] : never;
+
+/** Requires a column for every field of `Row`, so a field that is not saved fails to compile. */
+export type Columns<Row> = {
+  [Name in FieldName<Row>]: Encoding<NonNullable<FieldValue<Row, Name>>>;
+};
+
 /** A table whose rows belong to a climb. `climbId` is implied in both column lists. */
 export interface Table {
   name: string;
@@ -7,75 +34,177 @@ export interface Table {
   indexColumn?: string;
 }
 
-function defineListTable(name: string, valueColumns: string[], indexColumn = 'index'): Table {
-  return { name, keyColumns: ['id'], valueColumns, indexColumn };
+export interface TypedTable<Row> extends Table {
+  readRows: (sql: SqlExecutor, climbId: string) => Promise<Row[]>;
 }
 
-export const CLIMB_COLUMNS = [
-  'id',
-  'name',
-  'discipline',
-  'grade',
-  'location',
-  'canvasType',
-  'photoUri',
-  'photoWidth',
-  'photoHeight',
-  'mediaDirectory',
-  'approachNotes',
-  'conditionsNotes',
-  'skeletonScale',
-  'createdAt',
-  'updatedAt',
-] as const;
+/** Runs a query that selects `columns`, and decodes their booleans and JSON. */
+export async function queryColumns<Row>(
+  sql: SqlExecutor,
+  columns: Columns<Row>,
+  query: string,
+  parameters: SqlValue[],
+): Promise<Row[]> {
+  const rows = await sql.queryRows<Row & Record<string, unknown>>(query, parameters);
+  for (const [name, encoding] of Object.entries(columns)) {
+    if (encoding === 'scalar') continue;
+    rows.forEach((row: Record<string, unknown>) => {
+      const value = row[name];
+      if (encoding === 'boolean') row[name] = value === 1;
+      else if (typeof value === 'string') row[name] = JSON.parse(value);
+    });
+  }
+  return rows;
+}
 
-export const HOLD_TABLE = defineListTable('Hold', ['type', 'x', 'y', 'size', 'rotation', 'label']);
-export const PROTECTION_TABLE = defineListTable('Protection', ['kind', 'x', 'y', 'note']);
-export const LABEL_TABLE = defineListTable('TextLabel', ['text', 'x', 'y', 'fontSize']);
-export const BETA_TABLE = defineListTable('Beta', ['name', 'createdAt', 'updatedAt'], 'order');
-export const MOVE_TABLE = defineListTable('Move', [
-  'betaId',
-  'technique',
-  'note',
-  'sectionName',
-  'protectionId',
-]);
-export const ATTEMPT_TABLE = defineListTable('Attempt', [
-  'betaId',
-  'outcome',
-  'moveId',
-  'deletedMoveIndex',
-  'note',
-  'createdAt',
-]);
-export const MEDIA_TABLE = defineListTable('MediaItem', [
-  'ownerType',
-  'ownerId',
-  'kind',
-  'uri',
-  'durationMs',
-  'title',
-  'createdAt',
-]);
-export const LIMB_TABLE: Table = {
-  name: 'LimbPosition',
-  keyColumns: ['moveId', 'limb'],
-  valueColumns: ['state', 'holdId', 'x', 'y'],
+function defineTable<Row>(
+  name: string,
+  columns: Columns<Row>,
+  { keyColumns, indexColumn }: Pick<Table, 'keyColumns' | 'indexColumn'> = {
+    keyColumns: ['id'],
+    indexColumn: 'index',
+  },
+): TypedTable<Row> {
+  const columnNames = Object.keys(columns);
+  const ordering = indexColumn ? `ORDER BY "${indexColumn}"` : '';
+  const query = `SELECT ${columnNames.join()} FROM ${name} WHERE climbId = ? ${ordering}`;
+  return {
+    name,
+    keyColumns,
+    valueColumns: columnNames.filter((column) => !keyColumns.includes(column)),
+    indexColumn,
+    readRows: (sql, climbId) => queryColumns<Row>(sql, columns, query, [climbId]),
+  };
+}
+
+type ChildField =
+  | 'holds'
+  | 'protection'
+  | 'labels'
+  | 'detailPhotos'
+  | 'betas'
+  | 'attempts'
+  | 'media'
+  | 'photoAlignment';
+
+export type ClimbRow = Omit<Climb, ChildField>;
+export type LimbRow = LimbPosition & { moveId: string; limb: Limb };
+
+export const CLIMB_COLUMNS: Columns<ClimbRow> = {
+  id: 'scalar',
+  name: 'scalar',
+  discipline: 'scalar',
+  grade: 'scalar',
+  location: 'scalar',
+  canvasType: 'scalar',
+  photoUri: 'scalar',
+  photoWidth: 'scalar',
+  photoHeight: 'scalar',
+  mediaDirectory: 'scalar',
+  originId: 'scalar',
+  isArchived: 'boolean',
+  approachNotes: 'scalar',
+  conditionsNotes: 'scalar',
+  skeletonScale: 'scalar',
+  createdAt: 'scalar',
+  updatedAt: 'scalar',
 };
-export const ALIGNMENT_TABLE: Table = {
-  name: 'PhotoAlignment',
-  keyColumns: [],
-  valueColumns: ['fromPoints', 'toPoints'],
-};
+
+export const HOLD_TABLE = defineTable<Hold>('Hold', {
+  id: 'scalar',
+  type: 'scalar',
+  role: 'scalar',
+  x: 'scalar',
+  y: 'scalar',
+  size: 'scalar',
+  rotation: 'scalar',
+  label: 'scalar',
+});
+export const PROTECTION_TABLE = defineTable<Protection>('Protection', {
+  id: 'scalar',
+  kind: 'scalar',
+  x: 'scalar',
+  y: 'scalar',
+  note: 'scalar',
+});
+export const LABEL_TABLE = defineTable<TextLabel>('TextLabel', {
+  id: 'scalar',
+  text: 'scalar',
+  x: 'scalar',
+  y: 'scalar',
+  fontSize: 'scalar',
+});
+export const DETAIL_PHOTO_TABLE = defineTable<DetailPhoto>('DetailPhoto', {
+  id: 'scalar',
+  uri: 'scalar',
+  width: 'scalar',
+  height: 'scalar',
+  corners: 'json',
+});
+export const BETA_TABLE = defineTable<Omit<Beta, 'moves'>>(
+  'Beta',
+  {
+    id: 'scalar',
+    name: 'scalar',
+    videoId: 'scalar',
+    createdAt: 'scalar',
+    updatedAt: 'scalar',
+  },
+  { keyColumns: ['id'], indexColumn: 'order' },
+);
+export const MOVE_TABLE = defineTable<Omit<Move, 'limbs'> & { betaId: string }>('Move', {
+  id: 'scalar',
+  betaId: 'scalar',
+  technique: 'scalar',
+  note: 'scalar',
+  sectionName: 'scalar',
+  protectionId: 'scalar',
+  videoTimeMs: 'scalar',
+  videoRect: 'json',
+  joints: 'json',
+  needsReview: 'boolean',
+});
+export const ATTEMPT_TABLE = defineTable<Attempt>('Attempt', {
+  id: 'scalar',
+  betaId: 'scalar',
+  outcome: 'scalar',
+  startMoveId: 'scalar',
+  moveId: 'scalar',
+  deletedMoveIndex: 'scalar',
+  fallPoint: 'json',
+  note: 'scalar',
+  createdAt: 'scalar',
+});
+export const MEDIA_TABLE = defineTable<MediaItem>('MediaItem', {
+  id: 'scalar',
+  ownerType: 'scalar',
+  ownerId: 'scalar',
+  kind: 'scalar',
+  uri: 'scalar',
+  durationMs: 'scalar',
+  title: 'scalar',
+  createdAt: 'scalar',
+});
+export const LIMB_TABLE = defineTable<LimbRow>(
+  'LimbPosition',
+  {
+    moveId: 'scalar',
+    limb: 'scalar',
+    state: 'scalar',
+    holdId: 'scalar',
+    x: 'scalar',
+    y: 'scalar',
+  },
+  { keyColumns: ['moveId', 'limb'] },
+);
+export const ALIGNMENT_TABLE = defineTable<PhotoAlignment>(
+  'PhotoAlignment',
+  { fromPoints: 'json', toPoints: 'json' },
+  { keyColumns: [] },
+);
 
 function listJsonFields(columns: string[]): string {
   return columns.map((column) => `value ->> '${column}'`).join();
-}
-
-/** Parameter: the climb id. */
-export function buildSelectSql({ name, keyColumns, valueColumns, indexColumn }: Table): string {
-  const ordering = indexColumn ? `ORDER BY "${indexColumn}"` : '';
-  return `SELECT ${[...keyColumns, ...valueColumns].join()} FROM ${name} WHERE climbId = ? ${ordering}`;
 }
 
 /**

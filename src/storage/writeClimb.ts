@@ -1,20 +1,33 @@
 import { AppError } from '@/domain/errors';
 import type { Climb } from '@/domain/types';
-import type { SqlExecutor } from '@/services/SqlExecutor';
+import type { SqlExecutor, SqlValue } from '@/services/SqlExecutor';
 
 import { diffClimb } from './diffClimb';
-import { buildDeleteSql, buildReindexSql, buildUpsertSql, CLIMB_COLUMNS } from './tables';
+import {
+  buildDeleteSql,
+  buildReindexSql,
+  buildUpsertSql,
+  CLIMB_COLUMNS,
+  type ClimbRow,
+} from './tables';
 
+const INSERTED_COLUMNS = Object.keys(CLIMB_COLUMNS) as (keyof ClimbRow)[];
 // Assigning `id`, even to itself, would make SQLite scan the climb's rows in every child table.
-const UPDATED_COLUMNS = CLIMB_COLUMNS.filter((column) => column !== 'id');
+const UPDATED_COLUMNS = INSERTED_COLUMNS.filter((column) => column !== 'id');
 
 const INSERT_CLIMB_SQL = `
-  INSERT INTO Climb (${CLIMB_COLUMNS.join()}) VALUES (${CLIMB_COLUMNS.map(() => '?').join()})`;
+  INSERT INTO Climb (${INSERTED_COLUMNS.join()}) VALUES (${INSERTED_COLUMNS.map(() => '?').join()})`;
 
 // An import that replaces a climb keeps its id, and gives it a new mediaDirectory.
 const UPDATE_CLIMB_SQL = `
   UPDATE Climb SET ${UPDATED_COLUMNS.map((column) => `${column} = ?`).join()}
   WHERE id = ? AND mediaDirectory = ?`;
+
+function listColumnValues(row: ClimbRow, columns: (keyof ClimbRow)[]): SqlValue[] {
+  return columns
+    .map((column) => row[column])
+    .map((value) => (typeof value === 'boolean' ? Number(value) : value));
+}
 
 async function writeChildRows(
   sql: SqlExecutor,
@@ -36,7 +49,7 @@ async function writeChildRows(
 }
 
 export async function insertClimb(sql: SqlExecutor, climb: Climb): Promise<void> {
-  const values = CLIMB_COLUMNS.map((column) => climb[column]);
+  const values = listColumnValues(climb, INSERTED_COLUMNS);
   await sql.runStatement(INSERT_CLIMB_SQL, values);
   await writeChildRows(sql, undefined, climb);
 }
@@ -48,7 +61,7 @@ export async function updateClimb(
   climb: Climb,
 ): Promise<void> {
   const { id, mediaDirectory } = savedClimb;
-  const values = UPDATED_COLUMNS.map((column) => climb[column]);
+  const values = listColumnValues(climb, UPDATED_COLUMNS);
   const rowCount = await sql.runStatement(UPDATE_CLIMB_SQL, [...values, id, mediaDirectory]);
   if (rowCount === 0) {
     throw new AppError('climbNotFound', `climbId ${id} has been deleted or replaced`);

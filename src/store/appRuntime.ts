@@ -28,7 +28,7 @@ export interface AppRuntime {
 }
 
 export async function startRuntime(services: AppServices): Promise<AppRuntime> {
-  const { files } = services;
+  const { files, clock } = services;
   const settingsStore = createSettingsStore(services.settingsStorage);
   const toastStore = createToastStore();
   const { reportError } = toastStore.getState();
@@ -55,7 +55,7 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
     drawing,
     imageCache: createImageCache(drawing.skia, files),
     climbListStore,
-    openClimbStore: createOpenClimbStore({ repository, files, cleanDirectory, reportError }),
+    openClimbStore: createOpenClimbStore({ repository, files, clock, cleanDirectory, reportError }),
     editorStore: createEditorStore(),
     settingsStore,
     toastStore,

@@ -1,10 +1,10 @@
-import { listFilePaths } from '@/domain/edits/climb';
+import { listFilePaths } from '@/domain/climbFiles';
 import type { Climb } from '@/domain/types';
 import type { FileStore } from '@/services/FileStore';
 import { removeMediaFile } from '@/storage/mediaFiles';
 
 /**
- * Knows the files that the open climb has referred to. It never lists a directory, which could
+ * Records the files that the open climb has referred to. It never lists a directory, which could
  * hold a file whose row is about to be written.
  */
 export interface FileTracker {

@@ -32,7 +32,7 @@ function skipSubscription(): () => void {
 
 /**
  * The open climb. Await `openClimb` before navigating to a screen that calls this. A covered
- * screen stays mounted, so it is only told of edits once it has the focus again.
+ * screen stays mounted, so it subscribes to edits only while it has the focus.
  */
 export function useOpenClimb(): Climb {
   const { openClimbStore } = useRuntime();

@@ -5,6 +5,7 @@ import { stampEditTime } from '@/domain/edits/climb';
 import { AppError } from '@/domain/errors';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { Climb, ClimbEdit } from '@/domain/types';
+import type { Clock } from '@/services/Clock';
 import type { FileStore } from '@/services/FileStore';
 import { type ClimbRepository, loadExistingClimb } from '@/storage/ClimbRepository';
 import type { OrphanedFileScan } from '@/storage/orphanedFiles';
@@ -38,6 +39,8 @@ export interface OpenClimbActions {
   openClimb: (climbId: string) => Promise<void>;
   /** Saves pending edits and drops the undo history, if that climb is still the open one. */
   closeClimb: (climbId: string) => Promise<void>;
+  /** The latest state, for a handler that can run twice between renders. */
+  getClimb: () => Climb;
   /** Publishes the edit and queues its write. If `edit` throws, reports that and returns false. */
   applyEdit: (edit: ClimbEdit, options?: EditOptions) => boolean;
   /**
@@ -47,8 +50,8 @@ export interface OpenClimbActions {
   applyEditToClimb: (climb: ClimbIdentity, edit: ClimbEdit, options?: EditOptions) => Promise<void>;
   undoEdit: () => void;
   redoEdit: () => void;
-  /** Resolves once every edit so far is either written or, after a failure, rolled back. */
-  flushEdits: () => Promise<void>;
+  /** Resolves to true once every edit so far is written, or to false if any was rolled back. */
+  flushEdits: () => Promise<boolean>;
 }
 
 export interface OpenClimbState extends OpenClimbActions {
@@ -58,6 +61,7 @@ export interface OpenClimbState extends OpenClimbActions {
 interface Dependencies {
   repository: ClimbRepository;
   files: FileStore;
+  clock: Clock;
   cleanDirectory: OrphanedFileScan['cleanDirectory'];
   reportError: (error: unknown) => void;
 }
@@ -66,6 +70,7 @@ interface Dependencies {
 export function createOpenClimbStore({
   repository,
   files,
+  clock,
   cleanDirectory,
   reportError,
 }: Dependencies): StoreApi<OpenClimbState> {
@@ -74,6 +79,7 @@ export function createOpenClimbStore({
     let fileTracker = createFileTracker(files);
     let savedHistory: History | null = null;
     let activeCoalesceKey: string | undefined;
+    let rollbackCount = 0;
 
     function getHistory(): History {
       const { history } = get();
@@ -90,6 +96,7 @@ export function createOpenClimbStore({
         }
         savedHistory = history;
       } catch (cause) {
+        rollbackCount += 1;
         activeCoalesceKey = undefined;
         set({ history: savedHistory });
         reportError(
@@ -104,10 +111,12 @@ export function createOpenClimbStore({
       maxWait: MAX_DEBOUNCE_MS,
     });
 
-    function flushEdits(): Promise<void> {
+    async function flushEdits(): Promise<boolean> {
+      const initialRollbackCount = rollbackCount;
       activeCoalesceKey = undefined;
       scheduleWrite.cancel();
-      return enqueueTask(writePendingEdits);
+      await enqueueTask(writePendingEdits);
+      return rollbackCount === initialRollbackCount;
     }
 
     function recordEdit(climb: Climb, { isUndoable = true, coalesceKey }: EditOptions): History {
@@ -121,7 +130,10 @@ export function createOpenClimbStore({
       if (editedClimb === climb) return;
       fileTracker.trackFiles(editedClimb);
       set({
-        history: recordEdit(stampEditTime(climb, editedClimb, new Date().toISOString()), options),
+        history: recordEdit(
+          stampEditTime(climb, editedClimb, clock.getDate().toISOString()),
+          options,
+        ),
       });
       activeCoalesceKey = options.coalesceKey;
       if (options.coalesceKey) scheduleWrite();
@@ -130,7 +142,7 @@ export function createOpenClimbStore({
 
     function restoreSnapshot(history: History): void {
       if (history === getHistory()) return;
-      const climb = { ...history.climb, updatedAt: new Date().toISOString() };
+      const climb = { ...history.climb, updatedAt: clock.getDate().toISOString() };
       set({ history: { ...history, climb } });
       void flushEdits();
     }
@@ -166,7 +178,7 @@ export function createOpenClimbStore({
         throw new AppError('climbNotFound', `climbId ${id} has been replaced`);
       }
       if (isOpen) return publishEdit(edit(climb), options);
-      const updatedAt = new Date().toISOString();
+      const updatedAt = clock.getDate().toISOString();
       await repository.saveChanges(climb, stampEditTime(climb, edit(climb), updatedAt));
     }
 
@@ -181,6 +193,8 @@ export function createOpenClimbStore({
       async closeClimb(climbId) {
         if (get().history?.climb.id === climbId) await dropHistory();
       },
+
+      getClimb: () => getHistory().climb,
 
       applyEdit(edit, options = {}) {
         try {

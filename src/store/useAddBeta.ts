@@ -1,4 +1,5 @@
 import { addBeta, createBeta } from '@/domain/edits/betas';
+import { findUnusedName } from '@/domain/text';
 import type { Climb, Move } from '@/domain/types';
 import { strings } from '@/strings';
 
@@ -12,20 +13,18 @@ interface NewBetaOptions {
 }
 
 function getDefaultBetaName({ betas }: Climb): string {
-  const names = new Set(betas.map(({ name }) => name));
-  let betaNumber = betas.length + 1;
-  while (names.has(strings.climbing.defaultBetaName(betaNumber))) betaNumber += 1;
-  return strings.climbing.defaultBetaName(betaNumber);
+  const isUsed = (name: string): boolean => betas.some((beta) => beta.name === name);
+  return findUnusedName(strings.climbing.defaultBetaName, isUsed, betas.length + 1);
 }
 
 /** Returns a function that adds a beta to the open climb and returns its id; null at the limit. */
 export function useAddBeta(): (options: NewBetaOptions) => string | null {
-  const { createId } = useServices();
+  const { createId, clock } = useServices();
   const { applyEdit } = useClimbActions();
 
   return ({ isUndoable, name, sourceMoves }) => {
     const id = createId();
-    const createdAt = new Date().toISOString();
+    const createdAt = clock.getDate().toISOString();
     const isAdded = applyEdit(
       (climb) => {
         const identity = { id, name: name ?? getDefaultBetaName(climb), createdAt };

@@ -20,6 +20,7 @@ export const climbing = {
     volume: 'Volume',
     foothold: 'Foothold',
   } satisfies Record<HoldType, string>,
+  untypedHold: 'Hold',
   protectionKinds: {
     bolt: 'Bolt',
     cam: 'Cam',

@@ -8,7 +8,6 @@ export const errors = {
     databaseTooNew:
       'Your climbs were saved by a newer Chalkline. Update the app to open them. Nothing has been changed.',
     imageUndecodable: 'This photo could not be read. It is damaged, or not a photo.',
-    imageFormatUnsupported: 'HEIC photos can’t be read on this device. Choose a JPEG or PNG.',
     saveFailed: 'Your last change could not be saved, so it was undone.',
     storageFull: 'Not enough space',
   } satisfies Record<AppErrorCode, string>,
@@ -18,6 +17,7 @@ export const errors = {
     labelCount: `A climb can have up to ${LIMITS.labelCount} labels.`,
     moveCount: `A beta can have up to ${LIMITS.moveCount} moves.`,
     betaCount: `A climb can have up to ${LIMITS.betaCount} betas.`,
+    detailPhotoCount: `A climb can have up to ${LIMITS.detailPhotoCount} detail photos.`,
   } satisfies Record<LimitName, string>,
   startupTitle: 'Your climbs could not be opened',
   startupMessage: 'Nothing has been deleted. Try again, or restart your phone.',

@@ -41,7 +41,7 @@ test('the back button closes a sheet and stays in the editor', async () => {
   expect(screen.getByRole('tab', { name: 'Holds' })).toBeVisible();
 });
 
-test('with nothing open, the back button leads to Climb Detail', async () => {
+test('with nothing open, the back button navigates to Climb Detail', async () => {
   await pressControl('Close');
 
   await pressBackButton();

@@ -79,7 +79,7 @@ test('importing several files sums up what was added, skipped and refused', asyn
   expect(await screen.findByText('Slab')).toBeVisible();
 });
 
-test('importing several files says which climb lacks media', async () => {
+test('importing several files names the climb that lacks media', async () => {
   const device = await createTestDevice();
   const video = buildMediaItem({ ownerType: 'climb', ownerId: 'roof', kind: 'video' });
   setPickedFiles(device, {
@@ -105,7 +105,7 @@ test('cancelling an import of several files does not wait for a slow copy', asyn
   expect(await screen.findByText('Stopped with 2 files to go.')).toBeVisible();
 });
 
-test('a backup that runs out of space says that it did not finish', async () => {
+test('a backup that runs out of space is reported as incomplete', async () => {
   const device = await createTestDevice();
   await device.repository.putClimb(buildClimb());
   device.services.files.getAvailableBytes = async () => 0;

@@ -69,7 +69,7 @@ test('acceptance 9: a shared climb imports on another device with everything but
   const recipient = await createTestDevice();
   const { id } = await addFullClimb(sender, { name: 'Arête [V5]', skeletonScale: 1.25 });
   const expectedContent = await loadClimbContent(sender, id);
-  expectedContent.betas[0].attempts = [];
+  expectedContent.attempts = [];
   await startApp(sender);
   await openClimb('Arête [V5]');
 
@@ -97,7 +97,7 @@ test('acceptance 10: a renamed text file shows an error and adds no climb', asyn
   await waitFor(() => expect(listAppFiles(device)).toEqual([]));
 });
 
-test('a file of a later version asks for an update', async () => {
+test('a file of a later version shows the update message', async () => {
   const device = await createTestDevice();
   await startApp(device);
 
@@ -109,7 +109,7 @@ test('a file of a later version asks for an update', async () => {
   expect(await screen.findByText('Update the app to open this file')).toBeVisible();
 });
 
-test('the preview says what is missing from the file', async () => {
+test('the preview lists what is missing from the file', async () => {
   const device = await createTestDevice();
   const { 'manifest.json': manifest } = unzipSync(await createFile());
   await startApp(device);

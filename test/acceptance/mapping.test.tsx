@@ -59,7 +59,7 @@ test('acceptance 3: a placed crimp is at the same point after reopening the clim
   ]);
 });
 
-test('acceptance 4: playback shows the left hand released at the move where it lets go', async () => {
+test('acceptance 4: playback shows the left hand released at the move that releases it', async () => {
   const hold = buildHold({ x: 0.3, y: 0.2 });
   const start = { RH: onFreePoint(0.6, 0.3), LF: onFreePoint(0.4, 0.8), RF: onFreePoint(0.6, 0.8) };
   await startAppWithClimb(

@@ -78,7 +78,7 @@ test('a reference point can be dragged by its number', async () => {
   expect((await applyAndLoadClimb()).holds[0]).toMatchObject(pointCloseTo(0.5, 0.3));
 });
 
-test('one undo brings back the old photo and the old positions', async () => {
+test('one undo restores the old photo and the old positions', async () => {
   await alignNewPhoto({ x: 0.25, y: 0.3 }, { x: 0.25, y: 0.7 });
   await applyAndLoadClimb();
 

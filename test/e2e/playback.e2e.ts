@@ -12,7 +12,7 @@ async function playSampleRoute(testContext) {
   return page;
 }
 
-test('a pinch takes over the view of a long route, and one button gives it back', async (testContext) => {
+test('a pinch disables the automatic viewport of a long route, and one button enables it', async (testContext) => {
   const page = await playSampleRoute(testContext);
   await tapControl(page, 'Next move');
 

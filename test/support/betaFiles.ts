@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { listFilePaths } from '@/domain/edits/climb';
+import { listFilePaths } from '@/domain/climbFiles';
 import type { Climb } from '@/domain/types';
 import type { ConflictResolution } from '@/features/beta-file/rules/conflictResolution';
 import { importFile } from '@/features/beta-file/services/importBatch';
@@ -33,7 +33,7 @@ export async function addFullClimb(device: TestDevice, fields: Partial<Climb> = 
 
 /** The bytes of the climb's `.beta` file, attempts included. */
 export async function exportClimb({ services }: TestDevice, climb: Climb) {
-  const plan = await planBetaFile(services.files, climb);
+  const plan = await planBetaFile(services.files, climb, 'backup');
   const path = await writeBetaFile(services, plan, createTaskContext());
   const bytes = await services.files.readBytes(path);
   await services.files.removePath(path);
@@ -116,6 +116,7 @@ export async function loadClimbContent({ repository, services }: TestDevice, cli
   return {
     ...climb,
     photoUri: contents.get(climb.photoUri) ?? null,
+    detailPhotos: climb.detailPhotos.map((photo) => ({ ...photo, uri: contents.get(photo.uri) })),
     media: climb.media.map((item) => ({ ...item, uri: contents.get(item.uri) ?? item.uri })),
   };
 }

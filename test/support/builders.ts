@@ -48,6 +48,7 @@ export function buildHold(fields: Partial<Hold> = {}): Hold {
   return {
     id: createTestId('hold'),
     type: 'jug',
+    role: null,
     x: 0.5,
     y: 0.5,
     size: 0.03,
@@ -78,7 +79,7 @@ export function buildBeta(fields: Partial<Beta> = {}): Beta {
     id: createTestId('beta'),
     name: 'Beta 1',
     moves: [buildMove()],
-    attempts: [],
+    videoId: null,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     ...fields,
@@ -88,9 +89,12 @@ export function buildBeta(fields: Partial<Beta> = {}): Beta {
 export function buildAttempt(fields: Partial<Attempt> = {}): Attempt {
   return {
     id: createTestId('attempt'),
+    betaId: null,
     outcome: 'sent',
+    startMoveId: null,
     moveId: null,
     deletedMoveIndex: null,
+    fallPoint: null,
     note: '',
     createdAt: CREATED_AT,
     ...fields,
@@ -130,14 +134,13 @@ export function buildFullClimb(fields: Partial<Climb> = {}): Climb {
       protectionId: bolt.id,
     }),
   ];
+  const beta = buildBeta({ moves });
   return buildClimb({
     holds,
     protection: [bolt],
     labels: [buildLabel({ text: '壁' })],
-    betas: [
-      buildBeta({ moves, attempts: [buildAttempt({ outcome: 'fell', moveId: moves[1].id })] }),
-      buildBeta({ name: 'Beta 2' }),
-    ],
+    betas: [beta, buildBeta({ name: 'Beta 2' })],
+    attempts: [buildAttempt({ betaId: beta.id, outcome: 'fell', moveId: moves[1].id })],
     media: [buildMediaItem({ ownerId: holds[0].id })],
     photoAlignment: {
       fromPoints: [

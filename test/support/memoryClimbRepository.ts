@@ -1,4 +1,4 @@
-import { listFilePaths } from '@/domain/edits/climb';
+import { listFilePaths } from '@/domain/climbFiles';
 import { AppError } from '@/domain/errors';
 import type { Climb } from '@/domain/types';
 import type { ClimbRepository } from '@/storage/ClimbRepository';
@@ -42,5 +42,6 @@ export function createMemoryClimbRepository(): ClimbRepository {
     },
     deleteClimb: async (climbId) => void climbs.delete(climbId),
     listFilePaths: async () => [...climbs.values()].flatMap(listFilePaths),
+    getDatabaseBytes: async () => 0,
   };
 }

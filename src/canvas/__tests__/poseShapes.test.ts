@@ -32,7 +32,7 @@ const START = {
   LF: onFreePoint(0.4, 0.7),
   RF: onFreePoint(0.6, 0.7),
 };
-const STYLE = { pixelsPerPoint: 1, isSkeletonVisible: true };
+const STYLE = { canvasPixelsPerScreenPoint: 1, isSkeletonVisible: true };
 
 function getLastFrame(...limbsByMove) {
   return getPoseFrame(buildPoseSequence(WALL, buildMoves(...limbsByMove)), limbsByMove.length - 1);
@@ -127,7 +127,7 @@ describe('the skeleton', () => {
     expect(RF.joint.x).toBeGreaterThan(550);
   });
 
-  test('lets a released hand hang below its shoulder', () => {
+  test('positions a released hand below its shoulder', () => {
     const { root, end } = getLastFrame(START, { LH: RELEASED }).skeleton.LH;
 
     expect(end.y - root.y).toBeGreaterThan(100);

@@ -22,7 +22,7 @@ const MOVES = buildMoves(
   { RH: onFreePoint(0.6, 0.3), LF: RELEASED },
 );
 const TRANSITION = getPoseTransition(buildPoseSequence(buildClimb(), MOVES), 1);
-const STYLE = { pixelsPerPoint: 2, isSkeletonVisible: true };
+const STYLE = { canvasPixelsPerScreenPoint: 2, isSkeletonVisible: true };
 
 test('the UI runtime builds the same pose shapes as the JS runtime', () => {
   expect(copyToUiRuntime(buildPoseShapes)(TRANSITION, 0.5, STYLE)).toEqual(

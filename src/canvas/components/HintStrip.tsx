@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui';
 import { spacing, wallColors } from '@/theme';
 
-/** One line beside the wall that says what a touch will do now. */
+/** One line beside the wall that describes the current tap action. */
 export function HintStrip({
   hint,
   isWarning,

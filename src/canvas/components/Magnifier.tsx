@@ -21,7 +21,7 @@ const CLIP = {
 };
 const CROSSHAIR = 'M-12 0H-4M4 0H12M0 -12V-4M0 4V12';
 
-/** Above the finger; near the top edge it swings round to the side that has more room. */
+/** Above the finger; near the top edge it moves to the side with more space. */
 function getMagnifierCenter(finger: Point, viewSize: Size): Point {
   'worklet';
   const y = Math.max(finger.y - FINGER_DISTANCE, RADIUS);

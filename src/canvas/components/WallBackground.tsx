@@ -14,7 +14,7 @@ interface WallBackgroundProps {
   drawing: DrawingContext;
   photo: SkImage | null;
   canvasSize: Size;
-  pixelsPerPoint: number;
+  canvasPixelsPerScreenPoint: number;
 }
 
 /** The photo, or a grid if there is none. */
@@ -22,11 +22,12 @@ export function WallBackground({
   drawing,
   photo,
   canvasSize,
-  pixelsPerPoint,
+  canvasPixelsPerScreenPoint,
 }: WallBackgroundProps): ReactElement {
   const grid = useMemo(
-    () => (photo ? null : recordShapes(drawing, buildGridShapes(canvasSize, pixelsPerPoint))),
-    [drawing, photo, canvasSize, pixelsPerPoint],
+    () =>
+      photo ? null : recordShapes(drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint)),
+    [drawing, photo, canvasSize, canvasPixelsPerScreenPoint],
   );
   if (grid) return <Picture picture={grid} />;
   return <Image image={photo} x={0} y={0} {...canvasSize} fit="fill" sampling={PHOTO_SAMPLING} />;

@@ -40,7 +40,7 @@ export function WallCanvas({
   ...gestureOptions
 }: WallCanvasProps): ReactElement {
   const { viewport, drag } = gestureOptions;
-  const { layout, liveTransform, pixelsPerPoint } = viewport;
+  const { layout, liveTransform, canvasPixelsPerScreenPoint } = viewport;
   const { drawing } = useRuntime();
   const photo = usePhoto(photoUri);
   const gesture = useWallGesture(gestureOptions);
@@ -68,7 +68,7 @@ export function WallCanvas({
           drawing={drawing}
           photo={photo}
           canvasSize={layout.canvasSize}
-          pixelsPerPoint={pixelsPerPoint}
+          canvasPixelsPerScreenPoint={canvasPixelsPerScreenPoint}
         />
       )}
       {!areShapesHidden &&

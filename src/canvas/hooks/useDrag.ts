@@ -6,7 +6,7 @@ import type { Point } from '@/domain/types';
 
 export interface ActiveDrag {
   handleIndex: number;
-  /** Where the handle would land before snapping, in canvas pixels. */
+  /** The handle's drop position before snapping, in canvas pixels. */
   pixelPoint: Point;
   /** From the finger to `pixelPoint`. */
   pixelOffset: Point;
@@ -30,7 +30,7 @@ export interface DragController extends DragOptions {
   activeDrag: SharedValue<ActiveDrag | null>;
 }
 
-/** One-finger dragging on a WallCanvas. Nothing reaches React before the drop. */
+/** One-finger dragging on a WallCanvas. It causes no React render before the drop. */
 export function useDrag(options: DragOptions): DragController {
   const activeDrag = useSharedValue<ActiveDrag | null>(null);
   const [dropCount, setDropCount] = useState(0);

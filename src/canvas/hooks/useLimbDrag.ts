@@ -55,7 +55,7 @@ export function useLimbDrag({
   const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
   const snapTargets = useMemo(() => wall.holds.map((hold) => toTouchTarget(wall, hold)), [wall]);
   const frame = transition.to;
-  const markerPoints = offsetOverlappingMarkers(frame, viewport.pixelsPerPoint);
+  const markerPoints = offsetOverlappingMarkers(frame, viewport.canvasPixelsPerScreenPoint);
 
   const drag = useDrag({
     isCenteredOnFinger: true,
@@ -67,7 +67,7 @@ export function useLimbDrag({
   const { activeDrag } = drag;
   const movingShapes = useDerivedValue(() => {
     const style = {
-      pixelsPerPoint: 1 / liveTransform.get().scale,
+      canvasPixelsPerScreenPoint: 1 / liveTransform.get().scale,
       isSkeletonVisible,
       selectedLimb,
     };

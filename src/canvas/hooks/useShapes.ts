@@ -31,14 +31,14 @@ export function useAnnotationShapes(
   annotations: Annotations,
   viewport: ViewportController,
 ): Shape[] {
-  const pixelsPerPoint = useStableScale(viewport.pixelsPerPoint);
+  const canvasPixelsPerScreenPoint = useStableScale(viewport.canvasPixelsPerScreenPoint);
   const { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media } =
     annotations;
   return useMemo(
     () =>
       buildAnnotationShapes(
         { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media },
-        pixelsPerPoint,
+        canvasPixelsPerScreenPoint,
       ),
     [
       canvasType,
@@ -49,7 +49,7 @@ export function useAnnotationShapes(
       protection,
       labels,
       media,
-      pixelsPerPoint,
+      canvasPixelsPerScreenPoint,
     ],
   );
 }
@@ -70,7 +70,7 @@ export function usePoseShapes(
   return useDerivedValue(() => {
     const progress = clamp(moveProgress.get() - (moveIndex - 1), 0, 1);
     return buildPoseShapes(transition, progress, {
-      pixelsPerPoint: 1 / liveTransform.get().scale,
+      canvasPixelsPerScreenPoint: 1 / liveTransform.get().scale,
       isSkeletonVisible,
     });
   });

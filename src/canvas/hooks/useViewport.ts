@@ -29,7 +29,7 @@ export interface ViewportController {
   /** Changes when a gesture ends. */
   settledViewport: Viewport;
   /** Canvas pixels per screen point in `settledViewport`. */
-  pixelsPerPoint: number;
+  canvasPixelsPerScreenPoint: number;
   setViewSize: (viewSize: Size) => void;
   setSettledViewport: (viewport: Viewport) => void;
   animateViewport: (viewport: Viewport, durationMs?: number) => void;
@@ -62,7 +62,7 @@ export function useViewport(
     liveViewport,
     liveTransform,
     settledViewport,
-    pixelsPerPoint: 1 / getViewTransform(settledViewport, layout).scale,
+    canvasPixelsPerScreenPoint: 1 / getViewTransform(settledViewport, layout).scale,
     setViewSize,
     setSettledViewport,
     animateViewport,

@@ -47,7 +47,7 @@ export function useWallGesture({
     'worklet';
     return {
       point: toNormalizedPoint(pixelPoint, layout.canvasSize),
-      pixelsPerPoint: 1 / liveTransform.get().scale,
+      canvasPixelsPerScreenPoint: 1 / liveTransform.get().scale,
     };
   };
 

@@ -13,7 +13,7 @@ const CAPTION_FONT_SIZE = 11;
 export const PROTECTION_RADIUS = 12;
 
 /** Of the canvas's longer side, so that protection does not cover a wall that is shown small. */
-const MAX_PROTECTION_SHARE = 0.028;
+const MAX_PROTECTION_FRACTION = 0.028;
 
 /** Where the type badge sits on the ring of an unrotated hold, clockwise from the top. */
 const TYPE_BADGE_DEGREES = 45;
@@ -52,36 +52,36 @@ function buildGlyphBadge(name: GlyphName, placement: Omit<GlyphPlacement, 'backg
 function buildHoldShapes(
   canvas: ClimbCanvas,
   hold: Hold,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
   hasMedia = false,
 ): Shape[] {
   const center = toPixelPoint(hold, getCanvasSize(canvas));
   const radius = hold.size * canvas.photoWidth;
-  const badgeRadius = Math.min(MAX_BADGE_RADIUS * pixelsPerPoint, radius * 0.5);
+  const badgeRadius = Math.min(MAX_BADGE_RADIUS * canvasPixelsPerScreenPoint, radius * 0.5);
   const glyphStyle = { rotation: hold.rotation, foreground: wallColors.foreground };
   const badgeDegrees = TYPE_BADGE_DEGREES + hold.rotation;
 
+  const isBlankCanvas = canvas.canvasType === 'blank';
   const shapes: Shape[] =
-    canvas.canvasType === 'blank'
+    isBlankCanvas && hold.type
       ? buildGlyphShapes(hold.type, {
           ...center,
           ...glyphStyle,
           radius,
           background: wallColors.blankCanvas,
         })
-      : [
-          ...strokeWithOutline(
-            { kind: 'circle', ...center, radius },
-            wallColors.foreground,
-            RING_WIDTH,
-            pixelsPerPoint,
-          ),
-          ...buildGlyphBadge(hold.type, {
-            ...getRimPoint(center, radius + badgeRadius / 3, badgeDegrees),
-            ...glyphStyle,
-            radius: badgeRadius,
-          }),
-        ];
+      : strokeWithOutline(
+          { kind: 'circle', ...center, radius },
+          wallColors.foreground,
+          RING_WIDTH,
+          canvasPixelsPerScreenPoint,
+        );
+  if (!isBlankCanvas && hold.type) {
+    const badgeCenter = getRimPoint(center, radius + badgeRadius / 3, badgeDegrees);
+    shapes.push(
+      ...buildGlyphBadge(hold.type, { ...badgeCenter, ...glyphStyle, radius: badgeRadius }),
+    );
+  }
   if (hasMedia) {
     const badgeCenter = getRimPoint(center, radius, badgeDegrees + 180);
     shapes.push(
@@ -91,7 +91,7 @@ function buildHoldShapes(
         radius: badgeRadius * 0.7,
         fill: wallColors.highlight,
         stroke: wallColors.outline,
-        strokeWidth: 2 * pixelsPerPoint,
+        strokeWidth: 2 * canvasPixelsPerScreenPoint,
       },
       {
         kind: 'path',
@@ -104,7 +104,7 @@ function buildHoldShapes(
     );
   }
   if (hold.label.trim()) {
-    const fontSize = CAPTION_FONT_SIZE * pixelsPerPoint;
+    const fontSize = CAPTION_FONT_SIZE * canvasPixelsPerScreenPoint;
     shapes.push(
       buildUserText(hold.label, { x: center.x, y: center.y + radius + fontSize }, fontSize),
     );
@@ -115,12 +115,12 @@ function buildHoldShapes(
 function buildProtectionShapes(
   canvas: ClimbCanvas,
   protection: Protection,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   const center = toPixelPoint(protection, getCanvasSize(canvas));
   const radius = Math.min(
-    PROTECTION_RADIUS * pixelsPerPoint,
-    MAX_PROTECTION_SHARE * Math.max(canvas.photoWidth, canvas.photoHeight),
+    PROTECTION_RADIUS * canvasPixelsPerScreenPoint,
+    MAX_PROTECTION_FRACTION * Math.max(canvas.photoWidth, canvas.photoHeight),
   );
   return buildGlyphBadge(protection.kind, { ...center, radius, foreground: wallColors.protection });
 }
@@ -136,24 +136,29 @@ const shapesByHold = new WeakMap<Hold, { inputs: string; shapes: Shape[] }>();
  * The holds, protection and labels of a climb. An unchanged hold gets the same shape objects as
  * last time, which lets the static layer reuse its recording.
  */
-export function buildAnnotationShapes(annotations: Annotations, pixelsPerPoint: number): Shape[] {
+export function buildAnnotationShapes(
+  annotations: Annotations,
+  canvasPixelsPerScreenPoint: number,
+): Shape[] {
   const { canvasType, photoWidth, photoHeight, holds, protection, labels, media } = annotations;
   const mediaOwnerIds = new Set(media.map(({ ownerId }) => ownerId));
-  const sharedInputs = [canvasType, photoWidth, photoHeight, pixelsPerPoint].join();
+  const sharedInputs = [canvasType, photoWidth, photoHeight, canvasPixelsPerScreenPoint].join();
 
   function getHoldShapes(hold: Hold): Shape[] {
     const hasMedia = mediaOwnerIds.has(hold.id);
     const inputs = sharedInputs + hasMedia;
     const cached = shapesByHold.get(hold);
     if (cached?.inputs === inputs) return cached.shapes;
-    const shapes = buildHoldShapes(annotations, hold, pixelsPerPoint, hasMedia);
+    const shapes = buildHoldShapes(annotations, hold, canvasPixelsPerScreenPoint, hasMedia);
     shapesByHold.set(hold, { inputs, shapes });
     return shapes;
   }
 
   return [
     ...holds.flatMap(getHoldShapes),
-    ...protection.flatMap((item) => buildProtectionShapes(annotations, item, pixelsPerPoint)),
+    ...protection.flatMap((item) =>
+      buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
+    ),
     ...labels.map((label) => buildLabelShape(annotations, label)),
   ];
 }

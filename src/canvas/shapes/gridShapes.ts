@@ -6,7 +6,10 @@ import type { Shape } from './types';
 const LONG_SIDE_CELL_COUNT = 15;
 
 /** The background of a blank canvas, and of a photo that is missing. */
-export function buildGridShapes({ width, height }: Size, pixelsPerPoint: number): Shape[] {
+export function buildGridShapes(
+  { width, height }: Size,
+  canvasPixelsPerScreenPoint: number,
+): Shape[] {
   const cellSize = Math.max(width, height) / LONG_SIDE_CELL_COUNT;
   const lines: Point[][] = [];
   for (let x = cellSize; x < width - 1; x += cellSize) {
@@ -23,6 +26,11 @@ export function buildGridShapes({ width, height }: Size, pixelsPerPoint: number)
   }
   return [
     { kind: 'rect', x: 0, y: 0, width, height, cornerRadius: 0, fill: wallColors.blankCanvas },
-    { kind: 'polylines', lines, stroke: wallColors.grid, strokeWidth: 0.75 * pixelsPerPoint },
+    {
+      kind: 'polylines',
+      lines,
+      stroke: wallColors.grid,
+      strokeWidth: 0.75 * canvasPixelsPerScreenPoint,
+    },
   ];
 }

@@ -14,7 +14,7 @@ export type MarkerPoints = Partial<Record<Limb, Point>>;
 /** The pixel centre of each set limb's marker, moved apart where markers would overlap. */
 export function offsetOverlappingMarkers(
   { setLimbs, skeleton }: PoseFrame,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): MarkerPoints {
   'worklet';
   // A small bias decides the order on a shared target: left limbs go left, and hands go up.
@@ -22,14 +22,14 @@ export function offsetOverlappingMarkers(
     translatePoint(
       skeleton[limb].end,
       { x: getLimbSide(limb), y: isHand(limb) ? -1 : 1 },
-      0.001 * pixelsPerPoint,
+      0.001 * canvasPixelsPerScreenPoint,
     ),
   );
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     for (let first = 0; first < points.length; first += 1) {
       for (let second = first + 1; second < points.length; second += 1) {
         const overlap =
-          MARKER_SPACING * pixelsPerPoint - getDistance(points[first], points[second]);
+          MARKER_SPACING * canvasPixelsPerScreenPoint - getDistance(points[first], points[second]);
         if (overlap <= 0) continue;
         const direction = getDirection(points[first], points[second]);
         points[first] = translatePoint(points[first], direction, -overlap / 2);

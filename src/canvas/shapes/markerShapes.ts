@@ -38,22 +38,31 @@ export function buildLimbMarker(
   limb: Limb,
   center: Point,
   isReleased: boolean,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
-  const radius = MARKER_RADIUS * pixelsPerPoint;
+  const radius = MARKER_RADIUS * canvasPixelsPerScreenPoint;
   const color = limbColors[limb];
   const letters = {
     kind: 'text',
     text: limb,
     x: center.x,
     y: center.y,
-    fontSize: MARKER_FONT_SIZE * pixelsPerPoint,
+    fontSize: MARKER_FONT_SIZE * canvasPixelsPerScreenPoint,
   } as const;
-  const outlinedFill = { fill: color, stroke: wallColors.outline, strokeWidth: 3 * pixelsPerPoint };
+  const outlinedFill = {
+    fill: color,
+    stroke: wallColors.outline,
+    strokeWidth: 3 * canvasPixelsPerScreenPoint,
+  };
   if (isReleased) {
     return [
-      ...strokeWithOutline(buildMarkerOutline(limb, center, radius, {}), color, 2, pixelsPerPoint),
+      ...strokeWithOutline(
+        buildMarkerOutline(limb, center, radius, {}),
+        color,
+        2,
+        canvasPixelsPerScreenPoint,
+      ),
       { ...letters, ...outlinedFill },
     ];
   }
@@ -63,25 +72,34 @@ export function buildLimbMarker(
   ];
 }
 
-export function buildSelectedLimbRing(limb: Limb, center: Point, pixelsPerPoint: number): Shape[] {
+export function buildSelectedLimbRing(
+  limb: Limb,
+  center: Point,
+  canvasPixelsPerScreenPoint: number,
+): Shape[] {
   'worklet';
-  const ring = buildMarkerOutline(limb, center, (MARKER_RADIUS + 2.5) * pixelsPerPoint, {});
-  return strokeWithOutline(ring, wallColors.foreground, 3, pixelsPerPoint);
+  const ring = buildMarkerOutline(
+    limb,
+    center,
+    (MARKER_RADIUS + 2.5) * canvasPixelsPerScreenPoint,
+    {},
+  );
+  return strokeWithOutline(ring, wallColors.foreground, 3, canvasPixelsPerScreenPoint);
 }
 
 export function buildPreviousPositionMarker(
   limb: Limb,
   center: Point,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
-  const radius = PREVIOUS_MARKER_RADIUS * pixelsPerPoint;
+  const radius = PREVIOUS_MARKER_RADIUS * canvasPixelsPerScreenPoint;
   return [
     buildMarkerOutline(limb, center, radius, { fill: wallColors.outline, opacity: 0.45 }),
     buildMarkerOutline(limb, center, radius, {
       stroke: limbColors[limb],
-      strokeWidth: 1.5 * pixelsPerPoint,
-      dashLength: 3.5 * pixelsPerPoint,
+      strokeWidth: 1.5 * canvasPixelsPerScreenPoint,
+      dashLength: 3.5 * canvasPixelsPerScreenPoint,
     }),
     {
       kind: 'text',
@@ -100,12 +118,12 @@ export function buildMoveArrow(
   limb: Limb,
   from: Point,
   to: Point,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
-  const startGap = (PREVIOUS_MARKER_RADIUS + 3) * pixelsPerPoint;
-  const endGap = (MARKER_RADIUS + 6) * pixelsPerPoint;
-  const headLength = ARROW_HEAD_LENGTH * pixelsPerPoint;
+  const startGap = (PREVIOUS_MARKER_RADIUS + 3) * canvasPixelsPerScreenPoint;
+  const endGap = (MARKER_RADIUS + 6) * canvasPixelsPerScreenPoint;
+  const headLength = ARROW_HEAD_LENGTH * canvasPixelsPerScreenPoint;
   if (getDistance(from, to) < startGap + endGap + headLength) return [];
 
   const direction = getDirection(from, to);
@@ -120,5 +138,10 @@ export function buildMoveArrow(
       translatePoint(headBase, normal, -headLength * 0.7),
     ],
   ];
-  return strokeWithOutline({ kind: 'polylines', lines }, limbColors[limb], 2.5, pixelsPerPoint);
+  return strokeWithOutline(
+    { kind: 'polylines', lines },
+    limbColors[limb],
+    2.5,
+    canvasPixelsPerScreenPoint,
+  );
 }

@@ -2,21 +2,21 @@ import { wallColors } from '@/theme/colors';
 
 import type { Shape } from './types';
 
-/** Strokes `shape` over a darker, wider stroke, so that it reads on chalk and on granite. */
+/** Strokes `shape` over a darker, wider stroke, for contrast on light and dark backgrounds. */
 export function strokeWithOutline(
   shape: Shape,
   color: string,
   screenWidth: number,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
   return [
     {
       ...shape,
       stroke: wallColors.outline,
-      strokeWidth: (screenWidth + 2) * pixelsPerPoint,
+      strokeWidth: (screenWidth + 2) * canvasPixelsPerScreenPoint,
       opacity: (shape.opacity ?? 1) * 0.75,
     },
-    { ...shape, stroke: color, strokeWidth: screenWidth * pixelsPerPoint },
+    { ...shape, stroke: color, strokeWidth: screenWidth * canvasPixelsPerScreenPoint },
   ];
 }

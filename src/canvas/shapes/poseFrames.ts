@@ -1,5 +1,6 @@
-import { getBounds, getCanvasSize, toPixelPoint } from '@/domain/geometry';
-import { getChangedLimbs, getPoses, type Pose } from '@/domain/pose';
+import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import { getMoveSteps, type MoveStep } from '@/domain/moveSteps';
+import type { Pose } from '@/domain/pose';
 import {
   type Climb,
   type ClimbCanvas,
@@ -8,7 +9,6 @@ import {
   LIMBS,
   type Move,
   type Point,
-  type Rect,
   type Size,
 } from '@/domain/types';
 
@@ -45,7 +45,7 @@ export interface PoseTransition {
 /** A beta's poses in canvas pixels. Skeletons are solved on demand, by `getPoseFrame`. */
 export interface PoseSequence {
   canvasSize: Size;
-  poses: Pose[];
+  steps: MoveStep[];
   contactsByMove: Contacts[];
   clipPointsByMove: (Point | undefined)[];
   bodyHeight: number;
@@ -69,14 +69,13 @@ function getContacts(pose: Pose, holdsById: Map<string, Hold>, canvasSize: Size)
 export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   const canvasSize = getCanvasSize(wall);
   const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
-  const poses = getPoses(moves);
-  const contactsByMove = poses.map((pose) => getContacts(pose, holdsById, canvasSize));
-  const clipPointsByMove = moves.map(({ protectionId }) => {
-    const protection = protectionId && wall.protection.find(({ id }) => id === protectionId);
-    return protection ? toPixelPoint(protection, canvasSize) : undefined;
-  });
+  const steps = getMoveSteps(wall, { moves });
+  const contactsByMove = steps.map(({ pose }) => getContacts(pose, holdsById, canvasSize));
+  const clipPointsByMove = steps.map(({ clip }) =>
+    clip ? toPixelPoint(clip.protection, canvasSize) : undefined,
+  );
   const bodyHeight = estimateBodyHeight(contactsByMove, canvasSize) * wall.skeletonScale;
-  return { canvasSize, poses, contactsByMove, clipPointsByMove, bodyHeight };
+  return { canvasSize, steps, contactsByMove, clipPointsByMove, bodyHeight };
 }
 
 /** A climber with no contact, as in a dyno, keeps the torso of the latest move that had one. */
@@ -92,12 +91,12 @@ function findTorso(
   return { pelvis, neck: { x: pelvis.x, y: pelvis.y - BODY.torsoLength * bodyHeight } };
 }
 
-export function getPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
-  const { canvasSize, poses, contactsByMove, clipPointsByMove, bodyHeight } = sequence;
+function buildPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
+  const { canvasSize, steps, contactsByMove, clipPointsByMove, bodyHeight } = sequence;
   const contacts = contactsByMove[moveIndex];
   return {
-    setLimbs: LIMBS.filter((limb) => poses[moveIndex][limb]),
-    changedLimbs: getChangedLimbs(poses[moveIndex - 1], poses[moveIndex]),
+    setLimbs: LIMBS.filter((limb) => steps[moveIndex].pose[limb]),
+    changedLimbs: steps[moveIndex].changedLimbs,
     contacts,
     skeleton: solveSkeleton(findTorso(sequence, moveIndex), contacts, bodyHeight, canvasSize),
     bodyHeight,
@@ -106,20 +105,18 @@ export function getPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFra
   };
 }
 
+const framesBySequence = new WeakMap<PoseSequence, PoseFrame[]>();
+
+export function getPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
+  const frames = framesBySequence.get(sequence) ?? [];
+  framesBySequence.set(sequence, frames);
+  frames[moveIndex] ??= buildPoseFrame(sequence, moveIndex);
+  return frames[moveIndex];
+}
+
 export function getPoseTransition(sequence: PoseSequence, moveIndex: number): PoseTransition {
   const to = getPoseFrame(sequence, moveIndex);
   // The start has no motion and no previous positions.
   const from = moveIndex === 0 ? { ...to, contacts: {} } : getPoseFrame(sequence, moveIndex - 1);
   return { from, to };
-}
-
-/** The pixel area that the climber covers in `frames`, with a margin; null if no limb is set. */
-export function getClimberBounds(frames: PoseFrame[]): Rect | null {
-  const points = frames
-    .filter(({ setLimbs }) => setLimbs.length > 0)
-    .flatMap(({ skeleton }) => [
-      skeleton.neck,
-      ...LIMBS.flatMap((limb) => [skeleton[limb].joint, skeleton[limb].end]),
-    ]);
-  return points.length > 0 ? getBounds(points, frames[0].bodyHeight * 0.2) : null;
 }

@@ -19,12 +19,12 @@ import { interpolateSkeleton } from '../skeleton/solveSkeleton';
 const MIN_SKELETON_LIMB_COUNT = 2;
 
 export interface PoseStyle {
-  pixelsPerPoint: number;
+  canvasPixelsPerScreenPoint: number;
   isSkeletonVisible: boolean;
   selectedLimb?: Limb;
 }
 
-function buildHoldHighlights({ contacts }: PoseFrame, pixelsPerPoint: number): Shape[] {
+function buildHoldHighlights({ contacts }: PoseFrame, canvasPixelsPerScreenPoint: number): Shape[] {
   'worklet';
   return Object.values(contacts)
     .filter(({ holdRadius }) => holdRadius > 0)
@@ -34,7 +34,7 @@ function buildHoldHighlights({ contacts }: PoseFrame, pixelsPerPoint: number): S
       y,
       radius: holdRadius,
       stroke: wallColors.highlight,
-      strokeWidth: 3 * pixelsPerPoint,
+      strokeWidth: 3 * canvasPixelsPerScreenPoint,
     }));
 }
 
@@ -43,7 +43,7 @@ function buildRopeShapes(
   { from, to }: PoseTransition,
   progress: number,
   pelvis: Point,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
   if (to.ropePoints.length === 0) return [];
@@ -55,18 +55,18 @@ function buildRopeShapes(
     { kind: 'polylines', lines: [[belaySide, ...clipPoints, pelvis]] },
     wallColors.protection,
     2,
-    pixelsPerPoint,
+    canvasPixelsPerScreenPoint,
   );
 }
 
 function buildLimbShapes(
   { from, to }: PoseTransition,
   progress: number,
-  { pixelsPerPoint, selectedLimb }: PoseStyle,
+  { canvasPixelsPerScreenPoint, selectedLimb }: PoseStyle,
 ): Shape[] {
   'worklet';
-  const startPoints = offsetOverlappingMarkers(from, pixelsPerPoint);
-  const endPoints = offsetOverlappingMarkers(to, pixelsPerPoint);
+  const startPoints = offsetOverlappingMarkers(from, canvasPixelsPerScreenPoint);
+  const endPoints = offsetOverlappingMarkers(to, canvasPixelsPerScreenPoint);
   const previousPositionShapes: Shape[] = [];
   const markerShapes: Shape[] = [];
   for (const limb of to.setLimbs) {
@@ -74,14 +74,16 @@ function buildLimbShapes(
     const center = interpolatePoint(start, endPoints[limb] ?? start, progress);
     if (from.contacts[limb] && to.changedLimbs.includes(limb)) {
       previousPositionShapes.push(
-        ...buildPreviousPositionMarker(limb, start, pixelsPerPoint),
-        ...buildMoveArrow(limb, start, center, pixelsPerPoint),
+        ...buildPreviousPositionMarker(limb, start, canvasPixelsPerScreenPoint),
+        ...buildMoveArrow(limb, start, center, canvasPixelsPerScreenPoint),
       );
     }
     if (limb === selectedLimb) {
-      markerShapes.push(...buildSelectedLimbRing(limb, center, pixelsPerPoint));
+      markerShapes.push(...buildSelectedLimbRing(limb, center, canvasPixelsPerScreenPoint));
     }
-    markerShapes.push(...buildLimbMarker(limb, center, !to.contacts[limb], pixelsPerPoint));
+    markerShapes.push(
+      ...buildLimbMarker(limb, center, !to.contacts[limb], canvasPixelsPerScreenPoint),
+    );
   }
   return [...previousPositionShapes, ...markerShapes];
 }
@@ -94,13 +96,15 @@ export function buildPoseShapes(
 ): Shape[] {
   'worklet';
   const { from, to } = transition;
-  const { pixelsPerPoint, isSkeletonVisible } = style;
+  const { canvasPixelsPerScreenPoint, isSkeletonVisible } = style;
   const skeleton = interpolateSkeleton(from.skeleton, to.skeleton, progress);
   const hasSkeleton = isSkeletonVisible && to.setLimbs.length >= MIN_SKELETON_LIMB_COUNT;
   return [
-    ...buildHoldHighlights(to, pixelsPerPoint),
-    ...buildRopeShapes(transition, progress, skeleton.pelvis, pixelsPerPoint),
-    ...(hasSkeleton ? buildSkeletonShapes(skeleton, to.bodyHeight, pixelsPerPoint) : []),
+    ...buildHoldHighlights(to, canvasPixelsPerScreenPoint),
+    ...buildRopeShapes(transition, progress, skeleton.pelvis, canvasPixelsPerScreenPoint),
+    ...(hasSkeleton
+      ? buildSkeletonShapes(skeleton, to.bodyHeight, canvasPixelsPerScreenPoint)
+      : []),
     ...buildLimbShapes(transition, progress, style),
   ];
 }

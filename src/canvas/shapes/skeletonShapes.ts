@@ -12,13 +12,13 @@ const BODY_FILL_OPACITY = 0.4;
 export function buildSkeletonShapes(
   skeleton: Skeleton,
   bodyHeight: number,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
   const { neck, pelvis, LH, RH, LF, RF } = skeleton;
   const color = wallColors.foreground;
   // Thinner on a skeleton that is small on screen, whose limbs would otherwise merge.
-  const lineWidth = clamp((0.025 * bodyHeight) / pixelsPerPoint, 2, 4.5);
+  const lineWidth = clamp((0.025 * bodyHeight) / canvasPixelsPerScreenPoint, 2, 4.5);
   const torsoOutline = [LH.root, RH.root, RF.root, LF.root, LH.root];
   const limbLines = LIMBS.map((limb) => [
     skeleton[limb].root,
@@ -36,8 +36,8 @@ export function buildSkeletonShapes(
       { kind: 'polylines', lines: [torsoOutline, ...limbLines] },
       color,
       lineWidth,
-      pixelsPerPoint,
+      canvasPixelsPerScreenPoint,
     ),
-    ...strokeWithOutline(head, color, lineWidth * 0.8, pixelsPerPoint),
+    ...strokeWithOutline(head, color, lineWidth * 0.8, canvasPixelsPerScreenPoint),
   ];
 }

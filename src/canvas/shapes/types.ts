@@ -1,7 +1,7 @@
 import type { Point, Rect } from '@/domain/types';
 
 // Every coordinate and length is in canvas pixels. A builder multiplies a length by
-// `pixelsPerPoint` where it must keep its on-screen size.
+// `canvasPixelsPerScreenPoint` where it must keep its on-screen size.
 
 export interface ShapeStyle {
   fill?: string;

@@ -12,7 +12,7 @@ const LONG_SPANS: [Limb, Limb, number][] = [
   ['LH', 'RH', 0.8],
   ['LF', 'RF', 0.9],
 ];
-/** Leaves out the longest poses, which are dynos or misplaced limbs. */
+/** Omits the longest poses, which are dynos or misplaced limbs. */
 const LONG_POSE_PERCENTILE = 0.85;
 /** As fractions of the canvas's height. */
 const DEFAULT_BODY_HEIGHT = 0.3;

@@ -39,9 +39,9 @@ function solveJoint(limb: Limb, root: Point, end: Point, length: number): Point 
   const direction = getDirection(root, end);
   const normal = { x: -direction.y, y: direction.x };
   const preferred = isHand(limb) ? ELBOW_DIRECTION : KNEE_DIRECTION;
-  const agreement = normal.x * preferred.x * getLimbSide(limb) + normal.y * preferred.y;
+  const dotProduct = normal.x * preferred.x * getLimbSide(limb) + normal.y * preferred.y;
   // A ramp rather than a sign, so that the joint never jumps from one side to the other.
-  const side = clamp(agreement * 3, -1, 1);
+  const side = clamp(dotProduct * 3, -1, 1);
   return translatePoint(interpolatePoint(root, end, 0.5), normal, side * bend * FORESHORTENING);
 }
 

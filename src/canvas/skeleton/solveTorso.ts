@@ -13,8 +13,8 @@ import { BODY } from './proportions';
 const ITERATION_COUNT = 12;
 /** Added to the feet-to-hands vector, so that a bunched or sideways pose stays head up. */
 const UPRIGHT_BIAS = 0.5;
-/** The share of the hand-to-foot span, beyond the torso, that the arms take. */
-const ARM_SHARE = 0.42;
+/** The fraction of the hand-to-foot span, beyond the torso, that the arms take. */
+const ARM_FRACTION = 0.42;
 /** Climbers hang below their hands even when the feet are high. In body heights. */
 const MIN_ARM_DROP = 0.19;
 /** How far the hips shift from under the hands towards over the feet. */
@@ -60,7 +60,7 @@ function estimateTorso(hands: Point, feet: Point, lowerFootY: number, bodyHeight
     y: Math.max(feet.y, hands.y) + UPRIGHT_BIAS * bodyHeight,
   });
   const armDrop = clamp(
-    (getDistance(hands, feet) - torsoLength) * ARM_SHARE,
+    (getDistance(hands, feet) - torsoLength) * ARM_FRACTION,
     MIN_ARM_DROP * bodyHeight,
     BODY.armLength * bodyHeight,
   );

@@ -6,7 +6,7 @@ import { spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-/** In less room the icon would push the buttons out of view. */
+/** At a smaller height the icon would push the buttons out of view. */
 const MIN_HEIGHT_FOR_ICON = 320;
 
 interface EmptyStateProps extends PropsWithChildren {

@@ -86,8 +86,6 @@ const createStyles = ({ colors }: Theme) =>
       borderWidth: 1.5,
       borderColor: colors.border,
       backgroundColor: colors.inset,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
     multiline: { minHeight: 96, textAlignVertical: 'top' },
     focused: { borderColor: colors.accent },

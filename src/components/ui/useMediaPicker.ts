@@ -20,7 +20,7 @@ export function useMediaPicker(
   kind: PickKind,
   onPick: (pickedUri: string, source: MediaSource) => Promise<void>,
 ): MediaPickerController {
-  const { mediaPicker, takePendingPick } = useServices();
+  const { mediaPicker } = useServices();
   const { isRunning, runAction } = useAsyncAction();
   const [deniedSource, setDeniedSource] = useState<MediaSource | null>(null);
 
@@ -36,6 +36,6 @@ export function useMediaPicker(
     isBusy: isRunning,
     deniedSource,
     pickMedia: (source) => runPick(source, () => mediaPicker.pickMedia(kind, source)),
-    resumePick: (source) => runPick(source, takePendingPick),
+    resumePick: (source) => runPick(source, () => mediaPicker.takePendingPick()),
   };
 }

@@ -1,37 +1,52 @@
-import { buildAttempt, buildBeta, buildMoves } from '@test/support/builders';
+import { buildAttempt, buildBeta, buildClimb, buildMoves } from '@test/support/builders';
 
 import { getLatestFallMoveIndex, getMaxMoveIndex } from '../attempts';
+import { editBeta } from '../edits/betas';
 import { deleteMove, reorderMove } from '../edits/moves';
 
 const MOVES = buildMoves({}, {}, {}, {});
+const BETA = buildBeta({ moves: MOVES });
 
-function buildBetaWithFalls(...moveIndices) {
-  const attempts = moveIndices.map((index) =>
-    buildAttempt({ outcome: 'fell', moveId: MOVES[index].id }),
+function buildFalls(...moveIndices) {
+  return moveIndices.map((index) =>
+    buildAttempt({ betaId: BETA.id, outcome: 'fell', moveId: MOVES[index].id }),
   );
-  return buildBeta({ moves: MOVES, attempts });
+}
+
+/** Returns the attempts and the moves after `edit`. */
+function applyBetaEdit(attempts, edit) {
+  const climb = editBeta(buildClimb({ betas: [BETA], attempts }), BETA.id, edit);
+  return [climb.attempts, climb.betas[0].moves] as const;
 }
 
 test('getMaxMoveIndex returns the highest fall, not the latest', () => {
-  expect(getMaxMoveIndex(buildBetaWithFalls(1, 3, 2))).toBe(3);
+  expect(getMaxMoveIndex(buildFalls(1, 3, 2), MOVES)).toBe(3);
 });
 
 test('getMaxMoveIndex counts a fall whose move is deleted', () => {
-  expect(getMaxMoveIndex(deleteMove(buildBetaWithFalls(0, 3), MOVES[3].id))).toBe(2);
+  const result = applyBetaEdit(buildFalls(0, 3), (beta) => deleteMove(beta, MOVES[3].id));
+
+  expect(getMaxMoveIndex(...result)).toBe(2);
 });
 
 test('getMaxMoveIndex returns null if every attempt is a send', () => {
-  expect(getMaxMoveIndex(buildBeta({ attempts: [buildAttempt()] }))).toBeNull();
+  expect(getMaxMoveIndex([buildAttempt()], MOVES)).toBeNull();
 });
 
 test('a fall follows its move through a reorder', () => {
-  expect(getLatestFallMoveIndex(reorderMove(buildBetaWithFalls(1), MOVES[1].id, 3))).toBe(3);
+  const result = applyBetaEdit(buildFalls(1), (beta) => reorderMove(beta, MOVES[1].id, 3));
+
+  expect(getLatestFallMoveIndex(...result)).toBe(3);
 });
 
-test('a fall keeps its index when its move is deleted', () => {
-  expect(getLatestFallMoveIndex(deleteMove(buildBetaWithFalls(1), MOVES[1].id))).toBe(1);
+test('a fall at a deleted move keeps its index', () => {
+  const result = applyBetaEdit(buildFalls(1), (beta) => deleteMove(beta, MOVES[1].id));
+
+  expect(getLatestFallMoveIndex(...result)).toBe(1);
 });
 
-test('a fall at a deleted last move gets the new last index', () => {
-  expect(getLatestFallMoveIndex(deleteMove(buildBetaWithFalls(3), MOVES[3].id))).toBe(2);
+test('a fall at a deleted last move is clamped to the new last index', () => {
+  const result = applyBetaEdit(buildFalls(3), (beta) => deleteMove(beta, MOVES[3].id));
+
+  expect(getLatestFallMoveIndex(...result)).toBe(2);
 });

@@ -13,7 +13,7 @@ import { countLimbPositionsOnHold, deleteHold, placeHold } from '../edits/holds'
 import { deleteProtection } from '../edits/protection';
 
 test('placeHold gives the hold a radius of 18 screen points', () => {
-  const touch = { point: { x: 0.5, y: 0.5 }, pixelsPerPoint: 2.5 };
+  const touch = { point: { x: 0.5, y: 0.5 }, canvasPixelsPerScreenPoint: 2.5 };
 
   expect(placeHold(buildClimb({ photoWidth: 1000 }), 'hold', 'jug', touch).holds[0].size).toBe(
     0.045,
@@ -63,7 +63,7 @@ test('addBeta refuses the 21st beta', () => {
   expect(() => addBeta(climb, buildBeta())).toThrow('betaCount 21 exceeds the maximum of 20');
 });
 
-test('findLastEditedBeta goes by edit time, not by order', () => {
+test('findLastEditedBeta selects by updatedAt, not by order', () => {
   const betas = [
     buildBeta({ name: 'Newer', updatedAt: '2026-02-01T00:00:00.000Z' }),
     buildBeta({ name: 'Older', updatedAt: '2026-01-01T00:00:00.000Z' }),

@@ -10,10 +10,10 @@ import {
 import { resolveLimbTarget } from '../snapping';
 
 // The canvas is 1000 pixels wide, so at 1 pixel per point 0.001 is one screen point.
-function resolveTouchAt(x, { holds = [], moves = buildMoves({}), pixelsPerPoint = 1 }) {
+function resolveTouchAt(x, { holds = [], moves = buildMoves({}), canvasPixelsPerScreenPoint = 1 }) {
   return resolveLimbTarget(buildClimb({ holds }), buildBeta({ moves }), {
     point: { x, y: 0.5 },
-    pixelsPerPoint,
+    canvasPixelsPerScreenPoint,
   });
 }
 
@@ -33,14 +33,14 @@ test('a touch anywhere inside a large ring snaps to its hold', () => {
   );
 });
 
-test('the nearest of two holds wins', () => {
+test('a touch snaps to the nearer of two holds', () => {
   expect(resolveTouchAt(0.52, { holds: [smallHold, buildHold({ id: 'near', x: 0.53 })] })).toEqual(
     onHold('near'),
   );
 });
 
 test('zooming in shortens the snap distance on the rock', () => {
-  expect(resolveTouchAt(0.51, { holds: [smallHold], pixelsPerPoint: 0.25 })).toEqual(
+  expect(resolveTouchAt(0.51, { holds: [smallHold], canvasPixelsPerScreenPoint: 0.25 })).toEqual(
     onFreePoint(0.51, 0.5),
   );
 });
@@ -51,7 +51,7 @@ test('a touch near a free point of the beta snaps to it', () => {
   );
 });
 
-test('a hold wins over a nearer free point', () => {
+test('a hold has priority over a nearer free point', () => {
   expect(
     resolveTouchAt(0.52, { holds: [smallHold], moves: buildMoves({ LF: onFreePoint(0.52, 0.5) }) }),
   ).toEqual(onHold('small'));

@@ -1,3 +1,4 @@
+import { rebaseAttempts } from './attempts';
 import { getById, mapChanged, mergeChanges, removeById } from '../collections';
 import { assertWithinLimit } from '../limits';
 import { type Beta, type Climb, type LimbPosition, type Move } from '../types';
@@ -15,7 +16,7 @@ export function createBeta(
     sourceMoves.length > 0
       ? sourceMoves.map((move) => ({ ...move, id: createId() }))
       : [createMove(createId())];
-  return { ...identity, moves, attempts: [], updatedAt: identity.createdAt };
+  return { ...identity, moves, videoId: null, updatedAt: identity.createdAt };
 }
 
 export function addBeta(climb: Climb, beta: Beta): Climb {
@@ -25,13 +26,13 @@ export function addBeta(climb: Climb, beta: Beta): Climb {
 
 export function editBeta(climb: Climb, betaId: string, edit: (beta: Beta) => Beta): Climb {
   const editedBeta = edit(getById(climb.betas, betaId));
-  return mergeChanges(climb, {
-    betas: mapChanged(climb.betas, (beta) => (beta.id === betaId ? editedBeta : beta)),
-  });
+  const betas = mapChanged(climb.betas, (beta) => (beta.id === betaId ? editedBeta : beta));
+  return mergeChanges(climb, { betas, attempts: rebaseAttempts(climb, betas) });
 }
 
 export function deleteBeta(climb: Climb, betaId: string): Climb {
-  return { ...climb, betas: removeById(climb.betas, betaId) };
+  const attempts = climb.attempts.filter((attempt) => attempt.betaId !== betaId);
+  return { ...climb, betas: removeById(climb.betas, betaId), attempts };
 }
 
 export function findLastEditedBeta(climb: Climb): Beta | undefined {

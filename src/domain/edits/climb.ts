@@ -12,6 +12,8 @@ type NewClimb = ClimbDetails & ClimbCanvas & Pick<Climb, 'id' | 'mediaDirectory'
 export function createClimb(fields: NewClimb): Climb {
   return {
     ...fields,
+    originId: null,
+    isArchived: false,
     approachNotes: '',
     conditionsNotes: '',
     skeletonScale: 1,
@@ -19,7 +21,9 @@ export function createClimb(fields: NewClimb): Climb {
     holds: [],
     protection: [],
     labels: [],
+    detailPhotos: [],
     betas: [],
+    attempts: [],
     media: [],
     photoAlignment: null,
   };
@@ -32,10 +36,4 @@ export function stampEditTime(previousClimb: Climb, climb: Climb, updatedAt: str
     previousClimb.betas.includes(beta) ? beta : { ...beta, updatedAt },
   );
   return { ...climb, betas, updatedAt };
-}
-
-/** The FileStore paths that the climb's rows refer to. */
-export function listFilePaths(climb: Climb): string[] {
-  const mediaPaths = climb.media.filter(({ kind }) => kind !== 'link').map(({ uri }) => uri);
-  return climb.photoUri ? [climb.photoUri, ...mediaPaths] : mediaPaths;
 }

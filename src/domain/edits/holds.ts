@@ -19,10 +19,15 @@ export function addHolds(climb: Climb, holds: Hold[]): Climb {
   return { ...climb, holds: [...climb.holds, ...holds] };
 }
 
-export function placeHold(climb: Climb, id: string, type: HoldType, touch: WallTouch): Climb {
-  const size = (NEW_HOLD_SCREEN_RADIUS * touch.pixelsPerPoint) / climb.photoWidth;
+export function placeHold(
+  climb: Climb,
+  id: string,
+  type: HoldType | null,
+  touch: WallTouch,
+): Climb {
+  const size = (NEW_HOLD_SCREEN_RADIUS * touch.canvasPixelsPerScreenPoint) / climb.photoWidth;
   return addHolds(climb, [
-    { id, type, ...touch.point, size: Math.min(size, 1), rotation: 0, label: '' },
+    { id, type, role: null, ...touch.point, size: Math.min(size, 1), rotation: 0, label: '' },
   ]);
 }
 

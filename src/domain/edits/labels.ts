@@ -13,7 +13,7 @@ export function roundFontSize(fontSize: number): number {
 
 export function placeLabel(climb: Climb, id: string, text: string, touch: WallTouch): Climb {
   assertWithinLimit('labelCount', climb.labels.length + 1);
-  const pixelFontSize = NEW_LABEL_SCREEN_FONT_SIZE * touch.pixelsPerPoint;
+  const pixelFontSize = NEW_LABEL_SCREEN_FONT_SIZE * touch.canvasPixelsPerScreenPoint;
   const fontSize = roundFontSize((1000 * pixelFontSize) / climb.photoWidth);
   return { ...climb, labels: [...climb.labels, { id, text, ...touch.point, fontSize }] };
 }

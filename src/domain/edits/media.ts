@@ -1,5 +1,5 @@
-import { mergeChanges, removeById, updateById } from '../collections';
-import type { Climb, MediaItem } from '../types';
+import { mapChanged, mergeChanges, removeById, updateById } from '../collections';
+import type { Beta, Climb, MediaItem } from '../types';
 
 export type UnownedMediaItem = Omit<MediaItem, 'ownerType' | 'ownerId'>;
 
@@ -19,8 +19,19 @@ export function renameMediaItem(climb: Climb, mediaId: string, title: string): C
   return mergeChanges(climb, { media: updateById(climb.media, mediaId, { title }) });
 }
 
+/** Removes the beta's reference to its video, and each move's position in it. */
+export function unlinkVideo(beta: Beta): Beta {
+  const moves = mapChanged(beta.moves, (move) =>
+    mergeChanges(move, { videoTimeMs: null, videoRect: null }),
+  );
+  return mergeChanges(beta, { videoId: null, moves });
+}
+
 export function deleteMediaItem(climb: Climb, mediaId: string): Climb {
-  return { ...climb, media: removeById(climb.media, mediaId) };
+  const betas = mapChanged(climb.betas, (beta) =>
+    beta.videoId === mediaId ? unlinkVideo(beta) : beta,
+  );
+  return { ...climb, betas, media: removeById(climb.media, mediaId) };
 }
 
 export function listHoldMedia({ media }: Climb, holdIds: string[]): MediaItem[] {

@@ -1,4 +1,4 @@
-import { getById, mapChanged, mergeChanges, updateById } from '../collections';
+import { getById, mergeChanges, updateById } from '../collections';
 import { assertWithinLimit } from '../limits';
 import { isSamePosition } from '../pose';
 import {
@@ -11,7 +11,18 @@ import {
 } from '../types';
 
 export function createMove(id: string, limbs: LimbPositions = {}): Move {
-  return { id, limbs, technique: null, note: '', sectionName: null, protectionId: null };
+  return {
+    id,
+    limbs,
+    technique: null,
+    note: '',
+    sectionName: null,
+    protectionId: null,
+    videoTimeMs: null,
+    videoRect: null,
+    joints: null,
+    needsReview: false,
+  };
 }
 
 /** Returns `move` itself if `transform` changes no position. */
@@ -86,8 +97,5 @@ export function deleteMove(beta: Beta, moveId: string): Beta {
       sectionName: nextMove.sectionName ?? deletedMove.sectionName,
     });
   }
-  const attempts = mapChanged(beta.attempts, (attempt) =>
-    attempt.moveId === moveId ? { ...attempt, moveId: null, deletedMoveIndex: moveIndex } : attempt,
-  );
-  return { ...beta, moves, attempts };
+  return { ...beta, moves };
 }

@@ -1,10 +1,1 @@
-export { AutoViewportButton } from './components/AutoViewportButton';
-export { KeepAwakeWhileFocused } from './components/KeepAwakeWhileFocused';
-export { PlaybackCanvas } from './components/PlaybackCanvas';
-export { PlaybackControls } from './components/PlaybackControls';
-export { SectionMenu } from './components/SectionMenu';
-export { type AutoViewportController, useAutoViewport } from './hooks/useAutoViewport';
-export { type Playback, usePlayback } from './hooks/usePlayback';
-export { useProjectActions } from './hooks/useProjectActions';
-export { getAutoViewport, getRouteBounds } from './rules/autoViewport';
 export { PlaybackScreen } from './screens/PlaybackScreen';

@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { VideoPlayerProps } from '../MediaServices';
+import type { VideoPlayerProps } from '../VideoPlayer';
 
 export function DeviceVideoPlayer({ uri, onError }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(uri);

@@ -1,31 +1,53 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
-import type { AppServices } from '../AppServices';
+import { playDeviceAudio } from './deviceAudioPlayer';
+import { deviceAudioRecorder } from './deviceAudioRecorder';
+import { systemClock } from '../Clock';
 import { openDeviceDatabase } from './deviceDatabase';
+import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { loadDeviceDrawingContext } from './deviceDrawingContext';
-import { createDeviceExportServices } from './deviceExportServices';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceImageProcessor } from './deviceImageProcessor';
+import { createDeviceIncomingFiles } from './deviceIncomingFiles';
 import { deviceMediaPicker } from './deviceMediaPicker';
-import { createDeviceMediaServices } from './deviceMediaServices';
+import { devicePhotoLibrary } from './devicePhotoLibrary';
+import { devicePrinter } from './devicePrinter';
+import { getDeviceRegionCode } from './deviceRegion';
 import { deviceSharing } from './deviceSharing';
-import { createDeviceTransferServices } from './deviceTransferServices';
+import { deviceSpeech } from './deviceSpeech';
+import { DeviceVideoPlayer } from './DeviceVideoPlayer';
+import { createDeviceVideoThumbnail } from './deviceVideoThumbnail';
+import { stageDeviceSourceFile } from './stageDeviceSourceFile';
+import type { AppServices } from '../AppServices';
+import { createSoftwareVideoEncoder } from '../video-encoder/softwareVideoEncoder';
 
 export function createDeviceServices(): AppServices {
   return {
     createId: randomUUID,
-    openDatabase: openDeviceDatabase,
+    getRegionCode: getDeviceRegionCode,
     loadDrawingContext: loadDeviceDrawingContext,
+    openDatabase: openDeviceDatabase,
+    openLink: openBrowserAsync,
     openSystemSettings: () => Linking.openSettings(),
-    settingsStorage: AsyncStorage,
+    createVideoThumbnail: createDeviceVideoThumbnail,
+    stageSourceFile: stageDeviceSourceFile,
+    audioPlayer: { playAudio: playDeviceAudio },
+    audioRecorder: deviceAudioRecorder,
+    clock: systemClock,
+    documentPicker: deviceDocumentPicker,
     files: deviceFileStore,
     imageProcessor: deviceImageProcessor,
+    incomingFiles: createDeviceIncomingFiles(),
     mediaPicker: deviceMediaPicker,
-    ...createDeviceMediaServices(),
-    ...createDeviceTransferServices(),
-    ...createDeviceExportServices(),
+    photoLibrary: devicePhotoLibrary,
+    printer: devicePrinter,
+    settingsStorage: AsyncStorage,
     sharing: deviceSharing,
+    speech: deviceSpeech,
+    videoEncoder: createSoftwareVideoEncoder(deviceFileStore),
+    VideoPlayer: DeviceVideoPlayer,
   };
 }

@@ -1,6 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 
-import type { AudioOptions } from '../MediaServices';
+import type { AudioOptions } from '../AudioPlayer';
 import { setAudioMode } from './deviceAudioMode';
 
 export async function playDeviceAudio(

@@ -8,7 +8,8 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import type { AudioOptions, AudioRecorder } from '../MediaServices';
+import type { AudioOptions } from '../AudioPlayer';
+import type { AudioRecorder } from '../AudioRecorder';
 import { setAudioMode } from './deviceAudioMode';
 
 const nativeModule: NativeAudioModule = AudioModule;

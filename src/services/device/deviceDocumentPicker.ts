@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { DocumentPicker } from '../TransferServices';
+import type { DocumentPicker } from '../DocumentPicker';
 
 export const deviceDocumentPicker: DocumentPicker = {
   async pickFiles() {

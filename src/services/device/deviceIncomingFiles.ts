@@ -1,7 +1,8 @@
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 
-import type { IncomingFiles, SourceFile } from '../TransferServices';
+import type { IncomingFiles } from '../IncomingFiles';
+import type { SourceFile } from '../SourceFile';
 
 function takeSourceFiles(url: string | null): SourceFile[] {
   if (Platform.OS === 'ios') return url?.startsWith('file:') ? [{ uri: url }] : [];

@@ -29,12 +29,12 @@ export const deviceMediaPicker: MediaPicker = {
     });
     return toPickResult(result);
   },
-};
 
-export async function takePendingDevicePick(): Promise<PickResult> {
-  const result = await ImagePicker.getPendingResultAsync();
-  if (result && 'code' in result) {
-    throw new Error(`The pending pick failed with code ${result.code}: ${result.message}`);
-  }
-  return toPickResult(result);
-}
+  async takePendingPick() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && 'code' in result) {
+      throw new Error(`The pending pick failed with code ${result.code}: ${result.message}`);
+    }
+    return toPickResult(result);
+  },
+};

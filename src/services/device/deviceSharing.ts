@@ -1,6 +1,8 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { findUnusedName } from '@/domain/text';
+
 import { getNumberedName, type OutputDirectory, type Sharing } from '../Sharing';
 import { deviceFileStore } from './deviceFileStore';
 
@@ -12,6 +14,16 @@ function listNames(directory: Directory): Set<string> {
 /** File providers may ignore case and change the Unicode normalisation. */
 function toComparableName(name: string): string {
   return name.normalize('NFC').toLowerCase();
+}
+
+/** Returns `name`, numbered if it is among `takenNames`, and adds the result to them. */
+function reserveName(takenNames: Set<string>, name: string): string {
+  const unusedName = findUnusedName(
+    (copyNumber) => getNumberedName(name, copyNumber),
+    (candidate) => takenNames.has(toComparableName(candidate)),
+  );
+  takenNames.add(toComparableName(unusedName));
+  return unusedName;
 }
 
 /** Returns false if Android reports that the name is taken. */
@@ -35,19 +47,15 @@ function toOutputDirectory(directory: Directory): OutputDirectory {
     async saveFile(path) {
       const file = new File(deviceFileStore.getUri(path));
       const takenNames = listNames(directory);
-      for (let copyNumber = 1; ; copyNumber += 1) {
-        const name = getNumberedName(file.name, copyNumber);
-        if (takenNames.has(toComparableName(name))) continue;
-        if (await copyUnderName(file, directory, name)) return;
-      }
+      let name: string;
+      do {
+        name = reserveName(takenNames, file.name);
+      } while (!(await copyUnderName(file, directory, name)));
     },
 
     // Android's document providers number a directory's name themselves.
     async createSubdirectory(name) {
-      const takenNames = listNames(directory);
-      let copyNumber = 1;
-      while (takenNames.has(toComparableName(getNumberedName(name, copyNumber)))) copyNumber += 1;
-      return toOutputDirectory(directory.createDirectory(getNumberedName(name, copyNumber)));
+      return toOutputDirectory(directory.createDirectory(reserveName(listNames(directory), name)));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 
-import type { Speech } from '../MediaServices';
+import type { Speech } from '../Speech';
 import { setAudioMode } from './deviceAudioMode';
 
 export const deviceSpeech: Speech = {

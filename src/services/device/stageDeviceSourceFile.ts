@@ -1,7 +1,7 @@
 import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
-import type { SourceFile } from '../TransferServices';
+import type { SourceFile } from '../SourceFile';
 import { deviceFileStore, prepareOutputFile } from './deviceFileStore';
 
 export async function stageDeviceSourceFile({ uri }: SourceFile, path: string): Promise<void> {

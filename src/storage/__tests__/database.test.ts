@@ -25,7 +25,7 @@ test('deleting a climb cascades to every table', async () => {
   const rows = await Promise.all(
     tables.map(({ name }) => sql.queryRows(`SELECT * FROM ${name}`, [])),
   );
-  expect(rows).toEqual(Array(10).fill([]));
+  expect(rows).toEqual(Array(11).fill([]));
 });
 
 test('a transaction that violates a foreign key writes nothing', async () => {
@@ -64,7 +64,7 @@ test('a database from a newer release is refused and left untouched', async () =
   expect(await sql.queryRows('SELECT name FROM sqlite_schema', [])).toEqual([]);
 });
 
-test('moves stored in schema version 1 open with no section and no clip', async () => {
+test('moves stored in schema version 1 open with the default of each later field', async () => {
   await sql.executeScript(`${MIGRATIONS[0]}
     PRAGMA user_version = 1;
     INSERT INTO Climb VALUES ('climb', 'Old', 'sport', '', '', 'blank', NULL, 1000, 1500, 'climbs/a', '', '', 1, '', '');
@@ -81,6 +81,10 @@ test('moves stored in schema version 1 open with no section and no clip', async 
       note: 'Jump',
       sectionName: null,
       protectionId: null,
+      videoTimeMs: null,
+      videoRect: null,
+      joints: null,
+      needsReview: false,
     },
   ]);
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { addAttempt } from '@/domain/edits/attempts';
 import { addBeta, createBeta, deleteBeta, editBeta } from '@/domain/edits/betas';
 import { deleteHold, placeHold, updateHold } from '@/domain/edits/holds';
 import { deleteLabel, placeLabel } from '@/domain/edits/labels';
@@ -13,8 +14,9 @@ import {
   updateMove,
 } from '@/domain/edits/moves';
 import { addProtection, deleteProtection } from '@/domain/edits/protection';
+import { reprojectClimb } from '@/domain/edits/reprojectClimb';
 import { LIMBS, TECHNIQUES } from '@/domain/types';
-import { reprojectClimb } from '@/features/photo-alignment/rules/reprojectClimb';
+import { systemClock } from '@/services/Clock';
 import { toPhotoCanvas } from '@/storage/photos';
 import {
   buildAttempt,
@@ -39,7 +41,7 @@ function listEdits(climb, { index, point, text, limb, technique }) {
     climb.betas,
   ].map((items) => items[index % items.length]);
   const moveId = beta?.moves[index % beta.moves.length].id;
-  const touch = { point, pixelsPerPoint: 2.7 };
+  const touch = { point, canvasPixelsPerScreenPoint: 2.7 };
   const alignment = {
     fromPoints: [
       { x: 0, y: 0 },
@@ -64,7 +66,6 @@ function listEdits(climb, { index, point, text, limb, technique }) {
     () => setLimbPosition(beta, moveId, limb, hold ? onHold(hold.id) : RELEASED),
     () => setLimbPosition(beta, moveId, limb, onFreePoint(point.x, point.y)),
     () => resetLimb(beta, moveId, limb),
-    () => ({ ...beta, attempts: [...beta.attempts, buildAttempt({ outcome: 'fell', moveId })] }),
   ];
   return [
     () => placeHold(climb, createId(), 'crimp', touch),
@@ -82,6 +83,7 @@ function listEdits(climb, { index, point, text, limb, technique }) {
     hold && (() => deleteHold(climb, hold.id)),
     protection && (() => deleteProtection(climb, protection.id)),
     label && (() => deleteLabel(climb, label.id)),
+    beta && (() => addAttempt(climb, buildAttempt({ betaId: beta.id, outcome: 'fell', moveId }))),
     beta && (() => deleteBeta(climb, beta.id)),
     ...betaEdits.map((edit) => beta && (() => editBeta(climb, beta.id, edit))),
   ].filter(Boolean);
@@ -107,6 +109,7 @@ test('after any edits, undos and redos, the climb in SQLite equals the one in me
     async (steps) => {
       const reportError = jest.fn();
       const store = createOpenClimbStore({
+        clock: systemClock,
         repository,
         files: services.files,
         cleanDirectory: async () => undefined,

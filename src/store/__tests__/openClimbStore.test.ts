@@ -1,4 +1,5 @@
 import { addHolds, deleteHold } from '@/domain/edits/holds';
+import { systemClock } from '@/services/Clock';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 import { buildClimb, buildHold, buildMediaItem } from '@test/support/builders';
 import { createMemoryClimbRepository } from '@test/support/memoryClimbRepository';
@@ -13,6 +14,7 @@ async function openStore(climb = buildClimb({ name: 'Original' })) {
   const { files } = (await createTestDevice()).services;
   const messages = [];
   const store = createOpenClimbStore({
+    clock: systemClock,
     repository,
     files,
     cleanDirectory: async () => undefined,
@@ -50,6 +52,23 @@ test('edits made faster than the writes are all stored, in order', async () => {
   expect((await store.loadStoredClimb()).holds.map(({ id }) => id)).toEqual(['a', 'b', 'c']);
 });
 
+test('flushEdits resolves to true after a successful write', async () => {
+  const store = await openStore();
+
+  store.applyEdit(renameTo('Edited'));
+
+  expect(await store.flushEdits()).toBe(true);
+});
+
+test('flushEdits resolves to false after a failed write', async () => {
+  const store = await openStore();
+  store.saveChanges.mockRejectedValueOnce(new Error('disk I/O error'));
+
+  store.applyEdit(renameTo('Edited'));
+
+  expect(await store.flushEdits()).toBe(false);
+});
+
 test('a failed write restores the saved climb and its history', async () => {
   const store = await openStore();
   store.saveChanges.mockRejectedValueOnce(new Error('disk I/O error'));
@@ -82,7 +101,7 @@ test('an edit past a limit is refused with a message that names the limit', asyn
   expect(store.messages).toEqual(['A climb can have up to 300 holds.']);
 });
 
-test('undo goes back at most 50 steps', async () => {
+test('the undo history holds at most 50 steps', async () => {
   const store = await openStore();
   for (let step = 1; step <= 60; step += 1) store.applyEdit(renameTo(`Step ${step}`));
 

@@ -1,4 +1,4 @@
-import { getPoses } from '@/domain/pose';
+import { getMoveSteps } from '@/domain/moveSteps';
 import {
   buildClimb,
   buildHold,
@@ -29,11 +29,11 @@ const start = buildMove({
 
 function describeSecondMove(fields, options = {}) {
   const moves = [start, buildMove(fields)];
-  return describeMove(climb, moves, getPoses(moves), 1, options);
+  return describeMove(getMoveSteps(climb, { moves })[1], options);
 }
 
 test('the first move is described as "Start"', () => {
-  expect(describeMove(climb, [start], getPoses([start]), 0)).toBe('Start');
+  expect(describeMove(getMoveSteps(climb, { moves: [start] })[0])).toBe('Start');
 });
 
 test.each([
@@ -49,7 +49,7 @@ test.each([
   expect(describeSecondMove(fields)).toBe(expectedDescription);
 });
 
-test('omitUserText leaves out hold labels and protection notes', () => {
+test('omitUserText omits hold labels and protection notes', () => {
   const fields = { limbs: { LH: onHold('tooth') }, protectionId: 'cam' };
 
   expect(describeSecondMove(fields, { omitUserText: true })).toBe('Left hand to crimp, place cam');

@@ -14,7 +14,7 @@ async function chooseBetaAction(label) {
 
 async function loadAttempts() {
   await screen.findByRole('button', { name: 'Edit Wall' });
-  return (await device.loadLatestClimb()).betas[0].attempts;
+  return (await device.loadLatestClimb()).attempts;
 }
 
 beforeEach(async () => {
@@ -81,7 +81,7 @@ test('a failed write keeps the note on the screen', async () => {
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Cold at last');
 });
 
-test('going back with a note asks first, and Discard logs nothing', async () => {
+test('going back with a note requires confirmation, and Discard saves no attempt', async () => {
   await typeText('Note (optional)', 'Foot slipped');
 
   await pressControl('Back');

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import type { Beta } from '@/domain/types';
+import type { Attempt, Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing, type Theme, useStyles } from '@/theme';
 
@@ -17,9 +17,11 @@ const MAX_BAR_COUNT = 100;
 
 /** A bar for each attempt, grouped by day, over grid lines that mark the sections. */
 export const AttemptChart = memo(function AttemptChart({
-  beta: { attempts, moves },
+  attempts,
+  moves,
 }: {
-  beta: Beta;
+  attempts: Attempt[];
+  moves: Move[];
 }): ReactElement {
   const styles = useStyles(createStyles);
   const scrollRef = useRef<ScrollView>(null);

@@ -3,25 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/components/ui';
 import { getFallMoveIndex } from '@/domain/attempts';
-import type { Pose } from '@/domain/pose';
-import type { Attempt, Beta, Climb } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
+import type { Attempt, Beta } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeAttempt } from '@/strings/describeAttempts';
 import { describeMove } from '@/strings/describeMove';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
 interface AttemptRowProps {
-  climb: Climb;
   beta: Beta;
-  poses: Pose[];
+  steps: MoveStep[];
+  attemptNumber: number;
   attempt: Attempt;
   onDelete: (attempt: Attempt) => void;
 }
 
 export const AttemptRow = memo(function AttemptRow({
-  climb,
   beta,
-  poses,
+  steps,
+  attemptNumber,
   attempt,
   onDelete,
 }: AttemptRowProps): ReactElement {
@@ -40,14 +40,14 @@ export const AttemptRow = memo(function AttemptRow({
           <Text variant="secondary" color="mutedText">
             {attempt.moveId === null
               ? strings.attempts.deletedMove
-              : describeMove(climb, beta.moves, poses, moveIndex)}
+              : describeMove(steps[moveIndex])}
           </Text>
         )}
         {attempt.note ? <Text variant="secondary">{attempt.note}</Text> : null}
       </View>
       <IconButton
         icon="trash-outline"
-        label={strings.attempts.deleteLabel(beta.attempts.indexOf(attempt) + 1)}
+        label={strings.attempts.deleteLabel(attemptNumber)}
         onPress={() => onDelete(attempt)}
       />
     </View>

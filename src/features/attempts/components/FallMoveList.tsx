@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FallBadge, MoveRow, Text, Touchable } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
-import { getPoses } from '@/domain/pose';
+import { getMoveSteps } from '@/domain/moveSteps';
 import type { Beta, Climb, Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
@@ -26,12 +26,12 @@ export function FallMoveList({
   initialMoveIndex,
   onChoose,
 }: FallMoveListProps): ReactElement {
-  const poses = useMemo(() => getPoses(beta.moves), [beta.moves]);
+  const steps = useMemo(() => getMoveSteps(climb, beta), [climb, beta]);
 
   function renderMove({ item: move, index }: ListRenderItemInfo<Move>): ReactElement {
-    const description = describeMove(climb, beta.moves, poses, index);
+    const description = describeMove(steps[index]);
     const techniqueName = move.technique && strings.climbing.techniques[move.technique];
-    const fallCount = countFallsAtMove(beta.attempts, move.id);
+    const fallCount = countFallsAtMove(climb.attempts, move.id);
     const details = [
       description,
       techniqueName,

@@ -1,27 +1,25 @@
-import { addAttempt } from '@/domain/attempts';
-import { editBeta } from '@/domain/edits/betas';
+import { addAttempt } from '@/domain/edits/attempts';
 import type { Attempt } from '@/domain/types';
-import { useClimbActions, useRuntime } from '@/store/hooks';
+import { useClimbActions, useServices } from '@/store/hooks';
 
 type AttemptInput = Pick<Attempt, 'outcome' | 'moveId' | 'note'>;
 
 /** The returned function resolves to false if the write failed; the store has then reported it. */
 export function useSaveAttempt(betaId: string): (input: AttemptInput) => Promise<boolean> {
-  const { services, openClimbStore } = useRuntime();
+  const { createId, clock } = useServices();
   const { applyEdit, flushEdits } = useClimbActions();
 
-  return async (input) => {
+  return (input) => {
     const attempt: Attempt = {
       ...input,
-      id: services.createId(),
+      id: createId(),
+      betaId,
+      startMoveId: null,
       deletedMoveIndex: null,
-      createdAt: new Date().toISOString(),
+      fallPoint: null,
+      createdAt: clock.getDate().toISOString(),
     };
-    applyEdit((climb) => editBeta(climb, betaId, (beta) => addAttempt(beta, attempt)), {
-      isUndoable: false,
-    });
-    await flushEdits();
-    const savedBetas = openClimbStore.getState().history?.climb.betas ?? [];
-    return savedBetas.some(({ attempts }) => attempts.includes(attempt));
+    applyEdit((climb) => addAttempt(climb, attempt), { isUndoable: false });
+    return flushEdits();
   };
 }

@@ -15,7 +15,7 @@ export function getBarHeight(moveIndex: number, moveCount: number): number {
   return ((moveIndex + 1) / (moveCount + 1)) * MAX_BAR_HEIGHT;
 }
 
-/** From the bottom up: each section's start that has room for its label, and the top. */
+/** From the bottom up: each section's start with enough space for its label, and the top. */
 export function getGridLines(moves: Move[]): GridLine[] {
   const gridLines: GridLine[] = [];
   let minHeight = 0;

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Screen, Text, useAsyncAction, useIsLandscape } from '@/components/ui';
-import { getLatestFallMoveIndex } from '@/domain/attempts';
+import { getLatestFallMoveIndex, listBetaAttempts } from '@/domain/attempts';
 import type { Attempt } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
 import { useToast } from '@/store/hooks';
@@ -23,7 +23,11 @@ export function LogAttemptScreen({ navigation, route }: ScreenProps<'LogAttempt'
   const isLandscape = useIsLandscape();
   const noteRef = useRef('');
   const [isSaved, setIsSaved] = useState(false);
-  const [initialMoveIndex] = useState(() => route.params.moveIndex ?? getLatestFallMoveIndex(beta));
+  const [initialMoveIndex] = useState(
+    () =>
+      route.params.moveIndex ??
+      getLatestFallMoveIndex(listBetaAttempts(climb, beta.id), beta.moves),
+  );
   const { attempts } = strings;
 
   // In an effect, so that the note's DiscardGuard has stopped blocking by then.

@@ -183,7 +183,7 @@ test('a tap on the wall while the note is open moves no limb', async () => {
   expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([START]);
 });
 
-test('the 201st move gets a message that names the limit', async () => {
+test('the 201st move is refused with a message that names the limit', async () => {
   await openEditor({ moves: buildMoves(...Array(200).fill({})) });
 
   await pressControl('Add move');
@@ -220,7 +220,10 @@ test('a wall with no protection has no Clip tool', async () => {
 test('the strip counts the falls at a move', async () => {
   const moves = buildMoves(START, { RH: onHold('crimp') });
 
-  await openEditor({ moves, attempts: [buildAttempt({ outcome: 'fell', moveId: moves[1].id })] });
+  await openEditor(
+    { id: 'beta', moves },
+    { attempts: [buildAttempt({ betaId: 'beta', outcome: 'fell', moveId: moves[1].id })] },
+  );
 
   expect(listStripLabels()[1]).toBe('Move 2: Right hand to crimp, 1 fall');
 });

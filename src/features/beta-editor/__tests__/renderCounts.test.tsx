@@ -59,5 +59,5 @@ test('an edit re-renders only the strip item that changed', async () => {
 
   await pressControl('Dyno', 'checkbox');
 
-  expect(MoveCard.mock.calls.map(([{ moveIndex }]) => moveIndex)).toEqual([2]);
+  expect(MoveCard.mock.calls.map(([{ step }]) => step.moveIndex)).toEqual([2]);
 });

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnotationShapes, useLimbDrag, usePoseSequence, useRevealPoint } from '@/canvas';
 import { PromptDialog } from '@/components/ui';
 import { TEXT_LIMITS } from '@/domain/limits';
-import { getChangedLimbs, getTargetPoint, type Pose } from '@/domain/pose';
+import type { MoveStep } from '@/domain/moveSteps';
+import { getTargetPoint } from '@/domain/pose';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
-import type { Beta, Climb } from '@/domain/types';
+import type { Beta, Climb, Limb } from '@/domain/types';
 import { EditorCanvas, EditorScreen, useEditorViewport } from '@/features/editor-shell';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
@@ -19,12 +20,11 @@ import { MoveStrip } from './MoveStrip';
 import { SkeletonPanel } from './SkeletonPanel';
 import { TechniqueChips } from './TechniqueChips';
 import { useMoveEditor } from '../hooks/useMoveEditor';
-import type { MoveSelection } from '../rules/moveEditing';
 
-function getLimbHint(poses: Pose[], { moveIndex, limb }: MoveSelection): string {
+function getLimbHint({ pose, changedLimbs }: MoveStep, limb: Limb): string {
   const { placeLimb, editOrAdd } = strings.betaEditor.hints;
-  const isMoveEmpty = getChangedLimbs(poses[moveIndex - 1], poses[moveIndex]).length === 0;
-  const getText = isMoveEmpty || !poses[moveIndex][limb] ? placeLimb : editOrAdd;
+  const isMoveEmpty = changedLimbs.length === 0;
+  const getText = isMoveEmpty || !pose[limb] ? placeLimb : editOrAdd;
   return getText(strings.climbing.limbs[limb]);
 }
 
@@ -41,7 +41,7 @@ export function BetaEditor({ climb, beta }: { climb: Climb; beta: Beta }): React
 
   const viewport = useEditorViewport(climb);
   const sequence = usePoseSequence(climb, beta.moves);
-  const { poses } = sequence;
+  const { steps } = sequence;
   const staticShapes = useAnnotationShapes(climb, viewport);
   const limbDrag = useLimbDrag({
     wall: climb,
@@ -51,8 +51,8 @@ export function BetaEditor({ climb, beta }: { climb: Climb; beta: Beta }): React
     selectedLimb,
     onDropLimb: actions.dropLimb,
   });
-  useRevealPoint(viewport, getTargetPoint(climb.holds, poses[moveIndex][selectedLimb]));
-  const description = describeMove(climb, beta.moves, poses, moveIndex);
+  useRevealPoint(viewport, getTargetPoint(climb.holds, steps[moveIndex].pose[selectedLimb]));
+  const description = describeMove(steps[moveIndex]);
   const stepper = {
     index: moveIndex,
     count: beta.moves.length,
@@ -71,7 +71,7 @@ export function BetaEditor({ climb, beta }: { climb: Climb; beta: Beta }): React
     // A tap beside a text field is the usual way to dismiss the keyboard, and must move no limb.
     if (isPanelOpen) return { hint: betaEditor.hints.closePanel, onTap: closeTool };
     if (isClipping) return { hint: betaEditor.hints.clip(moveIndex + 1), onTap: clipProtection };
-    return { hint: getLimbHint(poses, selection), onTap: actions.placeLimb };
+    return { hint: getLimbHint(steps[moveIndex], selectedLimb), onTap: actions.placeLimb };
   }
   const { hint, onTap } = getTapAction();
 
@@ -112,14 +112,14 @@ export function BetaEditor({ climb, beta }: { climb: Climb; beta: Beta }): React
           <LimbPicker
             holds={climb.holds}
             move={move}
-            pose={poses[moveIndex]}
+            pose={steps[moveIndex].pose}
             selectedLimb={selectedLimb}
             actions={actions}
           />
           <MoveStrip
             climb={climb}
             beta={beta}
-            poses={poses}
+            steps={steps}
             selectedIndex={moveIndex}
             actions={actions}
           />

@@ -21,7 +21,8 @@ interface LimbPickerProps {
 
 function describePosition(holds: Hold[], position: LimbPosition | undefined): string {
   if (position?.state === 'onHold') {
-    return strings.climbing.holdTypes[getById(holds, position.holdId).type];
+    const { type } = getById(holds, position.holdId);
+    return type ? strings.climbing.holdTypes[type] : strings.climbing.untypedHold;
   }
   return strings.betaEditor.limbStates[position?.state ?? 'unset'];
 }

@@ -3,20 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
 import { FallBadge, Icon, MoveNumber, Text } from '@/components/ui';
-import { LIMBS } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
+import { describeMove, describeTechnique } from '@/strings/describeMove';
 import { radii, type Theme, useStyles } from '@/theme';
 
-import type { StripItem } from '../rules/stripItems';
 import { STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
 
-export interface MoveCardProps extends StripItem {
-  moveIndex: number;
+export interface MoveCardProps {
+  step: MoveStep;
+  fallCount: number;
   isSelected: boolean;
 }
 
-export function MoveCard({ moveIndex, isSelected, ...item }: MoveCardProps): ReactElement {
+export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactElement {
   const styles = useStyles(createStyles);
-  const changedLimbs = LIMBS.filter((limb) => item[limb]);
+  const { move, moveIndex, pose, changedLimbs, clip } = step;
   return (
     <View style={[styles.card, isSelected && styles.selected]}>
       <View style={styles.row}>
@@ -26,16 +27,14 @@ export function MoveCard({ moveIndex, isSelected, ...item }: MoveCardProps): Rea
             key={limb}
             limb={limb}
             size={changedLimbs.length > 3 ? 16 : 20}
-            isReleased={item[limb] === 'released'}
+            isReleased={pose[limb]?.state === 'released'}
           />
         ))}
-        {item.hasClip && changedLimbs.length < 3 && (
-          <Icon name="link" size={16} color="warningText" />
-        )}
+        {clip && changedLimbs.length < 3 && <Icon name="link" size={16} color="warningText" />}
       </View>
-      <FallBadge fallCount={item.fallCount} style={styles.fallBadge} />
-      <Text variant="badge" color={item.techniqueName ? 'accentText' : 'mutedText'} isCompact>
-        {item.techniqueName ?? item.description}
+      <FallBadge fallCount={fallCount} style={styles.fallBadge} />
+      <Text variant="badge" color={move.technique ? 'accentText' : 'mutedText'} isCompact>
+        {describeTechnique(step) || describeMove(step)}
       </Text>
     </View>
   );

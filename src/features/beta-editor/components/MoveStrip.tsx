@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui';
-import type { Pose } from '@/domain/pose';
+import { countFallsAtMove } from '@/domain/attempts';
+import type { MoveStep } from '@/domain/moveSteps';
 import type { Beta, Climb, Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
@@ -13,7 +14,7 @@ import { MoveCard } from './MoveCard';
 import { MoveStripItem } from './MoveStripItem';
 import type { MoveActions } from '../hooks/useMoveEditor';
 import { useStripReorder } from '../hooks/useStripReorder';
-import { buildStripItem } from '../rules/stripItems';
+import { getMoveLabel } from '../rules/getMoveLabel';
 import {
   clampScrollOffset,
   getDropIndex,
@@ -25,7 +26,7 @@ import {
 interface MoveStripProps {
   climb: Climb;
   beta: Beta;
-  poses: Pose[];
+  steps: MoveStep[];
   selectedIndex: number;
   actions: MoveActions;
 }
@@ -33,7 +34,7 @@ interface MoveStripProps {
 export function MoveStrip({
   climb,
   beta,
-  poses,
+  steps,
   selectedIndex,
   actions,
 }: MoveStripProps): ReactElement {
@@ -44,6 +45,8 @@ export function MoveStrip({
   const [contentWidth, setContentWidth] = useState(0);
   const moveCount = beta.moves.length;
   const hasSections = beta.moves.some(({ sectionName }) => sectionName !== null);
+  const countFalls = (moveIndex: number): number =>
+    countFallsAtMove(climb.attempts, beta.moves[moveIndex].id);
 
   const scrollTo = useCallback(
     (offset: number, animated: boolean) =>
@@ -86,8 +89,9 @@ export function MoveStrip({
           keyExtractor={({ id }) => id}
           renderItem={({ index }) => (
             <MoveStripItem
-              {...buildStripItem(climb, beta, poses, index)}
-              moveIndex={index}
+              step={steps[index]}
+              fallCount={countFalls(index)}
+              label={getMoveLabel(steps[index], countFalls(index))}
               isSelected={index === selectedIndex}
               hasSectionHeading={hasSections}
               dragDistance={dragDistance}
@@ -106,8 +110,8 @@ export function MoveStrip({
             <Animated.View style={[styles.dropSlot, dropSlotStyle]} />
             <Animated.View style={[styles.draggedCard, draggedStyle]}>
               <MoveCard
-                {...buildStripItem(climb, beta, poses, draggedIndex)}
-                moveIndex={draggedIndex}
+                step={steps[draggedIndex]}
+                fallCount={countFalls(draggedIndex)}
                 isSelected
               />
             </Animated.View>

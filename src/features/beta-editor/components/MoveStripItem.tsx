@@ -3,16 +3,17 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { shallow } from 'zustand/shallow';
 
 import { Touchable } from '@/components/ui';
 
 import { MoveCard, type MoveCardProps } from './MoveCard';
 import { SectionHeading } from './SectionHeading';
-import { getStripItemLabel } from '../rules/stripItems';
 
 const LONG_PRESS_MS = 300;
 
 interface MoveStripItemProps extends MoveCardProps {
+  label: string;
   hasSectionHeading: boolean;
   dragDistance: SharedValue<number>;
   onSelect: (moveIndex: number) => void;
@@ -20,8 +21,14 @@ interface MoveStripItemProps extends MoveCardProps {
   onDragEnd: (isSuccessful: boolean) => void;
 }
 
+/** Every edit derives new steps. `label` changes with whatever a step takes from other moves. */
+function arePropsEqual(previous: MoveStripItemProps, next: MoveStripItemProps): boolean {
+  return shallow({ ...previous, step: previous.step.move }, { ...next, step: next.step.move });
+}
+
 /** A tap selects the move, and a long press starts to drag it. */
 export const MoveStripItem = memo(function MoveStripItem({
+  label,
   hasSectionHeading,
   dragDistance,
   onSelect,
@@ -29,7 +36,7 @@ export const MoveStripItem = memo(function MoveStripItem({
   onDragEnd,
   ...cardProps
 }: MoveStripItemProps): ReactElement {
-  const { moveIndex, isSelected, sectionName } = cardProps;
+  const { move, moveIndex } = cardProps.step;
 
   const dragGesture = Gesture.Pan()
     .withTestId(`move-drag-${moveIndex}`)
@@ -41,20 +48,19 @@ export const MoveStripItem = memo(function MoveStripItem({
     .onUpdate(({ translationX }) => dragDistance.set(translationX))
     .onEnd((_event, isSuccessful) => scheduleOnRN(onDragEnd, isSuccessful));
 
-  // A browser decides at touch down whether a touch scrolls, so there only the selected item drags.
   return (
-    <GestureDetector gesture={dragGesture} touchAction={isSelected ? 'none' : 'pan-x'}>
+    <GestureDetector gesture={dragGesture}>
       <View collapsable={false}>
         <Touchable
           role="radio"
-          aria-label={getStripItemLabel(moveIndex, cardProps)}
-          aria-checked={isSelected}
+          aria-label={label}
+          aria-checked={cardProps.isSelected}
           onPress={() => onSelect(moveIndex)}
         >
-          {hasSectionHeading && <SectionHeading sectionName={sectionName} />}
+          {hasSectionHeading && <SectionHeading sectionName={move.sectionName} />}
           <MoveCard {...cardProps} />
         </Touchable>
       </View>
     </GestureDetector>
   );
-});
+}, arePropsEqual);

@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { getById } from '@/domain/collections';
 import { editBeta } from '@/domain/edits/betas';
 import { reorderMove, resetLimb, updateMove } from '@/domain/edits/moves';
 import { resolveLimbTarget, type WallTouch } from '@/domain/snapping';
 import type { Beta, Climb, Limb, Move } from '@/domain/types';
-import { useClimbActions, useRuntime, useServices } from '@/store/hooks';
-import type { EditOptions, OpenClimbActions } from '@/store/openClimbStore';
+import type { AppRuntime } from '@/store/appRuntime';
+import { useRuntime } from '@/store/hooks';
+import type { EditOptions } from '@/store/openClimbStore';
 
 import {
   deleteSelectedMove,
@@ -35,23 +35,22 @@ export interface MoveActions {
 
 type Transition = (state: MoveEditingState, climb: Climb) => MoveEditingState;
 
-// Actions read the stores, not a render's values, so taps that arrive between renders all land.
+// Actions read the stores, not a render's values, so every tap between two renders is applied.
 function createMoveActions(
   betaId: string,
   editingStore: StoreApi<MoveEditingState>,
-  applyEdit: OpenClimbActions['applyEdit'],
-  createId: () => string,
+  { services: { createId }, openClimbStore, toastStore }: AppRuntime,
 ): MoveActions {
+  const { applyEdit, getClimb } = openClimbStore.getState();
+
   function applyTransition(transition: Transition, options?: EditOptions): void {
-    applyEdit((climb) => {
-      const beta = getById(climb.betas, betaId);
-      const next = transition(
-        { beta, selection: resolveSelection(editingStore.getState(), beta) },
-        climb,
-      );
-      editingStore.setState(next);
-      return editBeta(climb, betaId, () => next.beta);
-    }, options);
+    try {
+      const next = transition(editingStore.getState(), getClimb());
+      const isApplied = applyEdit((climb) => editBeta(climb, betaId, () => next.beta), options);
+      if (isApplied) editingStore.setState({ selection: next.selection });
+    } catch (error) {
+      toastStore.getState().reportError(error);
+    }
   }
 
   function editSelectedMove(
@@ -90,13 +89,12 @@ function createMoveActions(
 
 /** The Beta Editor's selection, which starts at the last move, and its stable actions. */
 export function useMoveEditor(beta: Beta): { selection: MoveSelection; actions: MoveActions } {
-  const { applyEdit } = useClimbActions();
-  const { createId } = useServices();
-  const { openClimbStore } = useRuntime();
+  const runtime = useRuntime();
+  const { openClimbStore } = runtime;
   const [editingStore] = useState(() => createStore(() => selectMove(beta, beta.moves.length - 1)));
   const actions = useMemo(
-    () => createMoveActions(beta.id, editingStore, applyEdit, createId),
-    [beta.id, editingStore, applyEdit, createId],
+    () => createMoveActions(beta.id, editingStore, runtime),
+    [beta.id, editingStore, runtime],
   );
 
   // Each undo or redo is compared with the version just before it, not with the last action's.

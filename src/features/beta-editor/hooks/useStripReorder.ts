@@ -11,7 +11,7 @@ import { playLightHaptic } from '@/components/ui';
 import { getDropIndex, getOverflow, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
 
 const AUTO_SCROLL_INTERVAL_MS = 16;
-/** Points scrolled per interval for each point that the dragged item sticks out of the strip. */
+/** Points scrolled per interval for each point by which the dragged item overflows the strip. */
 const AUTO_SCROLL_GAIN = 0.2;
 
 interface StripReorderOptions {

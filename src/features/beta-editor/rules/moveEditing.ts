@@ -1,5 +1,5 @@
 import { createMove, deleteMove, insertMove, setLimbPosition } from '@/domain/edits/moves';
-import { getChangedLimbs, getPose, isSamePosition } from '@/domain/pose';
+import { getPose, isSamePosition } from '@/domain/pose';
 import { type Beta, type Limb, type LimbPosition, LIMBS, type LimbTarget } from '@/domain/types';
 
 export interface MoveSelection {
@@ -23,8 +23,8 @@ function findUnsetLimb(beta: Beta, moveIndex: number): Limb | undefined {
   return LIMBS.find((limb) => !pose[limb]);
 }
 
-function getChangedLimbsAt(beta: Beta, moveIndex: number): Limb[] {
-  return getChangedLimbs(getPose(beta.moves, moveIndex - 1), getPose(beta.moves, moveIndex));
+function findSetLimb(beta: Beta, moveIndex: number): Limb | undefined {
+  return LIMBS.find((limb) => beta.moves[moveIndex].limbs[limb]);
 }
 
 /** Selects the move, with a limb that is still unset, or else with the limb that it changes. */
@@ -33,8 +33,7 @@ export function selectMove(
   moveIndex: number,
   defaultLimb: Limb = 'LH',
 ): MoveEditingState {
-  const limb =
-    findUnsetLimb(beta, moveIndex) ?? getChangedLimbsAt(beta, moveIndex).at(0) ?? defaultLimb;
+  const limb = findUnsetLimb(beta, moveIndex) ?? findSetLimb(beta, moveIndex) ?? defaultLimb;
   return { beta, selection: createSelection(beta, moveIndex, limb) };
 }
 
@@ -97,7 +96,7 @@ export function dropLimb(
   const { moveIndex } = state.selection;
   if (isSamePosition(getPose(state.beta.moves, moveIndex)[limb], target)) return state;
 
-  const isSelectedMoveEmpty = getChangedLimbsAt(state.beta, moveIndex).length === 0;
+  const isSelectedMoveEmpty = !findSetLimb(state.beta, moveIndex);
   const { beta, selection } = isSelectedMoveEmpty
     ? state
     : insertEmptyMove(state, moveIndex + 1, newMoveId);

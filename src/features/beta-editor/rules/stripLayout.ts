@@ -4,13 +4,13 @@ export const STRIP_ITEM_WIDTH = 114;
 export const STRIP_HEIGHT = 52;
 export const SECTION_HEADING_HEIGHT = 15;
 
-/** The index at which a dragged item lands. `contentX` is its left edge in the list's content. */
+/** The drop index of a dragged item. `contentX` is its left edge in the list's content. */
 export function getDropIndex(contentX: number, moveCount: number): number {
   'worklet';
   return clamp(Math.round(contentX / STRIP_ITEM_WIDTH), 0, moveCount - 1);
 }
 
-/** How far a dragged item sticks out of the strip: negative on the left, 0 while it is inside. */
+/** How far a dragged item overflows the strip: negative on the left, 0 while it is inside. */
 export function getOverflow(itemX: number, stripWidth: number): number {
   return itemX - clamp(itemX, 0, stripWidth - STRIP_ITEM_WIDTH);
 }

@@ -7,7 +7,7 @@ import { useOpenClimb } from '@/store/hooks';
 
 import { BetaEditor } from '../components/BetaEditor';
 
-/** An undo can remove the beta. Another beta or the Wall Editor then keeps Redo within reach. */
+/** An undo can remove the beta. Another beta or the Wall Editor is then displayed, so that Redo stays available. */
 export function BetaEditorScreen({
   navigation,
   route,

@@ -7,14 +7,14 @@ import {
 } from '../rules/conflictResolution';
 
 const moves = [buildMove(), buildMove()];
-const fall = buildAttempt({ outcome: 'fell', moveId: moves[1].id });
 const beta = buildBeta({ moves });
-const existingClimb = buildClimb({ betas: [{ ...beta, attempts: [fall] }] });
+const fall = buildAttempt({ betaId: beta.id, outcome: 'fell', moveId: moves[1].id });
+const existingClimb = buildClimb({ betas: [beta], attempts: [fall] });
 
 test('a beta that remains keeps its attempts', () => {
   const climb = carryOverAttempts(existingClimb, buildClimb({ betas: [beta] }));
 
-  expect(climb.betas[0].attempts).toEqual([fall]);
+  expect(climb.attempts).toEqual([fall]);
 });
 
 test('a fall at a move that the file lacks keeps the index of that move', () => {
@@ -23,18 +23,15 @@ test('a fall at a move that the file lacks keeps the index of that move', () => 
     buildClimb({ betas: [{ ...beta, moves: [moves[0]] }] }),
   );
 
-  expect(climb.betas[0].attempts).toMatchObject([{ moveId: null, deletedMoveIndex: 1 }]);
+  expect(climb.attempts).toMatchObject([{ moveId: null, deletedMoveIndex: 1 }]);
 });
 
 test('the attempts of a backup replace the stored ones', () => {
   const send = buildAttempt();
 
-  const climb = carryOverAttempts(
-    existingClimb,
-    buildClimb({ betas: [{ ...beta, attempts: [send] }] }),
-  );
+  const climb = carryOverAttempts(existingClimb, buildClimb({ betas: [beta], attempts: [send] }));
 
-  expect(climb.betas[0].attempts).toEqual([send]);
+  expect(climb.attempts).toEqual([send]);
 });
 
 test('the attempts of a beta that the file lacks count as discarded', () => {

@@ -3,14 +3,14 @@ import { strFromU8, strToU8 } from 'fflate';
 import { buildFullClimb } from '@test/support/builders';
 
 import { BetaFileError } from '../rules/BetaFileError';
-import { manifestToClimb } from '../rules/manifestToClimb';
+import { deserializeClimb } from '../rules/deserializeClimb';
 import { parseManifest } from '../rules/parseManifest';
 import { serializeManifest } from '../rules/serializeManifest';
 
 function readEditedManifest(edit) {
-  const manifest = JSON.parse(strFromU8(serializeManifest(buildFullClimb())));
+  const manifest = JSON.parse(strFromU8(serializeManifest(buildFullClimb(), 'backup')));
   edit(manifest);
-  return manifestToClimb(parseManifest(strToU8(JSON.stringify(manifest))), () => 'generated-id');
+  return deserializeClimb(parseManifest(strToU8(JSON.stringify(manifest))), () => 'generated-id');
 }
 
 /** `field` is a path such as `holds[0].x`. */
@@ -137,9 +137,8 @@ test('the optional fields have defaults', () => {
     delete manifest.moves[1].protectionId;
   });
 
-  expect(climb).toMatchObject({ skeletonScale: 1, photoAlignment: null });
+  expect(climb).toMatchObject({ skeletonScale: 1, photoAlignment: null, attempts: [] });
   expect(climb.betas[0]).toMatchObject({
-    attempts: [],
     moves: [{ sectionName: null }, { protectionId: null }],
   });
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 
-import { listFilePaths } from '@/domain/edits/climb';
+import { listFilePaths } from '@/domain/climbFiles';
 import {
   addFullClimb,
   createRunningDevice,
@@ -17,7 +17,7 @@ import { BetaFileError } from '../rules/BetaFileError';
 const SEED = 20270108;
 const DIRECTORY_BYTE_COUNT = 204;
 
-test('any climb survives a round trip unchanged', async () => {
+test('any climb is unchanged by SQLite and a backup round trip', async () => {
   const sender = await createRunningDevice();
   const recipient = await createRunningDevice();
 

@@ -11,7 +11,7 @@ import { interceptCalls } from '@test/support/interceptCalls';
 
 import { importClimb } from '../services/importClimb';
 
-test('a failure at any file or database call up to the commit leaves the old climb whole', async () => {
+test('a failure at any file or database call up to the commit leaves the stored climb unchanged', async () => {
   const device = await createRunningDevice();
   const climb = await addFullClimb(device, { name: 'Old' });
   const archive = await stageBytes(device, await exportClimb(device, { ...climb, name: 'New' }));

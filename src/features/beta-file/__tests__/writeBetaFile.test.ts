@@ -11,7 +11,7 @@ test('the planned size is the size of the file', async () => {
   const device = await createTestDevice();
   const climb = await addFullClimb(device);
 
-  const { byteCount } = await planBetaFile(device.services.files, climb);
+  const { byteCount } = await planBetaFile(device.services.files, climb, 'backup');
 
   expect(await exportClimb(device, climb)).toHaveLength(byteCount);
 });

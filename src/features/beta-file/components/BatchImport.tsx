@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { Button, ScrollPage, TaskProgress, Text, useLongTask } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 
@@ -38,7 +38,7 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
     setIsFinished(true);
   }
 
-  const text = strings.betaFile;
+  const betaFileStrings = strings.betaFile;
   const added = results.filter(({ status }) => status === 'added');
   const skipped = results.filter(({ status }) => status === 'skipped');
   const refused = results.filter(({ status }) => status === 'refused');
@@ -49,7 +49,7 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
     return (
       <ScrollPage>
         <TaskProgress
-          label={text.importingFile(fileNumber, sourceFiles.length)}
+          label={betaFileStrings.importingFile(fileNumber, sourceFiles.length)}
           task={{ ...task, cancelTask }}
         />
       </ScrollPage>
@@ -61,12 +61,12 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
       footer={<Button label={strings.common.done} onPress={() => navigation.popToTop()} />}
     >
       <Text role="heading" variant="title">
-        {text.batchSummary(added.length, skipped.length, refused.length)}
+        {betaFileStrings.batchSummary(added.length, skipped.length, refused.length)}
       </Text>
-      {remainingCount > 0 && <Notice message={text.batchStopped(remainingCount)} />}
+      {remainingCount > 0 && <Notice message={betaFileStrings.batchStopped(remainingCount)} />}
       {skipped.length > 0 && (
         <Text variant="secondary" color="mutedText">
-          {text.skippedHint}
+          {betaFileStrings.skippedHint}
         </Text>
       )}
       {[...refused, ...skipped, ...added].map((result, index) => (

@@ -19,7 +19,7 @@ export function ImportPreviewPanel({
   const { climb, existingClimb, isWallPhotoMissing, missingMediaCount } = preview;
   const viewport = useViewport(climb);
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const facts = [strings.climbing.disciplines[climb.discipline], climb.location];
+  const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
 
   return (
     <WallLayout
@@ -34,8 +34,8 @@ export function ImportPreviewPanel({
           </Text>
           <View style={styles.row}>
             <GradeBadge grade={climb.grade} />
-            <Text variant="label" color="mutedText" numberOfLines={1} style={styles.facts}>
-              {joinDetails(facts)}
+            <Text variant="label" color="mutedText" numberOfLines={1} style={styles.metadata}>
+              {joinDetails(subtitleParts)}
             </Text>
           </View>
           <Text variant="label">{joinDetails(listContentCounts(climb))}</Text>
@@ -58,5 +58,5 @@ export function ImportPreviewPanel({
 const styles = StyleSheet.create({
   details: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  facts: { flex: 1 },
+  metadata: { flex: 1 },
 });

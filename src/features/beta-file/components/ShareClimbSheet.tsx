@@ -6,7 +6,6 @@ import { useClimbActions, useOpenClimb, useServices, useToast } from '@/store/ho
 import { strings } from '@/strings';
 
 import { ShareOptions } from './ShareOptions';
-import { listAttempts } from '../rules/conflictResolution';
 import { planSharing, type SharePlans } from '../services/planSharing';
 import { type BetaFilePlan, writeBetaFile } from '../services/writeBetaFile';
 
@@ -46,16 +45,16 @@ export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElem
     });
   }
 
-  const text = strings.betaFile;
+  const betaFileStrings = strings.betaFile;
   return (
-    <Sheet title={text.shareTitle} onClose={onClose}>
+    <Sheet title={betaFileStrings.shareTitle} onClose={onClose}>
       <Text variant="secondary" color="mutedText">
-        {text.shareHint}
-        {listAttempts(climb).length > 0 && ` ${text.attemptsNotShared}`}
+        {betaFileStrings.shareHint}
+        {climb.attempts.length > 0 && ` ${betaFileStrings.attemptsNotShared}`}
       </Text>
       {!plans && <ActivityIndicator aria-label={strings.common.loading} />}
       {plans && !task.isRunning && <ShareOptions plans={plans} onShare={shareFile} />}
-      {task.isRunning && <TaskProgress label={text.preparing} task={task} />}
+      {task.isRunning && <TaskProgress label={betaFileStrings.preparing} task={task} />}
     </Sheet>
   );
 }

@@ -15,20 +15,24 @@ interface ShareOptionsProps {
 
 export function ShareOptions({ plans, onShare }: ShareOptionsProps): ReactElement {
   const { fullPlan, planWithoutVideos } = plans;
-  const text = strings.betaFile;
+  const betaFileStrings = strings.betaFile;
   const fullSize = formatByteCount(fullPlan.byteCount);
   if ((planWithoutVideos ?? fullPlan).isTooLarge) {
-    return <Notice message={text.tooLarge(fullSize)} />;
+    return <Notice message={betaFileStrings.tooLarge(fullSize)} />;
   }
 
   return (
     <>
       {fullPlan.isTooLarge ? (
-        <Notice message={text.tooLargeWithVideos(fullSize)} />
+        <Notice message={betaFileStrings.tooLargeWithVideos(fullSize)} />
       ) : (
         <Button
           icon={planWithoutVideos ? 'videocam-outline' : 'share-outline'}
-          label={planWithoutVideos ? text.withVideos(fullSize) : text.shareFile(fullSize)}
+          label={
+            planWithoutVideos
+              ? betaFileStrings.withVideos(fullSize)
+              : betaFileStrings.shareFile(fullSize)
+          }
           onPress={() => onShare(fullPlan)}
         />
       )}
@@ -36,7 +40,7 @@ export function ShareOptions({ plans, onShare }: ShareOptionsProps): ReactElemen
         <Button
           variant="secondary"
           icon="videocam-off-outline"
-          label={text.withoutVideos(formatByteCount(planWithoutVideos.byteCount))}
+          label={betaFileStrings.withoutVideos(formatByteCount(planWithoutVideos.byteCount))}
           onPress={() => onShare(planWithoutVideos)}
         />
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button, EmptyState, ScrollPage, TaskProgress } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import { strings } from '@/strings';
 
 import { ImportActions } from './ImportActions';

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type LongTask, useLongTask } from '@/components/ui';
 import type { AppNavigation, RouteParameters } from '@/routeTypes';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import { createStagingPath } from '@/storage/mediaFiles';
 import { useRuntime, useToast } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';

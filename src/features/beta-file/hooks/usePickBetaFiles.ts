@@ -1,5 +1,5 @@
 import { useAsyncAction } from '@/components/ui';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import { useServices } from '@/store/hooks';
 
 /** Returns a function that opens the system's file picker. `onPick` is not called on cancel. */

@@ -26,7 +26,13 @@ function assertUniqueKeys(manifest: Manifest): void {
     });
   }
 
-  for (const tableName of [...CLIMB_TABLES, 'moves', 'media', 'attempts'] as const) {
+  for (const tableName of [
+    ...CLIMB_TABLES,
+    'detailPhotos',
+    'moves',
+    'media',
+    'attempts',
+  ] as const) {
     assertUnique(tableName, 'id', ({ id }) => id);
   }
   assertUnique('moves', 'index', ({ index, betaId }) => `${index} ${betaId}`);
@@ -51,11 +57,15 @@ function assertReferences(manifest: Manifest): void {
   const holdIds = new Set(manifest.holds.map(({ id }) => id));
   const protectionIds = new Set(manifest.protection.map(({ id }) => id));
   const betaIds = new Set(manifest.betas.map(({ id }) => id));
+  const videoIds = new Set(
+    manifest.media.filter(({ kind }) => kind === 'video').map(({ id }) => id),
+  );
   const betaIdsByMoveId = new Map(manifest.moves.map(({ id, betaId }) => [id, betaId]));
 
   for (const tableName of CLIMB_TABLES) {
     assertResolved(tableName, 'climbId', (row) => row.climbId === climbId);
   }
+  assertResolved('betas', 'videoId', ({ videoId }) => videoId === null || videoIds.has(videoId));
   assertResolved('moves', 'betaId', ({ betaId }) => betaIds.has(betaId));
   assertResolved(
     'moves',
@@ -67,12 +77,14 @@ function assertReferences(manifest: Manifest): void {
   assertResolved('media', 'ownerId', ({ ownerType, ownerId }) =>
     ownerType === 'hold' ? holdIds.has(ownerId) : ownerId === climbId,
   );
-  assertResolved('attempts', 'betaId', ({ betaId }) => betaIds.has(betaId));
-  assertResolved(
-    'attempts',
-    'moveId',
-    ({ moveId, betaId }) => moveId === null || betaIdsByMoveId.get(moveId) === betaId,
-  );
+  assertResolved('attempts', 'betaId', ({ betaId }) => betaId === null || betaIds.has(betaId));
+  for (const column of ['startMoveId', 'moveId'] as const) {
+    assertResolved(
+      'attempts',
+      column,
+      ({ [column]: moveId, betaId }) => moveId === null || betaIdsByMoveId.get(moveId) === betaId,
+    );
+  }
 }
 
 function assertMoveCounts({ betas, moves }: Manifest): void {

@@ -1,6 +1,5 @@
-import type { Climb, MediaKind } from '@/domain/types';
-
-export type FileKind = Exclude<MediaKind, 'link'>;
+import { type ClimbFile, type FileKind, listClimbFiles, mapFilePaths } from '@/domain/climbFiles';
+import type { Climb } from '@/domain/types';
 
 /** iOS picks a decoder by extension. The first of each list replaces any that is not listed. */
 const EXTENSIONS: Record<FileKind, string[]> = {
@@ -8,20 +7,6 @@ const EXTENSIONS: Record<FileKind, string[]> = {
   video: ['mp4', 'mov', 'm4v', '3gp', 'webm', 'mkv'],
   voice: ['m4a', 'mp4', 'aac', 'mp3', 'wav', 'caf', '3gp', 'ogg', 'webm'],
 };
-
-export interface ClimbFile {
-  path: string;
-  kind: FileKind;
-}
-
-/** Each file once, the wall photo first. */
-export function listClimbFiles({ photoUri, media }: Climb): ClimbFile[] {
-  const kindsByPath = new Map<string, FileKind>(photoUri === null ? [] : [[photoUri, 'photo']]);
-  for (const { kind, uri } of media) {
-    if (kind !== 'link' && !kindsByPath.has(uri)) kindsByPath.set(uri, kind);
-  }
-  return Array.from(kindsByPath, ([path, kind]) => ({ path, kind }));
-}
 
 /** Always a constant of this module, so that no text from an archive ends up in a path. */
 export function getExtension({ path, kind }: ClimbFile): string {
@@ -46,15 +31,11 @@ export function renameClimbFiles(
   }));
   const newPaths = new Map(renamedFiles.map(({ path, newPath }) => [path, newPath]));
 
-  function getNewPath(path: string): string {
+  function getNewPath({ path }: ClimbFile): string {
     const newPath = newPaths.get(path);
     if (!newPath) throw new Error(`path ${path} is not a file of climb ${climb.id}`);
     return newPath;
   }
 
-  const photoUri = climb.photoUri === null ? null : getNewPath(climb.photoUri);
-  const media = climb.media.map((item) =>
-    item.kind === 'link' ? item : { ...item, uri: getNewPath(item.uri) },
-  );
-  return { renamedClimb: { ...climb, photoUri, media }, renamedFiles };
+  return { renamedClimb: mapFilePaths(climb, getNewPath), renamedFiles };
 }

@@ -2,7 +2,7 @@ import type { Climb } from '@/domain/types';
 import { strings } from '@/strings';
 import { formatRelativeDate } from '@/strings/formatRelativeDate';
 
-import { countDiscardedAttempts, listAttempts } from './conflictResolution';
+import { countDiscardedAttempts } from './conflictResolution';
 
 export function listContentCounts({ betas, holds, media }: Climb): string[] {
   return [
@@ -12,15 +12,15 @@ export function listContentCounts({ betas, holds, media }: Climb): string[] {
   ];
 }
 
-/** Says what is lost if `climb` replaces `existingClimb`. */
+/** Describes what is discarded if `climb` replaces `existingClimb`. */
 export function describeReplacement(existingClimb: Climb, climb: Climb): string {
-  const text = strings.betaFile;
-  const description = text.replaceDiscards(
+  const betaFileStrings = strings.betaFile;
+  const description = betaFileStrings.replaceDiscards(
     existingClimb.name,
     listContentCounts(existingClimb).join(', '),
     formatRelativeDate(existingClimb.updatedAt),
   );
-  if (listAttempts(existingClimb).length === 0) return description;
+  if (existingClimb.attempts.length === 0) return description;
   const discardedCount = countDiscardedAttempts(existingClimb, climb);
-  return `${description} ${discardedCount > 0 ? text.attemptsDiscarded(discardedCount) : text.attemptsKept}`;
+  return `${description} ${discardedCount > 0 ? betaFileStrings.attemptsDiscarded(discardedCount) : betaFileStrings.attemptsKept}`;
 }

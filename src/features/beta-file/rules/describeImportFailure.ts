@@ -17,11 +17,19 @@ function describeProblem(problem: BetaFileProblem): string {
 }
 
 export function describeImportFailure(error: unknown): ImportFailure {
-  const text = strings.betaFile;
-  if (isStorageFullError(error)) return { title: getErrorMessage(error), message: text.freeSpace };
-  if (!(error instanceof BetaFileError)) {
-    return { title: text.unreadableTitle, message: getErrorMessage(error, text.openFailed) };
+  const betaFileStrings = strings.betaFile;
+  if (isStorageFullError(error)) {
+    return { title: getErrorMessage(error), message: betaFileStrings.freeSpace };
   }
-  const title = error.problem.code === 'versionTooNew' ? text.updateTitle : text.unreadableTitle;
+  if (!(error instanceof BetaFileError)) {
+    return {
+      title: betaFileStrings.unreadableTitle,
+      message: getErrorMessage(error, betaFileStrings.openFailed),
+    };
+  }
+  const title =
+    error.problem.code === 'versionTooNew'
+      ? betaFileStrings.updateTitle
+      : betaFileStrings.unreadableTitle;
   return { title, message: describeProblem(error.problem) };
 }

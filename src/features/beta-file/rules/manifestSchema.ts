@@ -4,7 +4,9 @@ import { LIMITS, MAX_VOICE_NOTE_MS, SKELETON_SCALE_RANGE, TEXT_LIMITS } from '@/
 import { countCodePoints, replaceUnstorableCharacters } from '@/domain/text';
 import {
   DISCIPLINES,
+  HOLD_ROLES,
   HOLD_TYPES,
+  type JointName,
   LIMBS,
   MEDIA_KINDS,
   PROTECTION_KINDS,
@@ -23,6 +25,8 @@ const text = z.string().overwrite(replaceUnstorableCharacters);
 const index = z.int().min(0);
 const fraction = z.number().min(0).max(1);
 const point = z.object({ x: fraction, y: fraction });
+const unboundedPoint = z.object({ x: z.number(), y: z.number() });
+const imageSide = z.int().min(1).max(MAX_CANVAS_SIDE);
 const annotation = point.extend({ id, climbId: id });
 
 const offsetTime = z.iso.datetime({ offset: true });
@@ -53,8 +57,10 @@ const climbFields = z.object({
   discipline: z.enum(DISCIPLINES),
   grade: limitText(TEXT_LIMITS.grade),
   location: text,
-  photoWidth: z.int().min(1).max(MAX_CANVAS_SIDE),
-  photoHeight: z.int().min(1).max(MAX_CANVAS_SIDE),
+  photoWidth: imageSide,
+  photoHeight: imageSide,
+  originId: id.nullable().default(null),
+  isArchived: z.boolean().default(false),
   approachNotes: text,
   conditionsNotes: text,
   skeletonScale: z.number().min(SKELETON_SCALE_RANGE.min).max(SKELETON_SCALE_RANGE.max).default(1),
@@ -75,11 +81,24 @@ export const alignmentSchema = z
   .nullable()
   .default(null);
 
+const joints = z
+  .object({
+    neck: unboundedPoint,
+    pelvis: unboundedPoint,
+    leftElbow: unboundedPoint,
+    rightElbow: unboundedPoint,
+    leftKnee: unboundedPoint,
+    rightKnee: unboundedPoint,
+  } satisfies Record<JointName, unknown>)
+  .partial();
+
 const limbKey = z.object({ moveId: id, limb: z.enum(LIMBS) });
 
 export const ROW_SCHEMAS = {
   holds: annotation.extend({
     type: z.enum(HOLD_TYPES),
+    isTypeUnknown: z.boolean().default(false),
+    role: z.enum(HOLD_ROLES).nullable().default(null),
     size: z.number().positive().max(1),
     rotation: z.number().min(-360).max(360),
     label: text,
@@ -89,11 +108,19 @@ export const ROW_SCHEMAS = {
     text: limitText(TEXT_LIMITS.labelText).min(1),
     fontSize: z.int().min(1).max(1000),
   }),
+  detailPhotos: z.object({
+    id,
+    uri: text.min(1),
+    width: imageSide,
+    height: imageSide,
+    corners: z.tuple([unboundedPoint, unboundedPoint, unboundedPoint, unboundedPoint]),
+  }),
   betas: z.object({
     id,
     climbId: id,
     name: limitText(TEXT_LIMITS.betaName).min(1),
     order: index,
+    videoId: id.nullable().default(null),
     createdAt: timestamp,
     updatedAt: timestamp,
   }),
@@ -105,6 +132,10 @@ export const ROW_SCHEMAS = {
     note: limitText(TEXT_LIMITS.moveNote),
     sectionName: limitText(TEXT_LIMITS.sectionName).min(1).nullable().default(null),
     protectionId: id.nullable().default(null),
+    videoTimeMs: z.number().min(0).nullable().default(null),
+    videoRect: point.extend({ width: fraction, height: fraction }).nullable().default(null),
+    joints: joints.nullable().default(null),
+    needsReview: z.boolean().default(false),
   }),
   limbs: z.discriminatedUnion('state', [
     limbKey.extend({ state: z.literal('onHold'), holdId: id }),
@@ -128,11 +159,13 @@ export const ROW_SCHEMAS = {
     }),
   attempts: z.object({
     id,
-    betaId: id,
+    betaId: id.nullable().default(null),
     index,
     outcome: z.enum(['sent', 'fell']),
+    startMoveId: id.nullable().default(null),
     moveId: id.nullable().default(null),
     deletedMoveIndex: index.lt(LIMITS.moveCount).nullable().default(null),
+    fallPoint: unboundedPoint.nullable().default(null),
     note: limitText(TEXT_LIMITS.attemptNote),
     createdAt: timestamp,
   }),

@@ -22,8 +22,10 @@ async function backUpClimb(
   const { files } = services;
   const climb = await loadExistingClimb(repository, climbId);
 
-  const fullPlan = await planBetaFile(files, climb);
-  const plan = fullPlan.isTooLarge ? await planBetaFile(files, omitVideos(climb)) : fullPlan;
+  const fullPlan = await planBetaFile(files, climb, 'backup');
+  const plan = fullPlan.isTooLarge
+    ? await planBetaFile(files, omitVideos(climb), 'backup')
+    : fullPlan;
   const path = await writeBetaFile(services, plan, context);
   try {
     await directory.saveFile(path);

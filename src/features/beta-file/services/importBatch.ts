@@ -1,12 +1,12 @@
+import { listClimbFiles } from '@/domain/climbFiles';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import { createStagingPath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
 import { importClimb } from './importClimb';
 import { runSteps } from './runSteps';
 import { stageArchive } from './stageArchive';
-import { listClimbFiles } from '../rules/climbFiles';
 
 export type ImportResult =
   | { status: 'added'; climbId: string; climbName: string; missingFileCount: number }

@@ -50,7 +50,7 @@ export async function importClimb(
 
   if (conflictResolution === 'duplicate') {
     const names = (await repository.listClimbs()).map(({ name }) => name);
-    const duplicate = duplicateClimb(archive.climb, names, services.createId);
+    const duplicate = duplicateClimb(archive.climb, names, services.createId());
     return storeClimb(runtime, archive, duplicate, context);
   }
 

@@ -2,7 +2,7 @@ import type { Climb } from '@/domain/types';
 import type { FileStore } from '@/services/FileStore';
 
 import { type BetaFilePlan, planBetaFile } from './writeBetaFile';
-import { omitAttempts, omitVideos } from '../rules/outgoingClimb';
+import { omitVideos } from '../rules/outgoingClimb';
 
 export interface SharePlans {
   fullPlan: BetaFilePlan;
@@ -11,10 +11,9 @@ export interface SharePlans {
 }
 
 export async function planSharing(files: FileStore, climb: Climb): Promise<SharePlans> {
-  const sharedClimb = omitAttempts(climb);
   const hasVideos = climb.media.some(({ kind }) => kind === 'video');
   return {
-    fullPlan: await planBetaFile(files, sharedClimb),
-    planWithoutVideos: hasVideos ? await planBetaFile(files, omitVideos(sharedClimb)) : null,
+    fullPlan: await planBetaFile(files, climb, 'share'),
+    planWithoutVideos: hasVideos ? await planBetaFile(files, omitVideos(climb), 'share') : null,
   };
 }

@@ -1,6 +1,6 @@
 import type { Climb } from '@/domain/types';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 import { createMediaFilePath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 

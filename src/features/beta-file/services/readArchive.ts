@@ -1,13 +1,13 @@
+import { listClimbFiles } from '@/domain/climbFiles';
 import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
 import type { Climb } from '@/domain/types';
 import type { FileReadHandle } from '@/services/FileStore';
 import type { Checkpoint } from '@/services/longTask';
 
 import { BetaFileError } from '../rules/BetaFileError';
-import { listClimbFiles } from '../rules/climbFiles';
+import { deserializeClimb } from '../rules/deserializeClimb';
 import { indexEntries } from '../rules/indexEntries';
 import { MAX_MANIFEST_BYTES } from '../rules/manifestSchema';
-import { manifestToClimb } from '../rules/manifestToClimb';
 import { parseManifest } from '../rules/parseManifest';
 import { readZipDirectory, type ZipEntry } from '../zip/readZipDirectory';
 import { readDataOffset, readZipEntry } from '../zip/readZipEntry';
@@ -45,7 +45,7 @@ export async function readArchive(
   const { manifestEntry, findEntry } = indexEntries(entries);
   const manifest = parseManifest(await readManifestBytes(file, manifestEntry, checkpoint));
   await checkpoint(0);
-  const climb = manifestToClimb(manifest, createId);
+  const climb = deserializeClimb(manifest, createId);
 
   const mediaEntries = new Map<string, ZipEntry>();
   for (const { path } of listClimbFiles(climb)) {

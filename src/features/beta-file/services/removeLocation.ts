@@ -1,11 +1,11 @@
+import type { ClimbFile } from '@/domain/climbFiles';
 import type { AppServices } from '@/services/AppServices';
 import { MAX_PHOTO_SIDE } from '@/storage/photos';
 import { removeVideoLocation } from '@/storage/videoLocation';
 
-import type { ClimbFile } from '../rules/climbFiles';
 import { hasLocationMetadata } from '../rules/hasLocationMetadata';
 
-/** A file from another writer may say where it was taken, and could be shared on from here. */
+/** A file from another writer can contain location metadata, which a later share would include. */
 export async function removeLocation(
   { files, imageProcessor }: AppServices,
   { kind, path }: ClimbFile,

@@ -1,6 +1,6 @@
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 
-/** Runs `step` on each item in turn, giving each an equal share of the task's progress. */
+/** Runs `step` on each item in turn, giving each an equal fraction of the task's progress. */
 export async function runSteps<Item>(
   items: Item[],
   context: TaskContext,

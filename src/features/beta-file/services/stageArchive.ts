@@ -1,7 +1,7 @@
 import type { AppServices } from '@/services/AppServices';
 import { withFile } from '@/services/fileHandles';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
-import type { SourceFile } from '@/services/TransferServices';
+import type { SourceFile } from '@/services/SourceFile';
 
 import type { StagedArchive } from './extractFiles';
 import { readArchive } from './readArchive';

@@ -7,7 +7,7 @@ import { toFileName, writeOutputFile } from '@/storage/outputFiles';
 
 import { getExtension, renameClimbFiles } from '../rules/climbFiles';
 import { MANIFEST_NAME, MAX_MANIFEST_BYTES } from '../rules/manifestSchema';
-import { serializeManifest } from '../rules/serializeManifest';
+import { type FilePurpose, serializeManifest } from '../rules/serializeManifest';
 import { getZipSize, MAX_ZIP_BYTES, writeZip, type ZipSource } from '../zip/writeZip';
 
 export interface BetaFilePlan {
@@ -19,12 +19,16 @@ export interface BetaFilePlan {
 }
 
 /** A file that the climb lacks keeps its row, and is a placeholder for the recipient too. */
-export async function planBetaFile(files: FileStore, climb: Climb): Promise<BetaFilePlan> {
+export async function planBetaFile(
+  files: FileStore,
+  climb: Climb,
+  purpose: FilePurpose,
+): Promise<BetaFilePlan> {
   const { renamedClimb, renamedFiles } = renameClimbFiles(climb, (file, index) => {
     const baseName = file.path === climb.photoUri ? 'wall' : `${file.kind}-${index}`;
     return `media/${baseName}.${getExtension(file)}`;
   });
-  const manifest = serializeManifest(renamedClimb);
+  const manifest = serializeManifest(renamedClimb, purpose);
   const sources: ZipSource[] = [
     { name: MANIFEST_NAME, size: manifest.length, openFile: () => openBytes(manifest) },
   ];

@@ -40,7 +40,7 @@ describe('a climb with one beta', () => {
     expect(screen.queryByRole('button', { name: 'Play Static' })).toBeNull();
   });
 
-  test('Shrink wall brings the tabs back', async () => {
+  test('Shrink wall restores the tabs', async () => {
     await pressControl('Enlarge wall');
 
     await pressControl('Shrink wall');

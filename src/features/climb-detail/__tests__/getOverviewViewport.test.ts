@@ -9,7 +9,7 @@ function getZoom(...yValues) {
   ).zoom;
 }
 
-test('a wall with no annotation is shown whole', () => {
+test('a wall with no annotation fits the viewport', () => {
   expect(getZoom()).toBe(1);
 });
 

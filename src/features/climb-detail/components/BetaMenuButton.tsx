@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ItemMenuButton, type MenuAction } from '@/components/ui';
+import { ItemMenuButton, type MenuAction, useBetaMenuActions } from '@/components/ui';
+import { listBetaAttempts } from '@/domain/attempts';
 import { mergeChanges } from '@/domain/collections';
 import { deleteBeta, editBeta } from '@/domain/edits/betas';
 import { TEXT_LIMITS } from '@/domain/limits';
 import type { Beta } from '@/domain/types';
-import { useProjectActions } from '@/features/playback';
 import type { AppNavigation } from '@/routeTypes';
 import { useClimbActions, useOpenClimb } from '@/store/hooks';
 import { useAddBeta } from '@/store/useAddBeta';
@@ -16,15 +16,19 @@ import { getCopyName } from '../rules/getCopyName';
 
 export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { betas } = useOpenClimb();
+  const openClimb = useOpenClimb();
   const { applyEdit } = useClimbActions();
   const addBeta = useAddBeta();
-  const projectActions = useProjectActions(beta);
+  const betaActions = useBetaMenuActions(beta);
   const { climbDetail } = strings;
   const betaId = beta.id;
 
   function duplicateBeta(): void {
-    addBeta({ isUndoable: false, name: getCopyName(beta.name, betas), sourceMoves: beta.moves });
+    addBeta({
+      isUndoable: false,
+      name: getCopyName(beta.name, openClimb.betas),
+      sourceMoves: beta.moves,
+    });
   }
 
   function renameBeta(name: string): void {
@@ -34,7 +38,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   }
 
   const actions: MenuAction[] = [
-    ...projectActions,
+    ...betaActions,
     {
       icon: 'footsteps-outline',
       label: climbDetail.editBeta,
@@ -59,7 +63,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
       }}
       deleteDialog={{
         title: climbDetail.deleteBetaTitle(beta.name),
-        message: climbDetail.deleteBetaMessage(beta.attempts.length),
+        message: climbDetail.deleteBetaMessage(listBetaAttempts(openClimb, betaId).length),
         confirmLabel: climbDetail.deleteBeta,
         onConfirm: () => applyEdit((climb) => deleteBeta(climb, betaId), { isUndoable: false }),
       }}

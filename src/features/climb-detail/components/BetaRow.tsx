@@ -3,35 +3,37 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow } from '@/components/ui';
-import { isSent } from '@/domain/attempts';
+import { isSent, listBetaAttempts } from '@/domain/attempts';
 import { hasClips } from '@/domain/gearList';
 import { getSections } from '@/domain/sections';
-import type { Beta } from '@/domain/types';
+import type { Attempt, Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
+import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 import { summarizeAttempts } from '@/strings/describeAttempts';
 import { joinDetails } from '@/strings/joinDetails';
 import { radii, type Theme, useStyles } from '@/theme';
 
+import { BetaActionBar } from './BetaActionBar';
 import { BetaMenuButton } from './BetaMenuButton';
-import { ProjectActionBar } from './ProjectActionBar';
 
-/** Any other beta keeps a plain row, with the project actions in its menu only. */
-function isProject({ attempts, moves }: Beta): boolean {
+/** Any other beta keeps a plain row, with these actions in its menu only. */
+function hasActionBar({ moves }: Beta, attempts: Attempt[]): boolean {
   return attempts.length > 0 || hasClips(moves) || getSections(moves).length > 0;
 }
 
 export function BetaRow({ beta }: { beta: Beta }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const styles = useStyles(createStyles);
-  const facts = [strings.climbing.moveCount(beta.moves.length)];
-  if (beta.attempts.length > 0) facts.push(summarizeAttempts(beta, '\n'));
+  const attempts = listBetaAttempts(useOpenClimb(), beta.id);
+  const subtitleParts = [strings.climbing.moveCount(beta.moves.length)];
+  if (attempts.length > 0) subtitleParts.push(summarizeAttempts(attempts, beta.moves, '\n'));
   return (
     <View style={styles.card}>
       <ListRow
-        icon={isSent(beta) ? 'checkmark-circle' : 'footsteps-outline'}
+        icon={isSent(attempts) ? 'checkmark-circle' : 'footsteps-outline'}
         title={beta.name}
-        subtitle={joinDetails(facts)}
+        subtitle={joinDetails(subtitleParts)}
         onPress={() => navigation.navigate('BetaEditor', { betaId: beta.id })}
       >
         <IconButton
@@ -41,7 +43,7 @@ export function BetaRow({ beta }: { beta: Beta }): ReactElement {
         />
         <BetaMenuButton beta={beta} />
       </ListRow>
-      {isProject(beta) && <ProjectActionBar beta={beta} />}
+      {hasActionBar(beta, attempts) && <BetaActionBar beta={beta} />}
     </View>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useAnnotationShapes, WallCanvas } from '@/canvas';
+import { AutoViewportButton, useAnnotationShapes, useAutoViewport, WallCanvas } from '@/canvas';
 import { GradeBadge, IconButton, Text, useBackButton, useIsLandscape } from '@/components/ui';
 import type { Climb } from '@/domain/types';
-import { AutoViewportButton, useAutoViewport } from '@/features/playback';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 import { spacing, type Theme, useStyles } from '@/theme';
@@ -37,7 +36,7 @@ export function ClimbOverview({
   }));
   const { viewport, setIsManual } = autoViewport;
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const facts = [strings.climbing.disciplines[climb.discipline], climb.location];
+  const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
 
   return (
     <SafeAreaView edges={isLandscape || isExpanded ? ['bottom'] : []} style={styles.overview}>
@@ -56,7 +55,7 @@ export function ClimbOverview({
             {climb.name}
           </Text>
           <Text variant="secondary" color="mutedText" numberOfLines={isExpanded ? undefined : 1}>
-            {joinDetails(facts)}
+            {joinDetails(subtitleParts)}
           </Text>
         </View>
         {isExpanded ? (

@@ -81,7 +81,7 @@ describe('New Climb', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Roof');
   });
 
-  test('a file that is not an image gets a message', async () => {
+  test('a file that is not an image is refused with a message', async () => {
     device.setPickedMedia(new Uint8Array([1, 2, 3]));
 
     await pressControl('Library', 'radio');
@@ -110,7 +110,7 @@ describe('New Climb', () => {
     expect(await screen.findByRole('tab', { name: 'Holds' })).toBeVisible();
   });
 
-  test('going back with typed text asks first', async () => {
+  test('going back with typed text requires confirmation', async () => {
     await typeText('Name', 'Roof');
 
     await pressControl('Back');

@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 test('the form and its photo return after the app is destroyed with the camera open', async () => {
   const { services } = device;
-  services.takePendingPick = services.mediaPicker.pickMedia;
+  services.mediaPicker.takePendingPick = services.mediaPicker.pickMedia;
   services.mediaPicker.pickMedia = jest.fn(() => new Promise(() => undefined));
   fireEvent.press(screen.getByRole('radio', { name: 'Camera' }));
   await waitFor(() => expect(services.mediaPicker.pickMedia).toHaveBeenCalled());

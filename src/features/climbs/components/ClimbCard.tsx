@@ -62,7 +62,7 @@ export const ClimbCard = memo(function ClimbCard({
         </Text>
         <GradeBadge grade={summary.grade} />
       </View>
-      <View style={styles.facts}>
+      <View style={styles.metadata}>
         <Text variant="chip" color="mutedText">
           {betaCount}
         </Text>
@@ -111,7 +111,7 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: wallColors.overlay,
     },
     name: { marginTop: spacing.md, marginHorizontal: spacing.md },
-    facts: {
+    metadata: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',

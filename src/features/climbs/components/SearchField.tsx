@@ -68,7 +68,5 @@ const createStyles = ({ colors }: Theme) =>
       minWidth: 0,
       minHeight: MIN_TOUCH_SIZE,
       color: colors.text,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
   });

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { mergeChanges } from '@/domain/collections';
 import type { Climb, ClimbDetails } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
-import { useClimbActions, useOpenClimb, useRuntime } from '@/store/hooks';
+import { useClimbActions, useOpenClimb } from '@/store/hooks';
 
 import { ClimbForm } from '../components/ClimbForm';
 
@@ -13,18 +12,13 @@ function getDetails({ name, discipline, grade, location }: Climb): ClimbDetails 
 }
 
 export function EditClimbScreen({ navigation }: ScreenProps<'EditClimb'>): ReactElement {
-  const { openClimbStore } = useRuntime();
   const { applyEdit, flushEdits } = useClimbActions();
   const [details, setDetails] = useState(getDetails(useOpenClimb()));
 
   async function saveDetails(validDetails: ClimbDetails): Promise<void> {
     applyEdit((climb) => mergeChanges<Climb>(climb, validDetails), { isUndoable: false });
-    await flushEdits();
     // A failed write has been rolled back and reported, and the form stays open with its text.
-    const { history } = openClimbStore.getState();
-    if (history && shallow(getDetails(history.climb), validDetails)) {
-      navigation.popTo('ClimbDetail');
-    }
+    if (await flushEdits()) navigation.popTo('ClimbDetail');
   }
 
   return <ClimbForm mode="edit" details={details} onChange={setDetails} onSave={saveDetails} />;

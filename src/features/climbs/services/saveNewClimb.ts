@@ -17,7 +17,7 @@ export async function saveNewClimb(
   copiedFields?: CopiedFields,
 ): Promise<string> {
   const id = services.createId();
-  const createdAt = new Date().toISOString();
+  const createdAt = services.clock.getDate().toISOString();
   return storeInNewDirectory(services, async (mediaDirectory) => {
     const canvas = photo
       ? toPhotoCanvas(await storePhoto(services, photo, mediaDirectory))

@@ -1,20 +1,27 @@
-import { getPoses } from '@/domain/pose';
-import { buildMove, onFreePoint, onHold, RELEASED } from '@test/support/builders';
+import { getMoveSteps } from '@/domain/moveSteps';
+import {
+  buildClimb,
+  buildMove,
+  buildProtection,
+  onFreePoint,
+  onHold,
+  RELEASED,
+} from '@test/support/builders';
 
 import { alignMoveSequences, pairMovesByIndex } from '../rules/alignMoveSequences';
 import { describeDifference } from '../rules/describeDifference';
-import { getMoveChanges } from '../rules/moveChanges';
 
 const CANVAS_SIZE = { width: 1000, height: 2000 };
+const CLIMB = buildClimb({ protection: ['bolt1', 'bolt2'].map((id) => buildProtection({ id })) });
 const START = { limbs: { LH: onHold('start'), RH: onHold('start') } };
 
 function moveTo(limb, holdId, fields = {}) {
   return { limbs: { [limb]: onHold(holdId) }, ...fields };
 }
 
-function buildChanges(...moveFields) {
+function buildSteps(...moveFields) {
   const moves = [START, ...moveFields].map(buildMove);
-  return getMoveChanges(moves, getPoses(moves));
+  return getMoveSteps(CLIMB, { moves });
 }
 
 function formatSteps(steps) {
@@ -35,9 +42,9 @@ describe('two moves', () => {
     ],
     ['free points are 9 pixels apart', freeMove(0.5, 0.5), freeMove(0.509, 0.5)],
   ])('are the same when %s', (_case, moveA, moveB) => {
-    expect(
-      formatSteps(pairMovesByIndex(buildChanges(moveA), buildChanges(moveB), CANVAS_SIZE)),
-    ).toBe('0=0 1=1');
+    expect(formatSteps(pairMovesByIndex(buildSteps(moveA), buildSteps(moveB), CANVAS_SIZE))).toBe(
+      '0=0 1=1',
+    );
   });
 
   describe.each([
@@ -50,22 +57,22 @@ describe('two moves', () => {
     ['A and B clip different pieces', { protectionId: 'bolt1' }, { protectionId: 'bolt2' }],
     ['Dyno in A, no technique in B', moveTo('LH', 'a', { technique: 'dyno' }), moveTo('LH', 'a')],
   ])('where "%s"', (expected, moveA, moveB) => {
-    const changesA = buildChanges(moveA);
-    const changesB = buildChanges(moveB);
+    const stepsA = buildSteps(moveA);
+    const stepsB = buildSteps(moveB);
 
     test('differ', () => {
-      expect(formatSteps(pairMovesByIndex(changesA, changesB, CANVAS_SIZE))).toBe('0=0 1≠1');
+      expect(formatSteps(pairMovesByIndex(stepsA, stepsB, CANVAS_SIZE))).toBe('0=0 1≠1');
     });
 
     test('are described so', () => {
-      expect(describeDifference(changesA[1], changesB[1], CANVAS_SIZE)).toBe(expected);
+      expect(describeDifference(stepsA[1], stepsB[1], CANVAS_SIZE)).toBe(expected);
     });
   });
 });
 
 describe('with one extra foot move', () => {
-  const short = buildChanges(moveTo('LH', 'a'), moveTo('RH', 'b'));
-  const long = buildChanges(moveTo('RF', 'foot'), moveTo('LH', 'a'), moveTo('RH', 'b'));
+  const short = buildSteps(moveTo('LH', 'a'), moveTo('RH', 'b'));
+  const long = buildSteps(moveTo('RF', 'foot'), moveTo('LH', 'a'), moveTo('RH', 'b'));
 
   test('pairing by index marks every later step', () => {
     expect(formatSteps(pairMovesByIndex(short, long, CANVAS_SIZE))).toBe('0=0 1≠1 2≠2 -≠3');
@@ -81,14 +88,14 @@ describe('with one extra foot move', () => {
 });
 
 test('the alignment pairs differing moves of the same limb', () => {
-  const changesA = buildChanges(moveTo('LH', 'a'));
-  const changesB = buildChanges(moveTo('RF', 'foot'), moveTo('LH', 'b'));
+  const stepsA = buildSteps(moveTo('LH', 'a'));
+  const stepsB = buildSteps(moveTo('RF', 'foot'), moveTo('LH', 'b'));
 
-  expect(formatSteps(alignMoveSequences(changesA, changesB, CANVAS_SIZE))).toBe('0=0 -≠1 1≠2');
+  expect(formatSteps(alignMoveSequences(stepsA, stepsB, CANVAS_SIZE))).toBe('0=0 -≠1 1≠2');
 });
 
 test('a beta of only its start aligns with a longer one', () => {
-  const steps = alignMoveSequences(buildChanges(moveTo('LH', 'a')), buildChanges(), CANVAS_SIZE);
+  const steps = alignMoveSequences(buildSteps(moveTo('LH', 'a')), buildSteps(), CANVAS_SIZE);
 
   expect(formatSteps(steps)).toBe('0=0 1≠-');
 });

@@ -22,7 +22,7 @@ test('the strip shows a dash where a beta is shorter', async () => {
   expect(await screen.findByRole('radio', { name: 'Step 4, different' })).toHaveTextContent(/^—/);
 });
 
-test('Next difference says what differs there', async () => {
+test('Next difference describes the difference at that step', async () => {
   await pressControl('Next difference');
 
   expect(screen.getByText('A moves left hand, B right foot')).toBeVisible();

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Sheet, Text, Touchable } from '@/components/ui';
-import type { Beta } from '@/domain/types';
+import { listBetaAttempts } from '@/domain/attempts';
+import type { Beta, Climb } from '@/domain/types';
 import { strings } from '@/strings';
 import { summarizeAttempts } from '@/strings/describeAttempts';
 import { spacing } from '@/theme';
@@ -11,12 +12,12 @@ import type { Side } from '../rules/alignMoveSequences';
 
 interface BetaPickerProps {
   side: Side;
-  betas: Beta[];
+  climb: Climb;
   chosenBeta: Beta;
   onChoose: (beta: Beta) => void;
 }
 
-export function BetaPicker({ side, betas, chosenBeta, onChoose }: BetaPickerProps): ReactElement {
+export function BetaPicker({ side, climb, chosenBeta, onChoose }: BetaPickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function chooseBeta(beta: Beta): void {
@@ -41,7 +42,7 @@ export function BetaPicker({ side, betas, chosenBeta, onChoose }: BetaPickerProp
       </Touchable>
       {isOpen && (
         <Sheet title={strings.compare.chooseBeta(side)} onClose={() => setIsOpen(false)}>
-          {betas.map((beta) => (
+          {climb.betas.map((beta) => (
             <Touchable
               key={beta.id}
               role="radio"
@@ -56,9 +57,9 @@ export function BetaPicker({ side, betas, chosenBeta, onChoose }: BetaPickerProp
               />
               <View style={styles.optionName}>
                 <Text>{beta.name}</Text>
-                {beta.attempts.length > 0 && (
+                {listBetaAttempts(climb, beta.id).length > 0 && (
                   <Text variant="secondary" color="mutedText">
-                    {summarizeAttempts(beta)}
+                    {summarizeAttempts(listBetaAttempts(climb, beta.id), beta.moves)}
                   </Text>
                 )}
               </View>

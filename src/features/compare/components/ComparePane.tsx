@@ -2,9 +2,9 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { type AutoViewportController, PlaybackCanvas } from '@/canvas';
 import { FallBadge, Text } from '@/components/ui';
 import type { Climb } from '@/domain/types';
-import { type AutoViewportController, PlaybackCanvas } from '@/features/playback';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
 import { spacing, wallColors } from '@/theme';
@@ -14,7 +14,7 @@ import type { Comparison } from '../hooks/useComparison';
 import type { Side } from '../rules/alignMoveSequences';
 import { countFalls } from '../rules/comparedBeta';
 import { insertIdleMove } from '../rules/insertIdleMove';
-import { getShownMoveIndex } from '../rules/stepNavigation';
+import { getDisplayedMoveIndex } from '../rules/stepNavigation';
 
 interface ComparePaneProps extends PropsWithChildren {
   side: Side;
@@ -35,8 +35,8 @@ export function ComparePane({
   const { beta, sequence } = sides[side];
   const { moveIndex: stepIndex, moveProgress: stepProgress, goToMove: goToStep } = playback;
   const hasMove = steps[stepIndex][side] !== null;
-  const latestMoveIndex = getShownMoveIndex(steps, stepIndex, side);
-  const shownSequence = useMemo(
+  const latestMoveIndex = getDisplayedMoveIndex(steps, stepIndex, side);
+  const displayedSequence = useMemo(
     () => (hasMove ? sequence : insertIdleMove(sequence, latestMoveIndex)),
     [hasMove, sequence, latestMoveIndex],
   );
@@ -44,21 +44,19 @@ export function ComparePane({
   const moveProgress = useDerivedValue(() =>
     hasMove ? moveIndex + stepProgress.get() - stepIndex : moveIndex,
   );
-  const description = hasMove
-    ? describeMove(climb, beta.moves, sequence.poses, moveIndex)
-    : strings.compare.noMove;
+  const description = hasMove ? describeMove(sequence.steps[moveIndex]) : strings.compare.noMove;
 
   return (
     <View style={styles.pane}>
       <BetaPicker
         side={side}
-        betas={climb.betas}
+        climb={climb}
         chosenBeta={beta}
         onChoose={(chosenBeta) => chooseBeta(side, chosenBeta)}
       />
       <PlaybackCanvas
         climb={climb}
-        sequence={shownSequence}
+        sequence={displayedSequence}
         moveIndex={moveIndex}
         moveProgress={moveProgress}
         autoViewport={autoViewport}

@@ -6,11 +6,11 @@ import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
 import type { Comparison } from '../hooks/useComparison';
-import { findChange } from '../rules/comparedBeta';
+import { findMoveStep } from '../rules/comparedBeta';
 import { describeDifference } from '../rules/describeDifference';
 import { findNextDifference } from '../rules/stepNavigation';
 
-/** Says what differs at the current step, and leads to the next step that differs. */
+/** Describes the difference at the current step, and navigates to the next step that differs. */
 export function DifferenceSummary({ comparison }: { comparison: Comparison }): ReactElement {
   const isLandscape = useIsLandscape();
   const { sides, steps, playback } = comparison;
@@ -37,8 +37,8 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
         <ScrollView key={stepIndex} tabIndex={0} contentContainerStyle={styles.description}>
           <Text variant="strong" color={step.isDifferent ? 'text' : 'mutedText'}>
             {describeDifference(
-              findChange(sides.A, step.A),
-              findChange(sides.B, step.B),
+              findMoveStep(sides.A, step.A),
+              findMoveStep(sides.B, step.B),
               sides.A.sequence.canvasSize,
             )}
           </Text>

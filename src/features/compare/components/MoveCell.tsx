@@ -3,19 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
 import { Icon, Text } from '@/components/ui';
+import type { MoveStep } from '@/domain/moveSteps';
 import { strings } from '@/strings';
-
-import type { MoveChange } from '../rules/moveChanges';
 
 const MAX_BADGE_COUNT = 2;
 
 /** A side's move number and changed limbs. */
-export function MoveCell({ change }: { change: MoveChange | null }): ReactElement {
-  const limbs = change?.changedLimbs ?? [];
+export function MoveCell({ step }: { step: MoveStep | null }): ReactElement {
+  const limbs = step?.changedLimbs ?? [];
   return (
     <View style={styles.cell}>
       <Text variant="caption" allowFontScaling={false}>
-        {change ? change.moveIndex + 1 : strings.compare.noMove}
+        {step ? step.moveIndex + 1 : strings.compare.noMove}
       </Text>
       {limbs.length > MAX_BADGE_COUNT ? (
         <Icon name="body" size={18} />
@@ -25,7 +24,7 @@ export function MoveCell({ change }: { change: MoveChange | null }): ReactElemen
             key={limb}
             limb={limb}
             size={19}
-            isReleased={change?.pose[limb]?.state === 'released'}
+            isReleased={step?.pose[limb]?.state === 'released'}
           />
         ))
       )}

@@ -7,10 +7,10 @@ import { radii, type Theme, useStyles } from '@/theme';
 
 import { MoveCell } from './MoveCell';
 import { type ComparisonStep, SIDES } from '../rules/alignMoveSequences';
-import { type ComparedBeta, countFalls, findChange } from '../rules/comparedBeta';
+import { type ComparedBeta, countFalls, findMoveStep } from '../rules/comparedBeta';
 
 export const STEP_COLUMN_SIZE = { width: 68, height: 88 };
-/** The room above and below a column into which its fall badges extend. */
+/** The padding above and below a column into which its fall badges extend. */
 export const BADGE_MARGIN = 8;
 const COLUMN_MARGIN = 2;
 
@@ -45,11 +45,11 @@ export const StepColumn = memo(function StepColumn({
       onPress={() => onSelect(stepIndex)}
       style={[styles.column, isDifferent && styles.different, isSelected && styles.selected]}
     >
-      <MoveCell change={findChange(sideA, step.A)} />
+      <MoveCell step={findMoveStep(sideA, step.A)} />
       <Text variant="heading" color="warningText" allowFontScaling={false} style={styles.sign}>
         {isDifferent ? strings.compare.differenceSign : ''}
       </Text>
-      <MoveCell change={findChange(sideB, step.B)} />
+      <MoveCell step={findMoveStep(sideB, step.B)} />
       <FallBadge fallCount={fallCounts.A} style={styles.fallsA} />
       <FallBadge fallCount={fallCounts.B} style={styles.fallsB} />
     </Touchable>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
+import { type Playback, usePlayback } from '@/canvas';
 import type { Beta, Climb } from '@/domain/types';
-import { type Playback, usePlayback } from '@/features/playback';
 
 import {
   alignMoveSequences,
@@ -10,7 +10,7 @@ import {
   type Side,
 } from '../rules/alignMoveSequences';
 import { buildComparedBeta, type ComparedBeta } from '../rules/comparedBeta';
-import { getShownMoveIndex } from '../rules/stepNavigation';
+import { getDisplayedMoveIndex } from '../rules/stepNavigation';
 
 export interface Comparison {
   sides: Record<Side, ComparedBeta>;
@@ -29,7 +29,7 @@ function buildSteps(
   isAligned: boolean,
 ): ComparisonStep[] {
   const pairMoves = isAligned ? alignMoveSequences : pairMovesByIndex;
-  return pairMoves(sideA.changes, sideB.changes, sideA.sequence.canvasSize);
+  return pairMoves(sideA.sequence.steps, sideB.sequence.steps, sideA.sequence.canvasSize);
 }
 
 /** Starts with the first two betas of `climb`, which must not change. */
@@ -44,7 +44,7 @@ export function useComparison(climb: Climb): Comparison {
   const playback = usePlayback(steps.length);
 
   function toggleAligned(): void {
-    const moveIndexA = getShownMoveIndex(steps, playback.moveIndex, 'A');
+    const moveIndexA = getDisplayedMoveIndex(steps, playback.moveIndex, 'A');
     const otherSteps = isAligned ? indexSteps : alignedSteps;
     playback.goToMove(otherSteps.findIndex((step) => step.A === moveIndexA));
     setIsAligned(!isAligned);

@@ -1,6 +1,7 @@
-import type { Size } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
+import { LIMBS, type Size } from '@/domain/types';
 
-import { isSameChange, type MoveChange } from './moveChanges';
+import { isSameStep } from './stepEquality';
 
 // Any pair costs less than leaving both moves unpaired, and a pair that moves the same limbs least.
 const GAP_COST = 2;
@@ -16,31 +17,35 @@ export interface ComparisonStep extends Record<Side, number | null> {
 }
 
 export function pairMovesByIndex(
-  changesA: MoveChange[],
-  changesB: MoveChange[],
+  stepsA: MoveStep[],
+  stepsB: MoveStep[],
   canvasSize: Size,
 ): ComparisonStep[] {
-  return Array.from({ length: Math.max(changesA.length, changesB.length) }, (_, index) => {
-    const changeA = changesA.at(index);
-    const changeB = changesB.at(index);
-    const isDifferent = !changeA || !changeB || !isSameChange(changeA, changeB, canvasSize);
-    return { A: changeA ? index : null, B: changeB ? index : null, isDifferent };
+  return Array.from({ length: Math.max(stepsA.length, stepsB.length) }, (_, index) => {
+    const stepA = stepsA.at(index);
+    const stepB = stepsB.at(index);
+    const isDifferent = !stepA || !stepB || !isSameStep(stepA, stepB, canvasSize);
+    return { A: stepA ? index : null, B: stepB ? index : null, isDifferent };
   });
 }
 
-function getPairCost(changeA: MoveChange, changeB: MoveChange, canvasSize: Size): number {
-  if (changeA.limbMask !== changeB.limbMask) return OTHER_LIMBS_COST;
-  return isSameChange(changeA, changeB, canvasSize) ? 0 : SAME_LIMBS_COST;
+/** `limbMask` has a bit for each changed limb, since up to 40,000 pairs of steps are compared. */
+type MaskedStep = MoveStep & { limbMask: number };
+
+function addLimbMask(step: MoveStep): MaskedStep {
+  const limbMask = step.changedLimbs.reduce((mask, limb) => mask | (1 << LIMBS.indexOf(limb)), 0);
+  return { ...step, limbMask };
+}
+
+function getPairCost(stepA: MaskedStep, stepB: MaskedStep, canvasSize: Size): number {
+  if (stepA.limbMask !== stepB.limbMask) return OTHER_LIMBS_COST;
+  return isSameStep(stepA, stepB, canvasSize) ? 0 : SAME_LIMBS_COST;
 }
 
 /** `costs[indexA][indexB]` is the least cost of aligning the moves from those indices onward. */
-function computeCosts(
-  changesA: MoveChange[],
-  changesB: MoveChange[],
-  canvasSize: Size,
-): Uint16Array[] {
-  const countA = changesA.length;
-  const countB = changesB.length;
+function computeCosts(stepsA: MaskedStep[], stepsB: MaskedStep[], canvasSize: Size): Uint16Array[] {
+  const countA = stepsA.length;
+  const countB = stepsB.length;
   const costs = Array.from({ length: countA + 1 }, () => new Uint16Array(countB + 1));
   costs[countA] = costs[countA].map((_, indexB) => (countB - indexB) * GAP_COST);
   for (let indexA = countA - 1; indexA >= 0; indexA -= 1) {
@@ -49,7 +54,7 @@ function computeCosts(
     row[countB] = nextRow[countB] + GAP_COST;
     for (let indexB = countB - 1; indexB >= 0; indexB -= 1) {
       row[indexB] = Math.min(
-        nextRow[indexB + 1] + getPairCost(changesA[indexA], changesB[indexB], canvasSize),
+        nextRow[indexB + 1] + getPairCost(stepsA[indexA], stepsB[indexB], canvasSize),
         nextRow[indexB] + GAP_COST,
         row[indexB + 1] + GAP_COST,
       );
@@ -60,23 +65,25 @@ function computeCosts(
 
 /** Needleman–Wunsch alignment, so that an inserted move marks one step and not all that follow. */
 export function alignMoveSequences(
-  changesA: MoveChange[],
-  changesB: MoveChange[],
+  sequenceA: MoveStep[],
+  sequenceB: MoveStep[],
   canvasSize: Size,
 ): ComparisonStep[] {
-  const costs = computeCosts(changesA, changesB, canvasSize);
+  const stepsA = sequenceA.map(addLimbMask);
+  const stepsB = sequenceB.map(addLimbMask);
+  const costs = computeCosts(stepsA, stepsB, canvasSize);
   // The two starts always share the first step, so each side has a pose at every step.
-  const steps = pairMovesByIndex([changesA[0]], [changesB[0]], canvasSize);
+  const steps = pairMovesByIndex([stepsA[0]], [stepsB[0]], canvasSize);
   let indexA = 1;
   let indexB = 1;
-  while (indexA < changesA.length || indexB < changesB.length) {
-    const changeA = changesA.at(indexA);
-    const changeB = changesB.at(indexB);
+  while (indexA < stepsA.length || indexB < stepsB.length) {
+    const stepA = stepsA.at(indexA);
+    const stepB = stepsB.at(indexB);
     const cost = costs[indexA][indexB];
-    const pairCost = changeA && changeB ? getPairCost(changeA, changeB, canvasSize) : null;
+    const pairCost = stepA && stepB ? getPairCost(stepA, stepB, canvasSize) : null;
     if (pairCost !== null && cost === costs[indexA + 1][indexB + 1] + pairCost) {
       steps.push({ A: indexA++, B: indexB++, isDifferent: pairCost > 0 });
-    } else if (changeA && cost === costs[indexA + 1][indexB] + GAP_COST) {
+    } else if (stepA && cost === costs[indexA + 1][indexB] + GAP_COST) {
       steps.push({ A: indexA++, B: null, isDifferent: true });
     } else {
       steps.push({ A: null, B: indexB++, isDifferent: true });

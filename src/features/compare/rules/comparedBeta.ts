@@ -1,25 +1,27 @@
 import { buildPoseSequence, type PoseSequence } from '@/canvas/shapes/poseFrames';
-import { countFallsAtMove } from '@/domain/attempts';
-import type { Beta, Climb } from '@/domain/types';
-
-import { getMoveChanges, type MoveChange } from './moveChanges';
+import { countFallsAtMove, listBetaAttempts } from '@/domain/attempts';
+import type { MoveStep } from '@/domain/moveSteps';
+import type { Attempt, Beta, Climb } from '@/domain/types';
 
 /** One side of a comparison. Its `moveIndex` at a step is null if it has no move there. */
 export interface ComparedBeta {
   beta: Beta;
   sequence: PoseSequence;
-  changes: MoveChange[];
+  attempts: Attempt[];
 }
 
 export function buildComparedBeta(climb: Climb, beta: Beta): ComparedBeta {
   const sequence = buildPoseSequence(climb, beta.moves);
-  return { beta, sequence, changes: getMoveChanges(beta.moves, sequence.poses) };
+  return { beta, sequence, attempts: listBetaAttempts(climb, beta.id) };
 }
 
-export function findChange({ changes }: ComparedBeta, moveIndex: number | null): MoveChange | null {
-  return moveIndex === null ? null : changes[moveIndex];
+export function findMoveStep(
+  { sequence }: ComparedBeta,
+  moveIndex: number | null,
+): MoveStep | null {
+  return moveIndex === null ? null : sequence.steps[moveIndex];
 }
 
-export function countFalls({ beta }: ComparedBeta, moveIndex: number | null): number {
-  return moveIndex === null ? 0 : countFallsAtMove(beta.attempts, beta.moves[moveIndex].id);
+export function countFalls({ beta, attempts }: ComparedBeta, moveIndex: number | null): number {
+  return moveIndex === null ? 0 : countFallsAtMove(attempts, beta.moves[moveIndex].id);
 }

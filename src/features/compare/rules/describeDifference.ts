@@ -1,8 +1,9 @@
+import type { MoveStep } from '@/domain/moveSteps';
 import type { Limb, Size } from '@/domain/types';
 import { strings } from '@/strings';
 import { capitalizeFirstLetter } from '@/strings/capitalizeFirstLetter';
 
-import { isSameTarget, type MoveChange } from './moveChanges';
+import { isSameTarget } from './stepEquality';
 
 const { climbing, compare } = strings;
 
@@ -10,7 +11,7 @@ function describeLimbs(limbs: Limb[]): string {
   return limbs.map((limb) => climbing.limbs[limb].toLowerCase()).join(compare.and);
 }
 
-function describeTechnique({ technique }: MoveChange): string {
+function describeTechnique({ move: { technique } }: MoveStep): string {
   return technique ? climbing.techniques[technique].toLowerCase() : compare.noTechnique;
 }
 
@@ -24,13 +25,13 @@ function describeUnsharedLimbs(limbsA: Limb[], limbsB: Limb[]): string[] {
 }
 
 /** Covers the limbs that both moves change. */
-function describeTargets(changeA: MoveChange, changeB: MoveChange, canvasSize: Size): string[] {
+function describeTargets(stepA: MoveStep, stepB: MoveStep, canvasSize: Size): string[] {
   const phrases: string[] = [];
   const placedLimbs: Limb[] = [];
-  for (const limb of changeA.changedLimbs) {
-    const positionA = changeA.pose[limb];
-    const positionB = changeB.pose[limb];
-    if (!changeB.changedLimbs.includes(limb) || isSameTarget(positionA, positionB, canvasSize)) {
+  for (const limb of stepA.changedLimbs) {
+    const positionA = stepA.pose[limb];
+    const positionB = stepB.pose[limb];
+    if (!stepB.changedLimbs.includes(limb) || isSameTarget(positionA, positionB, canvasSize)) {
       continue;
     }
     if (positionA?.state === 'released' || positionB?.state === 'released') {
@@ -44,29 +45,27 @@ function describeTargets(changeA: MoveChange, changeB: MoveChange, canvasSize: S
   return [compare.differentTargets(describeLimbs(placedLimbs), placedLimbs.length), ...phrases];
 }
 
-function describeClips(changeA: MoveChange, changeB: MoveChange): string[] {
-  if (changeA.protectionId === changeB.protectionId) return [];
-  if (changeA.protectionId && changeB.protectionId) return [compare.differentProtection];
-  return [compare.clippedOnly(changeA.protectionId ? 'A' : 'B')];
+function describeClips(stepA: MoveStep, stepB: MoveStep): string[] {
+  if (stepA.move.protectionId === stepB.move.protectionId) return [];
+  if (stepA.move.protectionId && stepB.move.protectionId) return [compare.differentProtection];
+  return [compare.clippedOnly(stepA.move.protectionId ? 'A' : 'B')];
 }
 
 /** One line about a step. A side with no move there is null. */
 export function describeDifference(
-  changeA: MoveChange | null,
-  changeB: MoveChange | null,
+  stepA: MoveStep | null,
+  stepB: MoveStep | null,
   canvasSize: Size,
 ): string {
-  if (!changeA || !changeB) return compare.onlyOneMove(changeA ? 'A' : 'B');
+  if (!stepA || !stepB) return compare.onlyOneMove(stepA ? 'A' : 'B');
 
   const phrases = [
-    ...describeUnsharedLimbs(changeA.changedLimbs, changeB.changedLimbs),
-    ...describeTargets(changeA, changeB, canvasSize),
-    ...describeClips(changeA, changeB),
+    ...describeUnsharedLimbs(stepA.changedLimbs, stepB.changedLimbs),
+    ...describeTargets(stepA, stepB, canvasSize),
+    ...describeClips(stepA, stepB),
   ];
-  if (changeA.technique !== changeB.technique) {
-    phrases.push(
-      compare.differentTechniques(describeTechnique(changeA), describeTechnique(changeB)),
-    );
+  if (stepA.move.technique !== stepB.move.technique) {
+    phrases.push(compare.differentTechniques(describeTechnique(stepA), describeTechnique(stepB)));
   }
   return capitalizeFirstLetter(phrases.join('; ') || compare.sameMove);
 }

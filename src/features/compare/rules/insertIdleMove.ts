@@ -2,10 +2,10 @@ import type { PoseSequence } from '@/canvas/shapes/poseFrames';
 
 /** Inserts a move that changes nothing after `moveIndex`. It shows that pose with no arrows. */
 export function insertIdleMove(sequence: PoseSequence, moveIndex: number): PoseSequence {
-  const { poses, contactsByMove, clipPointsByMove } = sequence;
+  const { steps, contactsByMove, clipPointsByMove } = sequence;
   return {
     ...sequence,
-    poses: poses.toSpliced(moveIndex + 1, 0, poses[moveIndex]),
+    steps: steps.toSpliced(moveIndex + 1, 0, { ...steps[moveIndex], changedLimbs: [] }),
     contactsByMove: contactsByMove.toSpliced(moveIndex + 1, 0, contactsByMove[moveIndex]),
     clipPointsByMove: clipPointsByMove.toSpliced(moveIndex + 1, 0, undefined),
   };

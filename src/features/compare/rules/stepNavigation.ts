@@ -1,7 +1,11 @@
 import type { ComparisonStep, Side } from './alignMoveSequences';
 
 /** The side's move at the step or, if it has none there, its latest earlier move. */
-export function getShownMoveIndex(steps: ComparisonStep[], stepIndex: number, side: Side): number {
+export function getDisplayedMoveIndex(
+  steps: ComparisonStep[],
+  stepIndex: number,
+  side: Side,
+): number {
   return steps.slice(0, stepIndex + 1).findLast((step) => step[side] !== null)?.[side] ?? 0;
 }
 

@@ -1,16 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WallLayout } from '@/canvas';
-import { Chip, Screen } from '@/components/ui';
-import {
-  AutoViewportButton,
-  getAutoViewport,
-  getRouteBounds,
-  KeepAwakeWhileFocused,
-  PlaybackControls,
-  useAutoViewport,
-} from '@/features/playback';
+import { AutoViewportButton, PlaybackControls, useAutoViewport, WallLayout } from '@/canvas';
+import { getAutoViewport } from '@/canvas/autoViewport';
+import { getRouteBounds } from '@/canvas/stepBounds';
+import { Chip, KeepAwakeWhileFocused, Screen } from '@/components/ui';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
@@ -19,7 +13,7 @@ import { DifferenceSummary } from '../components/DifferenceSummary';
 import { StepStrip } from '../components/StepStrip';
 import { useComparison } from '../hooks/useComparison';
 import { SIDES } from '../rules/alignMoveSequences';
-import { getShownMoveIndex } from '../rules/stepNavigation';
+import { getDisplayedMoveIndex } from '../rules/stepNavigation';
 
 export function CompareScreen(): ReactElement {
   // Nothing is edited here, and a snapshot keeps both betas even if a failed write removes one.
@@ -32,7 +26,7 @@ export function CompareScreen(): ReactElement {
   );
   const climbers = SIDES.map((side) => ({
     sequence: sides[side].sequence,
-    moveIndex: getShownMoveIndex(steps, playback.moveIndex, side),
+    moveIndex: getDisplayedMoveIndex(steps, playback.moveIndex, side),
   }));
   const autoViewport = useAutoViewport(
     climb,

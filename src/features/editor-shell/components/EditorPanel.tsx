@@ -5,10 +5,10 @@ import { SheetHeader, type SheetHeaderProps, useBackButton, useIsLandscape } fro
 import { useClimbActions } from '@/store/hooks';
 import { spacing } from '@/theme';
 
-/** Leaves more than half of a usual phone's screen to the wall. */
+/** The canvas keeps more than half of a typical phone's screen height. */
 const MAX_PORTRAIT_HEIGHT = 224;
 
-/** A sheet docked beside the wall, which stays in view and keeps taking touches. */
+/** A sheet docked beside the wall, which stays in view and still receives touches. */
 export function EditorPanel({
   onClose,
   children,

@@ -6,6 +6,7 @@ import { createFakePrinter } from '@dev/fakes/fakePrinter';
 import { createFakeVideoEncoder } from '@dev/fakes/fakeVideoEncoder';
 import { buildBeta, buildFullClimb, buildLabel, buildProtection } from '@test/support/builders';
 import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
+import { createFakeClock } from '@test/support/fakeClock';
 import { createTestDevice } from '@test/support/testDevice';
 
 import { exportCard } from '../services/exportCard';
@@ -20,8 +21,6 @@ beforeEach(async () => {
   device.services.printer = createFakePrinter(device.services);
   device.services.videoEncoder = createFakeVideoEncoder(device.services.files);
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function runExporter(exportBeta, climb = buildFiveMoveClimb(), task = createTaskContext()) {
   const { services } = device;
@@ -161,10 +160,14 @@ test('a PDF that is finished after Cancel is removed', async () => {
 });
 
 test('a native call that never settles times out', async () => {
-  jest.useFakeTimers();
-  const result = waitForNativeCall(new Promise(() => undefined), new AbortController().signal);
+  const clock = createFakeClock();
+  const result = waitForNativeCall(
+    clock,
+    new Promise(() => undefined),
+    new AbortController().signal,
+  );
 
-  jest.advanceTimersByTime(180_000);
+  clock.advanceTime(180_000);
 
   await expect(result).rejects.toThrow('did not settle');
 });

@@ -33,7 +33,7 @@ function hasOverlap({ centers, labelSize }) {
   );
 }
 
-test('a move that only lets go is numbered where the limb was', () => {
+test('a release-only move is numbered at the previous position of the limb', () => {
   const labels = getLabels(buildMoves({ LH: onFreePoint(0.5, 0.5) }, { LH: RELEASED }));
 
   expect(labels[1]).toMatchObject({ moveNumber: 2, isRelease: true, target: { x: 500, y: 750 } });

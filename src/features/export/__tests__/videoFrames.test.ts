@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { containsPoint } from '@/domain/geometry';
+import { systemClock } from '@/services/Clock';
 import { createTaskContext } from '@/services/longTask';
 import { createNodeDrawingContext } from '@dev/node/nodeDrawingContext';
 import { buildFullClimb } from '@test/support/builders';
@@ -13,7 +14,7 @@ import { getVideoCrops } from '../rules/videoCrops';
 const VIEW_SIZE = { width: 100, height: 100 };
 
 function loadScene(source) {
-  const runtime = { services: {}, drawing: createNodeDrawingContext(Skia) };
+  const runtime = { services: { clock: systemClock }, drawing: createNodeDrawingContext(Skia) };
   return loadVideoScene(runtime, source, createTaskContext().signal);
 }
 

@@ -16,9 +16,9 @@ interface ExportActionsProps {
 /** Export, then progress with Cancel, then Share and Save to device. */
 export function ExportActions({ format, controller }: ExportActionsProps): ReactElement {
   const { task, startExport, file } = controller;
-  const text = strings.exportScreen.formats[format];
-  if (task.isRunning) return <TaskProgress label={text.running} task={task} />;
-  if (!file) return <Button label={text.start} onPress={startExport} />;
+  const formatStrings = strings.exportScreen.formats[format];
+  if (task.isRunning) return <TaskProgress label={formatStrings.running} task={task} />;
+  if (!file) return <Button label={formatStrings.start} onPress={startExport} />;
   return (
     <>
       {file.isSaveDenied ? (
@@ -27,7 +27,7 @@ export function ExportActions({ format, controller }: ExportActionsProps): React
         <View style={styles.status}>
           <Icon name="checkmark-circle" size={20} color="successText" />
           <Text role="alert" variant="label">
-            {text.ready}
+            {formatStrings.ready}
           </Text>
         </View>
       )}

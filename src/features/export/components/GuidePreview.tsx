@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { strings } from '@/strings';
+import { describeMove, describeTechnique } from '@/strings/describeMove';
 import { joinDetails } from '@/strings/joinDetails';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
@@ -21,19 +22,19 @@ export function GuidePreview({ source }: { source: ExportSource }): ReactElement
   const remainingCount = source.beta.moves.length - rows.length;
   return (
     <View role="group" aria-label={strings.exportScreen.formats.pdf.preview} style={styles.page}>
-      {rows.map(({ snapshot, description, technique, note }, moveIndex) => (
+      {rows.map(({ snapshot, step }, moveIndex) => (
         <View key={moveIndex} style={styles.row}>
           <MoveSnapshot canvasSize={canvasSize} photo={photo} snapshot={snapshot} />
           <View style={styles.details}>
             <Text variant="chip" color="accentText">
-              {joinDetails([strings.climbing.moveNumber(moveIndex + 1), technique])}
+              {joinDetails([strings.climbing.moveNumber(moveIndex + 1), describeTechnique(step)])}
             </Text>
             <Text variant="strong" numberOfLines={3}>
-              {description}
+              {describeMove(step)}
             </Text>
-            {note !== '' && (
+            {step.move.note.trim() !== '' && (
               <Text variant="secondary" color="mutedText" numberOfLines={2}>
-                {note}
+                {step.move.note.trim()}
               </Text>
             )}
           </View>

@@ -11,7 +11,7 @@ import type { ExportSource } from '../types';
 import { PreviewStatus } from './PreviewStatus';
 
 /** Of the window's height: about what the header and the controls leave. */
-const HEIGHT_SHARES = { portrait: 0.5, landscape: 0.66 };
+const HEIGHT_FRACTIONS = { portrait: 0.5, landscape: 0.66 };
 
 interface ImagePreviewProps {
   label: string;
@@ -22,8 +22,8 @@ interface ImagePreviewProps {
 export function ImagePreview({ label, source, loadUri }: ImagePreviewProps): ReactElement {
   const styles = useStyles(createStyles);
   const state = usePreview(loadUri, source);
-  const heightShare = HEIGHT_SHARES[useIsLandscape() ? 'landscape' : 'portrait'];
-  const height = useWindowDimensions().height * heightShare;
+  const heightFraction = HEIGHT_FRACTIONS[useIsLandscape() ? 'landscape' : 'portrait'];
+  const height = useWindowDimensions().height * heightFraction;
   if (state.status !== 'loaded') return <PreviewStatus state={state} />;
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>

@@ -17,9 +17,9 @@ interface MoveSnapshotProps extends Pick<GuideExcerpt, 'canvasSize' | 'photo'> {
 export const MoveSnapshot = memo(function MoveSnapshot({
   canvasSize,
   photo,
-  snapshot: { crop, pixelsPerPoint, shapes },
+  snapshot: { crop, canvasPixelsPerScreenPoint, shapes },
 }: MoveSnapshotProps): ReactElement {
-  const gridShapes = photo ? [] : buildGridShapes(canvasSize, pixelsPerPoint);
+  const gridShapes = photo ? [] : buildGridShapes(canvasSize, canvasPixelsPerScreenPoint);
   return (
     <View aria-hidden style={[styles.frame, { aspectRatio: crop.width / crop.height }]}>
       <Svg width="100%" height="100%" viewBox={`${crop.x} ${crop.y} ${crop.width} ${crop.height}`}>

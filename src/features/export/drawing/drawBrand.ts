@@ -13,7 +13,7 @@ const BADGE = { x: -40, y: -28, width: 500, height: 156, cornerRadius: 78 };
 const STROKE_WIDTH = 9;
 
 const SCALE = 0.24;
-const MARGIN = 14;
+const MARGIN_PIXELS = 14;
 
 const MARK_SHAPES: Shape[] = [
   {
@@ -37,7 +37,7 @@ const MARK_SHAPES: Shape[] = [
 /** A small badge with the app's mark and name, in the bottom right corner of `area`. */
 export function drawBrand(canvas: SkCanvas, drawing: DrawingContext, area: Rect): void {
   canvas.save();
-  canvas.translate(area.x + area.width - MARGIN, area.y + area.height - MARGIN);
+  canvas.translate(area.x + area.width - MARGIN_PIXELS, area.y + area.height - MARGIN_PIXELS);
   canvas.scale(SCALE, SCALE);
   canvas.translate(-BADGE.x - BADGE.width, -BADGE.y - BADGE.height);
   drawShapes(canvas, drawing, [

@@ -1,20 +1,19 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { getSections } from '@/domain/sections';
 import { strings } from '@/strings';
+import { describeMove, describeTechnique } from '@/strings/describeMove';
 import { joinDetails } from '@/strings/joinDetails';
 import { darkColors, lightColors } from '@/theme/colors';
 
 import { drawBadge, drawText, fillRect } from './drawText';
 import type { VideoScene } from './videoScene';
-import { getMoveText } from '../rules/exportText';
 
 const HORIZONTAL_PADDING = 24;
 const VERTICAL_PADDING = 12;
 const PROGRESS_BAR_HEIGHT = 6;
 const NUMBER_ROW_HEIGHT = 36;
 const NEXT_ROW_HEIGHT = 34;
-const DESCRIPTION_HEIGHT_SHARE = 0.42;
+const DESCRIPTION_HEIGHT_FRACTION = 0.42;
 const NUMBER_STYLE = { fontSize: 26, color: darkColors.accentText };
 const TECHNIQUE_STYLE = {
   fontSize: 22,
@@ -30,8 +29,10 @@ export function drawCaption(canvas: SkCanvas, scene: VideoScene, moveIndex: numb
   const { drawing, source, route } = scene;
   const area = scene.layout.caption;
   const { moves } = source.beta;
-  const { description, technique, note } = getMoveText(source, route.poses, moveIndex);
-  const section = getSections(moves).findLast(({ firstMoveIndex }) => firstMoveIndex <= moveIndex);
+  const step = route.steps[moveIndex];
+  const description = describeMove(step);
+  const technique = describeTechnique(step);
+  const note = step.move.note.trim();
 
   const track = { ...area, height: PROGRESS_BAR_HEIGHT };
   const progressWidth = (area.width * (moveIndex + 1)) / moves.length;
@@ -50,16 +51,22 @@ export function drawCaption(canvas: SkCanvas, scene: VideoScene, moveIndex: numb
     : 0;
   const moveNumber = strings.climbing.moveOfTotal(moveIndex + 1, moves.length);
   const numberBox = { x, y, width: width - techniqueWidth, height: NUMBER_ROW_HEIGHT };
-  drawText(canvas, drawing, joinDetails([moveNumber, section?.name]), NUMBER_STYLE, numberBox);
+  drawText(
+    canvas,
+    drawing,
+    joinDetails([moveNumber, step.sectionName ?? '']),
+    NUMBER_STYLE,
+    numberBox,
+  );
   y += NUMBER_ROW_HEIGHT;
 
-  const height = (bottom - y) * (note ? DESCRIPTION_HEIGHT_SHARE : 1);
+  const height = (bottom - y) * (note ? DESCRIPTION_HEIGHT_FRACTION : 1);
   y += drawText(canvas, drawing, description, DESCRIPTION_STYLE, { x, y, width, height });
   if (note) y += drawText(canvas, drawing, note, NOTE_STYLE, { x, y, width, height: bottom - y });
 
   const nextBox = { x, y: bottom - NEXT_ROW_HEIGHT, width, height: NEXT_ROW_HEIGHT };
   if (moveIndex + 1 < moves.length && y <= nextBox.y) {
-    const next = getMoveText(source, route.poses, moveIndex + 1);
-    drawText(canvas, drawing, strings.exportScreen.nextMove(next.description), NEXT_STYLE, nextBox);
+    const nextDescription = describeMove(route.steps[moveIndex + 1]);
+    drawText(canvas, drawing, strings.exportScreen.nextMove(nextDescription), NEXT_STYLE, nextBox);
   }
 }

@@ -10,7 +10,7 @@ import { drawBadge, fillRect, fitParagraph } from './drawText';
 
 const HORIZONTAL_PADDING = 24;
 const VERTICAL_PADDING = 10;
-const TITLE_HEIGHT_SHARE = 0.66;
+const TITLE_HEIGHT_FRACTION = 0.66;
 const TITLE_STYLE = { fontSize: 40, color: darkColors.text };
 const SUBTITLE_STYLE = { fontSize: 23, color: darkColors.mutedText };
 const GRADE_STYLE = { fontSize: 30, color: darkColors.text, background: darkColors.gradeBadge };
@@ -29,7 +29,7 @@ export function drawHeading(
   const centerY = area.y + area.height / 2;
   const width = area.width - 2 * HORIZONTAL_PADDING;
   const height = area.height - 2 * VERTICAL_PADDING;
-  const titleHeight = height * TITLE_HEIGHT_SHARE;
+  const titleHeight = height * TITLE_HEIGHT_FRACTION;
   const isNarrow = area.width < MIN_SINGLE_ROW_WIDTH;
   fillRect(canvas, drawing, area, darkColors.header);
 

@@ -68,11 +68,11 @@ export async function drawWall(
   area: Rect,
   checkpoint: Checkpoint,
 ): Promise<void> {
-  const { crop, pixelsPerPoint, shapes } = view;
+  const { crop, canvasPixelsPerScreenPoint, shapes } = view;
   const drawBackground = (): void =>
     photo
       ? drawImage(canvas, photo.content, photo.area)
-      : drawShapes(canvas, drawing, buildGridShapes(canvasSize, pixelsPerPoint));
+      : drawShapes(canvas, drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint));
 
   fillRect(canvas, drawing, area, wallColors.background);
   for (let offsetY = 0; offsetY < area.height; offsetY += BAND_HEIGHT) {

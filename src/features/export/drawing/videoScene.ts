@@ -1,11 +1,11 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
+import { getUnion } from '@/domain/geometry';
 import type { Rect } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 import type { Checkpoint } from '@/services/longTask';
 
-import { getUnion } from '../rules/cropGeometry';
 import { buildRouteGeometry, type RouteGeometry } from '../rules/routeGeometry';
 import { getVideoCrops } from '../rules/videoCrops';
 import { getVideoLayout, type VideoLayout } from '../rules/videoLayout';
@@ -49,7 +49,10 @@ function getViewAtMove(
   moveIndex: number,
 ): Omit<WallView, 'shapes'> {
   const crop = cropsByMove[moveIndex];
-  return { crop, pixelsPerPoint: (FRAME_PIXELS_PER_POINT * crop.width) / layout.wall.width };
+  return {
+    crop,
+    canvasPixelsPerScreenPoint: (FRAME_PIXELS_PER_POINT * crop.width) / layout.wall.width,
+  };
 }
 
 /** Draws what stays the same from one cut to the next: the heading and the wall. */
@@ -60,8 +63,12 @@ export async function drawStaticLayer(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const { drawing, source, route, layout, photo } = scene;
-  const { crop, pixelsPerPoint } = getViewAtMove(scene, moveIndex);
-  const view = { crop, pixelsPerPoint, shapes: buildStaticShapes(source.climb, pixelsPerPoint) };
+  const { crop, canvasPixelsPerScreenPoint } = getViewAtMove(scene, moveIndex);
+  const view = {
+    crop,
+    canvasPixelsPerScreenPoint,
+    shapes: buildStaticShapes(source.climb, canvasPixelsPerScreenPoint),
+  };
   drawHeading(canvas, drawing, source, layout.heading);
   const resources = { drawing, canvasSize: route.canvasSize, photo };
   await drawWall(canvas, resources, view, layout.wall, checkpoint);
@@ -69,8 +76,8 @@ export async function drawStaticLayer(
 
 /** The climber at `progress` (0 to 1) through a move. */
 export function buildMovingLayer(scene: VideoScene, moveIndex: number, progress: number): WallView {
-  const { crop, pixelsPerPoint } = getViewAtMove(scene, moveIndex);
-  const style = { pixelsPerPoint, isSkeletonVisible: scene.source.isSkeletonVisible };
+  const { crop, canvasPixelsPerScreenPoint } = getViewAtMove(scene, moveIndex);
+  const style = { canvasPixelsPerScreenPoint, isSkeletonVisible: scene.source.isSkeletonVisible };
   const shapes = buildPoseShapes(scene.route.transitions[moveIndex], progress, style);
-  return { crop, pixelsPerPoint, shapes };
+  return { crop, canvasPixelsPerScreenPoint, shapes };
 }

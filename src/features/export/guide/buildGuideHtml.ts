@@ -1,10 +1,10 @@
 import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
+import { getUnion } from '@/domain/geometry';
 import { getSections } from '@/domain/sections';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import type { PageLayout } from '@/services/Printer';
 import { joinDetails } from '@/strings/joinDetails';
 
-import { getUnion } from '../rules/cropGeometry';
 import { buildRouteGeometry } from '../rules/routeGeometry';
 import { buildSnapshot } from '../rules/wallViews';
 import { cropPhotoToDataUri } from '../services/cropPhoto';

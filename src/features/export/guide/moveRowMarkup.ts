@@ -2,8 +2,9 @@ import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
 import type { Section } from '@/domain/sections';
 import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
+import { describeMove, describeTechnique } from '@/strings/describeMove';
 
-import { describeLimbPosition, getMoveText } from '../rules/exportText';
+import { describeLimbPosition } from '../rules/exportText';
 import type { RouteGeometry } from '../rules/routeGeometry';
 import type { WallView } from '../rules/wallViews';
 import type { ExportSource } from '../types';
@@ -23,17 +24,19 @@ export function buildSectionMarkup({ name, firstMoveIndex, lastMoveIndex }: Sect
 /** `section` is the one that this move starts. Its heading is in the row, so both share a page. */
 export function buildMoveRowMarkup(
   source: ExportSource,
-  { poses, transitions }: RouteGeometry,
+  { steps }: RouteGeometry,
   moveIndex: number,
   snapshot: WallView,
   section: Section | undefined,
 ): string {
-  const { description, technique, note } = getMoveText(source, poses, moveIndex);
+  const step = steps[moveIndex];
+  const technique = describeTechnique(step);
+  const note = step.move.note.trim();
   const limbs = LIMBS.map((limb) =>
     buildLimbMarkup(
       limb,
-      describeLimbPosition(source.climb, poses[moveIndex][limb]),
-      transitions[moveIndex].to.changedLimbs.includes(limb),
+      describeLimbPosition(source.climb, step.pose[limb]),
+      step.changedLimbs.includes(limb),
     ),
   );
   return `<article>
@@ -42,7 +45,7 @@ export function buildMoveRowMarkup(
       <div class="snapshot">${buildWallMarkup(snapshot)}</div>
       <div class="details">
         <p class="number">${strings.climbing.moveNumber(moveIndex + 1)}${technique && ` <span class="technique">${technique}</span>`}</p>
-        <h3>${escapeMarkup(description)}</h3>
+        <h3>${escapeMarkup(describeMove(step))}</h3>
         <ul class="limbs">${limbs.join('')}</ul>
         ${note && `<p class="note" dir="auto">${escapeMarkup(note)}</p>`}
       </div>

@@ -1,17 +1,8 @@
 // Every rectangle and point here is in canvas pixels.
 
-import { clamp, getBounds } from '@/domain/geometry';
+import { clamp } from '@/domain/geometry';
 import type { Rect, Size } from '@/domain/types';
 import { fitViewportToBounds, fromScreenPoint, getViewTransform } from '@/domain/viewport';
-
-/** The bounding box of one or more rectangles. */
-export function getUnion(rects: Rect[]): Rect {
-  const corners = rects.flatMap(({ x, y, width, height }) => [
-    { x, y },
-    { x: x + width, y: y + height },
-  ]);
-  return getBounds(corners, 0);
-}
 
 /** The whole pixels of `limits` that `rect` touches. */
 export function intersectPixels(rect: Rect, limits: Rect): Rect {

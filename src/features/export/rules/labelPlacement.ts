@@ -5,7 +5,7 @@ import type { Point, Rect } from '@/domain/types';
 const STEPS_PER_LABEL = 8;
 
 export interface LabelPlacement {
-  /** The side of the square that each label has to itself. */
+  /** The side of the square reserved for each label. */
   labelSize: number;
   centers: Point[];
 }

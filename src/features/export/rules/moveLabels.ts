@@ -75,11 +75,15 @@ function buildLeaderShapes(label: MoveLabel, center: Point, scale: number): Shap
 export function buildMoveLabelShapes(
   route: RouteGeometry,
   crop: Rect,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   const labels = getMoveLabels(route);
   const targets = labels.map(({ target }) => target);
-  const { centers, labelSize } = placeLabels(targets, crop, LABEL_SIZE * pixelsPerPoint);
+  const { centers, labelSize } = placeLabels(
+    targets,
+    crop,
+    LABEL_SIZE * canvasPixelsPerScreenPoint,
+  );
   const scale = labelSize / LABEL_SIZE;
   return [
     ...labels.flatMap((label, index) => buildLeaderShapes(label, centers[index], scale)),

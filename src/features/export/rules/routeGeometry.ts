@@ -1,18 +1,14 @@
 import {
   buildPoseSequence,
-  getClimberBounds,
   getPoseTransition,
   type PoseSequence,
   type PoseTransition,
 } from '@/canvas/shapes/poseFrames';
-import { getBounds } from '@/domain/geometry';
+import { combineBounds, getStepBounds } from '@/canvas/stepBounds';
 import type { Rect } from '@/domain/types';
 
 import type { ExportSource } from '../types';
-import { getUnion, intersectPixels } from './cropGeometry';
-
-/** In body heights. */
-const CLIP_POINT_MARGIN = 0.2;
+import { intersectPixels } from './cropGeometry';
 
 /** A beta's poses and the areas that they cover, in canvas pixels. */
 export interface RouteGeometry extends PoseSequence {
@@ -27,14 +23,7 @@ export function buildRouteGeometry({ climb, beta }: ExportSource): RouteGeometry
   const sequence = buildPoseSequence(climb, beta.moves);
   const canvasBounds = { x: 0, y: 0, ...sequence.canvasSize };
   const transitions = beta.moves.map((_, moveIndex) => getPoseTransition(sequence, moveIndex));
-  const boundsByMove = transitions.map(({ from, to }, moveIndex) => {
-    const climberBounds = getClimberBounds([from, to]);
-    const clipPoint = sequence.clipPointsByMove[moveIndex];
-    if (!climberBounds || !clipPoint) return climberBounds;
-    return getUnion([climberBounds, getBounds([clipPoint], CLIP_POINT_MARGIN * to.bodyHeight)]);
-  });
-  const knownBounds = boundsByMove.filter((bounds) => bounds !== null);
-  const bounds =
-    knownBounds.length > 0 ? intersectPixels(getUnion(knownBounds), canvasBounds) : canvasBounds;
+  const boundsByMove = beta.moves.map((_, moveIndex) => getStepBounds(sequence, moveIndex));
+  const bounds = intersectPixels(combineBounds(boundsByMove) ?? canvasBounds, canvasBounds);
   return { ...sequence, transitions, boundsByMove, bounds };
 }

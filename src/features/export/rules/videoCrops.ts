@@ -1,7 +1,8 @@
+import { getUnion } from '@/domain/geometry';
 import type { Rect, Size } from '@/domain/types';
 import { getFitScale } from '@/domain/viewport';
 
-import { getCrop, getUnion, intersectPixels } from './cropGeometry';
+import { getCrop, intersectPixels } from './cropGeometry';
 import type { RouteGeometry } from './routeGeometry';
 
 /** In a taller crop, the climber is too small to follow on a phone. */

@@ -17,7 +17,7 @@ const SNAPSHOT_SIZE = { width: 330, height: 275 };
 export interface WallView {
   /** In canvas pixels. */
   crop: Rect;
-  pixelsPerPoint: number;
+  canvasPixelsPerScreenPoint: number;
   shapes: Shape[];
 }
 
@@ -29,8 +29,8 @@ export interface OverviewLimits {
 }
 
 /** Without the badges for a hold's media, which cannot be opened in an export. */
-export function buildStaticShapes(climb: Climb, pixelsPerPoint: number): Shape[] {
-  return buildAnnotationShapes({ ...climb, media: [] }, pixelsPerPoint);
+export function buildStaticShapes(climb: Climb, canvasPixelsPerScreenPoint: number): Shape[] {
+  return buildAnnotationShapes({ ...climb, media: [] }, canvasPixelsPerScreenPoint);
 }
 
 function getUsedHolds(holds: Hold[], poses: Pose[]): Hold[] {
@@ -50,12 +50,12 @@ export function buildOverview(
   const { bounds, canvasSize } = route;
   const height = clamp((width * bounds.height) / bounds.width, minHeight, maxHeight);
   const crop = getCrop(bounds, canvasSize, { width, height });
-  const pixelsPerPoint = crop.width / width;
+  const canvasPixelsPerScreenPoint = crop.width / width;
   const shapes = [
-    ...buildStaticShapes(climb, pixelsPerPoint),
-    ...buildMoveLabelShapes(route, crop, pixelsPerPoint),
+    ...buildStaticShapes(climb, canvasPixelsPerScreenPoint),
+    ...buildMoveLabelShapes(route, crop, canvasPixelsPerScreenPoint),
   ];
-  return { crop, pixelsPerPoint, shapes };
+  return { crop, canvasPixelsPerScreenPoint, shapes };
 }
 
 /** The climber after one move. Other holds are not marked, which keeps a long PDF small. */
@@ -64,11 +64,13 @@ export function buildSnapshot(
   route: RouteGeometry,
   moveIndex: number,
 ): WallView {
-  const { canvasSize, poses, transitions } = route;
+  const { canvasSize, steps, transitions } = route;
   const crop = getCrop(route.boundsByMove[moveIndex] ?? route.bounds, canvasSize, SNAPSHOT_SIZE);
-  const pixelsPerPoint = crop.width / SNAPSHOT_SIZE.width;
+  const canvasPixelsPerScreenPoint = crop.width / SNAPSHOT_SIZE.width;
   const isInCrop = (point: Point): boolean => containsPoint(crop, toPixelPoint(point, canvasSize));
-  const posesOfMove = poses.slice(Math.max(0, moveIndex - 1), moveIndex + 1);
+  const posesOfMove = steps
+    .slice(Math.max(0, moveIndex - 1), moveIndex + 1)
+    .map(({ pose }) => pose);
   const visiblePart = {
     ...climb,
     // A photo shows the holds itself, and the pose highlights those in use.
@@ -77,8 +79,11 @@ export function buildSnapshot(
     labels: climb.labels.filter(isInCrop),
   };
   const shapes = [
-    ...buildStaticShapes(visiblePart, pixelsPerPoint),
-    ...buildPoseShapes(transitions[moveIndex], 1, { pixelsPerPoint, isSkeletonVisible }),
+    ...buildStaticShapes(visiblePart, canvasPixelsPerScreenPoint),
+    ...buildPoseShapes(transitions[moveIndex], 1, {
+      canvasPixelsPerScreenPoint,
+      isSkeletonVisible,
+    }),
   ];
-  return { crop, pixelsPerPoint, shapes };
+  return { crop, canvasPixelsPerScreenPoint, shapes };
 }

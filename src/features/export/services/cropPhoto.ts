@@ -63,7 +63,7 @@ export function cropPhotoToDataUri(
   const call = cropPhoto(services, request, async (path) =>
     toJpegDataUri(await services.files.readBytes(path)),
   );
-  return waitForNativeCall(call, signal);
+  return waitForNativeCall(services.clock, call, signal);
 }
 
 /** Null for a blank canvas or a missing photo. The caller disposes the image. */
@@ -75,5 +75,5 @@ export function cropPhotoToImage(
   const call = cropPhoto(services, request, (path) =>
     loadImage(drawing.skia, services.files, path),
   );
-  return waitForNativeCall(call, signal, (photo) => photo?.content.dispose());
+  return waitForNativeCall(services.clock, call, signal, (photo) => photo?.content.dispose());
 }

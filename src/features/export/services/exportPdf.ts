@@ -10,7 +10,7 @@ import { waitForNativeCall } from './waitForNativeCall';
 
 const ESTIMATED_BYTE_COUNT = 5_000_000;
 /** Printing takes the rest, and reports no progress. */
-const HTML_PROGRESS_SHARE = 0.6;
+const HTML_PROGRESS_FRACTION = 0.6;
 
 export const exportPdf: Exporter = async (runtime, source, { signal, onProgress }) => {
   const { services } = runtime;
@@ -18,12 +18,13 @@ export const exportPdf: Exporter = async (runtime, source, { signal, onProgress 
   const page = getPageLayout(services.getRegionCode());
   const html = await buildGuideHtml(runtime, source, page, {
     signal,
-    onProgress: (fraction) => onProgress(fraction * HTML_PROGRESS_SHARE),
+    onProgress: (fraction) => onProgress(fraction * HTML_PROGRESS_FRACTION),
   });
-  onProgress(HTML_PROGRESS_SHARE);
+  onProgress(HTML_PROGRESS_FRACTION);
 
   return writeOutputFile(services, getExportFileName(source, 'pdf'), async (path) => {
     const uri = await waitForNativeCall(
+      services.clock,
       services.printer.printToFile(html, page),
       signal,
       (lateUri) => removeTemporaryFile(services, lateUri),

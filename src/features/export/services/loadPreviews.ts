@@ -1,3 +1,5 @@
+import { getUnion } from '@/domain/geometry';
+import type { MoveStep } from '@/domain/moveSteps';
 import type { Size } from '@/domain/types';
 import { toJpegDataUri } from '@/services/base64';
 import { JPEG_QUALITY } from '@/services/ImageProcessor';
@@ -9,8 +11,6 @@ import { drawCaption } from '../drawing/drawCaption';
 import { drawViewShapes } from '../drawing/drawWall';
 import { renderCard } from '../drawing/renderCard';
 import { buildMovingLayer, drawStaticLayer, loadVideoScene } from '../drawing/videoScene';
-import { getUnion } from '../rules/cropGeometry';
-import { getMoveText, type MoveText } from '../rules/exportText';
 import { buildRouteGeometry } from '../rules/routeGeometry';
 import { buildSnapshot, type WallView } from '../rules/wallViews';
 import type { ExportRuntime, ExportSource } from '../types';
@@ -28,15 +28,15 @@ export type PreviewLoader<Preview> = (
 export interface GuideExcerpt {
   canvasSize: Size;
   photo: CroppedPhoto<string> | null;
-  rows: (MoveText & { snapshot: WallView })[];
+  rows: { step: MoveStep; snapshot: WallView }[];
 }
 
 /** The first rows of the PDF. */
 export const loadGuideExcerpt: PreviewLoader<GuideExcerpt> = async (runtime, source, task) => {
   const route = buildRouteGeometry(source);
-  const rows = source.beta.moves.slice(0, GUIDE_ROW_COUNT).map((_, moveIndex) => ({
-    ...getMoveText(source, route.poses, moveIndex),
-    snapshot: buildSnapshot(source, route, moveIndex),
+  const rows = route.steps.slice(0, GUIDE_ROW_COUNT).map((step) => ({
+    step,
+    snapshot: buildSnapshot(source, route, step.moveIndex),
   }));
   const crop = getUnion(rows.map(({ snapshot }) => snapshot.crop));
   const request = { climb: source.climb, crop, maxSide: GUIDE_PHOTO_SIDE };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GlyphIcon } from '@/canvas';
 import { MoveRow, Screen, ScrollPage, Text } from '@/components/ui';
+import { getClip } from '@/domain/clips';
 import { getById } from '@/domain/collections';
 import { getGearList } from '@/domain/gearList';
 import { findSection, getSections } from '@/domain/sections';
@@ -51,7 +52,9 @@ export function GearListScreen({ route }: ScreenProps<'GearList'>): ReactElement
                   key={id}
                   moveIndex={moveIndex}
                   text={capitalizeFirstLetter(
-                    describeProtection(climb, getById(climb.protection, protectionId)),
+                    describeProtection(
+                      getClip(climb.protection, getById(climb.protection, protectionId)),
+                    ),
                   )}
                   detail={findSection(sections, moveIndex)?.name}
                 />

@@ -88,7 +88,7 @@ test('a tap on a missed hold adds a suggestion', async () => {
   expect(screen.getByRole('button', { name: 'Add 4 holds' })).toBeEnabled();
 });
 
-test('a tap on bare wall says that no holds were found', async () => {
+test('a tap on bare wall reports that no holds were found', async () => {
   await findByColorAt(0.9, 0.9);
 
   expect(screen.getByText('Found no holds of that colour. Tap another hold.')).toBeVisible();

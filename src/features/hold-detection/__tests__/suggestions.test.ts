@@ -9,7 +9,7 @@ const DETECTED_HOLDS = [{ x: 0.5, y: 0.5, size: 0.008 }];
 function listSuggestionsAfterTaps(...xValues) {
   let corrections = NO_CORRECTIONS;
   for (const x of xValues) {
-    const touch = { point: { x, y: 0.5 }, pixelsPerPoint: 1 };
+    const touch = { point: { x, y: 0.5 }, canvasPixelsPerScreenPoint: 1 };
     corrections = toggleSuggestion(CLIMB, DETECTED_HOLDS, corrections, touch);
   }
   return listSuggestions(CLIMB, DETECTED_HOLDS, corrections);

@@ -4,10 +4,9 @@ import { useAsyncAction } from '@/components/ui';
 import { AppError } from '@/domain/errors';
 import type { Point } from '@/domain/types';
 import { useRuntime } from '@/store/hooks';
-
-import { type DetectedHold, detectHolds } from '../rules/detectHolds';
-import type { IndexedImage } from '../rules/indexedImage';
-import { readIndexedImage } from '../services/readIndexedImage';
+import { type DetectedHold, detectHolds } from '@/vision/segmentation/detectHolds';
+import type { IndexedImage } from '@/vision/segmentation/indexedImage';
+import { readIndexedImage } from '@/vision/segmentation/readIndexedImage';
 
 interface Detection {
   tap: Point;

@@ -1,17 +1,16 @@
 import { getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
 import type { WallTouch } from '@/domain/snapping';
 import type { Climb, ClimbCanvas, Hold, HoldType } from '@/domain/types';
-
-import type { DetectedHold } from './detectHolds';
+import type { DetectedHold } from '@/vision/segmentation/detectHolds';
 
 /** A ring is drawn this much larger than its hold, so that it does not hide the edge. */
 const RING_MARGIN = 1.25;
-/** A foothold is smaller than this share of the route's upper-quartile size. */
-const MAX_FOOTHOLD_SHARE = 0.5;
+/** A foothold is smaller than this fraction of the route's upper-quartile size. */
+const MAX_FOOTHOLD_FRACTION = 0.5;
 /** In screen points. Less than a limb snaps over, since a tap further out means another hold. */
 const MIN_TAP_RADIUS = 14;
 
-/** The climber's corrections. They outlast a change of tolerance. */
+/** The climber's corrections. They persist when the tolerance changes. */
 export interface Corrections {
   added: DetectedHold[];
   removed: DetectedHold[];
@@ -37,7 +36,7 @@ function isInsideAny(canvas: ClimbCanvas, hold: DetectedHold, others: DetectedHo
   );
 }
 
-/** Leaves out holds that are already marked. */
+/** Omits holds that are already marked. */
 export function listSuggestions(
   climb: Climb,
   detectedHolds: DetectedHold[],
@@ -58,7 +57,7 @@ function findTappedHold(
   holds: DetectedHold[],
   touch: WallTouch,
 ): DetectedHold | undefined {
-  const minRadius = MIN_TAP_RADIUS * touch.pixelsPerPoint;
+  const minRadius = MIN_TAP_RADIUS * touch.canvasPixelsPerScreenPoint;
   const canvasSize = getCanvasSize(canvas);
   const getTapDistance = (hold: DetectedHold): number =>
     getDistance(toPixelPoint(hold, canvasSize), toPixelPoint(touch.point, canvasSize));
@@ -82,7 +81,7 @@ export function toggleSuggestion(
   const restorableHolds = detectedHolds.filter((hold) => includesCenter(removed, hold));
   const tappedHold = findTappedHold(climb, [...suggestions, ...restorableHolds], touch);
   if (!tappedHold) {
-    const size = getUpperQuartileSize(detectedHolds) * MAX_FOOTHOLD_SHARE;
+    const size = getUpperQuartileSize(detectedHolds) * MAX_FOOTHOLD_FRACTION;
     return { added: [...added, { ...touch.point, size }], removed };
   }
 
@@ -97,12 +96,13 @@ export function createSuggestedHolds(
   holdType: HoldType,
   createId: () => string,
 ): Hold[] {
-  const minHandHoldSize = getUpperQuartileSize(suggestions) * MAX_FOOTHOLD_SHARE;
+  const minHandHoldSize = getUpperQuartileSize(suggestions) * MAX_FOOTHOLD_FRACTION;
   return suggestions.map((suggestion) => ({
     ...suggestion,
     id: createId(),
     type: suggestion.size < minHandHoldSize ? 'foothold' : holdType,
     size: getRingSize(suggestion),
+    role: null,
     rotation: 0,
     label: '',
   }));

@@ -38,16 +38,16 @@ export function HoldDetectionScreen({
   const { title, hints, ...labels } = strings.holdDetection;
 
   const viewport = useEditorViewport(climb);
-  const { pixelsPerPoint } = viewport;
+  const { canvasPixelsPerScreenPoint } = viewport;
   const annotationShapes = useAnnotationShapes(climb, viewport);
   const staticShapes = useMemo(
     () => [
       ...annotationShapes,
       ...suggestions.flatMap((suggestion) =>
-        buildSuggestionRing(climb, suggestion, pixelsPerPoint),
+        buildSuggestionRing(climb, suggestion, canvasPixelsPerScreenPoint),
       ),
     ],
-    [annotationShapes, climb, suggestions, pixelsPerPoint],
+    [annotationShapes, climb, suggestions, canvasPixelsPerScreenPoint],
   );
 
   function getHint(): string {

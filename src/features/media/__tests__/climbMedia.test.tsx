@@ -81,7 +81,7 @@ describe('a picked video', () => {
     expect([await loadMedia(), device.listFiles()]).toEqual([[], []]);
   });
 
-  test('loses its file when it is deleted', async () => {
+  test('has its file removed on deletion', async () => {
     await pickVideo();
 
     await pressControl('More actions for Video 1');
@@ -129,7 +129,7 @@ describe('a link', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a web address/);
   });
 
-  test('that cannot open says so', async () => {
+  test('that cannot open shows an error', async () => {
     jest.spyOn(device.services, 'openLink').mockRejectedValue(new Error('No browser'));
     await addLink('example.com');
 

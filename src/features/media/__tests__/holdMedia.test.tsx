@@ -15,7 +15,7 @@ async function waitForStoredMedia(expected) {
   await waitFor(async () => expect((await device.loadLatestClimb()).media).toMatchObject(expected));
 }
 
-test('undoing the deletion of a hold brings back a close-up that opens', async () => {
+test('undoing the deletion of a hold restores a readable close-up', async () => {
   await addCloseUp(device);
   await pressControl('Delete hold');
   await pressControl('Delete hold');
@@ -74,7 +74,7 @@ describe('a recording', () => {
     await waitForStoredMedia([{ kind: 'voice', ownerType: 'hold', durationMs: 3000 }]);
   });
 
-  test('goes to the climb when its hold is deleted', async () => {
+  test('is attached to the climb when its hold is deleted', async () => {
     await pressControl('Record');
     await screen.findByRole('timer');
 
@@ -83,7 +83,7 @@ describe('a recording', () => {
     await waitForStoredMedia([{ kind: 'voice', ownerType: 'climb' }]);
   });
 
-  test('on a full disk says so', async () => {
+  test('on a full disk shows "Not enough space"', async () => {
     jest.spyOn(device.services.files, 'moveFromUri').mockRejectedValue(new Error('ENOSPC'));
 
     await pressControl('Record');
@@ -93,7 +93,7 @@ describe('a recording', () => {
   });
 
   test('stops the note that is playing', async () => {
-    const playAudio = jest.spyOn(device.services, 'playAudio');
+    const playAudio = jest.spyOn(device.services.audioPlayer, 'playAudio');
     await addVoiceNote();
     await pressControl(/^Play Voice note 1/);
 
@@ -104,7 +104,7 @@ describe('a recording', () => {
 });
 
 test('a voice note that cannot be decoded is marked as unavailable', async () => {
-  jest.spyOn(device.services, 'playAudio').mockRejectedValue(new Error('Source error'));
+  jest.spyOn(device.services.audioPlayer, 'playAudio').mockRejectedValue(new Error('Source error'));
   await addVoiceNote();
 
   await pressControl(/^Play Voice note 1/);

@@ -25,7 +25,11 @@ export function useAttachMedia(holdId?: string): MediaAttacher {
   const editOptions = { isUndoable: holdId !== undefined };
 
   function createEdit(content: MediaContent): ClimbEdit {
-    const item = { ...content, id: services.createId(), createdAt: new Date().toISOString() };
+    const item = {
+      ...content,
+      id: services.createId(),
+      createdAt: services.clock.getDate().toISOString(),
+    };
     return (currentClimb) => addMediaItem(currentClimb, item, holdId);
   }
 

@@ -15,7 +15,7 @@ export interface VoiceNotePlayer {
 
 /** Plays one note at a time. It stops on blur, on unmount and when the note leaves `items`. */
 export function useVoiceNotePlayer(items: MediaItem[]): VoiceNotePlayer {
-  const { files, playAudio } = useServices();
+  const { files, audioPlayer } = useServices();
   const controllerRef = useRef<AbortController | null>(null);
   const [playingId, setPlayingId] = useState<string | null>(null);
   const [positionMs, setPositionMs] = useState(0);
@@ -37,7 +37,10 @@ export function useVoiceNotePlayer(items: MediaItem[]): VoiceNotePlayer {
     setPositionMs(0);
     setFailedIds((ids) => ids.filter((failedId) => failedId !== id));
     try {
-      await playAudio(files.getUri(uri), { signal: controller.signal, onProgress: setPositionMs });
+      await audioPlayer.playAudio(files.getUri(uri), {
+        signal: controller.signal,
+        onProgress: setPositionMs,
+      });
     } catch {
       setFailedIds((ids) => [...ids, id]);
     }

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { MAX_VOICE_NOTE_MS } from '@/domain/limits';
-import type { RecordedAudio } from '@/services/MediaServices';
+import type { RecordedAudio } from '@/services/AudioRecorder';
 import { removeTemporaryFile } from '@/storage/mediaFiles';
 import { useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';

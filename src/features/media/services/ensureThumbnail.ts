@@ -6,7 +6,7 @@ const THUMBNAIL_SIDE = 720;
 
 /** Returns the path of a photo's or video's thumbnail, which is made first if the cache lacks it. */
 export async function ensureThumbnail(
-  { files, imageProcessor, captureVideoFrame }: AppServices,
+  { files, imageProcessor, createVideoThumbnail }: AppServices,
   mediaPath: string,
   kind: MediaKind,
 ): Promise<string> {
@@ -16,7 +16,7 @@ export async function ensureThumbnail(
   const mediaUri = files.getUri(mediaPath);
   const thumbnailUri =
     kind === 'video'
-      ? await captureVideoFrame(mediaUri)
+      ? await createVideoThumbnail(mediaUri)
       : (await imageProcessor.encodeJpeg(mediaUri, { maxSide: THUMBNAIL_SIDE })).uri;
   await files.moveFromUri(thumbnailUri, thumbnailPath);
   return thumbnailPath;

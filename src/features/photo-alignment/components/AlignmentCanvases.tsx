@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useViewport } from '@/canvas';
 import { useIsLandscape } from '@/components/ui';
+import { solveProjection } from '@/domain/projection';
 import type { Climb, ClimbCanvas, PhotoAlignment, Point } from '@/domain/types';
 import { strings } from '@/strings';
 import { wallColors } from '@/theme';
@@ -17,7 +18,6 @@ import {
   buildReferencePointShapes,
   listPreviewCircles,
 } from '../rules/previewShapes';
-import { solveProjection } from '../rules/projection';
 
 interface AlignmentCanvasesProps {
   climb: Climb;
@@ -67,15 +67,15 @@ export function AlignmentCanvases({
   );
 
   const oldStaticShapes = useMemo(
-    () => buildPreviewShapes(climb, oldViewport.pixelsPerPoint),
-    [climb, oldViewport.pixelsPerPoint],
+    () => buildPreviewShapes(climb, oldViewport.canvasPixelsPerScreenPoint),
+    [climb, oldViewport.canvasPixelsPerScreenPoint],
   );
   const newStaticShapes = useMemo(
     () =>
       projectedClimb && !isDragging
-        ? buildPreviewShapes(projectedClimb, newViewport.pixelsPerPoint)
+        ? buildPreviewShapes(projectedClimb, newViewport.canvasPixelsPerScreenPoint)
         : [],
-    [projectedClimb, isDragging, newViewport.pixelsPerPoint],
+    [projectedClimb, isDragging, newViewport.canvasPixelsPerScreenPoint],
   );
   const liveCircles = useMemo(
     () => (isDragging ? listPreviewCircles(climb) : []),
@@ -86,15 +86,22 @@ export function AlignmentCanvases({
     buildReferencePointShapes(fromPoints.get(), oldSize, 1 / oldTransform.get().scale),
   );
   const newMovingShapes = useDerivedValue(() => {
-    const pixelsPerPoint = 1 / newTransform.get().scale;
-    const referenceShapes = buildReferencePointShapes(toPoints.get(), newSize, pixelsPerPoint);
+    const canvasPixelsPerScreenPoint = 1 / newTransform.get().scale;
+    const referenceShapes = buildReferencePointShapes(
+      toPoints.get(),
+      newSize,
+      canvasPixelsPerScreenPoint,
+    );
     if (liveCircles.length === 0) return referenceShapes;
     const projection = solveProjection(
       { fromPoints: fromPoints.get(), toPoints: toPoints.get() },
       oldSize,
       newSize,
     );
-    return [...buildProjectedCircles(liveCircles, projection, pixelsPerPoint), ...referenceShapes];
+    return [
+      ...buildProjectedCircles(liveCircles, projection, canvasPixelsPerScreenPoint),
+      ...referenceShapes,
+    ];
   });
 
   const { oldPhoto, newPhoto } = strings.photoAlignment;

@@ -21,12 +21,12 @@ export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactEle
   const viewport = useViewport(climb);
   const {
     liveTransform,
-    pixelsPerPoint,
+    canvasPixelsPerScreenPoint,
     layout: { canvasSize },
   } = viewport;
   const staticShapes = useMemo(
-    () => buildPreviewShapes(climb, pixelsPerPoint),
-    [climb, pixelsPerPoint],
+    () => buildPreviewShapes(climb, canvasPixelsPerScreenPoint),
+    [climb, canvasPixelsPerScreenPoint],
   );
   const handles = getCorners(crop).map((corner) => toTouchTarget(climb, corner));
   const drag = useDrag({

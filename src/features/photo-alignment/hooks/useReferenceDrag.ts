@@ -13,13 +13,13 @@ interface ReferenceDrag {
 }
 
 export function useReferenceDrag(
-  { layout: { canvasSize }, pixelsPerPoint }: ViewportController,
+  { layout: { canvasSize }, canvasPixelsPerScreenPoint }: ViewportController,
   points: Point[],
   onChange: (points: Point[]) => void,
 ): ReferenceDrag {
   const handles = points.map((point) => ({
     ...toPixelPoint(point, canvasSize),
-    radius: REFERENCE_POINT_EXTENT * pixelsPerPoint,
+    radius: REFERENCE_POINT_EXTENT * canvasPixelsPerScreenPoint,
   }));
   const drag = useDrag({
     handles,

@@ -1,9 +1,8 @@
+import { reprojectClimb } from '@/domain/edits/reprojectClimb';
 import type { PhotoAlignment } from '@/domain/types';
 import { type Photo, storePhoto, toPhotoCanvas } from '@/storage/photos';
 import { useClimbActions, useOpenClimb, useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
-
-import { reprojectClimb } from '../rules/reprojectClimb';
 
 /** Returns a function that puts the open climb on a staged photo, as one undo step. */
 export function useReplacePhoto(): (
@@ -17,12 +16,8 @@ export function useReplacePhoto(): (
 
   return async (stagedPhoto, alignment) => {
     const canvas = toPhotoCanvas(await storePhoto(services, stagedPhoto, openClimb.mediaDirectory));
-    await applyEditToClimb(openClimb, (currentClimb) => {
-      const { climb, clampedCount } = reprojectClimb(currentClimb, canvas, alignment);
-      if (clampedCount > 0) {
-        showToast(strings.photoAlignment.clampedWarning(clampedCount), 'warning');
-      }
-      return climb;
-    });
+    await applyEditToClimb(openClimb, (climb) => reprojectClimb(climb, canvas, alignment).climb);
+    const { clampedCount } = reprojectClimb(openClimb, canvas, alignment);
+    if (clampedCount > 0) showToast(strings.photoAlignment.clampedWarning(clampedCount), 'warning');
   };
 }

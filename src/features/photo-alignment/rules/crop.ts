@@ -41,7 +41,7 @@ function rotatePoint(point: Point, quarterTurns: number): Point {
   return quarterTurns === 0 ? point : rotatePoint({ x: 1 - point.y, y: point.x }, quarterTurns - 1);
 }
 
-/** Rotates the photo further. The crop stays on the same rock. */
+/** Rotates the photo further. The crop keeps the same image content. */
 export function rotateCrop({ quarterTurns, crop }: PhotoCrop, addedTurns: number): PhotoCrop {
   const [topLeft, , bottomRight] = getCorners(crop).map((corner) =>
     rotatePoint(corner, addedTurns),

@@ -4,12 +4,12 @@ import type { Shape } from '@/canvas/shapes/types';
 import { findLastEditedBeta } from '@/domain/edits/betas';
 import { getCanvasSize, getDirection, toPixelPoint, translatePoint } from '@/domain/geometry';
 import { listFreePoints } from '@/domain/pose';
+import { getLocalSimilarity, type Projection, projectPixelPoint } from '@/domain/projection';
 import { toTouchTarget, type TouchTarget } from '@/domain/snapping';
 import type { Climb, Point, Rect, Size } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
 import { getCorners } from './crop';
-import { getLocalSimilarity, type Projection, projectPixelPoint } from './projection';
 
 // In screen points.
 const DOT_RADIUS = 4;
@@ -26,16 +26,16 @@ function listPreviewFreePoints(climb: Climb): Point[] {
 }
 
 /** The annotations, and a dot for each free point of the last edited beta. */
-export function buildPreviewShapes(climb: Climb, pixelsPerPoint: number): Shape[] {
+export function buildPreviewShapes(climb: Climb, canvasPixelsPerScreenPoint: number): Shape[] {
   const dots = listPreviewFreePoints(climb).map((point): Shape => ({
     kind: 'circle',
     ...toPixelPoint(point, getCanvasSize(climb)),
-    radius: DOT_RADIUS * pixelsPerPoint,
+    radius: DOT_RADIUS * canvasPixelsPerScreenPoint,
     fill: wallColors.foreground,
     stroke: wallColors.outline,
-    strokeWidth: 2 * pixelsPerPoint,
+    strokeWidth: 2 * canvasPixelsPerScreenPoint,
   }));
-  return [...buildAnnotationShapes(climb, pixelsPerPoint), ...dots];
+  return [...buildAnnotationShapes(climb, canvasPixelsPerScreenPoint), ...dots];
 }
 
 /** The same as plain circles, which are cheap enough to project on every frame of a drag. */
@@ -52,7 +52,7 @@ export function listPreviewCircles(climb: Climb): TouchTarget[] {
 export function buildProjectedCircles(
   circles: TouchTarget[],
   projection: Projection,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
   // A degenerate set of reference points has no solution.
@@ -61,7 +61,7 @@ export function buildProjectedCircles(
     const { x, y } = projectPixelPoint(projection, circle);
     const radius = Math.max(
       circle.radius * getLocalSimilarity(projection, circle).scale,
-      DOT_RADIUS * pixelsPerPoint,
+      DOT_RADIUS * canvasPixelsPerScreenPoint,
     );
     return {
       kind: 'circle',
@@ -69,7 +69,7 @@ export function buildProjectedCircles(
       y,
       radius,
       stroke: wallColors.highlight,
-      strokeWidth: 2 * pixelsPerPoint,
+      strokeWidth: 2 * canvasPixelsPerScreenPoint,
     };
   });
 }
@@ -77,33 +77,38 @@ export function buildProjectedCircles(
 export function buildReferencePointShapes(
   points: Point[],
   canvasSize: Size,
-  pixelsPerPoint: number,
+  canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
   return points.flatMap((point, index) => {
     const color = REFERENCE_COLORS[index];
     const { x, y } = toPixelPoint(point, canvasSize);
-    const numberOffset = (REFERENCE_RING_RADIUS + NUMBER_RADIUS) * pixelsPerPoint;
+    const numberOffset = (REFERENCE_RING_RADIUS + NUMBER_RADIUS) * canvasPixelsPerScreenPoint;
     const numberCenter = { x: point.x < 0.5 ? x + numberOffset : x - numberOffset, y };
     const outlinedFill = {
       fill: color,
       stroke: wallColors.outline,
-      strokeWidth: 2 * pixelsPerPoint,
+      strokeWidth: 2 * canvasPixelsPerScreenPoint,
     };
     return [
       ...strokeWithOutline(
-        { kind: 'circle', x, y, radius: REFERENCE_RING_RADIUS * pixelsPerPoint },
+        { kind: 'circle', x, y, radius: REFERENCE_RING_RADIUS * canvasPixelsPerScreenPoint },
         color,
         3,
-        pixelsPerPoint,
+        canvasPixelsPerScreenPoint,
       ),
-      { kind: 'circle', x, y, radius: 2 * pixelsPerPoint, ...outlinedFill },
-      { kind: 'circle', ...numberCenter, radius: NUMBER_RADIUS * pixelsPerPoint, ...outlinedFill },
+      { kind: 'circle', x, y, radius: 2 * canvasPixelsPerScreenPoint, ...outlinedFill },
+      {
+        kind: 'circle',
+        ...numberCenter,
+        radius: NUMBER_RADIUS * canvasPixelsPerScreenPoint,
+        ...outlinedFill,
+      },
       {
         kind: 'text',
         text: `${index + 1}`,
         ...numberCenter,
-        fontSize: 14 * pixelsPerPoint,
+        fontSize: 14 * canvasPixelsPerScreenPoint,
         fill: wallColors.outline,
       },
     ];
@@ -111,14 +116,22 @@ export function buildReferencePointShapes(
 }
 
 /** Dims what is cropped away, and marks the corners. */
-export function buildCropShapes(crop: Rect, canvasSize: Size, pixelsPerPoint: number): Shape[] {
+export function buildCropShapes(
+  crop: Rect,
+  canvasSize: Size,
+  canvasPixelsPerScreenPoint: number,
+): Shape[] {
   'worklet';
   const corners = getCorners(crop).map((corner) => toPixelPoint(corner, canvasSize));
   // Opposite windings leave the inner contour unfilled.
   const canvasOutline = getCorners({ x: 0, y: 0, ...canvasSize }).reverse();
   const brackets = corners.map((corner, index) => {
     const [start, end] = [corners[(index + 3) % 4], corners[(index + 1) % 4]].map((neighbor) =>
-      translatePoint(corner, getDirection(corner, neighbor), CORNER_LENGTH * pixelsPerPoint),
+      translatePoint(
+        corner,
+        getDirection(corner, neighbor),
+        CORNER_LENGTH * canvasPixelsPerScreenPoint,
+      ),
     );
     return [start, corner, end];
   });
@@ -128,13 +141,13 @@ export function buildCropShapes(crop: Rect, canvasSize: Size, pixelsPerPoint: nu
       kind: 'polylines',
       lines: [[...corners, corners[0]]],
       stroke: wallColors.foreground,
-      strokeWidth: pixelsPerPoint,
+      strokeWidth: canvasPixelsPerScreenPoint,
     },
     ...strokeWithOutline(
       { kind: 'polylines', lines: brackets },
       wallColors.highlight,
       7,
-      pixelsPerPoint,
+      canvasPixelsPerScreenPoint,
     ),
   ];
 }

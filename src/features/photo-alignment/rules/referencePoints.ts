@@ -7,9 +7,8 @@ import {
   toPixelPoint,
   translatePoint,
 } from '@/domain/geometry';
+import { projectPixelPoint, solveProjection } from '@/domain/projection';
 import type { Hold, PhotoAlignment, Point, Size } from '@/domain/types';
-
-import { projectPixelPoint, solveProjection } from './projection';
 
 // As fractions of the photo's diagonal.
 const MIN_POINT_DISTANCE = 0.05;
@@ -91,7 +90,7 @@ export function findAlignmentProblem(
   return fromHeights.some((height, index) => height * toHeights[index] < 0) ? 'crossed' : null;
 }
 
-/** Adds a pair on each side of the first two, where those two say that it belongs. */
+/** Adds a pair on each side of the first two, at the position that their similarity transform predicts. */
 export function addPerspectivePoints(
   alignment: PhotoAlignment,
   fromSize: Size,

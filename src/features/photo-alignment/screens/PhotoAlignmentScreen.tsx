@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HintStrip, WallLayout } from '@/canvas';
 import { Button, Chip, Screen, useAsyncAction } from '@/components/ui';
+import { reprojectClimb } from '@/domain/edits/reprojectClimb';
 import { getCanvasSize } from '@/domain/geometry';
 import type { PhotoAlignment, Point } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
@@ -22,7 +23,6 @@ import {
   findAlignmentProblem,
   removePerspectivePoints,
 } from '../rules/referencePoints';
-import { reprojectClimb } from '../rules/reprojectClimb';
 
 function getHint(problem: AlignmentProblem | null, clampedCount: number): string {
   const { problems, outsidePhoto, allOnPhoto } = strings.photoAlignment;

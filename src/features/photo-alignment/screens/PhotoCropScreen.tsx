@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HintStrip, WallLayout } from '@/canvas';
 import { Button, IconButton, Screen, useAsyncAction } from '@/components/ui';
+import { reprojectClimb } from '@/domain/edits/reprojectClimb';
 import { getCanvasSize } from '@/domain/geometry';
 import type { ScreenProps } from '@/routeTypes';
 import { getImageGeometry } from '@/services/ImageProcessor';
@@ -15,7 +16,6 @@ import { spacing } from '@/theme';
 import { CropCanvas } from '../components/CropCanvas';
 import { useReplacePhoto } from '../hooks/useReplacePhoto';
 import { getCropAlignment, NO_CROP, rotateCrop } from '../rules/crop';
-import { reprojectClimb } from '../rules/reprojectClimb';
 
 export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>): ReactElement {
   const { photoPath } = route.params;

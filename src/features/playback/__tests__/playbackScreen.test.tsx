@@ -1,9 +1,16 @@
-import { fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { App } from '@/App';
-import { WallCanvas } from '@/canvas';
+import { PlaybackCanvas, WallCanvas } from '@/canvas';
 import {
   buildBeta,
   buildClimb,
@@ -13,11 +20,10 @@ import {
   onFreePoint,
   onHold,
 } from '@test/support/builders';
+import { createFakeClock } from '@test/support/fakeClock';
 import { openClimb, pressControl, restartApp } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
 import { fireWallGesture, layOutWall } from '@test/support/wall';
-
-import { PlaybackCanvas } from '../components/PlaybackCanvas';
 
 const mockReleaseWakeLock = jest.fn();
 jest.mock('expo-keep-awake', () => ({
@@ -79,7 +85,7 @@ describe('Playback', () => {
     expect(screen.getByText(text)).toBeVisible();
   });
 
-  test('the scrubber goes to a move', async () => {
+  test('the scrubber selects a move', async () => {
     await fireEventAsync(screen.getByLabelText('Go to move'), 'valueChange', 3);
 
     expect(screen.getByText('Move 3 of 3')).toBeVisible();
@@ -135,12 +141,13 @@ describe('Playback', () => {
 
   test('a move is scheduled for half a second at 2×', async () => {
     await pressControl('Speed 1×');
-    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
-
+    const clock = createFakeClock();
+    device.services.clock = clock;
     await pressControl('Play');
 
-    expect(setTimeoutSpy).toHaveBeenCalledWith(expect.any(Function), 500);
-    setTimeoutSpy.mockRestore();
+    await act(async () => clock.advanceTime(500));
+
+    expect(screen.getByText('Move 3 of 3')).toBeVisible();
   });
 
   test('it pauses at the end', async () => {
@@ -152,7 +159,7 @@ describe('Playback', () => {
     expect(screen.getByText('Move 3 of 3')).toBeVisible();
   });
 
-  test('Loop goes from the end to the start', async () => {
+  test('Loop restarts after the last move', async () => {
     await pressControl('Loop', 'checkbox');
     await pressControl('Next move');
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { changeAppState } from '@test/support/appState';
 import {
@@ -11,6 +11,7 @@ import {
   onHold,
   RELEASED,
 } from '@test/support/builders';
+import { createFakeClock } from '@test/support/fakeClock';
 import { pressControl, startAppWithClimb } from '@test/support/renderApp';
 
 const HOLD = buildHold({ type: 'crimp', label: 'the tooth' });
@@ -28,11 +29,12 @@ const MOVES = [
   buildMove({ limbs: { RF: RELEASED }, sectionName: 'Finish' }),
 ];
 
+let device;
 let speech;
 let utterances;
 
 beforeEach(async () => {
-  const device = await startAppWithClimb(
+  device = await startAppWithClimb(
     buildClimb({ holds: [HOLD], protection: [CAM], betas: [buildBeta({ moves: MOVES })] }),
   );
   utterances = [];
@@ -129,7 +131,7 @@ test('narration that is enabled at the last move begins at the start', async () 
   expect(utterances.map(({ text }) => text)).toEqual(['Start']);
 });
 
-test('with no voice, narration says so and playback continues', async () => {
+test('with no voice, narration shows a warning and playback continues', async () => {
   speech.hasVoice = async () => false;
 
   await pressControl('Listen');
@@ -139,11 +141,11 @@ test('with no voice, narration says so and playback continues', async () => {
 });
 
 test('the next move is not scheduled while one is spoken', async () => {
-  const listenButton = await screen.findByRole('button', { name: 'Listen' });
-  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const clock = createFakeClock();
+  device.services.clock = clock;
+  await pressControl('Listen');
 
-  await fireEventAsync.press(listenButton);
+  await act(async () => clock.advanceTime(5000));
 
-  expect(setTimeoutSpy).not.toHaveBeenCalledWith(expect.any(Function), 1000);
-  setTimeoutSpy.mockRestore();
+  expect(screen.getByText('Move 1 of 4')).toBeVisible();
 });

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { Chip } from '@/components/ui';
+import { type Playback } from '@/canvas';
+import { Chip, SectionMenu } from '@/components/ui';
 import { getFullRange, getSections, type MoveRange, type Section } from '@/domain/sections';
 import type { Move } from '@/domain/types';
 import { strings } from '@/strings';
-
-import { SectionMenu } from './SectionMenu';
-import type { Playback } from '../hooks/usePlayback';
 
 interface LoopChipProps {
   moves: Move[];

@@ -3,35 +3,26 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { LimbBadge } from '@/canvas';
 import { Text, useIsLandscape } from '@/components/ui';
-import { getChangedLimbs, type Pose } from '@/domain/pose';
-import type { Move } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
 import { strings } from '@/strings';
+import { describeMove } from '@/strings/describeMove';
 import { fonts, radii, spacing, type Theme, useStyles } from '@/theme';
 
 // The height does not depend on the text, so that the wall keeps its size from move to move.
 const MIN_HEIGHT = 124;
-const WINDOW_HEIGHT_SHARE = 0.15;
+const WINDOW_HEIGHT_FRACTION = 0.15;
 
 interface MoveCaptionProps {
-  moves: Move[];
-  poses: Pose[];
-  moveIndex: number;
-  description: string;
-  sectionName?: string;
+  step: MoveStep;
+  moveCount: number;
 }
 
-export function MoveCaption({
-  moves,
-  poses,
-  moveIndex,
-  description,
-  sectionName,
-}: MoveCaptionProps): ReactElement {
+export function MoveCaption({ step, moveCount }: MoveCaptionProps): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
-  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
-  const { technique, note } = moves[moveIndex];
-  const pose = poses[moveIndex];
+  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const { technique, note } = step.move;
+  const { moveIndex, pose, changedLimbs, sectionName } = step;
 
   return (
     <View style={isLandscape ? styles.fill : { height }}>
@@ -41,14 +32,14 @@ export function MoveCaption({
         persistentScrollbar
         contentContainerStyle={styles.content}
       >
-        <View style={styles.facts}>
+        <View style={styles.metadata}>
           <Text variant="heading" color="mutedText">
-            {strings.climbing.moveOfTotal(moveIndex + 1, moves.length)}
+            {strings.climbing.moveOfTotal(moveIndex + 1, moveCount)}
           </Text>
-          {getChangedLimbs(poses[moveIndex - 1], pose).map((limb) => (
+          {changedLimbs.map((limb) => (
             <LimbBadge key={limb} limb={limb} isReleased={pose[limb]?.state === 'released'} />
           ))}
-          {sectionName !== undefined && (
+          {sectionName !== null && (
             <Text variant="heading" color="accentText" numberOfLines={1} style={styles.section}>
               {sectionName}
             </Text>
@@ -59,13 +50,13 @@ export function MoveCaption({
             </Text>
           )}
         </View>
-        <Text variant="display">{description}</Text>
+        <Text variant="display">{describeMove(step)}</Text>
         {note ? (
           <Text variant="heading" style={styles.note}>
             {note}
           </Text>
         ) : null}
-        {moves.length === 1 && <Text color="mutedText">{strings.playback.singleMoveHint}</Text>}
+        {moveCount === 1 && <Text color="mutedText">{strings.playback.singleMoveHint}</Text>}
       </ScrollView>
     </View>
   );
@@ -75,7 +66,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+    metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
     section: { flexGrow: 1, flexShrink: 1, flexBasis: 48 },
     technique: {
       marginLeft: 'auto',

@@ -2,11 +2,11 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type Playback } from '@/canvas';
 import { strings } from '@/strings';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
 import { SectionMarkers, type SectionMarkersProps } from './SectionMarkers';
-import type { Playback } from '../hooks/usePlayback';
 
 interface MoveScrubberProps extends Pick<SectionMarkersProps, 'sections' | 'loopRange'> {
   playback: Playback;

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { IconButton, MenuSheet } from '@/components/ui';
+import { type Playback } from '@/canvas';
+import { IconButton, MenuSheet, useBetaMenuActions } from '@/components/ui';
 import type { Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
 
 import type { Narration } from '../hooks/useNarration';
-import type { Playback } from '../hooks/usePlayback';
-import { useProjectActions } from '../hooks/useProjectActions';
 
 interface PlaybackHeaderButtonsProps {
   beta: Beta;
@@ -24,7 +23,7 @@ export function PlaybackHeaderButtons({
   const navigation = useNavigation<AppNavigation>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // Playback opens at index 0, so only a later move is one that the user chose.
-  const projectActions = useProjectActions(
+  const betaActions = useBetaMenuActions(
     beta,
     playback.moveIndex > 0 ? playback.moveIndex : undefined,
   );
@@ -37,7 +36,7 @@ export function PlaybackHeaderButtons({
 
   function toggleNarration(): void {
     narration.setIsEnabled(!narration.isEnabled);
-    if (!narration.isEnabled) playback.playFromShownMove();
+    if (!narration.isEnabled) playback.playFromCurrentMove();
   }
 
   return (
@@ -61,11 +60,7 @@ export function PlaybackHeaderButtons({
         onPress={openMenu}
       />
       {isMenuOpen && (
-        <MenuSheet
-          title={beta.name}
-          actions={projectActions}
-          onClose={() => setIsMenuOpen(false)}
-        />
+        <MenuSheet title={beta.name} actions={betaActions} onClose={() => setIsMenuOpen(false)} />
       )}
     </>
   );

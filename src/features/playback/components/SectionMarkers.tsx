@@ -17,7 +17,7 @@ export interface SectionMarkersProps {
   moveCount: number;
 }
 
-/** Lies behind the scrubber: each section's start and name, and a tint where it is looped. */
+/** Drawn behind the scrubber: each section's start and name, and a tint where it is looped. */
 export const SectionMarkers = memo(function SectionMarkers({
   sections,
   loopRange,

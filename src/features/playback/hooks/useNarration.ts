@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 
+import { type PlaybackOptions } from '@/canvas';
+import { rejectAfterTimeout } from '@/services/Clock';
 import { useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 import { getErrorMessage } from '@/strings/getErrorMessage';
-
-import type { PlaybackOptions } from './usePlayback';
 
 /** Allows for the start of the speech engine, and then for half the usual speaking rate. */
 const BASE_TIMEOUT_MS = 6000;
@@ -17,19 +17,9 @@ export interface Narration {
   narrateMove: PlaybackOptions['narrateMove'];
 }
 
-function rejectAfterTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Speech did not end within timeoutMs ${timeoutMs}`)),
-      timeoutMs,
-    );
-    task.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
-}
-
 /** Speaks moves. With no voice, an error or a timeout, it tells the user and disables itself. */
 export function useNarration(getMoveText: (moveIndex: number) => string): Narration {
-  const { speech } = useServices();
+  const { speech, clock } = useServices();
   const { showToast } = useToast();
   const [isEnabled, setIsEnabled] = useState(false);
   const hasVoiceRef = useRef(false);
@@ -51,7 +41,7 @@ export function useNarration(getMoveText: (moveIndex: number) => string): Narrat
     const text = getMoveText(moveIndex);
     const timeoutMs = BASE_TIMEOUT_MS + text.length * TIMEOUT_MS_PER_CHARACTER;
     try {
-      await rejectAfterTimeout(speakText(text, signal), timeoutMs);
+      await rejectAfterTimeout(clock, speakText(text, signal), timeoutMs);
     } catch (error) {
       // Some engines report a cancelled utterance as an error.
       if (!signal.aborted) disableWithMessage(getErrorMessage(error, failed));

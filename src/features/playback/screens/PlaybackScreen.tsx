@@ -1,25 +1,28 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { usePoseSequence, WallLayout } from '@/canvas';
-import { Screen } from '@/components/ui';
-import { findSection, getSections, type MoveRange } from '@/domain/sections';
+import {
+  AutoViewportButton,
+  PlaybackCanvas,
+  PlaybackControls,
+  useAutoViewport,
+  usePlayback,
+  usePoseSequence,
+  WallLayout,
+} from '@/canvas';
+import { getAutoViewport } from '@/canvas/autoViewport';
+import { getRouteBounds } from '@/canvas/stepBounds';
+import { KeepAwakeWhileFocused, Screen } from '@/components/ui';
+import { getSections, type MoveRange } from '@/domain/sections';
 import { HoldMediaStrip } from '@/features/media';
 import type { ScreenProps } from '@/routeTypes';
 import { useBeta } from '@/store/useBeta';
 import { describeMove } from '@/strings/describeMove';
 
-import { AutoViewportButton } from '../components/AutoViewportButton';
-import { KeepAwakeWhileFocused } from '../components/KeepAwakeWhileFocused';
 import { LoopChip } from '../components/LoopChip';
 import { MoveCaption } from '../components/MoveCaption';
 import { MoveScrubber } from '../components/MoveScrubber';
-import { PlaybackCanvas } from '../components/PlaybackCanvas';
-import { PlaybackControls } from '../components/PlaybackControls';
 import { PlaybackHeaderButtons } from '../components/PlaybackHeaderButtons';
-import { useAutoViewport } from '../hooks/useAutoViewport';
 import { useNarration } from '../hooks/useNarration';
-import { usePlayback } from '../hooks/usePlayback';
-import { getAutoViewport, getRouteBounds } from '../rules/autoViewport';
 import { getNarrationText } from '../rules/getNarrationText';
 import { listMoveMedia } from '../rules/listMoveMedia';
 
@@ -28,9 +31,7 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactElement
   const sequence = usePoseSequence(climb, beta.moves);
   const sections = useMemo(() => getSections(beta.moves), [beta.moves]);
   const [loopRange, setLoopRange] = useState<MoveRange | null>(null);
-  const narration = useNarration((index) =>
-    getNarrationText(climb, beta.moves, sequence.poses, index),
-  );
+  const narration = useNarration((index) => getNarrationText(sequence.steps[index]));
   const playback = usePlayback(beta.moves.length, {
     loopRange,
     narrateMove: narration.narrateMove,
@@ -42,8 +43,8 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactElement
     (layout) => getAutoViewport(routeBounds, [{ sequence, moveIndex }], layout),
     motionDurationMs,
   );
-  const description = describeMove(climb, beta.moves, sequence.poses, moveIndex);
-  const moveMedia = listMoveMedia(climb, sequence.poses, moveIndex);
+  const description = describeMove(sequence.steps[moveIndex]);
+  const moveMedia = listMoveMedia(climb, sequence.steps[moveIndex]);
 
   return (
     <Screen
@@ -72,13 +73,7 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactElement
           </PlaybackCanvas>
         }
       >
-        <MoveCaption
-          moves={beta.moves}
-          poses={sequence.poses}
-          moveIndex={moveIndex}
-          description={description}
-          sectionName={findSection(sections, moveIndex)?.name}
-        />
+        <MoveCaption step={sequence.steps[moveIndex]} moveCount={moveCount} />
         <MoveScrubber playback={playback} sections={sections} loopRange={loopRange} />
         <PlaybackControls
           playback={playback}

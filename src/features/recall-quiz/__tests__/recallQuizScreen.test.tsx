@@ -45,7 +45,7 @@ describe('a beta with a move for each hand', () => {
     expect(await screen.findByText('Left hand up')).toBeVisible();
   });
 
-  test('a limb that is put back is not an answer', async () => {
+  test('a limb dropped at its previous position is not an answer', async () => {
     await dragOnWall(START.RH, { x: 0.62, y: 0.5 });
 
     expect(screen.getByText('What’s move 2?')).toBeVisible();
@@ -130,7 +130,7 @@ test('a quiz on a section starts at its first move', async () => {
   expect(await screen.findByText('What’s move 3?')).toBeVisible();
 });
 
-test('a beta with no question says what a test needs', async () => {
+test('a beta with no question shows the empty state', async () => {
   await startQuiz({});
 
   expect(await screen.findByText('Nothing to test here')).toBeVisible();

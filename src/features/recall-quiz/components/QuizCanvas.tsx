@@ -1,12 +1,17 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { useAnnotationShapes, useLimbDrag, WallCanvas } from '@/canvas';
+import {
+  AutoViewportButton,
+  useAnnotationShapes,
+  useAutoViewport,
+  useLimbDrag,
+  WallCanvas,
+} from '@/canvas';
 import { buildPoseSequence } from '@/canvas/shapes/poseFrames';
 import { FIT_VIEWPORT, fitViewportToBounds } from '@/domain/viewport';
-import { AutoViewportButton, useAutoViewport } from '@/features/playback';
 
 import type { Quiz, QuizInput } from '../hooks/useQuizInput';
-import { buildQuestions, getVisibleMoves } from '../rules/questions';
+import { getVisibleMoves, listQuestions } from '../rules/questions';
 import { getQuestionBounds } from '../rules/quizBounds';
 
 /** The wall with draggable limbs. It draws only what has been answered or revealed. */
@@ -15,8 +20,8 @@ export function QuizCanvas({ quiz, input }: { quiz: Quiz; input: QuizInput }): R
   const { moveIndex } = state.questions[state.questionIndex];
 
   const boundsByMove = useMemo(
-    () => getQuestionBounds(sequence, buildQuestions(beta.moves, null)),
-    [sequence, beta.moves],
+    () => getQuestionBounds(sequence, listQuestions(sequence.steps, null)),
+    [sequence],
   );
   const bounds = boundsByMove.get(moveIndex);
   const autoViewport = useAutoViewport(climb, (layout) => ({
@@ -37,7 +42,7 @@ export function QuizCanvas({ quiz, input }: { quiz: Quiz; input: QuizInput }): R
   const { drag, movingShapes } = useLimbDrag({
     wall: climb,
     sequence: visibleSequence,
-    moveIndex: visibleSequence.poses.length - 1,
+    moveIndex: visibleSequence.steps.length - 1,
     viewport,
     selectedLimb: input.selectedLimb,
     onDropLimb: input.placeLimb,

@@ -23,7 +23,7 @@ function getFeedback(state: QuizState): string {
 function getPrompt({ climb, beta, sequence, state }: Quiz): string {
   const { moveIndex } = state.questions[state.questionIndex];
   if (!state.missReason) return strings.recallQuiz.question(moveIndex + 1);
-  const description = describeMove(climb, beta.moves, sequence.poses, moveIndex);
+  const description = describeMove(sequence.steps[moveIndex]);
   const { technique } = beta.moves[moveIndex];
   return technique ? `${description} · ${strings.climbing.techniques[technique]}` : description;
 }

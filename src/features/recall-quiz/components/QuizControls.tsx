@@ -10,7 +10,7 @@ import { MAX_CONTENT_WIDTH, radii, spacing, type Theme, useStyles } from '@/them
 import type { Quiz, QuizInput } from '../hooks/useQuizInput';
 
 /**
- * The controls are the same for every question of a beta, so that they give no answer away.
+ * The controls are the same for every question of a beta, so that they do not reveal the answer.
  * A revealed move can be marked correct, which is how a screen reader's user answers.
  */
 export function QuizControls({ quiz, input }: { quiz: Quiz; input: QuizInput }): ReactElement {

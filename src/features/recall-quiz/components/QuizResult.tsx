@@ -16,7 +16,7 @@ interface QuizResultProps {
 
 export function QuizResult({ quiz, onRestart }: QuizResultProps): ReactElement {
   const navigation = useNavigation();
-  const { climb, beta, sequence, state, dispatch } = quiz;
+  const { beta, sequence, state, dispatch } = quiz;
   const { questions, missedQuestions } = state;
   const { recallQuiz } = strings;
   const score = recallQuiz.score(questions.length - missedQuestions.length, questions.length);
@@ -66,7 +66,7 @@ export function QuizResult({ quiz, onRestart }: QuizResultProps): ReactElement {
             <MoveRow
               key={moveIndex}
               moveIndex={moveIndex}
-              text={describeMove(climb, beta.moves, sequence.poses, moveIndex)}
+              text={describeMove(sequence.steps[moveIndex])}
               detail={technique && strings.climbing.techniques[technique]}
             />
           );

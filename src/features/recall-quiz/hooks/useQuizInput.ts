@@ -30,8 +30,8 @@ export interface QuizInput {
 /** Turns touches into answers to the current question. */
 export function useQuizInput({ climb, beta, sequence, state, dispatch }: Quiz): QuizInput {
   const [selectedLimb, setSelectedLimb] = useState<Limb>();
-  const { moveIndex, parts } = state.questions[state.questionIndex];
-  const { poses, bodyHeight } = sequence;
+  const { moveIndex, pose, changedLimbs } = state.questions[state.questionIndex];
+  const { steps, bodyHeight } = sequence;
 
   function submitAction(action: QuizAction): void {
     setSelectedLimb(undefined);
@@ -39,18 +39,17 @@ export function useQuizInput({ climb, beta, sequence, state, dispatch }: Quiz): 
   }
 
   function placeLimb(limb: Limb, touch: WallTouch): void {
-    const isPending = parts.includes(limb) && !state.visibleParts.includes(limb);
-    const shownPosition = poses[isPending ? moveIndex - 1 : moveIndex][limb];
-    const isOnTarget =
-      isPending && isTouchOnTarget(climb, touch, poses[moveIndex][limb], bodyHeight);
+    const isPending = changedLimbs.includes(limb) && !state.visibleParts.includes(limb);
+    const displayedPosition = steps[isPending ? moveIndex - 1 : moveIndex].pose[limb];
+    const isOnTarget = isPending && isTouchOnTarget(climb, touch, pose[limb], bodyHeight);
     // Putting a limb back where it is cancels the drag.
-    if (!isOnTarget && isTouchOnTarget(climb, touch, shownPosition, bodyHeight)) return;
+    if (!isOnTarget && isTouchOnTarget(climb, touch, displayedPosition, bodyHeight)) return;
     submitAction({ type: 'answer', part: limb, isOnTarget });
   }
 
   function releaseLimb(): void {
     if (!selectedLimb) return;
-    const isOnTarget = poses[moveIndex][selectedLimb]?.state === 'released';
+    const isOnTarget = pose[selectedLimb]?.state === 'released';
     submitAction({ type: 'answer', part: selectedLimb, isOnTarget });
   }
 

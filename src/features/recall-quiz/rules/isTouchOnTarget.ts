@@ -3,8 +3,8 @@ import { getTargetPoint } from '@/domain/pose';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
 import type { Climb, LimbPosition } from '@/domain/types';
 
-/** In body heights: about 25 cm. A point on bare rock has no mark to aim at. */
-const TOLERANCE = 0.15;
+/** About 25 cm. A free point has no annotation to aim at. */
+const TOLERANCE_BODY_HEIGHTS = 0.15;
 
 /** Whether `touch` means `position`. A touch that snaps to another hold never means a hold. */
 export function isTouchOnTarget(
@@ -25,5 +25,5 @@ export function isTouchOnTarget(
     toPixelPoint(target, canvasSize),
     toPixelPoint(touch.point, canvasSize),
   );
-  return distance <= TOLERANCE * bodyHeight;
+  return distance <= TOLERANCE_BODY_HEIGHTS * bodyHeight;
 }

@@ -1,25 +1,22 @@
-import { getChangedLimbs, getPoses } from '@/domain/pose';
+import type { MoveStep } from '@/domain/moveSteps';
 import { isInRange, type MoveRange } from '@/domain/sections';
 import type { Limb, Move } from '@/domain/types';
 
 /** A limb that a move changes, or its clip. */
 export type MovePart = Limb | 'clip';
 
-export interface Question {
-  moveIndex: number;
-  /** Every part must be answered, in any order. */
-  parts: MovePart[];
+/** Every part must be answered, in any order. */
+export function listMoveParts({ changedLimbs, clip }: MoveStep): MovePart[] {
+  return clip ? [...changedLimbs, 'clip'] : changedLimbs;
 }
 
 /** The start is given, and a move that changes no limb and clips nothing is not asked. */
-export function buildQuestions(moves: Move[], range: MoveRange | null): Question[] {
-  const poses = getPoses(moves);
-  return moves.flatMap(({ protectionId }, moveIndex) => {
-    if (moveIndex === 0 || (range && !isInRange(moveIndex, range))) return [];
-    const limbs = getChangedLimbs(poses[moveIndex - 1], poses[moveIndex]);
-    const parts: MovePart[] = protectionId ? [...limbs, 'clip'] : limbs;
-    return parts.length > 0 ? [{ moveIndex, parts }] : [];
-  });
+export function listQuestions(steps: MoveStep[], range: MoveRange | null): MoveStep[] {
+  return steps
+    .slice(1)
+    .filter(
+      (step) => listMoveParts(step).length > 0 && (!range || isInRange(step.moveIndex, range)),
+    );
 }
 
 /** The moves before `moveIndex`, followed by `visibleParts` of that move if there are any. */

@@ -1,12 +1,10 @@
 import type { PoseSequence } from '@/canvas/shapes/poseFrames';
+import { getStepBounds } from '@/canvas/stepBounds';
 import { getBounds } from '@/domain/geometry';
+import type { MoveStep } from '@/domain/moveSteps';
 import type { Point, Rect } from '@/domain/types';
 
-import type { Question } from './questions';
-
-/** In body heights. */
-const MIN_REACH = 0.6;
-const MARGIN = 0.25;
+const MIN_REACH_BODY_HEIGHTS = 0.85;
 
 function getCenter(points: Point[]): Point {
   const { x, y, width, height } = getBounds(points, 0);
@@ -14,30 +12,25 @@ function getCenter(points: Point[]): Point {
 }
 
 /**
- * The pixel area to show for each question, by move index. So that it gives no answer away, each
+ * The pixel area to show for each question, by move index. So that it does not reveal the answer, each
  * area is centred on the pose before the move, and all have the one size that fits every answer.
  * A move that starts with no limb on the wall has no entry.
  */
 export function getQuestionBounds(
   sequence: PoseSequence,
-  questions: Question[],
+  questions: MoveStep[],
 ): Map<number, Rect> {
-  const { contactsByMove, clipPointsByMove, bodyHeight } = sequence;
-  const reach = { x: MIN_REACH * bodyHeight, y: MIN_REACH * bodyHeight };
+  const { contactsByMove, bodyHeight } = sequence;
+  const reach = { x: MIN_REACH_BODY_HEIGHTS * bodyHeight, y: MIN_REACH_BODY_HEIGHTS * bodyHeight };
   const centers = new Map<number, Point>();
 
   for (const { moveIndex } of questions) {
     const knownPoints = Object.values(contactsByMove[moveIndex - 1]);
-    if (knownPoints.length === 0) continue;
+    const bounds = getStepBounds(sequence, moveIndex);
+    if (!bounds || knownPoints.length === 0) continue;
     const center = getCenter(knownPoints);
-    const answerPoints = [
-      ...Object.values(contactsByMove[moveIndex]),
-      clipPointsByMove[moveIndex] ?? center,
-    ];
-    for (const { x, y } of [...knownPoints, ...answerPoints]) {
-      reach.x = Math.max(reach.x, Math.abs(x - center.x));
-      reach.y = Math.max(reach.y, Math.abs(y - center.y));
-    }
+    reach.x = Math.max(reach.x, center.x - bounds.x, bounds.x + bounds.width - center.x);
+    reach.y = Math.max(reach.y, center.y - bounds.y, bounds.y + bounds.height - center.y);
     centers.set(moveIndex, center);
   }
 
@@ -47,7 +40,7 @@ export function getQuestionBounds(
       { x: x - reach.x, y: y - reach.y },
       { x: x + reach.x, y: y + reach.y },
     ];
-    boundsByMove.set(moveIndex, getBounds(corners, MARGIN * bodyHeight));
+    boundsByMove.set(moveIndex, getBounds(corners, 0));
   }
   return boundsByMove;
 }

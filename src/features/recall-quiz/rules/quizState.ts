@@ -1,24 +1,26 @@
-import type { MovePart, Question } from './questions';
+import type { MoveStep } from '@/domain/moveSteps';
+
+import { listMoveParts, type MovePart } from './questions';
 
 export interface QuizState {
-  questions: Question[];
+  questions: MoveStep[];
   /** Equals `questions.length` once the quiz is finished. */
   questionIndex: number;
   /** The parts of the current question that were answered or revealed. */
   visibleParts: MovePart[];
   /** Why the current question's move is revealed; null while it is hidden. */
   missReason: 'incorrect' | 'skipped' | null;
-  missedQuestions: Question[];
+  missedQuestions: MoveStep[];
 }
 
 export type QuizAction =
-  | { type: 'start'; questions: Question[] }
+  | { type: 'start'; questions: MoveStep[] }
   | { type: 'answer'; part: MovePart; isOnTarget: boolean }
   | { type: 'skip' }
   | { type: 'continue' }
   | { type: 'markCorrect' };
 
-export function createQuizState(questions: Question[]): QuizState {
+export function createQuizState(questions: MoveStep[]): QuizState {
   return { questions, questionIndex: 0, visibleParts: [], missReason: null, missedQuestions: [] };
 }
 
@@ -28,11 +30,11 @@ function advanceQuestion(state: QuizState): QuizState {
 
 function revealMove(
   state: QuizState,
-  question: Question,
+  question: MoveStep,
   missReason: QuizState['missReason'],
 ): QuizState {
   const missedQuestions = [...state.missedQuestions, question];
-  return { ...state, visibleParts: question.parts, missReason, missedQuestions };
+  return { ...state, visibleParts: listMoveParts(question), missReason, missedQuestions };
 }
 
 export function reduceQuizState(state: QuizState, action: QuizAction): QuizState {
@@ -47,7 +49,7 @@ export function reduceQuizState(state: QuizState, action: QuizAction): QuizState
   if (!question || state.missReason) return state;
   if (action.type === 'skip') return revealMove(state, question, 'skipped');
 
-  const pendingParts = question.parts.filter((part) => !state.visibleParts.includes(part));
+  const pendingParts = listMoveParts(question).filter((part) => !state.visibleParts.includes(part));
   if (!action.isOnTarget || !pendingParts.includes(action.part)) {
     return revealMove(state, question, 'incorrect');
   }

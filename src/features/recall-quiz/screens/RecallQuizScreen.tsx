@@ -1,34 +1,33 @@
 import { type ReactElement, useReducer, useState } from 'react';
 
 import { usePoseSequence } from '@/canvas';
-import { IconButton, Screen } from '@/components/ui';
+import { IconButton, Screen, SectionMenu } from '@/components/ui';
 import { getSections, type Section } from '@/domain/sections';
-import { SectionMenu } from '@/features/playback';
 import type { ScreenProps } from '@/routeTypes';
 import { useBeta } from '@/store/useBeta';
 import { strings } from '@/strings';
 
 import { QuizQuestion } from '../components/QuizQuestion';
 import { QuizResult } from '../components/QuizResult';
-import { buildQuestions } from '../rules/questions';
+import { listQuestions } from '../rules/questions';
 import { createQuizState, reduceQuizState } from '../rules/quizState';
 
 export function RecallQuizScreen({ route }: ScreenProps<'RecallQuiz'>): ReactElement {
-  // A snapshot keeps the questions valid even if a failed write takes moves away.
+  // A snapshot keeps the questions valid even if a failed write removes moves.
   const [{ climb, beta }] = useState(useBeta(route.params.betaId));
   const sequence = usePoseSequence(climb, beta.moves);
   const hasSections = getSections(beta.moves).length > 0;
   const [isMenuOpen, setIsMenuOpen] = useState(hasSections);
   const [section, setSection] = useState<Section | null>(null);
-  const [state, dispatch] = useReducer(reduceQuizState, beta.moves, (moves) =>
-    createQuizState(buildQuestions(moves, null)),
+  const [state, dispatch] = useReducer(reduceQuizState, sequence.steps, (steps) =>
+    createQuizState(listQuestions(steps, null)),
   );
   const quiz = { climb, beta, sequence, state, dispatch };
   const isFinished = state.questionIndex === state.questions.length;
 
   function startQuiz(chosenSection: Section | null): void {
     setSection(chosenSection);
-    dispatch({ type: 'start', questions: buildQuestions(beta.moves, chosenSection) });
+    dispatch({ type: 'start', questions: listQuestions(sequence.steps, chosenSection) });
   }
 
   return (

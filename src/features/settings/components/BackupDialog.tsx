@@ -17,12 +17,12 @@ export function BackupDialog({
   climbCount,
   onClose,
 }: BackupDialogProps): ReactElement {
-  const text = strings.settings;
+  const settingsStrings = strings.settings;
   if (task.isRunning) {
     const climbNumber = Math.min(results.length + 1, climbCount);
     return (
-      <Dialog title={text.backingUp} onClose={task.cancelTask}>
-        <TaskProgress label={text.backingUpClimb(climbNumber, climbCount)} task={task} />
+      <Dialog title={settingsStrings.backingUp} onClose={task.cancelTask}>
+        <TaskProgress label={settingsStrings.backingUpClimb(climbNumber, climbCount)} task={task} />
       </Dialog>
     );
   }
@@ -30,11 +30,11 @@ export function BackupDialog({
   const isComplete = results.length >= climbCount;
   return (
     <Dialog
-      title={isComplete ? text.backupFinished : text.backupIncomplete}
+      title={isComplete ? settingsStrings.backupFinished : settingsStrings.backupIncomplete}
       message={
         isComplete
-          ? text.backupSaved(results.length)
-          : text.backupStopped(results.length, climbCount)
+          ? settingsStrings.backupSaved(results.length)
+          : settingsStrings.backupStopped(results.length, climbCount)
       }
       onClose={onClose}
     >
@@ -42,7 +42,7 @@ export function BackupDialog({
         .filter(({ areVideosOmitted }) => areVideosOmitted)
         .map(({ climbName }, index) => (
           <Text key={index} color="warningText">
-            {text.videosOmitted(climbName)}
+            {settingsStrings.videosOmitted(climbName)}
           </Text>
         ))}
       <Button label={strings.common.done} onPress={onClose} />

@@ -19,15 +19,19 @@ export function StorageRow({ climbCount }: { climbCount: number }): ReactElement
   );
   useEffect(() => void startMeasuring(), []);
 
-  const text = strings.settings;
-  const details = [text.climbCount(climbCount)];
+  const settingsStrings = strings.settings;
+  const details = [settingsStrings.climbCount(climbCount)];
   if (usage && usage.availableBytes !== null) {
-    details.push(text.storageAvailable(formatByteCount(usage.availableBytes)));
+    details.push(settingsStrings.storageAvailable(formatByteCount(usage.availableBytes)));
   }
   return (
     <ListRow
       icon="server-outline"
-      title={usage ? text.storageUsed(formatByteCount(usage.usedBytes)) : text.measuringStorage}
+      title={
+        usage
+          ? settingsStrings.storageUsed(formatByteCount(usage.usedBytes))
+          : settingsStrings.measuringStorage
+      }
       subtitle={joinDetails(details)}
     />
   );

@@ -27,7 +27,7 @@ export function useBackup(): Backup {
       const parentDirectory = await runtime.services.sharing.pickDirectory();
       if (!parentDirectory) return;
       setResults([]);
-      const directoryName = strings.settings.backupDirectoryName(new Date());
+      const directoryName = strings.settings.backupDirectoryName(runtime.services.clock.getDate());
       const directory = await parentDirectory.createSubdirectory(directoryName);
       await backUpClimbs(runtime, directory, addResult, context);
     });

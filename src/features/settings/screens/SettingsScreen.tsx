@@ -17,29 +17,29 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const climbCount = useStore(useRuntime().climbListStore, ({ summaries }) => summaries.length);
   const { task, results, startBackup, dismissResults } = useBackup();
   const pickFiles = usePickBetaFiles((sourceFiles) => navigation.push('Import', { sourceFiles }));
-  const text = strings.settings;
+  const settingsStrings = strings.settings;
 
   return (
-    <Screen title={text.title}>
+    <Screen title={settingsStrings.title}>
       <ScrollPage>
-        <SettingsSection title={text.backup}>
+        <SettingsSection title={settingsStrings.backup}>
           <ListRow
             icon="archive-outline"
-            title={text.backUpAll}
-            subtitle={climbCount > 0 ? text.backUpHint : text.nothingToBackUp}
+            title={settingsStrings.backUpAll}
+            subtitle={climbCount > 0 ? settingsStrings.backUpHint : settingsStrings.nothingToBackUp}
             onPress={climbCount > 0 ? startBackup : undefined}
           />
           <ListRow
             icon="download-outline"
-            title={text.restore}
-            subtitle={text.restoreHint}
+            title={settingsStrings.restore}
+            subtitle={settingsStrings.restoreHint}
             onPress={pickFiles}
           />
         </SettingsSection>
-        <SettingsSection title={text.storage}>
+        <SettingsSection title={settingsStrings.storage}>
           <StorageRow key={climbCount} climbCount={climbCount} />
         </SettingsSection>
-        <SettingsSection title={text.about}>
+        <SettingsSection title={settingsStrings.about}>
           <AboutCard />
         </SettingsSection>
       </ScrollPage>

@@ -18,7 +18,7 @@ test('Retry opens the same climbs after the database failed to open', async () =
   expect(await screen.findByText('Roof')).toBeVisible();
 });
 
-test('a database from a newer release asks for an update', async () => {
+test('a database from a newer release shows the update message', async () => {
   const { services } = await createTestDevice();
   await (await services.openDatabase()).executeScript('PRAGMA user_version = 999');
 

@@ -63,7 +63,7 @@ test('the catalogue shows the type that an undo restores', async () => {
   expect(screen.getByRole('radio', { name: 'Jug' })).toBeChecked();
 });
 
-test('the 301st hold gets a message that names the limit', async () => {
+test('the 301st hold is refused with a message that names the limit', async () => {
   await openEditor('Hold', { holds: Array.from({ length: 300 }, () => buildHold()) });
 
   await tapWall(0.2, 0.2);
@@ -145,7 +145,7 @@ test('one slide of the rotation slider is one undo step', async () => {
   expect((await device.loadLatestClimb()).holds).toMatchObject([{ rotation: 10 }]);
 });
 
-test('deleting a hold says how many limb positions use it', async () => {
+test('deleting a hold shows how many limb positions use it', async () => {
   const moves = buildMoves({ LH: onHold('hold') }, { RH: onHold('hold') });
   await openEditor('Select', { holds: [buildHold({ id: 'hold' })], betas: [buildBeta({ moves })] });
   await tapWall(0.5, 0.5);
@@ -155,7 +155,7 @@ test('deleting a hold says how many limb positions use it', async () => {
   expect(await screen.findByText(/^2 limb positions use it/)).toBeVisible();
 });
 
-test('deleting protection says how many moves use it', async () => {
+test('deleting protection shows how many moves use it', async () => {
   const betas = [buildBeta({ moves: [buildMove({ protectionId: 'bolt' })] })];
   await openEditor('Select', {
     protection: [buildProtection({ id: 'bolt', x: 0.5, y: 0.5 })],

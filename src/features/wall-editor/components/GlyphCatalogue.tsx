@@ -9,9 +9,9 @@ import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
 
 interface CatalogueProps<Name extends GlyphName> {
-  selectedName: Name;
+  selectedName: Name | null;
   onSelect: (name: Name) => void;
-  /** Takes back the sheet's padding, so that captions fit on a small phone. */
+  /** Cancels the sheet's padding, so that captions fit on a small phone. */
   isInSheet?: boolean;
 }
 

@@ -42,7 +42,7 @@ export function HoldSheet({ climb, hold, onClose }: HoldSheetProps): ReactElemen
 
   return (
     <EditorPanel
-      title={strings.climbing.holdTypes[hold.type]}
+      title={hold.type ? strings.climbing.holdTypes[hold.type] : strings.climbing.untypedHold}
       heading={<HoldSheetTabs activeTab={activeTab} onSelect={setActiveTab} />}
       actions={
         <DeleteButton

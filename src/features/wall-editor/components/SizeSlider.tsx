@@ -11,7 +11,7 @@ interface SizeSliderProps {
   onChange: (value: number) => void;
 }
 
-/** Logarithmic, since a hold can be a speck on a crag or a third of a close-up. */
+/** Logarithmic, since `size` spans two orders of magnitude. */
 export function SizeSlider({ value, min, max, onChange }: SizeSliderProps): ReactElement {
   const { flushEdits } = useClimbActions();
   return (

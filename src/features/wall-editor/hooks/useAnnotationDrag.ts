@@ -14,10 +14,11 @@ import { type Annotation, getAnnotationTarget, moveAnnotation } from '../rules/a
 /** In screen points, between an annotation and the outline around it. */
 const SELECTION_GAP = 4;
 
-function buildSelectionOutline(target: TouchTarget, pixelsPerPoint: number): Shape[] {
+function buildSelectionOutline(target: TouchTarget, canvasPixelsPerScreenPoint: number): Shape[] {
   'worklet';
   const radius =
-    (target.radius || PROTECTION_RADIUS * pixelsPerPoint) + SELECTION_GAP * pixelsPerPoint;
+    (target.radius || PROTECTION_RADIUS * canvasPixelsPerScreenPoint) +
+    SELECTION_GAP * canvasPixelsPerScreenPoint;
   const halfWidth = radius + (target.halfLength ?? 0);
   const capsule: Shape = {
     kind: 'rect',
@@ -27,7 +28,7 @@ function buildSelectionOutline(target: TouchTarget, pixelsPerPoint: number): Sha
     height: 2 * radius,
     cornerRadius: radius,
   };
-  return strokeWithOutline(capsule, wallColors.highlight, 2.5, pixelsPerPoint);
+  return strokeWithOutline(capsule, wallColors.highlight, 2.5, canvasPixelsPerScreenPoint);
 }
 
 /** Outlines the selected annotation, and lets the outline of a draggable one follow the finger. */

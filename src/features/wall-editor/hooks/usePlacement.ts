@@ -13,16 +13,14 @@ export function usePlacement(
   selectAnnotation: (key: AnnotationKey) => void,
   placeAnnotation: (climb: Climb, id: string, touch: WallTouch) => Climb,
 ): (touch: WallTouch) => void {
-  const { applyEdit } = useClimbActions();
+  const { applyEdit, getClimb } = useClimbActions();
   const { createId } = useServices();
 
   return (touch) => {
-    applyEdit((climb) => {
-      const existing = findCoincidentAnnotation(climb, kind, touch);
-      const id = existing?.item.id ?? createId();
-      const editedClimb = existing ? climb : placeAnnotation(climb, id, touch);
+    const existing = findCoincidentAnnotation(getClimb(), kind, touch);
+    const id = existing?.item.id ?? createId();
+    if (existing || applyEdit((climb) => placeAnnotation(climb, id, touch))) {
       selectAnnotation({ kind, id });
-      return editedClimb;
-    });
+    }
   };
 }

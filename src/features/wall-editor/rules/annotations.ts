@@ -1,3 +1,4 @@
+import { getClip } from '@/domain/clips';
 import { updateHold } from '@/domain/edits/holds';
 import { updateLabel } from '@/domain/edits/labels';
 import { updateProtection } from '@/domain/edits/protection';
@@ -56,7 +57,7 @@ export function findAnnotationAt(
 ): Annotation | undefined {
   const targets = annotations.map((annotation) => getAnnotationTarget(climb, annotation));
   const pixelPoint = toPixelPoint(touch.point, getCanvasSize(climb));
-  return annotations[findTargetIndex(targets, pixelPoint, touch.pixelsPerPoint)];
+  return annotations[findTargetIndex(targets, pixelPoint, touch.canvasPixelsPerScreenPoint)];
 }
 
 /** The annotation of that `kind` whose centre is under the touch. */
@@ -70,7 +71,7 @@ export function findCoincidentAnnotation(
     (annotation) =>
       annotation.kind === kind &&
       getDistance(toTouchTarget(climb, annotation.item), pixelPoint) <=
-        COINCIDENCE_DISTANCE * touch.pixelsPerPoint,
+        COINCIDENCE_DISTANCE * touch.canvasPixelsPerScreenPoint,
   );
 }
 
@@ -81,5 +82,5 @@ export function moveAnnotation(climb: Climb, { kind, item }: Annotation, point: 
 
 export function describeAnnotation(climb: Climb, { kind, item }: Annotation): string {
   if (kind === 'hold') return describeHold(item);
-  return kind === 'protection' ? describeProtection(climb, item) : item.text;
+  return kind === 'protection' ? describeProtection(getClip(climb.protection, item)) : item.text;
 }

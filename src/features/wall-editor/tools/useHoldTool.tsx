@@ -20,7 +20,7 @@ export function useHoldTool({
   const navigation = useNavigation<AppNavigation>();
   const { applyEdit } = useClimbActions();
   const [pickedType, setPickedType] = useState<HoldType>('jug');
-  const holdType = selected?.kind === 'hold' ? selected.item.type : pickedType;
+  const holdType = (selected?.kind === 'hold' && selected.item.type) || pickedType;
   const onTap = usePlacement('hold', selectAnnotation, (climb, id, touch) =>
     placeHold(climb, id, holdType, touch),
   );

@@ -1,0 +1,13 @@
+const PREVIEW_CSS = `
+  /* The app draws its own focus border. */
+  input, textarea { outline: none; }
+
+  /* A browser decides at touch down whether a touch scrolls, so only the selected move drags. */
+  div:has(> [role='radio'][aria-label^='Move '][aria-checked='false']) {
+    touch-action: pan-x !important;
+  }
+`;
+
+export function addPreviewStyles(): void {
+  document.head.appendChild(document.createElement('style')).textContent = PREVIEW_CSS;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { hasClips } from '@/domain/gearList';
+import type { Beta } from '@/domain/types';
+import type { AppNavigation } from '@/routeTypes';
+import { useOpenClimb } from '@/store/hooks';
+import { strings } from '@/strings';
+
+import type { MenuAction } from './MenuSheet';
+
+/** The menu actions for working on a beta, each only if it applies. `moveIndex` is the current move. */
+export function useBetaMenuActions(beta: Beta, moveIndex?: number): MenuAction[] {
+  const navigation = useNavigation<AppNavigation>();
+  const { attempts } = useOpenClimb();
+  const betaId = beta.id;
+  const actions: (MenuAction | false)[] = [
+    {
+      icon: 'flag-outline',
+      label: strings.attempts.logAttempt,
+      onPress: () => navigation.navigate('LogAttempt', { betaId, moveIndex }),
+    },
+    attempts.some((attempt) => attempt.betaId === betaId) && {
+      icon: 'stats-chart-outline',
+      label: strings.attempts.title,
+      onPress: () => navigation.navigate('Attempts', { betaId }),
+    },
+    beta.moves.length > 1 && {
+      icon: 'school-outline',
+      label: strings.recallQuiz.title,
+      onPress: () => navigation.navigate('RecallQuiz', { betaId }),
+    },
+    hasClips(beta.moves) && {
+      icon: 'link-outline',
+      label: strings.climbing.gearList,
+      onPress: () => navigation.navigate('GearList', { betaId }),
+    },
+  ];
+  return actions.filter((action) => action !== false);
+}

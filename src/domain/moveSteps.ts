@@ -1,0 +1,96 @@
+import { type Clip, getClip } from './clips';
+import { getById } from './collections';
+import { getCanvasSize } from './geometry';
+import { getLimbPhrase, type MovePhrase } from './movePhrases';
+import { isHand, isSamePosition, type Pose } from './pose';
+import {
+  type Beta,
+  type Climb,
+  type ClimbCanvas,
+  type Limb,
+  LIMBS,
+  type Move,
+  type Technique,
+} from './types';
+
+/** A technique that is not listed applies to the whole body, and only during its move. */
+const TECHNIQUE_LIMB_KINDS: Partial<Record<Technique, 'hand' | 'foot'>> = {
+  mantle: 'hand',
+  gaston: 'hand',
+  undercling: 'hand',
+  lockOff: 'hand',
+  jam: 'hand',
+  heelHook: 'foot',
+  toeHook: 'foot',
+  flag: 'foot',
+  dropKnee: 'foot',
+  smear: 'foot',
+  rockOver: 'foot',
+  kneebar: 'foot',
+  stem: 'foot',
+};
+
+export type StepWall = ClimbCanvas & Pick<Climb, 'holds' | 'protection'>;
+
+/** A move with everything that is derived from the moves before it. */
+export interface MoveStep {
+  move: Move;
+  moveIndex: number;
+  pose: Pose;
+  /** The limbs whose position differs from the previous step's. */
+  changedLimbs: Limb[];
+  /** The section that contains the move. */
+  sectionName: string | null;
+  clip: Clip | null;
+  /** A limb's technique lasts until that limb moves again. */
+  activeTechniques: Partial<Record<Limb, Technique>>;
+  /** Empty if the move changes no limb and has no clip. */
+  phrases: MovePhrase[];
+}
+
+export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): MoveStep[] {
+  const context = {
+    canvasSize: getCanvasSize(wall),
+    holdsById: new Map(wall.holds.map((hold) => [hold.id, hold])),
+  };
+  const lastMovedLimbs: { hand?: Limb; foot?: Limb } = {};
+  let previousStep: MoveStep | undefined;
+
+  return moves.map((move, moveIndex) => {
+    const { technique, protectionId } = move;
+    const previousPose = previousStep?.pose ?? {};
+    const pose = { ...previousPose, ...move.limbs };
+    const changedLimbs = LIMBS.filter((limb) => !isSamePosition(previousPose[limb], pose[limb]));
+
+    const activeTechniques = { ...previousStep?.activeTechniques };
+    for (const limb of changedLimbs) {
+      delete activeTechniques[limb];
+      lastMovedLimbs[isHand(limb) ? 'hand' : 'foot'] = limb;
+    }
+    const limbKind = technique && TECHNIQUE_LIMB_KINDS[technique];
+    const techniqueLimb = limbKind && lastMovedLimbs[limbKind];
+    if (techniqueLimb) activeTechniques[techniqueLimb] = technique;
+
+    const clip = protectionId
+      ? getClip(wall.protection, getById(wall.protection, protectionId))
+      : null;
+    const phrases: MovePhrase[] =
+      moveIndex === 0
+        ? [{ kind: 'start' }]
+        : changedLimbs.map((limb) => getLimbPhrase(context, limb, previousPose, pose));
+    if (clip) phrases.push({ kind: 'clip', clip });
+
+    const sectionName = move.sectionName ?? previousStep?.sectionName ?? null;
+    previousStep = {
+      move,
+      moveIndex,
+      pose,
+      changedLimbs,
+      sectionName,
+      clip,
+      activeTechniques,
+      phrases,
+    };
+    return previousStep;
+  });
+}

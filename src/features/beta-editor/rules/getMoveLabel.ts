@@ -1,0 +1,15 @@
+import type { MoveStep } from '@/domain/moveSteps';
+import { strings } from '@/strings';
+import { describeMove, describeTechnique } from '@/strings/describeMove';
+
+/** The accessibility label of a move in the strip. */
+export function getMoveLabel(step: MoveStep, fallCount: number): string {
+  const { climbing } = strings;
+  const details = [
+    describeMove(step),
+    describeTechnique(step),
+    step.move.sectionName,
+    fallCount > 0 && climbing.fallCount(fallCount),
+  ];
+  return `${climbing.moveNumber(step.moveIndex + 1)}: ${details.filter(Boolean).join(', ')}`;
+}

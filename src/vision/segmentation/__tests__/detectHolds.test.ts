@@ -1,0 +1,59 @@
+import { createRandom } from '@dev/createRandom';
+
+import { BLUE, createWallImage, RED } from './testImages';
+import { detectHolds } from '../detectHolds';
+
+const DISCS = [
+  [50, 50, 10, RED],
+  [150, 50, 10, BLUE],
+  [100, 150, 20, RED],
+];
+const TAP = { x: 0.25, y: 0.25 };
+
+test('the holds of the tapped colour are found, centred and sized', () => {
+  expect(detectHolds(createWallImage(DISCS), TAP)).toEqual([
+    { x: 0.25, y: 0.25, size: 0.05 },
+    { x: 0.5, y: 0.75, size: 0.1 },
+  ]);
+});
+
+test.each([
+  [1, 2],
+  [1.6, 3],
+])('a tolerance of %s finds %i holds where one has faded', (tolerance, expectedCount) => {
+  const image = createWallImage([...DISCS, [160, 120, 10, [190, 90, 90]]]);
+
+  expect(detectHolds(image, TAP, tolerance)).toHaveLength(expectedCount);
+});
+
+test('a tap on bare wall finds nothing', () => {
+  expect(detectHolds(createWallImage(DISCS), { x: 0.5, y: 0.4 })).toEqual([]);
+});
+
+test('a tap in a dark photo finds nothing', () => {
+  expect(
+    detectHolds(
+      createWallImage([[50, 50, 10, [16, 8, 8]]], () => [10, 10, 10]),
+      TAP,
+    ),
+  ).toEqual([]);
+});
+
+test('a tap on moss on textured rock finds nothing', () => {
+  const random = createRandom(1);
+  const image = createWallImage(
+    [
+      [50, 50, 10, [70, 110, 30]],
+      [150, 50, 10, [70, 110, 30]],
+    ],
+    () => Array(3).fill(random(90, 160)),
+  );
+
+  expect(detectHolds(image, TAP)).toEqual([]);
+});
+
+test('a tap on the bolt in the middle of a hold finds the colour of the hold', () => {
+  const image = createWallImage([...DISCS, [100, 150, 9, [20, 20, 20]]]);
+
+  expect(detectHolds(image, { x: 0.5, y: 0.75 })).toHaveLength(2);
+});

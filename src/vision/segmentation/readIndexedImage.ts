@@ -1,0 +1,26 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { SkiaApi } from '@/services/DrawingContext';
+import { createSurface, readRgbaPixels } from '@/services/offscreen';
+import { drawImage } from '@/storage/loadImage';
+
+import { createIndexedImage, type IndexedImage } from './indexedImage';
+
+/** The rules' lengths in pixels assume an image of this area. */
+const ANALYSIS_PIXEL_COUNT = 768 * 1024;
+
+export function readIndexedImage(skia: SkiaApi, photo: SkImage): IndexedImage {
+  const scale = Math.sqrt(ANALYSIS_PIXEL_COUNT / (photo.width() * photo.height()));
+  const size = {
+    width: Math.round(photo.width() * scale),
+    height: Math.round(photo.height() * scale),
+  };
+  const surface = createSurface(skia, size);
+  try {
+    const bounds = { x: 0, y: 0, ...size };
+    drawImage(surface.getCanvas(), photo, bounds);
+    return createIndexedImage(readRgbaPixels(surface.getCanvas(), bounds), size);
+  } finally {
+    surface.dispose();
+  }
+}
