@@ -17,7 +17,7 @@ import { createBrowserPhotoLibrary } from './browserPhotoLibrary';
 import { browserPrinter } from './browserPrinter';
 import { createBrowserSharing } from './browserSharing';
 import { createBrowserSpeech } from './browserSpeech';
-import { captureBrowserVideoFrame } from './browserVideoFrame';
+import { createBrowserVideoFrames, createBrowserVideoThumbnail } from './browserVideoFrames';
 
 /** The phone's own services where their library also runs in a browser, and browser implementations elsewhere. */
 export async function createBrowserServices(): Promise<AppServices> {
@@ -29,7 +29,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     openDatabase: openDeviceDatabase,
     openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
     openSystemSettings: async () => alert('Change this site’s permissions from the address bar.'),
-    createVideoThumbnail: captureBrowserVideoFrame,
+    createVideoThumbnail: createBrowserVideoThumbnail,
     stageSourceFile: ({ uri }, path) => files.moveFromUri(uri, path),
     audioPlayer: { playAudio: playBrowserAudio },
     audioRecorder: browserAudioRecorder,
@@ -45,6 +45,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     sharing: createBrowserSharing(files),
     speech: createBrowserSpeech(),
     videoEncoder: createSoftwareVideoEncoder(files),
+    videoFrames: createBrowserVideoFrames(files),
     VideoPlayer: DeviceVideoPlayer,
   };
 }

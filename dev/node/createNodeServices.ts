@@ -18,6 +18,7 @@ import { createNodePhotoLibrary } from './nodePhotoLibrary';
 import { createNodePrinter } from './nodePrinter';
 import { getNodeRegionCode } from './nodeRegion';
 import { createNodeSharing } from './nodeSharing';
+import { createNodeVideoFrames } from './nodeVideoFrames';
 
 function createMemoryStorage(): StateStorage {
   const values = new Map<string, string>();
@@ -65,6 +66,7 @@ export async function createNodeServices(
     sharing: createNodeSharing(files),
     speech: { hasVoice: async () => true, speakText: async () => undefined },
     videoEncoder: createSoftwareVideoEncoder(files),
+    videoFrames: createNodeVideoFrames(skia, files),
     VideoPlayer: () => null,
   };
 }

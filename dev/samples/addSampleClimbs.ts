@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import { createRandom } from '@/domain/random';
 import type { AppServices } from '@/services/AppServices';
 import { JPEG_QUALITY } from '@/services/ImageProcessor';
 import { renderJpeg } from '@/services/offscreen';
@@ -8,7 +9,6 @@ import { createMediaDirectoryPath, createMediaFilePath } from '@/storage/mediaFi
 import { toPhotoCanvas } from '@/storage/photos';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
 
-import { createRandom } from '../createRandom';
 import { buildSampleClimb } from './buildSampleClimb';
 import { SAMPLE_BOULDER } from './sampleBoulder';
 import { SAMPLE_ROUTE } from './sampleRoute';

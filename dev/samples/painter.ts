@@ -8,9 +8,8 @@ import {
 } from '@shopify/react-native-skia';
 
 import { interpolatePoint } from '@/domain/geometry';
+import type { Random } from '@/domain/random';
 import type { Point, Size } from '@/domain/types';
-
-import type { Random } from '../createRandom';
 
 export interface Painter extends Size {
   canvas: SkCanvas;

@@ -13,6 +13,7 @@ import { createTaskContext } from '@/services/longTask';
 import { startRuntime } from '@/store/appRuntime';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 
+import { resolveArgumentPath } from './resolveArgumentPath';
 import { createNodeServices } from '../node/createNodeServices';
 import { EXPORT_COMMANDS } from '../node/exportCommands';
 import { loadNodeSkia } from '../node/nodeDrawingContext';
@@ -23,11 +24,6 @@ async function shareClimb(services: AppServices, climb: Climb): Promise<string> 
 }
 
 const COMMANDS = new Map(Object.entries({ roundtrip: shareClimb, ...EXPORT_COMMANDS }));
-
-/** npm runs a script in the project's root, and puts the caller's directory in INIT_CWD. */
-function resolveArgumentPath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '.', argument);
-}
 
 /** Returns the exit code. */
 async function runCommand(commandArguments: string[], rootDirectory: string): Promise<number> {

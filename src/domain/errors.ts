@@ -1,5 +1,10 @@
 export type AppErrorCode =
-  'climbNotFound' | 'databaseTooNew' | 'imageUndecodable' | 'saveFailed' | 'storageFull';
+  | 'climbNotFound'
+  | 'databaseTooNew'
+  | 'imageUndecodable'
+  | 'saveFailed'
+  | 'storageFull'
+  | 'videoUndecodable';
 
 /** A failure with a message for the user; `code` selects the text. */
 export class AppError extends Error {

@@ -23,7 +23,7 @@ function solveSimilarity([from0, from1]: Point[], [to0, to1]: Point[]): Projecti
 }
 
 /** Gauss-Jordan elimination with partial pivoting. Each row ends with its right-hand side. */
-function solveLinearSystem(augmentedRows: number[][]): number[] {
+export function solveLinearSystem(augmentedRows: number[][]): number[] {
   'worklet';
   let rows = augmentedRows;
   for (let column = 0; column < rows.length; column += 1) {
@@ -95,4 +95,31 @@ export function getLocalSimilarity(
     scale: Math.hypot(scaledCos, scaledSin),
     degrees: (Math.atan2(scaledSin, scaledCos) * 180) / Math.PI,
   };
+}
+
+/** Scales about the origin, then translates by `offset`. */
+export function createScaling(scale: number, offset: Point = { x: 0, y: 0 }): Projection {
+  return [scale, 0, offset.x, 0, scale, offset.y, 0, 0, 1];
+}
+
+/** The projection that applies each of `projections` in turn. */
+export function composeProjections(...projections: Projection[]): Projection {
+  return projections.reduce((first, second) =>
+    first.map((_, index) => {
+      const column = index % 3;
+      const [a, b, c] = second.slice(index - column);
+      return a * first[column] + b * first[column + 3] + c * first[column + 6];
+    }),
+  );
+}
+
+export function invertProjection([a, b, c, d, e, f, g, h, i]: Projection): Projection {
+  // prettier-ignore
+  const adjugate = [
+    e * i - f * h, c * h - b * i, b * f - c * e,
+    f * g - d * i, a * i - c * g, c * d - a * f,
+    d * h - e * g, b * g - a * h, a * e - b * d,
+  ];
+  const determinant = a * adjugate[0] + b * adjugate[3] + c * adjugate[6];
+  return adjugate.map((value) => value / determinant);
 }

@@ -17,6 +17,7 @@ import type { SourceFile } from './SourceFile';
 import type { Speech } from './Speech';
 import type { SqlExecutor } from './SqlExecutor';
 import type { VideoEncoder } from './VideoEncoder';
+import type { VideoFrames } from './VideoFrames';
 import type { VideoPlayerProps } from './VideoPlayer';
 
 /** Everything that the app needs from the phone. Each entry point hands in its own. */
@@ -46,6 +47,7 @@ export interface AppServices {
   sharing: Sharing;
   speech: Speech;
   videoEncoder: VideoEncoder;
+  videoFrames: VideoFrames;
   /** Fills its parent, and plays with the system's controls. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -1,7 +1,7 @@
-import type { FileReadHandle, FileWriteHandle } from './FileStore';
+import type { FileReadHandle } from './FileStore';
 
 /** Runs `task` on the file and closes it, whatever the outcome. */
-export async function withFile<Handle extends FileReadHandle | FileWriteHandle, Result>(
+export async function withFile<Handle extends { close(): Promise<void> }, Result>(
   pendingFile: Promise<Handle>,
   task: (file: Handle) => Promise<Result>,
 ): Promise<Result> {

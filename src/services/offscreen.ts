@@ -42,9 +42,9 @@ export function renderImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) 
   }
 }
 
-/** Copies an opaque canvas. Skia draws the result by copying memory, where a snapshot is blended. */
-export function copyToOpaqueImage(skia: SkiaApi, canvas: SkCanvas, size: Size): SkImage {
-  const data = skia.Data.fromBytes(readRgbaPixels(canvas, { x: 0, y: 0, ...size }));
+/** The caller disposes the image. */
+export function createOpaqueImage(skia: SkiaApi, rgbaBytes: Uint8Array, size: Size): SkImage {
+  const data = skia.Data.fromBytes(rgbaBytes);
   const imageInfo = { ...size, colorType: RGBA_COLOR_TYPE, alphaType: OPAQUE_ALPHA };
   const image = skia.Image.MakeImage(imageInfo, data, size.width * 4);
   data.dispose();
@@ -52,7 +52,12 @@ export function copyToOpaqueImage(skia: SkiaApi, canvas: SkCanvas, size: Size): 
   return image;
 }
 
-function encodeAndDispose(image: SkImage, quality: number): Uint8Array {
+/** Copies an opaque canvas. Skia draws the result by copying memory, where a snapshot is blended. */
+export function copyToOpaqueImage(skia: SkiaApi, canvas: SkCanvas, size: Size): SkImage {
+  return createOpaqueImage(skia, readRgbaPixels(canvas, { x: 0, y: 0, ...size }), size);
+}
+
+export function encodeAndDispose(image: SkImage, quality: number): Uint8Array {
   try {
     return image.encodeToBytes(JPEG_FORMAT, Math.round(quality * 100));
   } finally {

@@ -10,6 +10,8 @@ export const errors = {
     imageUndecodable: 'This photo could not be read. It is damaged, or not a photo.',
     saveFailed: 'Your last change could not be saved, so it was undone.',
     storageFull: 'Not enough space',
+    videoUndecodable:
+      'This video can’t be read. It is damaged, or in a format that this phone doesn’t play.',
   } satisfies Record<AppErrorCode, string>,
   byLimit: {
     holdCount: `A climb can have up to ${LIMITS.holdCount} holds.`,

@@ -3,13 +3,13 @@ import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 
 import { toPixelPoint } from '@/domain/geometry';
+import { createRandom } from '@/domain/random';
 import { toScreenPoint } from '@/domain/viewport';
 import { getCropTransform } from '@/features/export/drawing/drawWall';
 import { loadVideoScene } from '@/features/export/drawing/videoScene';
 import { exportVideo } from '@/features/export/services/exportVideo';
 import { createTaskContext, TaskCancelledError } from '@/services/longTask';
 import { getErrorMessage } from '@/strings/getErrorMessage';
-import { createRandom } from '@dev/createRandom';
 import { reconstructVideo } from '@dev/node/reconstructVideo';
 import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
 

@@ -18,10 +18,11 @@ import { devicePrinter } from './devicePrinter';
 import { getDeviceRegionCode } from './deviceRegion';
 import { deviceSharing } from './deviceSharing';
 import { deviceSpeech } from './deviceSpeech';
-import { DeviceVideoPlayer } from './DeviceVideoPlayer';
+import { deviceVideoFrames } from './deviceVideoFrames';
 import { createDeviceVideoThumbnail } from './deviceVideoThumbnail';
 import { stageDeviceSourceFile } from './stageDeviceSourceFile';
 import type { AppServices } from '../AppServices';
+import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 import { createSoftwareVideoEncoder } from '../video-encoder/softwareVideoEncoder';
 
 export function createDeviceServices(): AppServices {
@@ -48,6 +49,7 @@ export function createDeviceServices(): AppServices {
     sharing: deviceSharing,
     speech: deviceSpeech,
     videoEncoder: createSoftwareVideoEncoder(deviceFileStore),
+    videoFrames: deviceVideoFrames,
     VideoPlayer: DeviceVideoPlayer,
   };
 }

@@ -1,4 +1,4 @@
-import { createRandom } from '@dev/createRandom';
+import { createRandom } from '@/domain/random';
 
 import { BLUE, createWallImage, RED } from './testImages';
 import { detectHolds } from '../detectHolds';

@@ -1,6 +1,6 @@
 export type Random = (min?: number, max?: number) => number;
 
-/** A seeded linear congruential generator, for repeatable samples and benchmarks. */
+/** A seeded linear congruential generator, for repeatable results. */
 export function createRandom(seed: number): Random {
   let state = Math.imul(seed, 2654435761) >>> 0;
   return (min = 0, max = 1) => {

@@ -1,0 +1,87 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import {
+  composeProjections,
+  createScaling,
+  invertProjection,
+  type Projection,
+  projectPixelPoint,
+} from '@/domain/projection';
+import type { SkiaApi } from '@/services/DrawingContext';
+
+import { estimateHomography, type HomographyEstimate } from './estimateHomography';
+import { describeKeypoints, type Feature } from './features';
+import { readGrayImage } from './grayImage';
+import { detectKeypoints } from './keypoints';
+import { matchFeature, rankMatches } from './matchFeatures';
+
+const ANALYSIS_SIDE = 480;
+// In pixels at ANALYSIS_SIDE.
+const TOLERANCE_PIXELS = 1.5;
+const SEARCH_RADIUS_PIXELS = 72;
+
+const MIN_INLIER_COUNT = 12;
+const MIN_KEYFRAME_INLIER_COUNT = 30;
+
+/**
+ * Takes a video's frames in order, and returns the projection from each frame's pixels to those of
+ * the reference frame. For a frame with too few features, it repeats the previous projection.
+ */
+export type Stabilizer = (frame: SkImage) => Projection;
+
+interface RegisteredFrame {
+  features: Feature[];
+  projection: Projection;
+}
+
+export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabilizer {
+  const scale = Math.max(referenceFrame.width(), referenceFrame.height()) / ANALYSIS_SIDE;
+  const searchRadius = SEARCH_RADIUS_PIXELS * scale;
+
+  function detectFeatures(frame: SkImage): Feature[] {
+    const image = readGrayImage(skia, frame, ANALYSIS_SIDE);
+    return describeKeypoints(image, detectKeypoints(image));
+  }
+
+  let previous: RegisteredFrame = {
+    features: detectFeatures(referenceFrame),
+    projection: createScaling(1),
+  };
+  // Registering each frame with the previous one would accumulate drift.
+  let keyframe = previous;
+  let firstInlierCount: number | undefined;
+
+  function registerWithKeyframe(features: Feature[]): HomographyEstimate | null {
+    const prediction = composeProjections(
+      previous.projection,
+      invertProjection(keyframe.projection),
+    );
+    const matches = features.map((feature) => {
+      const { x, y } = projectPixelPoint(prediction, feature);
+      const candidates = keyframe.features.filter(
+        (other) => Math.abs(other.y - y) <= searchRadius && Math.abs(other.x - x) <= searchRadius,
+      );
+      return matchFeature(feature, candidates);
+    });
+    return estimateHomography(rankMatches(matches), TOLERANCE_PIXELS * scale, MIN_INLIER_COUNT);
+  }
+
+  return (frame) => {
+    const features = detectFeatures(frame);
+    let estimate = registerWithKeyframe(features);
+    const requiredCount = Math.max(MIN_KEYFRAME_INLIER_COUNT, (firstInlierCount ?? 0) / 2);
+    if ((estimate?.inliers.length ?? 0) < requiredCount && keyframe !== previous) {
+      keyframe = previous;
+      firstInlierCount = undefined;
+      estimate = registerWithKeyframe(features);
+    }
+    if (estimate) {
+      firstInlierCount ??= estimate.inliers.length;
+      previous = {
+        features,
+        projection: composeProjections(estimate.projection, keyframe.projection),
+      };
+    }
+    return previous.projection;
+  };
+}
