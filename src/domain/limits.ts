@@ -5,6 +5,7 @@ export const LIMITS = {
   moveCount: 200,
   betaCount: 20,
   detailPhotoCount: 12,
+  mediaCount: 5000,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

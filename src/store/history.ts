@@ -1,4 +1,7 @@
-import type { Climb } from '@/domain/types';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { rebaseSnapshot } from '@/domain/edits/rebaseSnapshot';
+import type { Climb, PhotoAlignment } from '@/domain/types';
 
 const MAX_UNDO_STEP_COUNT = 50;
 
@@ -34,6 +37,48 @@ export function redoStep(history: History): History {
     climb,
     undoStack: [...history.undoStack, history.climb],
     redoStack: history.redoStack.slice(0, -1),
+  };
+}
+
+/** Maps the canvas of `climb` to that of the adjacent `snapshot`; null if they are the same. */
+type AlignmentGetter = (climb: Climb, snapshot: Climb) => PhotoAlignment | null;
+
+const getRedoAlignment: AlignmentGetter = (climb, { photoAlignment }) =>
+  photoAlignment === climb.photoAlignment ? null : photoAlignment;
+
+const getUndoAlignment: AlignmentGetter = (climb, snapshot) => {
+  const alignment = getRedoAlignment(snapshot, climb);
+  return alignment && { fromPoints: alignment.toPoints, toPoints: alignment.fromPoints };
+};
+
+function hasSameContent(climb: Climb, otherClimb: Climb): boolean {
+  const otherFields: Record<string, unknown> = { ...otherClimb, updatedAt: climb.updatedAt };
+  return Object.entries(climb).every(([name, value]) => shallow(value, otherFields[name]));
+}
+
+function rebaseStack(
+  stack: Climb[],
+  climb: Climb,
+  editedClimb: Climb,
+  getAlignment: AlignmentGetter,
+): Climb[] {
+  const rebasedStack: Climb[] = [];
+  let [before, after] = [climb, editedClimb];
+  for (const snapshot of stack.toReversed()) {
+    const rebasedSnapshot = rebaseSnapshot(snapshot, before, after, getAlignment(before, snapshot));
+    // A step is empty if the edit deleted all that it changed.
+    if (!hasSameContent(rebasedSnapshot, after)) rebasedStack.unshift(rebasedSnapshot);
+    [before, after] = [snapshot, rebasedSnapshot];
+  }
+  return rebasedStack;
+}
+
+/** Makes `climb` current without a step: its edit is repeated on every snapshot. */
+export function rebaseHistory(history: History, climb: Climb): History {
+  return {
+    climb,
+    undoStack: rebaseStack(history.undoStack, history.climb, climb, getUndoAlignment),
+    redoStack: rebaseStack(history.redoStack, history.climb, climb, getRedoAlignment),
   };
 }
 

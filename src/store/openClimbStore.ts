@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { stampEditTime } from '@/domain/edits/climb';
 import { AppError } from '@/domain/errors';
+import { LimitError, LIMITS } from '@/domain/limits';
 import { createTaskQueue } from '@/domain/taskQueue';
 import type { Climb, ClimbEdit } from '@/domain/types';
 import type { Clock } from '@/services/Clock';
@@ -16,6 +17,7 @@ import {
   type History,
   listSnapshots,
   pushStep,
+  rebaseHistory,
   redoStep,
   undoStep,
 } from './history';
@@ -24,7 +26,11 @@ const DEBOUNCE_MS = 400;
 const MAX_DEBOUNCE_MS = 2000;
 
 export interface EditOptions {
-  /** False for an edit made outside the editors, which clears the undo history. */
+  /**
+   * False for an edit that undo and redo leave in place, and that leaves the history in place. It
+   * can change details, notes, attempts, media and existing betas. It must leave the wall as it is,
+   * and add no beta or move.
+   */
   isUndoable?: boolean;
   /**
    * Names a text field or slider. Consecutive edits with one key are one undo step, and their
@@ -120,7 +126,7 @@ export function createOpenClimbStore({
     }
 
     function recordEdit(climb: Climb, { isUndoable = true, coalesceKey }: EditOptions): History {
-      if (!isUndoable) return createHistory(climb);
+      if (!isUndoable) return rebaseHistory(getHistory(), climb);
       if (coalesceKey && coalesceKey === activeCoalesceKey) return { ...getHistory(), climb };
       return pushStep(getHistory(), climb);
     }
@@ -142,6 +148,11 @@ export function createOpenClimbStore({
 
     function restoreSnapshot(history: History): void {
       if (history === getHistory()) return;
+      // Media can have been attached, up to the limit, since the step that deleted some.
+      const mediaCount = history.climb.media.length;
+      if (mediaCount > Math.max(LIMITS.mediaCount, getHistory().climb.media.length)) {
+        return reportError(new LimitError('mediaCount', mediaCount));
+      }
       const climb = { ...history.climb, updatedAt: clock.getDate().toISOString() };
       set({ history: { ...history, climb } });
       void flushEdits();

@@ -6,7 +6,6 @@ import { strings } from '@/strings';
 import { useClimbActions, useServices } from './hooks';
 
 interface NewBetaOptions {
-  isUndoable: boolean;
   /** Defaults to "Beta N", with an N that no beta's name has. */
   name?: string;
   sourceMoves?: Move[];
@@ -18,20 +17,17 @@ function getDefaultBetaName({ betas }: Climb): string {
 }
 
 /** Returns a function that adds a beta to the open climb and returns its id; null at the limit. */
-export function useAddBeta(): (options: NewBetaOptions) => string | null {
+export function useAddBeta(): (options?: NewBetaOptions) => string | null {
   const { createId, clock } = useServices();
   const { applyEdit } = useClimbActions();
 
-  return ({ isUndoable, name, sourceMoves }) => {
+  return ({ name, sourceMoves } = {}) => {
     const id = createId();
     const createdAt = clock.getDate().toISOString();
-    const isAdded = applyEdit(
-      (climb) => {
-        const identity = { id, name: name ?? getDefaultBetaName(climb), createdAt };
-        return addBeta(climb, createBeta(identity, createId, sourceMoves));
-      },
-      { isUndoable },
-    );
+    const isAdded = applyEdit((climb) => {
+      const identity = { id, name: name ?? getDefaultBetaName(climb), createdAt };
+      return addBeta(climb, createBeta(identity, createId, sourceMoves));
+    });
     return isAdded ? id : null;
   };
 }

@@ -20,6 +20,7 @@ export const errors = {
     moveCount: `A beta can have up to ${LIMITS.moveCount} moves.`,
     betaCount: `A climb can have up to ${LIMITS.betaCount} betas.`,
     detailPhotoCount: `A climb can have up to ${LIMITS.detailPhotoCount} detail photos.`,
+    mediaCount: `A climb can have up to ${LIMITS.mediaCount} videos, links, close-ups and voice notes.`,
   } satisfies Record<LimitName, string>,
   startupTitle: 'Your climbs could not be opened',
   startupMessage: 'Nothing has been deleted. Try again, or restart your phone.',

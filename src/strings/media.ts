@@ -9,6 +9,7 @@ export const media = {
   play: (title: string): string => `Play ${title}`,
   stop: (title: string): string => `Stop ${title}`,
   delete: (title: string): string => `Delete ${title}`,
+  deleted: (title: string): string => `Deleted ${title}`,
   title: 'Title',
   deleteTitle: (title: string): string => `Delete “${title}”?`,
   deleteMessage: 'It is removed from this climb. This can’t be undone.',

@@ -14,6 +14,7 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'rea
 import { useTheme } from '@/theme';
 
 import { useBackButton } from './useBackButton';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -56,6 +57,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const setOverlayCount = use(OverlayCountContext);
+  const handleScrimPress = useDoubleTapGuard(onScrimPress);
   useBackButton(onClose);
 
   useEffect(() => {
@@ -73,7 +75,7 @@ export function Overlay({
           aria-hidden
           testID="scrim"
           tabIndex={-1}
-          onPress={onScrimPress}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
         {children}

@@ -6,11 +6,13 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/store/hooks';
 import { radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
 
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const HEADER_CLEARANCE = 64;
+const ACTION_DURATION_MS = 8000;
 
 const TONES = {
   success: { icon: 'checkmark-circle', durationMs: 3000 },
@@ -28,23 +30,30 @@ export function Toast(): ReactElement | null {
   useEffect(() => {
     if (!message) return undefined;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(dismissToast, TONES[message.tone].durationMs);
+    const durationMs = message.action ? ACTION_DURATION_MS : TONES[message.tone].durationMs;
+    const timer = setTimeout(dismissToast, durationMs);
     return () => clearTimeout(timer);
   }, [message, dismissToast]);
 
   if (!message) return null;
+  const { text, tone, action } = message;
+
+  function runAction(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
   return (
     <View style={[styles.container, { top: insets.top + HEADER_CLEARANCE }]}>
-      <Touchable
-        role="alert"
-        onPress={dismissToast}
-        style={[styles.toast, { borderColor: colors[message.tone] }]}
-      >
-        <Icon name={TONES[message.tone].icon} color={message.tone} />
-        <Text variant="label" style={styles.text}>
-          {message.text}
-        </Text>
-      </Touchable>
+      <View testID="toast" style={[styles.toast, { borderColor: colors[tone] }]}>
+        <Touchable role="alert" onPress={dismissToast} style={styles.message}>
+          <Icon name={TONES[tone].icon} color={tone} />
+          <Text variant="label" style={styles.text}>
+            {text}
+          </Text>
+        </Touchable>
+        {action && <Button variant="text" label={action.label} onPress={runAction} />}
+      </View>
     </View>
   );
 }
@@ -62,12 +71,17 @@ const createStyles = ({ colors }: Theme) =>
       maxWidth: 480,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
-      padding: spacing.md,
       borderRadius: radii.row,
       borderWidth: 1.5,
       backgroundColor: colors.surface,
       boxShadow: '0 4px 16px rgba(0,0,0,0.3)',
+    },
+    message: {
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.md,
     },
     text: { flexShrink: 1 },
   });

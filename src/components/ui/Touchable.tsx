@@ -9,16 +9,20 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/theme';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a thumb-sized button that shows its pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const handlePress = useDoubleTapGuard(onPress, props['aria-label']);
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.base,
         style,

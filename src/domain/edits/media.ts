@@ -1,4 +1,5 @@
 import { mapChanged, mergeChanges, removeById, updateById } from '../collections';
+import { assertWithinLimit } from '../limits';
 import type { Beta, Climb, MediaItem } from '../types';
 
 export type UnownedMediaItem = Omit<MediaItem, 'ownerType' | 'ownerId'>;
@@ -8,6 +9,7 @@ export type UnownedMediaItem = Omit<MediaItem, 'ownerType' | 'ownerId'>;
  * deleted while the item was being recorded.
  */
 export function addMediaItem(climb: Climb, item: UnownedMediaItem, holdId?: string): Climb {
+  assertWithinLimit('mediaCount', climb.media.length + 1);
   const hold = climb.holds.find(({ id }) => id === holdId);
   const ownedItem: MediaItem = hold
     ? { ...item, ownerType: 'hold', ownerId: hold.id }

@@ -142,13 +142,14 @@ test('a run of typing is written once', async () => {
   expect(store.saveChanges).toHaveBeenCalledTimes(1);
 });
 
-test('an edit outside the editors clears the history', async () => {
+test('undo skips an edit that is not undoable', async () => {
   const store = await openStore();
-  store.applyEdit(renameTo('In the editor'));
-
+  store.applyEdit((climb) => addHolds(climb, [buildHold()]));
   store.applyEdit(renameTo('In the form'), { isUndoable: false });
 
-  expect(store.getHistory().undoStack).toEqual([]);
+  store.undoEdit();
+
+  expect(store.getClimb()).toMatchObject({ name: 'In the form', holds: [] });
 });
 
 describe('the close-up of a deleted hold', () => {

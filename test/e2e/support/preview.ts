@@ -46,6 +46,7 @@ export async function openPreview(
     const { hostname } = new URL(request.url());
     if (hostname && hostname !== 'localhost') problems.push(`Request to ${request.url()}`);
   });
+  await context.addInitScript(separateClicks);
   const page = await context.newPage();
   // Playwright starts to intercept file choosers a moment after its first listener is added.
   page.on('filechooser', () => undefined);
@@ -60,6 +61,46 @@ export async function tapControl(
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) {
   await page.getByRole(role, { name, exact: true }).tap();
+}
+
+/**
+ * A script taps a new control sooner than a person can, which the app would take for a double tap.
+ * This runs in the page, and dates each click a second later, except during `doubleTapControl`.
+ */
+function separateClicks() {
+  let offsetMs = 0;
+  addEventListener(
+    'click',
+    (event) => {
+      if (!globalThis.isDoubleTapping) offsetMs += 1000;
+      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+    },
+    true,
+  );
+}
+
+/** Taps the control, then taps the same point again, whatever is there by then. */
+export async function doubleTapControl(page: Page, name: string | RegExp) {
+  const control = page.getByRole('button', { name, exact: true });
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  // The timestamps keep the interval at 150 ms on a slow machine too.
+  for (const timestamp of [startSeconds, startSeconds + 0.15]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+    await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      globalThis.isDoubleTapping = !globalThis.isDoubleTapping;
+    });
+  }
 }
 
 /** Taps a control that opens the file chooser, and chooses a path or an in-memory file. */

@@ -24,11 +24,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   const betaId = beta.id;
 
   function duplicateBeta(): void {
-    addBeta({
-      isUndoable: false,
-      name: getCopyName(beta.name, openClimb.betas),
-      sourceMoves: beta.moves,
-    });
+    addBeta({ name: getCopyName(beta.name, openClimb.betas), sourceMoves: beta.moves });
   }
 
   function renameBeta(name: string): void {

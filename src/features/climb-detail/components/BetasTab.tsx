@@ -16,7 +16,7 @@ export function BetasTab(): ReactElement {
   const { climbDetail } = strings;
 
   function startNewBeta(): void {
-    const betaId = addBeta({ isUndoable: false });
+    const betaId = addBeta();
     if (betaId) navigation.navigate('BetaEditor', { betaId });
   }
 

@@ -22,7 +22,7 @@ export function ModeSwitch({ activeMode }: { activeMode: EditorMode }): ReactEle
   function switchMode(mode: EditorMode): void {
     if (mode === activeMode) return;
     if (mode === 'holds') return navigation.replace('WallEditor');
-    const betaId = findLastEditedBeta(climb)?.id ?? addBeta({ isUndoable: true });
+    const betaId = findLastEditedBeta(climb)?.id ?? addBeta();
     if (betaId) navigation.replace('BetaEditor', { betaId });
   }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { changeAppState } from '@test/support/appState';
 import { addCloseUp, addVoiceNote, openHoldMedia, startAppWithHold } from '@test/support/holdMedia';
@@ -29,14 +29,25 @@ test('undoing the deletion of a hold restores a readable close-up', async () => 
   expect(await screen.findByRole('img', { name: 'Close-up' })).toBeVisible();
 });
 
-test('deleting a voice note is an undo step', async () => {
-  await addVoiceNote();
-  await pressControl('Delete Voice note 1');
-  await waitForStoredMedia([]);
+describe('after a voice note is deleted', () => {
+  beforeEach(async () => {
+    await addVoiceNote();
+    await pressControl('Delete Voice note 1');
+    await screen.findByText('Deleted Voice note 1');
+    await waitForStoredMedia([]);
+  });
 
-  await pressControl('Undo');
+  test('Undo in the message restores it', async () => {
+    await fireEventAsync.press(within(screen.getByTestId('toast')).getByText('Undo'));
 
-  await waitForStoredMedia([{ kind: 'voice' }]);
+    await waitForStoredMedia([{ kind: 'voice' }]);
+  });
+
+  test('another edit dismisses the message, whose Undo would revert that edit', async () => {
+    await pressControl('Delete hold');
+
+    expect(screen.queryByText('Deleted Voice note 1')).toBeNull();
+  });
 });
 
 describe('a recording', () => {

@@ -3,7 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, MEDIA_SOURCES, PermissionNotice, Text, usePhotoPicker } from '@/components/ui';
 import { deleteMediaItem, listHoldMedia } from '@/domain/edits/media';
+import type { MediaItem } from '@/domain/types';
 import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
+import { useUndoToast } from '@/store/useUndoToast';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -15,11 +17,12 @@ import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
 import { useVoiceNoteRecorder } from '../hooks/useVoiceNoteRecorder';
 import { getMediaTitle } from '../rules/getMediaTitle';
 
-/** A hold's close-ups and voice notes. Adding or deleting one is an undo step. */
+/** A hold's close-ups and voice notes. Deleting one is an undo step. */
 export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
   const items = listHoldMedia(useOpenClimb(), [holdId]);
   const { files } = useServices();
   const { applyEdit } = useClimbActions();
+  const showUndoToast = useUndoToast();
   const { attachFile } = useAttachMedia(holdId);
   const player = useVoiceNotePlayer(items);
   const recorder = useVoiceNoteRecorder(holdId);
@@ -32,6 +35,11 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
   function startRecording(): void {
     player.stopPlaying();
     void recorder.startRecording();
+  }
+
+  function deleteItem(item: MediaItem): void {
+    applyEdit((climb) => deleteMediaItem(climb, item.id));
+    showUndoToast(strings.media.deleted(getMediaTitle(item, items)));
   }
 
   return (
@@ -70,7 +78,7 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
             title={getMediaTitle(item, items)}
             player={player}
             disabled={recorder.elapsedMs !== null}
-            onDelete={() => applyEdit((climb) => deleteMediaItem(climb, item.id))}
+            onDelete={() => deleteItem(item)}
           />
         ))}
         {isBusy && (

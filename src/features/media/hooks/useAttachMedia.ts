@@ -17,12 +17,12 @@ interface MediaAttacher {
   attachFile: (file: TemporaryMediaFile) => Promise<void>;
 }
 
-/** Adds media to a hold, as an undo step, or without `holdId` to the open climb itself. */
+/** Adds media to a hold, or without `holdId` to the open climb itself. */
 export function useAttachMedia(holdId?: string): MediaAttacher {
   const services = useServices();
   const climb = useOpenClimb();
   const { applyEdit, applyEditToClimb } = useClimbActions();
-  const editOptions = { isUndoable: holdId !== undefined };
+  const editOptions = { isUndoable: false };
 
   function createEdit(content: MediaContent): ClimbEdit {
     const item = {

@@ -1,0 +1,58 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Touchable } from '../Touchable';
+
+let timestamp = 0;
+let pressedLabels;
+
+function Controls({ firstLabel = 'Export' }) {
+  return [firstLabel, 'Cancel'].map((label, index) => (
+    <Touchable key={index} aria-label={label} onPress={() => pressedLabels.push(label)} />
+  ));
+}
+
+function tapControl(name, { delayMs = 150, pageX = 100 } = {}) {
+  timestamp += delayMs;
+  fireEvent.press(screen.getByLabelText(name), { nativeEvent: { pageX, pageY: 700, timestamp } });
+}
+
+beforeEach(() => {
+  pressedLabels = [];
+  render(<Controls />);
+  tapControl('Export', { delayMs: 10_000 });
+});
+
+test('a second tap that lands on another control is ignored', () => {
+  tapControl('Cancel', { pageX: 110 });
+
+  expect(pressedLabels).toEqual(['Export']);
+});
+
+test('a second tap on a control whose label has changed is ignored', () => {
+  screen.rerender(<Controls firstLabel="Stop" />);
+
+  tapControl('Stop');
+
+  expect(pressedLabels).toEqual(['Export']);
+});
+
+test('a second tap on the same control counts', () => {
+  tapControl('Export');
+
+  expect(pressedLabels).toEqual(['Export', 'Export']);
+});
+
+test.each([
+  ['later', { delayMs: 400 }],
+  ['one control further on', { pageX: 144 }],
+])('a tap on another control counts if it is %s', (_name, tap) => {
+  tapControl('Cancel', tap);
+
+  expect(pressedLabels).toEqual(['Export', 'Cancel']);
+});
+
+test('a press from a screen reader counts', () => {
+  fireEvent.press(screen.getByLabelText('Cancel'), { nativeEvent: {} });
+
+  expect(pressedLabels).toEqual(['Export', 'Cancel']);
+});

@@ -1,0 +1,49 @@
+import { useId } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+import { getDistance } from '@/domain/geometry';
+import type { Point } from '@/domain/types';
+
+/** From one release to the next. */
+const DOUBLE_TAP_MS = 400;
+/** In screen points. It is less than the distance between the centres of adjacent controls. */
+const DOUBLE_TAP_DISTANCE = 28;
+
+interface Tap {
+  targetKey: string;
+  screenPoint: Point;
+  timeMs: number;
+}
+
+type PressHandler = (event: GestureResponderEvent) => void;
+
+// Shared by all controls, since the second tap can land on another screen.
+let lastTap: Tap | undefined;
+
+/** Returns false for the second tap of a double tap whose first tap had another target. */
+function acceptTap(tap: Tap): boolean {
+  const isRedirected =
+    lastTap !== undefined &&
+    lastTap.targetKey !== tap.targetKey &&
+    tap.timeMs - lastTap.timeMs < DOUBLE_TAP_MS &&
+    getDistance(lastTap.screenPoint, tap.screenPoint) < DOUBLE_TAP_DISTANCE;
+  if (!isRedirected) lastTap = tap;
+  return !isRedirected;
+}
+
+/**
+ * Wraps `onPress`, so that a control ignores the second tap of a double tap if it appeared, moved
+ * or changed its `label` under the finger. Repeated taps on one control all count.
+ */
+export function useDoubleTapGuard(onPress?: PressHandler | null, label = ''): PressHandler {
+  const targetKey = `${useId()} ${label}`;
+  return (event) => {
+    // A press from a keyboard or a screen reader has no position.
+    if (event?.nativeEvent?.pageX) {
+      // The native timestamp is not delayed by the render that the first tap started.
+      const { pageX: x, pageY: y, timestamp: timeMs = event.timeStamp } = event.nativeEvent;
+      if (!acceptTap({ targetKey, screenPoint: { x, y }, timeMs })) return undefined;
+    }
+    return onPress?.(event);
+  };
+}
