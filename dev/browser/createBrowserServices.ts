@@ -5,7 +5,7 @@ import { deviceDocumentPicker } from '@/services/device/deviceDocumentPicker';
 import { loadDeviceDrawingContext } from '@/services/device/deviceDrawingContext';
 import { deviceMediaPicker } from '@/services/device/deviceMediaPicker';
 import { getDeviceRegionCode } from '@/services/device/deviceRegion';
-import { DeviceVideoPlayer } from '@/services/device/DeviceVideoPlayer';
+import { createDeviceVideoPlayer } from '@/services/device/deviceVideoPlayer';
 import { createSoftwareVideoEncoder } from '@/services/video-encoder/softwareVideoEncoder';
 
 import { playBrowserAudio } from './browserAudioPlayer';
@@ -46,6 +46,6 @@ export async function createBrowserServices(): Promise<AppServices> {
     speech: createBrowserSpeech(),
     videoEncoder: createSoftwareVideoEncoder(files),
     videoFrames: createBrowserVideoFrames(files),
-    VideoPlayer: DeviceVideoPlayer,
+    videoPlayer: createDeviceVideoPlayer(files),
   };
 }

@@ -4,6 +4,7 @@ import { App } from '@/App';
 
 import { addPreviewStyles } from './addPreviewStyles';
 import { createBrowserServices } from './createBrowserServices';
+import { ignoreInterruptedPlay } from './ignoreInterruptedPlay';
 import { preventClickAfterLongPress } from './preventClickAfterLongPress';
 import { addSampleClimbs } from '../samples/addSampleClimbs';
 
@@ -11,6 +12,7 @@ export async function startPreview(): Promise<void> {
   const services = await createBrowserServices();
   if (new URLSearchParams(location.search).has('sample')) await addSampleClimbs(services);
   addPreviewStyles();
+  ignoreInterruptedPlay();
   preventClickAfterLongPress();
   registerRootComponent(() => <App services={services} />);
 }

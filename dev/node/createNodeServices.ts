@@ -19,6 +19,7 @@ import { createNodePrinter } from './nodePrinter';
 import { getNodeRegionCode } from './nodeRegion';
 import { createNodeSharing } from './nodeSharing';
 import { createNodeVideoFrames } from './nodeVideoFrames';
+import { createFakeVideoPlayer } from '../fakes/fakeVideoPlayer';
 
 function createMemoryStorage(): StateStorage {
   const values = new Map<string, string>();
@@ -67,6 +68,6 @@ export async function createNodeServices(
     speech: { hasVoice: async () => true, speakText: async () => undefined },
     videoEncoder: createSoftwareVideoEncoder(files),
     videoFrames: createNodeVideoFrames(skia, files),
-    VideoPlayer: () => null,
+    videoPlayer: createFakeVideoPlayer(files),
   };
 }

@@ -1,4 +1,3 @@
-import type { ComponentType } from 'react';
 import type { StateStorage } from 'zustand/middleware';
 
 import type { AudioPlayer } from './AudioPlayer';
@@ -18,7 +17,7 @@ import type { Speech } from './Speech';
 import type { SqlExecutor } from './SqlExecutor';
 import type { VideoEncoder } from './VideoEncoder';
 import type { VideoFrames } from './VideoFrames';
-import type { VideoPlayerProps } from './VideoPlayer';
+import type { VideoPlayer } from './VideoPlayer';
 
 /** Everything that the app needs from the phone. Each entry point hands in its own. */
 export interface AppServices {
@@ -48,6 +47,5 @@ export interface AppServices {
   speech: Speech;
   videoEncoder: VideoEncoder;
   videoFrames: VideoFrames;
-  /** Fills its parent, and plays with the system's controls. */
-  VideoPlayer: ComponentType<VideoPlayerProps>;
+  videoPlayer: VideoPlayer;
 }

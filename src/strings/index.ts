@@ -15,6 +15,7 @@ import { photoAlignment } from './photoAlignment';
 import { playback } from './playback';
 import { recallQuiz } from './recallQuiz';
 import { settings } from './settings';
+import { video } from './video';
 import { wall } from './wall';
 import { wallEditor } from './wallEditor';
 
@@ -37,6 +38,7 @@ export const strings = {
   media,
   recallQuiz,
   settings,
+  video,
   wall,
   wallEditor,
 };

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 import {
   type SharedValue,
   useSharedValue,
@@ -10,6 +8,8 @@ import {
 
 import { getFullRange, isInRange, type MoveRange } from '@/domain/sections';
 import { useServices, useSetting } from '@/store/hooks';
+
+import { usePauseOnLeave } from './usePauseOnLeave';
 
 /** At 1× speed. The limbs move for the first part of each move, then rest. */
 const MOVE_DURATION_MS = 1000;
@@ -62,13 +62,7 @@ export function usePlayback(
     setIsPlaying(false);
     setIsNarrationPending(false);
   }, []);
-  useFocusEffect(useCallback(() => pausePlaying, [pausePlaying]));
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') pausePlaying();
-    });
-    return () => subscription.remove();
-  }, [pausePlaying]);
+  usePauseOnLeave(pausePlaying);
 
   const showMove = useCallback(
     (nextIndex: number, isAnimated: boolean) => {

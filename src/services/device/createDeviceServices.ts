@@ -19,10 +19,10 @@ import { getDeviceRegionCode } from './deviceRegion';
 import { deviceSharing } from './deviceSharing';
 import { deviceSpeech } from './deviceSpeech';
 import { deviceVideoFrames } from './deviceVideoFrames';
+import { createDeviceVideoPlayer } from './deviceVideoPlayer';
 import { createDeviceVideoThumbnail } from './deviceVideoThumbnail';
 import { stageDeviceSourceFile } from './stageDeviceSourceFile';
 import type { AppServices } from '../AppServices';
-import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 import { createSoftwareVideoEncoder } from '../video-encoder/softwareVideoEncoder';
 
 export function createDeviceServices(): AppServices {
@@ -50,6 +50,6 @@ export function createDeviceServices(): AppServices {
     speech: deviceSpeech,
     videoEncoder: createSoftwareVideoEncoder(deviceFileStore),
     videoFrames: deviceVideoFrames,
-    VideoPlayer: DeviceVideoPlayer,
+    videoPlayer: createDeviceVideoPlayer(deviceFileStore),
   };
 }

@@ -92,14 +92,14 @@ describe('a picked video', () => {
   });
 
   test('that the player cannot decode shows a placeholder', async () => {
-    const VideoPlayer = jest.spyOn(device.services, 'VideoPlayer');
+    const { players } = device.services.videoPlayer;
     await pickVideo();
     await pressControl(/^Play Video 1/);
-    await waitFor(() => expect(VideoPlayer).toHaveBeenCalled());
+    await waitFor(() => expect(players).toHaveLength(1));
 
-    await act(async () => VideoPlayer.mock.lastCall[0].onError());
+    await act(async () => players[0].events.onError());
 
-    expect(screen.getByText('This file can’t be opened')).toBeVisible();
+    expect(screen.getByText('This video can’t be played')).toBeVisible();
   });
 });
 
@@ -108,7 +108,7 @@ test('a video with no file opens as a placeholder', async () => {
 
   await pressControl('Play Send');
 
-  expect(await screen.findByText('This file can’t be opened')).toBeVisible();
+  expect(await screen.findByText('This video can’t be played')).toBeVisible();
 });
 
 describe('a link', () => {

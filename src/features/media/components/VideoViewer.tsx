@@ -1,27 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
 
-import { useServices } from '@/store/hooks';
-import { wallColors } from '@/theme';
-
-import { MediaPlaceholder } from './MediaPlaceholder';
-import { useFileExists } from '../hooks/useFileExists';
+import { useVideo, VideoScrubber, VideoSurface } from '@/canvas/video';
 
 export function VideoViewer({ path }: { path: string }): ReactElement {
-  const { files, VideoPlayer } = useServices();
-  const isFocused = useIsFocused();
-  const fileExists = useFileExists(path);
-  const [hasFailed, setHasFailed] = useState(false);
+  const video = useVideo(path, { isMuted: false });
+  const { playUntilTime } = video;
+  useEffect(() => playUntilTime(Infinity), [playUntilTime]);
 
-  if (hasFailed || fileExists === false) return <MediaPlaceholder />;
   return (
-    <View style={styles.viewer}>
-      {fileExists && isFocused && (
-        <VideoPlayer uri={files.getUri(path)} onError={() => setHasFailed(true)} />
-      )}
-    </View>
+    <>
+      <VideoSurface video={video} onTap={video.togglePlaying} />
+      <VideoScrubber video={video} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ viewer: { flex: 1, backgroundColor: wallColors.background } });
