@@ -3,7 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { HoldType } from '@/domain/types';
+import type { Beta, HoldType } from '@/domain/types';
 import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
 
@@ -17,7 +17,8 @@ export type RouteParameters = {
   PhotoAlignment: { photo: Photo };
   PhotoCrop: { photoPath: string };
   HoldDetection: { photoPath: string; holdType: HoldType };
-  BetaEditor: { betaId: string };
+  /** `draft` is a new beta with that id, which the climb gains with its first edit. */
+  BetaEditor: { betaId: string; draft?: Beta };
   Playback: { betaId: string };
   RecallQuiz: { betaId: string };
   GearList: { betaId: string };

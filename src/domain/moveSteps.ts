@@ -13,8 +13,10 @@ import {
   type Technique,
 } from './types';
 
+export type LimbKind = 'hand' | 'foot';
+
 /** A technique that is not listed applies to the whole body, and only during its move. */
-const TECHNIQUE_LIMB_KINDS: Partial<Record<Technique, 'hand' | 'foot'>> = {
+export const TECHNIQUE_LIMB_KINDS: Partial<Record<Technique, LimbKind>> = {
   mantle: 'hand',
   gaston: 'hand',
   undercling: 'hand',

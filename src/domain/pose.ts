@@ -4,6 +4,7 @@ import {
   type Limb,
   type LimbPosition,
   type LimbPositions,
+  LIMBS,
   type Move,
   type Point,
 } from './types';
@@ -48,6 +49,11 @@ export function getTargetPoint(
 ): Point | undefined {
   if (position?.state === 'onHold') return holds.find(({ id }) => id === position.holdId);
   return position?.state === 'freePoint' ? position : undefined;
+}
+
+/** The limbs that the move puts on the wall. */
+export function listPlacedLimbs({ limbs }: Move): Limb[] {
+  return LIMBS.filter((limb) => limbs[limb] && limbs[limb].state !== 'released');
 }
 
 export function listFreePoints(moves: Move[]): FreePoint[] {

@@ -1,9 +1,11 @@
 import { getCanvasSize, toPixelPoint } from './geometry';
-import { listFreePoints } from './pose';
-import type { Beta, ClimbCanvas, Hold, LimbTarget, Point } from './types';
+import type { Climb, ClimbCanvas, FreePoint, LimbPosition, LimbTarget, Point } from './types';
 
-/** In screen points, so zooming in separates close targets. */
+// In screen points, so zooming in separates close targets.
 const SNAP_DISTANCE = 24;
+export const FREE_POINT_SNAP_DISTANCE = 16;
+/** A larger ring takes a limb only near its centre, which allows a smear inside it. */
+const MAX_SNAP_RING_RADIUS = 44;
 
 export interface WallTouch {
   point: Point;
@@ -17,11 +19,15 @@ export interface TouchTarget extends Point {
   halfLength?: number;
 }
 
-/** The index of the nearest target that contains the point or is within SNAP_DISTANCE, or -1. */
+/**
+ * The index of the nearest target that is within SNAP_DISTANCE, or that contains the point and has
+ * a radius of at most `maxRadius`; -1 if there is none.
+ */
 export function findTargetIndex(
   targets: TouchTarget[],
   pixelPoint: Point,
   canvasPixelsPerScreenPoint: number,
+  maxRadius = Infinity,
 ): number {
   'worklet';
   let nearestIndex = -1;
@@ -32,15 +38,26 @@ export function findTargetIndex(
       Math.max(0, Math.abs(pixelPoint.x - x) - halfLength),
       pixelPoint.y - y,
     );
-    if (
-      distance < nearestDistance &&
-      distance <= Math.max(radius, SNAP_DISTANCE * canvasPixelsPerScreenPoint)
-    ) {
+    const isInRange =
+      distance <= SNAP_DISTANCE * canvasPixelsPerScreenPoint ||
+      (distance <= radius && radius <= maxRadius);
+    if (isInRange && distance < nearestDistance) {
       nearestIndex = index;
       nearestDistance = distance;
     }
   }
   return nearestIndex;
+}
+
+/** The index of the hold's ring that a limb at `pixelPoint` snaps to, or -1. */
+export function findSnapIndex(
+  rings: TouchTarget[],
+  pixelPoint: Point,
+  canvasPixelsPerScreenPoint: number,
+): number {
+  'worklet';
+  const maxRadius = MAX_SNAP_RING_RADIUS * canvasPixelsPerScreenPoint;
+  return findTargetIndex(rings, pixelPoint, canvasPixelsPerScreenPoint, maxRadius);
 }
 
 /** `size` is a hold's radius; other items are points. */
@@ -59,15 +76,41 @@ export function findItemAt<Item extends Point>(
   return items[findTargetIndex(targets, pixelPoint, touch.canvasPixelsPerScreenPoint)];
 }
 
-/** Snaps to a hold, else to a free point that the beta already uses, else makes a free point. */
-export function resolveLimbTarget(
-  wall: ClimbCanvas & { holds: Hold[] },
-  beta: Beta,
+function findFreePointAt(
+  { betas, photoWidth, photoHeight }: Climb,
   touch: WallTouch,
-): LimbTarget {
-  const hold = findItemAt(wall, wall.holds, touch);
-  if (hold) return { state: 'onHold', holdId: hold.id };
+): FreePoint | undefined {
+  const { x, y } = touch.point;
+  let nearestPoint: FreePoint | undefined;
+  let nearestDistance = FREE_POINT_SNAP_DISTANCE * touch.canvasPixelsPerScreenPoint;
 
-  const freePoints = listFreePoints(beta.moves);
-  return findItemAt(wall, freePoints, touch) ?? { state: 'freePoint', ...touch.point };
+  function visitPosition(position: LimbPosition | undefined): void {
+    if (position?.state !== 'freePoint') return;
+    const distance = Math.hypot((position.x - x) * photoWidth, (position.y - y) * photoHeight);
+    if (distance > nearestDistance) return;
+    nearestPoint = position;
+    nearestDistance = distance;
+  }
+
+  // Written out for each limb, as it runs for up to 4,000 moves within one touch.
+  for (const { moves } of betas) {
+    for (const { limbs } of moves) {
+      visitPosition(limbs.LH);
+      visitPosition(limbs.RH);
+      visitPosition(limbs.LF);
+      visitPosition(limbs.RF);
+    }
+  }
+  return nearestPoint;
+}
+
+/** Snaps to a hold, else to a free point that any beta uses, else makes a free point. */
+export function resolveLimbTarget(climb: Climb, touch: WallTouch): LimbTarget {
+  const holdIndex = findSnapIndex(
+    climb.holds.map((hold) => toTouchTarget(climb, hold)),
+    toPixelPoint(touch.point, getCanvasSize(climb)),
+    touch.canvasPixelsPerScreenPoint,
+  );
+  if (holdIndex >= 0) return { state: 'onHold', holdId: climb.holds[holdIndex].id };
+  return findFreePointAt(climb, touch) ?? { state: 'freePoint', ...touch.point };
 }

@@ -1,12 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { FIT_VIEWPORT, type Viewport } from '@/domain/viewport';
+import type { Viewport } from '@/domain/viewport';
 
-/** The view that the Wall Editor and the Beta Editor share. */
+/** What the Wall Editor and the Beta Editor pass to each other. Opening a climb clears it. */
 export interface EditorState {
-  viewport: Viewport;
+  viewport?: Viewport;
+  /** The beta and the move that the Beta Editor last showed. */
+  betaId?: string;
+  moveId?: string;
 }
 
 export function createEditorStore(): StoreApi<EditorState> {
-  return createStore<EditorState>(() => ({ viewport: FIT_VIEWPORT }));
+  return createStore<EditorState>(() => ({}));
 }

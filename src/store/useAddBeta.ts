@@ -11,7 +11,7 @@ interface NewBetaOptions {
   sourceMoves?: Move[];
 }
 
-function getDefaultBetaName({ betas }: Climb): string {
+export function getDefaultBetaName({ betas }: Climb): string {
   const isUsed = (name: string): boolean => betas.some((beta) => beta.name === name);
   return findUnusedName(strings.climbing.defaultBetaName, isUsed, betas.length + 1);
 }

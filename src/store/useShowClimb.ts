@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { FIT_VIEWPORT } from '@/domain/viewport';
 import type { AppNavigation } from '@/routeTypes';
 
 import { useRuntime } from './hooks';
@@ -16,7 +15,7 @@ export function useShowClimb(): ShowClimb {
   return useCallback(
     async (climbId, topScreen) => {
       await openClimbStore.getState().openClimb(climbId);
-      editorStore.setState({ viewport: FIT_VIEWPORT });
+      editorStore.setState({}, true);
       // Keeping the list's key keeps its scroll position and search text.
       const { key } = navigation.getState().routes[0];
       const routes = [{ key, name: 'ClimbList' } as const, { name: 'ClimbDetail' } as const];

@@ -3,11 +3,17 @@ export const betaEditor = {
   hints: {
     closePanel: 'Tap the wall when you are done.',
     clip: (moveNumber: number): string => `Tap the piece that you clip in move ${moveNumber}.`,
-    placeLimb: (limbName: string): string =>
+    dragJoint: 'Drag the hips, shoulders, a knee or an elbow.',
+    placeStartLimb: (limbName: string): string =>
       `Tap a hold or bare rock for the ${limbName.toLowerCase()}.`,
-    editOrAdd: (limbName: string): string =>
-      `Drag a limb for the next move. Tap to fix the ${limbName.toLowerCase()}.`,
+    editLimb: (limbName: string, moveNumber: number): string =>
+      `Tap where the ${limbName.toLowerCase()} goes in move ${moveNumber}.`,
+    fillMove: 'Tap the wall or drag a limb for this move.',
+    addMove: 'Tap or drag for the next move.',
   },
+  handsOnly: 'Hands only',
+  otherLimbs: 'or',
+  reassignLimb: (limbName: string): string => `Use ${limbName.toLowerCase()} instead`,
   limb: 'Limb',
   limbStates: { unset: 'Not set', freePoint: 'Rock', released: 'Let go' },
   releaseLimb: 'Let go',
@@ -32,5 +38,6 @@ export const betaEditor = {
   moveNote: 'Move note',
   moveNotePlaceholder: 'Hips in, then go again',
   showSkeleton: 'Show figure',
+  resetJoints: 'Reset',
   skeletonSize: 'Size',
 };

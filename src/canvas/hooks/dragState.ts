@@ -1,5 +1,5 @@
 import { clamp } from '@/domain/geometry';
-import { findTargetIndex, type TouchTarget } from '@/domain/snapping';
+import { findSnapIndex, findTargetIndex, type TouchTarget } from '@/domain/snapping';
 import type { Point, Size } from '@/domain/types';
 import { fromScreenPoint, type ViewTransform } from '@/domain/viewport';
 
@@ -41,6 +41,6 @@ export function moveDrag(
   return {
     ...drag,
     pixelPoint,
-    snapTarget: snapTargets[findTargetIndex(snapTargets, pixelPoint, 1 / transform.scale)],
+    snapTarget: snapTargets[findSnapIndex(snapTargets, pixelPoint, 1 / transform.scale)],
   };
 }

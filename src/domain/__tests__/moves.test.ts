@@ -1,6 +1,6 @@
 import { buildBeta, buildMove, buildMoves, onHold } from '@test/support/builders';
 
-import { deleteMove, insertMove, reorderMove, resetLimb } from '../edits/moves';
+import { deleteMove, insertMove, reassignLimb, reorderMove, resetLimb } from '../edits/moves';
 import { getPose } from '../pose';
 
 test('deleteMove leaves its limbs where they were before it', () => {
@@ -59,4 +59,38 @@ test('insertMove refuses the 201st move', () => {
   expect(() => insertMove(beta, 200, buildMove())).toThrow(
     'moveCount 201 exceeds the maximum of 200',
   );
+});
+
+test('deleteMove passes the technique, note and clip of the start to a move that lacks them', () => {
+  const start = buildMove({ technique: 'heelHook', note: 'Sit', protectionId: 'bolt' });
+
+  const result = deleteMove(buildBeta({ moves: [start, buildMove({ note: 'Go' })] }), start.id);
+
+  expect(result.moves).toMatchObject([{ technique: 'heelHook', note: 'Go', protectionId: 'bolt' }]);
+});
+
+test.each([
+  [1, 0],
+  [0, 1],
+])('reorderMove from index %i to %i keeps the start first', (fromIndex, toIndex) => {
+  const beta = buildBeta({ moves: buildMoves({ LH: onHold('a') }, { LH: onHold('b') }) });
+
+  expect(reorderMove(beta, beta.moves[fromIndex].id, toIndex)).toBe(beta);
+});
+
+test('reassignLimb gives the target to the other limb', () => {
+  const moves = buildMoves({ LH: onHold('a') });
+
+  expect(reassignLimb(buildBeta({ moves }), moves[0].id, 'LH', 'RF').moves[0].limbs).toEqual({
+    RF: onHold('a'),
+  });
+});
+
+test('reassignLimb reverses a foot swap', () => {
+  const moves = buildMoves({ LF: onHold('a'), RF: { state: 'released' } });
+
+  expect(reassignLimb(buildBeta({ moves }), moves[0].id, 'LF', 'RF').moves[0].limbs).toEqual({
+    LF: { state: 'released' },
+    RF: onHold('a'),
+  });
 });

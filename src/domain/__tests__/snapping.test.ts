@@ -11,7 +11,7 @@ import { resolveLimbTarget } from '../snapping';
 
 // The canvas is 1000 pixels wide, so at 1 pixel per point 0.001 is one screen point.
 function resolveTouchAt(x, { holds = [], moves = buildMoves({}), canvasPixelsPerScreenPoint = 1 }) {
-  return resolveLimbTarget(buildClimb({ holds }), buildBeta({ moves }), {
+  return resolveLimbTarget(buildClimb({ holds, betas: [buildBeta(), buildBeta({ moves })] }), {
     point: { x, y: 0.5 },
     canvasPixelsPerScreenPoint,
   });
@@ -27,9 +27,21 @@ test('a touch more than 24 points from a hold makes a free point', () => {
   expect(resolveTouchAt(0.525, { holds: [smallHold] })).toEqual(onFreePoint(0.525, 0.5));
 });
 
-test('a touch anywhere inside a large ring snaps to its hold', () => {
-  expect(resolveTouchAt(0.59, { holds: [buildHold({ id: 'large', size: 0.1 })] })).toEqual(
+test('a touch anywhere inside a ring of 44 points snaps to its hold', () => {
+  expect(resolveTouchAt(0.54, { holds: [buildHold({ id: 'large', size: 0.044 })] })).toEqual(
     onHold('large'),
+  );
+});
+
+test('a touch inside a larger ring, away from its centre, makes a free point', () => {
+  expect(resolveTouchAt(0.54, { holds: [buildHold({ size: 0.05 })] })).toEqual(
+    onFreePoint(0.54, 0.5),
+  );
+});
+
+test('a touch more than 16 points from a free point makes a new one', () => {
+  expect(resolveTouchAt(0.317, { moves: buildMoves({ LF: onFreePoint(0.3, 0.5) }) })).toEqual(
+    onFreePoint(0.317, 0.5),
   );
 });
 
@@ -45,7 +57,7 @@ test('zooming in shortens the snap distance on the rock', () => {
   );
 });
 
-test('a touch near a free point of the beta snaps to it', () => {
+test('a touch near a free point of any beta snaps to it', () => {
   expect(resolveTouchAt(0.31, { moves: buildMoves({ LF: onFreePoint(0.3, 0.5) }) })).toEqual(
     onFreePoint(0.3, 0.5),
   );

@@ -30,6 +30,12 @@ export function editBeta(climb: Climb, betaId: string, edit: (beta: Beta) => Bet
   return mergeChanges(climb, { betas, attempts: rebaseAttempts(climb, betas) });
 }
 
+/** Replaces the beta that has the same id, or else adds it. */
+export function putBeta(climb: Climb, beta: Beta): Climb {
+  const isStored = climb.betas.some(({ id }) => id === beta.id);
+  return isStored ? editBeta(climb, beta.id, () => beta) : addBeta(climb, beta);
+}
+
 export function deleteBeta(climb: Climb, betaId: string): Climb {
   const attempts = climb.attempts.filter((attempt) => attempt.betaId !== betaId);
   return { ...climb, betas: removeById(climb.betas, betaId), attempts };

@@ -69,9 +69,20 @@ export function resetLimb(beta: Beta, moveId: string, limb: Limb): Beta {
   return removedPosition ? updateMove(beta, moveId, { limbs }) : beta;
 }
 
+/** Exchanges what the move sets for the two limbs. */
+export function reassignLimb(beta: Beta, moveId: string, fromLimb: Limb, toLimb: Limb): Beta {
+  const { [fromLimb]: position, [toLimb]: otherPosition } = getById(beta.moves, moveId).limbs;
+  if (!position) return beta;
+  const editedBeta = setLimbPosition(beta, moveId, toLimb, position);
+  return otherPosition
+    ? setLimbPosition(editedBeta, moveId, fromLimb, otherPosition)
+    : resetLimb(editedBeta, moveId, fromLimb);
+}
+
+/** The start stays first: a reorder from or to index 0 changes nothing. */
 export function reorderMove(beta: Beta, moveId: string, toIndex: number): Beta {
   const fromIndex = getMoveIndex(beta, moveId);
-  if (toIndex === fromIndex) return beta;
+  if (toIndex === fromIndex || fromIndex === 0 || toIndex === 0) return beta;
   const moves = beta.moves.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, beta.moves[fromIndex]);
   return { ...beta, moves };
 }
@@ -80,9 +91,19 @@ function mergeLimbPositions(earlierMove: Move, laterMove: Move): LimbPositions {
   return { ...earlierMove.limbs, ...laterMove.limbs };
 }
 
+function mergeStart(start: Move, nextMove: Move): Move {
+  return {
+    ...nextMove,
+    limbs: mergeLimbPositions(start, nextMove),
+    technique: nextMove.technique ?? start.technique,
+    note: nextMove.note || start.note,
+    protectionId: nextMove.protectionId ?? start.protectionId,
+  };
+}
+
 /**
- * Removes the move. The next move inherits its section name and, if it was the start, its limbs.
- * The only move of a beta is emptied instead.
+ * Removes the move. The next move inherits its section name and, if it was the start, its limbs
+ * and whatever else that move lacks. The only move of a beta is emptied instead.
  */
 export function deleteMove(beta: Beta, moveId: string): Beta {
   if (beta.moves.length === 1) return { ...beta, moves: [createMove(moveId)] };
@@ -92,10 +113,12 @@ export function deleteMove(beta: Beta, moveId: string): Beta {
   const moves = beta.moves.toSpliced(moveIndex, 1);
   const nextMove = moves.at(moveIndex);
   if (nextMove) {
-    moves[moveIndex] = mergeChanges(nextMove, {
-      limbs: moveIndex === 0 ? mergeLimbPositions(deletedMove, nextMove) : nextMove.limbs,
-      sectionName: nextMove.sectionName ?? deletedMove.sectionName,
-    });
+    moves[moveIndex] = mergeChanges(
+      moveIndex === 0 ? mergeStart(deletedMove, nextMove) : nextMove,
+      {
+        sectionName: nextMove.sectionName ?? deletedMove.sectionName,
+      },
+    );
   }
   return { ...beta, moves };
 }

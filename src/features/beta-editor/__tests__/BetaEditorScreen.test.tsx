@@ -87,8 +87,8 @@ test('dragging a strip item by one width moves it by one index', async () => {
     fireGestureHandler(getByGestureTestId('move-drag-1'), [
       { state: State.BEGAN },
       { state: State.ACTIVE, translationX: 0 },
-      { translationX: 120 },
-      { state: State.END, translationX: 120 },
+      { translationX: 60 },
+      { state: State.END, translationX: 60 },
     ]),
   );
 
@@ -143,12 +143,69 @@ test('"New beta from here" copies the beta up to the selected move', async () =>
   ]);
 });
 
-test('undoing the creation of the only beta leads to the Wall Editor', async () => {
-  await openEditor({}, { betas: [] });
+test('New Beta and Back store no beta', async () => {
+  const device = await startAppWithClimb(buildClimb());
+
+  await pressControl('New Beta');
+  await pressControl(/^Right hand:/, 'radio');
+  await pressControl('Back');
+
+  expect((await device.loadLatestClimb()).betas).toEqual([]);
+});
+
+test('a new beta can be edited again after its first edit is undone', async () => {
+  const device = await openEditor({}, { betas: [] });
+  await tapWall(0.8, 0.8);
 
   await pressControl('Undo');
+  await tapWall(CRIMP.x, CRIMP.y);
 
-  expect(await screen.findByRole('tab', { name: 'Holds', selected: true })).toBeVisible();
+  expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([{ LH: onHold('crimp') }]);
+});
+
+test('one tap corrects the limb of a tapped move', async () => {
+  const device = await openEditor({ moves: buildMoves(START) });
+  await tapWall(CRIMP.x, CRIMP.y);
+
+  await pressControl('Use right hand instead');
+
+  expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([
+    START,
+    { RH: onHold('crimp') },
+  ]);
+});
+
+test('after Hands only, a tap beside the hands adds a hand move', async () => {
+  await openEditor({ moves: buildMoves({ LH: START.LH, RH: START.RH }) });
+
+  await pressControl('Hands only');
+  await tapWall(0.8, 0.51);
+
+  expect(listStripLabels()).toEqual(['Move 1: Start', 'Move 2: Right hand right']);
+});
+
+test('Holds and then Moves returns to the same beta and move', async () => {
+  const moves = buildMoves(START, { RH: onFreePoint(0.6, 0.3) }, { LF: onFreePoint(0.3, 0.7) });
+  const newerBeta = buildBeta({ name: 'Beta 2', updatedAt: '2030-01-01T00:00:00.000Z' });
+  await startAppWithClimb(buildClimb({ betas: [buildBeta({ moves }), newerBeta] }));
+  await pressControl(/^Beta 1/);
+  await pressControl(/^Move 2/, 'radio');
+
+  await pressControl('Holds', 'tab');
+  await pressControl('Moves', 'tab');
+
+  expect(await screen.findByRole('heading', { name: 'Beta 1' })).toBeVisible();
+  expect(screen.getByRole('radio', { name: /^Move 2/ })).toBeChecked();
+});
+
+test('a drag while the note is open keeps the note', async () => {
+  await openEditor({ moves: buildMoves(START) });
+  await pressControl('Note');
+  await typeText('Move note', 'Hips in');
+
+  await dragOnWall(START.LH, CRIMP);
+
+  expect(screen.getByDisplayValue('Hips in')).toBeVisible();
 });
 
 test('undoing "New beta from here" shows the original beta', async () => {

@@ -13,6 +13,7 @@ interface BetaToolsProps {
   betaId: string;
   move: Move;
   canClip: boolean;
+  canPlay: boolean;
   activeTool: BetaTool | null;
   onSelectTool: (tool: BetaTool | null) => void;
 }
@@ -21,6 +22,7 @@ export function BetaTools({
   betaId,
   move,
   canClip,
+  canPlay,
   activeTool,
   onSelectTool,
 }: BetaToolsProps): ReactElement {
@@ -57,6 +59,7 @@ export function BetaTools({
         isAccented
         icon="play"
         label={tools.play}
+        disabled={!canPlay}
         onPress={() => navigation.navigate('Playback', { betaId })}
       />
     </>

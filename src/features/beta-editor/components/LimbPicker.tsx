@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { LimbBadge } from '@/canvas';
 import { Text, Touchable } from '@/components/ui';
 import { getById } from '@/domain/collections';
-import type { Pose } from '@/domain/pose';
-import { type Hold, type Limb, type LimbPosition, LIMBS, type Move } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
+import { type Hold, type LimbPosition, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
 import type { MoveActions } from '../hooks/useMoveEditor';
+import { findActiveLimb, type MoveEditingState } from '../rules/moveSelection';
 
 interface LimbPickerProps {
   holds: Hold[];
-  move: Move;
-  pose: Pose;
-  selectedLimb: Limb;
+  state: MoveEditingState;
+  step: MoveStep;
   actions: MoveActions;
 }
 
@@ -27,24 +27,22 @@ function describePosition(holds: Hold[], position: LimbPosition | undefined): st
   return strings.betaEditor.limbStates[position?.state ?? 'unset'];
 }
 
-export function LimbPicker({
-  holds,
-  move,
-  pose,
-  selectedLimb,
-  actions,
-}: LimbPickerProps): ReactElement {
+export function LimbPicker({ holds, state, step, actions }: LimbPickerProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { move, pose, changedLimbs } = step;
+  const { pickedLimb } = state.selection;
+  const activeLimb = findActiveLimb(state);
+  const limbToReset = pickedLimb ?? (changedLimbs.length === 1 ? changedLimbs[0] : null);
   const limbActions = [
     {
       label: strings.betaEditor.releaseLimb,
-      disabled: pose[selectedLimb]?.state === 'released',
+      disabled: !activeLimb || pose[activeLimb]?.state === 'released',
       onPress: actions.releaseLimb,
     },
     {
       label: strings.betaEditor.resetLimb,
-      disabled: !move.limbs[selectedLimb],
-      onPress: actions.resetLimb,
+      disabled: !limbToReset || !move.limbs[limbToReset],
+      onPress: () => limbToReset && actions.resetLimb(limbToReset),
     },
   ];
 
@@ -52,7 +50,7 @@ export function LimbPicker({
     <View style={styles.row}>
       <View role="radiogroup" aria-label={strings.betaEditor.limb} style={styles.limbs}>
         {LIMBS.map((limb) => {
-          const isSelected = limb === selectedLimb;
+          const isSelected = limb === activeLimb;
           const status = describePosition(holds, pose[limb]);
           return (
             <Touchable
@@ -60,7 +58,7 @@ export function LimbPicker({
               role="radio"
               aria-label={`${strings.climbing.limbs[limb]}: ${status}`}
               aria-checked={isSelected}
-              onPress={() => actions.selectLimb(limb)}
+              onPress={() => actions.pickLimb(limb === pickedLimb ? null : limb)}
               style={[styles.button, isSelected && styles.selected]}
             >
               <LimbBadge limb={limb} />

@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { FallBadge, Icon, MoveNumber, Text } from '@/components/ui';
+import { FallBadge, Icon, Text } from '@/components/ui';
 import type { MoveStep } from '@/domain/moveSteps';
-import { describeMove, describeTechnique } from '@/strings/describeMove';
-import { radii, type Theme, useStyles } from '@/theme';
+import { strings } from '@/strings';
+import { describeTechnique } from '@/strings/describeMove';
+import { fonts, radii, type Theme, useStyles } from '@/theme';
 
 import { STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
+
+/** Indexed by the number of badges, less one. */
+const BADGE_SIZES = [20, 15, 10, 8];
 
 export interface MoveCardProps {
   step: MoveStep;
@@ -18,24 +22,39 @@ export interface MoveCardProps {
 export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const { move, moveIndex, pose, changedLimbs, clip } = step;
+  const isStart = moveIndex === 0;
+  const caption = describeTechnique(step) || (isStart ? strings.climbing.start : '');
   return (
     <View style={[styles.card, isSelected && styles.selected]}>
       <View style={styles.row}>
-        <MoveNumber moveIndex={moveIndex} isSelected={isSelected} />
-        {changedLimbs.map((limb) => (
-          <LimbBadge
-            key={limb}
-            limb={limb}
-            size={changedLimbs.length > 3 ? 16 : 20}
-            isReleased={pose[limb]?.state === 'released'}
-          />
-        ))}
-        {clip && changedLimbs.length < 3 && <Icon name="link" size={16} color="warningText" />}
+        <Text variant="chip" allowFontScaling={false} style={styles.number}>
+          {moveIndex + 1}
+        </Text>
+        {!isStart &&
+          changedLimbs.map((limb) => (
+            <LimbBadge
+              key={limb}
+              limb={limb}
+              size={BADGE_SIZES[changedLimbs.length - 1]}
+              isReleased={pose[limb]?.state === 'released'}
+            />
+          ))}
       </View>
-      <FallBadge fallCount={fallCount} style={styles.fallBadge} />
-      <Text variant="badge" color={move.technique ? 'accentText' : 'mutedText'} isCompact>
-        {describeTechnique(step) || describeMove(step)}
-      </Text>
+      <View style={styles.row}>
+        <FallBadge fallCount={fallCount} />
+        {clip && <Icon name="link" size={13} color="warningText" />}
+        {caption !== '' && (
+          <Text
+            variant="badge"
+            color={move.technique ? 'accentText' : 'mutedText'}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {caption}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -43,17 +62,18 @@ export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactE
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: {
-      width: STRIP_ITEM_WIDTH - 4,
+      width: STRIP_ITEM_WIDTH - 2,
       height: STRIP_HEIGHT,
-      marginHorizontal: 2,
+      marginHorizontal: 1,
       justifyContent: 'center',
-      paddingHorizontal: 5,
-      borderRadius: radii.md,
-      borderWidth: 2,
-      borderColor: colors.inset,
+      overflow: 'hidden',
+      borderRadius: radii.sm,
+      borderWidth: 1.5,
+      borderColor: colors.border,
       backgroundColor: colors.inset,
     },
-    selected: { borderColor: colors.accent },
-    fallBadge: { position: 'absolute', top: 1, right: 1 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    selected: { borderColor: colors.accent, backgroundColor: `${colors.accent}22` },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+    number: { marginHorizontal: 2, fontFamily: fonts.bold },
+    caption: { flexShrink: 1, fontFamily: fonts.semiBold, letterSpacing: -0.2 },
   });

@@ -9,6 +9,7 @@ import { useAddBeta } from '@/store/useAddBeta';
 import { strings } from '@/strings';
 
 import type { MoveActions } from '../hooks/useMoveEditor';
+import { isMoveEmpty } from '../rules/moveEditing';
 
 interface MoveMenuProps {
   beta: Beta;
@@ -75,17 +76,22 @@ export function MoveMenu({
     {
       icon: 'arrow-back-outline',
       label: betaEditor.moveEarlier,
-      disabled: moveIndex === 0,
+      disabled: moveIndex <= 1,
       onPress: () => actions.reorderMove(moveIndex, moveIndex - 1),
     },
     {
       icon: 'arrow-forward-outline',
       label: betaEditor.moveLater,
-      disabled: moveIndex === beta.moves.length - 1,
+      disabled: moveIndex === 0 || moveIndex === beta.moves.length - 1,
       onPress: () => actions.reorderMove(moveIndex, moveIndex + 1),
     },
     ...routeActions,
-    { icon: 'git-branch-outline', label: betaEditor.newBetaFromHere, onPress: copyBetaUpToMove },
+    {
+      icon: 'git-branch-outline',
+      label: betaEditor.newBetaFromHere,
+      disabled: beta.moves.every(isMoveEmpty),
+      onPress: copyBetaUpToMove,
+    },
     {
       icon: 'trash-outline',
       label: betaEditor.deleteMove,

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { IconButton } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
 import type { MoveStep } from '@/domain/moveSteps';
+import { getSections } from '@/domain/sections';
 import type { Beta, Climb, Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
@@ -44,7 +45,13 @@ export function MoveStrip({
   const [stripWidth, setStripWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const moveCount = beta.moves.length;
-  const hasSections = beta.moves.some(({ sectionName }) => sectionName !== null);
+  const sectionMoveCounts = new Map(
+    getSections(beta.moves).map(({ firstMoveIndex, lastMoveIndex }) => [
+      firstMoveIndex,
+      lastMoveIndex - firstMoveIndex + 1,
+    ]),
+  );
+  const hasSections = sectionMoveCounts.size > 0;
   const countFalls = (moveIndex: number): number =>
     countFallsAtMove(climb.attempts, beta.moves[moveIndex].id);
 
@@ -94,6 +101,7 @@ export function MoveStrip({
               label={getMoveLabel(steps[index], countFalls(index))}
               isSelected={index === selectedIndex}
               hasSectionHeading={hasSections}
+              sectionMoveCount={sectionMoveCounts.get(index) ?? 0}
               dragDistance={dragDistance}
               onSelect={actions.selectMove}
               onDragStart={startDrag}

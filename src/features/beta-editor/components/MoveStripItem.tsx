@@ -15,6 +15,8 @@ const LONG_PRESS_MS = 300;
 interface MoveStripItemProps extends MoveCardProps {
   label: string;
   hasSectionHeading: boolean;
+  /** The length of the section that the move starts, or 0. */
+  sectionMoveCount: number;
   dragDistance: SharedValue<number>;
   onSelect: (moveIndex: number) => void;
   onDragStart: (moveIndex: number) => void;
@@ -30,6 +32,7 @@ function arePropsEqual(previous: MoveStripItemProps, next: MoveStripItemProps): 
 export const MoveStripItem = memo(function MoveStripItem({
   label,
   hasSectionHeading,
+  sectionMoveCount,
   dragDistance,
   onSelect,
   onDragStart,
@@ -40,6 +43,7 @@ export const MoveStripItem = memo(function MoveStripItem({
 
   const dragGesture = Gesture.Pan()
     .withTestId(`move-drag-${moveIndex}`)
+    .enabled(moveIndex > 0)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => {
       dragDistance.set(0);
@@ -57,7 +61,9 @@ export const MoveStripItem = memo(function MoveStripItem({
           aria-checked={cardProps.isSelected}
           onPress={() => onSelect(moveIndex)}
         >
-          {hasSectionHeading && <SectionHeading sectionName={move.sectionName} />}
+          {hasSectionHeading && (
+            <SectionHeading sectionName={move.sectionName} moveCount={sectionMoveCount} />
+          )}
           <MoveCard {...cardProps} />
         </Touchable>
       </View>

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, Slider } from '@/components/ui';
+import { Button, Chip, Slider } from '@/components/ui';
 import { mergeChanges } from '@/domain/collections';
 import { SKELETON_SCALE_RANGE } from '@/domain/limits';
+import type { Move } from '@/domain/types';
 import { EditorPanel } from '@/features/editor-shell';
 import { useClimbActions, useSetting } from '@/store/hooks';
 import { strings } from '@/strings';
 
-export function SkeletonPanel({
-  scale,
-  onClose,
-}: {
+import type { MoveActions } from '../hooks/useMoveEditor';
+
+interface SkeletonPanelProps {
   scale: number;
+  move: Move;
+  actions: MoveActions;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function SkeletonPanel({ scale, move, actions, onClose }: SkeletonPanelProps): ReactElement {
   const { applyEdit, flushEdits } = useClimbActions();
   const [isVisible, setIsVisible] = useSetting('isSkeletonVisible');
 
@@ -23,13 +28,21 @@ export function SkeletonPanel({
 
   return (
     <EditorPanel title={strings.betaEditor.tools.skeleton} onClose={onClose}>
-      <Chip
-        role="checkbox"
-        icon={isVisible ? 'checkmark' : undefined}
-        label={strings.betaEditor.showSkeleton}
-        isSelected={isVisible}
-        onPress={() => setIsVisible(!isVisible)}
-      />
+      <View style={styles.row}>
+        <Chip
+          role="checkbox"
+          icon={isVisible ? 'checkmark' : undefined}
+          label={strings.betaEditor.showSkeleton}
+          isSelected={isVisible}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+        <Button
+          variant="text"
+          label={strings.betaEditor.resetJoints}
+          disabled={!move.joints}
+          onPress={() => actions.updateMove({ joints: null })}
+        />
+      </View>
       {isVisible && (
         <Slider
           label={strings.betaEditor.skeletonSize}
@@ -42,3 +55,7 @@ export function SkeletonPanel({
     </EditorPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

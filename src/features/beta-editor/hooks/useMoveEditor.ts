@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { editBeta } from '@/domain/edits/betas';
-import { reorderMove, resetLimb, updateMove } from '@/domain/edits/moves';
+import { putBeta } from '@/domain/edits/betas';
+import { reassignLimb, reorderMove, resetLimb, updateMove } from '@/domain/edits/moves';
 import { resolveLimbTarget, type WallTouch } from '@/domain/snapping';
 import type { Beta, Climb, Limb, Move } from '@/domain/types';
 import type { AppRuntime } from '@/store/appRuntime';
@@ -12,21 +12,29 @@ import type { EditOptions } from '@/store/openClimbStore';
 import {
   deleteSelectedMove,
   dropLimb,
+  editLimb,
   insertEmptyMove,
+  tapTarget,
+} from '../rules/moveEditing';
+import {
+  findActiveLimb,
   type MoveEditingState,
   type MoveSelection,
-  placeSelectedLimb,
   resolveSelection,
   selectMove,
-} from '../rules/moveEditing';
+} from '../rules/moveSelection';
 
 export interface MoveActions {
   selectMove: (moveIndex: number) => void;
-  selectLimb: (limb: Limb) => void;
-  placeLimb: (touch: WallTouch) => void;
+  /** The next tap sets `limb` in the selected move. Null ends the pick. */
+  pickLimb: (limb: Limb | null) => void;
+  endStart: () => void;
+  tapWall: (touch: WallTouch) => void;
   dropLimb: (limb: Limb, touch: WallTouch) => void;
+  /** Gives the selected move's target for `fromLimb` to `toLimb`. */
+  reassignLimb: (fromLimb: Limb, toLimb: Limb) => void;
   releaseLimb: () => void;
-  resetLimb: () => void;
+  resetLimb: (limb: Limb) => void;
   insertMove: (moveIndex: number) => void;
   reorderMove: (fromIndex: number, toIndex: number) => void;
   updateMove: (changes: Partial<Omit<Move, 'id'>>, options?: EditOptions) => void;
@@ -37,7 +45,6 @@ type Transition = (state: MoveEditingState, climb: Climb) => MoveEditingState;
 
 // Actions read the stores, not a render's values, so every tap between two renders is applied.
 function createMoveActions(
-  betaId: string,
   editingStore: StoreApi<MoveEditingState>,
   { services: { createId }, openClimbStore, toastStore }: AppRuntime,
 ): MoveActions {
@@ -45,71 +52,100 @@ function createMoveActions(
 
   function applyTransition(transition: Transition, options?: EditOptions): void {
     try {
-      const next = transition(editingStore.getState(), getClimb());
-      const isApplied = applyEdit((climb) => editBeta(climb, betaId, () => next.beta), options);
-      if (isApplied) editingStore.setState({ selection: next.selection });
+      const state = editingStore.getState();
+      const { beta, selection } = transition(state, getClimb());
+      const isApplied = beta === state.beta || applyEdit((climb) => putBeta(climb, beta), options);
+      if (isApplied) editingStore.setState({ selection });
     } catch (error) {
       toastStore.getState().reportError(error);
     }
   }
 
   function editSelectedMove(
-    edit: (beta: Beta, selection: MoveSelection) => Beta,
+    edit: (beta: Beta, moveId: string) => Beta,
     options?: EditOptions,
   ): void {
-    applyTransition(({ beta, selection }) => ({ beta: edit(beta, selection), selection }), options);
+    applyTransition(
+      ({ beta, selection }) => ({ beta: edit(beta, selection.moveId), selection }),
+      options,
+    );
+  }
+
+  function updateSelection(changes: Partial<MoveSelection>): void {
+    editingStore.setState(({ selection }) => ({ selection: { ...selection, ...changes } }));
   }
 
   return {
-    selectMove: (moveIndex) =>
-      applyTransition(({ beta, selection }) => selectMove(beta, moveIndex, selection.limb)),
-    selectLimb: (limb) =>
-      editingStore.setState(({ selection }) => ({ selection: { ...selection, limb } })),
-    placeLimb: (touch) =>
+    selectMove: (moveIndex) => applyTransition(({ beta }) => selectMove(beta, moveIndex)),
+    pickLimb: (pickedLimb) => updateSelection({ pickedLimb }),
+    endStart: () => updateSelection({ isStartEnded: true, pickedLimb: null }),
+    tapWall: (touch) =>
       applyTransition((state, climb) =>
-        placeSelectedLimb(state, resolveLimbTarget(climb, state.beta, touch)),
+        tapTarget(state, climb, resolveLimbTarget(climb, touch), createId()),
       ),
     dropLimb: (limb, touch) =>
       applyTransition((state, climb) =>
-        dropLimb(state, limb, resolveLimbTarget(climb, state.beta, touch), createId()),
+        dropLimb(state, limb, resolveLimbTarget(climb, touch), createId()),
       ),
-    releaseLimb: () => applyTransition((state) => placeSelectedLimb(state, { state: 'released' })),
-    resetLimb: () => editSelectedMove((beta, { moveId, limb }) => resetLimb(beta, moveId, limb)),
+    reassignLimb: (fromLimb, toLimb) =>
+      editSelectedMove((beta, moveId) => reassignLimb(beta, moveId, fromLimb, toLimb)),
+    releaseLimb: () =>
+      applyTransition((state) => {
+        const limb = findActiveLimb(state);
+        return limb ? editLimb(state, limb, { state: 'released' }) : state;
+      }),
+    resetLimb: (limb) => {
+      editSelectedMove((beta, moveId) => resetLimb(beta, moveId, limb));
+      updateSelection({ pickedLimb: null });
+    },
     insertMove: (moveIndex) =>
       applyTransition((state) => insertEmptyMove(state, moveIndex, createId())),
     reorderMove: (fromIndex, toIndex) =>
-      applyTransition(({ beta }) =>
-        selectMove(reorderMove(beta, beta.moves[fromIndex].id, toIndex), toIndex),
-      ),
+      applyTransition((state) => {
+        const move = state.beta.moves[fromIndex];
+        const beta = reorderMove(state.beta, move.id, toIndex);
+        return selectMove(beta, beta.moves.indexOf(move));
+      }),
     updateMove: (changes, options) =>
-      editSelectedMove((beta, { moveId }) => updateMove(beta, moveId, changes), options),
+      editSelectedMove((beta, moveId) => updateMove(beta, moveId, changes), options),
     deleteMove: () => applyTransition(deleteSelectedMove),
   };
 }
 
-/** The Beta Editor's selection, which starts at the last move, and its stable actions. */
-export function useMoveEditor(beta: Beta): { selection: MoveSelection; actions: MoveActions } {
+/**
+ * The Beta Editor's selection and its stable actions. The selection starts at the move that the
+ * editor last showed, or else at the last move. `draft` is the beta before its first edit.
+ */
+export function useMoveEditor(
+  beta: Beta,
+  draft?: Beta,
+): { selection: MoveSelection; actions: MoveActions } {
   const runtime = useRuntime();
-  const { openClimbStore } = runtime;
-  const [editingStore] = useState(() => createStore(() => selectMove(beta, beta.moves.length - 1)));
-  const actions = useMemo(
-    () => createMoveActions(beta.id, editingStore, runtime),
-    [beta.id, editingStore, runtime],
-  );
+  const { openClimbStore, editorStore } = runtime;
+  const [editingStore] = useState(() => {
+    const moveIndex = beta.moves.findIndex(({ id }) => id === editorStore.getState().moveId);
+    return createStore(() => selectMove(beta, moveIndex < 0 ? beta.moves.length - 1 : moveIndex));
+  });
+  const actions = useMemo(() => createMoveActions(editingStore, runtime), [editingStore, runtime]);
 
   // Each undo or redo is compared with the version just before it, not with the last action's.
   useEffect(
     () =>
       openClimbStore.subscribe(({ history }) => {
-        const latestBeta = history?.climb.betas.find(({ id }) => id === beta.id);
+        const latestBeta = history?.climb.betas.find(({ id }) => id === beta.id) ?? draft;
         if (!latestBeta) return;
         editingStore.setState((state) => ({
           beta: latestBeta,
           selection: resolveSelection(state, latestBeta),
         }));
       }),
-    [openClimbStore, editingStore, beta.id],
+    [openClimbStore, editingStore, beta.id, draft],
   );
 
-  return { selection: resolveSelection(useStore(editingStore), beta), actions };
+  const selection = resolveSelection(useStore(editingStore), beta);
+  useEffect(
+    () => editorStore.setState({ betaId: beta.id, moveId: selection.moveId }),
+    [editorStore, beta.id, selection.moveId],
+  );
+  return { selection, actions };
 }

@@ -1,107 +1,104 @@
+import { buildPoseSequence, getPoseFrame, type PoseWall } from '@/canvas/shapes/poseFrames';
+import { getById } from '@/domain/collections';
 import { createMove, deleteMove, insertMove, setLimbPosition } from '@/domain/edits/moves';
-import { getPose, isSamePosition } from '@/domain/pose';
-import { type Beta, type Limb, type LimbPosition, LIMBS, type LimbTarget } from '@/domain/types';
+import { toPixelPoint } from '@/domain/geometry';
+import { getPose, getTargetPoint, isSamePosition, listPlacedLimbs } from '@/domain/pose';
+import type { Limb, LimbPosition, LimbTarget, Move, Point } from '@/domain/types';
 
-export interface MoveSelection {
-  moveId: string;
-  moveIndex: number;
-  limb: Limb;
-}
-
-/** `selection` refers to a move of `beta`. */
-export interface MoveEditingState {
-  beta: Beta;
-  selection: MoveSelection;
-}
-
-function createSelection(beta: Beta, moveIndex: number, limb: Limb): MoveSelection {
-  return { moveId: beta.moves[moveIndex].id, moveIndex, limb };
-}
-
-function findUnsetLimb(beta: Beta, moveIndex: number): Limb | undefined {
-  const pose = getPose(beta.moves, moveIndex);
-  return LIMBS.find((limb) => !pose[limb]);
-}
-
-function findSetLimb(beta: Beta, moveIndex: number): Limb | undefined {
-  return LIMBS.find((limb) => beta.moves[moveIndex].limbs[limb]);
-}
-
-/** Selects the move, with a limb that is still unset, or else with the limb that it changes. */
-export function selectMove(
-  beta: Beta,
-  moveIndex: number,
-  defaultLimb: Limb = 'LH',
-): MoveEditingState {
-  const limb = findUnsetLimb(beta, moveIndex) ?? findSetLimb(beta, moveIndex) ?? defaultLimb;
-  return { beta, selection: createSelection(beta, moveIndex, limb) };
-}
-
-/** The move that shows the difference between two versions of a beta. */
-function findAffectedMoveIndex(previous: MoveEditingState, { moves }: Beta): number {
-  const previousMoves = previous.beta.moves;
-  if (moves.length < previousMoves.length) {
-    const removedIndex = previousMoves.findIndex((move, index) => move !== moves[index]);
-    return Math.max(0, removedIndex - 1);
-  }
-
-  const isChangedAt = (index: number): boolean => moves[index] !== previousMoves[index];
-  const selectedIndex = moves.findIndex(({ id }) => id === previous.selection.moveId);
-  if (moves.length === previousMoves.length && isChangedAt(selectedIndex)) return selectedIndex;
-  const changedIndex = moves.findIndex((_move, index) => isChangedAt(index));
-  return changedIndex >= 0 ? changedIndex : selectedIndex;
-}
-
-/** The selection once an undo, a redo or a deletion has turned `previous.beta` into `beta`. */
-export function resolveSelection(previous: MoveEditingState, beta: Beta): MoveSelection {
-  if (beta.moves === previous.beta.moves) return previous.selection;
-
-  const { moveId, limb } = previous.selection;
-  const moveIndex = findAffectedMoveIndex(previous, beta);
-  return beta.moves[moveIndex].id === moveId
-    ? createSelection(beta, moveIndex, findUnsetLimb(beta, moveIndex) ?? limb)
-    : selectMove(beta, moveIndex, limb).selection;
-}
+import {
+  findStartLimb,
+  type MoveEditingState,
+  resolveSelection,
+  selectMove,
+} from './moveSelection';
+import { predictLimb } from './predictLimb';
 
 export function deleteSelectedMove(state: MoveEditingState): MoveEditingState {
   const beta = deleteMove(state.beta, state.selection.moveId);
   return { beta, selection: resolveSelection(state, beta) };
 }
 
-/** A tap: edits the selected move, then selects the next unset limb if there is one. */
-export function placeSelectedLimb(
-  { beta, selection }: MoveEditingState,
-  position: LimbPosition,
-): MoveEditingState {
-  const editedBeta = setLimbPosition(beta, selection.moveId, selection.limb, position);
-  const limb = findUnsetLimb(editedBeta, selection.moveIndex) ?? selection.limb;
-  return { beta: editedBeta, selection: { ...selection, limb } };
-}
-
 export function insertEmptyMove(
-  { beta, selection }: MoveEditingState,
+  { beta }: MoveEditingState,
   moveIndex: number,
   newMoveId: string,
 ): MoveEditingState {
-  return selectMove(insertMove(beta, moveIndex, createMove(newMoveId)), moveIndex, selection.limb);
+  return selectMove(insertMove(beta, moveIndex, createMove(newMoveId)), moveIndex);
 }
 
-/** A drag: adds a move after the selected one, or fills the selected one if it changes no limb. */
+/** Sets the limb in the selected move, and ends the pick. */
+export function editLimb(
+  { beta, selection }: MoveEditingState,
+  limb: Limb,
+  position: LimbPosition,
+): MoveEditingState {
+  return {
+    beta: setLimbPosition(beta, selection.moveId, limb, position),
+    selection: { ...selection, pickedLimb: null },
+  };
+}
+
+export function isMoveEmpty({ limbs, technique, note, protectionId }: Move): boolean {
+  return Object.keys(limbs).length === 0 && !technique && !note && !protectionId;
+}
+
+/** Adds a move after the selected one, or fills the selected one if it is empty. */
+function addLimbMove(
+  state: MoveEditingState,
+  limb: Limb,
+  target: LimbTarget,
+  newMoveId: string,
+): MoveEditingState {
+  const { moves } = state.beta;
+  const { moveIndex } = state.selection;
+  if (isSamePosition(getPose(moves, moveIndex)[limb], target)) return state;
+  const stateWithMove = isMoveEmpty(moves[moveIndex])
+    ? state
+    : insertEmptyMove(state, moveIndex + 1, newMoveId);
+  return editLimb(stateWithMove, limb, target);
+}
+
+/** A drag adjusts the start while that is being placed, and otherwise adds a move. */
 export function dropLimb(
   state: MoveEditingState,
   limb: Limb,
   target: LimbTarget,
   newMoveId: string,
 ): MoveEditingState {
-  const { moveIndex } = state.selection;
-  if (isSamePosition(getPose(state.beta.moves, moveIndex)[limb], target)) return state;
+  return findStartLimb(state)
+    ? editLimb(state, limb, target)
+    : addLimbMove(state, limb, target, newMoveId);
+}
 
-  const isSelectedMoveEmpty = !findSetLimb(state.beta, moveIndex);
-  const { beta, selection } = isSelectedMoveEmpty
-    ? state
-    : insertEmptyMove(state, moveIndex + 1, newMoveId);
-  return {
-    beta: setLimbPosition(beta, selection.moveId, limb, target),
-    selection: { ...selection, limb },
-  };
+function isAboveBothHands({ holds }: PoseWall, { limbs }: Move, point: Point): boolean {
+  const hands = [getTargetPoint(holds, limbs.LH), getTargetPoint(holds, limbs.RH)];
+  return hands.every((hand) => hand && point.y < hand.y);
+}
+
+/** A tap places the picked limb, or the next limb of the start, or else adds a move. */
+export function tapTarget(
+  state: MoveEditingState,
+  wall: PoseWall,
+  target: LimbTarget,
+  newMoveId: string,
+): MoveEditingState {
+  const { moves } = state.beta;
+  const { moveIndex, pickedLimb } = state.selection;
+  if (pickedLimb) return editLimb(state, pickedLimb, target);
+
+  const point = target.state === 'onHold' ? getById(wall.holds, target.holdId) : target;
+  const startLimb = findStartLimb(state);
+  if (startLimb && !isAboveBothHands(wall, moves[0], point)) {
+    return editLimb(state, startLimb, target);
+  }
+
+  const frame = getPoseFrame(buildPoseSequence(wall, moves), moveIndex);
+  const limb = predictLimb({
+    contacts: frame.contacts,
+    bodyHeight: frame.bodyHeight,
+    placedLimbs: moves.slice(1, moveIndex + 1).flatMap(listPlacedLimbs),
+    target: toPixelPoint(point, frame.canvasSize),
+    isFoothold: 'type' in point && point.type === 'foothold',
+  });
+  return addLimbMove(state, limb, target, newMoveId);
 }

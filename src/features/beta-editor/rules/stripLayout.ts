@@ -1,13 +1,13 @@
 import { clamp } from '@/domain/geometry';
 
-export const STRIP_ITEM_WIDTH = 114;
-export const STRIP_HEIGHT = 52;
+export const STRIP_ITEM_WIDTH = 54;
+export const STRIP_HEIGHT = 44;
 export const SECTION_HEADING_HEIGHT = 15;
 
-/** The drop index of a dragged item. `contentX` is its left edge in the list's content. */
+/** The drop index, after the start, of an item whose left edge is at `contentX` in the list. */
 export function getDropIndex(contentX: number, moveCount: number): number {
   'worklet';
-  return clamp(Math.round(contentX / STRIP_ITEM_WIDTH), 0, moveCount - 1);
+  return clamp(Math.round(contentX / STRIP_ITEM_WIDTH), 1, moveCount - 1);
 }
 
 /** How far a dragged item overflows the strip: negative on the left, 0 while it is inside. */

@@ -14,12 +14,12 @@ export function BetaEditorScreen({
 }: ScreenProps<'BetaEditor'>): ReactElement | null {
   const climb = useOpenClimb();
   const isFocused = useIsFocused();
-  const beta =
-    climb.betas.find(({ id }) => id === route.params.betaId) ?? findLastEditedBeta(climb);
+  const { betaId, draft } = route.params;
+  const beta = climb.betas.find(({ id }) => id === betaId) ?? draft ?? findLastEditedBeta(climb);
 
   useEffect(() => {
     if (!beta && isFocused) navigation.replace('WallEditor');
   }, [beta, isFocused, navigation]);
 
-  return beta ? <BetaEditor key={beta.id} climb={climb} beta={beta} /> : null;
+  return beta ? <BetaEditor key={beta.id} climb={climb} beta={beta} draft={draft} /> : null;
 }

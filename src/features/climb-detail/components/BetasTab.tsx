@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button, ButtonRow, EmptyState, ScrollPage } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
-import { useAddBeta } from '@/store/useAddBeta';
+import { useDraftBeta } from '@/store/useDraftBeta';
 import { strings } from '@/strings';
 
 import { BetaRow } from './BetaRow';
@@ -12,12 +12,12 @@ import { BetaRow } from './BetaRow';
 export function BetasTab(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const { id: climbId, betas } = useOpenClimb();
-  const addBeta = useAddBeta();
+  const createDraft = useDraftBeta();
   const { climbDetail } = strings;
 
   function startNewBeta(): void {
-    const betaId = addBeta();
-    if (betaId) navigation.navigate('BetaEditor', { betaId });
+    const parameters = createDraft();
+    if (parameters) navigation.navigate('BetaEditor', parameters);
   }
 
   const newClimbButton = (

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HintStrip, WallLayout } from '@/canvas';
+import { WallLayout } from '@/canvas';
 import { Screen, useIsLandscape } from '@/components/ui';
 
 import { type EditorMode, ModeSwitch } from './ModeSwitch';
@@ -12,7 +12,8 @@ interface EditorScreenProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   canvas: ReactNode;
-  hint: string;
+  /** The strip below the canvas. */
+  hint: ReactElement;
   tools: ReactNode;
 }
 
@@ -39,7 +40,7 @@ export function EditorScreen({
           wall={
             <>
               {canvas}
-              <HintStrip hint={hint} />
+              {hint}
             </>
           }
         >

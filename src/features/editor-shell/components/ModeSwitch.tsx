@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { findLastEditedBeta } from '@/domain/edits/betas';
 import type { AppNavigation } from '@/routeTypes';
-import { useOpenClimb } from '@/store/hooks';
-import { useAddBeta } from '@/store/useAddBeta';
+import { useClimbActions, useRuntime } from '@/store/hooks';
+import { useDraftBeta } from '@/store/useDraftBeta';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
@@ -16,14 +16,19 @@ export type EditorMode = (typeof EDITOR_MODES)[number];
 export function ModeSwitch({ activeMode }: { activeMode: EditorMode }): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useNavigation<AppNavigation>();
-  const climb = useOpenClimb();
-  const addBeta = useAddBeta();
+  const { editorStore } = useRuntime();
+  const { getClimb } = useClimbActions();
+  const createDraft = useDraftBeta();
 
   function switchMode(mode: EditorMode): void {
     if (mode === activeMode) return;
     if (mode === 'holds') return navigation.replace('WallEditor');
-    const betaId = findLastEditedBeta(climb)?.id ?? addBeta();
-    if (betaId) navigation.replace('BetaEditor', { betaId });
+    const climb = getClimb();
+    const { betaId } = editorStore.getState();
+    // A `betaId` that the climb lacks belongs to a new beta that had no edit.
+    const beta = betaId ? climb.betas.find(({ id }) => id === betaId) : findLastEditedBeta(climb);
+    const parameters = beta ? { betaId: beta.id } : createDraft();
+    if (parameters) navigation.replace('BetaEditor', parameters);
   }
 
   return (

@@ -13,6 +13,7 @@ interface ToolButtonProps {
   /** Given for a tool that stays active; left out for a one-time action. */
   isSelected?: boolean;
   isAccented?: boolean;
+  disabled?: boolean;
 }
 
 export function ToolButton({
@@ -21,6 +22,7 @@ export function ToolButton({
   onPress,
   isSelected,
   isAccented,
+  disabled,
 }: ToolButtonProps): ReactElement {
   const styles = useStyles(createStyles);
   const { width } = useWindowDimensions();
@@ -31,6 +33,7 @@ export function ToolButton({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
+      disabled={disabled}
       onPress={onPress}
       style={[
         styles.button,

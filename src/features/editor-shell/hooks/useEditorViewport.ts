@@ -1,17 +1,41 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { useViewport, type ViewportController } from '@/canvas';
-import type { ClimbCanvas } from '@/domain/types';
+import type { Climb } from '@/domain/types';
+import type { ViewLayout, Viewport } from '@/domain/viewport';
 import { useRuntime } from '@/store/hooks';
 
-/** A viewport that carries over from one editor to the other. */
-export function useEditorViewport(canvas: ClimbCanvas): ViewportController {
+import { getAnnotationViewport } from '../rules/getAnnotationViewport';
+
+/**
+ * A viewport that carries over when one editor replaces another. Otherwise it starts at the
+ * result of `getOpeningViewport`, or framed on the annotations.
+ */
+export function useEditorViewport(
+  climb: Climb,
+  getOpeningViewport?: (layout: ViewLayout) => Viewport | null,
+): ViewportController {
+  const navigation = useNavigation();
   const { editorStore } = useRuntime();
-  const viewport = useViewport(canvas, editorStore.getState().viewport);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused) editorStore.setState({ viewport: viewport.settledViewport });
-  }, [editorStore, isFocused, viewport.settledViewport]);
+  const [inheritedViewport] = useState(editorStore.getState().viewport);
+  const viewport = useViewport(climb, inheritedViewport);
+  const { layout, isMeasured, settledViewport, animateViewport } = viewport;
+
+  const applyOpeningViewport = useEffectEvent(() =>
+    animateViewport(getOpeningViewport?.(layout) ?? getAnnotationViewport(climb, layout), 0),
+  );
+  useLayoutEffect(() => {
+    if (isMeasured && !inheritedViewport) applyOpeningViewport();
+  }, [isMeasured, inheritedViewport]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data: { action } }) => {
+        if (action.type === 'REPLACE') editorStore.setState({ viewport: settledViewport });
+        else editorStore.setState({ viewport: undefined, betaId: undefined });
+      }),
+    [navigation, editorStore, settledViewport],
+  );
   return viewport;
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAnnotationShapes, useRevealPoint, type WallAccessibility } from '@/canvas';
+import { HintStrip, useAnnotationShapes, useRevealPoint, type WallAccessibility } from '@/canvas';
 import { EditorCanvas, EditorScreen, ToolButton, useEditorViewport } from '@/features/editor-shell';
 import { ReplacePhotoSheet } from '@/features/photo-alignment';
 import { useOpenClimb } from '@/store/hooks';
@@ -87,7 +87,7 @@ export function WallEditorScreen(): ReactElement {
           {isPhotoSheetOpen && <ReplacePhotoSheet onClose={() => setIsPhotoSheetOpen(false)} />}
         </EditorCanvas>
       }
-      hint={tool.hint}
+      hint={<HintStrip hint={tool.hint} />}
       tools={
         <>
           {TOOL_BUTTONS.map(({ name, icon }) => (

@@ -1,0 +1,88 @@
+import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
+
+import { useAnnotationShapes, useLimbDrag } from '@/canvas';
+import { getPoseFrame, type PoseSequence } from '@/canvas/shapes/poseFrames';
+import { findItemAt, type WallTouch } from '@/domain/snapping';
+import type { Climb, Limb } from '@/domain/types';
+import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
+import { describeMove } from '@/strings/describeMove';
+
+import type { BetaTool } from './BetaTools';
+import type { MoveActions } from '../hooks/useMoveEditor';
+import { followClimber, getOpeningViewport } from '../rules/editorViewport';
+
+interface BetaCanvasProps extends PropsWithChildren {
+  climb: Climb;
+  sequence: PoseSequence;
+  moveIndex: number;
+  activeLimb: Limb | undefined;
+  activeTool: BetaTool | null;
+  actions: MoveActions;
+  onCloseTool: () => void;
+}
+
+/** The wall with the selected move's pose. The children are laid over it. */
+export function BetaCanvas({
+  climb,
+  sequence,
+  moveIndex,
+  activeLimb,
+  activeTool,
+  actions,
+  onCloseTool,
+  children,
+}: BetaCanvasProps): ReactElement {
+  const { steps } = sequence;
+  const { move } = steps[moveIndex];
+  const viewport = useEditorViewport(climb, (layout) =>
+    getOpeningViewport(sequence, moveIndex, layout),
+  );
+  const staticShapes = useAnnotationShapes(climb, viewport);
+  const { drag, movingShapes } = useLimbDrag({
+    wall: climb,
+    sequence,
+    moveIndex,
+    viewport,
+    selectedLimb: activeLimb,
+    onDropLimb: actions.dropLimb,
+  });
+
+  const panToClimber = useEffectEvent(() => {
+    const { isMeasured, settledViewport, layout, animateViewport } = viewport;
+    if (!isMeasured) return;
+    const next = followClimber(settledViewport, getPoseFrame(sequence, moveIndex), layout);
+    if (next.x !== settledViewport.x || next.y !== settledViewport.y) animateViewport(next);
+  });
+  useEffect(() => panToClimber(), [move.id]);
+
+  function handleTap(touch: WallTouch): void {
+    if (!activeTool) return actions.tapWall(touch);
+    // A tap beside a text field is the usual way to dismiss the keyboard, and must move no limb.
+    if (activeTool !== 'clip') return onCloseTool();
+    const protection = findItemAt(climb, climb.protection, touch);
+    if (!protection) return;
+    actions.updateMove({ protectionId: protection.id });
+    onCloseTool();
+  }
+
+  const stepper = {
+    index: moveIndex,
+    count: steps.length,
+    description: describeMove(steps[moveIndex]),
+    onStep: actions.selectMove,
+  };
+  return (
+    <EditorCanvas
+      photoUri={climb.photoUri}
+      viewport={viewport}
+      staticShapes={staticShapes}
+      movingShapes={movingShapes}
+      // A drag adds a move, which would replace the note that is being typed.
+      drag={activeTool === 'note' ? undefined : drag}
+      onTap={handleTap}
+      accessibility={{ stepper }}
+    >
+      {children}
+    </EditorCanvas>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LimbBadge } from '@/canvas';
+import { Text, Touchable } from '@/components/ui';
+import type { MoveStep } from '@/domain/moveSteps';
+import { listPlacedLimbs } from '@/domain/pose';
+import { LIMBS } from '@/domain/types';
+import { strings } from '@/strings';
+import { describeMove } from '@/strings/describeMove';
+import { MIN_TOUCH_SIZE, spacing, wallColors } from '@/theme';
+
+import type { BetaTool } from './BetaTools';
+import type { MoveActions } from '../hooks/useMoveEditor';
+import { isMoveEmpty } from '../rules/moveEditing';
+import { findStartLimb, type MoveEditingState } from '../rules/moveSelection';
+
+interface MoveHintProps {
+  state: MoveEditingState;
+  step: MoveStep;
+  activeTool: BetaTool | null;
+  actions: MoveActions;
+}
+
+function getHint({ state, step, activeTool }: MoveHintProps): string {
+  const { hints } = strings.betaEditor;
+  const { limbs } = strings.climbing;
+  const { pickedLimb } = state.selection;
+  const startLimb = findStartLimb(state);
+  if (activeTool === 'note') return hints.closePanel;
+  if (activeTool === 'skeleton') return hints.dragJoint;
+  if (activeTool === 'clip') return hints.clip(step.moveIndex + 1);
+  if (pickedLimb) return hints.editLimb(limbs[pickedLimb], step.moveIndex + 1);
+  if (startLimb) return hints.placeStartLimb(limbs[startLimb]);
+  return isMoveEmpty(step.move) ? hints.fillMove : hints.addMove;
+}
+
+/** Describes the selected move and the current tap action, and offers the move's other limbs. */
+export function MoveHint(props: MoveHintProps): ReactElement {
+  const { state, step, activeTool, actions } = props;
+  const { betaEditor, climbing } = strings;
+  const isIdle = !activeTool && !state.selection.pickedLimb;
+  const canOmitFeet = isIdle && findStartLimb(state) === 'LF' && !step.pose.RF;
+  const placedLimbs = listPlacedLimbs(step.move);
+  const canReassignLimb = isIdle && step.moveIndex > 0 && placedLimbs.length === 1;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {describeMove(step)}
+        </Text>
+        <Text variant="caption" isCompact adjustsFontSizeToFit style={styles.hint}>
+          {getHint(props)}
+        </Text>
+      </View>
+      {canOmitFeet && (
+        <Touchable onPress={actions.endStart} style={styles.button}>
+          <Text variant="chip" isCompact style={styles.buttonLabel}>
+            {betaEditor.handsOnly}
+          </Text>
+        </Touchable>
+      )}
+      {canReassignLimb && (
+        <>
+          <Text variant="caption" isCompact style={styles.hint}>
+            {betaEditor.otherLimbs}
+          </Text>
+          {LIMBS.filter((limb) => limb !== placedLimbs[0]).map((limb) => (
+            <Touchable
+              key={limb}
+              aria-label={betaEditor.reassignLimb(climbing.limbs[limb])}
+              onPress={() => actions.reassignLimb(placedLimbs[0], limb)}
+              style={styles.button}
+            >
+              <LimbBadge limb={limb} size={28} />
+            </Touchable>
+          ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height is constant, so that the wall does not shift when the buttons appear.
+  row: {
+    height: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: wallColors.hintStrip,
+  },
+  text: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  hint: { color: wallColors.hintText },
+  button: { alignItems: 'center', justifyContent: 'center' },
+  buttonLabel: { paddingHorizontal: spacing.md, color: wallColors.highlight },
+});
