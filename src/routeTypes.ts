@@ -3,15 +3,22 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Beta, HoldType } from '@/domain/types';
+import type { Beta, ClimbDetails, HoldType } from '@/domain/types';
 import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
+import type { PickedFile } from '@/storage/pickedFiles';
+
+/** The New Climb form, after Android destroyed the activity during its pick. */
+export interface ClimbDraft {
+  details: ClimbDetails;
+  pickedFile: PickedFile | null;
+}
 
 /** ClimbDetail and the screens above it show the open climb, so they take no climb id. */
 export type RouteParameters = {
   ClimbList: undefined;
   /** With `sourceClimbId`, the new climb starts with that climb's photo, holds and protection. */
-  NewClimb: { sourceClimbId: string } | undefined;
+  NewClimb: { sourceClimbId?: string; draft?: ClimbDraft } | undefined;
   ClimbDetail: undefined;
   WallEditor: undefined;
   PhotoAlignment: { photo: Photo };

@@ -2,8 +2,10 @@ export type AppErrorCode =
   | 'climbNotFound'
   | 'databaseTooNew'
   | 'imageUndecodable'
+  | 'pickAbandoned'
   | 'saveFailed'
   | 'storageFull'
+  | 'videoUnreadable'
   | 'videoUndecodable';
 
 /** A failure with a message for the user; `code` selects the text. */

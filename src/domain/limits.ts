@@ -23,6 +23,7 @@ export const TEXT_LIMITS = {
 
 export const BYTES_PER_MEGABYTE = 2 ** 20;
 export const MAX_VIDEO_MEGABYTES = 200;
+export const MAX_VIDEO_BYTES = MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE;
 export const MAX_VOICE_NOTE_MS = 120_000;
 
 export const SKELETON_SCALE_RANGE = { min: 0.5, max: 2 } as const;
@@ -33,6 +34,12 @@ export class LimitError extends Error {
     count: number,
   ) {
     super(`${limitName} ${count} exceeds the maximum of ${LIMITS[limitName]}`);
+  }
+}
+
+export class VideoSizeError extends Error {
+  constructor(readonly byteCount: number) {
+    super(`byteCount ${byteCount} exceeds MAX_VIDEO_BYTES ${MAX_VIDEO_BYTES}`);
   }
 }
 

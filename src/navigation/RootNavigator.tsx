@@ -9,12 +9,7 @@ import { AttemptsScreen, LogAttemptScreen } from '@/features/attempts';
 import { BetaEditorScreen } from '@/features/beta-editor';
 import { ImportScreen, IncomingFileListener } from '@/features/beta-file';
 import { ClimbDetailScreen } from '@/features/climb-detail';
-import {
-  ClimbListScreen,
-  EditClimbScreen,
-  InterruptedPickListener,
-  NewClimbScreen,
-} from '@/features/climbs';
+import { ClimbListScreen, EditClimbScreen, NewClimbScreen } from '@/features/climbs';
 import { CompareScreen } from '@/features/compare';
 import { ExportScreen } from '@/features/export';
 import { GearListScreen } from '@/features/gear-list';
@@ -28,6 +23,8 @@ import { WallEditorScreen } from '@/features/wall-editor';
 import type { RouteParameters } from '@/routeTypes';
 import { useClimbActions } from '@/store/hooks';
 import { useTheme } from '@/theme';
+
+import { InterruptedPickListener } from './InterruptedPickListener';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
@@ -49,7 +46,16 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} onStateChange={() => void flushEdits()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="ClimbList" component={ClimbListScreen} />
+        <Stack.Screen
+          name="ClimbList"
+          component={ClimbListScreen}
+          layout={({ children }) => (
+            <>
+              {children}
+              <InterruptedPickListener />
+            </>
+          )}
+        />
         <Stack.Screen name="NewClimb" component={NewClimbScreen} />
         <Stack.Screen name="EditClimb" component={EditClimbScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -72,7 +78,6 @@ export function RootNavigator(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       <IncomingFileListener />
-      <InterruptedPickListener />
     </NavigationContainer>
   );
 }

@@ -5,9 +5,6 @@ export const CLIMBS_DIRECTORY = 'climbs';
 const THUMBNAILS_DIRECTORY = `${CACHE_PREFIX}thumbnails`;
 export const STAGING_DIRECTORY = `${CACHE_PREFIX}staging`;
 
-/** Not emptied by the startup scan, as it can hold the photo of an interrupted pick. */
-export const PICKER_OUTPUT_DIRECTORY = `${CACHE_PREFIX}ImagePicker`;
-
 type IdSource = Pick<AppServices, 'createId'>;
 export type FileServices = Pick<AppServices, 'createId' | 'files'>;
 

@@ -1,13 +1,15 @@
 import { readView } from '@/services/fileHandles';
 import type { FileReadHandle } from '@/services/FileStore';
 
-const HEADER_SIZE = 8;
+export const HEADER_SIZE = 8;
 const EXTENDED_HEADER_SIZE = 16;
 /** Values of the 32-bit size field that have a special meaning. */
 const SIZE_TO_END = 0;
 const SIZE_EXTENDED = 1;
 
-export const BOX_TYPE_OFFSET = 4;
+const BOX_TYPE_OFFSET = 4;
+/** Bounds the memory for one parent's children. An hour with a fragment for each frame has fewer. */
+const MAX_BOX_COUNT = 250_000;
 
 /** A box of an MP4 or MOV file. Offsets count from the start of the file. */
 export interface Box {
@@ -38,8 +40,10 @@ async function readBox(
     size = Number(header.getBigUint64(HEADER_SIZE));
     headerSize = EXTENDED_HEADER_SIZE;
   }
-  if (size < headerSize || size > maxSize) return null;
   const type = getFourCharacterCode(header, BOX_TYPE_OFFSET);
+  // A file that was cut short still plays the samples that it has.
+  if (type === 'mdat') size = Math.min(size, maxSize);
+  if (size < headerSize || size > maxSize) return null;
   return { type, offset, payloadOffset: offset + headerSize, endOffset: offset + size };
 }
 
@@ -48,7 +52,7 @@ export async function listBoxes(file: FileReadHandle, parent?: Box): Promise<Box
   const endOffset = parent?.endOffset ?? file.size;
   const boxes: Box[] = [];
   let box = await readBox(file, parent?.payloadOffset ?? 0, endOffset);
-  while (box) {
+  while (box && boxes.length < MAX_BOX_COUNT) {
     boxes.push(box);
     box = await readBox(file, box.endOffset, endOffset);
   }
@@ -73,4 +77,21 @@ export async function readFourCharacterCode(
 ): Promise<string | null> {
   if (payloadOffset + offset + 4 > endOffset) return null;
   return getFourCharacterCode(await readView(file, payloadOffset + offset, 4), 0);
+}
+
+/** The payload as 32-bit integers. In a full box, the first has the version and the flags. */
+export async function readWords(file: FileReadHandle, box: Box): Promise<number[]> {
+  const view = await readView(file, box.payloadOffset, box.endOffset - box.payloadOffset);
+  const words: number[] = [];
+  for (let offset = 0; offset + 4 <= view.byteLength; offset += 4) {
+    words.push(view.getUint32(offset));
+  }
+  return words;
+}
+
+/** The header of a `free` box of `size` bytes. */
+export function buildFreeBoxHeader(size: number): Uint8Array {
+  const header = new TextEncoder().encode('sizefree');
+  new DataView(header.buffer, header.byteOffset).setUint32(0, size);
+  return header;
 }

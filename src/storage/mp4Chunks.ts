@@ -1,11 +1,8 @@
 // The sample tables of a track: ISO/IEC 14496-12, clause 8.7.
 
-import { readView } from '@/services/fileHandles';
 import type { FileReadHandle } from '@/services/FileStore';
 
-import { type Box, findBox } from './mp4Boxes';
-
-const VERSION_AND_FLAGS_SIZE = 4;
+import { type Box, findBox, readWords } from './mp4Boxes';
 
 export interface ByteRange {
   offset: number;
@@ -15,13 +12,7 @@ export interface ByteRange {
 /** The 32-bit integers of one of the track's sample tables. Empty if the track lacks it. */
 async function readTable(file: FileReadHandle, track: Box, type: string): Promise<number[]> {
   const box = await findBox(file, ['mdia', 'minf', 'stbl', type], track);
-  if (!box) return [];
-  const view = await readView(file, box.payloadOffset, box.endOffset - box.payloadOffset);
-  const values: number[] = [];
-  for (let offset = VERSION_AND_FLAGS_SIZE; offset + 4 <= view.byteLength; offset += 4) {
-    values.push(view.getUint32(offset));
-  }
-  return values;
+  return box ? (await readWords(file, box)).slice(1) : [];
 }
 
 async function readChunkOffsets(file: FileReadHandle, track: Box): Promise<number[]> {

@@ -30,15 +30,23 @@ export async function stagePhoto(
   return { path, width, height };
 }
 
-/** Stages a picked photo and removes the picker's copy, which still has its location. */
-export async function stagePickedPhoto(services: PhotoServices, pickedUri: string): Promise<Photo> {
-  const originalPath = createStagingPath(services);
+/**
+ * Passes a staged copy of the picked photo to `onStaged`, then removes the original, which still has
+ * its location. After a failure only the original is left.
+ */
+export async function stagePickedPhoto(
+  services: PhotoServices,
+  pickedPath: string,
+  onStaged: (photo: Photo) => void | Promise<void>,
+): Promise<void> {
+  const photo = await stagePhoto(services, pickedPath);
   try {
-    await services.files.moveFromUri(pickedUri, originalPath);
-    return await stagePhoto(services, originalPath);
-  } finally {
-    await services.files.removePath(originalPath);
+    await onStaged(photo);
+  } catch (error) {
+    await services.files.removePath(photo.path);
+    throw error;
   }
+  await services.files.removePath(pickedPath);
 }
 
 /** Copies the photo into a climb's directory. The source stays, so a failed save can be retried. */

@@ -51,7 +51,7 @@ export interface OpenClimbActions {
   applyEdit: (edit: ClimbEdit, options?: EditOptions) => boolean;
   /**
    * For an edit that follows asynchronous work, by when another climb can be the open one.
-   * Rejects if the edit is not applied.
+   * Resolves once the edit is written. Otherwise it rejects, and the caller reports the error.
    */
   applyEditToClimb: (climb: ClimbIdentity, edit: ClimbEdit, options?: EditOptions) => Promise<void>;
   undoEdit: () => void;
@@ -93,7 +93,8 @@ export function createOpenClimbStore({
       return history;
     }
 
-    async function writePendingEdits(): Promise<void> {
+    /** Rolls back and rejects if the write fails. */
+    async function saveHistory(): Promise<void> {
       const { history } = get();
       if (!history || !savedHistory || history === savedHistory) return;
       try {
@@ -105,12 +106,15 @@ export function createOpenClimbStore({
         rollbackCount += 1;
         activeCoalesceKey = undefined;
         set({ history: savedHistory });
-        reportError(
-          new AppError('saveFailed', `Saving climb ${history.climb.id} failed`, { cause }),
-        );
+        throw new AppError('saveFailed', `Saving climb ${history.climb.id} failed`, { cause });
+      } finally {
+        const snapshots = [...listSnapshots(savedHistory), ...listSnapshots(getHistory())];
+        await fileTracker.removeUnreferencedFiles(snapshots).catch(reportError);
       }
-      const snapshots = [...listSnapshots(savedHistory), ...listSnapshots(getHistory())];
-      await fileTracker.removeUnreferencedFiles(snapshots).catch(reportError);
+    }
+
+    function writePendingEdits(): Promise<void> {
+      return saveHistory().catch(reportError);
     }
 
     const scheduleWrite = debounce(() => void enqueueTask(writePendingEdits), DEBOUNCE_MS, {
@@ -188,7 +192,10 @@ export function createOpenClimbStore({
       if (climb.mediaDirectory !== mediaDirectory) {
         throw new AppError('climbNotFound', `climbId ${id} has been replaced`);
       }
-      if (isOpen) return publishEdit(edit(climb), options);
+      if (isOpen) {
+        publishEdit(edit(climb), options);
+        return saveHistory();
+      }
       const updatedAt = clock.getDate().toISOString();
       await repository.saveChanges(climb, stampEditTime(climb, edit(climb), updatedAt));
     }

@@ -1,5 +1,5 @@
 import type { AppErrorCode } from '@/domain/errors';
-import { type LimitName, LIMITS } from '@/domain/limits';
+import { BYTES_PER_MEGABYTE, type LimitName, LIMITS, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
 
 export const errors = {
   unexpected: 'That didn’t work. Please try again.',
@@ -8,8 +8,10 @@ export const errors = {
     databaseTooNew:
       'Your climbs were saved by a newer Chalkline. Update the app to open them. Nothing has been changed.',
     imageUndecodable: 'This photo could not be read. It is damaged, or not a photo.',
+    pickAbandoned: 'The photo was not used, because you left the editor.',
     saveFailed: 'Your last change could not be saved, so it was undone.',
     storageFull: 'Not enough space',
+    videoUnreadable: 'This video could not be added. It is damaged, or not an MP4 or MOV file.',
     videoUndecodable:
       'This video can’t be read. It is damaged, or in a format that this phone doesn’t play.',
   } satisfies Record<AppErrorCode, string>,
@@ -22,6 +24,8 @@ export const errors = {
     detailPhotoCount: `A climb can have up to ${LIMITS.detailPhotoCount} detail photos.`,
     mediaCount: `A climb can have up to ${LIMITS.mediaCount} videos, links, close-ups and voice notes.`,
   } satisfies Record<LimitName, string>,
+  videoTooLarge: (byteCount: number): string =>
+    `This video is ${Math.ceil(byteCount / BYTES_PER_MEGABYTE)} MB, and the limit is ${MAX_VIDEO_MEGABYTES} MB. Trim it and try again.`,
   startupTitle: 'Your climbs could not be opened',
   startupMessage: 'Nothing has been deleted. Try again, or restart your phone.',
   crashTitle: 'Something went wrong',

@@ -1,5 +1,5 @@
 import { AppError, isStorageFullError } from '@/domain/errors';
-import { LimitError } from '@/domain/limits';
+import { LimitError, VideoSizeError } from '@/domain/limits';
 
 import { errors } from './errors';
 
@@ -7,6 +7,7 @@ import { errors } from './errors';
 export function getErrorMessage(error: unknown, defaultMessage = errors.unexpected): string {
   if (isStorageFullError(error)) return errors.byCode.storageFull;
   if (error instanceof LimitError) return errors.byLimit[error.limitName];
+  if (error instanceof VideoSizeError) return errors.videoTooLarge(error.byteCount);
   if (error instanceof AppError) return errors.byCode[error.code];
   return defaultMessage;
 }

@@ -21,9 +21,11 @@ export const media = {
   emptyMessage: 'Keep your attempts and other people’s beta with the climb.',
 
   addVideo: 'Add video',
-  videoTooLarge: (megabytes: number, maxMegabytes: number): string =>
-    `This video is ${megabytes} MB, and the limit is ${maxMegabytes} MB. Trim it and try again.`,
-  videoUnreadable: 'This video could not be added. It is damaged, or not an MP4 or MOV file.',
+  attached: (kindName: string): string => `${kindName} added`,
+  captureSaved: 'What you shot was saved to your photo library instead.',
+  captureKept:
+    'What you shot is kept. Allow access to your photos and free up space, and Chalkline saves it to your photo library when it next starts.',
+  earlierCaptureSaved: 'A photo or video that could not be added is now in your photo library.',
 
   addLink: 'Add link',
   linkAddress: 'Web address',

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 
 import type { MediaSource } from '@/domain/types';
-import type { PickKind, PickResult } from '@/services/MediaPicker';
-import { useServices } from '@/store/hooks';
+import type { PickKind } from '@/services/MediaPicker';
+import { type PickedFile, stagePickedFile } from '@/storage/pickedFiles';
+import { type PickPurpose, startResumablePick } from '@/storage/resumablePick';
+import { handlePickedFile } from '@/store/handlePickedFile';
+import { useRuntime } from '@/store/hooks';
 
 import { useAsyncAction } from './useAsyncAction';
 
@@ -11,31 +14,35 @@ export interface MediaPickerController {
   /** The source whose permission the latest pick was denied. */
   deniedSource: MediaSource | null;
   pickMedia: (source: MediaSource) => Promise<void>;
-  /** Finishes a pick from `source` during which Android destroyed the activity. */
-  resumePick: (source: MediaSource) => Promise<void>;
+  /** Finishes a pick during which Android destroyed the activity. */
+  resumePick: (pickedFile: PickedFile) => Promise<void>;
 }
 
-/** Passes the picker's temporary copy to `onPick`. A failure shows a toast. */
+/**
+ * Passes the staged file to `onPick`, which removes it once its content is stored. If `onPick`
+ * rejects, a toast says why, and a capture goes to the photo library.
+ */
 export function useMediaPicker(
   kind: PickKind,
-  onPick: (pickedUri: string, source: MediaSource) => Promise<void>,
+  purpose: PickPurpose,
+  onPick: (pickedFile: PickedFile) => Promise<void>,
 ): MediaPickerController {
-  const { mediaPicker } = useServices();
+  const runtime = useRuntime();
   const { isRunning, runAction } = useAsyncAction();
   const [deniedSource, setDeniedSource] = useState<MediaSource | null>(null);
 
-  function runPick(source: MediaSource, getResult: () => Promise<PickResult>): Promise<void> {
-    return runAction(async () => {
-      const result = await getResult();
-      setDeniedSource(result.status === 'denied' ? source : null);
-      if (result.status === 'picked') await onPick(result.uri, source);
-    });
+  async function pickMedia(source: MediaSource): Promise<void> {
+    const result = await startResumablePick(runtime.services, { purpose, kind, source });
+    setDeniedSource(result.status === 'denied' ? source : null);
+    if (result.status !== 'picked') return;
+    const pickedFile = await stagePickedFile(runtime.services, result.uri, { kind, source });
+    await handlePickedFile(runtime, pickedFile, onPick);
   }
 
   return {
     isBusy: isRunning,
     deniedSource,
-    pickMedia: (source) => runPick(source, () => mediaPicker.pickMedia(kind, source)),
-    resumePick: (source) => runPick(source, () => mediaPicker.takePendingPick()),
+    pickMedia: (source) => runAction(() => pickMedia(source)),
+    resumePick: (pickedFile) => runAction(() => handlePickedFile(runtime, pickedFile, onPick)),
   };
 }

@@ -1,5 +1,6 @@
 import type { MediaSource } from '@/domain/types';
 import { type Photo, stagePickedPhoto } from '@/storage/photos';
+import type { PickPurpose } from '@/storage/resumablePick';
 import { useServices } from '@/store/hooks';
 
 import { type MediaPickerController, useMediaPicker } from './useMediaPicker';
@@ -10,11 +11,12 @@ export interface PhotoPicker extends Omit<MediaPickerController, 'pickMedia'> {
 
 /** Picks a photo and passes its staged, re-encoded copy to `onPick`. */
 export function usePhotoPicker(
+  purpose: PickPurpose,
   onPick: (photo: Photo, source: MediaSource) => void | Promise<void>,
 ): PhotoPicker {
   const services = useServices();
-  const { pickMedia, ...picker } = useMediaPicker('photo', async (pickedUri, source) =>
-    onPick(await stagePickedPhoto(services, pickedUri), source),
+  const { pickMedia, ...picker } = useMediaPicker('photo', purpose, ({ path, source }) =>
+    stagePickedPhoto(services, path, (photo) => onPick(photo, source)),
   );
   return { ...picker, pickPhoto: pickMedia };
 }

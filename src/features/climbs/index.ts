@@ -1,4 +1,3 @@
 export { ClimbListScreen } from './screens/ClimbListScreen';
 export { NewClimbScreen } from './screens/NewClimbScreen';
 export { EditClimbScreen } from './screens/EditClimbScreen';
-export { InterruptedPickListener } from './components/InterruptedPickListener';

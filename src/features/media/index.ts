@@ -3,3 +3,4 @@ export { HoldMediaSection } from './components/HoldMediaSection';
 export { HoldMediaStrip } from './components/HoldMediaStrip';
 export { useThumbnailUri } from './hooks/useThumbnailUri';
 export { MediaViewerScreen } from './screens/MediaViewerScreen';
+export { attachPickedFile } from './services/attachMedia';

@@ -4,7 +4,9 @@ import { stagePickedPhoto } from '../photos';
 
 async function stageBytes({ services }, bytes) {
   await services.files.writeBytes('cache/picked', bytes);
-  return stagePickedPhoto(services, services.files.getUri('cache/picked'));
+  const onStaged = jest.fn();
+  await stagePickedPhoto(services, 'cache/picked', onStaged);
+  return onStaged.mock.lastCall[0];
 }
 
 test('stagePickedPhoto reduces the long side to 4096 pixels', async () => {

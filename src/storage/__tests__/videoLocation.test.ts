@@ -17,14 +17,23 @@ async function removeLocation(...boxes) {
   return Buffer.from(await files.readBytes('video'));
 }
 
-function buildTable([type, values]) {
-  return buildBox(type, Buffer.from(new Uint32Array([0, ...values]).buffer).swap32());
+function buildWordBox(type, ...words) {
+  return buildBox(type, Buffer.from(new Uint32Array(words).buffer).swap32());
 }
 
+function buildTable([type, values]) {
+  return buildWordBox(type, 0, ...values);
+}
+
+/** Its id is 2. */
 function buildTrack(handlerType, tables = TABLES) {
   const handler = buildBox('hdlr', Buffer.alloc(8), handlerType);
   const sampleTables = buildBox('stbl', ...Object.entries(tables).map(buildTable));
-  return buildBox('trak', buildBox('mdia', handler, buildBox('minf', sampleTables)));
+  return buildBox(
+    'trak',
+    buildWordBox('tkhd', 0, 0, 0, 2),
+    buildBox('mdia', handler, buildBox('minf', sampleTables)),
+  );
 }
 
 test.each([
@@ -32,6 +41,9 @@ test.each([
   ['moov/meta', 'meta', (box) => [buildBox('moov', box, MOVIE_HEADER)]],
   ['moov/trak/udta', 'udta', (box) => [buildBox('moov', MOVIE_HEADER, buildBox('trak', box))]],
   ['a top-level uuid', 'uuid', (box) => [buildBox('moov', MOVIE_HEADER), box]],
+  ['a vendor’s box', 'sefd', (box) => [buildBox('moov', MOVIE_HEADER), box]],
+  ['a free box with content', 'free', (box) => [box, buildBox('moov', MOVIE_HEADER)]],
+  ['moof/udta', 'udta', (box) => [buildBox('moov', MOVIE_HEADER), buildBox('moof', box)]],
 ])('%s becomes a zeroed free box, and no other byte changes', async (_path, type, buildBoxes) => {
   const result = await removeLocation(...buildBoxes(buildBox(type, LOCATION)));
 
@@ -68,4 +80,46 @@ test('a chunk beyond the end of the file does not grow the file', async () => {
   const movie = buildBox('moov', buildTrack('meta', { ...TABLES, stco: [1, 1_000_000] }));
 
   expect(await removeLocation(movie)).toHaveLength(movie.length);
+});
+
+test('bytes after the last box become a zeroed free box', async () => {
+  const movie = buildBox('moov', MOVIE_HEADER);
+
+  const result = await removeLocation(movie, Buffer.from(`trailer ${LOCATION}`));
+
+  expect(result).toEqual(Buffer.concat([movie, FREE_BOX]));
+});
+
+test('a video that was cut short keeps its samples', async () => {
+  const video = Buffer.concat([buildBox('moov', MOVIE_HEADER), MEDIA_DATA.subarray(0, -2)]);
+
+  expect(await removeLocation(video)).toEqual(video);
+});
+
+test('a file of another format stays as it is', async () => {
+  const video = Buffer.from(`webm ${LOCATION}`);
+
+  expect(await removeLocation(video)).toEqual(video);
+});
+
+// The fragment is at offset 20, and starts with two bytes of track 1 at offset 8.
+test.each([
+  ['an absolute offset and a size for each sample', [0x1, 2, 0, 8], [0x301, 2, 2, 99, 1, 99, 3]],
+  ['an offset from the fragment and one size', [0x20018, 2, 99, 2], [0x1, 2, -10]],
+  ['no offset and the track’s default size', [0, 2], [0, 1]],
+])('the samples of a subtitle fragment with %s are zeroed', async (_name, header, run) => {
+  const fragment = buildBox(
+    'moof',
+    buildBox('traf', buildWordBox('tfhd', 0x10, 1, 2), buildWordBox('trun', 0x1, 1, -12)),
+    buildBox('traf', buildWordBox('tfhd', ...header), buildWordBox('trun', ...run)),
+  );
+  const defaults = buildBox('mvex', buildWordBox('trex', 0, 2, 1, 0, 4, 0));
+
+  const result = await removeLocation(
+    MEDIA_DATA,
+    fragment,
+    buildBox('moov', buildTrack('sbtl', {}), defaults),
+  );
+
+  expect(result.toString('latin1', 8, 16)).toBe('vv\0\0\0\0vv');
 });

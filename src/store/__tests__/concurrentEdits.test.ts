@@ -56,8 +56,9 @@ test('applyEditToClimb is an undo step of the open climb', async () => {
 test('applyEditToClimb does not recreate a deleted climb', async () => {
   await repository.deleteClimb('roof');
 
-  await actions.applyEditToClimb(roof, renameClimb);
-  await actions.flushEdits();
+  await expect(actions.applyEditToClimb(roof, renameClimb)).rejects.toThrow(
+    'Saving climb roof failed',
+  );
 
   expect(await repository.loadClimb('roof')).toBeNull();
 });

@@ -11,6 +11,8 @@ import { ClimbDetailsFields } from './ClimbDetailsFields';
 interface ClimbFormProps extends PropsWithChildren {
   mode: 'create' | 'edit';
   details: ClimbDetails;
+  /** Going back asks first if `details` differ from these. Defaults to the initial `details`. */
+  savedDetails?: ClimbDetails;
   hasUnsavedPhoto?: boolean;
   isSaveDisabled?: boolean;
   onChange: (details: ClimbDetails) => void;
@@ -22,6 +24,7 @@ interface ClimbFormProps extends PropsWithChildren {
 export function ClimbForm({
   mode,
   details,
+  savedDetails,
   hasUnsavedPhoto = false,
   isSaveDisabled,
   onChange,
@@ -29,7 +32,7 @@ export function ClimbForm({
   children,
 }: ClimbFormProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const [initialDetails] = useState(details);
+  const [initialDetails] = useState(savedDetails ?? details);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { isRunning: isSaving, runAction } = useAsyncAction();
   const name = details.name.trim();

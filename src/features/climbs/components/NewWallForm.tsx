@@ -1,30 +1,34 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
+import { usePhotoPicker } from '@/components/ui';
 import type { ClimbDetails } from '@/domain/types';
+import type { ClimbDraft } from '@/routeTypes';
 import { useRuntime } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';
 import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
 
 import { type CanvasChoice, CanvasSourcePicker } from './CanvasSourcePicker';
 import { ClimbForm } from './ClimbForm';
-import { useResumablePhotoPicker } from '../hooks/useResumablePhotoPicker';
 import { saveNewClimb } from '../services/saveNewClimb';
 
 const EMPTY_DETAILS: ClimbDetails = { name: '', discipline: 'boulder', grade: '', location: '' };
 
 /** New Climb, on a picked photo or a blank canvas. */
-export function NewWallForm(): ReactElement {
+export function NewWallForm({ draft }: { draft?: ClimbDraft }): ReactElement {
   const runtime = useRuntime();
   const showClimb = useShowClimb();
-  const [details, setDetails] = useState(EMPTY_DETAILS);
+  const [details, setDetails] = useState(draft?.details ?? EMPTY_DETAILS);
   const [choice, setChoice] = useState<CanvasChoice>({ source: 'blank' });
   const photo = choice.source === 'blank' ? null : choice.photo;
   useStagedFileCleanup(photo?.path ?? null);
-  const photoPicker = useResumablePhotoPicker({
-    details,
-    onRestoreDetails: setDetails,
-    onPick: (pickedPhoto, source) => setChoice({ source, photo: pickedPhoto }),
-  });
+  const photoPicker = usePhotoPicker({ type: 'newClimb', details }, (pickedPhoto, source) =>
+    setChoice({ source, photo: pickedPhoto }),
+  );
+
+  const resumePick = useEffectEvent(photoPicker.resumePick);
+  useEffect(() => {
+    if (draft?.pickedFile) void resumePick(draft.pickedFile);
+  }, [draft]);
 
   async function saveClimb(validDetails: ClimbDetails): Promise<void> {
     await showClimb(await saveNewClimb(runtime, validDetails, photo), 'WallEditor');
@@ -34,6 +38,7 @@ export function NewWallForm(): ReactElement {
     <ClimbForm
       mode="create"
       details={details}
+      savedDetails={EMPTY_DETAILS}
       hasUnsavedPhoto={photo !== null}
       isSaveDisabled={photoPicker.isBusy}
       onChange={setDetails}

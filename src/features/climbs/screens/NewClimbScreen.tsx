@@ -6,5 +6,9 @@ import { NewWallForm } from '../components/NewWallForm';
 import { SameWallForm } from '../components/SameWallForm';
 
 export function NewClimbScreen({ route: { params } }: ScreenProps<'NewClimb'>): ReactElement {
-  return params ? <SameWallForm sourceClimbId={params.sourceClimbId} /> : <NewWallForm />;
+  return params?.sourceClimbId ? (
+    <SameWallForm sourceClimbId={params.sourceClimbId} />
+  ) : (
+    <NewWallForm draft={params?.draft} />
+  );
 }

@@ -51,6 +51,7 @@ describe('a picked video', () => {
   test('over 200 MB is refused with its size, and leaves no file', async () => {
     const { files, mediaPicker } = device.services;
     const sparseFile = await files.openForWriting('cache/large.mp4');
+    await sparseFile.write(0, buildVideoFile());
     await sparseFile.write(200 * 2 ** 20, new Uint8Array(1));
     await sparseFile.close();
     mediaPicker.pickMedia = async () => ({

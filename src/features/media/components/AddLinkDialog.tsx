@@ -1,17 +1,21 @@
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { Dialog, DialogButtons, TextField } from '@/components/ui';
+import { Dialog, DialogButtons, TextField, useAsyncAction } from '@/components/ui';
+import { useOpenClimb, useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 
-import { useAttachMedia } from '../hooks/useAttachMedia';
 import { normalizeLink } from '../rules/normalizeLink';
+import { attachMediaItem } from '../services/attachMedia';
 
 interface AddLinkDialogProps {
   onClose: () => void;
 }
 
 function LinkForm({ onClose }: AddLinkDialogProps): ReactElement {
-  const { attachLink } = useAttachMedia();
+  const runtime = useRuntime();
+  const climb = useOpenClimb();
+  const { runAction } = useAsyncAction();
   const [address, setAddress] = useState('');
   const [title, setTitle] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -21,8 +25,11 @@ function LinkForm({ onClose }: AddLinkDialogProps): ReactElement {
   function saveLink(): void {
     setWasSubmitted(true);
     if (!url) return;
-    onClose();
-    attachLink(url, title.trim() || new URL(url).hostname);
+    const link = { uri: url, durationMs: null, title: title.trim() || new URL(url).hostname };
+    void runAction(async () => {
+      await attachMediaItem(runtime, { climb }, { kind: 'link', ...link });
+      onClose();
+    });
   }
 
   return (
@@ -53,7 +60,7 @@ function LinkForm({ onClose }: AddLinkDialogProps): ReactElement {
 
 export function AddLinkDialog({ onClose }: AddLinkDialogProps): ReactElement {
   return (
-    <Dialog title={strings.media.addLink} onClose={onClose}>
+    <Dialog title={strings.media.addLink} onClose={onClose} onScrimPress={Keyboard.dismiss}>
       <LinkForm onClose={onClose} />
     </Dialog>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, MEDIA_SOURCES, PermissionNotice, Text, usePhotoPicker } from '@/components/ui';
+import { Button, MEDIA_SOURCES, PermissionNotice, Text, useMediaPicker } from '@/components/ui';
 import { deleteMediaItem, listHoldMedia } from '@/domain/edits/media';
 import type { MediaItem } from '@/domain/types';
-import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
+import { useClimbActions, useOpenClimb, useRuntime } from '@/store/hooks';
 import { useUndoToast } from '@/store/useUndoToast';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
@@ -12,22 +12,24 @@ import { spacing } from '@/theme';
 import { MediaTile } from './MediaTile';
 import { RecordingBar } from './RecordingBar';
 import { MEDIA_TILE_SIZE } from './VoiceNoteButton';
-import { useAttachMedia } from '../hooks/useAttachMedia';
 import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
 import { useVoiceNoteRecorder } from '../hooks/useVoiceNoteRecorder';
 import { getMediaTitle } from '../rules/getMediaTitle';
+import { attachPickedFile } from '../services/attachMedia';
 
 /** A hold's close-ups and voice notes. Deleting one is an undo step. */
 export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
-  const items = listHoldMedia(useOpenClimb(), [holdId]);
-  const { files } = useServices();
+  const runtime = useRuntime();
+  const climb = useOpenClimb();
+  const items = listHoldMedia(climb, [holdId]);
   const { applyEdit } = useClimbActions();
   const showUndoToast = useUndoToast();
-  const { attachFile } = useAttachMedia(holdId);
   const player = useVoiceNotePlayer(items);
   const recorder = useVoiceNoteRecorder(holdId);
-  const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(({ path }) =>
-    attachFile({ kind: 'photo', uri: files.getUri(path), extension: 'jpg', durationMs: null }),
+  const { isBusy, deniedSource, pickMedia } = useMediaPicker(
+    'photo',
+    { type: 'attachment', climbId: climb.id, holdId },
+    (pickedFile) => attachPickedFile(runtime, { climb, holdId }, pickedFile),
   );
 
   const isHintVisible = items.length === 0 && !isBusy && !recorder.isPermissionDenied;
@@ -38,7 +40,7 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
   }
 
   function deleteItem(item: MediaItem): void {
-    applyEdit((climb) => deleteMediaItem(climb, item.id));
+    applyEdit((current) => deleteMediaItem(current, item.id));
     showUndoToast(strings.media.deleted(getMediaTitle(item, items)));
   }
 
@@ -53,7 +55,7 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
               icon={icon}
               label={label}
               disabled={isBusy}
-              onPress={() => pickPhoto(source)}
+              onPress={() => pickMedia(source)}
               style={styles.button}
             />
           ))}

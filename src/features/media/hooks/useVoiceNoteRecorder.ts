@@ -4,13 +4,13 @@ import { AppState } from 'react-native';
 
 import { MAX_VOICE_NOTE_MS } from '@/domain/limits';
 import type { RecordedAudio } from '@/services/AudioRecorder';
-import { removeTemporaryFile } from '@/storage/mediaFiles';
-import { useServices, useToast } from '@/store/hooks';
+import { createStagingPath } from '@/storage/mediaFiles';
+import { useOpenClimb, useRuntime, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 
-import { useAttachMedia } from './useAttachMedia';
 import { useMicrophonePermission } from './useMicrophonePermission';
+import { attachStagedFile } from '../services/attachMedia';
 
 /** Android's recorder writes no valid file when it is stopped at once. */
 const MIN_VOICE_NOTE_MS = 300;
@@ -25,10 +25,10 @@ interface VoiceNoteRecorder {
 
 /** Records a note for the hold. However the recording ends, even by unmounting, it is attached. */
 export function useVoiceNoteRecorder(holdId: string): VoiceNoteRecorder {
-  const services = useServices();
-  const { audioRecorder } = services;
+  const runtime = useRuntime();
+  const { audioRecorder, files } = runtime.services;
+  const climb = useOpenClimb();
   const { showToast } = useToast();
-  const { attachFile } = useAttachMedia(holdId);
   const { isPermissionDenied, requestPermission } = useMicrophonePermission();
   const controllerRef = useRef<AbortController | null>(null);
   const [elapsedMs, setElapsedMs] = useState<number | null>(null);
@@ -54,12 +54,18 @@ export function useVoiceNoteRecorder(holdId: string): VoiceNoteRecorder {
   async function recordNote(signal: AbortSignal): Promise<void> {
     if (!(await requestPermission()) || signal.aborted) return;
     const audio = await recordInForeground(signal);
+    const path = createStagingPath(runtime.services);
+    await files.moveFromUri(audio.uri, path);
     if (audio.durationMs < MIN_VOICE_NOTE_MS) {
-      await removeTemporaryFile(services, audio.uri);
+      await files.removePath(path);
       return showToast(strings.media.recordingTooShort, 'warning');
     }
     const durationMs = Math.min(audio.durationMs, MAX_VOICE_NOTE_MS);
-    await attachFile({ ...audio, kind: 'voice', durationMs });
+    await attachStagedFile(
+      runtime,
+      { climb, holdId },
+      { ...audio, kind: 'voice', path, durationMs },
+    );
   }
 
   async function startRecording(): Promise<void> {

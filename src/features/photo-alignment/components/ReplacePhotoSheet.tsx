@@ -10,6 +10,7 @@ import {
   Text,
   usePhotoPicker,
 } from '@/components/ui';
+import { AppError } from '@/domain/errors';
 import { listFreePoints } from '@/domain/pose';
 import type { Climb } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
@@ -33,9 +34,10 @@ export function ReplacePhotoSheet({ onClose }: { onClose: () => void }): ReactEl
   const replacePhoto = useReplacePhoto();
   const { common, photoAlignment } = strings;
 
-  const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(async (photo) => {
+  const purpose = { type: 'wallPhoto', climbId: climb.id } as const;
+  const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(purpose, async (photo) => {
     // Encoding takes seconds. If the editor was left meanwhile, another climb can be the open one.
-    if (!navigation.isFocused()) return;
+    if (!navigation.isFocused()) throw new AppError('pickAbandoned', 'The editor is not focused');
     if (needsAlignment(climb)) navigation.navigate('PhotoAlignment', { photo });
     else await replacePhoto(photo, createInitialAlignment([]));
     onClose();
