@@ -10,10 +10,10 @@ import {
   RELEASED,
 } from '@test/support/builders';
 
-import { isTouchOnTarget } from '../rules/isTouchOnTarget';
 import { getVisibleMoves, listQuestions } from '../rules/questions';
 import { getQuestionBounds } from '../rules/quizBounds';
 import { createQuizState, reduceQuizState } from '../rules/quizState';
+import { isTouchOnTarget } from '../rules/quizTouches';
 
 const START = { LH: onFreePoint(0.4, 0.6), RH: onFreePoint(0.6, 0.6) };
 
@@ -67,11 +67,24 @@ describe('isTouchOnTarget', () => {
     ['refuses a neighbouring hold', onHold('expected'), 0.56, false],
     ['accepts a touch near a free point', onFreePoint(0.2, 0.5), 0.28, true],
     ['refuses a touch far from a free point', onFreePoint(0.2, 0.5), 0.3, false],
+    ['refuses a hold beside a free point', onFreePoint(0.45, 0.5), 0.5, false],
+    ['accepts a free point inside a ring', onFreePoint(0.48, 0.5), 0.485, true],
     ['refuses any touch for a released limb', RELEASED, 0.5, false],
   ])('%s', (_name, position, x, expected) => {
     const touch = { point: { x, y: 0.5 }, canvasPixelsPerScreenPoint: 1 };
 
-    expect(isTouchOnTarget(climb, touch, position, BODY_HEIGHT)).toBe(expected);
+    expect(isTouchOnTarget(climb, touch, { to: position }, BODY_HEIGHT)).toBe(expected);
+  });
+
+  test.each([
+    ['accepts a drop in its direction', { x: 0.25, y: 0.51 }, true],
+    ['refuses a drop in the opposite direction', { x: 0.16, y: 0.5 }, false],
+    ['refuses a drop straight up', { x: 0.225, y: 0.45 }, false],
+  ])('a short move to the right %s', (_name, point, expected) => {
+    const movement = { from: onFreePoint(0.2, 0.5), to: onFreePoint(0.24, 0.5) };
+    const touch = { point, canvasPixelsPerScreenPoint: 1 };
+
+    expect(isTouchOnTarget(climb, touch, movement, BODY_HEIGHT)).toBe(expected);
   });
 });
 

@@ -122,6 +122,31 @@ test('a move that only clips is answered with a tap on the protection', async ()
   expect(await screen.findByText('1 of 1 right')).toBeVisible();
 });
 
+test('the right protection counts while a limb is picked', async () => {
+  await startQuiz({ protectionId: BOLT.id });
+  await layOutWall();
+  await pressControl('Left hand', 'radio');
+
+  await tapWall(BOLT.x, BOLT.y);
+
+  expect(await screen.findByText('1 of 1 right')).toBeVisible();
+});
+
+test('a tap on a limb beside a bolt picks the limb, and is not a clip', async () => {
+  const besideBolt = onFreePoint(BOLT.x - 0.02, BOLT.y);
+  await startQuiz(
+    { limbs: { RH: besideBolt } },
+    { limbs: { RH: HIGH_RIGHT } },
+    { protectionId: BOLT.id },
+  );
+  await layOutWall();
+  await dragOnWall(START.RH, besideBolt);
+
+  await tapWall(besideBolt.x, besideBolt.y);
+
+  expect(await screen.findByRole('radio', { name: 'Right hand', checked: true })).toBeEnabled();
+});
+
 test('a quiz on a section starts at its first move', async () => {
   await startQuiz({ limbs: { LH: HIGH_LEFT } }, { limbs: { RH: HIGH_RIGHT }, sectionName: 'Crux' });
 

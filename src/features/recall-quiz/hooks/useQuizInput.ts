@@ -2,11 +2,11 @@ import { type Dispatch, useState } from 'react';
 
 import type { PoseSequence } from '@/canvas/shapes/poseFrames';
 import { hasClips } from '@/domain/gearList';
-import { findItemAt, type WallTouch } from '@/domain/snapping';
+import type { WallTouch } from '@/domain/snapping';
 import type { Beta, Climb, Limb } from '@/domain/types';
 
-import { isTouchOnTarget } from '../rules/isTouchOnTarget';
 import type { QuizAction, QuizState } from '../rules/quizState';
+import { findTapTarget, isTouchOnLimb, isTouchOnTarget } from '../rules/quizTouches';
 
 /** A quiz with the beta that it is about. */
 export interface Quiz {
@@ -32,18 +32,25 @@ export function useQuizInput({ climb, beta, sequence, state, dispatch }: Quiz): 
   const [selectedLimb, setSelectedLimb] = useState<Limb>();
   const { moveIndex, pose, changedLimbs } = state.questions[state.questionIndex];
   const { steps, bodyHeight } = sequence;
+  const { protectionId } = beta.moves[moveIndex];
+  const pendingLimbs = changedLimbs.filter((limb) => !state.visibleParts.includes(limb));
+  const displayedPose = { ...pose };
+  for (const limb of pendingLimbs) displayedPose[limb] = steps[moveIndex - 1].pose[limb];
 
   function submitAction(action: QuizAction): void {
     setSelectedLimb(undefined);
     dispatch(action);
   }
 
+  function isLimbOnTarget(limb: Limb, touch: WallTouch): boolean {
+    const movement = { from: displayedPose[limb], to: pose[limb] };
+    return pendingLimbs.includes(limb) && isTouchOnTarget(climb, touch, movement, bodyHeight);
+  }
+
   function placeLimb(limb: Limb, touch: WallTouch): void {
-    const isPending = changedLimbs.includes(limb) && !state.visibleParts.includes(limb);
-    const displayedPosition = steps[isPending ? moveIndex - 1 : moveIndex].pose[limb];
-    const isOnTarget = isPending && isTouchOnTarget(climb, touch, pose[limb], bodyHeight);
+    const isOnTarget = isLimbOnTarget(limb, touch);
     // Putting a limb back where it is cancels the drag.
-    if (!isOnTarget && isTouchOnTarget(climb, touch, displayedPosition, bodyHeight)) return;
+    if (!isOnTarget && isTouchOnLimb(climb, touch, displayedPose[limb])) return;
     submitAction({ type: 'answer', part: limb, isOnTarget });
   }
 
@@ -53,11 +60,21 @@ export function useQuizInput({ climb, beta, sequence, state, dispatch }: Quiz): 
     submitAction({ type: 'answer', part: selectedLimb, isOnTarget });
   }
 
-  function clipProtection(touch: WallTouch): void {
-    const protection = findItemAt(climb, climb.protection, touch);
-    if (!protection || !hasClips(beta.moves) || state.visibleParts.includes('clip')) return;
-    const isOnTarget = protection.id === beta.moves[moveIndex].protectionId;
-    submitAction({ type: 'answer', part: 'clip', isOnTarget });
+  function handleTap(touch: WallTouch): void {
+    if (state.missReason) return;
+    const target = findTapTarget(climb, touch, displayedPose, protectionId);
+    const canClip = hasClips(beta.moves) && !state.visibleParts.includes('clip');
+    const clippedId =
+      canClip && target && 'protectionId' in target ? target.protectionId : undefined;
+    const isExpectedClip = clippedId === protectionId;
+
+    if (selectedLimb && (!isExpectedClip || isLimbOnTarget(selectedLimb, touch))) {
+      placeLimb(selectedLimb, touch);
+    } else if (clippedId) {
+      submitAction({ type: 'answer', part: 'clip', isOnTarget: isExpectedClip });
+    } else if (target && 'limb' in target) {
+      setSelectedLimb(target.limb);
+    }
   }
 
   return {
@@ -65,7 +82,7 @@ export function useQuizInput({ climb, beta, sequence, state, dispatch }: Quiz): 
     toggleLimb: (limb) => setSelectedLimb(limb === selectedLimb ? undefined : limb),
     placeLimb,
     releaseLimb,
-    handleTap: (touch) => (selectedLimb ? placeLimb(selectedLimb, touch) : clipProtection(touch)),
+    handleTap,
     skipQuestion: () => submitAction({ type: 'skip' }),
   };
 }
