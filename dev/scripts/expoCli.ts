@@ -9,10 +9,13 @@ const OFFLINE_VARIABLES = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** The output is piped, so Expo prints plain logs and never clears the terminal. */
+/**
+ * The output is piped, so Expo prints plain logs and never clears the terminal. The environment can
+ * set EXPO_OFFLINE=0, which an iPhone's Expo Go needs to see the CLI's login.
+ */
 export function startExpo(commandArguments: string[]): ChildProcess {
   const child = spawn(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
-    env: { ...process.env, ...OFFLINE_VARIABLES },
+    env: { ...OFFLINE_VARIABLES, ...process.env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   child.stdout.pipe(process.stdout);

@@ -33,6 +33,7 @@ Phone (scan with Expo Go)  ${phoneUrl}
 Browser preview            http://localhost:${previewPort}/
 With sample climbs         http://localhost:${previewPort}/?sample
 
+An iPhone's Expo Go needs a login: see docs/building.md.
 The first load takes about a minute while the app is bundled. Press Ctrl+C to stop.`);
 }
 

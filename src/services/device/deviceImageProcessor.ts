@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import {
   ImageManipulator,
   type ImageManipulatorContext,
@@ -16,15 +17,37 @@ import {
   JPEG_QUALITY,
 } from '../ImageProcessor';
 
+/**
+ * Android's decoder skips pixels only to halve the size. This is just under half of the long side of
+ * a photo of 48 or 50 megapixels.
+ */
+const MAX_DECODED_SIDE = 4000;
+
 async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
   try {
     return await context.renderAsync();
-  } catch (cause) {
-    throw new AppError('imageUndecodable', 'ImageManipulator could not render the image', {
-      cause,
-    });
   } finally {
     context.release();
+  }
+}
+
+/** Given a URI, ImageManipulator would decode at full size. */
+async function decodeImage(
+  sourceUri: string,
+  { crop, maxSide }: ImageOperations,
+): Promise<ImageRef> {
+  const side = crop ? MAX_DECODED_SIDE : Math.min(maxSide, MAX_DECODED_SIDE);
+  const image = await Image.loadAsync(sourceUri, { maxWidth: side, maxHeight: side }).catch(
+    (cause: unknown) => {
+      throw new AppError('imageUndecodable', `Decoding sourceUri ${sourceUri} failed`, { cause });
+    },
+  );
+  try {
+    // The cache would keep a copy of each photo, with its location.
+    await Image.clearDiskCache();
+    return await renderImage(ImageManipulator.manipulate(image));
+  } finally {
+    image.release();
   }
 }
 
@@ -42,7 +65,7 @@ function applyOperations(source: ImageRef, operations: ImageOperations): Promise
 }
 
 async function encodeJpeg(sourceUri: string, operations: ImageOperations): Promise<EncodedImage> {
-  const source = await renderImage(ImageManipulator.manipulate(sourceUri));
+  const source = await decodeImage(sourceUri, operations);
   let output: ImageRef | undefined;
   try {
     output = await applyOperations(source, operations);
@@ -53,7 +76,7 @@ async function encodeJpeg(sourceUri: string, operations: ImageOperations): Promi
   }
 }
 
-// The library decodes at full size, so only one image is in memory at a time.
+// Only one image is in memory at a time.
 const enqueueTask = createTaskQueue();
 
 export const deviceImageProcessor: ImageProcessor = {

@@ -36,6 +36,11 @@ async function copyUnderName(file: File, directory: Directory, name: string): Pr
     return true;
   } catch (error) {
     if (/already exists/i.test(String(error))) return false;
+    // A partial copy would pass for a saved file.
+    directory
+      .list()
+      .find((entry) => entry.name === name)
+      ?.delete();
     throw error;
   } finally {
     if (name !== originalName) file.rename(originalName);
@@ -43,10 +48,11 @@ async function copyUnderName(file: File, directory: Directory, name: string): Pr
 }
 
 function toOutputDirectory(directory: Directory): OutputDirectory {
+  // Listed once, since each entry blocks the JS thread for a native call.
+  const takenNames = listNames(directory);
   return {
     async saveFile(path) {
       const file = new File(deviceFileStore.getUri(path));
-      const takenNames = listNames(directory);
       let name: string;
       do {
         name = reserveName(takenNames, file.name);
@@ -55,7 +61,7 @@ function toOutputDirectory(directory: Directory): OutputDirectory {
 
     // Android's document providers number a directory's name themselves.
     async createSubdirectory(name) {
-      return toOutputDirectory(directory.createDirectory(reserveName(listNames(directory), name)));
+      return toOutputDirectory(directory.createDirectory(reserveName(takenNames, name)));
     },
   };
 }

@@ -27,10 +27,13 @@ export function useStartup(services: AppServices): { startup: Startup; retryStar
 
   useEffect(() => {
     if (startup.status !== 'loading') return;
-    Promise.all([startRuntime(services), loadAsync(FONT_ASSETS)]).then(
-      ([runtime]) => setStartup({ status: 'ready', runtime }),
-      (error: unknown) => setStartup({ status: 'failed', error }),
-    );
+    // In sequence: both load the bold font, and at first launch each would write its cache file.
+    loadAsync(FONT_ASSETS)
+      .then(() => startRuntime(services))
+      .then(
+        (runtime) => setStartup({ status: 'ready', runtime }),
+        (error: unknown) => setStartup({ status: 'failed', error }),
+      );
   }, [services, startup]);
 
   // The system may end a background app without notice, so debounced edits are written first.
