@@ -26,6 +26,8 @@ test('opening and closing 50 climbs keeps no Skia image alive', async () => {
     await device.addPhotoClimb(buildClimb({ name }), { width: 30, height: 40 });
   }
   const decodeImage = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
+  const surfacePrototype = Object.getPrototypeOf(Skia.Surface.Make(1, 1));
+  const rasterizeImage = jest.spyOn(surfacePrototype, 'makeImageSnapshot');
   await startApp(device);
 
   for (const name of names) {
@@ -34,7 +36,9 @@ test('opening and closing 50 climbs keeps no Skia image alive', async () => {
     await pressControl('Back');
   }
 
-  const images = decodeImage.mock.results.map(({ value }) => value);
-  expect(images.length).toBeGreaterThanOrEqual(50);
+  const images = [...decodeImage.mock.results, ...rasterizeImage.mock.results].map(
+    ({ value }) => value,
+  );
+  expect(images.length).toBeGreaterThanOrEqual(100);
   await waitFor(() => expect(images.filter(({ ref }) => !ref.isDeleted()).length).toBe(0));
 });

@@ -19,7 +19,7 @@ import { EXPORT_COMMANDS } from '../node/exportCommands';
 import { loadNodeSkia } from '../node/nodeDrawingContext';
 
 async function shareClimb(services: AppServices, climb: Climb): Promise<string> {
-  const { fullPlan } = await planSharing(services.files, climb);
+  const { fullPlan } = await planSharing(services, climb, createTaskContext());
   return writeBetaFile(services, fullPlan, createTaskContext());
 }
 

@@ -2,6 +2,13 @@ import type { DetailPhoto, MediaItem, MediaKind } from './types';
 
 export type FileKind = Exclude<MediaKind, 'link'>;
 
+/** iOS picks a decoder by extension. The first of each list replaces any that is not listed. */
+export const FILE_EXTENSIONS: Record<FileKind, string[]> = {
+  photo: ['jpg', 'jpeg', 'png', 'webp', 'gif', 'heic'],
+  video: ['mp4', 'mov', 'm4v', '3gp', 'webm', 'mkv'],
+  voice: ['m4a', 'mp4', 'aac', 'mp3', 'wav', 'caf', '3gp', 'ogg', 'webm'],
+};
+
 export interface ClimbFile {
   /** A FileStore path. */
   path: string;

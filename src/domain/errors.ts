@@ -1,5 +1,6 @@
 export type AppErrorCode =
   | 'climbNotFound'
+  | 'climbTooLarge'
   | 'databaseTooNew'
   | 'imageUndecodable'
   | 'pickAbandoned'

@@ -21,9 +21,12 @@ export const TEXT_LIMITS = {
   attemptNote: 280,
 } as const;
 
+/** The unit of every limit and of every size that is shown. */
 export const BYTES_PER_MEGABYTE = 2 ** 20;
 export const MAX_VIDEO_MEGABYTES = 200;
 export const MAX_VIDEO_BYTES = MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE;
+/** Of an imported photo, whose pixels take four bytes each while it is reduced. */
+export const MAX_PHOTO_MEGAPIXELS = 110;
 export const MAX_VOICE_NOTE_MS = 120_000;
 
 export const SKELETON_SCALE_RANGE = { min: 0.5, max: 2 } as const;

@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { Rect, Size } from '@/domain/types';
 
 export const JPEG_QUALITY = 0.88;
@@ -19,6 +20,20 @@ export interface EncodedImage extends Size {
 export interface ImageProcessor {
   /** Encodes an upright JPEG with no metadata. Throws an AppError if decoding fails. */
   encodeJpeg(sourceUri: string, operations: ImageOperations): Promise<EncodedImage>;
+}
+
+/** Null if the source is damaged or is not an image. */
+export async function encodeJpegIfDecodable(
+  imageProcessor: ImageProcessor,
+  sourceUri: string,
+  operations: ImageOperations,
+): Promise<EncodedImage | null> {
+  try {
+    return await imageProcessor.encodeJpeg(sourceUri, operations);
+  } catch (error) {
+    if (error instanceof AppError && error.code === 'imageUndecodable') return null;
+    throw error;
+  }
 }
 
 export function limitSize({ width, height }: Size, maxSide: number): Size {

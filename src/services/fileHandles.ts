@@ -1,4 +1,4 @@
-import type { FileReadHandle } from './FileStore';
+import type { FileReadHandle, FileStore } from './FileStore';
 
 /** Runs `task` on the file and closes it, whatever the outcome. */
 export async function withFile<Handle extends { close(): Promise<void> }, Result>(
@@ -29,4 +29,15 @@ export async function readView(
 ): Promise<DataView> {
   const bytes = await file.read(offset, length);
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+/** The whole file, or its first `maxByteCount` bytes. */
+export function readFileStart(
+  files: FileStore,
+  path: string,
+  maxByteCount: number,
+): Promise<Uint8Array> {
+  return withFile(files.openForReading(path), (file) =>
+    file.read(0, Math.min(file.size, maxByteCount)),
+  );
 }

@@ -24,8 +24,14 @@ async function runInTransaction(sql: SqlExecutor, task: DatabaseTask<unknown>): 
   }
 }
 
-/** Configures the connection and migrates the schema. A newer schema is left untouched. */
-export async function initializeDatabase(sql: SqlExecutor): Promise<Database> {
+/**
+ * Configures the connection and migrates the schema. A newer schema is left untouched. For a new
+ * database, `onCreate` runs in the transaction that creates the schema.
+ */
+export async function initializeDatabase(
+  sql: SqlExecutor,
+  onCreate?: () => Promise<void>,
+): Promise<Database> {
   const [{ user_version: version }] = await sql.queryRows<{ user_version: number }>(
     'PRAGMA user_version',
     [],
@@ -40,7 +46,10 @@ export async function initializeDatabase(sql: SqlExecutor): Promise<Database> {
   await sql.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL;');
   if (version < MIGRATIONS.length) {
     const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
-    await runInTransaction(sql, () => sql.executeScript(script));
+    await runInTransaction(sql, async () => {
+      await sql.executeScript(script);
+      if (version === 0) await onCreate?.();
+    });
   }
 
   const enqueueTask = createTaskQueue();

@@ -6,6 +6,7 @@ import { createMediaFilePath, createStagingPath } from './mediaFiles';
 
 /** Older Android GPUs cannot draw a larger texture. */
 export const MAX_PHOTO_SIDE = 4096;
+export const MAX_DETAIL_PHOTO_SIDE = 2048;
 
 type PhotoServices = Pick<AppServices, 'createId' | 'files' | 'imageProcessor'>;
 

@@ -6,7 +6,10 @@ import type { ClimbRepository } from '@/storage/ClimbRepository';
 import { initializeDatabase } from '@/storage/database';
 import { createImageCache, type ImageCache } from '@/storage/imageCache';
 import { createOrphanedFileScan } from '@/storage/orphanedFiles';
+import { recoverClimbs } from '@/storage/recoverClimbs';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
+import { insertClimb } from '@/storage/writeClimb';
+import { strings } from '@/strings';
 
 import { type ClimbListState, createClimbListStore } from './climbListStore';
 import { createEditorStore, type EditorState } from './editorStore';
@@ -31,12 +34,18 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
   const { files, clock } = services;
   const settingsStore = createSettingsStore(services.settingsStorage);
   const toastStore = createToastStore();
-  const { reportError } = toastStore.getState();
+  const { showToast, reportError } = toastStore.getState();
 
-  const [database, drawing] = await Promise.all([
-    services.openDatabase().then(initializeDatabase),
+  const [sql, drawing] = await Promise.all([
+    services.openDatabase(),
     services.loadDrawingContext(),
   ]);
+  // Without rows, the scan below would remove the files that a lost database referred to.
+  const database = await initializeDatabase(sql, async () => {
+    const climbs = await recoverClimbs(services, drawing.skia, strings.errors.recoveredClimbName);
+    for (const climb of climbs) await insertClimb(sql, climb);
+    if (climbs.length > 0) showToast(strings.errors.climbsRecovered, 'warning');
+  });
   const repository = createSqliteClimbRepository(database);
   const climbListStore = createClimbListStore(repository, files);
   await climbListStore.getState().refreshClimbs();

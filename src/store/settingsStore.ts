@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Settings {
   playbackSpeed: 0.5 | 1 | 2;
   isSkeletonVisible: boolean;
+  /** The latest backup that saved a climb and was not cancelled. */
+  lastBackup?: { createdAt: string; savedCount: number; climbCount: number };
 }
 
 export function createSettingsStore(storage: StateStorage): StoreApi<Settings> {

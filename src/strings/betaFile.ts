@@ -1,4 +1,7 @@
+import { MAX_PHOTO_MEGAPIXELS } from '@/domain/limits';
+
 import { formatCount } from './formatCount';
+import { formatNames } from './formatNames';
 
 const ASK_AGAIN = 'Ask for it to be sent again.';
 
@@ -11,12 +14,13 @@ export const betaFile = {
   imported: (name: string): string => `Imported “${name}”`,
   chooseAnother: 'Choose another file',
   mediaCount: (count: number): string => formatCount(count, 'media item'),
+  unpackedSize: (size: string): string => `${size} unpacked`,
   missingMedia: (count: number): string =>
     count === 1
       ? '1 media item is missing from the file, and will show as a placeholder.'
       : `${count} media items are missing from the file, and will show as placeholders.`,
   missingWallPhoto:
-    'The wall photo is missing from the file. The marks show on a grid until you use Replace Photo.',
+    'The wall photo is missing from the file, or damaged. The marks show on a grid until you use Replace Photo.',
 
   alreadyExists: 'You already have this climb',
   keepBoth: 'Keep both',
@@ -47,6 +51,9 @@ export const betaFile = {
   tooLarge: (size: string): string => `At ${size}, this climb is too big for one file.`,
   tooLargeWithVideos: (size: string): string =>
     `With its videos this climb is ${size}, too big for one file. You can leave them out.`,
+  wallPhoto: 'Wall photo',
+  filesOmitted: (names: string[]): string =>
+    `Left out: ${formatNames(names)}. Chalkline can’t remove the location from a file that is damaged or in an unusual format.`,
   preparing: 'Preparing the file…',
 
   unreadableTitle: 'This file could not be read',
@@ -69,6 +76,7 @@ export const betaFile = {
     formatUnknown: 'It is in another app’s format.',
     versionTooNew: 'It was made by a newer version of Chalkline.',
     mediaTooLarge: 'A video or other media file in it is over 200 MB.',
+    photoTooLarge: `A photo in it is over ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
   },
   fieldProblems: {
     invalidValue: (field: string): string => `A value is missing or out of range: ${field}.`,

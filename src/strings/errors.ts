@@ -5,6 +5,7 @@ export const errors = {
   unexpected: 'That didn’t work. Please try again.',
   byCode: {
     climbNotFound: 'This climb is no longer on this phone.',
+    climbTooLarge: 'Too big for one file',
     databaseTooNew:
       'Your climbs were saved by a newer Chalkline. Update the app to open them. Nothing has been changed.',
     imageUndecodable: 'This photo could not be read. It is damaged, or not a photo.',
@@ -28,6 +29,9 @@ export const errors = {
     `This video is ${Math.ceil(byteCount / BYTES_PER_MEGABYTE)} MB, and the limit is ${MAX_VIDEO_MEGABYTES} MB. Trim it and try again.`,
   startupTitle: 'Your climbs could not be opened',
   startupMessage: 'Nothing has been deleted. Try again, or restart your phone.',
+  recoveredClimbName: 'Recovered',
+  climbsRecovered:
+    'Your list of climbs was lost. Their photos and videos are back as climbs named “Recovered”. Restore a backup to get the rest.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your climbs are safe. Tap Retry to go back to them.',
 };

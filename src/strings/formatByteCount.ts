@@ -1,11 +1,14 @@
-const UNITS = ['KB', 'MB', 'GB'];
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
-/** "1 KB", "2.4 MB", "204 MB". Units are decimal, as in the file managers of both phones. */
+const UNITS = ['KB', 'MB', 'GB'];
+const UNIT_RATIO = Math.sqrt(BYTES_PER_MEGABYTE);
+
+/** "1 KB", "2.4 MB", "204 MB". */
 export function formatByteCount(byteCount: number): string {
-  let value = Math.ceil(byteCount / 1000);
+  let value = Math.ceil(byteCount / UNIT_RATIO);
   let unitIndex = 0;
   while (Math.round(value) >= 1000 && unitIndex < UNITS.length - 1) {
-    value /= 1000;
+    value /= UNIT_RATIO;
     unitIndex += 1;
   }
   return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${UNITS[unitIndex]}`;

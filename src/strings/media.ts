@@ -35,6 +35,7 @@ export const media = {
   linkFailed: 'This link could not be opened.',
 
   holdHint: 'Add a close-up of this hold, or say how you take it.',
+  showEarlier: 'Show earlier',
   record: 'Record',
   stopRecording: 'Stop',
   recordingTime: (elapsed: string, limit: string): string => `Recording ${elapsed} of ${limit}`,

@@ -1,8 +1,14 @@
 import { formatCount } from './formatCount';
+import { formatNames } from './formatNames';
 
 function formatLocalIsoDate(date: Date): string {
   const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+function formatSavedCount(savedCount: number, climbCount: number): string {
+  const climbs = formatCount(climbCount, 'climb');
+  return savedCount < climbCount ? `${savedCount} of ${climbs}` : climbs;
 }
 
 export const settings = {
@@ -19,13 +25,23 @@ export const settings = {
   backingUpClimb: (climbNumber: number, climbCount: number): string =>
     `Saving climb ${climbNumber} of ${climbCount}…`,
   backupFinished: 'Backup finished',
-  backupSaved: (climbCount: number): string =>
-    `Saved ${formatCount(climbCount, 'climb')} to a new “Chalkline backup” folder with today’s date. Keep a copy off this phone.`,
+  backupSaved: (savedCount: number, climbCount: number): string =>
+    savedCount === 0
+      ? 'No climb was saved.'
+      : `Saved ${formatSavedCount(savedCount, climbCount)} to a new “Chalkline backup” folder with today’s date. Keep a copy off this phone.`,
   backupIncomplete: 'Backup not finished',
   backupStopped: (savedCount: number, climbCount: number): string =>
     `It stopped after ${savedCount} of ${formatCount(climbCount, 'climb')}.`,
-  videosOmitted: (climbName: string): string =>
-    `“${climbName}” is too big for one file, so it was saved without its videos.`,
+  backupProblems: {
+    failed: (cause: string): string => `Not saved (${cause.toLowerCase()})`,
+    savedWithoutVideos: (cause: string): string => `Saved without videos (${cause.toLowerCase()})`,
+  },
+  unknownBackupCause: 'The file could not be written',
+  backupProblemClimbs: (problem: string, climbNames: string[]): string =>
+    `${problem}: ${formatNames(climbNames)}`,
+  lastBackup: (date: string): string => `Last backup: ${date}`,
+  lastBackupContent: formatSavedCount,
+  noBackup: 'No backup yet',
 
   storage: 'Storage',
   storageUsed: (size: string): string => `${size} used`,
@@ -37,7 +53,7 @@ export const settings = {
   version: (version: string): string => `Version ${version}`,
   privacyStatement: [
     'Your climbs stay on this phone. Chalkline has no account, makes no network requests, and collects no data about you.',
-    'Something leaves the phone only when you share or save it. Chalkline removes the location from the photos and videos you add.',
+    'Something leaves the phone only when you share or save it. Chalkline removes the location from the photos and videos you add, and from every file in a climb you share.',
     'Android’s cloud backup is off for Chalkline. An iPhone’s own backup includes your climbs if you have it turned on.',
   ],
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import {
@@ -105,15 +105,42 @@ test('cancelling an import of several files does not wait for a slow copy', asyn
   expect(await screen.findByText('Stopped with 2 files to go.')).toBeVisible();
 });
 
-test('a backup that runs out of space is reported as incomplete', async () => {
+test('a backup goes on after a climb that fails, and names it with the cause', async () => {
   const device = await createTestDevice();
-  await device.repository.putClimb(buildClimb());
-  device.services.files.getAvailableBytes = async () => 0;
+  await device.addPhotoClimb(buildClimb({ name: 'Roof', updatedAt: '2027-01-01T00:00:00.000Z' }));
+  await device.repository.putClimb(buildClimb({ name: 'Slab' }));
+  device.services.files.getAvailableBytes = async () => 1000;
 
   await startBackup(device);
 
-  expect(await screen.findByText('It stopped after 0 of 1 climb.')).toBeVisible();
-  expect(screen.getByText('Not enough space', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(await screen.findByText('Not saved (not enough space): “Roof”')).toBeVisible();
+  expect(listSavedFiles(device)).toEqual([expect.stringContaining('Slab.beta')]);
+});
+
+test('a tap beside the dialog does not stop a backup', async () => {
+  const device = await createTestDevice();
+  await device.repository.putClimb(buildClimb());
+  let resumeBackup;
+  const availableBytes = new Promise((resolve) => (resumeBackup = () => resolve(null)));
+  device.services.files.getAvailableBytes = () => availableBytes;
+  await startBackup(device);
+
+  await fireEventAsync.press(await screen.findByTestId('scrim', { includeHiddenElements: true }));
+  resumeBackup();
+
+  expect(await screen.findByText('Backup finished')).toBeVisible();
+});
+
+test('Settings shows when the last backup was made, also after a restart', async () => {
+  const device = await createTestDevice();
+  await device.repository.putClimb(buildClimb());
+  await startBackup(device);
+  await screen.findByText('Backup finished');
+
+  await restartApp(device);
+  await pressControl('Settings');
+
+  expect(await screen.findByText('Last backup: Today · 1 climb')).toBeVisible();
 });
 
 test('a climb over 4 GiB is backed up without its videos, with a warning', async () => {
@@ -123,13 +150,15 @@ test('a climb over 4 GiB is backed up without its videos, with a warning', async
 
   await startBackup(device);
 
-  expect(await screen.findByText(/^“Roof” is too big for one file/)).toBeVisible();
+  expect(
+    await screen.findByText('Saved without videos (too big for one file): “Roof”'),
+  ).toBeVisible();
   expect(listSavedFiles(device)).toHaveLength(1);
 });
 
 test('Settings shows the storage that the database and the files use', async () => {
   const device = await createTestDevice();
-  await addVideoClimb(device, 3e6);
+  await addVideoClimb(device, 3 * 2 ** 20);
   await startApp(device);
 
   await pressControl('Settings');

@@ -13,6 +13,7 @@ import {
   setPickedFiles,
 } from '@test/support/betaFiles';
 import { buildClimb, buildMediaItem } from '@test/support/builders';
+import { buildVideoFile } from '@test/support/buildVideoFile';
 import { openClimb, pressControl, restartApp, startApp, typeText } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
 import { layOutWall, tapWall } from '@test/support/wall';
@@ -45,7 +46,7 @@ async function createFile(fields = {}) {
 async function openShareSheetWithVideo(reportedVideoSize) {
   const device = await createTestDevice();
   const video = buildMediaItem({ ownerType: 'climb', ownerId: 'roof', kind: 'video' });
-  await device.services.files.writeBytes(video.uri, new Uint8Array(10));
+  await device.services.files.writeBytes(video.uri, buildVideoFile());
   await device.repository.putClimb(buildClimb({ id: 'roof', name: 'Roof', media: [video] }));
   await startApp(device);
   await openClimb('Roof');
@@ -179,8 +180,27 @@ test('importing over the New Climb form keeps what was typed', async () => {
   expect(await screen.findByDisplayValue('Slab')).toBeVisible();
 });
 
+test.each([
+  ['Edit Climb', 'Replace', ['Edit Climb'], 'Name'],
+  ['Log attempt', 'Keep both', ['More actions for Beta 1', 'Log attempt'], 'Note (optional)'],
+  ['Add link', 'Keep both', [/^Media/, 'Add link'], 'Title'],
+])('importing over %s with %s keeps what was typed', async (_form, action, controls, label) => {
+  const device = await createTestDevice();
+  const openFile = connectIncomingFiles(device);
+  const file = await exportClimb(device, await addFullClimb(device, { name: 'Roof' }));
+  await startApp(device);
+  await openClimb('Roof');
+  for (const name of controls) await pressControl(name);
+  await typeText(label, 'Slab');
+
+  await openFile(file);
+  await pressControl(action);
+
+  expect(await screen.findByDisplayValue('Slab')).toBeVisible();
+});
+
 test('a climb with videos can be shared without them', async () => {
-  const device = await openShareSheetWithVideo(150e6);
+  const device = await openShareSheetWithVideo(150 * 2 ** 20);
   await screen.findByRole('button', { name: 'Share with videos (150 MB)' });
 
   await pressControl('Share without videos (1 KB)');
@@ -191,7 +211,7 @@ test('a climb with videos can be shared without them', async () => {
 test('a climb over 4 GiB is offered only without its videos', async () => {
   await openShareSheetWithVideo(2 ** 32);
 
-  expect(await screen.findByText(/4.3 GB, too big for one file/)).toBeVisible();
+  expect(await screen.findByText(/4 GB, too big for one file/)).toBeVisible();
   expect(screen.getByRole('button', { name: /^Share with/ })).toHaveAccessibleName(
     /without videos/,
   );

@@ -7,7 +7,7 @@ import { importFile } from '@/features/beta-file/services/importBatch';
 import { importClimb } from '@/features/beta-file/services/importClimb';
 import { readArchive } from '@/features/beta-file/services/readArchive';
 import { stageArchive } from '@/features/beta-file/services/stageArchive';
-import { planBetaFile, writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
+import { planBackup, writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
 import { openBytes } from '@/services/fileHandles';
 import { createTaskContext } from '@/services/longTask';
 import { startRuntime } from '@/store/appRuntime';
@@ -33,7 +33,7 @@ export async function addFullClimb(device: TestDevice, fields: Partial<Climb> = 
 
 /** The bytes of the climb's `.beta` file, attempts included. */
 export async function exportClimb({ services }: TestDevice, climb: Climb) {
-  const plan = await planBetaFile(services.files, climb, 'backup');
+  const plan = await planBackup(services.files, climb);
   const path = await writeBetaFile(services, plan, createTaskContext());
   const bytes = await services.files.readBytes(path);
   await services.files.removePath(path);

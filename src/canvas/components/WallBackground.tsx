@@ -1,4 +1,11 @@
-import { FilterMode, Image, MipmapMode, Picture, type SkImage } from '@shopify/react-native-skia';
+import {
+  FilterMode,
+  ImageShader,
+  MipmapMode,
+  Picture,
+  Rect,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 
 import type { Size } from '@/domain/types';
@@ -30,5 +37,18 @@ export function WallBackground({
     [drawing, photo, canvasSize, canvasPixelsPerScreenPoint],
   );
   if (grid) return <Picture picture={grid} />;
-  return <Image image={photo} x={0} y={0} {...canvasSize} fit="fill" sampling={PHOTO_SAMPLING} />;
+  const bounds = { x: 0, y: 0, ...canvasSize };
+  // Skia's Image component ignores mipmaps, so the photo would shimmer.
+  return (
+    <Rect {...bounds}>
+      <ImageShader
+        image={photo}
+        rect={bounds}
+        fit="fill"
+        tx="clamp"
+        ty="clamp"
+        sampling={PHOTO_SAMPLING}
+      />
+    </Rect>
+  );
 }

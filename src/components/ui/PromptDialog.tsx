@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { strings } from '@/strings';
 
-import { Dialog, DialogButtons } from './Dialog';
+import { DialogButtons } from './Dialog';
+import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
 
 interface PromptFormProps {
@@ -53,14 +53,14 @@ function PromptForm({
   );
 }
 
-/** Asks for one line of text. A tap beside it only dismisses the keyboard, so no text is lost. */
+/** Asks for one line of text. */
 export function PromptDialog({
   title,
   ...formProps
 }: PromptFormProps & { title: string }): ReactElement {
   return (
-    <Dialog title={title} onClose={formProps.onClose} onScrimPress={Keyboard.dismiss}>
+    <FormDialog title={title} onClose={formProps.onClose}>
       <PromptForm {...formProps} />
-    </Dialog>
+    </FormDialog>
   );
 }

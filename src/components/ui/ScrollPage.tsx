@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
@@ -21,6 +21,31 @@ export function ScrollPage({ footer, scrollRef, children }: ScrollPageProps): Re
         {children}
       </ScrollView>
       {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+    </>
+  );
+}
+
+interface ListPageProps<Item> {
+  items: Item[];
+  renderItem: (item: Item) => ReactElement;
+  footer: ReactNode;
+}
+
+/** A ScrollPage for a long list. Rows are virtualised but not recycled, so they can have state. */
+export function ListPage<Item extends { id: string }>({
+  items,
+  renderItem,
+  footer,
+}: ListPageProps<Item>): ReactElement {
+  return (
+    <>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        windowSize={7}
+        contentContainerStyle={[styles.column, styles.content]}
+      />
+      <View style={[styles.column, styles.footer]}>{footer}</View>
     </>
   );
 }

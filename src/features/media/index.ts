@@ -4,3 +4,4 @@ export { HoldMediaStrip } from './components/HoldMediaStrip';
 export { useThumbnailUri } from './hooks/useThumbnailUri';
 export { MediaViewerScreen } from './screens/MediaViewerScreen';
 export { attachPickedFile } from './services/attachMedia';
+export { getMediaTitle } from './rules/getMediaTitle';

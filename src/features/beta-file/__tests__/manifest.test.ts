@@ -7,10 +7,11 @@ import { deserializeClimb } from '../rules/deserializeClimb';
 import { parseManifest } from '../rules/parseManifest';
 import { serializeManifest } from '../rules/serializeManifest';
 
-function readEditedManifest(edit) {
+async function readEditedManifest(edit) {
   const manifest = JSON.parse(strFromU8(serializeManifest(buildFullClimb(), 'backup')));
   edit(manifest);
-  return deserializeClimb(parseManifest(strToU8(JSON.stringify(manifest))), () => 'generated-id');
+  const bytes = strToU8(JSON.stringify(manifest));
+  return deserializeClimb(await parseManifest(bytes, async () => undefined), () => 'generated-id');
 }
 
 /** `field` is a path such as `holds[0].x`. */
@@ -40,8 +41,8 @@ test.each([
   ['limbs[0].holdId', null],
   ['limbs[1].x', null],
   ['attempts[0].outcome', 'flashed'],
-])('%s set to %j is an invalid value', (field, value) => {
-  expect(() => readWithField(field, value)).toThrow(
+])('%s set to %j is an invalid value', async (field, value) => {
+  await expect(readWithField(field, value)).rejects.toThrow(
     new BetaFileError({ code: 'invalidValue', field }).message,
   );
 });
@@ -56,8 +57,8 @@ test.each([
   'media[0].ownerId',
   'attempts[0].betaId',
   'attempts[0].moveId',
-])('%s must refer to a row of the file', (field) => {
-  expect(() => readWithField(field, 'unknown-id')).toThrow(
+])('%s must refer to a row of the file', async (field) => {
+  await expect(readWithField(field, 'unknown-id')).rejects.toThrow(
     new BetaFileError({ code: 'danglingReference', field }),
   );
 });
@@ -67,69 +68,70 @@ test.each([
   ['moves[2].id', ({ moves }) => (moves[2].id = moves[0].id)],
   ['moves[1].index', ({ moves }) => (moves[1].index = 0)],
   ['limbs[1].limb', ({ limbs }) => (limbs[1].limb = 'LH')],
-])('a duplicate in %s is refused', (field, edit) => {
-  expect(() => readEditedManifest(edit)).toThrow(
+])('a duplicate in %s is refused', async (field, edit) => {
+  await expect(readEditedManifest(edit)).rejects.toThrow(
     new BetaFileError({ code: 'duplicateKey', field }),
   );
 });
 
 test.each([
   ['holds', 301, 'holdCount'],
+  ['media', 5001, 'mediaCount'],
   ['betas', 21, 'betaCount'],
   ['moves', 202, 'moveCount'],
-])('%s with %i rows exceeds %s', (tableName, rowCount, limitName) => {
+])('%s with %i rows exceeds %s', async (tableName, rowCount, limitName) => {
   function addRows({ [tableName]: rows }) {
     while (rows.length < rowCount) {
       rows.push({ ...rows[0], id: `extra-${rows.length}`, index: rows.length });
     }
   }
 
-  expect(() => readEditedManifest(addRows)).toThrow(
+  await expect(readEditedManifest(addRows)).rejects.toThrow(
     new BetaFileError({ code: 'limitExceeded', limitName }),
   );
 });
 
 test.each(['javascript:alert(1)', 'file:///climbs', 'example.org'])(
   'the link %s is refused',
-  (uri) => {
-    expect(() =>
+  async (uri) => {
+    await expect(
       readEditedManifest(({ media }) => Object.assign(media[0], { kind: 'link', uri })),
-    ).toThrow(new BetaFileError({ code: 'invalidLink', field: 'media[0].uri' }));
+    ).rejects.toThrow(new BetaFileError({ code: 'invalidLink', field: 'media[0].uri' }));
   },
 );
 
-test('a voice note over two minutes is refused', () => {
+test('a voice note over two minutes is refused', async () => {
   const voiceNote = { kind: 'voice', durationMs: 120_001 };
 
-  expect(() => readEditedManifest(({ media }) => Object.assign(media[0], voiceNote))).toThrow(
-    'media[0].durationMs',
-  );
+  await expect(
+    readEditedManifest(({ media }) => Object.assign(media[0], voiceNote)),
+  ).rejects.toThrow('media[0].durationMs');
 });
 
-test('text limits count code points', () => {
-  expect(readWithField('climb.name', '🧗'.repeat(80)).name).toBe('🧗'.repeat(80));
+test('text limits count code points', async () => {
+  expect((await readWithField('climb.name', '🧗'.repeat(80))).name).toBe('🧗'.repeat(80));
 });
 
-test('characters that SQLite cannot store become U+FFFD', () => {
-  expect(readWithField('climb.location', 'a\0b\ud800c').location).toBe('a\ufffdb\ufffdc');
+test('characters that SQLite cannot store become U+FFFD', async () => {
+  expect((await readWithField('climb.location', 'a\0b\ud800c')).location).toBe('a\ufffdb\ufffdc');
 });
 
 test.each([
   ['2026-05-01T12:00:00+02:00', '2026-05-01T10:00:00.000Z'],
   ['2026-05-01T12:00:00.123456', '2026-05-01T12:00:00.123Z'],
   ['2026-05-01', '2026-05-01T00:00:00.000Z'],
-])('the timestamp %s is stored as %s', (timestamp, expected) => {
-  expect(readWithField('climb.updatedAt', timestamp).updatedAt).toBe(expected);
+])('the timestamp %s is stored as %s', async (timestamp, expected) => {
+  expect((await readWithField('climb.updatedAt', timestamp)).updatedAt).toBe(expected);
 });
 
-test('a beta with no move rows gets one empty move', () => {
-  const climb = readEditedManifest(({ moves }) => moves.pop());
+test('a beta with no move rows gets one empty move', async () => {
+  const climb = await readEditedManifest(({ moves }) => moves.pop());
 
   expect(climb.betas[1].moves).toMatchObject([{ id: 'generated-id', limbs: {} }]);
 });
 
-test('the optional fields have defaults', () => {
-  const climb = readEditedManifest((manifest) => {
+test('the optional fields have defaults', async () => {
+  const climb = await readEditedManifest((manifest) => {
     delete manifest.attempts;
     delete manifest.photoAlignment;
     delete manifest.climb.skeletonScale;

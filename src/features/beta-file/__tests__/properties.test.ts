@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 
-import { listFilePaths } from '@/domain/climbFiles';
+import { listClimbFiles } from '@/domain/climbFiles';
 import {
   addFullClimb,
   createRunningDevice,
@@ -11,6 +11,7 @@ import {
   loadClimbContent,
 } from '@test/support/betaFiles';
 import { climbArbitrary } from '@test/support/climbArbitrary';
+import { createJpeg } from '@test/support/testDevice';
 
 import { BetaFileError } from '../rules/BetaFileError';
 
@@ -21,9 +22,13 @@ test('any climb is unchanged by SQLite and a backup round trip', async () => {
   const sender = await createRunningDevice();
   const recipient = await createRunningDevice();
 
-  const property = fc.asyncProperty(climbArbitrary, fc.uint8Array(), async (climb, content) => {
-    for (const [index, path] of listFilePaths(climb).entries()) {
-      await sender.services.files.writeBytes(path, content.slice(index));
+  const property = fc.asyncProperty(climbArbitrary, fc.uint8Array(), async (anyClimb, content) => {
+    const size = { width: 8, height: 6 };
+    const detailPhotos = anyClimb.detailPhotos.map((photo) => ({ ...photo, ...size }));
+    const climb = { ...anyClimb, detailPhotos };
+    for (const [index, { path, kind }] of listClimbFiles(climb).entries()) {
+      const bytes = kind === 'photo' ? createJpeg(size, `#${index}00`) : content.slice(index);
+      await sender.services.files.writeBytes(path, bytes);
     }
     await sender.repository.putClimb(climb);
     await recipient.repository.deleteClimb(climb.id);

@@ -5,13 +5,13 @@ import { addFullClimb, exportClimb, readManifest } from '@test/support/betaFiles
 import { buildClimb } from '@test/support/builders';
 import { createTestDevice } from '@test/support/testDevice';
 
-import { planBetaFile, writeBetaFile } from '../services/writeBetaFile';
+import { planBackup, writeBetaFile } from '../services/writeBetaFile';
 
 test('the planned size is the size of the file', async () => {
   const device = await createTestDevice();
   const climb = await addFullClimb(device);
 
-  const { byteCount } = await planBetaFile(device.services.files, climb, 'backup');
+  const { byteCount } = await planBackup(device.services.files, climb);
 
   expect(await exportClimb(device, climb)).toHaveLength(byteCount);
 });
@@ -46,7 +46,7 @@ test.each([0, 512 * 1024, 600_000])('a file of %i bytes is stored whole', async 
 
 test('cancelling leaves no file', async () => {
   const { services, listFiles } = await createTestDevice();
-  const plan = await planBetaFile(services.files, buildClimb());
+  const plan = await planBackup(services.files, buildClimb());
   const context = { ...createTaskContext(), signal: AbortSignal.abort() };
 
   await expect(writeBetaFile(services, plan, context)).rejects.toThrow(TaskCancelledError);
@@ -57,7 +57,7 @@ test('cancelling leaves no file', async () => {
 test('too little space is reported before writing', async () => {
   const { services } = await createTestDevice();
   services.files.getAvailableBytes = async () => 100;
-  const plan = await planBetaFile(services.files, buildClimb());
+  const plan = await planBackup(services.files, buildClimb());
 
   await expect(writeBetaFile(services, plan, createTaskContext())).rejects.toMatchObject({
     code: 'storageFull',

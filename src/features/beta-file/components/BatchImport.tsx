@@ -32,12 +32,6 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
   );
   useEffect(() => void startImport(), []);
 
-  // The summary does not wait for the native copy of the current file, which cannot be stopped.
-  function cancelTask(): void {
-    task.cancelTask();
-    setIsFinished(true);
-  }
-
   const betaFileStrings = strings.betaFile;
   const added = results.filter(({ status }) => status === 'added');
   const skipped = results.filter(({ status }) => status === 'skipped');
@@ -50,7 +44,7 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
       <ScrollPage>
         <TaskProgress
           label={betaFileStrings.importingFile(fileNumber, sourceFiles.length)}
-          task={{ ...task, cancelTask }}
+          task={task}
         />
       </ScrollPage>
     );

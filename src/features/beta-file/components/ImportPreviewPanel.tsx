@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnotationShapes, useViewport, WallCanvas, WallLayout } from '@/canvas';
 import { GradeBadge, ScrollPage, Text } from '@/components/ui';
 import { strings } from '@/strings';
+import { formatByteCount } from '@/strings/formatByteCount';
 import { joinDetails } from '@/strings/joinDetails';
 import { spacing } from '@/theme';
 
@@ -16,7 +17,7 @@ export function ImportPreviewPanel({
   preview,
   children,
 }: PropsWithChildren<{ preview: ImportPreview }>): ReactElement {
-  const { climb, existingClimb, isWallPhotoMissing, missingMediaCount } = preview;
+  const { archive, climb, existingClimb, isWallPhotoMissing, missingMediaCount } = preview;
   const viewport = useViewport(climb);
   const staticShapes = useAnnotationShapes(climb, viewport);
   const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
@@ -39,6 +40,9 @@ export function ImportPreviewPanel({
             </Text>
           </View>
           <Text variant="label">{joinDetails(listContentCounts(climb))}</Text>
+          <Text variant="secondary" color="mutedText">
+            {strings.betaFile.unpackedSize(formatByteCount(archive.unpackedByteCount))}
+          </Text>
         </View>
         {existingClimb && (
           <Notice

@@ -2,10 +2,13 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Sheet, TaskProgress, Text, useLongTask } from '@/components/ui';
+import { createTaskContext } from '@/services/longTask';
 import { useClimbActions, useOpenClimb, useServices, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 
+import { Notice } from './Notice';
 import { ShareOptions } from './ShareOptions';
+import { describeOmittedFiles } from '../rules/describeClimb';
 import { planSharing, type SharePlans } from '../services/planSharing';
 import { type BetaFilePlan, writeBetaFile } from '../services/writeBetaFile';
 
@@ -26,14 +29,13 @@ export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElem
     onClose();
   });
   useEffect(() => {
-    let isCurrent = true;
+    const controller = new AbortController();
+    const { signal } = controller;
     flushEdits()
-      .then(() => planSharing(services.files, climb))
-      .then((nextPlans) => isCurrent && setPlans(nextPlans))
-      .catch((error: unknown) => handleError(error));
-    return () => {
-      isCurrent = false;
-    };
+      .then(() => planSharing(services, climb, createTaskContext(controller)))
+      .then((nextPlans) => !signal.aborted && setPlans(nextPlans))
+      .catch((error: unknown) => !signal.aborted && handleError(error));
+    return () => controller.abort();
   }, [flushEdits, services, climb]);
 
   function shareFile(plan: BetaFilePlan): void {
@@ -53,6 +55,9 @@ export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElem
         {climb.attempts.length > 0 && ` ${betaFileStrings.attemptsNotShared}`}
       </Text>
       {!plans && <ActivityIndicator aria-label={strings.common.loading} />}
+      {plans && plans.omittedPaths.length > 0 && (
+        <Notice message={describeOmittedFiles(climb, plans.omittedPaths)} />
+      )}
       {plans && !task.isRunning && <ShareOptions plans={plans} onShare={shareFile} />}
       {task.isRunning && <TaskProgress label={betaFileStrings.preparing} task={task} />}
     </Sheet>

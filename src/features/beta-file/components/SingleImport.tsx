@@ -20,7 +20,7 @@ export function SingleImport({ sourceFile }: { sourceFile: SourceFile }): ReactE
   );
 
   if (state.status === 'reading') {
-    // Leaving cancels the task, and does not wait for a native copy to finish.
+    // Leaving cancels the task.
     const readingTask = { ...task, cancelTask: navigation.goBack };
     return (
       <ScrollPage>

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemoveContext } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { type LongTask, useLongTask } from '@/components/ui';
-import type { AppNavigation, RouteParameters } from '@/routeTypes';
+import type { AppNavigation } from '@/routeTypes';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
 import { createStagingPath } from '@/storage/mediaFiles';
@@ -14,9 +14,6 @@ import { BetaFileError } from '../rules/BetaFileError';
 import type { ConflictResolution } from '../rules/conflictResolution';
 import { importClimb } from '../services/importClimb';
 import { type ImportPreview, previewImport } from '../services/previewImport';
-
-/** Showing the imported climb would close these, and drop what was typed in them. */
-const FORM_SCREENS: (keyof RouteParameters)[] = ['NewClimb', 'EditClimb'];
 
 type ImportState =
   | { status: 'reading' }
@@ -35,6 +32,8 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
   const navigation = useNavigation<AppNavigation>();
   const { showToast, reportError } = useToast();
   const showClimb = useShowClimb();
+  const { preventedRoutes } = usePreventRemoveContext();
+  const isAboveUnsavedInput = Object.values(preventedRoutes).some((route) => route.preventRemove);
   const task = useLongTask();
   const [state, setState] = useState<ImportState>({ status: 'reading' });
   const startedTasksRef = useRef<Promise<void>[]>([]);
@@ -66,13 +65,13 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
     };
   }, [runtime, reportError]);
 
-  function isAboveForm(): boolean {
-    return navigation.getState().routes.some(({ name }) => FORM_SCREENS.includes(name));
-  }
-
   async function showImportedClimb(climbId: string): Promise<void> {
     try {
-      await showClimb(climbId);
+      // Showing the climb would close the screens underneath.
+      if (!isAboveUnsavedInput) return await showClimb(climbId);
+      const { history, openClimb } = runtime.openClimbStore.getState();
+      if (history?.climb.id === climbId) await openClimb(climbId);
+      navigation.goBack();
     } catch (error) {
       // The screens underneath may hold the climb that was replaced.
       navigation.popToTop();
@@ -85,8 +84,7 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
       try {
         const climb = await importClimb(runtime, archive, conflictResolution, context);
         showToast(strings.betaFile.imported(climb.name));
-        if (conflictResolution !== 'replace' && isAboveForm()) navigation.goBack();
-        else await showImportedClimb(climb.id);
+        await showImportedClimb(climb.id);
       } catch (error) {
         // Any other failure shows a toast and leaves the preview, for another try.
         if (!(error instanceof BetaFileError)) throw error;

@@ -14,7 +14,8 @@ export type FileProblemCode =
   | 'manifestNotJson'
   | 'formatUnknown'
   | 'versionTooNew'
-  | 'mediaTooLarge';
+  | 'mediaTooLarge'
+  | 'photoTooLarge';
 
 export type FieldProblemCode =
   'invalidValue' | 'invalidLink' | 'duplicateKey' | 'danglingReference';

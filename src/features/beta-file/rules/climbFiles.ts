@@ -1,16 +1,9 @@
-import { type ClimbFile, type FileKind, listClimbFiles, mapFilePaths } from '@/domain/climbFiles';
+import { type ClimbFile, FILE_EXTENSIONS, listClimbFiles, mapFilePaths } from '@/domain/climbFiles';
 import type { Climb } from '@/domain/types';
-
-/** iOS picks a decoder by extension. The first of each list replaces any that is not listed. */
-const EXTENSIONS: Record<FileKind, string[]> = {
-  photo: ['jpg', 'jpeg', 'png', 'webp', 'gif', 'heic'],
-  video: ['mp4', 'mov', 'm4v', '3gp', 'webm', 'mkv'],
-  voice: ['m4a', 'mp4', 'aac', 'mp3', 'wav', 'caf', '3gp', 'ogg', 'webm'],
-};
 
 /** Always a constant of this module, so that no text from an archive ends up in a path. */
 export function getExtension({ path, kind }: ClimbFile): string {
-  const extensions = EXTENSIONS[kind];
+  const extensions = FILE_EXTENSIONS[kind];
   return (
     extensions.find((extension) => path.toLowerCase().endsWith(`.${extension}`)) ?? extensions[0]
   );

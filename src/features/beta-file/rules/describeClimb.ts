@@ -1,4 +1,5 @@
 import type { Climb } from '@/domain/types';
+import { getMediaTitle } from '@/features/media';
 import { strings } from '@/strings';
 import { formatRelativeDate } from '@/strings/formatRelativeDate';
 
@@ -23,4 +24,16 @@ export function describeReplacement(existingClimb: Climb, climb: Climb): string 
   if (existingClimb.attempts.length === 0) return description;
   const discardedCount = countDiscardedAttempts(existingClimb, climb);
   return `${description} ${discardedCount > 0 ? betaFileStrings.attemptsDiscarded(discardedCount) : betaFileStrings.attemptsKept}`;
+}
+
+export function describeOmittedFiles({ media }: Climb, paths: string[]): string {
+  const names = paths.map((path) => {
+    const item = media.find(({ uri }) => uri === path);
+    if (!item) return strings.betaFile.wallPhoto;
+    return getMediaTitle(
+      item,
+      media.filter(({ ownerId }) => ownerId === item.ownerId),
+    );
+  });
+  return strings.betaFile.filesOmitted(names);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type LimitName, LIMITS } from '@/domain/limits';
 import { LIMBS } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 import { BetaFileError } from './BetaFileError';
 import {
@@ -15,12 +16,14 @@ import {
 } from './manifestSchema';
 
 const MAX_MOVE_ROW_COUNT = LIMITS.betaCount * LIMITS.moveCount;
+const ROWS_PER_CHECKPOINT = 200;
 
 const ROW_LIMITS: Partial<Record<TableName, { limitName: LimitName; maxCount: number }>> = {
   holds: { limitName: 'holdCount', maxCount: LIMITS.holdCount },
   protection: { limitName: 'protectionCount', maxCount: LIMITS.protectionCount },
   labels: { limitName: 'labelCount', maxCount: LIMITS.labelCount },
   detailPhotos: { limitName: 'detailPhotoCount', maxCount: LIMITS.detailPhotoCount },
+  media: { limitName: 'mediaCount', maxCount: LIMITS.mediaCount },
   betas: { limitName: 'betaCount', maxCount: LIMITS.betaCount },
   moves: { limitName: 'moveCount', maxCount: MAX_MOVE_ROW_COUNT },
   limbs: { limitName: 'moveCount', maxCount: MAX_MOVE_ROW_COUNT * LIMBS.length },
@@ -45,26 +48,37 @@ function parseField<Value>(schema: z.ZodType<Value>, value: unknown, field: stri
 }
 
 /** Counts first and stops at the first bad row, so that a huge table is refused at once. */
-function parseRows<Row>(schema: z.ZodType<Row>, rows: unknown, tableName: TableName): Row[] {
+async function parseRows<Row>(
+  schema: z.ZodType<Row>,
+  rows: unknown,
+  tableName: TableName,
+  checkpoint: Checkpoint,
+): Promise<Row[]> {
   if (!Array.isArray(rows)) throw new BetaFileError({ code: 'invalidValue', field: tableName });
   const limit = ROW_LIMITS[tableName];
   if (limit && rows.length > limit.maxCount) {
     throw new BetaFileError({ code: 'limitExceeded', limitName: limit.limitName });
   }
-  return rows.map((row, index) => parseField(schema, row, `${tableName}[${index}]`));
+  const parsedRows: Row[] = [];
+  for (let index = 0; index < rows.length; index += 1) {
+    if (index % ROWS_PER_CHECKPOINT === 0) await checkpoint(0);
+    parsedRows.push(parseField(schema, rows[index], `${tableName}[${index}]`));
+  }
+  return parsedRows;
 }
 
-function parseMedia(rows: unknown): Manifest['media'] {
-  const media = parseRows(ROW_SCHEMAS.media, rows, 'media');
-  media.forEach(({ kind, uri }, index) => {
+async function parseMedia(rows: unknown, checkpoint: Checkpoint): Promise<Manifest['media']> {
+  const media = await parseRows(ROW_SCHEMAS.media, rows, 'media', checkpoint);
+  for (const [index, { kind, uri }] of media.entries()) {
+    await checkpoint(0);
     if (kind === 'link' && !linkSchema.safeParse(uri).success) {
       throw new BetaFileError({ code: 'invalidLink', field: `media[${index}].uri` });
     }
-  });
+  }
   return media;
 }
 
-export function parseManifest(bytes: Uint8Array): Manifest {
+export async function parseManifest(bytes: Uint8Array, checkpoint: Checkpoint): Promise<Manifest> {
   const { data: root } = rootSchema.safeParse(parseJson(bytes));
   if (!root) throw new BetaFileError({ code: 'formatUnknown' });
   if (parseField(z.number().min(0), root.version, 'version') > FORMAT_VERSION) {
@@ -73,15 +87,20 @@ export function parseManifest(bytes: Uint8Array): Manifest {
 
   return {
     climb: parseField(climbSchema, root.climb, 'climb'),
-    holds: parseRows(ROW_SCHEMAS.holds, root.holds, 'holds'),
-    protection: parseRows(ROW_SCHEMAS.protection, root.protection, 'protection'),
-    labels: parseRows(ROW_SCHEMAS.labels, root.labels, 'labels'),
-    detailPhotos: parseRows(ROW_SCHEMAS.detailPhotos, root.detailPhotos ?? [], 'detailPhotos'),
-    betas: parseRows(ROW_SCHEMAS.betas, root.betas, 'betas'),
-    moves: parseRows(ROW_SCHEMAS.moves, root.moves, 'moves'),
-    limbs: parseRows(ROW_SCHEMAS.limbs, root.limbs, 'limbs'),
-    media: parseMedia(root.media),
-    attempts: parseRows(ROW_SCHEMAS.attempts, root.attempts ?? [], 'attempts'),
+    holds: await parseRows(ROW_SCHEMAS.holds, root.holds, 'holds', checkpoint),
+    protection: await parseRows(ROW_SCHEMAS.protection, root.protection, 'protection', checkpoint),
+    labels: await parseRows(ROW_SCHEMAS.labels, root.labels, 'labels', checkpoint),
+    detailPhotos: await parseRows(
+      ROW_SCHEMAS.detailPhotos,
+      root.detailPhotos ?? [],
+      'detailPhotos',
+      checkpoint,
+    ),
+    betas: await parseRows(ROW_SCHEMAS.betas, root.betas, 'betas', checkpoint),
+    moves: await parseRows(ROW_SCHEMAS.moves, root.moves, 'moves', checkpoint),
+    limbs: await parseRows(ROW_SCHEMAS.limbs, root.limbs, 'limbs', checkpoint),
+    media: await parseMedia(root.media, checkpoint),
+    attempts: await parseRows(ROW_SCHEMAS.attempts, root.attempts ?? [], 'attempts', checkpoint),
     photoAlignment: parseField(alignmentSchema, root.photoAlignment, 'photoAlignment'),
   };
 }

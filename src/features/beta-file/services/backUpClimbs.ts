@@ -1,50 +1,72 @@
-import type { TaskContext } from '@/services/longTask';
+import type { Climb } from '@/domain/types';
+import type { AppServices } from '@/services/AppServices';
+import { assertNotCancelled, type TaskContext } from '@/services/longTask';
 import type { OutputDirectory } from '@/services/Sharing';
 import { loadExistingClimb } from '@/storage/ClimbRepository';
 import type { AppRuntime } from '@/store/appRuntime';
 
 import { runSteps } from './runSteps';
-import { planBetaFile, writeBetaFile } from './writeBetaFile';
+import { planBackup, writeBetaFile } from './writeBetaFile';
 import { omitVideos } from '../rules/outgoingClimb';
 
-export interface BackupResult {
-  climbName: string;
-  /** True if the climb was too large for one file with them. */
-  areVideosOmitted: boolean;
+export type BackupResult = { climbName: string } & (
+  { status: 'saved' } | { status: 'savedWithoutVideos' | 'failed'; error: unknown }
+);
+
+export function countSavedClimbs(results: BackupResult[]): number {
+  return results.filter(({ status }) => status !== 'failed').length;
 }
 
+async function saveClimb(
+  services: AppServices,
+  climb: Climb,
+  directory: OutputDirectory,
+  context: TaskContext,
+): Promise<void> {
+  const path = await writeBetaFile(services, await planBackup(services.files, climb), context);
+  try {
+    await directory.saveFile(path);
+  } finally {
+    await services.files.removePath(path);
+  }
+}
+
+/** A climb that cannot be saved with its videos is tried again without them. */
 async function backUpClimb(
   { services, repository }: AppRuntime,
   climbId: string,
   directory: OutputDirectory,
   context: TaskContext,
 ): Promise<BackupResult> {
-  const { files } = services;
   const climb = await loadExistingClimb(repository, climbId);
-
-  const fullPlan = await planBetaFile(files, climb, 'backup');
-  const plan = fullPlan.isTooLarge
-    ? await planBetaFile(files, omitVideos(climb), 'backup')
-    : fullPlan;
-  const path = await writeBetaFile(services, plan, context);
   try {
-    await directory.saveFile(path);
-  } finally {
-    await files.removePath(path);
+    await saveClimb(services, climb, directory, context);
+    return { climbName: climb.name, status: 'saved' };
+  } catch (error) {
+    if (context.signal.aborted || !climb.media.some(({ kind }) => kind === 'video')) throw error;
+    await saveClimb(services, omitVideos(climb), directory, context);
+    return { climbName: climb.name, status: 'savedWithoutVideos', error };
   }
-  return { climbName: climb.name, areVideosOmitted: fullPlan.isTooLarge };
 }
 
-/** Saves one `.beta` file per climb, attempts included. Files already saved survive a failure. */
+/** Saves one `.beta` file per climb, attempts included. Only cancelling stops it early. */
 export async function backUpClimbs(
   runtime: AppRuntime,
   directory: OutputDirectory,
-  onResult: (result: BackupResult) => void,
+  onResults: (resultsSoFar: BackupResult[]) => void,
   context: TaskContext,
-): Promise<void> {
+): Promise<BackupResult[]> {
   await runtime.openClimbStore.getState().flushEdits();
   const summaries = await runtime.repository.listClimbs();
-  await runSteps(summaries, context, async ({ id }, stepContext) =>
-    onResult(await backUpClimb(runtime, id, directory, stepContext)),
-  );
+  const results: BackupResult[] = [];
+  await runSteps(summaries, context, async ({ id, name }, stepContext) => {
+    try {
+      results.push(await backUpClimb(runtime, id, directory, stepContext));
+    } catch (error) {
+      assertNotCancelled(context.signal);
+      results.push({ climbName: name, status: 'failed', error });
+    }
+    onResults([...results]);
+  });
+  return results;
 }

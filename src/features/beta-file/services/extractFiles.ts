@@ -1,9 +1,12 @@
-import type { AppServices } from '@/services/AppServices';
+import { mapChanged } from '@/domain/collections';
+import type { Climb, Size } from '@/domain/types';
 import { withFile } from '@/services/fileHandles';
-import { assertSpaceAvailable, type Checkpoint } from '@/services/longTask';
+import { assertSpaceAvailable, createCheckpoint, type TaskContext } from '@/services/longTask';
+import { MAX_DETAIL_PHOTO_SIDE, MAX_PHOTO_SIDE } from '@/storage/photos';
+import type { AppRuntime } from '@/store/appRuntime';
 
 import type { ArchiveContent } from './readArchive';
-import { removeLocation } from './removeLocation';
+import { sanitizePhoto, sanitizeRecording } from './sanitizeFiles';
 import type { RenamedFile } from '../rules/climbFiles';
 import { readZipEntry } from '../zip/readZipEntry';
 
@@ -12,14 +15,32 @@ export interface StagedArchive extends ArchiveContent {
   archivePath: string;
 }
 
-/** Writes each file that the archive has to its `newPath`, with no location in it. */
+function getMaxSide({ detailPhotos }: Climb, photoPath: string): number {
+  return detailPhotos.some(({ uri }) => uri === photoPath) ? MAX_DETAIL_PHOTO_SIDE : MAX_PHOTO_SIDE;
+}
+
+function setPhotoSize(climb: Climb, photoPath: string, size: Size): Climb {
+  return {
+    ...climb,
+    ...(photoPath === climb.photoUri && { photoWidth: size.width, photoHeight: size.height }),
+    detailPhotos: mapChanged(climb.detailPhotos, (photo) =>
+      photo.uri === photoPath ? { ...photo, ...size } : photo,
+    ),
+  };
+}
+
+/**
+ * Writes each of `renamedFiles` that the archive has to its `newPath`, sanitized. Returns
+ * `renamedClimb` with the real size of each photo, whatever the manifest says.
+ */
 export async function extractFiles(
-  services: AppServices,
+  runtime: AppRuntime,
   { archivePath, mediaEntries }: StagedArchive,
-  renamedFiles: RenamedFile[],
-  checkpoint: Checkpoint,
-): Promise<void> {
-  const { files } = services;
+  { renamedClimb, renamedFiles }: { renamedClimb: Climb; renamedFiles: RenamedFile[] },
+  context: TaskContext,
+): Promise<Climb> {
+  const { files } = runtime.services;
+  const checkpoint = createCheckpoint(context);
   const presentFiles = renamedFiles.flatMap((file) => {
     const entry = mediaEntries.get(file.path);
     return entry ? [{ ...file, entry }] : [];
@@ -27,6 +48,7 @@ export async function extractFiles(
   const totalBytes = presentFiles.reduce((total, { entry }) => total + entry.size, 0);
   await assertSpaceAvailable(files, totalBytes);
 
+  let climb = renamedClimb;
   let writtenBytes = 0;
   await withFile(files.openForReading(archivePath), async (archive) => {
     for (const { entry, kind, newPath } of presentFiles) {
@@ -37,7 +59,18 @@ export async function extractFiles(
           await checkpoint(writtenBytes / Math.max(totalBytes, 1));
         }),
       );
-      await removeLocation(services, { kind, path: newPath });
+      if (kind === 'photo') {
+        const size = await sanitizePhoto(
+          runtime,
+          newPath,
+          getMaxSide(climb, newPath),
+          context.signal,
+        );
+        if (size) climb = setPhotoSize(climb, newPath, size);
+      } else {
+        await sanitizeRecording(files, newPath, context.signal);
+      }
     }
   });
+  return climb;
 }

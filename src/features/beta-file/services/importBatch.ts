@@ -1,4 +1,4 @@
-import { listClimbFiles } from '@/domain/climbFiles';
+import { listFilePaths } from '@/domain/climbFiles';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
 import { createStagingPath } from '@/storage/mediaFiles';
@@ -25,8 +25,11 @@ export async function importFile(
     const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
     const { id: climbId, name: climbName } = archive.climb;
     if (await repository.loadClimb(climbId)) return { status: 'skipped', climbId, climbName };
-    await importClimb(runtime, archive, 'duplicate', context);
-    const missingFileCount = listClimbFiles(archive.climb).length - archive.mediaEntries.size;
+    const climb = await importClimb(runtime, archive, 'duplicate', context);
+    const sizes = await Promise.all(
+      listFilePaths(climb).map((path) => services.files.getSize(path)),
+    );
+    const missingFileCount = sizes.filter((size) => size === null).length;
     return { status: 'added', climbId, climbName, missingFileCount };
   } catch (error) {
     if (error instanceof TaskCancelledError) throw error;

@@ -1,5 +1,5 @@
 import type { Climb } from '@/domain/types';
-import { assertNotCancelled, createCheckpoint, type TaskContext } from '@/services/longTask';
+import { assertNotCancelled, type TaskContext } from '@/services/longTask';
 import {
   createMediaFilePath,
   removeMediaDirectory,
@@ -17,19 +17,20 @@ import {
 
 /** The files go to a new directory before the one transaction, so a failure changes nothing. */
 async function storeClimb(
-  { services, repository }: AppRuntime,
+  runtime: AppRuntime,
   archive: StagedArchive,
   climb: Climb,
   context: TaskContext,
 ): Promise<Climb> {
+  const { services, repository } = runtime;
   return storeInNewDirectory(services, async (mediaDirectory) => {
-    const { renamedClimb, renamedFiles } = renameClimbFiles({ ...climb, mediaDirectory }, (file) =>
+    const renaming = renameClimbFiles({ ...climb, mediaDirectory }, (file) =>
       createMediaFilePath(services, mediaDirectory, getExtension(file)),
     );
-    await extractFiles(services, archive, renamedFiles, createCheckpoint(context));
+    const storedClimb = await extractFiles(runtime, archive, renaming, context);
     assertNotCancelled(context.signal);
-    await repository.putClimb(renamedClimb);
-    return renamedClimb;
+    await repository.putClimb(storedClimb);
+    return storedClimb;
   });
 }
 

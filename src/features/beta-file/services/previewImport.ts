@@ -1,5 +1,5 @@
 import type { Climb } from '@/domain/types';
-import { createCheckpoint, type TaskContext } from '@/services/longTask';
+import type { TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
 import { createMediaFilePath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
@@ -20,26 +20,32 @@ export interface ImportPreview {
 
 /** Writes only to `stagingDirectory`, which the caller removes. */
 export async function previewImport(
-  { services, repository, openClimbStore }: AppRuntime,
+  runtime: AppRuntime,
   sourceFile: SourceFile,
   stagingDirectory: string,
   context: TaskContext,
 ): Promise<ImportPreview> {
+  const { services, repository, openClimbStore } = runtime;
   const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
   const { id, photoUri, media } = archive.climb;
   const { renamedClimb, renamedFiles } = renameClimbFiles(archive.climb, (file) =>
     createMediaFilePath(services, stagingDirectory, getExtension(file)),
   );
   const wallPhotos = renamedFiles.filter(({ path }) => path === photoUri);
-  await extractFiles(services, archive, wallPhotos, createCheckpoint(context));
+  const climb = await extractFiles(
+    runtime,
+    archive,
+    { renamedClimb, renamedFiles: wallPhotos },
+    context,
+  );
 
   await openClimbStore.getState().flushEdits();
   const isMissing = (path: string): boolean => !archive.mediaEntries.has(path);
   return {
     archive,
-    climb: renamedClimb,
+    climb,
     existingClimb: await repository.loadClimb(id),
-    isWallPhotoMissing: photoUri !== null && isMissing(photoUri),
+    isWallPhotoMissing: climb.photoUri !== null && !(await services.files.getSize(climb.photoUri)),
     missingMediaCount: media.filter(({ kind, uri }) => kind !== 'link' && isMissing(uri)).length,
   };
 }

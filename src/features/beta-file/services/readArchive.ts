@@ -1,5 +1,5 @@
 import { listClimbFiles } from '@/domain/climbFiles';
-import { BYTES_PER_MEGABYTE, MAX_VIDEO_MEGABYTES } from '@/domain/limits';
+import { MAX_VIDEO_BYTES } from '@/domain/limits';
 import type { Climb } from '@/domain/types';
 import type { FileReadHandle } from '@/services/FileStore';
 import type { Checkpoint } from '@/services/longTask';
@@ -12,13 +12,13 @@ import { parseManifest } from '../rules/parseManifest';
 import { readZipDirectory, type ZipEntry } from '../zip/readZipDirectory';
 import { readDataOffset, readZipEntry } from '../zip/readZipEntry';
 
-const MAX_MEDIA_BYTES = MAX_VIDEO_MEGABYTES * BYTES_PER_MEGABYTE;
-
 export interface ArchiveContent {
   /** Its file paths are the manifest's, and must never reach the FileStore. */
   climb: Climb;
   /** By the manifest's path. A missing file has no entry. */
   mediaEntries: Map<string, ZipEntry>;
+  /** The size of the manifest and of the files that it refers to, after decompression. */
+  unpackedByteCount: number;
 }
 
 async function readManifestBytes(
@@ -43,7 +43,10 @@ export async function readArchive(
 ): Promise<ArchiveContent> {
   const entries = await readZipDirectory(file);
   const { manifestEntry, findEntry } = indexEntries(entries);
-  const manifest = parseManifest(await readManifestBytes(file, manifestEntry, checkpoint));
+  const manifest = await parseManifest(
+    await readManifestBytes(file, manifestEntry, checkpoint),
+    checkpoint,
+  );
   await checkpoint(0);
   const climb = deserializeClimb(manifest, createId);
 
@@ -51,7 +54,7 @@ export async function readArchive(
   for (const { path } of listClimbFiles(climb)) {
     const entry = findEntry(path);
     if (!entry) continue;
-    if (entry.size > MAX_MEDIA_BYTES) throw new BetaFileError({ code: 'mediaTooLarge' });
+    if (entry.size > MAX_VIDEO_BYTES) throw new BetaFileError({ code: 'mediaTooLarge' });
     mediaEntries.set(path, entry);
   }
 
@@ -60,5 +63,9 @@ export async function readArchive(
     await readDataOffset(file, entry);
     await checkpoint(0);
   }
-  return { climb, mediaEntries };
+  const unpackedByteCount = [...mediaEntries.values()].reduce(
+    (total, { size }) => total + size,
+    manifestEntry.size,
+  );
+  return { climb, mediaEntries, unpackedByteCount };
 }

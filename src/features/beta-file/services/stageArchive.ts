@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/AppServices';
 import { withFile } from '@/services/fileHandles';
-import { createCheckpoint, type TaskContext } from '@/services/longTask';
+import { createCheckpoint, rejectOnAbort, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
 
 import type { StagedArchive } from './extractFiles';
@@ -14,7 +14,11 @@ export async function stageArchive(
   context: TaskContext,
 ): Promise<StagedArchive> {
   const archivePath = `${stagingDirectory}/archive.zip`;
-  await stageSourceFile(sourceFile, archivePath);
+  // A native copy cannot be stopped, so Cancel does not wait for it, and its result is removed later.
+  const copy = stageSourceFile(sourceFile, archivePath).finally(async () => {
+    if (context.signal.aborted) await files.removePath(stagingDirectory);
+  });
+  await rejectOnAbort(copy, context.signal);
   const content = await withFile(files.openForReading(archivePath), (file) =>
     readArchive(file, createId, createCheckpoint(context)),
   );

@@ -16,6 +16,8 @@ import { BetaFileError } from '../rules/BetaFileError';
 
 const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_BYTES = 8 * 2 ** 20;
+/** Parsing them cannot be interrupted. A climb at every limit, zipped again by macOS, has fewer. */
+const MAX_ENTRY_COUNT = 12_000;
 const ZIP64_FIELD_ID = 1;
 /** A 32-bit field with this value has its real value in the zip64 extra field. */
 const ZIP64_MARKER = 0xffffffff;
@@ -126,6 +128,7 @@ export async function readZipDirectory(file: FileReadHandle): Promise<ZipEntry[]
   const entries: ZipEntry[] = [];
   let offset = 0;
   while (offset < directory.byteLength) {
+    assertIntact(entries.length < MAX_ENTRY_COUNT);
     const { entry, nextOffset } = parseEntry(directory, offset);
     entries.push(entry);
     offset = nextOffset;

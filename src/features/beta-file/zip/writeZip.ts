@@ -13,11 +13,14 @@ export const MAX_ZIP_BYTES = 2 ** 32 - 1;
 
 const ENTRY_OVERHEAD_BYTES = LOCAL_HEADER.size + DATA_DESCRIPTOR.size + CENTRAL_HEADER.size;
 
-export interface ZipSource {
-  /** ASCII only. */
-  name: string;
+export interface FileContent {
   size: number;
   openFile: () => Promise<FileReadHandle>;
+}
+
+export interface ZipSource extends FileContent {
+  /** ASCII only. */
+  name: string;
 }
 
 export function getZipSize(sources: ZipSource[]): number {

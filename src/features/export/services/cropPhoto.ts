@@ -4,6 +4,7 @@ import { getCanvasSize, toNormalizedPoint } from '@/domain/geometry';
 import type { ClimbCanvas, Rect } from '@/domain/types';
 import type { AppServices } from '@/services/AppServices';
 import { toJpegDataUri } from '@/services/base64';
+import { encodeJpegIfDecodable } from '@/services/ImageProcessor';
 import { loadImage } from '@/storage/loadImage';
 import { createStagingPath } from '@/storage/mediaFiles';
 
@@ -36,7 +37,7 @@ async function cropPhoto<Content>(
 
   const canvasSize = getCanvasSize(climb);
   const area = intersectPixels(crop, { x: 0, y: 0, ...canvasSize });
-  const { uri } = await imageProcessor.encodeJpeg(files.getUri(climb.photoUri), {
+  const image = await encodeJpegIfDecodable(imageProcessor, files.getUri(climb.photoUri), {
     crop: {
       ...toNormalizedPoint(area, canvasSize),
       width: area.width / canvasSize.width,
@@ -44,9 +45,10 @@ async function cropPhoto<Content>(
     },
     maxSide,
   });
+  if (!image) return null;
   const path = createStagingPath(services, '.jpg');
   try {
-    await files.moveFromUri(uri, path);
+    await files.moveFromUri(image.uri, path);
     const content = await readContent(path);
     return content === null ? null : { content, area };
   } finally {
@@ -54,7 +56,7 @@ async function cropPhoto<Content>(
   }
 }
 
-/** Null for a blank canvas or a missing photo. */
+/** Null for a blank canvas or a missing or damaged photo. */
 export function cropPhotoToDataUri(
   services: AppServices,
   request: CropRequest,
@@ -66,7 +68,7 @@ export function cropPhotoToDataUri(
   return waitForNativeCall(services.clock, call, signal);
 }
 
-/** Null for a blank canvas or a missing photo. The caller disposes the image. */
+/** Null for a blank canvas or a missing or damaged photo. The caller disposes the image. */
 export function cropPhotoToImage(
   { services, drawing }: ExportRuntime,
   request: CropRequest,

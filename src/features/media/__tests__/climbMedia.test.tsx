@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClimb, buildMediaItem } from '@test/support/builders';
 import { buildVideoFile, LOCATION } from '@test/support/buildVideoFile';
@@ -112,6 +112,12 @@ test('a video with no file opens as a placeholder', async () => {
   expect(await screen.findByText('This video can’t be played')).toBeVisible();
 });
 
+test('a climb with 3,000 links renders only the first of them', async () => {
+  await openMediaTab(...Array(3000).fill({ kind: 'link', uri: 'https://example.com/' }));
+
+  expect((await screen.findAllByText('https://example.com/')).length).toBeLessThan(50);
+});
+
 describe('a link', () => {
   beforeEach(() => openMediaTab());
 
@@ -122,6 +128,15 @@ describe('a link', () => {
     await pressControl('First ascent');
 
     expect(openLink).toHaveBeenCalledWith('https://youtu.be/x');
+  });
+
+  test('keeps its text after a tap beside the dialog', async () => {
+    await pressControl('Add link');
+    await typeText('Web address', 'youtu.be/x');
+
+    await fireEventAsync.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+
+    expect(screen.getByDisplayValue('youtu.be/x')).toBeVisible();
   });
 
   test('with another scheme is refused beside the field', async () => {

@@ -6,6 +6,7 @@ test.each([
   ['Https://Example.com', 'https://example.com/'],
   ['example.com:8080/topo', 'https://example.com:8080/topo'],
   ['example.com/?next=https://other.org', 'https://example.com/?next=https://other.org'],
+  ['Watch my send: https://youtu.be/x.', 'https://youtu.be/x'],
 ])('%p becomes %p', (text, expected) => {
   expect(normalizeLink(text)).toBe(expected);
 });
@@ -19,6 +20,7 @@ test.each([
   'com.example.app://open',
   'https://',
   'the big roof.',
+  'https://example.com or https://example.org',
   'roof',
   '',
 ])('%p is refused', (text) => {

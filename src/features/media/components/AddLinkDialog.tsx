@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
-import { Dialog, DialogButtons, TextField, useAsyncAction } from '@/components/ui';
+import { DialogButtons, FormDialog, TextField, useAsyncAction } from '@/components/ui';
 import { useOpenClimb, useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 
@@ -60,8 +59,8 @@ function LinkForm({ onClose }: AddLinkDialogProps): ReactElement {
 
 export function AddLinkDialog({ onClose }: AddLinkDialogProps): ReactElement {
   return (
-    <Dialog title={strings.media.addLink} onClose={onClose} onScrimPress={Keyboard.dismiss}>
+    <FormDialog title={strings.media.addLink} onClose={onClose}>
       <LinkForm onClose={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

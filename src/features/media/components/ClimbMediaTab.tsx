@@ -4,10 +4,10 @@ import {
   Button,
   ButtonRow,
   EmptyState,
+  ListPage,
   MEDIA_SOURCES,
   MenuSheet,
   PermissionNotice,
-  ScrollPage,
   useMediaPicker,
 } from '@/components/ui';
 import { useOpenClimb, useRuntime } from '@/store/hooks';
@@ -61,16 +61,13 @@ export function ClimbMediaTab(): ReactElement {
           {addControls}
         </EmptyState>
       ) : (
-        <ScrollPage footer={addControls}>
-          {items.toReversed().map((item) => (
-            <MediaCard
-              key={item.id}
-              item={item}
-              title={getMediaTitle(item, items)}
-              player={player}
-            />
-          ))}
-        </ScrollPage>
+        <ListPage
+          items={items.toReversed()}
+          renderItem={(item) => (
+            <MediaCard item={item} title={getMediaTitle(item, items)} player={player} />
+          )}
+          footer={addControls}
+        />
       )}
       {overlay === 'videoSource' && (
         <MenuSheet

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, MEDIA_SOURCES, PermissionNotice, Text, useMediaPicker } from '@/components/ui';
@@ -17,6 +17,8 @@ import { useVoiceNoteRecorder } from '../hooks/useVoiceNoteRecorder';
 import { getMediaTitle } from '../rules/getMediaTitle';
 import { attachPickedFile } from '../services/attachMedia';
 
+const PAGE_SIZE = 24;
+
 /** A hold's close-ups and voice notes. Deleting one is an undo step. */
 export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
   const runtime = useRuntime();
@@ -31,6 +33,8 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
     { type: 'attachment', climbId: climb.id, holdId },
     (pickedFile) => attachPickedFile(runtime, { climb, holdId }, pickedFile),
   );
+
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   const isHintVisible = items.length === 0 && !isBusy && !recorder.isPermissionDenied;
 
@@ -72,8 +76,15 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
         <RecordingBar elapsedMs={recorder.elapsedMs} onStop={recorder.stopRecording} />
       )}
       {deniedSource && <PermissionNotice message={strings.common.permissionDenied[deniedSource]} />}
+      {items.length > visibleCount && (
+        <Button
+          variant="text"
+          label={strings.media.showEarlier}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
       <View style={styles.row}>
-        {items.map((item) => (
+        {items.slice(-visibleCount).map((item) => (
           <MediaTile
             key={item.id}
             item={item}

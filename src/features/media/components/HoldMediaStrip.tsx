@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { MediaItem } from '@/domain/types';
 import { spacing } from '@/theme';
@@ -18,22 +18,16 @@ interface HoldMediaStripProps {
 export function HoldMediaStrip({ items, onOpen }: HoldMediaStripProps): ReactElement {
   const player = useVoiceNotePlayer(items);
   return (
-    <ScrollView
+    <FlatList
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.tiles}
-    >
-      {items.map((item) => (
-        <MediaTile
-          key={item.id}
-          item={item}
-          title={getMediaTitle(item, items)}
-          player={player}
-          onOpen={onOpen}
-        />
-      ))}
-    </ScrollView>
+      data={items}
+      renderItem={({ item }) => (
+        <MediaTile item={item} title={getMediaTitle(item, items)} player={player} onOpen={onOpen} />
+      )}
+    />
   );
 }
 

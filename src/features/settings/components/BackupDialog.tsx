@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button, Dialog, type LongTask, TaskProgress, Text } from '@/components/ui';
-import type { BackupResult } from '@/features/beta-file';
+import { type BackupResult, countSavedClimbs } from '@/features/beta-file';
 import { strings } from '@/strings';
+
+import { describeBackupProblems } from '../rules/describeBackupProblems';
+
+const ignorePress = (): void => undefined;
 
 interface BackupDialogProps {
   task: LongTask;
@@ -21,30 +25,34 @@ export function BackupDialog({
   if (task.isRunning) {
     const climbNumber = Math.min(results.length + 1, climbCount);
     return (
-      <Dialog title={settingsStrings.backingUp} onClose={task.cancelTask}>
+      <Dialog
+        title={settingsStrings.backingUp}
+        onClose={task.cancelTask}
+        onScrimPress={ignorePress}
+      >
         <TaskProgress label={settingsStrings.backingUpClimb(climbNumber, climbCount)} task={task} />
       </Dialog>
     );
   }
 
-  const isComplete = results.length >= climbCount;
+  const savedCount = countSavedClimbs(results);
+  const isComplete = savedCount >= climbCount;
   return (
     <Dialog
       title={isComplete ? settingsStrings.backupFinished : settingsStrings.backupIncomplete}
       message={
-        isComplete
-          ? settingsStrings.backupSaved(results.length)
-          : settingsStrings.backupStopped(results.length, climbCount)
+        results.length < climbCount
+          ? settingsStrings.backupStopped(savedCount, climbCount)
+          : settingsStrings.backupSaved(savedCount, climbCount)
       }
       onClose={onClose}
+      onScrimPress={ignorePress}
     >
-      {results
-        .filter(({ areVideosOmitted }) => areVideosOmitted)
-        .map(({ climbName }, index) => (
-          <Text key={index} color="warningText">
-            {settingsStrings.videosOmitted(climbName)}
-          </Text>
-        ))}
+      {describeBackupProblems(results).map((problem) => (
+        <Text key={problem} color="warningText">
+          {problem}
+        </Text>
+      ))}
       <Button label={strings.common.done} onPress={onClose} />
     </Dialog>
   );

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { type LongTask, useLongTask } from '@/components/ui';
-import { backUpClimbs, type BackupResult } from '@/features/beta-file';
-import { useRuntime } from '@/store/hooks';
+import { backUpClimbs, type BackupResult, countSavedClimbs } from '@/features/beta-file';
+import { useRuntime, useSetting } from '@/store/hooks';
 import { strings } from '@/strings';
 
 interface Backup {
   task: LongTask;
-  /** The climbs saved so far. Null until a directory is picked, and after `dismissResults`. */
+  /** One for each climb so far. Null until a directory is picked, and after `dismissResults`. */
   results: BackupResult[] | null;
   startBackup: () => void;
   dismissResults: () => void;
@@ -15,21 +15,22 @@ interface Backup {
 
 export function useBackup(): Backup {
   const runtime = useRuntime();
+  const [, setLastBackup] = useSetting('lastBackup');
   const task = useLongTask();
   const [results, setResults] = useState<BackupResult[] | null>(null);
-
-  function addResult(result: BackupResult): void {
-    setResults((previousResults) => [...(previousResults ?? []), result]);
-  }
 
   function startBackup(): void {
     void task.runTask(async (context) => {
       const parentDirectory = await runtime.services.sharing.pickDirectory();
       if (!parentDirectory) return;
       setResults([]);
-      const directoryName = strings.settings.backupDirectoryName(runtime.services.clock.getDate());
+      const date = runtime.services.clock.getDate();
+      const directoryName = strings.settings.backupDirectoryName(date);
       const directory = await parentDirectory.createSubdirectory(directoryName);
-      await backUpClimbs(runtime, directory, addResult, context);
+      const allResults = await backUpClimbs(runtime, directory, setResults, context);
+      const savedCount = countSavedClimbs(allResults);
+      if (savedCount === 0) return;
+      setLastBackup({ createdAt: date.toISOString(), savedCount, climbCount: allResults.length });
     });
   }
 

@@ -9,6 +9,7 @@ import { strings } from '@/strings';
 
 import { AboutCard } from '../components/AboutCard';
 import { BackupDialog } from '../components/BackupDialog';
+import { LastBackupText } from '../components/LastBackupText';
 import { SettingsSection } from '../components/SettingsSection';
 import { StorageRow } from '../components/StorageRow';
 import { useBackup } from '../hooks/useBackup';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             subtitle={settingsStrings.restoreHint}
             onPress={pickFiles}
           />
+          <LastBackupText />
         </SettingsSection>
         <SettingsSection title={settingsStrings.storage}>
           <StorageRow key={climbCount} climbCount={climbCount} />

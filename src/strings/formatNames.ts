@@ -1,0 +1,3 @@
+export function formatNames(names: string[]): string {
+  return names.map((name) => `“${name}”`).join(', ');
+}
