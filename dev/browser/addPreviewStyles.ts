@@ -6,6 +6,9 @@ const PREVIEW_CSS = `
   div:has(> [role='radio'][aria-label^='Move '][aria-checked='false']) {
     touch-action: pan-x !important;
   }
+
+  /* Without a GPU, Chromium culls the wrong part of a WebGL canvas that an opaque layer covers. */
+  [data-testid='video'] { opacity: 0.999; }
 `;
 
 export function addPreviewStyles(): void {

@@ -1,4 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import { createRandom } from '@/domain/random';
 import type { AppServices } from '@/services/AppServices';
@@ -9,6 +9,7 @@ import { createMediaDirectoryPath, createMediaFilePath } from '@/storage/mediaFi
 import { toPhotoCanvas } from '@/storage/photos';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
 
+import { addSampleVideos } from './addSampleVideos';
 import { buildSampleClimb } from './buildSampleClimb';
 import { SAMPLE_BOULDER } from './sampleBoulder';
 import { SAMPLE_ROUTE } from './sampleRoute';
@@ -24,12 +25,12 @@ export async function addSampleClimbs(services: AppServices): Promise<void> {
     const { photoSize, holds } = sample;
     const mediaDirectory = createMediaDirectoryPath(services);
     const path = createMediaFilePath(services, mediaDirectory, 'jpg');
-    const photoBytes = renderJpeg(Skia, photoSize, JPEG_QUALITY, (canvas) =>
-      sample.drawWall({ canvas, random: createRandom(7), ...photoSize }, Object.values(holds)),
-    );
-    await services.files.writeBytes(path, photoBytes);
+    const drawWall = (canvas: SkCanvas): void =>
+      sample.drawWall({ canvas, random: createRandom(7), ...photoSize }, Object.values(holds));
+    await services.files.writeBytes(path, renderJpeg(Skia, photoSize, JPEG_QUALITY, drawWall));
+    const climb = buildSampleClimb(sample, toPhotoCanvas({ path, ...photoSize }), mediaDirectory);
     await repository.putClimb(
-      buildSampleClimb(sample, toPhotoCanvas({ path, ...photoSize }), mediaDirectory),
+      sample.hasVideos ? await addSampleVideos(services, climb, drawWall) : climb,
     );
   }
 }

@@ -38,6 +38,7 @@ export const SAMPLE_BOULDER: SampleClimb = {
   },
   protection: {},
   labels: [{ text: 'Top', x: 0.57, y: 0.055, fontSize: 45 }],
+  hasVideos: true,
   betas: [
     {
       name: 'Static',

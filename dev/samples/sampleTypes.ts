@@ -35,4 +35,6 @@ export interface SampleClimb {
   protection: Record<string, { kind: ProtectionKind; x: number; y: number; note: string }>;
   labels: { text: string; x: number; y: number; fontSize: number }[];
   betas: SampleBeta[];
+  /** Each beta gets a drawn video. `photoSize` must then be 3:4. */
+  hasVideos?: boolean;
 }

@@ -12,7 +12,13 @@ export { WallLayout } from './components/WallLayout';
 export { type AutoViewportController, useAutoViewport } from './hooks/useAutoViewport';
 export { type DragController, useDrag } from './hooks/useDrag';
 export { useLimbDrag } from './hooks/useLimbDrag';
-export { type Playback, type PlaybackOptions, usePlayback } from './hooks/usePlayback';
+export {
+  type MoveRequest,
+  type Playback,
+  type PlaybackOptions,
+  type TimerPlayback,
+  usePlayback,
+} from './hooks/usePlayback';
 export { useRevealPoint } from './hooks/useRevealPoint';
 export { useAnnotationShapes, usePoseSequence, usePoseShapes } from './hooks/useShapes';
 export { useViewport, type ViewportController } from './hooks/useViewport';

@@ -10,17 +10,17 @@ export interface VideoTrack {
   frameRate: number;
 }
 
-/** Reads the index of an MP4 or MOV file. Rejects if the file is missing or has no video track. */
+/** Reads the index of a video file. Rejects if the file is missing or has no video track. */
 export async function readVideoTrack(files: FileStore, path: string): Promise<VideoTrack> {
   // Imported here, so that starting the app does not evaluate it.
-  const { CustomSource, Input, MP4, QTFF } = await import('mediabunny');
+  const { CustomSource, Input, MATROSKA, MP4, QTFF, WEBM } = await import('mediabunny');
 
   return withFile(files.openForReading(path), async (file) => {
     const source = new CustomSource({
       getSize: () => file.size,
       read: (start, end) => file.read(start, end - start),
     });
-    const input = new Input({ source, formats: [MP4, QTFF] });
+    const input = new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM] });
     try {
       const track = await input.getPrimaryVideoTrack();
       const durationSeconds = await track?.computeDuration();

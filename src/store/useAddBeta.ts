@@ -1,6 +1,6 @@
 import { addBeta, createBeta } from '@/domain/edits/betas';
 import { findUnusedName } from '@/domain/text';
-import type { Climb, Move } from '@/domain/types';
+import type { Beta, Climb } from '@/domain/types';
 import { strings } from '@/strings';
 
 import { useClimbActions, useServices } from './hooks';
@@ -8,7 +8,8 @@ import { useClimbActions, useServices } from './hooks';
 interface NewBetaOptions {
   /** Defaults to "Beta N", with an N that no beta's name has. */
   name?: string;
-  sourceMoves?: Move[];
+  /** The new beta gets copies of its moves, and its video. */
+  source: Pick<Beta, 'moves' | 'videoId'>;
 }
 
 export function getDefaultBetaName({ betas }: Climb): string {
@@ -17,16 +18,16 @@ export function getDefaultBetaName({ betas }: Climb): string {
 }
 
 /** Returns a function that adds a beta to the open climb and returns its id; null at the limit. */
-export function useAddBeta(): (options?: NewBetaOptions) => string | null {
+export function useAddBeta(): (options: NewBetaOptions) => string | null {
   const { createId, clock } = useServices();
   const { applyEdit } = useClimbActions();
 
-  return ({ name, sourceMoves } = {}) => {
+  return ({ name, source: { moves, videoId } }) => {
     const id = createId();
     const createdAt = clock.getDate().toISOString();
     const isAdded = applyEdit((climb) => {
       const identity = { id, name: name ?? getDefaultBetaName(climb), createdAt };
-      return addBeta(climb, createBeta(identity, createId, sourceMoves));
+      return addBeta(climb, { ...createBeta(identity, createId, moves), videoId });
     });
     return isAdded ? id : null;
   };

@@ -9,12 +9,12 @@ import { getDefaultBetaName } from './useAddBeta';
  * Returns a function that creates the Beta Editor's parameters for a new beta, which is stored
  * with its first edit. At the limit, the function reports that and returns null.
  */
-export function useDraftBeta(): () => RouteParameters['BetaEditor'] | null {
+export function useDraftBeta(): (videoId?: string | null) => RouteParameters['BetaEditor'] | null {
   const { createId, clock } = useServices();
   const { getClimb } = useClimbActions();
   const { reportError } = useToast();
 
-  return () => {
+  return (videoId = null) => {
     const climb = getClimb();
     if (climb.betas.length >= LIMITS.betaCount) {
       reportError(new LimitError('betaCount', climb.betas.length + 1));
@@ -22,6 +22,6 @@ export function useDraftBeta(): () => RouteParameters['BetaEditor'] | null {
     }
     const createdAt = clock.getDate().toISOString();
     const identity = { id: createId(), name: getDefaultBetaName(climb), createdAt };
-    return { betaId: identity.id, draft: createBeta(identity, createId) };
+    return { betaId: identity.id, draft: { ...createBeta(identity, createId), videoId } };
   };
 }

@@ -5,6 +5,8 @@ export const compare = {
   chooseBeta: (side: string): string => `Choose beta ${side}`,
   chosenBeta: (side: string, name: string): string => `Beta ${side}: ${name}`,
   wall: (side: string): string => `Wall of beta ${side}`,
+  showFigure: (side: string): string => `Show the figure of beta ${side}`,
+  showVideo: (side: string): string => `Show the video of beta ${side}`,
   noMove: '—',
   differenceSign: '≠',
   lineUp: 'Line up',

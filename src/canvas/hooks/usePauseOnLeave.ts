@@ -1,14 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Pauses when the screen is covered or the app goes to the background. Pass a stable function. */
+/** Pauses when another screen covers this one, and when the app goes to the background. */
 export function usePauseOnLeave(pausePlaying: () => void): void {
-  useFocusEffect(useCallback(() => pausePlaying, [pausePlaying]));
+  const navigation = useNavigation();
+  const handleLeave = useEffectEvent(pausePlaying);
+  useEffect(() => navigation.addListener('blur', () => handleLeave()), [navigation]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') pausePlaying();
+      if (state === 'background') handleLeave();
     });
     return () => subscription.remove();
-  }, [pausePlaying]);
+  }, []);
 }

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import {
   type SharedValue,
   useSharedValue,
+  withDelay,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
@@ -22,15 +23,28 @@ export interface Playback {
   moveProgress: SharedValue<number>;
   motionDurationMs: number;
   isPlaying: boolean;
-  /** Also pauses. */
+  /** Pauses at the end of that move. */
+  jumpToMove: (moveIndex: number) => void;
+  /** Like `jumpToMove`, but the move after the current one is animated. */
   goToMove: (moveIndex: number) => void;
-  /** Animates that move, and stays paused on it. Its identity is stable from move to move. */
-  playSingleMove: (moveIndex: number) => void;
   playFromMove: (moveIndex: number) => void;
   /** Repeats the current move before it goes on. At the last move it restarts instead. */
   playFromCurrentMove: () => void;
   togglePlaying: () => void;
   pausePlaying: () => void;
+}
+
+/** A new object for each request, even one for the current move. */
+export interface MoveRequest {
+  moveIndex: number;
+  /** The clock's time at which an animated move ends; 0 for a jump. */
+  endClockTimeMs: number;
+}
+
+export interface TimerPlayback extends Playback {
+  request: MoveRequest;
+  /** Animates that move, and stays paused on it. Its identity is stable from move to move. */
+  playSingleMove: (moveIndex: number) => void;
 }
 
 export interface PlaybackOptions {
@@ -39,14 +53,19 @@ export interface PlaybackOptions {
   narrateMove?: (moveIndex: number, signal: AbortSignal) => Promise<void>;
 }
 
+interface TimerPlaybackOptions extends PlaybackOptions {
+  /** At 1× speed. In a move that has a duration here, the limbs move last. Memoise it. */
+  moveDurationsMs?: (number | null)[];
+}
+
 export function usePlayback(
   moveCount: number,
-  { loopRange, narrateMove }: PlaybackOptions = {},
-): Playback {
+  { loopRange, narrateMove, moveDurationsMs }: TimerPlaybackOptions = {},
+): TimerPlayback {
   const { clock } = useServices();
   const [speed] = useSetting('playbackSpeed');
   // An object, so that a request for the current move restarts the effects, as a one-move loop needs.
-  const [request, setRequest] = useState({ moveIndex: 0 });
+  const [request, setRequest] = useState<MoveRequest>({ moveIndex: 0, endClockTimeMs: 0 });
   // A failed write can remove moves while they are displayed.
   const moveIndex = Math.min(request.moveIndex, moveCount - 1);
   const [isPlaying, setIsPlaying] = useState(false);
@@ -66,16 +85,21 @@ export function usePlayback(
 
   const showMove = useCallback(
     (nextIndex: number, isAnimated: boolean) => {
+      const durationMs = (moveDurationsMs?.[nextIndex] ?? MOTION_DURATION_MS) / speed;
       // With the system's reduced motion setting on, Reanimated skips to the end value.
       const motion = withSequence(
         withTiming(nextIndex - 1, { duration: 0 }),
-        withTiming(nextIndex, { duration: motionDurationMs }),
+        withDelay(
+          durationMs - motionDurationMs,
+          withTiming(nextIndex, { duration: motionDurationMs }),
+        ),
       );
       moveProgress.set(isAnimated ? motion : nextIndex);
-      setRequest({ moveIndex: nextIndex });
+      const endClockTimeMs = isAnimated ? clock.getDate().getTime() + durationMs : 0;
+      setRequest({ moveIndex: nextIndex, endClockTimeMs });
       setIsNarrationPending(true);
     },
-    [moveProgress, motionDurationMs],
+    [clock, moveProgress, moveDurationsMs, motionDurationMs, speed],
   );
 
   const playSingleMove = useCallback(
@@ -86,9 +110,14 @@ export function usePlayback(
     [showMove],
   );
 
-  function goToMove(nextIndex: number): void {
+  function jumpToMove(nextIndex: number): void {
     setIsPlaying(false);
-    showMove(nextIndex, nextIndex === moveIndex + 1);
+    showMove(nextIndex, false);
+  }
+
+  function goToMove(nextIndex: number): void {
+    if (nextIndex === moveIndex + 1) playSingleMove(nextIndex);
+    else jumpToMove(nextIndex);
   }
 
   function playFromMove(nextIndex: number): void {
@@ -123,10 +152,11 @@ export function usePlayback(
     if (hasNextMove || loopRange) playFromMove(followingIndex);
     else pausePlaying();
   });
+  const moveDurationMs = (moveDurationsMs?.[moveIndex] ?? MOVE_DURATION_MS) / speed;
   useEffect(() => {
     if (!isPlaying || isNarrating) return undefined;
-    return clock.startTimer(() => finishMove(), MOVE_DURATION_MS / speed);
-  }, [clock, isPlaying, isNarrating, request, speed]);
+    return clock.startTimer(() => finishMove(), moveDurationMs);
+  }, [clock, isPlaying, isNarrating, request, moveDurationMs]);
 
   return {
     moveIndex,
@@ -134,6 +164,8 @@ export function usePlayback(
     moveProgress,
     motionDurationMs,
     isPlaying,
+    request,
+    jumpToMove,
     goToMove,
     playSingleMove,
     playFromMove,

@@ -27,7 +27,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 export interface VideoTimelineProps {
   video: Video;
-  /** Drawn as ticks on the track. Memoise it. */
+  /** Drawn as ticks on the track. */
   markerTimesMs?: number[];
 }
 
@@ -94,8 +94,8 @@ export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): Rea
         onLayout={({ nativeEvent }) => trackWidth.set(nativeEvent.layout.width)}
         style={styles.track}
       >
-        {markerTimesMs?.map((timeMs) => (
-          <Marker key={timeMs} fraction={timeMs / maxTimeMs} />
+        {[...new Set(markerTimesMs)].map((timeMs) => (
+          <Marker key={timeMs} fraction={Math.min(timeMs / maxTimeMs, 1)} />
         ))}
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

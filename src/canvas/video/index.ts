@@ -1,3 +1,6 @@
+export { useMoveTimes } from './useMoveTimes';
 export { useVideo, type Video } from './useVideo';
+export { type StudyRate, VideoRateButton } from './VideoRateButton';
 export { VideoScrubber } from './VideoScrubber';
 export { VideoSurface } from './VideoSurface';
+export { type VideoLayout, WallWithVideo } from './WallWithVideo';

@@ -32,7 +32,7 @@ export function MoveMenu({
   const { betaEditor } = strings;
 
   function copyBetaUpToMove(): void {
-    const betaId = addBeta({ sourceMoves: beta.moves.slice(0, moveIndex + 1) });
+    const betaId = addBeta({ source: { ...beta, moves: beta.moves.slice(0, moveIndex + 1) } });
     if (!betaId) return;
     navigation.replace('BetaEditor', { betaId });
     showToast(betaEditor.betaCopied(moveIndex + 1));

@@ -24,7 +24,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   const betaId = beta.id;
 
   function duplicateBeta(): void {
-    addBeta({ name: getCopyName(beta.name, openClimb.betas), sourceMoves: beta.moves });
+    addBeta({ name: getCopyName(beta.name, openClimb.betas), source: beta });
   }
 
   function renameBeta(name: string): void {

@@ -1,37 +1,39 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { type AutoViewportController, PlaybackCanvas } from '@/canvas';
+import { AutoViewportButton, type AutoViewportController, PlaybackCanvas } from '@/canvas';
+import { VideoSurface } from '@/canvas/video';
 import { FallBadge, Text } from '@/components/ui';
+import { getVideoFocusRect } from '@/domain/moveTimes';
 import type { Climb } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
 import { spacing, wallColors } from '@/theme';
 
 import { BetaPicker } from './BetaPicker';
+import { VideoToggle } from './VideoToggle';
 import type { Comparison } from '../hooks/useComparison';
 import type { Side } from '../rules/alignMoveSequences';
 import { countFalls } from '../rules/comparedBeta';
 import { insertIdleMove } from '../rules/insertIdleMove';
 import { getDisplayedMoveIndex } from '../rules/stepNavigation';
 
-interface ComparePaneProps extends PropsWithChildren {
+interface ComparePaneProps {
   side: Side;
   climb: Climb;
   comparison: Comparison;
   autoViewport: AutoViewportController;
 }
 
-/** One side: its beta's name, its wall and its move. The children are laid over the wall. */
+/** One side: its beta's name, its wall or video, and its move. */
 export function ComparePane({
   side,
   climb,
   comparison,
   autoViewport,
-  children,
 }: ComparePaneProps): ReactElement {
-  const { sides, steps, playback, chooseBeta } = comparison;
+  const { sides, steps, playback, videos, chooseBeta } = comparison;
   const { beta, sequence } = sides[side];
   const { moveIndex: stepIndex, moveProgress: stepProgress, goToMove: goToStep } = playback;
   const hasMove = steps[stepIndex][side] !== null;
@@ -45,6 +47,8 @@ export function ComparePane({
     hasMove ? moveIndex + stepProgress.get() - stepIndex : moveIndex,
   );
   const description = hasMove ? describeMove(sequence.steps[moveIndex]) : strings.compare.noMove;
+  // Two walls share one viewport, and so one button.
+  const hasViewportButton = side === 'B' || videos.B.isVisible;
 
   return (
     <View style={styles.pane}>
@@ -54,19 +58,29 @@ export function ComparePane({
         chosenBeta={beta}
         onChoose={(chosenBeta) => chooseBeta(side, chosenBeta)}
       />
-      <PlaybackCanvas
-        climb={climb}
-        sequence={displayedSequence}
-        moveIndex={moveIndex}
-        moveProgress={moveProgress}
-        autoViewport={autoViewport}
-        accessibility={{
-          label: strings.compare.wall(side),
-          stepper: { index: stepIndex, count: steps.length, description, onStep: goToStep },
-        }}
-      >
-        {children}
-      </PlaybackCanvas>
+      <View style={styles.pane}>
+        {videos[side].isVisible ? (
+          <VideoSurface
+            video={videos[side].video}
+            focusRect={getVideoFocusRect(beta.moves, latestMoveIndex)}
+          />
+        ) : (
+          <PlaybackCanvas
+            climb={climb}
+            sequence={displayedSequence}
+            moveIndex={moveIndex}
+            moveProgress={moveProgress}
+            autoViewport={autoViewport}
+            accessibility={{
+              label: strings.compare.wall(side),
+              stepper: { index: stepIndex, count: steps.length, description, onStep: goToStep },
+            }}
+          >
+            {hasViewportButton && <AutoViewportButton autoViewport={autoViewport} />}
+          </PlaybackCanvas>
+        )}
+        <VideoToggle side={side} comparedVideo={videos[side]} />
+      </View>
       <View style={styles.caption}>
         <FallBadge fallCount={countFalls(sides[side], steps[stepIndex][side])} />
         <Text

@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { type Playback, usePlayback } from '@/canvas';
+import { type TimerPlayback, usePlayback } from '@/canvas';
 import type { Beta, Climb } from '@/domain/types';
 
+import { type ComparedVideo, useComparedVideo } from './useComparedVideo';
+import { useVideoSync } from './useVideoSync';
 import {
   alignMoveSequences,
   type ComparisonStep,
@@ -11,12 +13,14 @@ import {
 } from '../rules/alignMoveSequences';
 import { buildComparedBeta, type ComparedBeta } from '../rules/comparedBeta';
 import { getDisplayedMoveIndex } from '../rules/stepNavigation';
+import { getStepDurations } from '../rules/stepTimes';
 
 export interface Comparison {
   sides: Record<Side, ComparedBeta>;
   steps: ComparisonStep[];
   /** Plays `steps`, so its `moveIndex` is a step index. */
-  playback: Playback;
+  playback: TimerPlayback;
+  videos: Record<Side, ComparedVideo>;
   isAligned: boolean;
   toggleAligned: () => void;
   /** Choosing the other side's beta swaps the two. */
@@ -41,12 +45,28 @@ export function useComparison(climb: Climb): Comparison {
   const indexSteps = useMemo(() => buildSteps(sideA, sideB, false), [sideA, sideB]);
   const alignedSteps = useMemo(() => buildSteps(sideA, sideB, true), [sideA, sideB]);
   const steps = isAligned ? alignedSteps : indexSteps;
-  const playback = usePlayback(steps.length);
+  const videoA = useComparedVideo(climb, betas.A, steps, 'A');
+  const videoB = useComparedVideo(climb, betas.B, steps, 'B');
+  const moveDurationsMs = useMemo(() => {
+    const stepTimesByVideo = [videoA.stepTimesMs, videoB.stepTimesMs].filter(
+      (times) => times !== null,
+    );
+    return getStepDurations(steps.length, stepTimesByVideo);
+  }, [steps.length, videoA.stepTimesMs, videoB.stepTimesMs]);
+  const playback = usePlayback(steps.length, { moveDurationsMs });
+  useVideoSync(videoA, playback.request);
+  useVideoSync(videoB, playback.request);
+
+  // A step can last many seconds in a video, so a pause does not wait for its end.
+  function togglePlaying(): void {
+    if (playback.isPlaying) playback.jumpToMove(playback.moveIndex);
+    else playback.togglePlaying();
+  }
 
   function toggleAligned(): void {
     const moveIndexA = getDisplayedMoveIndex(steps, playback.moveIndex, 'A');
     const otherSteps = isAligned ? indexSteps : alignedSteps;
-    playback.goToMove(otherSteps.findIndex((step) => step.A === moveIndexA));
+    playback.jumpToMove(otherSteps.findIndex((step) => step.A === moveIndexA));
     setIsAligned(!isAligned);
   }
 
@@ -54,8 +74,16 @@ export function useComparison(climb: Climb): Comparison {
     if (beta === betas[side]) return;
     const isOnOtherSide = beta === betas.A || beta === betas.B;
     setBetas(isOnOtherSide ? { A: betas.B, B: betas.A } : { ...betas, [side]: beta });
-    playback.goToMove(0);
+    playback.jumpToMove(0);
   }
 
-  return { sides: { A: sideA, B: sideB }, steps, playback, isAligned, toggleAligned, chooseBeta };
+  return {
+    sides: { A: sideA, B: sideB },
+    steps,
+    playback: { ...playback, togglePlaying },
+    videos: { A: videoA, B: videoB },
+    isAligned,
+    toggleAligned,
+    chooseBeta,
+  };
 }

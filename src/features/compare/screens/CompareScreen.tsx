@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AutoViewportButton, PlaybackControls, useAutoViewport, WallLayout } from '@/canvas';
+import { PlaybackControls, useAutoViewport, WallLayout } from '@/canvas';
 import { getAutoViewport } from '@/canvas/autoViewport';
 import { getRouteBounds } from '@/canvas/stepBounds';
 import { Chip, KeepAwakeWhileFocused, Screen } from '@/components/ui';
@@ -40,15 +40,15 @@ export function CompareScreen(): ReactElement {
       <WallLayout
         wall={
           <View style={styles.panes}>
-            <ComparePane
-              side="A"
-              climb={climb}
-              comparison={comparison}
-              autoViewport={autoViewport}
-            />
-            <ComparePane side="B" climb={climb} comparison={comparison} autoViewport={autoViewport}>
-              <AutoViewportButton autoViewport={autoViewport} />
-            </ComparePane>
+            {SIDES.map((side) => (
+              <ComparePane
+                key={side}
+                side={side}
+                climb={climb}
+                comparison={comparison}
+                autoViewport={autoViewport}
+              />
+            ))}
           </View>
         }
       >

@@ -18,7 +18,7 @@ export function MoveScrubber({
   loopRange,
 }: MoveScrubberProps): ReactElement | null {
   const { colors } = useTheme();
-  const { moveIndex, moveCount, goToMove, pausePlaying } = playback;
+  const { moveIndex, moveCount, jumpToMove, pausePlaying } = playback;
   if (moveCount === 1) return null;
 
   // The values are move numbers, not indices, because the slider ignores a `value` of 0.
@@ -34,7 +34,7 @@ export function MoveScrubber({
         step={1}
         tapToSeek
         onSlidingStart={pausePlaying}
-        onValueChange={(moveNumber) => goToMove(Math.round(moveNumber) - 1)}
+        onValueChange={(moveNumber) => jumpToMove(Math.round(moveNumber) - 1)}
         thumbTintColor={colors.accent}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.border}

@@ -1,0 +1,91 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Touchable } from '@/components/ui';
+import { clampToCanvas } from '@/domain/geometry';
+import type { Point, Size } from '@/domain/types';
+import { radii, spacing, wallColors } from '@/theme';
+
+const MARGIN = spacing.sm;
+
+interface InsetPaneProps extends PropsWithChildren {
+  /** Null makes the pane fill its parent. */
+  insetSize: Size | null;
+  parentSize: Size;
+  /** From (0, 0) in the top left corner to (1, 1) in the bottom right. */
+  position: SharedValue<Point>;
+  label: string;
+  onPress: () => void;
+}
+
+/** Fills its parent, or is a button that can be dragged to any corner. The children stay mounted. */
+export function InsetPane({
+  insetSize,
+  parentSize,
+  position,
+  label,
+  onPress,
+  children,
+}: InsetPaneProps): ReactElement {
+  const rangeX = insetSize ? parentSize.width - insetSize.width - 2 * MARGIN : 0;
+  const rangeY = insetSize ? parentSize.height - insetSize.height - 2 * MARGIN : 0;
+  const wasDragged = useSharedValue(false);
+  const translation = useAnimatedStyle(() => {
+    const { x, y } = position.get();
+    return { transform: [{ translateX: x * rangeX }, { translateY: y * rangeY }] };
+  });
+
+  const drag = Gesture.Pan()
+    .onBegin(() => wasDragged.set(false))
+    .onStart(() => wasDragged.set(true))
+    .onChange(({ changeX, changeY }) => {
+      const { x, y } = position.get();
+      position.set(clampToCanvas({ x: x + changeX / rangeX, y: y + changeY / rangeY }));
+    })
+    .onEnd(() => {
+      const { x, y } = position.get();
+      position.set(withTiming({ x: Math.round(x), y: Math.round(y) }));
+    });
+
+  return (
+    <Animated.View
+      style={[insetSize ? [styles.inset, insetSize] : StyleSheet.absoluteFill, translation]}
+    >
+      <View collapsable={false} style={[styles.content, insetSize && styles.inert]}>
+        {children}
+      </View>
+      {insetSize && (
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <Touchable
+              aria-label={label}
+              onPress={() => wasDragged.get() || onPress()}
+              style={styles.button}
+            />
+          </View>
+        </GestureDetector>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: {
+    position: 'absolute',
+    left: MARGIN,
+    top: MARGIN,
+    zIndex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+  },
+  content: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  button: { flex: 1, borderRadius: radii.md, borderWidth: 1.5, borderColor: wallColors.foreground },
+});

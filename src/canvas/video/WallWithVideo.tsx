@@ -1,0 +1,95 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Point, Rect, Size } from '@/domain/types';
+import { getFitScale } from '@/domain/viewport';
+import { strings } from '@/strings';
+
+import { InsetPane } from './InsetPane';
+import type { Video } from './useVideo';
+import { VideoSurface } from './VideoSurface';
+
+/** An inset takes at most this fraction of the stage's width and of its height. */
+const INSET_FRACTION = 0.38;
+/** The shape of an inset that follows the climber, or that has no frame to show. */
+const DEFAULT_INSET_SHAPE: Size = { width: 3, height: 4 };
+
+/** The first named fills the stage, and the second is an inset. */
+export type VideoLayout = 'wall' | 'wallWithVideo' | 'videoWithWall' | 'video';
+
+interface WallWithVideoProps extends PropsWithChildren {
+  wall: ReactNode;
+  /** Its path must be null in the layout `wall`, which has no surface. */
+  video: Video;
+  focusRect: Rect | null;
+  layout: VideoLayout;
+  onLayoutChange: (layout: VideoLayout) => void;
+}
+
+function scaleSize({ width, height }: Size, scale: number): Size {
+  return { width: width * scale, height: height * scale };
+}
+
+/** Fills its parent. A tap on the inset swaps the two. The children are laid over both. */
+export function WallWithVideo({
+  wall,
+  video,
+  focusRect,
+  layout,
+  onLayoutChange,
+  children,
+}: WallWithVideoProps): ReactElement {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const insetPosition = useSharedValue<Point>({ x: 0, y: 0 });
+  const isWallInset = layout === 'videoWithWall';
+  const isVideoInset = layout === 'wallWithVideo';
+  const maxInsetSize = scaleSize(size, INSET_FRACTION);
+  const videoShape = video.track && !focusRect ? video.track.size : DEFAULT_INSET_SHAPE;
+  const videoInsetSize = scaleSize(videoShape, getFitScale(videoShape, maxInsetSize));
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout: bounds } }) =>
+        setSize({ width: bounds.width, height: bounds.height })
+      }
+      style={styles.fill}
+    >
+      <View style={styles.panes}>
+        {layout !== 'video' && (
+          <InsetPane
+            insetSize={isWallInset ? maxInsetSize : null}
+            parentSize={size}
+            position={insetPosition}
+            label={strings.video.enlargeWall}
+            onPress={() => onLayoutChange('wallWithVideo')}
+          >
+            {/* Scaled instead of resized, so that the markers shrink with the wall. */}
+            <View collapsable={false} style={isWallInset ? [size, styles.scaledWall] : styles.fill}>
+              {wall}
+            </View>
+          </InsetPane>
+        )}
+        {layout !== 'wall' && (
+          <InsetPane
+            insetSize={isVideoInset ? videoInsetSize : null}
+            parentSize={size}
+            position={insetPosition}
+            label={strings.video.enlargeVideo}
+            onPress={() => onLayoutChange('videoWithWall')}
+          >
+            <VideoSurface video={video} focusRect={focusRect} isInset={isVideoInset} />
+          </InsetPane>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A stacking context, so that the inset stays below the children.
+  panes: { flex: 1, zIndex: 0, overflow: 'hidden' },
+  scaledWall: { transform: [{ scale: INSET_FRACTION }], transformOrigin: 'top left' },
+});
