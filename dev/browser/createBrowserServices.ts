@@ -6,6 +6,7 @@ import { loadDeviceDrawingContext } from '@/services/device/deviceDrawingContext
 import { deviceMediaPicker } from '@/services/device/deviceMediaPicker';
 import { getDeviceRegionCode } from '@/services/device/deviceRegion';
 import { createDeviceVideoPlayer } from '@/services/device/deviceVideoPlayer';
+import { createLazyPoseModel } from '@/services/PoseModel';
 import { createSoftwareVideoEncoder } from '@/services/video-encoder/softwareVideoEncoder';
 
 import { playBrowserAudio } from './browserAudioPlayer';
@@ -18,6 +19,7 @@ import { browserPrinter } from './browserPrinter';
 import { createBrowserSharing } from './browserSharing';
 import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserVideoFrames, createBrowserVideoThumbnail } from './browserVideoFrames';
+import { loadBrowserPoseModel } from './loadBrowserPoseModel';
 
 /** The phone's own services where their library also runs in a browser, and browser implementations elsewhere. */
 export async function createBrowserServices(): Promise<AppServices> {
@@ -40,6 +42,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     incomingFiles: browserIncomingFiles,
     mediaPicker: deviceMediaPicker,
     photoLibrary: createBrowserPhotoLibrary(files),
+    poseModel: createLazyPoseModel(loadBrowserPoseModel),
     printer: browserPrinter,
     settingsStorage: localStorage,
     sharing: createBrowserSharing(files),

@@ -7,6 +7,7 @@ import type { StateStorage } from 'zustand/middleware';
 import type { AppServices } from '@/services/AppServices';
 import { systemClock } from '@/services/Clock';
 import type { SkiaApi } from '@/services/DrawingContext';
+import { createLazyPoseModel } from '@/services/PoseModel';
 import { createSoftwareVideoEncoder } from '@/services/video-encoder/softwareVideoEncoder';
 
 import { createFakeAudioRecorder, playFakeAudio } from './fakeAudio';
@@ -62,6 +63,10 @@ export async function createNodeServices(
       takePendingPick: async () => ({ status: 'cancelled' }),
     },
     photoLibrary: createNodePhotoLibrary(files),
+    // Imported on use, so that tests and other scripts do not load the runtime.
+    poseModel: createLazyPoseModel(async () =>
+      (await import('./loadNodePoseModel')).loadNodePoseModel(),
+    ),
     printer: createNodePrinter(files),
     settingsStorage: createMemoryStorage(),
     sharing: createNodeSharing(files),

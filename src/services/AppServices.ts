@@ -10,6 +10,7 @@ import type { ImageProcessor } from './ImageProcessor';
 import type { IncomingFiles } from './IncomingFiles';
 import type { MediaPicker } from './MediaPicker';
 import type { PhotoLibrary } from './PhotoLibrary';
+import type { PoseModel } from './PoseModel';
 import type { Printer } from './Printer';
 import type { Sharing } from './Sharing';
 import type { SourceFile } from './SourceFile';
@@ -41,6 +42,8 @@ export interface AppServices {
   incomingFiles: IncomingFiles;
   mediaPicker: MediaPicker;
   photoLibrary: PhotoLibrary;
+  /** Null where there is no runtime for the model. */
+  poseModel: PoseModel | null;
   printer: Printer;
   settingsStorage: StateStorage;
   sharing: Sharing;

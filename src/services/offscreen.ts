@@ -57,9 +57,14 @@ export function copyToOpaqueImage(skia: SkiaApi, canvas: SkCanvas, size: Size): 
   return createOpaqueImage(skia, readRgbaPixels(canvas, { x: 0, y: 0, ...size }), size);
 }
 
-export function encodeAndDispose(image: SkImage, quality: number): Uint8Array {
+/** `quality` runs from 0 to 1. */
+export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
+  return image.encodeToBytes(JPEG_FORMAT, Math.round(quality * 100));
+}
+
+function encodeAndDispose(image: SkImage, quality: number): Uint8Array {
   try {
-    return image.encodeToBytes(JPEG_FORMAT, Math.round(quality * 100));
+    return encodeJpeg(image, quality);
   } finally {
     image.dispose();
   }

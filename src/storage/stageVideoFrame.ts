@@ -4,19 +4,19 @@ import { clamp } from '@/domain/geometry';
 import type { AppServices } from '@/services/AppServices';
 import { withFile } from '@/services/fileHandles';
 import { JPEG_QUALITY } from '@/services/ImageProcessor';
-import { encodeAndDispose } from '@/services/offscreen';
+import { encodeJpeg } from '@/services/offscreen';
 
 import { createStagingPath, type FileServices } from './mediaFiles';
 import { MAX_PHOTO_SIDE, type Photo } from './photos';
 
-/** Writes `image` to the staging directory as a JPEG, and disposes it. */
+/** Writes `image` to the staging directory as a JPEG. */
 export async function stageImage(services: FileServices, image: SkImage): Promise<Photo> {
   const photo = {
     path: createStagingPath(services, '.jpg'),
     width: image.width(),
     height: image.height(),
   };
-  await services.files.writeBytes(photo.path, encodeAndDispose(image, JPEG_QUALITY));
+  await services.files.writeBytes(photo.path, encodeJpeg(image, JPEG_QUALITY));
   return photo;
 }
 
@@ -31,6 +31,6 @@ export function stageVideoFrame(
       [clamp(timeMs, 0, video.durationMs - 1)],
       MAX_PHOTO_SIDE,
     );
-    return stageImage(services, frame);
+    return stageImage(services, frame).finally(() => frame.dispose());
   });
 }

@@ -14,6 +14,7 @@ import { deviceImageProcessor } from './deviceImageProcessor';
 import { createDeviceIncomingFiles } from './deviceIncomingFiles';
 import { deviceMediaPicker } from './deviceMediaPicker';
 import { devicePhotoLibrary } from './devicePhotoLibrary';
+import { createDevicePoseModel } from './devicePoseModel';
 import { devicePrinter } from './devicePrinter';
 import { getDeviceRegionCode } from './deviceRegion';
 import { deviceSharing } from './deviceSharing';
@@ -44,6 +45,7 @@ export function createDeviceServices(): AppServices {
     incomingFiles: createDeviceIncomingFiles(),
     mediaPicker: deviceMediaPicker,
     photoLibrary: devicePhotoLibrary,
+    poseModel: createDevicePoseModel(),
     printer: devicePrinter,
     settingsStorage: AsyncStorage,
     sharing: deviceSharing,

@@ -15,10 +15,10 @@ import { readGrayImage } from './grayImage';
 import { detectKeypoints } from './keypoints';
 import { matchFeature, rankMatches } from './matchFeatures';
 
-const ANALYSIS_SIDE = 480;
+const ANALYSIS_SIDE = 400;
 // In pixels at ANALYSIS_SIDE.
 const TOLERANCE_PIXELS = 1.5;
-const SEARCH_RADIUS_PIXELS = 72;
+const SEARCH_RADIUS_PIXELS = 60;
 
 const MIN_INLIER_COUNT = 12;
 const MIN_KEYFRAME_INLIER_COUNT = 30;

@@ -59,7 +59,7 @@ function fitHomography(pairs: PointPair[]): Projection {
   );
 }
 
-function getSignedArea(a: Point, b: Point, c: Point): number {
+export function getSignedArea(a: Point, b: Point, c: Point): number {
   return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 }
 
@@ -111,7 +111,7 @@ export function estimateHomography(
     roundCount = clamp(7 / inlierFraction ** SAMPLE_SIZE, MIN_ROUND_COUNT, MAX_ROUND_COUNT);
   }
 
-  for (const factor of [2, 1.5, 1, 1]) {
+  for (const factor of [2, 1.5, 1]) {
     if (best.inliers.length < SAMPLE_SIZE) return null;
     best = fitAndSelectInliers(best.inliers, pairs, factor * tolerance);
   }

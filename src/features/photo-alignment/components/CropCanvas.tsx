@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { useDrag, useViewport, WallCanvas } from '@/canvas';
+import { buildPreviewShapes } from '@/canvas/alignment/previewShapes';
 import { toNormalizedPoint } from '@/domain/geometry';
 import { toTouchTarget } from '@/domain/snapping';
 import type { Climb, Rect } from '@/domain/types';
 import { spacing, wallColors } from '@/theme';
 
+import { buildCropShapes } from '../rules/buildCropShapes';
 import { getCorners, moveCorner } from '../rules/crop';
-import { buildCropShapes, buildPreviewShapes } from '../rules/previewShapes';
 
 interface CropCanvasProps {
   climb: Climb;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { createInitialAlignment } from '@/canvas/alignment/referencePoints';
 import {
   Button,
   MEDIA_SOURCES,
@@ -18,7 +19,6 @@ import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import { useReplacePhoto } from '../hooks/useReplacePhoto';
-import { createInitialAlignment } from '../rules/referencePoints';
 
 function needsAlignment({ holds, protection, labels, betas }: Climb): boolean {
   return (

@@ -1,34 +1,14 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { HintStrip, WallLayout } from '@/canvas';
-import { Button, Chip, Screen, useAsyncAction } from '@/components/ui';
-import { reprojectClimb } from '@/domain/edits/reprojectClimb';
-import { getCanvasSize } from '@/domain/geometry';
-import type { PhotoAlignment, Point } from '@/domain/types';
+import { AlignmentEditor } from '@/canvas/alignment/AlignmentEditor';
+import { Screen } from '@/components/ui';
+import type { PhotoAlignment } from '@/domain/types';
 import type { ScreenProps } from '@/routeTypes';
-import { toPhotoCanvas } from '@/storage/photos';
 import { useOpenClimb } from '@/store/hooks';
 import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
 import { strings } from '@/strings';
-import { spacing } from '@/theme';
 
-import { AlignmentCanvases } from '../components/AlignmentCanvases';
-import { StepBanner } from '../components/StepBanner';
 import { useReplacePhoto } from '../hooks/useReplacePhoto';
-import {
-  addPerspectivePoints,
-  type AlignmentProblem,
-  createInitialAlignment,
-  findAlignmentProblem,
-  removePerspectivePoints,
-} from '../rules/referencePoints';
-
-function getHint(problem: AlignmentProblem | null, clampedCount: number): string {
-  const { problems, outsidePhoto, allOnPhoto } = strings.photoAlignment;
-  if (problem) return problems[problem];
-  return clampedCount > 0 ? outsidePhoto(clampedCount) : allOnPhoto;
-}
 
 export function PhotoAlignmentScreen({
   navigation,
@@ -38,91 +18,15 @@ export function PhotoAlignmentScreen({
   useStagedFileCleanup(photo.path);
   const climb = useOpenClimb();
   const replacePhoto = useReplacePhoto();
-  const { isRunning, runAction } = useAsyncAction();
-  const [alignment, setAlignment] = useState(() => createInitialAlignment(climb.holds));
-  const [movedSides, setMovedSides] = useState({ fromPoints: false, toPoints: false });
 
-  const oldSize = getCanvasSize(climb);
-  const newCanvas = useMemo(() => toPhotoCanvas(photo), [photo]);
-  const problem = findAlignmentProblem(alignment, oldSize, photo);
-  const preview = useMemo(
-    () => (problem ? undefined : reprojectClimb(climb, newCanvas, alignment)),
-    [problem, climb, newCanvas, alignment],
-  );
-  const clampedCount = preview?.clampedCount ?? 0;
-  const hasPerspective = alignment.fromPoints.length === 4;
-  const { photoAlignment } = strings;
-
-  function movePoints(side: keyof PhotoAlignment, points: Point[]): void {
-    setAlignment({ ...alignment, [side]: points });
-    setMovedSides({ ...movedSides, [side]: true });
-  }
-
-  function togglePerspective(): void {
-    setAlignment(
-      hasPerspective
-        ? removePerspectivePoints(alignment)
-        : addPerspectivePoints(alignment, oldSize, photo),
-    );
-  }
-
-  async function applyAlignment(): Promise<void> {
+  async function applyAlignment(alignment: PhotoAlignment): Promise<void> {
     await replacePhoto(photo, alignment);
     navigation.popTo('WallEditor');
   }
 
   return (
-    <Screen title={photoAlignment.alignTitle} background="surface">
-      <WallLayout
-        wall={
-          <>
-            <AlignmentCanvases
-              climb={climb}
-              newCanvas={newCanvas}
-              projectedClimb={preview?.climb}
-              alignment={alignment}
-              onMovePoints={movePoints}
-            />
-            <HintStrip
-              hint={getHint(problem, clampedCount)}
-              isWarning={problem !== null || clampedCount > 0}
-            />
-          </>
-        }
-      >
-        <View style={styles.controls}>
-          <StepBanner
-            steps={[
-              {
-                text: photoAlignment.oldPhotoStep,
-                isCompleted: movedSides.fromPoints || movedSides.toPoints,
-              },
-              { text: photoAlignment.newPhotoStep, isCompleted: movedSides.toPoints },
-            ]}
-          />
-          <View style={styles.actions}>
-            <Chip
-              role="checkbox"
-              label={photoAlignment.anotherAngle}
-              isSelected={hasPerspective}
-              onPress={togglePerspective}
-            />
-            <Button
-              label={photoAlignment.apply}
-              disabled={problem !== null}
-              isBusy={isRunning}
-              onPress={() => runAction(applyAlignment)}
-              style={styles.applyButton}
-            />
-          </View>
-        </View>
-      </WallLayout>
+    <Screen title={strings.photoAlignment.alignTitle} background="surface">
+      <AlignmentEditor climb={climb} photo={photo} onApply={applyAlignment} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, padding: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  applyButton: { flexGrow: 1 },
-});

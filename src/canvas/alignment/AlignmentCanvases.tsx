@@ -3,21 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useViewport } from '@/canvas';
 import { useIsLandscape } from '@/components/ui';
 import { solveProjection } from '@/domain/projection';
 import type { Climb, ClimbCanvas, PhotoAlignment, Point } from '@/domain/types';
 import { strings } from '@/strings';
 import { wallColors } from '@/theme';
 
-import { TitledCanvas } from './TitledCanvas';
-import { useReferenceDrag } from '../hooks/useReferenceDrag';
 import {
   buildPreviewShapes,
   buildProjectedCircles,
   buildReferencePointShapes,
   listPreviewCircles,
-} from '../rules/previewShapes';
+} from './previewShapes';
+import { TitledCanvas } from './TitledCanvas';
+import { useReferenceDrag } from './useReferenceDrag';
+import { useViewport } from '../hooks/useViewport';
 
 interface AlignmentCanvasesProps {
   climb: Climb;

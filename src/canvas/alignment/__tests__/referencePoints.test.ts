@@ -4,7 +4,7 @@ import {
   addPerspectivePoints,
   createInitialAlignment,
   findAlignmentProblem,
-} from '../rules/referencePoints';
+} from '../referencePoints';
 
 // The diagonal is 5000 pixels.
 const SIZE = { width: 3000, height: 4000 };

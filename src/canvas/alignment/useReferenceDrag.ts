@@ -1,10 +1,11 @@
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { type DragController, useDrag, type ViewportController } from '@/canvas';
 import { toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
 import type { Point } from '@/domain/types';
 
-import { REFERENCE_POINT_EXTENT } from '../rules/previewShapes';
+import { REFERENCE_POINT_EXTENT } from './previewShapes';
+import { type DragController, useDrag } from '../hooks/useDrag';
+import type { ViewportController } from '../hooks/useViewport';
 
 interface ReferenceDrag {
   drag: DragController;

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ResetViewButton, WallCanvas, type WallCanvasProps } from '@/canvas';
 import { Text } from '@/components/ui';
 import { radii, spacing, wallColors } from '@/theme';
+
+import { ResetViewButton } from '../components/ResetViewButton';
+import { WallCanvas, type WallCanvasProps } from '../components/WallCanvas';
 
 export function TitledCanvas({
   title,

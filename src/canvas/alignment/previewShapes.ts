@@ -1,15 +1,14 @@
-import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
-import { strokeWithOutline } from '@/canvas/shapes/outline';
-import type { Shape } from '@/canvas/shapes/types';
 import { findLastEditedBeta } from '@/domain/edits/betas';
-import { getCanvasSize, getDirection, toPixelPoint, translatePoint } from '@/domain/geometry';
+import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import { listFreePoints } from '@/domain/pose';
 import { getLocalSimilarity, type Projection, projectPixelPoint } from '@/domain/projection';
 import { toTouchTarget, type TouchTarget } from '@/domain/snapping';
-import type { Climb, Point, Rect, Size } from '@/domain/types';
+import type { Climb, Point, Size } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
-import { getCorners } from './crop';
+import { buildAnnotationShapes } from '../shapes/annotationShapes';
+import { strokeWithOutline } from '../shapes/outline';
+import type { Shape } from '../shapes/types';
 
 // In screen points.
 const DOT_RADIUS = 4;
@@ -17,7 +16,6 @@ const REFERENCE_RING_RADIUS = 13;
 const NUMBER_RADIUS = 9;
 /** From a reference point to the far edge of its number. */
 export const REFERENCE_POINT_EXTENT = REFERENCE_RING_RADIUS + 2 * NUMBER_RADIUS;
-const CORNER_LENGTH = 22;
 
 const REFERENCE_COLORS = ['#FFD60A', '#5AC8FA', '#FF8AD8', '#8CF26B'];
 
@@ -113,41 +111,4 @@ export function buildReferencePointShapes(
       },
     ];
   });
-}
-
-/** Dims what is cropped away, and marks the corners. */
-export function buildCropShapes(
-  crop: Rect,
-  canvasSize: Size,
-  canvasPixelsPerScreenPoint: number,
-): Shape[] {
-  'worklet';
-  const corners = getCorners(crop).map((corner) => toPixelPoint(corner, canvasSize));
-  // Opposite windings leave the inner contour unfilled.
-  const canvasOutline = getCorners({ x: 0, y: 0, ...canvasSize }).reverse();
-  const brackets = corners.map((corner, index) => {
-    const [start, end] = [corners[(index + 3) % 4], corners[(index + 1) % 4]].map((neighbor) =>
-      translatePoint(
-        corner,
-        getDirection(corner, neighbor),
-        CORNER_LENGTH * canvasPixelsPerScreenPoint,
-      ),
-    );
-    return [start, corner, end];
-  });
-  return [
-    { kind: 'polylines', lines: [canvasOutline, corners], fill: wallColors.outline, opacity: 0.65 },
-    {
-      kind: 'polylines',
-      lines: [[...corners, corners[0]]],
-      stroke: wallColors.foreground,
-      strokeWidth: canvasPixelsPerScreenPoint,
-    },
-    ...strokeWithOutline(
-      { kind: 'polylines', lines: brackets },
-      wallColors.highlight,
-      7,
-      canvasPixelsPerScreenPoint,
-    ),
-  ];
 }

@@ -1,0 +1,4 @@
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
