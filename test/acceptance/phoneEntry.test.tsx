@@ -8,9 +8,22 @@ import '../../index';
 import { pressControl, typeText } from '@test/support/renderApp';
 
 // Only the native modules are replaced. The entry and the device services are the phone's own.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+// As in Android's Expo Go, there is no ExpoMediaLibraryNext and no NitroModules.
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  return {
+    ...expo,
+    registerRootComponent: jest.fn(),
+    requireNativeModule(name) {
+      if (name === 'ExpoMediaLibraryNext') throw new Error(`Cannot find native module '${name}'`);
+      return expo.requireNativeModule(name);
+    },
+  };
+});
+jest.mock('react-native-nitro-modules', () => {
+  throw new Error('The native NitroModules module could not be found');
+});
 jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
-jest.mock('expo-media-library', () => ({}));
 // jest-expo's mock of getSharedPayloads is asynchronous, and the native function is not.
 jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [], clearSharedPayloads: jest.fn() }));
 jest.mock('expo-video', () => ({}));
@@ -32,7 +45,7 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 
-test('the phone entry starts and saves a climb', async () => {
+test('the phone entry starts and saves a climb without the optional native modules', async () => {
   const fontBytes = readFileSync(
     'node_modules/@expo-google-fonts/assistant/700Bold/Assistant_700Bold.ttf',
   );

@@ -22,34 +22,36 @@ const PRESET = RecordingPresets.HIGH_QUALITY;
 const NATIVE_OPTIONS = { ...PRESET, ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android) };
 
 /** Resolves to the duration in milliseconds, which the recorder resets to 0 when it stops. */
-async function waitForRecordingEnd(
+function waitForRecordingEnd(
   recorder: NativeRecorder,
   { signal, onProgress }: AudioOptions,
 ): Promise<number> {
-  const { promise, resolve, reject } = Promise.withResolvers<number>();
-  let durationMs = 0;
+  return new Promise((resolve, reject) => {
+    let durationMs = 0;
+    // A phone call pauses the recorder with no event, so its status is polled.
+    const timer = setInterval(checkStatus, POLL_INTERVAL_MS);
+    // Timers do not run in the background, so an abort cannot wait for the next poll.
+    signal.addEventListener('abort', checkStatus);
+    const subscription = recorder.addListener('recordingStatusUpdate', ({ hasError, error }) => {
+      if (!hasError) return;
+      removeListeners();
+      reject(new Error(`The recorder failed: ${error}`));
+    });
 
-  // A phone call pauses the recorder with no event, so its status is polled.
-  function checkStatus(): void {
-    const { isRecording, durationMillis } = recorder.getStatus();
-    durationMs = Math.max(durationMs, durationMillis);
-    if (isRecording && !signal.aborted) onProgress(durationMs);
-    else resolve(durationMs);
-  }
+    function removeListeners(): void {
+      clearInterval(timer);
+      signal.removeEventListener('abort', checkStatus);
+      subscription.remove();
+    }
 
-  const timer = setInterval(checkStatus, POLL_INTERVAL_MS);
-  // Timers do not run in the background, so an abort cannot wait for the next poll.
-  signal.addEventListener('abort', checkStatus);
-  const subscription = recorder.addListener('recordingStatusUpdate', ({ hasError, error }) => {
-    if (hasError) reject(new Error(`The recorder failed: ${error}`));
+    function checkStatus(): void {
+      const { isRecording, durationMillis } = recorder.getStatus();
+      durationMs = Math.max(durationMs, durationMillis);
+      if (isRecording && !signal.aborted) return onProgress(durationMs);
+      removeListeners();
+      resolve(durationMs);
+    }
   });
-  try {
-    return await promise;
-  } finally {
-    clearInterval(timer);
-    signal.removeEventListener('abort', checkStatus);
-    subscription.remove();
-  }
 }
 
 export const deviceAudioRecorder: AudioRecorder = {
