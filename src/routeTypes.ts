@@ -3,7 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Beta, ClimbDetails, HoldType } from '@/domain/types';
+import type { Beta, ClimbDetails, HoldType, Point } from '@/domain/types';
 import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
 import type { PickedFile } from '@/storage/pickedFiles';
@@ -20,7 +20,8 @@ export type RouteParameters = {
   /** With `sourceClimbId`, the new climb starts with that climb's photo, holds and protection. */
   NewClimb: { sourceClimbId?: string; draft?: ClimbDraft } | undefined;
   ClimbDetail: undefined;
-  WallEditor: undefined;
+  /** Each new `changedPoint` is brought into view. */
+  WallEditor: { changedPoint?: Point } | undefined;
   PhotoAlignment: { photo: Photo };
   PhotoCrop: { photoPath: string };
   HoldDetection: { photoPath: string; holdType: HoldType };

@@ -5,6 +5,7 @@ export const wall = {
   showAnnotations: 'Show marks',
   photoMissing: 'The wall photo is missing',
   undo: 'Undo',
+  betaRemoved: (name: string): string => `Removed “${name}”`,
   redo: 'Redo',
   modes: { holds: 'Holds', moves: 'Moves' },
 };

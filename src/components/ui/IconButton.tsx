@@ -20,6 +20,7 @@ interface IconButtonProps {
   onPress: () => void;
   /** `overlay` lies on a photo. `primary` is the large round action of a screen. */
   variant?: keyof typeof ICON_COLORS;
+  controlKey?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,6 +30,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  controlKey,
   disabled,
   style,
 }: IconButtonProps): ReactElement {
@@ -37,6 +39,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      controlKey={controlKey}
       disabled={disabled}
       onPress={onPress}
       style={[

@@ -12,12 +12,14 @@ import { MIN_TOUCH_SIZE } from '@/theme';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** Set it for a control that replaces itself, such as Undo, so that a quick second tap counts. */
+  controlKey?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a thumb-sized button that shows its pressed and disabled states. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
-  const handlePress = useDoubleTapGuard(onPress, props['aria-label']);
+export function Touchable({ style, controlKey, onPress, ...props }: TouchableProps): ReactElement {
+  const handlePress = useDoubleTapGuard(onPress, props['aria-label'], controlKey);
   return (
     <Pressable
       role="button"

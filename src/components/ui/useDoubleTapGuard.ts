@@ -35,8 +35,13 @@ function acceptTap(tap: Tap): boolean {
  * Wraps `onPress`, so that a control ignores the second tap of a double tap if it appeared, moved
  * or changed its `label` under the finger. Repeated taps on one control all count.
  */
-export function useDoubleTapGuard(onPress?: PressHandler | null, label = ''): PressHandler {
-  const targetKey = `${useId()} ${label}`;
+export function useDoubleTapGuard(
+  onPress?: PressHandler | null,
+  label = '',
+  controlKey?: string,
+): PressHandler {
+  const instanceId = useId();
+  const targetKey = controlKey ?? `${instanceId} ${label}`;
   return (event) => {
     // A press from a keyboard or a screen reader has no position.
     if (event?.nativeEvent?.pageX) {

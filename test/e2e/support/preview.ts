@@ -81,7 +81,7 @@ function separateClicks() {
 
 /** Taps the control, then taps the same point again, whatever is there by then. */
 export async function doubleTapControl(page: Page, name: string | RegExp) {
-  const control = page.getByRole('button', { name, exact: true });
+  const control = page.getByRole('button', { name, exact: true }).first();
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
   const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];

@@ -42,6 +42,22 @@ test('a second tap on the same control counts', () => {
   expect(pressedLabels).toEqual(['Export', 'Export']);
 });
 
+test('a second tap counts on a control that remounts with the same controlKey', () => {
+  for (const key of ['holds', 'moves']) {
+    render(
+      <Touchable
+        key={key}
+        controlKey="undo"
+        aria-label="Undo"
+        onPress={() => pressedLabels.push(key)}
+      />,
+    );
+    tapControl('Undo', { pageX: 300 });
+  }
+
+  expect(pressedLabels).toEqual(['Export', 'holds', 'moves']);
+});
+
 test.each([
   ['later', { delayMs: 400 }],
   ['one control further on', { pageX: 144 }],

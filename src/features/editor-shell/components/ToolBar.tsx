@@ -3,16 +3,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton, useIsLandscape } from '@/components/ui';
-import { useClimbActions, useRuntime } from '@/store/hooks';
+import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 import { spacing, type Theme, useStyles } from '@/theme';
+
+import { useHistoryActions } from '../hooks/useHistoryActions';
 
 /** The tools, then undo and redo: a row in portrait and a side rail in landscape. */
 export function ToolBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
   const { openClimbStore } = useRuntime();
-  const { undoEdit, redoEdit } = useClimbActions();
+  const { undoEdit, redoEdit } = useHistoryActions();
   const canUndo = useStore(openClimbStore, ({ history }) => Boolean(history?.undoStack.length));
   const canRedo = useStore(openClimbStore, ({ history }) => Boolean(history?.redoStack.length));
 
@@ -33,12 +35,14 @@ export function ToolBar({ children }: PropsWithChildren): ReactElement {
         <IconButton
           icon="arrow-undo-outline"
           label={strings.wall.undo}
+          controlKey="undo"
           disabled={!canUndo}
           onPress={undoEdit}
         />
         <IconButton
           icon="arrow-redo-outline"
           label={strings.wall.redo}
+          controlKey="redo"
           disabled={!canRedo}
           onPress={redoEdit}
         />

@@ -3,10 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { HintStrip, useAnnotationShapes, useRevealPoint, type WallAccessibility } from '@/canvas';
 import { EditorCanvas, EditorScreen, ToolButton, useEditorViewport } from '@/features/editor-shell';
 import { ReplacePhotoSheet } from '@/features/photo-alignment';
+import type { ScreenProps } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import { useAnnotationDrag } from '../hooks/useAnnotationDrag';
+import { useRevealChange } from '../hooks/useRevealChange';
 import { useToolContext } from '../hooks/useToolContext';
 import { describeAnnotation, getAnnotationKey } from '../rules/annotations';
 import { createSelectTool } from '../tools/createSelectTool';
@@ -41,7 +43,7 @@ function getAccessibility({
   return { stepper: { index, count, description, onStep } };
 }
 
-export function WallEditorScreen(): ReactElement {
+export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactElement {
   const climb = useOpenClimb();
   const [toolName, setToolName] = useState<ToolName>('hold');
   const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
@@ -63,6 +65,7 @@ export function WallEditorScreen(): ReactElement {
     viewport,
   );
   useRevealPoint(viewport, context.selected?.item);
+  useRevealChange(viewport, route.params?.changedPoint);
 
   function selectTool(name: ToolName): void {
     setToolName(name);
