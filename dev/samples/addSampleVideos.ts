@@ -1,7 +1,7 @@
 import { type SkCanvas, Skia, type SkImage, StrokeCap } from '@shopify/react-native-skia';
 
 import { buildPoseSequence, getPoseFrame } from '@/canvas/shapes/poseFrames';
-import type { Skeleton } from '@/canvas/skeleton/solveSkeleton';
+import type { Skeleton } from '@/canvas/skeleton/types';
 import { editBeta } from '@/domain/edits/betas';
 import { addMediaItem } from '@/domain/edits/media';
 import { clamp, getBounds, interpolatePoint } from '@/domain/geometry';

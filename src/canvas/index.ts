@@ -11,6 +11,7 @@ export { WallCanvas, type WallCanvasProps } from './components/WallCanvas';
 export { WallLayout } from './components/WallLayout';
 export { type AutoViewportController, useAutoViewport } from './hooks/useAutoViewport';
 export { type DragController, useDrag } from './hooks/useDrag';
+export { useJointDrag } from './hooks/useJointDrag';
 export { useLimbDrag } from './hooks/useLimbDrag';
 export {
   type MoveRequest,

@@ -23,7 +23,7 @@ export function getStepBounds(sequence: PoseSequence, moveIndex: number): Rect |
   if (points.length === 0) return null;
   const clipPoint = sequence.clipPointsByMove[moveIndex];
   if (clipPoint) points.push(clipPoint);
-  return getBounds(points, MARGIN_BODY_HEIGHTS * sequence.bodyHeight);
+  return getBounds(points, MARGIN_BODY_HEIGHTS * getPoseFrame(sequence, moveIndex).bodyHeight);
 }
 
 /** The bounding box of those that are not null; null if there is none. */

@@ -1,6 +1,8 @@
 import {
   type FreePoint,
   type Hold,
+  JOINT_NAMES,
+  type Joints,
   type Limb,
   type LimbPosition,
   type LimbPositions,
@@ -60,4 +62,13 @@ export function listFreePoints(moves: Move[]): FreePoint[] {
   return moves
     .flatMap((move) => Object.values(move.limbs))
     .filter((position) => position.state === 'freePoint');
+}
+
+export function mapJoints(joints: Joints, transform: (point: Point) => Point): Joints {
+  const result: Joints = {};
+  for (const name of JOINT_NAMES) {
+    const point = joints[name];
+    if (point) result[name] = transform(point);
+  }
+  return result;
 }

@@ -27,7 +27,7 @@ export function findTargetIndex(
   targets: TouchTarget[],
   pixelPoint: Point,
   canvasPixelsPerScreenPoint: number,
-  maxRadius = Infinity,
+  maxRadius?: number,
 ): number {
   'worklet';
   let nearestIndex = -1;
@@ -40,7 +40,7 @@ export function findTargetIndex(
     );
     const isInRange =
       distance <= SNAP_DISTANCE * canvasPixelsPerScreenPoint ||
-      (distance <= radius && radius <= maxRadius);
+      (distance <= radius && radius <= (maxRadius ?? radius));
     if (isInRange && distance < nearestDistance) {
       nearestIndex = index;
       nearestDistance = distance;

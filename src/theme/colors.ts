@@ -75,3 +75,10 @@ export const limbColors: Record<Limb, string> = {
   LF: '#FFCC00',
   RF: '#22C55E',
 };
+
+export const skeletonColors = {
+  skin: '#FFFFFF',
+  shirt: '#D5F5EE',
+  trousers: '#AEBBD0',
+  hair: '#6A5140',
+};

@@ -81,9 +81,11 @@ export function readMovingLayerColor(point: Point, screenOffsetY = 0) {
   return `#${Buffer.from(pixel).toString('hex').toUpperCase()}`;
 }
 
-/** The fill of a limb marker at `point`, read above its letters. */
-export function readMarkerColor(point: Point) {
-  return readMovingLayerColor(point, -8);
+/** The colour of the limb's ring around a hold or a free point. */
+export function readMarkerColor(point: Point & { size?: number }) {
+  const { layout, liveTransform } = getWallCanvas().props.viewport;
+  const screenRadius = (point.size ?? 0) * layout.canvasSize.width * liveTransform.get().scale;
+  return readMovingLayerColor(point, -Math.max(8, screenRadius) - 0.5);
 }
 
 /** Starts a gesture and sends one event per animation frame. Returns a function that ends it. */

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { toTouchTarget, type WallTouch } from '@/domain/snapping';
+import { interpolatePoint } from '@/domain/geometry';
+import { toTouchTarget, type TouchTarget, type WallTouch } from '@/domain/snapping';
 import type { Limb } from '@/domain/types';
 import { useSetting } from '@/store/hooks';
 
@@ -18,7 +19,6 @@ import {
 import { buildPoseShapes } from '../shapes/poseShapes';
 import type { Shape } from '../shapes/types';
 import { solveSkeleton } from '../skeleton/solveSkeleton';
-import { solveTorso } from '../skeleton/solveTorso';
 
 interface LimbDragOptions {
   wall: PoseWall;
@@ -31,14 +31,24 @@ interface LimbDragOptions {
 
 function moveContact(frame: PoseFrame, limb: Limb, contact: Contact): PoseFrame {
   'worklet';
-  const contacts = { ...frame.contacts, [limb]: contact };
-  const torso = solveTorso(contacts, frame.bodyHeight) ?? frame.skeleton;
-  return {
+  const stance = {
     ...frame,
-    contacts,
-    changedLimbs: [limb],
-    skeleton: solveSkeleton(torso, contacts, frame.bodyHeight, frame.canvasSize),
+    contacts: { ...frame.contacts, [limb]: contact },
+    technique: null,
+    limbTechniques: { ...frame.limbTechniques, [limb]: undefined },
+    jointHints: {},
   };
+  return { ...stance, changedLimbs: [limb], skeleton: solveSkeleton(stance, frame.skeleton) };
+}
+
+/** For each set limb, its tag; then, in the same order, its hand or foot. */
+function listHandles(frame: PoseFrame, canvasPixelsPerScreenPoint: number): TouchTarget[] {
+  const tagPoints = Object.values(offsetOverlappingMarkers(frame, canvasPixelsPerScreenPoint));
+  // The shift towards the tag divides a shared hold between its limbs.
+  const endPoints = frame.setLimbs.map((limb, index) =>
+    interpolatePoint(frame.skeleton[limb].end, tagPoints[index], 0.05),
+  );
+  return [...tagPoints, ...endPoints].map(({ x, y }) => ({ x, y, radius: 0 }));
 }
 
 /** Shows the pose after a move with draggable limbs. The skeleton follows the dragged one. */
@@ -55,13 +65,13 @@ export function useLimbDrag({
   const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
   const snapTargets = useMemo(() => wall.holds.map((hold) => toTouchTarget(wall, hold)), [wall]);
   const frame = transition.to;
-  const markerPoints = offsetOverlappingMarkers(frame, viewport.canvasPixelsPerScreenPoint);
+  const { setLimbs } = frame;
 
   const drag = useDrag({
     isCenteredOnFinger: true,
     snapTargets,
-    handles: Object.values(markerPoints).map(({ x, y }) => ({ x, y, radius: 0 })),
-    onDrop: (handleIndex, touch) => onDropLimb(frame.setLimbs[handleIndex], touch),
+    handles: listHandles(frame, viewport.canvasPixelsPerScreenPoint),
+    onDrop: (handleIndex, touch) => onDropLimb(setLimbs[handleIndex % setLimbs.length], touch),
   });
 
   const { activeDrag } = drag;
@@ -72,7 +82,7 @@ export function useLimbDrag({
       selectedLimb,
     };
     const currentDrag = activeDrag.get();
-    const limb = currentDrag && frame.setLimbs[currentDrag.handleIndex];
+    const limb = currentDrag && setLimbs[currentDrag.handleIndex % setLimbs.length];
     if (!limb) return buildPoseShapes(transition, 1, style);
 
     const { x, y } = currentDrag.snapTarget ?? currentDrag.pixelPoint;

@@ -14,7 +14,14 @@ import {
   type SkiaApi,
 } from '@/services/DrawingContext';
 
-import { BASELINE_OFFSET, type PathShape, type PolylinesShape, type Shape } from '../shapes/types';
+import {
+  BASELINE_OFFSET,
+  type LayerShape,
+  type PathShape,
+  type PlainShape,
+  type PolylinesShape,
+  type Shape,
+} from '../shapes/types';
 
 // Skia's enums are values of a module that loads React Native; the compiler checks these copies.
 const FILL_STYLE: PaintStyle.Fill = 0;
@@ -79,7 +86,7 @@ function drawCenteredParagraph(
 }
 
 /** Paths and text are drawn around the origin in their own units; this scales those to pixels. */
-function getLocalScale(shape: Shape): number {
+function getLocalScale(shape: PlainShape): number {
   'worklet';
   if (shape.kind === 'text' || shape.kind === 'paragraph') {
     return shape.fontSize / REFERENCE_FONT_SIZE;
@@ -87,7 +94,7 @@ function getLocalScale(shape: Shape): number {
   return shape.kind === 'path' ? shape.scale : 1;
 }
 
-function drawGeometry({ canvas, drawing, paint, paths }: DrawPass, shape: Shape): void {
+function drawGeometry({ canvas, drawing, paint, paths }: DrawPass, shape: PlainShape): void {
   'worklet';
   switch (shape.kind) {
     case 'circle':
@@ -111,7 +118,7 @@ function drawGeometry({ canvas, drawing, paint, paths }: DrawPass, shape: Shape)
   }
 }
 
-function drawShape(pass: DrawPass, shape: Shape): void {
+function drawShape(pass: DrawPass, shape: PlainShape): void {
   'worklet';
   const { paint } = pass;
   const { skia } = pass.drawing;
@@ -135,6 +142,28 @@ function drawShape(pass: DrawPass, shape: Shape): void {
   if (shape.fill) drawWithStyle(FILL_STYLE, shape.fill);
 }
 
+function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
+  'worklet';
+  if (shape.kind !== 'path' && shape.kind !== 'text' && shape.kind !== 'paragraph') {
+    return drawShape(pass, shape);
+  }
+  const { canvas } = pass;
+  canvas.save();
+  canvas.translate(shape.x, shape.y);
+  if (shape.kind === 'path' && shape.rotation !== 0) canvas.rotate(shape.rotation, 0, 0);
+  canvas.scale(getLocalScale(shape), getLocalScale(shape));
+  drawShape(pass, shape);
+  canvas.restore();
+}
+
+function drawLayer(pass: DrawPass, { bounds, opacity, shapes }: LayerShape): void {
+  'worklet';
+  pass.paint.setAlphaf(opacity);
+  pass.canvas.saveLayer(pass.paint, bounds);
+  for (const shape of shapes) drawPlacedShape(pass, shape);
+  pass.canvas.restore();
+}
+
 export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Shape[]): void {
   'worklet';
   const paint = drawing.skia.Paint();
@@ -143,16 +172,8 @@ export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Sh
   paint.setStrokeJoin(ROUND_JOIN);
   const pass: DrawPass = { canvas, drawing, paint, paths: new Map() };
   for (const shape of shapes) {
-    const hasLocalUnits =
-      shape.kind === 'path' || shape.kind === 'text' || shape.kind === 'paragraph';
-    if (hasLocalUnits) {
-      canvas.save();
-      canvas.translate(shape.x, shape.y);
-      if (shape.kind === 'path') canvas.rotate(shape.rotation, 0, 0);
-      canvas.scale(getLocalScale(shape), getLocalScale(shape));
-    }
-    drawShape(pass, shape);
-    if (hasLocalUnits) canvas.restore();
+    if (shape.kind === 'layer') drawLayer(pass, shape);
+    else drawPlacedShape(pass, shape);
   }
   pass.paths.forEach((path) => path.dispose());
   paint.dispose();

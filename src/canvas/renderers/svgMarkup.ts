@@ -1,4 +1,10 @@
-import { BASELINE_OFFSET, type CircleShape, type PathShape, type Shape } from '../shapes/types';
+import {
+  BASELINE_OFFSET,
+  type CircleShape,
+  type PathShape,
+  type PlainShape,
+  type Shape,
+} from '../shapes/types';
 
 type Attributes = Record<string, string | number | undefined>;
 
@@ -24,7 +30,7 @@ function buildElement(tagName: string, attributes: Attributes, text = ''): strin
   return text ? `${markup}>${escapeMarkup(text)}</${tagName}>` : `${markup}/>`;
 }
 
-function buildGeometry(shape: Exclude<Shape, CircleShape>, paint: Attributes): string {
+function buildGeometry(shape: Exclude<PlainShape, CircleShape>, paint: Attributes): string {
   switch (shape.kind) {
     case 'rect': {
       const { x, y, width, height, cornerRadius } = shape;
@@ -60,6 +66,9 @@ function toPathShape({ radius, ...circle }: CircleShape): PathShape {
 }
 
 function buildShapeMarkup(sourceShape: Shape): string {
+  if (sourceShape.kind === 'layer') {
+    return `<g opacity="${sourceShape.opacity}">${sourceShape.shapes.map(buildShapeMarkup).join('')}</g>`;
+  }
   const shape = sourceShape.kind === 'circle' ? toPathShape(sourceShape) : sourceShape;
   const { fill, stroke, strokeWidth = 1, dashLength, opacity } = shape;
   const localScale = shape.kind === 'path' ? shape.scale : 1;

@@ -5,11 +5,10 @@ import { limbColors, wallColors } from '@/theme/colors';
 
 import { MARKER_RADIUS } from './markerLayout';
 import { strokeWithOutline } from './outline';
-import type { Shape, ShapeStyle } from './types';
+import type { CircleShape, PlainShape, Shape, ShapeStyle } from './types';
 
 // In screen points.
-const MARKER_FONT_SIZE = 12.5;
-const PREVIOUS_MARKER_RADIUS = 10;
+const MARKER_FONT_SIZE = 11;
 const ARROW_HEAD_LENGTH = 7;
 
 /** A circle for a hand and a rounded square for a foot, so that colour is not the only cue. */
@@ -18,7 +17,7 @@ export function buildMarkerOutline(
   { x, y }: Point,
   radius: number,
   style: ShapeStyle,
-): Shape {
+): PlainShape {
   'worklet';
   if (isHand(limb)) return { kind: 'circle', x, y, radius, ...style };
   const side = radius * 1.84;
@@ -33,7 +32,7 @@ export function buildMarkerOutline(
   };
 }
 
-/** A released limb's marker is hollow. */
+/** The tag with a limb's letters. A released limb's is hollow. */
 export function buildLimbMarker(
   limb: Limb,
   center: Point,
@@ -84,45 +83,33 @@ export function buildSelectedLimbRing(
     (MARKER_RADIUS + 2.5) * canvasPixelsPerScreenPoint,
     {},
   );
-  return strokeWithOutline(ring, wallColors.foreground, 3, canvasPixelsPerScreenPoint);
+  return strokeWithOutline(ring, wallColors.foreground, 2.5, canvasPixelsPerScreenPoint);
 }
 
 export function buildPreviousPositionMarker(
   limb: Limb,
-  center: Point,
+  ring: CircleShape,
   canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
-  const radius = PREVIOUS_MARKER_RADIUS * canvasPixelsPerScreenPoint;
-  return [
-    buildMarkerOutline(limb, center, radius, { fill: wallColors.outline, opacity: 0.45 }),
-    buildMarkerOutline(limb, center, radius, {
-      stroke: limbColors[limb],
-      strokeWidth: 1.5 * canvasPixelsPerScreenPoint,
-      dashLength: 3.5 * canvasPixelsPerScreenPoint,
-    }),
-    {
-      kind: 'text',
-      text: limb,
-      x: center.x,
-      y: center.y,
-      fontSize: radius,
-      fill: wallColors.foreground,
-      opacity: 0.85,
-    },
-  ];
+  return strokeWithOutline(
+    { ...ring, dashLength: 4 * canvasPixelsPerScreenPoint },
+    limbColors[limb],
+    2,
+    canvasPixelsPerScreenPoint,
+  );
 }
 
-/** An arrow between the edges of two markers; nothing if they are too close for one. */
+/** An arrow between the edges of two rings; nothing if they are too close for one. */
 export function buildMoveArrow(
   limb: Limb,
-  from: Point,
-  to: Point,
+  from: CircleShape,
+  to: CircleShape,
   canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
-  const startGap = (PREVIOUS_MARKER_RADIUS + 3) * canvasPixelsPerScreenPoint;
-  const endGap = (MARKER_RADIUS + 6) * canvasPixelsPerScreenPoint;
+  const startGap = from.radius + 4 * canvasPixelsPerScreenPoint;
+  const endGap = to.radius + 6 * canvasPixelsPerScreenPoint;
   const headLength = ARROW_HEAD_LENGTH * canvasPixelsPerScreenPoint;
   if (getDistance(from, to) < startGap + endGap + headLength) return [];
 

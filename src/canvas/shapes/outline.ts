@@ -1,14 +1,14 @@
 import { wallColors } from '@/theme/colors';
 
-import type { Shape } from './types';
+import type { PlainShape } from './types';
 
 /** Strokes `shape` over a darker, wider stroke, for contrast on light and dark backgrounds. */
 export function strokeWithOutline(
-  shape: Shape,
+  shape: PlainShape,
   color: string,
   screenWidth: number,
   canvasPixelsPerScreenPoint: number,
-): Shape[] {
+): PlainShape[] {
   'worklet';
   return [
     {

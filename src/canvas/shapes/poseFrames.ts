@@ -1,6 +1,6 @@
-import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import { getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
 import { getMoveSteps, type MoveStep } from '@/domain/moveSteps';
-import type { Pose } from '@/domain/pose';
+import { mapJoints, type Pose } from '@/domain/pose';
 import {
   type Climb,
   type ClimbCanvas,
@@ -12,10 +12,14 @@ import {
   type Size,
 } from '@/domain/types';
 
-import { estimateBodyHeight } from '../skeleton/estimateBodyHeight';
+import { estimateBodySizes } from '../skeleton/estimateBodySizes';
 import { BODY } from '../skeleton/proportions';
-import { type Skeleton, solveSkeleton } from '../skeleton/solveSkeleton';
-import { solveTorso, type Torso } from '../skeleton/solveTorso';
+import { solveSkeleton } from '../skeleton/solveSkeleton';
+import { distributeTechniques } from '../skeleton/techniqueStyles';
+import type { Skeleton, Stance, Torso } from '../skeleton/types';
+
+/** A foot further than this from a hand is out of reach. In body heights. */
+const MAX_HAND_TO_FOOT_SPAN = 1.32;
 
 export interface Contact extends Point {
   /** Zero on bare rock. */
@@ -25,14 +29,13 @@ export interface Contact extends Point {
 type Contacts = Partial<Record<Limb, Contact>>;
 
 /** A pose in canvas pixels, as plain data that a worklet can capture. */
-export interface PoseFrame {
+export interface PoseFrame extends Stance {
   /** The limbs that are placed or released. */
   setLimbs: Limb[];
   changedLimbs: Limb[];
+  /** Without the feet that the skeleton trails. */
   contacts: Contacts;
   skeleton: Skeleton;
-  canvasSize: Size;
-  bodyHeight: number;
   /** The protection clipped so far, in order. */
   ropePoints: Point[];
 }
@@ -40,6 +43,7 @@ export interface PoseFrame {
 export interface PoseTransition {
   from: PoseFrame;
   to: PoseFrame;
+  isStart?: boolean;
 }
 
 /** A beta's poses in canvas pixels. Skeletons are solved on demand, by `getPoseFrame`. */
@@ -48,7 +52,10 @@ export interface PoseSequence {
   steps: MoveStep[];
   contactsByMove: Contacts[];
   clipPointsByMove: (Point | undefined)[];
+  /** At the middle move. */
   bodyHeight: number;
+  /** By a step's `moveIndex`. `scale` multiplies `bodyHeight`. */
+  perspectives: { scale: number; parallax: number }[];
 }
 
 export type PoseWall = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'skeletonScale'>;
@@ -66,6 +73,10 @@ function getContacts(pose: Pose, holdsById: Map<string, Hold>, canvasSize: Size)
   return contacts;
 }
 
+function getJointHints({ joints }: Move, canvasSize: Size): Stance['jointHints'] {
+  return joints ? mapJoints(joints, (point) => toPixelPoint(point, canvasSize)) : {};
+}
+
 export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   const canvasSize = getCanvasSize(wall);
   const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
@@ -74,33 +85,77 @@ export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   const clipPointsByMove = steps.map(({ clip }) =>
     clip ? toPixelPoint(clip.protection, canvasSize) : undefined,
   );
-  const bodyHeight = estimateBodyHeight(contactsByMove, canvasSize) * wall.skeletonScale;
-  return { canvasSize, steps, contactsByMove, clipPointsByMove, bodyHeight };
+  const sizeInputs = moves.map((move, moveIndex) => ({
+    contacts: contactsByMove[moveIndex],
+    jointHints: getJointHints(move, canvasSize),
+    isDyno: move.technique === 'dyno',
+  }));
+  const sizes = estimateBodySizes(sizeInputs, canvasSize, wall.canvasType === 'photo');
+  const middleHeight = sizes.at(Math.floor(sizes.length / 2))?.bodyHeight ?? 0;
+  return {
+    canvasSize,
+    steps,
+    contactsByMove,
+    clipPointsByMove,
+    bodyHeight: middleHeight * wall.skeletonScale,
+    perspectives: sizes.map(({ bodyHeight, parallax }) => ({
+      scale: bodyHeight / middleHeight,
+      parallax,
+    })),
+  };
 }
 
-/** A climber with no contact, as in a dyno, keeps the torso of the latest move that had one. */
-function findTorso(
-  { canvasSize, contactsByMove, bodyHeight }: PoseSequence,
-  moveIndex: number,
-): Torso {
-  for (let index = moveIndex; index >= 0; index -= 1) {
-    const torso = solveTorso(contactsByMove[index], bodyHeight);
-    if (torso) return torso;
+/** A foot that the move does not place is trailed in a dyno, and once it is out of reach. */
+function removeTrailedFeet(contacts: Contacts, move: Move, bodyHeight: number): Contacts {
+  const remainingContacts = { ...contacts };
+  for (const limb of ['LF', 'RF'] as const) {
+    const foot = contacts[limb];
+    if (!foot || move.limbs[limb]) continue;
+    const isOutOfReach = [contacts.LH, contacts.RH].some(
+      (hand) => hand && getDistance(hand, foot) > MAX_HAND_TO_FOOT_SPAN * bodyHeight,
+    );
+    if (isOutOfReach || move.technique === 'dyno') delete remainingContacts[limb];
   }
-  const pelvis = toPixelPoint({ x: 0.5, y: 0.7 }, canvasSize);
-  return { pelvis, neck: { x: pelvis.x, y: pelvis.y - BODY.torsoLength * bodyHeight } };
+  return remainingContacts;
+}
+
+function getStance(sequence: PoseSequence, moveIndex: number): Stance & { contacts: Contacts } {
+  const { canvasSize, steps, contactsByMove, perspectives } = sequence;
+  const step = steps[moveIndex];
+  const { scale, parallax } = perspectives[step.moveIndex];
+  const bodyHeight = sequence.bodyHeight * scale;
+  const contacts = removeTrailedFeet(contactsByMove[moveIndex], step.move, bodyHeight);
+  return {
+    contacts,
+    technique: step.move.technique,
+    limbTechniques: distributeTechniques(step.activeTechniques, contacts, bodyHeight),
+    jointHints: getJointHints(step.move, canvasSize),
+    bodyHeight,
+    parallax,
+    canvasSize,
+  };
+}
+
+/** The torso of the latest earlier move that has a contact, or else one in mid-canvas. */
+function findPreviousTorso(sequence: PoseSequence, moveIndex: number): Torso {
+  const pelvis = toPixelPoint({ x: 0.5, y: 0.7 }, sequence.canvasSize);
+  const neck = { x: pelvis.x, y: pelvis.y - BODY.torsoLength * sequence.bodyHeight };
+  for (let index = moveIndex - 1; index >= 0; index -= 1) {
+    const stance = getStance(sequence, index);
+    if (Object.keys(stance.contacts).length > 0) return solveSkeleton(stance, { neck, pelvis });
+  }
+  return { neck, pelvis };
 }
 
 function buildPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
-  const { canvasSize, steps, contactsByMove, clipPointsByMove, bodyHeight } = sequence;
-  const contacts = contactsByMove[moveIndex];
+  const { steps, clipPointsByMove } = sequence;
+  const stance = getStance(sequence, moveIndex);
+  const isAirborne = Object.keys(stance.contacts).length === 0;
   return {
+    ...stance,
     setLimbs: LIMBS.filter((limb) => steps[moveIndex].pose[limb]),
     changedLimbs: steps[moveIndex].changedLimbs,
-    contacts,
-    skeleton: solveSkeleton(findTorso(sequence, moveIndex), contacts, bodyHeight, canvasSize),
-    bodyHeight,
-    canvasSize,
+    skeleton: solveSkeleton(stance, findPreviousTorso(sequence, isAirborne ? moveIndex : 0)),
     ropePoints: clipPointsByMove.slice(0, moveIndex + 1).filter((point) => point !== undefined),
   };
 }
@@ -118,5 +173,5 @@ export function getPoseTransition(sequence: PoseSequence, moveIndex: number): Po
   const to = getPoseFrame(sequence, moveIndex);
   // The start has no motion and no previous positions.
   const from = moveIndex === 0 ? { ...to, contacts: {} } : getPoseFrame(sequence, moveIndex - 1);
-  return { from, to };
+  return { from, to, isStart: moveIndex === 0 };
 }

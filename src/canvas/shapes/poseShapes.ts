@@ -1,8 +1,8 @@
 import { interpolatePoint } from '@/domain/geometry';
 import type { Limb, Point } from '@/domain/types';
-import { wallColors } from '@/theme/colors';
+import { limbColors, wallColors } from '@/theme/colors';
 
-import { offsetOverlappingMarkers } from './markerLayout';
+import { getRingRadius, offsetOverlappingMarkers } from './markerLayout';
 import {
   buildLimbMarker,
   buildMoveArrow,
@@ -11,12 +11,16 @@ import {
 } from './markerShapes';
 import { strokeWithOutline } from './outline';
 import type { PoseFrame, PoseTransition } from './poseFrames';
-import { buildSkeletonShapes } from './skeletonShapes';
-import type { Shape } from './types';
+import { buildSkeletonShape } from './skeletonShapes';
+import { buildTechniqueShapes } from './techniqueShapes';
+import type { CircleShape, Shape } from './types';
 import { interpolateSkeleton } from '../skeleton/solveSkeleton';
 
 /** One limb does not suggest a body position. */
 const MIN_SKELETON_LIMB_COUNT = 2;
+// In screen points.
+const RING_WIDTH = 2.5;
+const MOVED_RING_WIDTH = 4;
 
 export interface PoseStyle {
   canvasPixelsPerScreenPoint: number;
@@ -24,18 +28,9 @@ export interface PoseStyle {
   selectedLimb?: Limb;
 }
 
-function buildHoldHighlights({ contacts }: PoseFrame, canvasPixelsPerScreenPoint: number): Shape[] {
+export function hasSkeleton({ setLimbs }: PoseFrame): boolean {
   'worklet';
-  return Object.values(contacts)
-    .filter(({ holdRadius }) => holdRadius > 0)
-    .map(({ x, y, holdRadius }) => ({
-      kind: 'circle',
-      x,
-      y,
-      radius: holdRadius,
-      stroke: wallColors.highlight,
-      strokeWidth: 3 * canvasPixelsPerScreenPoint,
-    }));
+  return setLimbs.length >= MIN_SKELETON_LIMB_COUNT;
 }
 
 /** A newly clipped point travels from the harness to its protection, as the rope does. */
@@ -60,32 +55,50 @@ function buildRopeShapes(
 }
 
 function buildLimbShapes(
-  { from, to }: PoseTransition,
+  { from, to, isStart }: PoseTransition,
   progress: number,
   { canvasPixelsPerScreenPoint, selectedLimb }: PoseStyle,
 ): Shape[] {
   'worklet';
-  const startPoints = offsetOverlappingMarkers(from, canvasPixelsPerScreenPoint);
+  const startFrame = isStart ? to : from;
+  const startPoints = offsetOverlappingMarkers(startFrame, canvasPixelsPerScreenPoint);
   const endPoints = offsetOverlappingMarkers(to, canvasPixelsPerScreenPoint);
   const previousPositionShapes: Shape[] = [];
-  const markerShapes: Shape[] = [];
+  const ringShapes: Shape[] = [];
+  const tagShapes: Shape[] = [];
   for (const limb of to.setLimbs) {
-    const start = startPoints[limb] ?? from.skeleton[limb].end;
-    const center = interpolatePoint(start, endPoints[limb] ?? start, progress);
-    if (from.contacts[limb] && to.changedLimbs.includes(limb)) {
+    const startRadius = getRingRadius(startFrame, limb, canvasPixelsPerScreenPoint);
+    const endRadius = getRingRadius(to, limb, canvasPixelsPerScreenPoint);
+    const getRing = (fraction: number): CircleShape => ({
+      kind: 'circle',
+      ...interpolatePoint(from.skeleton[limb].end, to.skeleton[limb].end, fraction),
+      radius: startRadius + (endRadius - startRadius) * fraction,
+    });
+    const ring = getRing(progress);
+    const isMoved = !isStart && to.changedLimbs.includes(limb);
+    if (isMoved && from.contacts[limb]) {
       previousPositionShapes.push(
-        ...buildPreviousPositionMarker(limb, start, canvasPixelsPerScreenPoint),
-        ...buildMoveArrow(limb, start, center, canvasPixelsPerScreenPoint),
+        ...buildPreviousPositionMarker(limb, getRing(0), canvasPixelsPerScreenPoint),
+        ...buildMoveArrow(limb, getRing(0), ring, canvasPixelsPerScreenPoint),
       );
     }
-    if (limb === selectedLimb) {
-      markerShapes.push(...buildSelectedLimbRing(limb, center, canvasPixelsPerScreenPoint));
+    if (ring.radius > 0) {
+      const width = isMoved ? MOVED_RING_WIDTH : RING_WIDTH;
+      ringShapes.push(
+        ...strokeWithOutline(ring, limbColors[limb], width, canvasPixelsPerScreenPoint),
+      );
     }
-    markerShapes.push(
-      ...buildLimbMarker(limb, center, !to.contacts[limb], canvasPixelsPerScreenPoint),
+
+    const tagStart = startPoints[limb] ?? from.skeleton[limb].end;
+    const tagCenter = interpolatePoint(tagStart, endPoints[limb] ?? tagStart, progress);
+    if (limb === selectedLimb) {
+      tagShapes.push(...buildSelectedLimbRing(limb, tagCenter, canvasPixelsPerScreenPoint));
+    }
+    tagShapes.push(
+      ...buildLimbMarker(limb, tagCenter, !to.contacts[limb], canvasPixelsPerScreenPoint),
     );
   }
-  return [...previousPositionShapes, ...markerShapes];
+  return [...previousPositionShapes, ...ringShapes, ...tagShapes];
 }
 
 /** Everything that moves, at `progress` (0 to 1) through a move. */
@@ -98,12 +111,13 @@ export function buildPoseShapes(
   const { from, to } = transition;
   const { canvasPixelsPerScreenPoint, isSkeletonVisible } = style;
   const skeleton = interpolateSkeleton(from.skeleton, to.skeleton, progress);
-  const hasSkeleton = isSkeletonVisible && to.setLimbs.length >= MIN_SKELETON_LIMB_COUNT;
   return [
-    ...buildHoldHighlights(to, canvasPixelsPerScreenPoint),
     ...buildRopeShapes(transition, progress, skeleton.pelvis, canvasPixelsPerScreenPoint),
-    ...(hasSkeleton
-      ? buildSkeletonShapes(skeleton, to.bodyHeight, canvasPixelsPerScreenPoint)
+    ...(isSkeletonVisible && hasSkeleton(to)
+      ? [
+          buildSkeletonShape(skeleton, to.limbTechniques, canvasPixelsPerScreenPoint),
+          ...buildTechniqueShapes(to, skeleton, progress, canvasPixelsPerScreenPoint),
+        ]
       : []),
     ...buildLimbShapes(transition, progress, style),
   ];

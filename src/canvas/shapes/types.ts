@@ -48,8 +48,18 @@ export interface ParagraphShape extends Omit<TextShape, 'kind'> {
   kind: 'paragraph';
 }
 
+/** Shapes that are drawn opaque, and then blended as one. Nothing outside `bounds` need show. */
+export interface LayerShape {
+  kind: 'layer';
+  bounds: Rect;
+  opacity: number;
+  shapes: PlainShape[];
+}
+
+export type Shape = PlainShape | LayerShape;
+
 /** A shape's stroke is drawn under its fill. */
-export type Shape =
+export type PlainShape =
   CircleShape | RectShape | PolylinesShape | PathShape | TextShape | ParagraphShape;
 
 /** From the middle of a capital letter down to the baseline, as a fraction of the font size. */

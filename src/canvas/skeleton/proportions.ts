@@ -1,10 +1,13 @@
 /** Lengths as fractions of the body's height. Arms end at the grip and legs at the toe. */
 export const BODY = {
   torsoLength: 0.3,
-  armLength: 0.37,
-  legLength: 0.5,
-  shoulderHalfWidth: 0.09,
-  hipHalfWidth: 0.055,
-  headRadius: 0.058,
-  neckToHeadCenter: 0.095,
+  armLength: 0.39,
+  upperArmLength: 0.165,
+  forearmLength: 0.145,
+  legLength: 0.53,
+  thighLength: 0.245,
+  shinLength: 0.24,
+  shoulderHalfWidth: 0.095,
+  hipHalfWidth: 0.045,
+  neckToHeadCenter: 0.11,
 };

@@ -9,28 +9,29 @@ import { getLimbSide, isHand } from '@/domain/pose';
 import { type Limb, LIMBS, type Point } from '@/domain/types';
 
 import { BODY } from './proportions';
+import { TECHNIQUE_STYLES } from './techniqueStyles';
+import type { Stance, Torso } from './types';
 
 const ITERATION_COUNT = 12;
-/** Added to the feet-to-hands vector, so that a bunched or sideways pose stays head up. */
+/** A hint may stretch a limb by this factor, since real proportions differ and tracking is noisy. */
+export const MAX_HINT_STRETCH = 1.35;
+
+// In body heights.
+/** The shoulders' usual distance below the hands. */
+const ARM_DROP = 0.15;
+/** The hips' usual distance from feet that carry the weight. */
+const STANDING_LEG_LENGTH = 0.48;
+/** Added to the hands-to-feet vector, so that a bunched or sideways pose stays head up. */
 const UPRIGHT_BIAS = 0.5;
-/** The fraction of the hand-to-foot span, beyond the torso, that the arms take. */
-const ARM_FRACTION = 0.42;
-/** Climbers hang below their hands even when the feet are high. In body heights. */
-const MIN_ARM_DROP = 0.19;
+/** Feet that are less than this below the hands carry little weight, so the arms straighten. */
+const MIN_SUPPORT_DROP = 0.55;
+/** The hips stay this far above the canvas's bottom edge. */
+const MIN_HIP_HEIGHT = 0.12;
+
 /** How far the hips shift from under the hands towards over the feet. */
 const WEIGHT_SHIFT = 0.25;
-/** The hips stay at least this far above the lower foot. In body heights. */
-const MIN_HIP_HEIGHT = 0.1;
 
-/** The pixel points of the limbs that touch the wall. */
-export type ContactPoints = Partial<Record<Limb, Point>>;
-
-export interface Torso {
-  neck: Point;
-  pelvis: Point;
-}
-
-export function getLimbLength(limb: Limb, bodyHeight: number): number {
+function getLimbLength(limb: Limb, bodyHeight: number): number {
   'worklet';
   return (isHand(limb) ? BODY.armLength : BODY.legLength) * bodyHeight;
 }
@@ -52,63 +53,150 @@ function getCenter(first?: Point, second?: Point): Point | undefined {
   return first && second ? interpolatePoint(first, second, 0.5) : (first ?? second);
 }
 
-function estimateTorso(hands: Point, feet: Point, lowerFootY: number, bodyHeight: number): Torso {
+function estimateTorso(stance: Stance): Torso | undefined {
   'worklet';
-  const torsoLength = BODY.torsoLength * bodyHeight;
+  const { contacts, technique, bodyHeight, parallax, canvasSize } = stance;
+  const footCenter = getCenter(contacts.LF, contacts.RF);
+  // With no hands on the wall the climber stands; with no feet, hangs.
+  const hands =
+    getCenter(contacts.LH, contacts.RH) ??
+    (footCenter && { x: footCenter.x, y: footCenter.y - bodyHeight });
+  if (!hands) return undefined;
+  const feet = footCenter ?? { x: hands.x, y: hands.y + 1.1 * bodyHeight };
+
+  const footDrop = Math.max(0, feet.y - hands.y) / bodyHeight;
   const downward = getDirection(hands, {
     x: feet.x,
-    y: Math.max(feet.y, hands.y) + UPRIGHT_BIAS * bodyHeight,
+    y: hands.y + (footDrop + UPRIGHT_BIAS) * bodyHeight,
   });
-  const armDrop = clamp(
-    (getDistance(hands, feet) - torsoLength) * ARM_FRACTION,
-    MIN_ARM_DROP * bodyHeight,
-    BODY.armLength * bodyHeight,
-  );
-  const neck = translatePoint(hands, downward, armDrop);
-  const pelvis = translatePoint(neck, downward, torsoLength);
-  const lift = clamp(pelvis.y - (lowerFootY - MIN_HIP_HEIGHT * bodyHeight), 0, armDrop);
+  const standingDrop =
+    getDistance(hands, feet) / bodyHeight - BODY.torsoLength - STANDING_LEG_LENGTH;
+  const hangingDrop = ARM_DROP + Math.max(0, MIN_SUPPORT_DROP - footDrop) / 3;
+  const armDrop =
+    technique === 'rest' || technique === 'dyno'
+      ? BODY.armLength
+      : clamp(standingDrop, hangingDrop, BODY.armLength) - parallax;
+
+  const neck = translatePoint(hands, downward, armDrop * bodyHeight);
+  const pelvis = translatePoint(neck, downward, BODY.torsoLength * bodyHeight);
+  const maxPelvisY = canvasSize.height - MIN_HIP_HEIGHT * bodyHeight;
+  const lift = clamp(pelvis.y - maxPelvisY, 0, ARM_DROP * bodyHeight);
   return {
     neck: { x: neck.x, y: neck.y - lift },
     pelvis: { x: pelvis.x + (feet.x - pelvis.x) * WEIGHT_SHIFT, y: pelvis.y - lift },
   };
 }
 
-/** One relaxation step: each overstretched limb pulls its end of the torso towards its contact. */
-function relaxTorso(torso: Torso, contacts: ContactPoints, bodyHeight: number): Torso {
+/** The torso that has the limb's end of it at `point`. `spine` is a unit vector towards the neck. */
+function placeTorso(limb: Limb, point: Point, spine: Point, bodyHeight: number): Torso {
   'worklet';
-  let { neck, pelvis } = torso;
-  for (const limb of LIMBS) {
-    const contact = contacts[limb];
-    if (!contact) continue;
-    const root = getLimbRoot(torso, limb, bodyHeight);
-    const correction =
-      Math.max(0, getDistance(root, contact) - getLimbLength(limb, bodyHeight)) / 3;
-    if (isHand(limb)) neck = translatePoint(neck, getDirection(root, contact), correction);
-    else pelvis = translatePoint(pelvis, getDirection(root, contact), correction);
-  }
-  const spine = getDirection(pelvis, neck);
-  const excessLength = getDistance(pelvis, neck) - BODY.torsoLength * bodyHeight;
-  return {
-    neck: translatePoint(neck, spine, -excessLength / 2),
-    pelvis: translatePoint(pelvis, spine, excessLength / 2),
-  };
+  const length = BODY.torsoLength * bodyHeight;
+  return isHand(limb)
+    ? { neck: point, pelvis: translatePoint(point, spine, -length) }
+    : { neck: translatePoint(point, spine, length), pelvis: point };
 }
 
-/** Positions the torso between the contacts. Undefined if no limb touches the wall. */
-export function solveTorso(contacts: ContactPoints, bodyHeight: number): Torso | undefined {
+/** Upright, with the hips at the apex of two straight legs. */
+function getStemTorso(leftFoot: Point, rightFoot: Point, bodyHeight: number): Torso {
   'worklet';
-  const footCenter = getCenter(contacts.LF, contacts.RF);
-  // With no hands on the wall the climber stands; with no feet, hangs.
-  const hands =
-    getCenter(contacts.LH, contacts.RH) ??
-    (footCenter && { x: footCenter.x, y: footCenter.y - 1.1 * bodyHeight });
-  if (!hands) return undefined;
-  const feet = footCenter ?? { x: hands.x, y: hands.y + 1.05 * bodyHeight };
-  const lowerFootY = Math.max(contacts.LF?.y ?? feet.y, contacts.RF?.y ?? feet.y);
+  const { x, y } = interpolatePoint(leftFoot, rightFoot, 0.5);
+  const halfSpan = getDistance(leftFoot, rightFoot) / 2;
+  const rise = Math.sqrt(Math.max(0, (BODY.legLength * bodyHeight) ** 2 - halfSpan ** 2));
+  return placeTorso('LF', { x, y: y - rise }, { x: 0, y: -1 }, bodyHeight);
+}
 
-  let torso = estimateTorso(hands, feet, lowerFootY, bodyHeight);
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
-    torso = relaxTorso(torso, contacts, bodyHeight);
+/** The torso that the limb's technique prefers, regardless of the other limbs. */
+function applyTechnique(torso: Torso, limb: Limb, stance: Stance): Torso {
+  'worklet';
+  const { contacts, limbTechniques, bodyHeight } = stance;
+  const technique = limbTechniques[limb];
+  const style = technique && TECHNIQUE_STYLES[technique];
+  if (!style) return torso;
+  if (technique === 'stem' && contacts.LF && contacts.RF) {
+    return getStemTorso(contacts.LF, contacts.RF, bodyHeight);
   }
-  return torso;
+
+  const { torsoOffset, torsoDistance, lean } = style;
+  const contact = contacts[limb];
+  let side = getLimbSide(limb);
+  let point = isHand(limb) ? torso.neck : torso.pelvis;
+  if (contact && torsoOffset) {
+    point = translatePoint(contact, { x: side * torsoOffset.x, y: torsoOffset.y }, bodyHeight);
+  } else if (contact && torsoDistance) {
+    side = contact.x < point.x ? -1 : 1;
+    point = translatePoint(contact, getDirection(contact, point), torsoDistance * bodyHeight);
+  }
+  const spine = lean
+    ? { x: side * Math.sin(lean), y: -Math.cos(lean) }
+    : getDirection(torso.pelvis, torso.neck);
+  return placeTorso(limb, point, spine, bodyHeight);
+}
+
+/** Moves the torso, keeping `length`, until each limb reaches its contact as nearly as it can. */
+export function constrainTorso(
+  torso: Torso,
+  length: number,
+  { contacts, bodyHeight }: Stance,
+): Torso {
+  'worklet';
+  let { neck, pelvis } = torso;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
+    let isInReach = iteration > 0;
+    for (const limb of LIMBS) {
+      const contact = contacts[limb];
+      if (!contact) continue;
+      const root = getLimbRoot({ neck, pelvis }, limb, bodyHeight);
+      const correction = (getDistance(root, contact) - getLimbLength(limb, bodyHeight)) / 2;
+      if (correction <= 0) continue;
+      isInReach = false;
+      if (isHand(limb)) neck = translatePoint(neck, getDirection(root, contact), correction);
+      else pelvis = translatePoint(pelvis, getDirection(root, contact), correction);
+    }
+    const spine = getDirection(pelvis, neck);
+    const excessLength = getDistance(pelvis, neck) - length;
+    neck = translatePoint(neck, spine, -excessLength / 2);
+    pelvis = translatePoint(pelvis, spine, excessLength / 2);
+    if (isInReach) break;
+  }
+  return { neck, pelvis };
+}
+
+/** The stored torso, completed from `solved`; undefined if a limb cannot reach from it. */
+function findHintedTorso(
+  solved: Torso,
+  { jointHints, contacts, bodyHeight }: Stance,
+): Torso | undefined {
+  'worklet';
+  const getOtherEnd = (end: Point | undefined, solvedEnd: Point): Point | undefined =>
+    end && translatePoint(end, getDirection(end, solvedEnd), BODY.torsoLength * bodyHeight);
+  const neck = jointHints.neck ?? getOtherEnd(jointHints.pelvis, solved.neck);
+  const pelvis = jointHints.pelvis ?? getOtherEnd(jointHints.neck, solved.pelvis);
+  if (!neck || !pelvis) return undefined;
+
+  const isInReach = LIMBS.every((limb) => {
+    const contact = contacts[limb];
+    const maxDistance = MAX_HINT_STRETCH * getLimbLength(limb, bodyHeight);
+    return (
+      !contact ||
+      getDistance(getLimbRoot({ neck, pelvis }, limb, bodyHeight), contact) <= maxDistance
+    );
+  });
+  return isInReach ? { neck, pelvis } : undefined;
+}
+
+/** Positions the torso between the contacts. With no contact, it stays at `previousTorso`. */
+export function solveTorso(stance: Stance, previousTorso: Torso): Torso {
+  'worklet';
+  const { limbTechniques, technique, bodyHeight } = stance;
+  let torso = estimateTorso(stance) ?? previousTorso;
+  // The move's own technique is applied last, so that it prevails over earlier ones.
+  for (const isOwnTechnique of [false, true]) {
+    for (const limb of LIMBS) {
+      if ((limbTechniques[limb] === technique) === isOwnTechnique) {
+        torso = applyTechnique(torso, limb, stance);
+      }
+    }
+  }
+  const solved = constrainTorso(torso, BODY.torsoLength * bodyHeight, stance);
+  return findHintedTorso(solved, stance) ?? solved;
 }

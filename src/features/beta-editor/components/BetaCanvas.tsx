@@ -1,10 +1,12 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { useAnnotationShapes, useLimbDrag } from '@/canvas';
+import { useAnnotationShapes, useJointDrag, useLimbDrag } from '@/canvas';
 import { getPoseFrame, type PoseSequence } from '@/canvas/shapes/poseFrames';
+import { hasSkeleton } from '@/canvas/shapes/poseShapes';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
 import type { Climb, Limb } from '@/domain/types';
 import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
+import { useSetting } from '@/store/hooks';
 import { describeMove } from '@/strings/describeMove';
 
 import type { BetaTool } from './BetaTools';
@@ -38,7 +40,7 @@ export function BetaCanvas({
     getOpeningViewport(sequence, moveIndex, layout),
   );
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const { drag, movingShapes } = useLimbDrag({
+  const limbDrag = useLimbDrag({
     wall: climb,
     sequence,
     moveIndex,
@@ -46,11 +48,18 @@ export function BetaCanvas({
     selectedLimb: activeLimb,
     onDropLimb: actions.dropLimb,
   });
+  const [isSkeletonVisible] = useSetting('isSkeletonVisible');
+  const frame = getPoseFrame(sequence, moveIndex);
+  const isPosing = activeTool === 'skeleton' && isSkeletonVisible && hasSkeleton(frame);
+  const jointDrag = useJointDrag(isPosing ? frame : null, viewport, (joints) =>
+    actions.updateMove({ joints }),
+  );
+  const { drag, movingShapes } = isPosing ? jointDrag : limbDrag;
 
   const panToClimber = useEffectEvent(() => {
     const { isMeasured, settledViewport, layout, animateViewport } = viewport;
     if (!isMeasured) return;
-    const next = followClimber(settledViewport, getPoseFrame(sequence, moveIndex), layout);
+    const next = followClimber(settledViewport, frame, layout);
     if (next.x !== settledViewport.x || next.y !== settledViewport.y) animateViewport(next);
   });
   useEffect(() => panToClimber(), [move.id]);

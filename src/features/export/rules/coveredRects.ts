@@ -27,6 +27,7 @@ const MAX_SEGMENT_LENGTH = 48;
  * length of one frame pixel on the canvas.
  */
 export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Rect[] {
+  if (shape.kind === 'layer') return [shape.bounds];
   const padding = (shape.strokeWidth ?? 1) / 2 + ANTIALIASING_MARGIN * pixelSize;
   switch (shape.kind) {
     case 'circle':
