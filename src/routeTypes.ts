@@ -24,7 +24,7 @@ export type RouteParameters = {
   WallEditor: { changedPoint?: Point } | undefined;
   PhotoAlignment: { photo: Photo };
   PhotoCrop: { photoPath: string };
-  HoldDetection: { photoPath: string; holdType: HoldType };
+  HoldDetection: { photoPath: string; holdType: HoldType | null };
   /** `draft` is a new beta with that id, which the climb gains with its first edit. */
   BetaEditor: { betaId: string; draft?: Beta };
   Playback: { betaId: string };

@@ -6,7 +6,7 @@ const LOWER_MOVES: SampleMove[] = [
   { LF: 'left2' },
   { LH: 'left4' },
   { RF: 'right2', clip: 'bolt1' },
-  { RH: 'right4' },
+  { RH: 'right4', technique: 'gaston' },
   { LF: 'left3' },
   { LH: 'left5', technique: 'lockOff' },
   { RF: 'right3' },
@@ -18,7 +18,7 @@ const LOWER_MOVES: SampleMove[] = [
 
 const UPPER_MOVES: SampleMove[] = [
   { LF: 'left6', sectionName: 'Headwall' },
-  { RF: 'right6' },
+  { RF: 'right6', technique: 'kneebar' },
   { LH: 'left8', clip: 'cam' },
   { LF: 'left7' },
   { RH: 'right8' },
@@ -46,7 +46,7 @@ export const SAMPLE_ROUTE: SampleClimb = {
     right1: { type: 'foothold', x: 0.5, y: 0.9, size: 0.02 },
     left2: { type: 'foothold', x: 0.38, y: 0.85, size: 0.02 },
     right2: { type: 'edge', x: 0.54, y: 0.81, size: 0.024 },
-    left3: { type: 'jug', x: 0.4, y: 0.75, size: 0.03 },
+    left3: { type: 'jug', x: 0.4, y: 0.75, size: 0.03, role: 'start' },
     right3: { type: 'edge', x: 0.53, y: 0.71, size: 0.026 },
     left4: { type: 'crimp', x: 0.43, y: 0.66, size: 0.024 },
     right4: { type: 'sidepull', x: 0.6, y: 0.61, size: 0.028 },
@@ -59,7 +59,7 @@ export const SAMPLE_ROUTE: SampleClimb = {
     left8: { type: 'undercling', x: 0.41, y: 0.27, size: 0.028 },
     right8: { type: 'edge', x: 0.54, y: 0.22, size: 0.026 },
     left9: { type: 'jug', x: 0.42, y: 0.15, size: 0.03 },
-    right9: { type: 'jug', x: 0.53, y: 0.11, size: 0.03 },
+    right9: { type: 'jug', x: 0.53, y: 0.11, size: 0.03, role: 'finish' },
   },
   protection: {
     bolt1: { kind: 'bolt', x: 0.64, y: 0.69, note: '' },

@@ -1,4 +1,12 @@
-import type { ClimbDetails, HoldType, Limb, ProtectionKind, Size, Technique } from '@/domain/types';
+import type {
+  ClimbDetails,
+  HoldRole,
+  HoldType,
+  Limb,
+  ProtectionKind,
+  Size,
+  Technique,
+} from '@/domain/types';
 
 import type { Painter } from './painter';
 
@@ -8,6 +16,7 @@ export interface SampleHold {
   y: number;
   size: number;
   label?: string;
+  role?: HoldRole;
 }
 
 /** A limb's value is the key of a sample hold, or null to release it. */

@@ -13,16 +13,19 @@ export type MovePhrase =
   | { kind: 'start' }
   | { kind: 'release'; limb: Limb }
   | { kind: 'match'; limb: Limb }
-  /** `hold` is undefined for a free point. `directions` is empty if the limb had no contact. */
-  | { kind: 'reach'; limb: Limb; hold: Hold | undefined; directions: Direction[] }
+  /** `hold` is undefined for a free point. `directions` lead from the limb's last contact. */
+  | { kind: 'reach' | 'bump'; limb: Limb; hold: Hold | undefined; directions: Direction[] }
   | { kind: 'clip'; clip: Clip };
 
 export interface PhraseContext {
   canvasSize: Size;
   holdsById: Map<string, Hold>;
+  /** Each limb's latest contact before the move. */
+  lastPoints: Partial<Record<Limb, Point>>;
 }
 
 function listDirections(from: Point, to: Point, canvasSize: Size): Direction[] {
+  if (from.x === to.x && from.y === to.y) return [];
   const { x, y } = getDirection(toPixelPoint(from, canvasSize), toPixelPoint(to, canvasSize));
   const directions: Direction[] = [];
   if (Math.abs(y) > DIRECTION_THRESHOLD) directions.push(y < 0 ? 'up' : 'down');
@@ -30,7 +33,10 @@ function listDirections(from: Point, to: Point, canvasSize: Size): Direction[] {
   return directions;
 }
 
-function findPoint({ holdsById }: PhraseContext, position?: LimbPosition): Point | undefined {
+export function findPoint(
+  { holdsById }: PhraseContext,
+  position?: LimbPosition,
+): Point | undefined {
   if (position?.state === 'onHold') return holdsById.get(position.holdId);
   return position?.state === 'freePoint' ? position : undefined;
 }
@@ -41,6 +47,7 @@ export function getLimbPhrase(
   limb: Limb,
   previousPose: Pose,
   pose: Pose,
+  isBump: boolean,
 ): MovePhrase {
   const position = pose[limb];
   if (!position || position.state === 'released') return { kind: 'release', limb };
@@ -51,10 +58,10 @@ export function getLimbPhrase(
     isSamePosition(position, previousPose[oppositeLimb]);
   if (isMatch) return { kind: 'match', limb };
 
-  const from = findPoint(context, previousPose[limb]);
+  const from = context.lastPoints[limb];
   const to = findPoint(context, position);
   return {
-    kind: 'reach',
+    kind: isBump ? 'bump' : 'reach',
     limb,
     hold: position.state === 'onHold' ? context.holdsById.get(position.holdId) : undefined,
     directions: from && to ? listDirections(from, to, context.canvasSize) : [],

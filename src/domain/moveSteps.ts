@@ -1,7 +1,7 @@
 import { type Clip, getClip } from './clips';
 import { getById } from './collections';
 import { getCanvasSize } from './geometry';
-import { getLimbPhrase, type MovePhrase } from './movePhrases';
+import { findPoint, getLimbPhrase, type MovePhrase, type PhraseContext } from './movePhrases';
 import { isHand, isSamePosition, type Pose } from './pose';
 import {
   type Beta,
@@ -50,8 +50,22 @@ export interface MoveStep {
   phrases: MovePhrase[];
 }
 
+/** Sorts the likeliest owner of `technique` last: the highest limb, or for a flag the lowest. */
+function rankLimbs(
+  context: PhraseContext,
+  limbs: Limb[],
+  pose: Pose,
+  technique: Technique | null,
+): Limb[] {
+  // A released limb counts as below the canvas.
+  const getY = (limb: Limb): number => findPoint(context, pose[limb])?.y ?? 2;
+  const order = technique === 'flag' ? 1 : -1;
+  return [...limbs].sort((a, b) => order * (getY(a) - getY(b)));
+}
+
 export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): MoveStep[] {
-  const context = {
+  const context: PhraseContext = {
+    lastPoints: {},
     canvasSize: getCanvasSize(wall),
     holdsById: new Map(wall.holds.map((hold) => [hold.id, hold])),
   };
@@ -65,7 +79,9 @@ export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): Mo
     const changedLimbs = LIMBS.filter((limb) => !isSamePosition(previousPose[limb], pose[limb]));
 
     const activeTechniques = { ...previousStep?.activeTechniques };
-    for (const limb of changedLimbs) {
+    const rankedLimbs = rankLimbs(context, changedLimbs, pose, technique);
+    const movedLimb = rankedLimbs.at(-1);
+    for (const limb of rankedLimbs) {
       delete activeTechniques[limb];
       lastMovedLimbs[isHand(limb) ? 'hand' : 'foot'] = limb;
     }
@@ -79,8 +95,19 @@ export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): Mo
     const phrases: MovePhrase[] =
       moveIndex === 0
         ? [{ kind: 'start' }]
-        : changedLimbs.map((limb) => getLimbPhrase(context, limb, previousPose, pose));
+        : changedLimbs.map((limb) =>
+            getLimbPhrase(
+              context,
+              limb,
+              previousPose,
+              pose,
+              technique === 'bump' && limb === movedLimb,
+            ),
+          );
     if (clip) phrases.push({ kind: 'clip', clip });
+    for (const limb of changedLimbs) {
+      context.lastPoints[limb] = findPoint(context, pose[limb]) ?? context.lastPoints[limb];
+    }
 
     const sectionName = move.sectionName ?? previousStep?.sectionName ?? null;
     previousStep = {

@@ -72,3 +72,10 @@ export function mapJoints(joints: Joints, transform: (point: Point) => Point): J
   }
   return result;
 }
+
+export function getUsedHoldIds(moves: Pick<Move, 'limbs'>[]): Set<string> {
+  const positions = moves.flatMap(({ limbs }) => Object.values(limbs));
+  return new Set(
+    positions.flatMap((position) => (position.state === 'onHold' ? position.holdId : [])),
+  );
+}

@@ -44,8 +44,15 @@ function describePhrase(phrase: MovePhrase, options: DescriptionOptions): string
   const limbName = climbing.limbs[phrase.limb].toLowerCase();
   if (phrase.kind === 'release') return `${limbName} lets go`;
   if (phrase.kind === 'match') return `match ${limbName}`;
-  if (phrase.hold) return `${limbName} to ${describeHold(phrase.hold, options)}`;
-  return `${limbName} ${phrase.directions.join(' and ') || 'to the wall'}`;
+
+  const { hold } = phrase;
+  const direction = phrase.directions.join(' and ');
+  const words = phrase.kind === 'bump' ? ['bump', limbName] : [limbName];
+  // A bump goes up unless it says otherwise.
+  if (direction && (phrase.kind === 'reach' || direction !== 'up')) words.push(direction);
+  if (hold?.type) words.push(`to ${climbing.holdTypes[hold.type].toLowerCase()}`);
+  else if (!direction) words.push(hold ? 'to a hold' : 'to the wall');
+  return appendUserText(words.join(' '), hold?.label ?? '', options);
 }
 
 /** The one description of a move. */

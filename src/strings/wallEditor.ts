@@ -16,6 +16,7 @@ export const wallEditor = {
   size: 'Size',
   rotation: 'Rotation',
   holdTabs: { type: 'Type', size: 'Size', label: 'Label', media: 'Media' },
+  holdRoles: { start: 'Start', finish: 'Finish' },
   holdType: 'Hold type',
   holdLabel: 'Hold label',
   holdLabelPlaceholder: 'the tooth',

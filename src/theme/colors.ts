@@ -1,4 +1,4 @@
-import type { Limb } from '@/domain/types';
+import type { HoldRole, Limb } from '@/domain/types';
 
 /** Colours named `…Text` reach a contrast of 4.5:1 on the page, surface and inset colours. */
 export const lightColors = {
@@ -82,3 +82,5 @@ export const skeletonColors = {
   trousers: '#AEBBD0',
   hair: '#6A5140',
 };
+
+export const holdRoleColors: Record<HoldRole, string> = { start: '#4ADE80', finish: '#F9A8D4' };

@@ -44,7 +44,7 @@ test('12 typed holds, a start and 16 moves take 34 gestures', async (testContext
   await page.getByText('12 holds').waitFor();
   await mapMoves(page, wall, MOVES);
 
-  await page.getByRole('radio', { name: 'Move 16: Left foot to crimp' }).waitFor();
+  await page.getByRole('radio', { name: 'Move 16: Left foot down to crimp' }).waitFor();
   await page.getByRole('radio', { name: 'Move 17: Match left hand' }).waitFor();
   assert.equal(await page.evaluate('touchCount'), 34);
 });

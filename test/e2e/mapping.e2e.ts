@@ -29,6 +29,7 @@ test('a beta mapped on a photo plays back after a reload', async (testContext) =
   await tapControl(page, 'Moves', 'tab');
   for (const hold of HOLDS.slice(0, 4)) await wall.tap(hold);
   await tapControl(page, 'Add move');
+  await tapControl(page, /^Right foot:/, 'radio');
   await tapControl(page, 'Let go');
   await tapControl(page, /^Left hand:/, 'radio');
   await wall.tap(HOLDS[4]);
@@ -38,7 +39,7 @@ test('a beta mapped on a photo plays back after a reload', async (testContext) =
   await tapControl(page, 'Play');
   await page.getByText('Move 2 of 2').waitFor();
 
-  assert.ok(await page.getByText('Left hand to crimp, right foot lets go').isVisible());
+  assert.ok(await page.getByText('Left hand up to crimp, right foot lets go').isVisible());
   assert.equal(await page.getByText('The wall photo is missing').count(), 0);
 });
 

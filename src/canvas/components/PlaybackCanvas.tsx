@@ -26,7 +26,7 @@ export function PlaybackCanvas({
   accessibility,
   children,
 }: PlaybackCanvasProps): ReactElement {
-  const staticShapes = useAnnotationShapes(climb, viewport);
+  const staticShapes = useAnnotationShapes(climb, viewport, sequence);
   const movingShapes = usePoseShapes(sequence, moveIndex, moveProgress, viewport);
   return (
     <WallCanvas

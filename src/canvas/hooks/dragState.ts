@@ -19,6 +19,7 @@ export function startDrag(
   const { x, y } = isCenteredOnFinger ? finger : handles[handleIndex];
   return {
     handleIndex,
+    startPixelPoint: finger,
     pixelPoint: { x, y },
     pixelOffset: { x: x - finger.x, y: y - finger.y },
     isDropped: false,

@@ -6,6 +6,8 @@ import type { Point } from '@/domain/types';
 
 export interface ActiveDrag {
   handleIndex: number;
+  /** Where the finger went down, in canvas pixels. */
+  startPixelPoint: Point;
   /** The handle's drop position before snapping, in canvas pixels. */
   pixelPoint: Point;
   /** From the finger to `pixelPoint`. */
@@ -23,7 +25,7 @@ export interface DragOptions {
   isCenteredOnFinger?: boolean;
   /** Entering one of these gives a light haptic. */
   snapTargets?: TouchTarget[];
-  onDrop: (handleIndex: number, touch: WallTouch) => void;
+  onDrop: (handleIndex: number, touch: WallTouch, startPixelPoint: Point) => void;
 }
 
 export interface DragController extends DragOptions {
@@ -40,8 +42,8 @@ export function useDrag(options: DragOptions): DragController {
     if (activeDrag.get()?.isDropped) activeDrag.set(null);
   }, [activeDrag, dropCount]);
 
-  function onDrop(handleIndex: number, touch: WallTouch): void {
-    options.onDrop(handleIndex, touch);
+  function onDrop(handleIndex: number, touch: WallTouch, startPixelPoint: Point): void {
+    options.onDrop(handleIndex, touch, startPixelPoint);
     setDropCount((count) => count + 1);
   }
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/domain/geometry';
+import { getUsedHoldIds } from '@/domain/pose';
 import type { Move } from '@/domain/types';
 import { useSetting } from '@/store/hooks';
 
@@ -26,11 +27,16 @@ function useStableScale(scale: number): number {
   return scale;
 }
 
-/** The static layer's shapes. An edit to a beta does not rebuild them. */
+/** The static layer's shapes. With a `sequence`, the holds that it does not use fade. */
 export function useAnnotationShapes(
   annotations: Annotations,
   viewport: ViewportController,
+  sequence?: PoseSequence,
 ): Shape[] {
+  const usedHoldIds = useMemo(
+    () => getUsedHoldIds(sequence?.steps.map(({ move }) => move) ?? []),
+    [sequence],
+  );
   const canvasPixelsPerScreenPoint = useStableScale(viewport.canvasPixelsPerScreenPoint);
   const { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media } =
     annotations;
@@ -39,6 +45,7 @@ export function useAnnotationShapes(
       buildAnnotationShapes(
         { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media },
         canvasPixelsPerScreenPoint,
+        usedHoldIds,
       ),
     [
       canvasType,
@@ -50,6 +57,7 @@ export function useAnnotationShapes(
       labels,
       media,
       canvasPixelsPerScreenPoint,
+      usedHoldIds,
     ],
   );
 }

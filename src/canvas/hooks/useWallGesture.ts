@@ -108,7 +108,12 @@ export function useWallGesture({
       if (!endedDrag) return settleViewport();
       activeDrag?.set(isSuccessful ? { ...endedDrag, isDropped: true } : null);
       if (isSuccessful && onDrop) {
-        scheduleOnRN(onDrop, endedDrag.handleIndex, toWallTouch(endedDrag.pixelPoint));
+        scheduleOnRN(
+          onDrop,
+          endedDrag.handleIndex,
+          toWallTouch(endedDrag.pixelPoint),
+          endedDrag.startPixelPoint,
+        );
       }
     });
 

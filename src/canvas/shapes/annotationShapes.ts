@@ -4,13 +4,16 @@ import { wallColors } from '@/theme/colors';
 
 import { buildGlyphShapes, type GlyphName, type GlyphPlacement } from './glyphs';
 import { strokeWithOutline } from './outline';
-import type { ParagraphShape, Shape } from './types';
+import { layOutLabel } from './textLayout';
+import { buildHoldCaptions, buildUserText } from './textShapes';
+import type { Shape } from './types';
 
 // In screen points.
 const RING_WIDTH = 2;
 const MAX_BADGE_RADIUS = 8;
-const CAPTION_FONT_SIZE = 11;
 export const PROTECTION_RADIUS = 12;
+
+const UNUSED_HOLD_OPACITY = 0.45;
 
 /** Of the canvas's longer side, so that protection does not cover a wall that is shown small. */
 const MAX_PROTECTION_FRACTION = 0.028;
@@ -23,18 +26,6 @@ export type Annotations = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'la
 function getRimPoint(center: Point, radius: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
   return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
-}
-
-function buildUserText(text: string, center: Point, fontSize: number): ParagraphShape {
-  return {
-    kind: 'paragraph',
-    text,
-    ...center,
-    fontSize,
-    fill: wallColors.foreground,
-    stroke: wallColors.outline,
-    strokeWidth: fontSize * 0.22,
-  };
 }
 
 function buildGlyphBadge(name: GlyphName, placement: Omit<GlyphPlacement, 'background'>): Shape[] {
@@ -103,13 +94,7 @@ function buildHoldShapes(
       },
     );
   }
-  if (hold.label.trim()) {
-    const fontSize = CAPTION_FONT_SIZE * canvasPixelsPerScreenPoint;
-    shapes.push(
-      buildUserText(hold.label, { x: center.x, y: center.y + radius + fontSize }, fontSize),
-    );
-  }
-  return shapes;
+  return [...shapes, ...buildHoldCaptions(canvas, hold, canvasPixelsPerScreenPoint)];
 }
 
 function buildProtectionShapes(
@@ -125,20 +110,33 @@ function buildProtectionShapes(
   return buildGlyphBadge(protection.kind, { ...center, radius, foreground: wallColors.protection });
 }
 
-function buildLabelShape(canvas: ClimbCanvas, label: TextLabel): ParagraphShape {
-  const center = toPixelPoint(label, getCanvasSize(canvas));
-  return buildUserText(label.text, center, (label.fontSize / 1000) * canvas.photoWidth);
+function fadeShape(shape: Shape): Shape {
+  return { ...shape, opacity: (shape.opacity ?? 1) * UNUSED_HOLD_OPACITY };
 }
 
-const shapesByHold = new WeakMap<Hold, { inputs: string; shapes: Shape[] }>();
+const shapesByItem = new WeakMap<Hold | TextLabel, { inputs: string; shapes: Shape[] }>();
+
+/** `inputs` lists what the shapes depend on besides `item`. */
+function getCachedShapes(
+  item: Hold | TextLabel,
+  inputs: string,
+  buildShapes: () => Shape[],
+): Shape[] {
+  const cached = shapesByItem.get(item);
+  if (cached?.inputs === inputs) return cached.shapes;
+  const shapes = buildShapes();
+  shapesByItem.set(item, { inputs, shapes });
+  return shapes;
+}
 
 /**
- * The holds, protection and labels of a climb. An unchanged hold gets the same shape objects as
- * last time, which lets the static layer reuse its recording.
+ * The holds, protection and labels of a climb. If `usedHoldIds` has any, the other holds fade. An
+ * unchanged item gets the same shape objects, which lets the static layer reuse its recording.
  */
 export function buildAnnotationShapes(
   annotations: Annotations,
   canvasPixelsPerScreenPoint: number,
+  usedHoldIds?: ReadonlySet<string>,
 ): Shape[] {
   const { canvasType, photoWidth, photoHeight, holds, protection, labels, media } = annotations;
   const mediaOwnerIds = new Set(media.map(({ ownerId }) => ownerId));
@@ -146,12 +144,11 @@ export function buildAnnotationShapes(
 
   function getHoldShapes(hold: Hold): Shape[] {
     const hasMedia = mediaOwnerIds.has(hold.id);
-    const inputs = sharedInputs + hasMedia;
-    const cached = shapesByHold.get(hold);
-    if (cached?.inputs === inputs) return cached.shapes;
-    const shapes = buildHoldShapes(annotations, hold, canvasPixelsPerScreenPoint, hasMedia);
-    shapesByHold.set(hold, { inputs, shapes });
-    return shapes;
+    const isFaded = Boolean(usedHoldIds?.size && !usedHoldIds.has(hold.id) && !hold.role);
+    return getCachedShapes(hold, sharedInputs + hasMedia + isFaded, () => {
+      const shapes = buildHoldShapes(annotations, hold, canvasPixelsPerScreenPoint, hasMedia);
+      return isFaded ? shapes.map(fadeShape) : shapes;
+    });
   }
 
   return [
@@ -159,6 +156,8 @@ export function buildAnnotationShapes(
     ...protection.flatMap((item) =>
       buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
     ),
-    ...labels.map((label) => buildLabelShape(annotations, label)),
+    ...labels.flatMap((label) =>
+      getCachedShapes(label, sharedInputs, () => buildUserText(layOutLabel(annotations, label))),
+    ),
   ];
 }

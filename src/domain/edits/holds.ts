@@ -1,34 +1,21 @@
 import { getById, mergeChanges, removeById, updateById } from '../collections';
 import { assertWithinLimit } from '../limits';
-import type { WallTouch } from '../snapping';
-import {
-  type Climb,
-  type Hold,
-  type HoldType,
-  type LimbPosition,
-  LIMBS,
-  type Move,
-} from '../types';
-import { mapMoves } from './betas';
+import { type Climb, type Hold, type LimbPosition, LIMBS, type Move } from '../types';
+import { mapLimbPositions, mapMoves } from './betas';
 import { mapMoveLimbs } from './moves';
 
-const NEW_HOLD_SCREEN_RADIUS = 18;
-
+/** A free point inside a new hold's ring becomes a position on that hold. */
 export function addHolds(climb: Climb, holds: Hold[]): Climb {
   assertWithinLimit('holdCount', climb.holds.length + holds.length);
-  return { ...climb, holds: [...climb.holds, ...holds] };
-}
-
-export function placeHold(
-  climb: Climb,
-  id: string,
-  type: HoldType | null,
-  touch: WallTouch,
-): Climb {
-  const size = (NEW_HOLD_SCREEN_RADIUS * touch.canvasPixelsPerScreenPoint) / climb.photoWidth;
-  return addHolds(climb, [
-    { id, type, role: null, ...touch.point, size: Math.min(size, 1), rotation: 0, label: '' },
-  ]);
+  const aspectRatio = climb.photoHeight / climb.photoWidth;
+  const betas = mapLimbPositions(climb.betas, (position) => {
+    if (position.state !== 'freePoint') return position;
+    const hold = holds.find(
+      ({ x, y, size }) => Math.hypot(position.x - x, (position.y - y) * aspectRatio) <= size,
+    );
+    return hold ? { state: 'onHold', holdId: hold.id } : position;
+  });
+  return { ...climb, holds: [...climb.holds, ...holds], betas };
 }
 
 export function updateHold(

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addAttempt, deleteAttempt } from '@/domain/edits/attempts';
 import { addBeta, createBeta, deleteBeta, editBeta } from '@/domain/edits/betas';
-import { deleteHold, placeHold, updateHold } from '@/domain/edits/holds';
+import { addHolds, deleteHold, updateHold } from '@/domain/edits/holds';
 import { deleteLabel, placeLabel } from '@/domain/edits/labels';
 import { addMediaItem, deleteMediaItem } from '@/domain/edits/media';
 import {
@@ -23,6 +23,7 @@ import {
   buildAttempt,
   buildBeta,
   buildFullClimb,
+  buildHold,
   buildMediaItem,
   buildProtection,
   onFreePoint,
@@ -70,7 +71,7 @@ function listEdits(climb, { isUndoable, index, point, text, limb, technique }) {
     () => resetLimb(beta, moveId, limb),
   ];
   const undoableEdits = [
-    () => placeHold(climb, createId(), 'crimp', touch),
+    () => addHolds(climb, [buildHold({ id: createId(), ...point })]),
     () => addProtection(climb, buildProtection({ ...point, note: text })),
     () => placeLabel(climb, createId(), text, touch),
     () =>

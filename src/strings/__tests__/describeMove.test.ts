@@ -15,7 +15,8 @@ const climb = buildClimb({
   holds: [
     buildHold({ id: 'jug' }),
     buildHold({ id: 'edge', type: 'edge' }),
-    buildHold({ id: 'tooth', type: 'crimp', label: 'the tooth' }),
+    buildHold({ id: 'tooth', type: 'crimp', label: 'the tooth', y: 0.3 }),
+    buildHold({ id: 'untyped', type: null, x: 0.7 }),
   ],
   protection: [
     buildProtection({ id: 'upperBolt', y: 0.2 }),
@@ -37,8 +38,10 @@ test('the first move is described as "Start"', () => {
 });
 
 test.each([
-  ['Left hand to crimp (the tooth)', { limbs: { LH: onHold('tooth') } }],
+  ['Left hand up to crimp (the tooth)', { limbs: { LH: onHold('tooth') } }],
   ['Match right hand', { limbs: { RH: onHold('jug') } }],
+  ['Right hand right', { limbs: { RH: onHold('untyped') } }],
+  ['Bump right hand', { limbs: { RH: onFreePoint(0.5, 0.4) }, technique: 'bump' }],
   ['Right foot up and left', { limbs: { RF: onFreePoint(0.45, 0.8) } }],
   ['Left foot to the wall', { limbs: { LF: onFreePoint(0.4, 0.9) } }],
   ['Left hand lets go, right foot lets go', { limbs: { LH: RELEASED, RF: RELEASED } }],
@@ -52,5 +55,17 @@ test.each([
 test('omitUserText omits hold labels and protection notes', () => {
   const fields = { limbs: { LH: onHold('tooth') }, protectionId: 'cam' };
 
-  expect(describeSecondMove(fields, { omitUserText: true })).toBe('Left hand to crimp, place cam');
+  expect(describeSecondMove(fields, { omitUserText: true })).toBe(
+    'Left hand up to crimp, place cam',
+  );
+});
+
+test('a released limb gives the direction from its last contact', () => {
+  const moves = [
+    start,
+    buildMove({ limbs: { RF: RELEASED } }),
+    buildMove({ limbs: { RF: onFreePoint(0.6, 0.7) } }),
+  ];
+
+  expect(describeMove(getMoveSteps(climb, { moves })[2])).toBe('Right foot up');
 });

@@ -76,7 +76,7 @@ test('Move earlier swaps the move with the one before it', async () => {
   expect(listStripLabels()).toEqual([
     'Move 1: Start',
     'Move 2: Left foot up',
-    'Move 3: Right hand to crimp',
+    'Move 3: Right hand up and left to crimp',
   ]);
 });
 
@@ -95,7 +95,7 @@ test('dragging a strip item by one width moves it by one index', async () => {
   expect(listStripLabels()).toEqual([
     'Move 1: Start',
     'Move 2: Left foot up',
-    'Move 3: Right hand to crimp',
+    'Move 3: Right hand up and left to crimp',
   ]);
 });
 
@@ -282,5 +282,5 @@ test('the strip counts the falls at a move', async () => {
     { attempts: [buildAttempt({ betaId: 'beta', outcome: 'fell', moveId: moves[1].id })] },
   );
 
-  expect(listStripLabels()[1]).toBe('Move 2: Right hand to crimp, 1 fall');
+  expect(listStripLabels()[1]).toBe('Move 2: Right hand up and left to crimp, 1 fall');
 });

@@ -39,7 +39,7 @@ export function BetaCanvas({
   const viewport = useEditorViewport(climb, (layout) =>
     getOpeningViewport(sequence, moveIndex, layout),
   );
-  const staticShapes = useAnnotationShapes(climb, viewport);
+  const staticShapes = useAnnotationShapes(climb, viewport, sequence);
   const limbDrag = useLimbDrag({
     wall: climb,
     sequence,

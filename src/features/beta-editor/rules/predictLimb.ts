@@ -3,7 +3,7 @@ import type { Limb, Point } from '@/domain/types';
 
 // In body heights.
 /** A target that is further than this below the hands is for a foot. */
-const MAX_HAND_DROP = 0.25;
+const MAX_HAND_DROP = 0.17;
 /** The horizontal offset that is equivalent to a side's turn: climbers alternate sides. */
 const ALTERNATION_OFFSET = 0.2;
 
@@ -35,6 +35,9 @@ export function predictLimb(input: PredictionInput): Limb {
   const { [leftLimb]: left, [rightLimb]: right } = contacts;
   const isOnTarget = ({ x, y }: Point): boolean => x === target.x && y === target.y;
 
+  if (!left && !right) {
+    return target.x > getMean(Object.values(contacts).map(({ x }) => x)) ? rightLimb : leftLimb;
+  }
   if (!left) return leftLimb;
   if (!right || isOnTarget(left)) return rightLimb;
   if (isOnTarget(right)) return leftLimb;

@@ -35,7 +35,7 @@ async function saveVideoWithoutPhotoAccess(device) {
 test('the PDF preview shows the first moves and counts the rest', async () => {
   await openExportScreen();
 
-  expect(screen.getByText('Left hand to crimp')).toBeVisible();
+  expect(screen.getByText('Left hand up to crimp')).toBeVisible();
   expect(screen.getByText('and 2 more moves')).toBeVisible();
 });
 

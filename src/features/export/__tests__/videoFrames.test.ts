@@ -48,7 +48,7 @@ test.each([true, false])(
 
     const { shapes } = buildMovingLayer(scene, 0, 1);
 
-    expect(shapes.some(({ kind }) => kind === 'polylines')).toBe(isSkeletonVisible);
+    expect(shapes.some(({ kind }) => kind === 'layer')).toBe(isSkeletonVisible);
   },
 );
 

@@ -67,7 +67,7 @@ export async function drawStaticLayer(
   const view = {
     crop,
     canvasPixelsPerScreenPoint,
-    shapes: buildStaticShapes(source.climb, canvasPixelsPerScreenPoint),
+    shapes: buildStaticShapes(source.climb, route, canvasPixelsPerScreenPoint),
   };
   drawHeading(canvas, drawing, source, layout.heading);
   const resources = { drawing, canvasSize: route.canvasSize, photo };

@@ -2,7 +2,7 @@ import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
 import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
 import type { Shape } from '@/canvas/shapes/types';
 import { clamp, containsPoint, toPixelPoint } from '@/domain/geometry';
-import type { Pose } from '@/domain/pose';
+import { getUsedHoldIds, type Pose } from '@/domain/pose';
 import type { Climb, Hold, Point, Rect } from '@/domain/types';
 
 import type { ExportSource } from '../types';
@@ -29,15 +29,17 @@ export interface OverviewLimits {
 }
 
 /** Without the badges for a hold's media, which cannot be opened in an export. */
-export function buildStaticShapes(climb: Climb, canvasPixelsPerScreenPoint: number): Shape[] {
-  return buildAnnotationShapes({ ...climb, media: [] }, canvasPixelsPerScreenPoint);
+export function buildStaticShapes(
+  climb: Climb,
+  { steps }: RouteGeometry,
+  canvasPixelsPerScreenPoint: number,
+): Shape[] {
+  const usedHoldIds = getUsedHoldIds(steps.map(({ move }) => move));
+  return buildAnnotationShapes({ ...climb, media: [] }, canvasPixelsPerScreenPoint, usedHoldIds);
 }
 
 function getUsedHolds(holds: Hold[], poses: Pose[]): Hold[] {
-  const positions = poses.flatMap((pose) => Object.values(pose));
-  const usedIds = new Set(
-    positions.flatMap((position) => (position.state === 'onHold' ? position.holdId : [])),
-  );
+  const usedIds = getUsedHoldIds(poses.map((limbs) => ({ limbs })));
   return holds.filter(({ id }) => usedIds.has(id));
 }
 
@@ -52,7 +54,7 @@ export function buildOverview(
   const crop = getCrop(bounds, canvasSize, { width, height });
   const canvasPixelsPerScreenPoint = crop.width / width;
   const shapes = [
-    ...buildStaticShapes(climb, canvasPixelsPerScreenPoint),
+    ...buildStaticShapes(climb, route, canvasPixelsPerScreenPoint),
     ...buildMoveLabelShapes(route, crop, canvasPixelsPerScreenPoint),
   ];
   return { crop, canvasPixelsPerScreenPoint, shapes };
@@ -77,9 +79,10 @@ export function buildSnapshot(
     holds: climb.canvasType === 'blank' ? getUsedHolds(climb.holds, posesOfMove) : [],
     protection: climb.protection.filter(isInCrop),
     labels: climb.labels.filter(isInCrop),
+    media: [],
   };
   const shapes = [
-    ...buildStaticShapes(visiblePart, canvasPixelsPerScreenPoint),
+    ...buildAnnotationShapes(visiblePart, canvasPixelsPerScreenPoint),
     ...buildPoseShapes(transitions[moveIndex], 1, {
       canvasPixelsPerScreenPoint,
       isSkeletonVisible,

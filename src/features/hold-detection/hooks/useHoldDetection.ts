@@ -6,12 +6,14 @@ import type { Point } from '@/domain/types';
 import { useRuntime } from '@/store/hooks';
 import { type DetectedHold, detectHolds } from '@/vision/segmentation/detectHolds';
 import type { IndexedImage } from '@/vision/segmentation/indexedImage';
+import { isNaturalRock } from '@/vision/segmentation/naturalRock';
 import { readIndexedImage } from '@/vision/segmentation/readIndexedImage';
 
 interface Detection {
   tap: Point;
   tolerance: number;
   holds: DetectedHold[];
+  isRock: boolean;
 }
 
 interface HoldDetection {
@@ -42,7 +44,13 @@ export function useHoldDetection(photoPath: string): HoldDetection {
       // The detection blocks the JS thread, so the progress indicator is given a frame to appear.
       await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
       imageRef.current ??= await loadIndexedImage();
-      setDetection({ tap, tolerance, holds: detectHolds(imageRef.current, tap, tolerance) });
+      const holds = detectHolds(imageRef.current, tap, tolerance);
+      setDetection({
+        tap,
+        tolerance,
+        holds,
+        isRock: holds.length === 0 && isNaturalRock(imageRef.current),
+      });
     });
   }
 

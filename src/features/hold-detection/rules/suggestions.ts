@@ -1,6 +1,6 @@
-import { getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
+import { containsPoint, getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
 import type { WallTouch } from '@/domain/snapping';
-import type { Climb, ClimbCanvas, Hold, HoldType } from '@/domain/types';
+import type { Climb, ClimbCanvas, Hold, HoldType, Rect } from '@/domain/types';
 import type { DetectedHold } from '@/vision/segmentation/detectHolds';
 
 /** A ring is drawn this much larger than its hold, so that it does not hide the edge. */
@@ -9,14 +9,20 @@ const RING_MARGIN = 1.25;
 const MAX_FOOTHOLD_FRACTION = 0.5;
 /** In screen points. Less than a limb snaps over, since a tap further out means another hold. */
 const MIN_TAP_RADIUS = 14;
+/** In screen points. A larger ring is tapped only at its centre or rim, as it can contain a hold. */
+const MAX_SOLID_RING_RADIUS = 18;
+const LARGE_RING_TOLERANCES = { center: 7, rim: 4 };
+/** A marked ring that is more than this many times a hold's size belongs to another hold. */
+const MAX_RING_RATIO = 4;
 
 /** The climber's corrections. They persist when the tolerance changes. */
 export interface Corrections {
   added: DetectedHold[];
   removed: DetectedHold[];
+  removedAreas: Rect[];
 }
 
-export const NO_CORRECTIONS: Corrections = { added: [], removed: [] };
+export const NO_CORRECTIONS: Corrections = { added: [], removed: [], removedAreas: [] };
 
 function getUpperQuartileSize(holds: DetectedHold[]): number {
   return holds.map(({ size }) => size).sort((a, b) => a - b)[Math.floor(holds.length * 0.75)];
@@ -36,16 +42,38 @@ function isInsideAny(canvas: ClimbCanvas, hold: DetectedHold, others: DetectedHo
   );
 }
 
+function isMarked(climb: Climb, hold: DetectedHold): boolean {
+  const similarHolds = climb.holds.filter(({ size }) => size <= MAX_RING_RATIO * hold.size);
+  return (
+    isInsideAny(climb, hold, similarHolds) ||
+    climb.holds.some((marked) => marked.size > hold.size && isInsideAny(climb, marked, [hold]))
+  );
+}
+
+function isRemoved(hold: DetectedHold, { removed, removedAreas }: Corrections): boolean {
+  return includesCenter(removed, hold) || removedAreas.some((area) => containsPoint(area, hold));
+}
+
 /** Omits holds that are already marked. */
 export function listSuggestions(
   climb: Climb,
   detectedHolds: DetectedHold[],
-  { added, removed }: Corrections,
+  corrections: Corrections,
 ): DetectedHold[] {
+  const { added } = corrections;
   const keptHolds = detectedHolds.filter(
-    (hold) => !includesCenter(removed, hold) && !isInsideAny(climb, hold, added),
+    (hold) => !isRemoved(hold, corrections) && !isInsideAny(climb, hold, added),
   );
-  return [...keptHolds, ...added].filter((hold) => !isInsideAny(climb, hold, climb.holds));
+  return [...keptHolds, ...added].filter((hold) => !isMarked(climb, hold));
+}
+
+/** Drops every suggestion whose centre is in the normalised `area`. */
+export function removeArea({ added, removed, removedAreas }: Corrections, area: Rect): Corrections {
+  return {
+    added: added.filter((hold) => !containsPoint(area, hold)),
+    removed,
+    removedAreas: [...removedAreas, area],
+  };
 }
 
 export function getRingSize({ size }: DetectedHold): number {
@@ -57,14 +85,18 @@ function findTappedHold(
   holds: DetectedHold[],
   touch: WallTouch,
 ): DetectedHold | undefined {
-  const minRadius = MIN_TAP_RADIUS * touch.canvasPixelsPerScreenPoint;
   const canvasSize = getCanvasSize(canvas);
   const getTapDistance = (hold: DetectedHold): number =>
     getDistance(toPixelPoint(hold, canvasSize), toPixelPoint(touch.point, canvasSize));
+  const isTapped = (hold: DetectedHold): boolean => {
+    const radius = (getRingSize(hold) * canvasSize.width) / touch.canvasPixelsPerScreenPoint;
+    const distance = getTapDistance(hold) / touch.canvasPixelsPerScreenPoint;
+    if (radius <= MAX_SOLID_RING_RADIUS) return distance <= Math.max(radius, MIN_TAP_RADIUS);
+    const { center, rim } = LARGE_RING_TOLERANCES;
+    return distance <= center || Math.abs(distance - radius) <= rim;
+  };
   return holds
-    .filter(
-      (hold) => getTapDistance(hold) <= Math.max(getRingSize(hold) * canvasSize.width, minRadius),
-    )
+    .filter(isTapped)
     .sort((a, b) => getTapDistance(a) - getTapDistance(b))
     .at(0);
 }
@@ -78,22 +110,22 @@ export function toggleSuggestion(
 ): Corrections {
   const { added, removed } = corrections;
   const suggestions = listSuggestions(climb, detectedHolds, corrections);
-  const restorableHolds = detectedHolds.filter((hold) => includesCenter(removed, hold));
+  const restorableHolds = detectedHolds.filter((hold) => isRemoved(hold, corrections));
   const tappedHold = findTappedHold(climb, [...suggestions, ...restorableHolds], touch);
-  if (!tappedHold) {
-    const size = getUpperQuartileSize(detectedHolds) * MAX_FOOTHOLD_FRACTION;
-    return { added: [...added, { ...touch.point, size }], removed };
+  if (tappedHold && suggestions.includes(tappedHold)) {
+    return {
+      ...corrections,
+      added: added.filter((hold) => hold !== tappedHold),
+      removed: [...removed, tappedHold],
+    };
   }
-
-  const isOtherHold = (hold: DetectedHold): boolean => !includesCenter([tappedHold], hold);
-  if (added.includes(tappedHold)) return { added: added.filter(isOtherHold), removed };
-  if (restorableHolds.includes(tappedHold)) return { added, removed: removed.filter(isOtherHold) };
-  return { added, removed: [...removed, tappedHold] };
+  const size = getUpperQuartileSize(detectedHolds) * MAX_FOOTHOLD_FRACTION;
+  return { ...corrections, added: [...added, tappedHold ?? { ...touch.point, size }] };
 }
 
 export function createSuggestedHolds(
   suggestions: DetectedHold[],
-  holdType: HoldType,
+  holdType: HoldType | null,
   createId: () => string,
 ): Hold[] {
   const minHandHoldSize = getUpperQuartileSize(suggestions) * MAX_FOOTHOLD_FRACTION;

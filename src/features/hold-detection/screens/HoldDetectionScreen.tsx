@@ -11,12 +11,14 @@ import { useClimbActions, useOpenClimb, useServices } from '@/store/hooks';
 import { strings } from '@/strings';
 import { spacing, wallColors } from '@/theme';
 
+import { useAreaDrag } from '../hooks/useAreaDrag';
 import { useHoldDetection } from '../hooks/useHoldDetection';
 import { buildSuggestionRing } from '../rules/buildSuggestionRing';
 import {
   createSuggestedHolds,
   listSuggestions,
   NO_CORRECTIONS,
+  removeArea,
   toggleSuggestion,
 } from '../rules/suggestions';
 
@@ -49,10 +51,14 @@ export function HoldDetectionScreen({
     ],
     [annotationShapes, climb, suggestions, canvasPixelsPerScreenPoint],
   );
+  const { drag, movingShapes } = useAreaDrag(viewport, (area) =>
+    setCorrections((current) => removeArea(current, area)),
+  );
 
   function getHint(): string {
     if (isDetecting) return hints.searching;
     if (!detection) return hints.tapHold;
+    if (detection.isRock) return hints.naturalRock;
     if (!hasFoundHolds) return hints.nothingFound;
     return suggestions.length > 0 ? hints.review : hints.allMarked;
   }
@@ -82,6 +88,8 @@ export function HoldDetectionScreen({
               photoUri={photoPath}
               viewport={viewport}
               staticShapes={staticShapes}
+              movingShapes={movingShapes}
+              drag={hasFoundHolds ? drag : undefined}
               onTap={handleTap}
             >
               {isDetecting && (
@@ -93,7 +101,10 @@ export function HoldDetectionScreen({
                 />
               )}
             </EditorCanvas>
-            <HintStrip hint={getHint()} isWarning={getHint() === hints.nothingFound} />
+            <HintStrip
+              hint={getHint()}
+              isWarning={detection !== null && !hasFoundHolds && !isDetecting}
+            />
           </>
         }
       >

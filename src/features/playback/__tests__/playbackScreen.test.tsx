@@ -79,11 +79,14 @@ function recordProgressValues() {
 describe('Playback', () => {
   beforeEach(() => startPlayback());
 
-  test.each(['Move 2 of 3', 'Left hand to jug', 'Dyno', 'Commit'])('shows "%s"', async (text) => {
-    await pressControl('Next move');
+  test.each(['Move 2 of 3', 'Left hand up to jug', 'Dyno', 'Commit'])(
+    'shows "%s"',
+    async (text) => {
+      await pressControl('Next move');
 
-    expect(screen.getByText(text)).toBeVisible();
-  });
+      expect(screen.getByText(text)).toBeVisible();
+    },
+  );
 
   test('the scrubber selects a move', async () => {
     await fireEventAsync(screen.getByLabelText('Go to move'), 'valueChange', 3);
@@ -96,7 +99,7 @@ describe('Playback', () => {
 
     await fireEventAsync(wall, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
-    expect(wall).toHaveAccessibilityValue({ now: 2, text: 'Left hand to jug' });
+    expect(wall).toHaveAccessibilityValue({ now: 2, text: 'Left hand up to jug' });
   });
 
   test('the speed is remembered after a restart', async () => {

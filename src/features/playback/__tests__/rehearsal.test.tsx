@@ -77,7 +77,7 @@ describe('narration', () => {
   test('speaks the limb, hold type and technique, and no user text', async () => {
     await pressControl('Next move');
 
-    expect(utterances.at(-1).text).toBe('Left hand to crimp, place cam. Dyno');
+    expect(utterances.at(-1).text).toBe('Left hand up and right to crimp, place cam. Dyno');
   });
 
   test('advances once the utterance ends', async () => {

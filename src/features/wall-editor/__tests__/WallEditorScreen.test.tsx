@@ -35,7 +35,7 @@ test('a picked type applies to the hold just placed and to the following ones', 
   await tapWall(0.6, 0.6);
 
   expect((await device.loadLatestClimb()).holds.map(({ type }) => type)).toEqual([
-    'jug',
+    null,
     'crimp',
     'crimp',
   ]);
@@ -56,11 +56,22 @@ test.each([
 test('the catalogue shows the type that an undo restores', async () => {
   await openEditor('Hold');
   await tapWall(0.2, 0.2);
+  await pressControl('Jug', 'radio');
   await pressControl('Crimp', 'radio');
 
   await pressControl('Undo');
 
   expect(screen.getByRole('radio', { name: 'Jug' })).toBeChecked();
+});
+
+test('Start marks only the hold just placed', async () => {
+  const device = await openEditor('Hold');
+
+  await tapWall(0.2, 0.8);
+  await pressControl('Start', 'checkbox');
+  await tapWall(0.4, 0.4);
+
+  expect((await device.loadLatestClimb()).holds.map(({ role }) => role)).toEqual(['start', null]);
 });
 
 test('the 301st hold is refused with a message that names the limit', async () => {

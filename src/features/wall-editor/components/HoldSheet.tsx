@@ -10,7 +10,7 @@ import { useClimbActions } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import { DeleteButton } from './DeleteButton';
-import { HoldTypeCatalogue } from './GlyphCatalogue';
+import { HoldCatalogue } from './HoldCatalogue';
 import { type HoldSheetTab, HoldSheetTabs } from './HoldSheetTabs';
 import { SizeSlider } from './SizeSlider';
 
@@ -55,10 +55,11 @@ export function HoldSheet({ climb, hold, onClose }: HoldSheetProps): ReactElemen
       onClose={onClose}
     >
       {activeTab === 'type' && (
-        <HoldTypeCatalogue
+        <HoldCatalogue
+          hold={hold}
           isInSheet
-          selectedName={hold.type}
-          onSelect={(type) => applyEdit((current) => updateHold(current, hold.id, { type }))}
+          selectedType={hold.type}
+          onSelectType={(type) => applyEdit((current) => updateHold(current, hold.id, { type }))}
         />
       )}
       {activeTab === 'size' && (

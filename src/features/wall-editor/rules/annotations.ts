@@ -1,3 +1,4 @@
+import { layOutLabel } from '@/canvas/shapes/textLayout';
 import { getClip } from '@/domain/clips';
 import { updateHold } from '@/domain/edits/holds';
 import { updateLabel } from '@/domain/edits/labels';
@@ -9,12 +10,10 @@ import {
   type TouchTarget,
   type WallTouch,
 } from '@/domain/snapping';
-import { countCodePoints } from '@/domain/text';
 import type { Climb, Hold, Point, Protection, TextLabel } from '@/domain/types';
+import { strings } from '@/strings';
 import { describeHold, describeProtection } from '@/strings/describeMove';
 
-/** As a fraction of the font size. Close enough for a touch target. */
-const AVERAGE_CHARACTER_WIDTH = 0.55;
 /** In screen points: how far apart the two taps of a double tap land. */
 const COINCIDENCE_DISTANCE = 6;
 
@@ -42,12 +41,9 @@ export function getAnnotationKey({ kind, item }: Annotation): AnnotationKey {
 }
 
 export function getAnnotationTarget(climb: Climb, { kind, item }: Annotation): TouchTarget {
-  const target = toTouchTarget(climb, item);
-  if (kind !== 'label') return target;
-  const pixelFontSize = (item.fontSize / 1000) * climb.photoWidth;
-  const halfLength =
-    ((countCodePoints(item.text) - 1) * AVERAGE_CHARACTER_WIDTH * pixelFontSize) / 2;
-  return { ...target, radius: pixelFontSize * 0.6, halfLength };
+  if (kind !== 'label') return toTouchTarget(climb, item);
+  const { x, y, width, height } = layOutLabel(climb, item);
+  return { x, y, radius: height / 2, halfLength: Math.max(0, width - height / 2) / 2 };
 }
 
 export function findAnnotationAt(
@@ -81,6 +77,9 @@ export function moveAnnotation(climb: Climb, { kind, item }: Annotation, point: 
 }
 
 export function describeAnnotation(climb: Climb, { kind, item }: Annotation): string {
-  if (kind === 'hold') return describeHold(item);
+  if (kind === 'hold') {
+    const role = item.role && strings.wallEditor.holdRoles[item.role];
+    return role ? `${role} ${describeHold(item)}` : describeHold(item);
+  }
   return kind === 'protection' ? describeProtection(getClip(climb.protection, item)) : item.text;
 }

@@ -20,7 +20,7 @@ export function createSelectTool({
     hint: strings.wallEditor.hints.select,
     onTap,
     draggableAnnotations: annotations,
-    panel: selected && (
+    panel: (
       <AnnotationSheet climb={climb} annotation={selected} onClose={() => selectAnnotation(null)} />
     ),
   };

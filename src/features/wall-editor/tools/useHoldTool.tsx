@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { usePhoto } from '@/canvas/hooks/usePhoto';
 import { Button } from '@/components/ui';
-import { placeHold, updateHold } from '@/domain/edits/holds';
+import { updateHold } from '@/domain/edits/holds';
+import type { WallTouch } from '@/domain/snapping';
 import type { HoldType } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
-import { useClimbActions } from '@/store/hooks';
+import { useClimbActions, useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import type { ToolContext, WallTool } from './WallTool';
-import { HoldTypeCatalogue } from '../components/GlyphCatalogue';
+import { HoldCatalogue } from '../components/HoldCatalogue';
 import { usePlacement } from '../hooks/usePlacement';
+import { findHoldWithRing, findRingInPhoto, placeHold } from '../rules/holdPlacement';
 
 export function useHoldTool({
   climb: { photoUri },
@@ -18,14 +21,22 @@ export function useHoldTool({
   selectAnnotation,
 }: ToolContext): WallTool {
   const navigation = useNavigation<AppNavigation>();
-  const { applyEdit } = useClimbActions();
-  const [pickedType, setPickedType] = useState<HoldType>('jug');
-  const holdType = (selected?.kind === 'hold' && selected.item.type) || pickedType;
-  const onTap = usePlacement('hold', selectAnnotation, (climb, id, touch) =>
-    placeHold(climb, id, holdType, touch),
-  );
+  const { drawing } = useRuntime();
+  const { applyEdit, getClimb } = useClimbActions();
+  const photo = usePhoto(photoUri);
+  const [pickedType, setPickedType] = useState<HoldType | null>(null);
+  const selectedHold = selected?.kind === 'hold' ? selected.item : undefined;
+  const holdType = selectedHold ? selectedHold.type : pickedType;
+  const placeAnnotation = usePlacement('hold', selectAnnotation);
 
-  function selectType(type: HoldType): void {
+  function onTap(touch: WallTouch): void {
+    const ring = photo ? findRingInPhoto(drawing.skia, photo, getClimb(), touch) : null;
+    const markedHold = ring && findHoldWithRing(getClimb(), ring);
+    if (markedHold) return selectAnnotation({ kind: 'hold', id: markedHold.id });
+    placeAnnotation(touch, (climb, id) => placeHold(climb, { id, type: holdType }, touch, ring));
+  }
+
+  function selectType(type: HoldType | null): void {
     setPickedType(type);
     if (selected) applyEdit((climb) => updateHold(climb, selected.item.id, { type }));
   }
@@ -36,7 +47,7 @@ export function useHoldTool({
     draggableAnnotations: selected ? [selected] : [],
     panel: (
       <>
-        <HoldTypeCatalogue selectedName={holdType} onSelect={selectType} />
+        <HoldCatalogue hold={selectedHold} selectedType={holdType} onSelectType={selectType} />
         {photoUri !== null && (
           <Button
             variant="text"

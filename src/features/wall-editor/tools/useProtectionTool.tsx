@@ -19,9 +19,7 @@ export function useProtectionTool({
     discipline === 'trad' ? 'cam' : 'bolt',
   );
   const protectionKind = selected?.kind === 'protection' ? selected.item.kind : pickedKind;
-  const onTap = usePlacement('protection', selectAnnotation, (climb, id, { point }) =>
-    addProtection(climb, { id, kind: protectionKind, ...point, note: '' }),
-  );
+  const placeAnnotation = usePlacement('protection', selectAnnotation);
 
   function selectKind(kind: ProtectionKind): void {
     setPickedKind(kind);
@@ -30,7 +28,10 @@ export function useProtectionTool({
 
   return {
     hint: strings.wallEditor.hints[selected ? 'nextProtection' : 'firstProtection'],
-    onTap,
+    onTap: (touch) =>
+      placeAnnotation(touch, (climb, id) =>
+        addProtection(climb, { id, kind: protectionKind, ...touch.point, note: '' }),
+      ),
     draggableAnnotations: selected ? [selected] : [],
     panel: <ProtectionCatalogue selectedName={protectionKind} onSelect={selectKind} />,
   };

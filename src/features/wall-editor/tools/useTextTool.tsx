@@ -39,7 +39,7 @@ export function useTextTool({
     hint: strings.wallEditor.hints.text,
     onTap,
     draggableAnnotations: labels,
-    panel: selected && (
+    panel: (
       <AnnotationSheet climb={climb} annotation={selected} onClose={() => selectAnnotation(null)} />
     ),
     overlay: newLabelTouch && (

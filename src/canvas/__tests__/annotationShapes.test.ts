@@ -1,0 +1,45 @@
+import { buildClimb, buildHold } from '@test/support/builders';
+
+import { buildAnnotationShapes } from '../shapes/annotationShapes';
+import { layOutText } from '../shapes/textLayout';
+
+const CANVAS_SIZE = { width: 1000, height: 1500 };
+
+test('a long label wraps at spaces', () => {
+  const { lines } = layOutText(
+    'Shake out here before the long move left',
+    { x: 500, y: 500 },
+    40,
+    CANVAS_SIZE,
+  );
+
+  expect(lines).toEqual(['Shake out here', 'before the long', 'move left']);
+});
+
+test.each([
+  ['words', 'Shake out here before the long move left', 40],
+  ['no spaces', '休'.repeat(60), 40],
+  ['a huge font', 'Crux', 1000],
+])('a label with %s stays on the canvas', (_description, text, fontSize) => {
+  const { x, y, width, height } = layOutText(text, { x: 1000, y: 0 }, fontSize, CANVAS_SIZE);
+
+  expect(x + width / 2).toBeCloseTo(1000);
+  expect(y - height / 2).toBeCloseTo(0);
+  expect(width).toBeLessThan(1001);
+});
+
+test('a start hold carries a tag', () => {
+  const shapes = buildAnnotationShapes(buildClimb({ holds: [buildHold({ role: 'start' })] }), 1);
+
+  expect(shapes).toContainEqual(expect.objectContaining({ text: 'START' }));
+});
+
+test('a ring that the beta does not use fades', () => {
+  const holds = ['used', 'unused'].map((id) => buildHold({ id, type: null }));
+
+  const shapes = buildAnnotationShapes(buildClimb({ holds }), 1, new Set(['used']));
+
+  expect(shapes.filter(({ stroke }) => stroke === '#FFFFFF').map(({ opacity }) => opacity)).toEqual(
+    [undefined, 0.45],
+  );
+});

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, Touchable } from '@/components/ui';
+import { updateHold } from '@/domain/edits/holds';
+import { type Hold, HOLD_ROLES, type HoldRole, type HoldType } from '@/domain/types';
+import { useClimbActions } from '@/store/hooks';
+import { strings } from '@/strings';
+import { radii, spacing, type Theme, useStyles } from '@/theme';
+import { holdRoleColors } from '@/theme/colors';
+
+import { HoldTypeCatalogue } from './GlyphCatalogue';
+
+interface HoldCatalogueProps {
+  hold: Hold | undefined;
+  selectedType: HoldType | null;
+  /** Receives null when the selected type is pressed again. */
+  onSelectType: (type: HoldType | null) => void;
+  /** Cancels the sheet's padding, so that captions fit on a small phone. */
+  isInSheet?: boolean;
+}
+
+/** The hold types, and beside them the roles of `hold`. */
+export function HoldCatalogue({
+  hold,
+  selectedType,
+  onSelectType,
+  isInSheet,
+}: HoldCatalogueProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { applyEdit } = useClimbActions();
+
+  function toggleRole(role: HoldRole): void {
+    if (hold) {
+      applyEdit((climb) => updateHold(climb, hold.id, { role: role === hold.role ? null : role }));
+    }
+  }
+
+  return (
+    <View style={[styles.row, isInSheet && styles.rowInSheet]}>
+      <View style={styles.types}>
+        <HoldTypeCatalogue
+          selectedName={selectedType}
+          onSelect={(type) => onSelectType(type === selectedType ? null : type)}
+        />
+      </View>
+      <View style={styles.roles}>
+        {HOLD_ROLES.map((role) => {
+          const isSelected = role === hold?.role;
+          return (
+            <Touchable
+              key={role}
+              role="checkbox"
+              aria-label={strings.wallEditor.holdRoles[role]}
+              aria-checked={isSelected}
+              disabled={!hold}
+              onPress={() => toggleRole(role)}
+              style={[styles.role, isSelected && styles.selected]}
+            >
+              <View style={[styles.tape, { backgroundColor: holdRoleColors[role] }]} />
+              <Text
+                variant="badge"
+                color={isSelected ? 'onSelected' : 'text'}
+                maxFontSizeMultiplier={1.1}
+              >
+                {strings.wallEditor.holdRoles[role]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row' },
+    rowInSheet: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+    types: { flex: 1 },
+    roles: {
+      marginVertical: spacing.xs,
+      paddingHorizontal: 2,
+      borderLeftWidth: 1,
+      borderColor: colors.border,
+    },
+    role: { height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
+    selected: { backgroundColor: colors.selected },
+    tape: {
+      width: 24,
+      height: 10,
+      marginVertical: 8,
+      borderRadius: 2,
+      transform: [{ rotate: '-15deg' }],
+    },
+  });
