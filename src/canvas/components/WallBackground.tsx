@@ -1,20 +1,13 @@
-import {
-  FilterMode,
-  ImageShader,
-  MipmapMode,
-  Picture,
-  Rect,
-  type SkImage,
-} from '@shopify/react-native-skia';
-import { type ReactElement, useMemo } from 'react';
+import { Picture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import type { Size } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
+import { drawImage } from '@/storage/loadImage';
 
+import { RELEASE_DELAY_MS } from '../hooks/usePhoto';
 import { recordShapes } from '../renderers/recordShapes';
 import { buildGridShapes } from '../shapes/gridShapes';
-
-const PHOTO_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface WallBackgroundProps {
   /** Passed in, since React context does not reach into a Skia Canvas. */
@@ -24,6 +17,16 @@ interface WallBackgroundProps {
   canvasPixelsPerScreenPoint: number;
 }
 
+/** Skia's Image and ImageShader components ignore mipmaps, so the photo would shimmer. */
+function recordPhoto({ skia }: DrawingContext, photo: SkImage, size: Size): SkPicture {
+  const bounds = { x: 0, y: 0, ...size };
+  const recorder = skia.PictureRecorder();
+  drawImage(recorder.beginRecording(bounds), photo, bounds);
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
 /** The photo, or a grid if there is none. */
 export function WallBackground({
   drawing,
@@ -31,24 +34,21 @@ export function WallBackground({
   canvasSize,
   canvasPixelsPerScreenPoint,
 }: WallBackgroundProps): ReactElement {
-  const grid = useMemo(
+  const photoPicture = useMemo(
+    () => photo && recordPhoto(drawing, photo, canvasSize),
+    [drawing, photo, canvasSize],
+  );
+  // Until it is disposed, the picture keeps the photo's pixels in memory.
+  useEffect(() => {
+    if (!photoPicture) return undefined;
+    return () => void setTimeout(() => photoPicture.dispose(), RELEASE_DELAY_MS);
+  }, [photoPicture]);
+
+  const picture = useMemo(
     () =>
-      photo ? null : recordShapes(drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint)),
-    [drawing, photo, canvasSize, canvasPixelsPerScreenPoint],
+      photoPicture ??
+      recordShapes(drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint)),
+    [drawing, photoPicture, canvasSize, canvasPixelsPerScreenPoint],
   );
-  if (grid) return <Picture picture={grid} />;
-  const bounds = { x: 0, y: 0, ...canvasSize };
-  // Skia's Image component ignores mipmaps, so the photo would shimmer.
-  return (
-    <Rect {...bounds}>
-      <ImageShader
-        image={photo}
-        rect={bounds}
-        fit="fill"
-        tx="clamp"
-        ty="clamp"
-        sampling={PHOTO_SAMPLING}
-      />
-    </Rect>
-  );
+  return <Picture picture={picture} />;
 }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useRuntime, useToast } from '@/store/hooks';
 
 /** Skia's renderer commits after React does, so it can draw an image once more after unmount. */
-const RELEASE_DELAY_MS = 250;
+export const RELEASE_DELAY_MS = 250;
 
 interface LoadedPhoto {
   path: string;
