@@ -5,7 +5,7 @@ import { BODY } from './proportions';
 import type { ContactPoints } from './types';
 
 // Spans in body heights. A start is more compact than the long poses that follow it.
-const HAND_TO_FOOT_SPANS = { start: 0.66, long: 1.03 };
+const HAND_TO_FOOT_SPANS = { start: 0.66, long: 1.05 };
 const HAND_TO_HAND_SPANS = { start: 0.35, long: 0.5 };
 /** Omits the longest poses, which are jumps or misplaced limbs. */
 const LONG_POSE_PERCENTILE = 0.85;
@@ -25,8 +25,6 @@ const TYPICAL_SLOPE = 0.6;
 const MAX_SLOPE = 1.5;
 /** The weight of TYPICAL_SLOPE: the variance of log(span) over that of the slope. */
 const SLOPE_PRIOR_WEIGHT = 0.2;
-/** The torso's distance from the wall, in body heights. */
-const WALL_DISTANCE = 0.2;
 
 export interface SizeInput {
   contacts: ContactPoints;
@@ -139,7 +137,7 @@ function estimateFromContacts(moves: SizeInput[], canvasSize: Size, isPhoto: boo
   // The camera's elevation angle grows as the climber shrinks, and is 45° at about half the size.
   return scales.map((scale) => ({
     bodyHeight: heightAtStart * scale,
-    parallax: WALL_DISTANCE * clamp(2 * (1 - scale), 0, 1),
+    parallax: BODY.wallDistance * clamp(2 * (1 - scale), 0, 1),
   }));
 }
 

@@ -10,4 +10,6 @@ export const BODY = {
   shoulderHalfWidth: 0.095,
   hipHalfWidth: 0.045,
   neckToHeadCenter: 0.11,
+  /** From the torso to the wall. */
+  wallDistance: 0.25,
 };

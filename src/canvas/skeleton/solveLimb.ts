@@ -21,8 +21,7 @@ export const LIMB_JOINT_NAMES: Record<Limb, JointName> = {
 };
 
 // In body heights.
-/** The depth from a shoulder or hip to the wall. A technique is drawn flatter, so that it shows. */
-const DEFAULT_DEPTH = 0.2;
+/** A limb with a technique is solved this near to the wall, so that its bend shows. */
 const TECHNIQUE_DEPTH = 0.06;
 /** A free limb ends this far inside the canvas, so that its marker can be seen and dragged. */
 const EDGE_MARGIN = 0.06;
@@ -178,7 +177,7 @@ export function solveLimb(limb: Limb, torso: Torso, stance: Stance): LimbChain {
   const techniqueStyle = findTechniqueStyle(limb, stance);
   const legStyle = getLegStyle(getDirection(root, end), contacts[limb] !== undefined);
   const style = techniqueStyle ?? (isHand(limb) ? ARM_STYLE : legStyle);
-  const maxDepth = techniqueStyle ? TECHNIQUE_DEPTH : DEFAULT_DEPTH;
+  const maxDepth = techniqueStyle ? TECHNIQUE_DEPTH : BODY.wallDistance;
   const findJoint = (target: Point): Point =>
     hint ?? solveJoint(limb, root, target, style.bend, maxDepth, bodyHeight);
 

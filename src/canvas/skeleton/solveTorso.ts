@@ -22,7 +22,7 @@ const ARM_DROP = 0.15;
 /** The hips' usual distance from feet that carry the weight. */
 const STANDING_LEG_LENGTH = 0.48;
 /** Added to the hands-to-feet vector, so that a bunched or sideways pose stays head up. */
-const UPRIGHT_BIAS = 0.5;
+const UPRIGHT_BIAS = 1;
 /** Feet that are less than this below the hands carry little weight, so the arms straighten. */
 const MIN_SUPPORT_DROP = 0.55;
 /** The hips stay this far above the canvas's bottom edge. */
