@@ -3,7 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Beta, ClimbDetails, HoldType, Point } from '@/domain/types';
+import type { Beta, ClimbDetails, HoldType, MediaItem, Point } from '@/domain/types';
 import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
 import type { PickedFile } from '@/storage/pickedFiles';
@@ -14,20 +14,30 @@ export interface ClimbDraft {
   pickedFile: PickedFile | null;
 }
 
+/** A staged frame, with the video that it is from. */
+export interface VideoFrameSource {
+  photo: Photo;
+  video: MediaItem;
+}
+
 /** ClimbDetail and the screens above it show the open climb, so they take no climb id. */
 export type RouteParameters = {
   ClimbList: undefined;
   /** With `sourceClimbId`, the new climb starts with that climb's photo, holds and protection. */
-  NewClimb: { sourceClimbId?: string; draft?: ClimbDraft } | undefined;
+  NewClimb:
+    { sourceClimbId?: string; draft?: ClimbDraft; videoFrame?: VideoFrameSource } | undefined;
   ClimbDetail: undefined;
   /** Each new `changedPoint` is brought into view. */
   WallEditor: { changedPoint?: Point } | undefined;
   PhotoAlignment: { photo: Photo };
   PhotoCrop: { photoPath: string };
   HoldDetection: { photoPath: string; holdType: HoldType | null };
-  /** `draft` is a new beta with that id, which the climb gains with its first edit. */
-  BetaEditor: { betaId: string; draft?: Beta };
-  Playback: { betaId: string };
+  /**
+   * `draft` is a new beta with that id, which the climb gains with its first edit.
+   * `stagedVideoPath` is an unattached clip of the beta, which is removed when the editors close.
+   */
+  BetaEditor: { betaId: string; draft?: Beta; stagedVideoPath?: string };
+  Playback: { betaId: string; shouldAutoplay?: boolean };
   RecallQuiz: { betaId: string };
   GearList: { betaId: string };
   Attempts: { betaId: string };
@@ -36,6 +46,10 @@ export type RouteParameters = {
   EditClimb: undefined;
   Compare: undefined;
   MediaViewer: { mediaId: string };
+  VideoPlayer: { mediaId: string };
+  LinkBeta: { mediaId: string };
+  LinkVideo: { betaId: string };
+  MoveTiming: { betaId: string };
   Import: { sourceFiles: SourceFile[] };
   Settings: undefined;
   Export: { betaId: string };

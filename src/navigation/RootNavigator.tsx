@@ -19,6 +19,12 @@ import { PhotoAlignmentScreen, PhotoCropScreen } from '@/features/photo-alignmen
 import { PlaybackScreen } from '@/features/playback';
 import { RecallQuizScreen } from '@/features/recall-quiz';
 import { SettingsScreen } from '@/features/settings';
+import {
+  LinkBetaScreen,
+  LinkVideoScreen,
+  MoveTimingScreen,
+  VideoPlayerScreen,
+} from '@/features/video';
 import { WallEditorScreen } from '@/features/wall-editor';
 import type { RouteParameters } from '@/routeTypes';
 import { useClimbActions } from '@/store/hooks';
@@ -63,6 +69,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="GearList" component={GearListScreen} />
         <Stack.Screen name="Attempts" component={AttemptsScreen} />
         <Stack.Screen name="LogAttempt" component={LogAttemptScreen} />
+        <Stack.Screen name="LinkVideo" component={LinkVideoScreen} />
+        <Stack.Screen name="LinkBeta" component={LinkBetaScreen} />
         <Stack.Group screenOptions={CANVAS_OPTIONS}>
           <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
           <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
@@ -74,6 +82,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="RecallQuiz" component={RecallQuizScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+          <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+          <Stack.Screen name="MoveTiming" component={MoveTimingScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
         </Stack.Group>
       </Stack.Navigator>

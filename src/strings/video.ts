@@ -18,6 +18,7 @@ export const video = {
   layouts: { wall: 'Figure', wallWithVideo: 'Both', video: 'Video' },
 
   newClimbFromFrame: 'New climb from this frame',
+  videoIsCopied: 'The new climb gets its own copy of the video.',
   useFrameAsPhoto: 'Use this frame as the wall photo',
 
   linkVideo: 'Link a video',

@@ -1,9 +1,12 @@
+import { Skia } from '@shopify/react-native-skia';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '@/App';
+import { renderImage } from '@/services/offscreen';
 
 import { buildBeta, buildClimb, buildMediaItem, buildMove, onFreePoint } from './builders';
+import { buildVideoFile } from './buildVideoFile';
 import { createFakeClock } from './fakeClock';
 import { openClimb } from './renderApp';
 import { createTestDevice, type TestDevice } from './testDevice';
@@ -22,7 +25,15 @@ export function buildVideoBeta(timesMs: (number | null)[], fields = {}) {
 export async function addVideoClimb(device: TestDevice, betas) {
   const video = { id: 'send', kind: 'video', title: 'Send', uri: VIDEO_PATH };
   const media = [buildMediaItem({ ownerType: 'climb', ownerId: 'roof', ...video })];
-  await device.services.files.writeBytes(VIDEO_PATH, new Uint8Array(1));
+  await device.services.files.writeBytes(VIDEO_PATH, buildVideoFile());
+  device.services.videoFrames.openVideo = async () => ({
+    durationMs: 60_000,
+    // The height of a frame tells its time.
+    readFrames: async ([timeMs]) => [
+      renderImage(Skia, { width: 30, height: 100 + timeMs }, jest.fn()),
+    ],
+    close: async () => undefined,
+  });
   await device.repository.putClimb(
     buildClimb({ id: 'roof', name: 'Roof', mediaDirectory: 'climbs/roof', betas, media }),
   );

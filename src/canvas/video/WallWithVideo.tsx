@@ -1,12 +1,15 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
-import type { Point, Rect, Size } from '@/domain/types';
+import { getMoveIndexAtTime, getVideoFocusRect } from '@/domain/moveTimes';
+import type { Move, Point, Size } from '@/domain/types';
 import { getFitScale } from '@/domain/viewport';
 import { strings } from '@/strings';
 
 import { InsetPane } from './InsetPane';
+import { useMoveTimes } from './useMoveTimes';
 import type { Video } from './useVideo';
 import { VideoSurface } from './VideoSurface';
 
@@ -22,7 +25,8 @@ interface WallWithVideoProps extends PropsWithChildren {
   wall: ReactNode;
   /** Its path must be null in the layout `wall`, which has no surface. */
   video: Video;
-  focusRect: Rect | null;
+  /** The video follows the climber where these have a `videoRect`. */
+  moves: Move[];
   layout: VideoLayout;
   onLayoutChange: (layout: VideoLayout) => void;
 }
@@ -35,7 +39,7 @@ function scaleSize({ width, height }: Size, scale: number): Size {
 export function WallWithVideo({
   wall,
   video,
-  focusRect,
+  moves,
   layout,
   onLayoutChange,
   children,
@@ -45,7 +49,15 @@ export function WallWithVideo({
   const isWallInset = layout === 'videoWithWall';
   const isVideoInset = layout === 'wallWithVideo';
   const maxInsetSize = scaleSize(size, INSET_FRACTION);
-  const videoShape = video.track && !focusRect ? video.track.size : DEFAULT_INSET_SHAPE;
+  const isFollowing = moves.some(({ videoRect }) => videoRect !== null);
+  const moveTimesMs = useMoveTimes(video, moves);
+  const followedIndex = useStore(video.timeStore, (timeMs) =>
+    isFollowing && timeMs <= moveTimesMs[moves.length - 1]
+      ? getMoveIndexAtTime(moveTimesMs, timeMs)
+      : null,
+  );
+  const focusRect = followedIndex === null ? null : getVideoFocusRect(moves, followedIndex);
+  const videoShape = video.track && !isFollowing ? video.track.size : DEFAULT_INSET_SHAPE;
   const videoInsetSize = scaleSize(videoShape, getFitScale(videoShape, maxInsetSize));
 
   return (

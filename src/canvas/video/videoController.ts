@@ -6,7 +6,7 @@ import type { VideoTrack } from '@/services/readVideoTrack';
 import type { VideoPlayer, VideoPlayerHandle } from '@/services/VideoPlayer';
 
 export interface VideoState {
-  status: 'loading' | 'ready' | 'failed';
+  status: 'closed' | 'loading' | 'ready' | 'failed';
   /** It stays after the player is released. */
   track: VideoTrack | null;
   player: VideoPlayerHandle | null;
@@ -42,7 +42,7 @@ export function getLastFrameTimeMs({ durationMs, frameRate }: VideoTrack): numbe
 
 export function createVideoController(videoPlayer: VideoPlayer): VideoController {
   const stateStore = createStore<VideoState>(() => ({
-    status: 'loading',
+    status: 'closed',
     track: null,
     player: null,
     isPlaying: false,
@@ -115,13 +115,14 @@ export function createVideoController(videoPlayer: VideoPlayer): VideoController
     else if (timeMs > timeStore.getState()) timeStore.setState(timeMs);
   }
 
-  function closePlayer(status: 'loading' | 'failed'): void {
+  function closePlayer(status: 'closed' | 'failed'): void {
     const { player } = getState();
     setState({ status, player: null, isPlaying: false });
     player?.releasePlayer();
   }
 
   async function loadPlayer(path: string, signal: AbortSignal): Promise<void> {
+    setState({ status: 'loading' });
     const track = await videoPlayer.readTrack(path);
     if (signal.aborted) return;
     const player = videoPlayer.createPlayer(path, track, {
@@ -150,7 +151,7 @@ export function createVideoController(videoPlayer: VideoPlayer): VideoController
       });
       return () => {
         controller.abort();
-        closePlayer('loading');
+        closePlayer('closed');
       };
     },
 

@@ -36,6 +36,7 @@ export { useAsyncAction } from './useAsyncAction';
 export { useBackButton } from './useBackButton';
 export { useBetaMenuActions } from './useBetaMenuActions';
 export { useIsLandscape } from './useIsLandscape';
+export { useLinkVideoAction } from './useLinkVideoAction';
 export { type LongTask, useLongTask } from './useLongTask';
 export { type MediaPickerController, useMediaPicker } from './useMediaPicker';
 export { type PhotoPicker, usePhotoPicker } from './usePhotoPicker';

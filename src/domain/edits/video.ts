@@ -1,6 +1,6 @@
 import { unlinkVideo } from './media';
 import { getMoveIndex, updateMove } from './moves';
-import { mergeChanges } from '../collections';
+import { mapChanged, mergeChanges } from '../collections';
 import { listTimedMoves } from '../moveTimes';
 import type { Beta, Climb, MediaItem, Move } from '../types';
 
@@ -16,6 +16,14 @@ export function findLinkedVideo({ media }: Climb, { videoId }: Beta): MediaItem 
 export function linkVideo(beta: Beta, videoId: string): Beta {
   const hasOtherVideo = beta.videoId !== null && beta.videoId !== videoId;
   return mergeChanges(hasOtherVideo ? unlinkVideo(beta) : beta, { videoId });
+}
+
+export function unlinkMissingVideos(climb: Climb, hasFile: (path: string) => boolean): Climb {
+  const betas = mapChanged(climb.betas, (beta) => {
+    const video = findLinkedVideo(climb, beta);
+    return video && !hasFile(video.uri) ? unlinkVideo(beta) : beta;
+  });
+  return mergeChanges(climb, { betas });
 }
 
 /** Sets the move's time, and removes the time of each move that would then be out of order. */

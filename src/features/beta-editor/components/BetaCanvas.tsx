@@ -20,6 +20,7 @@ interface BetaCanvasProps extends PropsWithChildren {
   activeLimb: Limb | undefined;
   activeTool: BetaTool | null;
   actions: MoveActions;
+  isInset: boolean;
   onCloseTool: () => void;
 }
 
@@ -31,6 +32,7 @@ export function BetaCanvas({
   activeLimb,
   activeTool,
   actions,
+  isInset,
   onCloseTool,
   children,
 }: BetaCanvasProps): ReactElement {
@@ -88,6 +90,7 @@ export function BetaCanvas({
       movingShapes={movingShapes}
       // A drag adds a move, which would replace the note that is being typed.
       drag={activeTool === 'note' ? undefined : drag}
+      isInset={isInset}
       onTap={handleTap}
       accessibility={{ stepper }}
     >

@@ -2,10 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePoseSequence } from '@/canvas';
+import { type StudyRate, useVideo, type VideoLayout, WallWithVideo } from '@/canvas/video';
 import { PromptDialog } from '@/components/ui';
 import { TEXT_LIMITS } from '@/domain/limits';
 import type { Beta, Climb } from '@/domain/types';
 import { EditorScreen } from '@/features/editor-shell';
+import { useBetaVideoPath } from '@/store/useBetaVideoPath';
 import { strings } from '@/strings';
 
 import { BetaCanvas } from './BetaCanvas';
@@ -15,9 +17,10 @@ import { MoveHint } from './MoveHint';
 import { MoveMenu } from './MoveMenu';
 import { MoveNotePanel } from './MoveNotePanel';
 import { MoveStrip } from './MoveStrip';
+import { MoveVideoScrubber } from './MoveVideoScrubber';
 import { SkeletonPanel } from './SkeletonPanel';
 import { TechniqueChips } from './TechniqueChips';
-import { useMoveEditor } from '../hooks/useMoveEditor';
+import { useVideoMoveEditor } from '../hooks/useVideoMoveEditor';
 import { findActiveLimb } from '../rules/moveSelection';
 import { findMovedLimbKind } from '../rules/techniqueOrder';
 
@@ -29,7 +32,12 @@ interface BetaEditorProps {
 }
 
 export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElement {
-  const { selection, actions } = useMoveEditor(beta, draft);
+  const videoPath = useBetaVideoPath(climb, beta);
+  const [rate, setRate] = useState<StudyRate>(1);
+  const [layout, setLayout] = useState<VideoLayout>('wallWithVideo');
+  const video = useVideo(videoPath, { rate });
+  const hasScrubber = videoPath !== null && video.status !== 'failed';
+  const { selection, actions } = useVideoMoveEditor(beta, draft, video);
   const { moveIndex } = selection;
   const sequence = usePoseSequence(climb, beta.moves);
   const step = sequence.steps[moveIndex];
@@ -42,23 +50,56 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
   const isPanelOpen = activeTool === 'note' || activeTool === 'skeleton';
   const { betaEditor } = strings;
 
+  const wall = (
+    <BetaCanvas
+      climb={climb}
+      sequence={sequence}
+      moveIndex={moveIndex}
+      activeLimb={findActiveLimb(state)}
+      activeTool={activeTool}
+      actions={actions}
+      isInset={layout === 'videoWithWall'}
+      onCloseTool={closeTool}
+    />
+  );
+  const hint = (
+    <MoveHint
+      state={state}
+      step={step}
+      activeTool={activeTool}
+      actions={actions}
+      isOverlay={hasScrubber}
+    />
+  );
   return (
     <EditorScreen
       mode="moves"
       title={beta.name}
       subtitle={climb.name}
       canvas={
-        <BetaCanvas
-          climb={climb}
-          sequence={sequence}
-          moveIndex={moveIndex}
-          activeLimb={findActiveLimb(state)}
-          activeTool={activeTool}
-          actions={actions}
-          onCloseTool={closeTool}
-        />
+        <WallWithVideo
+          wall={wall}
+          video={video}
+          moves={beta.moves}
+          layout={videoPath === null ? 'wall' : layout}
+          onLayoutChange={setLayout}
+        >
+          {hasScrubber && layout === 'wallWithVideo' && hint}
+        </WallWithVideo>
       }
-      hint={<MoveHint state={state} step={step} activeTool={activeTool} actions={actions} />}
+      hint={
+        hasScrubber ? (
+          <MoveVideoScrubber
+            video={video}
+            beta={beta}
+            moveIndex={moveIndex}
+            rate={rate}
+            onRateChange={setRate}
+          />
+        ) : (
+          hint
+        )
+      }
       tools={
         <BetaTools
           betaId={beta.id}

@@ -60,7 +60,7 @@ export function BetaTools({
         icon="play"
         label={tools.play}
         disabled={!canPlay}
-        onPress={() => navigation.navigate('Playback', { betaId })}
+        onPress={() => navigation.navigate('Playback', { betaId, shouldAutoplay: true })}
       />
     </>
   );

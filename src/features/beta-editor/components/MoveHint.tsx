@@ -8,7 +8,7 @@ import { listPlacedLimbs } from '@/domain/pose';
 import { LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
-import { MIN_TOUCH_SIZE, spacing, wallColors } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing, wallColors } from '@/theme';
 
 import type { BetaTool } from './BetaTools';
 import type { MoveActions } from '../hooks/useMoveEditor';
@@ -20,6 +20,8 @@ interface MoveHintProps {
   step: MoveStep;
   activeTool: BetaTool | null;
   actions: MoveActions;
+  /** Over the wall, it takes only the room that it needs, and omits the default hint. */
+  isOverlay: boolean;
 }
 
 function getHint({ state, step, activeTool }: MoveHintProps): string {
@@ -37,23 +39,37 @@ function getHint({ state, step, activeTool }: MoveHintProps): string {
 
 /** Describes the selected move and the current tap action, and offers the move's other limbs. */
 export function MoveHint(props: MoveHintProps): ReactElement {
-  const { state, step, activeTool, actions } = props;
+  const { state, step, activeTool, actions, isOverlay } = props;
   const { betaEditor, climbing } = strings;
   const isIdle = !activeTool && !state.selection.pickedLimb;
   const canOmitFeet = isIdle && findStartLimb(state) === 'LF' && !step.pose.RF;
   const placedLimbs = listPlacedLimbs(step.move);
   const canReassignLimb = isIdle && step.moveIndex > 0 && placedLimbs.length === 1;
+  const hint = getHint(props);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {describeMove(step)}
+    <View style={[styles.row, isOverlay && styles.overlay]}>
+      {isOverlay && hint !== betaEditor.hints.addMove && (
+        <Text
+          variant="caption"
+          color="onHeader"
+          isCompact
+          numberOfLines={2}
+          style={styles.overlayHint}
+        >
+          {hint}
         </Text>
-        <Text variant="caption" isCompact adjustsFontSizeToFit style={styles.hint}>
-          {getHint(props)}
-        </Text>
-      </View>
+      )}
+      {!isOverlay && (
+        <View style={styles.text}>
+          <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {describeMove(step)}
+          </Text>
+          <Text variant="caption" isCompact adjustsFontSizeToFit style={styles.hint}>
+            {hint}
+          </Text>
+        </View>
+      )}
       {canOmitFeet && (
         <Touchable onPress={actions.endStart} style={styles.button}>
           <Text variant="chip" isCompact style={styles.buttonLabel}>
@@ -63,7 +79,12 @@ export function MoveHint(props: MoveHintProps): ReactElement {
       )}
       {canReassignLimb && (
         <>
-          <Text variant="caption" isCompact style={styles.hint}>
+          <Text
+            variant="caption"
+            color="onHeader"
+            isCompact
+            style={isOverlay ? styles.overlayHint : styles.hint}
+          >
             {betaEditor.otherLimbs}
           </Text>
           {LIMBS.filter((limb) => limb !== placedLimbs[0]).map((limb) => (
@@ -90,6 +111,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: wallColors.hintStrip,
   },
+  overlay: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.xs,
+    maxWidth: '95%',
+    borderRadius: radii.pill,
+    backgroundColor: wallColors.overlay,
+    pointerEvents: 'box-none',
+  },
+  overlayHint: { flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'none' },
   text: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
   hint: { color: wallColors.hintText },
   button: { alignItems: 'center', justifyContent: 'center' },

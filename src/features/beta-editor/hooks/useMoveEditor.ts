@@ -3,6 +3,7 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { putBeta } from '@/domain/edits/betas';
 import { reassignLimb, reorderMove, resetLimb, updateMove } from '@/domain/edits/moves';
+import { timeAddedMove } from '@/domain/edits/video';
 import { resolveLimbTarget, type WallTouch } from '@/domain/snapping';
 import type { Beta, Climb, Limb, Move } from '@/domain/types';
 import type { AppRuntime } from '@/store/appRuntime';
@@ -47,13 +48,19 @@ type Transition = (state: MoveEditingState, climb: Climb) => MoveEditingState;
 function createMoveActions(
   editingStore: StoreApi<MoveEditingState>,
   { services: { createId }, openClimbStore, toastStore }: AppRuntime,
+  getVideoTimeMs: () => number | null,
 ): MoveActions {
   const { applyEdit, getClimb } = openClimbStore.getState();
 
   function applyTransition(transition: Transition, options?: EditOptions): void {
     try {
       const state = editingStore.getState();
-      const { beta, selection } = transition(state, getClimb());
+      const { beta: editedBeta, selection } = transition(state, getClimb());
+      const timeMs = getVideoTimeMs();
+      const beta =
+        timeMs === null
+          ? editedBeta
+          : timeAddedMove(state.beta, editedBeta, selection.moveId, timeMs);
       const isApplied = beta === state.beta || applyEdit((climb) => putBeta(climb, beta), options);
       if (isApplied) editingStore.setState({ selection });
     } catch (error) {
@@ -115,10 +122,12 @@ function createMoveActions(
 /**
  * The Beta Editor's selection and its stable actions. The selection starts at the move that the
  * editor last showed, or else at the last move. `draft` is the beta before its first edit.
+ * `getVideoTimeMs` must be stable, and returns null if no video is displayed.
  */
 export function useMoveEditor(
   beta: Beta,
-  draft?: Beta,
+  draft: Beta | undefined,
+  getVideoTimeMs: () => number | null,
 ): { selection: MoveSelection; actions: MoveActions } {
   const runtime = useRuntime();
   const { openClimbStore, editorStore } = runtime;
@@ -126,7 +135,10 @@ export function useMoveEditor(
     const moveIndex = beta.moves.findIndex(({ id }) => id === editorStore.getState().moveId);
     return createStore(() => selectMove(beta, moveIndex < 0 ? beta.moves.length - 1 : moveIndex));
   });
-  const actions = useMemo(() => createMoveActions(editingStore, runtime), [editingStore, runtime]);
+  const actions = useMemo(
+    () => createMoveActions(editingStore, runtime, getVideoTimeMs),
+    [editingStore, runtime, getVideoTimeMs],
+  );
 
   // Each undo or redo is compared with the version just before it, not with the last action's.
   useEffect(
@@ -144,8 +156,9 @@ export function useMoveEditor(
 
   const selection = resolveSelection(useStore(editingStore), beta);
   useEffect(
-    () => editorStore.setState({ betaId: beta.id, moveId: selection.moveId }),
-    [editorStore, beta.id, selection.moveId],
+    () =>
+      editorStore.setState({ betaId: beta.id, videoId: beta.videoId, moveId: selection.moveId }),
+    [editorStore, beta.id, beta.videoId, selection.moveId],
   );
   return { selection, actions };
 }

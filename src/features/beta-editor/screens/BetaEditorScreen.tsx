@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { findLastEditedBeta } from '@/domain/edits/betas';
 import type { ScreenProps } from '@/routeTypes';
-import { useOpenClimb } from '@/store/hooks';
+import { useOpenClimb, useRuntime } from '@/store/hooks';
 
 import { BetaEditor } from '../components/BetaEditor';
 
@@ -14,12 +14,16 @@ export function BetaEditorScreen({
 }: ScreenProps<'BetaEditor'>): ReactElement | null {
   const climb = useOpenClimb();
   const isFocused = useIsFocused();
-  const { betaId, draft } = route.params;
+  const { editorStore } = useRuntime();
+  const { betaId, draft, stagedVideoPath } = route.params;
   const beta = climb.betas.find(({ id }) => id === betaId) ?? draft ?? findLastEditedBeta(climb);
 
   useEffect(() => {
     if (!beta && isFocused) navigation.replace('WallEditor');
   }, [beta, isFocused, navigation]);
+  useEffect(() => {
+    if (stagedVideoPath) editorStore.setState({ stagedVideo: { betaId, path: stagedVideoPath } });
+  }, [editorStore, betaId, stagedVideoPath]);
 
   return beta ? <BetaEditor key={beta.id} climb={climb} beta={beta} draft={draft} /> : null;
 }

@@ -1,4 +1,5 @@
 import { listClimbFiles } from '@/domain/climbFiles';
+import { unlinkMissingVideos } from '@/domain/edits/video';
 import { MAX_VIDEO_BYTES } from '@/domain/limits';
 import type { Climb } from '@/domain/types';
 import type { FileReadHandle } from '@/services/FileStore';
@@ -67,5 +68,9 @@ export async function readArchive(
     (total, { size }) => total + size,
     manifestEntry.size,
   );
-  return { climb, mediaEntries, unpackedByteCount };
+  return {
+    climb: unlinkMissingVideos(climb, (path) => mediaEntries.has(path)),
+    mediaEntries,
+    unpackedByteCount,
+  };
 }

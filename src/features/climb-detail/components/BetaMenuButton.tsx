@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ItemMenuButton, type MenuAction, useBetaMenuActions } from '@/components/ui';
+import {
+  ItemMenuButton,
+  type MenuAction,
+  useBetaMenuActions,
+  useLinkVideoAction,
+} from '@/components/ui';
 import { listBetaAttempts } from '@/domain/attempts';
 import { mergeChanges } from '@/domain/collections';
 import { deleteBeta, editBeta } from '@/domain/edits/betas';
@@ -20,6 +25,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   const { applyEdit } = useClimbActions();
   const addBeta = useAddBeta();
   const betaActions = useBetaMenuActions(beta);
+  const linkVideoAction = useLinkVideoAction(beta);
   const { climbDetail } = strings;
   const betaId = beta.id;
 
@@ -40,6 +46,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
       label: climbDetail.editBeta,
       onPress: () => navigation.navigate('BetaEditor', { betaId }),
     },
+    linkVideoAction,
     { icon: 'copy-outline', label: climbDetail.duplicateBeta, onPress: duplicateBeta },
     {
       icon: 'download-outline',

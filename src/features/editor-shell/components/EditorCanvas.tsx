@@ -7,13 +7,14 @@ import type { WallTouch } from '@/domain/snapping';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
-/** A WallCanvas with the buttons that hide the annotations and reset the view. */
+/** A WallCanvas with the buttons that hide the annotations and reset the view. An inset has none. */
 export function EditorCanvas({
   onTap,
   drag,
+  isInset,
   children,
   ...canvasProps
-}: WallCanvasProps): ReactElement {
+}: WallCanvasProps & { isInset?: boolean }): ReactElement {
   const [areShapesHidden, setAreShapesHidden] = useState(false);
 
   // An edit must be visible, so a tap shows the annotations again.
@@ -29,15 +30,17 @@ export function EditorCanvas({
       onTap={handleTap}
       drag={areShapesHidden ? undefined : drag}
     >
-      <View style={styles.buttons}>
-        <IconButton
-          variant="overlay"
-          icon={areShapesHidden ? 'eye-off' : 'eye-outline'}
-          label={areShapesHidden ? strings.wall.showAnnotations : strings.wall.hideAnnotations}
-          onPress={() => setAreShapesHidden(!areShapesHidden)}
-        />
-        <ResetViewButton viewport={canvasProps.viewport} />
-      </View>
+      {!isInset && (
+        <View style={styles.buttons}>
+          <IconButton
+            variant="overlay"
+            icon={areShapesHidden ? 'eye-off' : 'eye-outline'}
+            label={areShapesHidden ? strings.wall.showAnnotations : strings.wall.hideAnnotations}
+            onPress={() => setAreShapesHidden(!areShapesHidden)}
+          />
+          <ResetViewButton viewport={canvasProps.viewport} />
+        </View>
+      )}
       {children}
     </WallCanvas>
   );

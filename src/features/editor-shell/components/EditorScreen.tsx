@@ -6,6 +6,7 @@ import { Screen, useIsLandscape } from '@/components/ui';
 
 import { type EditorMode, ModeSwitch } from './ModeSwitch';
 import { ToolBar } from './ToolBar';
+import { useStagedVideoCleanup } from '../hooks/useStagedVideoCleanup';
 
 interface EditorScreenProps extends PropsWithChildren {
   mode: EditorMode;
@@ -28,6 +29,7 @@ export function EditorScreen({
   children,
 }: EditorScreenProps): ReactElement {
   const isLandscape = useIsLandscape();
+  useStagedVideoCleanup();
   return (
     <Screen
       title={title}

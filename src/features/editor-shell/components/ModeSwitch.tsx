@@ -24,10 +24,11 @@ export function ModeSwitch({ activeMode }: { activeMode: EditorMode }): ReactEle
     if (mode === activeMode) return;
     if (mode === 'holds') return navigation.replace('WallEditor');
     const climb = getClimb();
-    const { betaId } = editorStore.getState();
+    const { betaId, videoId } = editorStore.getState();
     // A `betaId` that the climb lacks belongs to a new beta that had no edit.
     const beta = betaId ? climb.betas.find(({ id }) => id === betaId) : findLastEditedBeta(climb);
-    const parameters = beta ? { betaId: beta.id } : createDraft();
+    const video = climb.media.find(({ id }) => id === videoId);
+    const parameters = beta ? { betaId: beta.id } : createDraft(video?.id);
     if (parameters) navigation.replace('BetaEditor', parameters);
   }
 

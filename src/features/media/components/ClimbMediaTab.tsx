@@ -8,28 +8,22 @@ import {
   MEDIA_SOURCES,
   MenuSheet,
   PermissionNotice,
-  useMediaPicker,
 } from '@/components/ui';
-import { useOpenClimb, useRuntime } from '@/store/hooks';
+import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
 import { AddLinkDialog } from './AddLinkDialog';
 import { MediaCard } from './MediaCard';
+import { useVideoPicker } from '../hooks/useVideoPicker';
 import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
 import { getMediaTitle } from '../rules/getMediaTitle';
-import { attachPickedFile } from '../services/attachMedia';
 
 /** The open climb's own media, newest first. */
 export function ClimbMediaTab(): ReactElement {
-  const runtime = useRuntime();
   const climb = useOpenClimb();
   const items = climb.media.filter(({ ownerType }) => ownerType === 'climb');
   const player = useVoiceNotePlayer(items);
-  const { isBusy, deniedSource, pickMedia } = useMediaPicker(
-    'video',
-    { type: 'attachment', climbId: climb.id },
-    (pickedFile) => attachPickedFile(runtime, { climb }, pickedFile),
-  );
+  const { isBusy, deniedSource, pickMedia } = useVideoPicker(climb);
   const [overlay, setOverlay] = useState<'videoSource' | 'link' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const { media } = strings;

@@ -1,9 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, ItemMenuButton, ListRow, Text, Touchable } from '@/components/ui';
+import {
+  type IconName,
+  ItemMenuButton,
+  ListRow,
+  type MenuAction,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { deleteMediaItem, renameMediaItem } from '@/domain/edits/media';
 import type { MediaItem, MediaKind } from '@/domain/types';
+import type { AppNavigation } from '@/routeTypes';
 import { useClimbActions } from '@/store/hooks';
 import { strings } from '@/strings';
 import { formatDuration } from '@/strings/formatDuration';
@@ -30,12 +39,18 @@ interface MediaCardProps {
 /** One of the climb's own items. */
 export function MediaCard({ item, title, player }: MediaCardProps): ReactElement {
   const styles = useStyles(createStyles);
+  const navigation = useNavigation<AppNavigation>();
   const { applyEdit } = useClimbActions();
   const openMediaItem = useOpenMediaItem();
   const { id, kind, uri, durationMs } = item;
   const { media } = strings;
   const action = kind === 'video' ? media.play(title) : media.open(title);
   const duration = durationMs === null ? null : formatDuration(durationMs);
+  const linkAction: MenuAction = {
+    icon: 'footsteps-outline',
+    label: strings.video.linkBeta,
+    onPress: () => navigation.navigate('LinkBeta', { mediaId: id }),
+  };
 
   function renameItem(newTitle: string): void {
     applyEdit((climb) => renameMediaItem(climb, id, newTitle), { isUndoable: false });
@@ -69,6 +84,7 @@ export function MediaCard({ item, title, player }: MediaCardProps): ReactElement
         {kind === 'voice' && <VoiceNoteButton note={item} title={title} player={player} />}
         <ItemMenuButton
           name={title}
+          actions={kind === 'video' ? [linkAction] : []}
           renameDialog={{ label: media.title, onSubmit: renameItem }}
           deleteDialog={{
             title: media.deleteTitle(title),

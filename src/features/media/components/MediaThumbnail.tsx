@@ -12,10 +12,15 @@ import { useThumbnailUri } from '../hooks/useThumbnailUri';
 interface MediaThumbnailProps {
   /** A photo or a video. */
   item: MediaItem;
+  hasPlayBadge?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function MediaThumbnail({ item, style }: MediaThumbnailProps): ReactElement {
+export function MediaThumbnail({
+  item,
+  hasPlayBadge = item.kind === 'video',
+  style,
+}: MediaThumbnailProps): ReactElement {
   const thumbnailUri = useThumbnailUri(item.uri, item.kind);
   return (
     <View style={[styles.thumbnail, style]}>
@@ -36,7 +41,7 @@ export function MediaThumbnail({ item, style }: MediaThumbnailProps): ReactEleme
           style={styles.image}
         />
       ) : null}
-      {thumbnailUri && item.kind === 'video' ? (
+      {thumbnailUri && hasPlayBadge ? (
         <View style={styles.playBadge}>
           <Icon name="play" size={28} color="onHeader" />
         </View>

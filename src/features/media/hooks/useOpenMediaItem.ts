@@ -7,7 +7,7 @@ import { strings } from '@/strings';
 
 import { normalizeLink } from '../rules/normalizeLink';
 
-/** Returns a function that opens a link in the browser, and a photo or video in the viewer. */
+/** Returns a function that opens a link in the browser, a video in the player, and a photo in the viewer. */
 export function useOpenMediaItem(): (item: MediaItem) => void {
   const navigation = useNavigation<AppNavigation>();
   const { openLink } = useServices();
@@ -15,6 +15,7 @@ export function useOpenMediaItem(): (item: MediaItem) => void {
   const reportLinkFailure = (): void => showToast(strings.media.linkFailed, 'error');
 
   return ({ id, kind, uri }) => {
+    if (kind === 'video') return navigation.navigate('VideoPlayer', { mediaId: id });
     if (kind !== 'link') return navigation.navigate('MediaViewer', { mediaId: id });
     // An imported link has not been through the form.
     const url = normalizeLink(uri);

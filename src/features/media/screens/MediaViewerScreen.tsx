@@ -7,7 +7,6 @@ import { strings } from '@/strings';
 
 import { MediaPlaceholder } from '../components/MediaPlaceholder';
 import { PhotoViewer } from '../components/PhotoViewer';
-import { VideoViewer } from '../components/VideoViewer';
 
 export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactElement {
   const climb = useOpenClimb();
@@ -23,7 +22,7 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactE
   }
   return (
     <Screen title={item.title || strings.media.kinds[item.kind]} subtitle={climb.name}>
-      {item.kind === 'video' ? <VideoViewer path={item.uri} /> : <PhotoViewer path={item.uri} />}
+      <PhotoViewer path={item.uri} />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { createInitialAlignment } from '@/canvas/alignment/referencePoints';
 import {
   Button,
   MEDIA_SOURCES,
@@ -12,34 +11,24 @@ import {
   usePhotoPicker,
 } from '@/components/ui';
 import { AppError } from '@/domain/errors';
-import { listFreePoints } from '@/domain/pose';
-import type { Climb } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
-import { useReplacePhoto } from '../hooks/useReplacePhoto';
-
-function needsAlignment({ holds, protection, labels, betas }: Climb): boolean {
-  return (
-    holds.length + protection.length + labels.length > 0 ||
-    betas.some(({ moves }) => listFreePoints(moves).length > 0)
-  );
-}
+import { useReplaceUnmarkedPhoto } from '../hooks/useReplaceUnmarkedPhoto';
 
 export function ReplacePhotoSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const climb = useOpenClimb();
   const { photoUri } = climb;
-  const replacePhoto = useReplacePhoto();
+  const replaceUnmarkedPhoto = useReplaceUnmarkedPhoto();
   const { common, photoAlignment } = strings;
 
   const purpose = { type: 'wallPhoto', climbId: climb.id } as const;
   const { isBusy, deniedSource, pickPhoto } = usePhotoPicker(purpose, async (photo) => {
     // Encoding takes seconds. If the editor was left meanwhile, another climb can be the open one.
     if (!navigation.isFocused()) throw new AppError('pickAbandoned', 'The editor is not focused');
-    if (needsAlignment(climb)) navigation.navigate('PhotoAlignment', { photo });
-    else await replacePhoto(photo, createInitialAlignment([]));
+    if (!(await replaceUnmarkedPhoto(photo))) navigation.navigate('PhotoAlignment', { photo });
     onClose();
   });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { type Playback } from '@/canvas';
-import { IconButton, MenuSheet, useBetaMenuActions } from '@/components/ui';
+import { IconButton, MenuSheet, useBetaMenuActions, useLinkVideoAction } from '@/components/ui';
 import type { Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
@@ -27,6 +27,7 @@ export function PlaybackHeaderButtons({
     beta,
     playback.moveIndex > 0 ? playback.moveIndex : undefined,
   );
+  const linkVideoAction = useLinkVideoAction(beta);
   const { start, stop } = strings.playback.narration;
 
   function openMenu(): void {
@@ -60,7 +61,11 @@ export function PlaybackHeaderButtons({
         onPress={openMenu}
       />
       {isMenuOpen && (
-        <MenuSheet title={beta.name} actions={betaActions} onClose={() => setIsMenuOpen(false)} />
+        <MenuSheet
+          title={beta.name}
+          actions={[...betaActions, linkVideoAction]}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </>
   );
