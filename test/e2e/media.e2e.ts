@@ -83,3 +83,15 @@ test('a voice note recorded on a hold plays from Playback', async (testContext) 
   const finishedNote = page.getByRole('button', { name: /^Play Voice note 1/ });
   assert.match(await finishedNote.innerText(), /0:\d\d/);
 });
+
+test('the Wall Editor draws the picked photo', async (testContext) => {
+  const page = await openPreview(testContext);
+  await createPhotoClimb(page, 'Roof', await generatePhoto(page, { width: 3000, height: 4000 }));
+  await page.getByLabel('Loading').first().waitFor({ state: 'hidden' });
+  await tapControl(page, 'Select', 'radio');
+
+  const input = await page.screenshot({ clip: { x: 150, y: 200, width: 100, height: 100 } });
+  const options = '-v error -i - -vf scale=1:1 -pix_fmt gray -f rawvideo -';
+  const [brightness] = execFileSync('ffmpeg', options.split(' '), { input });
+  assert.ok(brightness > 100 && brightness < 160, `brightness is ${brightness}`);
+});

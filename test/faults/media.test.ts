@@ -22,11 +22,11 @@ testFaults('attaching a close-up', { seed, navigate: openHold, buttons: ['Librar
 
 testFaults('attaching a voice note', { seed, navigate: openHold, buttons: ['Record', 'Stop'] });
 
-testFaults('attaching a video', {
+testFaults('attaching a camera video', {
   seed: seedWithPick(buildVideoFile),
   async navigate() {
     await openClimb('Roof');
     await pressControl(/^Media/);
   },
-  buttons: ['Add video', 'Library'],
+  buttons: ['Add video', 'Camera'],
 });
