@@ -14,7 +14,7 @@ test('a shared climb imports in another browser and plays back', async (testCont
   await tapControl(sender, /Boulder, V4/);
   await tapControl(sender, 'Share');
   const download = sender.waitForEvent('download');
-  await tapControl(sender, /^Share file/);
+  await tapControl(sender, /^Share (file|with videos)/);
   const file = await readDownload(await download);
 
   const recipient = await openPreview(testContext);

@@ -137,7 +137,7 @@ async function visitProjectScreens(page: Page, inspect: Inspect) {
 
 async function visitSharing(page: Page, inspect: Inspect) {
   const download = page.waitForEvent('download');
-  await inspectBehind(page, inspect, 'Share', /^Share file/);
+  await inspectBehind(page, inspect, 'Share', /^Share (file|with videos)/);
   const filePath = await (await download).path();
   await tapControl(page, 'Back');
   await inspect('List');
