@@ -18,7 +18,7 @@ const LOWER_MOVES: SampleMove[] = [
 
 const UPPER_MOVES: SampleMove[] = [
   { LF: 'left6', sectionName: 'Headwall' },
-  { RF: 'right6', technique: 'kneebar' },
+  { RF: 'right6' },
   { LH: 'left8', clip: 'cam' },
   { LF: 'left7' },
   { RH: 'right8' },

@@ -31,6 +31,13 @@ export function translatePoint(point: Point, direction: Point, distance: number)
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
+export function clampToCircle(point: Point, center: Point, radius: number): Point {
+  'worklet';
+  return getDistance(center, point) <= radius
+    ? point
+    : translatePoint(center, getDirection(center, point), radius);
+}
+
 export function toPixelPoint(point: Point, canvasSize: Size): Point {
   'worklet';
   return { x: point.x * canvasSize.width, y: point.y * canvasSize.height };

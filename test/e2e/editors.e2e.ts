@@ -104,3 +104,16 @@ test('a long press drags a move along the strip', async (testContext) => {
 
   assert.equal(await getSelectedMove(page).getAttribute('aria-label'), 'Move 2: Left hand up');
 });
+
+test('selecting a hold leaves it under the finger', async (testContext) => {
+  const { page, wall } = await openWallEditor(testContext);
+  await wall.tap(HOLDS[4]);
+  await tapControl(page, 'Select', 'radio');
+  await page.getByText('Nothing selected').waitFor();
+  const expectedPoint = await wall.getPagePoint(HOLDS[4]);
+
+  await wall.tap(HOLDS[4]);
+  await page.getByRole('button', { name: 'Delete hold' }).waitFor();
+
+  assert.deepEqual(await wall.getPagePoint(HOLDS[4]), expectedPoint);
+});

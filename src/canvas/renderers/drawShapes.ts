@@ -1,6 +1,7 @@
 import type {
   PaintStyle,
   SkCanvas,
+  SkColor,
   SkPaint,
   SkPath,
   StrokeCap,
@@ -24,7 +25,6 @@ import {
 } from '../shapes/types';
 
 // Skia's enums are values of a module that loads React Native; the compiler checks these copies.
-const FILL_STYLE: PaintStyle.Fill = 0;
 const STROKE_STYLE: PaintStyle.Stroke = 1;
 const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
@@ -35,7 +35,9 @@ const UNBOUNDED_WIDTH = 1e6;
 interface DrawPass {
   canvas: SkCanvas;
   drawing: DrawingContext;
-  paint: SkPaint;
+  fillPaint: SkPaint;
+  strokePaint: SkPaint;
+  colors: Record<string, SkColor>;
   /** By `pathData` or `lines`, since outlines and repeated glyphs use the same path. */
   paths: Map<unknown, SkPath>;
 }
@@ -43,8 +45,12 @@ interface DrawPass {
 function createPath(skia: SkiaApi, shape: PathShape | PolylinesShape): SkPath {
   'worklet';
   if (shape.kind === 'path') {
-    const path = skia.Path.MakeFromSVGString(shape.pathData);
-    if (!path) throw new Error(`pathData "${shape.pathData}" is not valid SVG path data`);
+    const { pathData } = shape;
+    const path =
+      typeof pathData === 'string'
+        ? skia.Path.MakeFromSVGString(pathData)
+        : skia.Path.MakeFromCmds(pathData);
+    if (!path) throw new Error(`pathData "${pathData}" is not a valid path`);
     return path;
   }
   const builder = skia.PathBuilder.Make();
@@ -94,7 +100,11 @@ function getLocalScale(shape: PlainShape): number {
   return shape.kind === 'path' ? shape.scale : 1;
 }
 
-function drawGeometry({ canvas, drawing, paint, paths }: DrawPass, shape: PlainShape): void {
+function drawGeometry(
+  { canvas, drawing, paths }: DrawPass,
+  shape: PlainShape,
+  paint: SkPaint,
+): void {
   'worklet';
   switch (shape.kind) {
     case 'circle':
@@ -120,26 +130,26 @@ function drawGeometry({ canvas, drawing, paint, paths }: DrawPass, shape: PlainS
 
 function drawShape(pass: DrawPass, shape: PlainShape): void {
   'worklet';
-  const { paint } = pass;
+  const { fillPaint, strokePaint, colors } = pass;
   const { skia } = pass.drawing;
-  const localScale = getLocalScale(shape);
-  const drawWithStyle = (style: PaintStyle, color: string): void => {
-    paint.setStyle(style);
-    paint.setColor(skia.Color(color));
+  const drawWithPaint = (paint: SkPaint, color: string): void => {
+    colors[color] ??= skia.Color(color);
+    paint.setColor(colors[color]);
     if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
-    drawGeometry(pass, shape);
+    drawGeometry(pass, shape, paint);
   };
 
   if (shape.stroke) {
+    const localScale = getLocalScale(shape);
     const dashLength = (shape.dashLength ?? 0) / localScale;
     const dashEffect = dashLength > 0 ? skia.PathEffect.MakeDash([dashLength, dashLength]) : null;
-    if (dashEffect) paint.setPathEffect(dashEffect);
-    paint.setStrokeWidth((shape.strokeWidth ?? 1) / localScale);
-    drawWithStyle(STROKE_STYLE, shape.stroke);
-    if (dashEffect) paint.setPathEffect(null);
+    if (dashEffect) strokePaint.setPathEffect(dashEffect);
+    strokePaint.setStrokeWidth((shape.strokeWidth ?? 1) / localScale);
+    drawWithPaint(strokePaint, shape.stroke);
+    if (dashEffect) strokePaint.setPathEffect(null);
     dashEffect?.dispose();
   }
-  if (shape.fill) drawWithStyle(FILL_STYLE, shape.fill);
+  if (shape.fill) drawWithPaint(fillPaint, shape.fill);
 }
 
 function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
@@ -158,23 +168,26 @@ function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
 
 function drawLayer(pass: DrawPass, { bounds, opacity, shapes }: LayerShape): void {
   'worklet';
-  pass.paint.setAlphaf(opacity);
-  pass.canvas.saveLayer(pass.paint, bounds);
+  pass.fillPaint.setAlphaf(opacity);
+  pass.canvas.saveLayer(pass.fillPaint, bounds);
   for (const shape of shapes) drawPlacedShape(pass, shape);
   pass.canvas.restore();
 }
 
 export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Shape[]): void {
   'worklet';
-  const paint = drawing.skia.Paint();
-  paint.setAntiAlias(true);
-  paint.setStrokeCap(ROUND_CAP);
-  paint.setStrokeJoin(ROUND_JOIN);
-  const pass: DrawPass = { canvas, drawing, paint, paths: new Map() };
+  const fillPaint = drawing.skia.Paint();
+  fillPaint.setAntiAlias(true);
+  const strokePaint = fillPaint.copy();
+  strokePaint.setStyle(STROKE_STYLE);
+  strokePaint.setStrokeCap(ROUND_CAP);
+  strokePaint.setStrokeJoin(ROUND_JOIN);
+  const pass: DrawPass = { canvas, drawing, fillPaint, strokePaint, colors: {}, paths: new Map() };
   for (const shape of shapes) {
     if (shape.kind === 'layer') drawLayer(pass, shape);
     else drawPlacedShape(pass, shape);
   }
   pass.paths.forEach((path) => path.dispose());
-  paint.dispose();
+  fillPaint.dispose();
+  strokePaint.dispose();
 }

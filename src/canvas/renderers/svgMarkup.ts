@@ -1,6 +1,7 @@
 import {
   BASELINE_OFFSET,
   type CircleShape,
+  PATH_VERBS,
   type PathShape,
   type PlainShape,
   type Shape,
@@ -30,6 +31,13 @@ function buildElement(tagName: string, attributes: Attributes, text = ''): strin
   return text ? `${markup}>${escapeMarkup(text)}</${tagName}>` : `${markup}/>`;
 }
 
+function formatPathData(pathData: PathShape['pathData']): string {
+  if (typeof pathData === 'string') return pathData;
+  return pathData
+    .map(([verb, ...values]) => PATH_VERBS[verb] + values.map(Math.round).join(' '))
+    .join('');
+}
+
 function buildGeometry(shape: Exclude<PlainShape, CircleShape>, paint: Attributes): string {
   switch (shape.kind) {
     case 'rect': {
@@ -45,7 +53,7 @@ function buildGeometry(shape: Exclude<PlainShape, CircleShape>, paint: Attribute
     case 'path': {
       const { x, y, rotation, scale } = shape;
       const transform = `translate(${formatNumber(x)} ${formatNumber(y)}) rotate(${formatNumber(rotation)}) scale(${scale.toPrecision(4)})`;
-      return buildElement('path', { d: shape.pathData, transform, ...paint });
+      return buildElement('path', { d: formatPathData(shape.pathData), transform, ...paint });
     }
     case 'text':
     case 'paragraph': {

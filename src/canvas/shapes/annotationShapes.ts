@@ -13,7 +13,7 @@ const RING_WIDTH = 2;
 const MAX_BADGE_RADIUS = 8;
 export const PROTECTION_RADIUS = 12;
 
-const UNUSED_HOLD_OPACITY = 0.45;
+const UNUSED_HOLD_OPACITY = 0.55;
 
 /** Of the canvas's longer side, so that protection does not cover a wall that is shown small. */
 const MAX_PROTECTION_FRACTION = 0.028;

@@ -19,7 +19,7 @@ import { distributeTechniques } from '../skeleton/techniqueStyles';
 import type { Skeleton, Stance, Torso } from '../skeleton/types';
 
 /** A foot further than this from a hand is out of reach. In body heights. */
-const MAX_HAND_TO_FOOT_SPAN = 1.32;
+const MAX_HAND_TO_FOOT_SPAN = 1.4;
 
 export interface Contact extends Point {
   /** Zero on bare rock. */

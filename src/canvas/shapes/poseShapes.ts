@@ -116,7 +116,7 @@ export function buildPoseShapes(
     ...(isSkeletonVisible && hasSkeleton(to)
       ? [
           buildSkeletonShape(skeleton, to.limbTechniques, canvasPixelsPerScreenPoint),
-          ...buildTechniqueShapes(to, skeleton, progress, canvasPixelsPerScreenPoint),
+          ...buildTechniqueShapes(transition, skeleton, progress, canvasPixelsPerScreenPoint),
         ]
       : []),
     ...buildLimbShapes(transition, progress, style),

@@ -2,8 +2,8 @@ import { getDistance, interpolatePoint } from '@/domain/geometry';
 import type { Limb, Point } from '@/domain/types';
 import { limbColors, skeletonColors, wallColors } from '@/theme/colors';
 
-import { buildCapsule } from './contours';
-import type { PathShape, PlainShape, Shape, ShapeStyle } from './types';
+import { buildCapsule, parsePathData } from './contours';
+import type { PathCommand, PathShape, PlainShape, Shape, ShapeStyle } from './types';
 import { BODY } from '../skeleton/proportions';
 import type { LimbChain, LimbTechniques, Skeleton } from '../skeleton/types';
 
@@ -29,15 +29,20 @@ const RADII = {
 };
 
 /** The origin is the neck, and the pelvis is at (0, 300). */
-const SHIRT_PATH =
-  'M-34 -38Q0 -26 34 -38Q62 -32 92 -22Q116 20 96 90Q74 160 74 200Q76 230 86 262Q0 282 -86 262Q-76 230 -74 200Q-74 160 -96 90Q-116 20 -92 -22Q-62 -32 -34 -38Z';
-const HIPS_PATH = 'M-80 240H80Q102 290 92 322Q60 362 0 350Q-60 362 -92 322Q-102 290 -80 240Z';
-const CHALK_BAG_PATH = 'M-25 258Q0 250 25 258L22 308Q0 324 -22 308Z';
+const SHIRT_PATH = parsePathData(
+  'M-34 -38Q0 -26 34 -38Q62 -32 92 -22Q116 20 96 90Q74 160 74 200Q76 230 86 262Q0 282 -86 262Q-76 230 -74 200Q-74 160 -96 90Q-116 20 -92 -22Q-62 -32 -34 -38Z',
+);
+const HIPS_PATH = parsePathData(
+  'M-80 240L80 240Q102 290 92 322Q60 362 0 350Q-60 362 -92 322Q-102 290 -80 240Z',
+);
+const CHALK_BAG_PATH = parsePathData('M-25 258Q0 250 25 258L22 308Q0 324 -22 308Z');
 /** The origin is the head's centre. */
-const HEAD_PATH =
-  'M0 -62C32 -62 50 -40 49 -8Q60 -8 56 8Q53 22 44 24Q38 42 25 52L29 96H-29L-25 52Q-38 42 -44 24Q-53 22 -56 8Q-60 -8 -49 -8C-50 -40 -32 -62 0 -62Z';
-const HAIR_PATH =
-  'M0 -65C35 -65 54 -40 49 -6Q42 22 24 38Q0 46 -24 38Q-42 22 -49 -6C-54 -40 -35 -65 0 -65Z';
+const HEAD_PATH = parsePathData(
+  'M0 -62C32 -62 50 -40 49 -8Q60 -8 56 8Q53 22 44 24Q38 42 25 52L29 96L-29 96L-25 52Q-38 42 -44 24Q-53 22 -56 8Q-60 -8 -49 -8C-50 -40 -32 -62 0 -62Z',
+);
+const HAIR_PATH = parsePathData(
+  'M0 -65C35 -65 54 -40 49 -6Q42 22 24 38Q0 46 -24 38Q-42 22 -49 -6C-54 -40 -35 -65 0 -65Z',
+);
 
 type Placement = Pick<PathShape, 'x' | 'y' | 'scale' | 'rotation'>;
 
@@ -97,23 +102,31 @@ export function buildSkeletonShape(
   const torsoScale = getDistance(neck, pelvis) / (BODY.torsoLength * UNITS_PER_BODY_HEIGHT);
   const torsoPlacement = getPlacement(neck, pelvis, Math.max(torsoScale, 0.7 * scale));
 
-  const buildPath = (pathData: string, placement: Placement, style: ShapeStyle): PlainShape => ({
+  const buildPath = (
+    pathData: PathCommand[],
+    placement: Placement,
+    style: ShapeStyle,
+  ): PlainShape => ({
     kind: 'path',
     pathData,
     ...placement,
     ...style,
   });
-  const buildLimbPart = (pathData: string, fill: string): PlainShape =>
+  const buildLimbPart = (pathData: PathCommand[], fill: string): PlainShape =>
     buildPath(pathData, limbPlacement, { ...outline, fill });
 
   const buildLeg = (limb: Limb): PlainShape[] => {
     const { root, joint, base, corner, tip } = toLocalChain(skeleton[limb], limbPlacement);
-    const shoe =
-      buildCapsule(base, tip, RADII.shoeUpper) +
-      buildCapsule(corner, tip, RADII.shoeSole) +
-      buildCapsule(base, corner, RADII.shoeHeel);
+    const shoe = [
+      ...buildCapsule(base, tip, RADII.shoeUpper),
+      ...buildCapsule(corner, tip, RADII.shoeSole),
+      ...buildCapsule(base, corner, RADII.shoeHeel),
+    ];
     const cuff = interpolatePoint(joint, base, 0.9);
-    const leg = buildCapsule(root, joint, RADII.thigh) + buildCapsule(joint, cuff, RADII.shin);
+    const leg = [
+      ...buildCapsule(root, joint, RADII.thigh),
+      ...buildCapsule(joint, cuff, RADII.shin),
+    ];
     const parts = [
       buildLimbPart(shoe, limbColors[limb]),
       buildLimbPart(leg, skeletonColors.trousers),
@@ -125,11 +138,12 @@ export function buildSkeletonShape(
 
   const buildArm = (limb: Limb): PlainShape => {
     const { root, joint, base, corner, tip } = toLocalChain(skeleton[limb], limbPlacement);
-    const arm =
-      buildCapsule(root, joint, RADII.upperArm) +
-      buildCapsule(joint, base, RADII.forearm) +
-      buildCapsule(base, tip, RADII.palm) +
-      buildCapsule(base, corner, RADII.thumb);
+    const arm = [
+      ...buildCapsule(root, joint, RADII.upperArm),
+      ...buildCapsule(joint, base, RADII.forearm),
+      ...buildCapsule(base, tip, RADII.palm),
+      ...buildCapsule(base, corner, RADII.thumb),
+    ];
     return buildLimbPart(arm, skeletonColors.skin);
   };
 

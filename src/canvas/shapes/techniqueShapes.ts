@@ -4,6 +4,7 @@ import { LIMBS, type Point, type Technique } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
 import { strokeWithOutline } from './outline';
+import type { PoseTransition } from './poseFrames';
 import type { Shape } from './types';
 import type { Skeleton, Stance } from '../skeleton/types';
 
@@ -13,6 +14,7 @@ const SPEED_LINES = 'M-24 2L-33 24M-31 -6L-38 11M24 22L17 42M30 10L25 25';
 const SHAKE_LINES = 'M-6 -4Q-8 0 -6 4M-10 -6Q-13 0 -10 6M6 -4Q8 0 6 4M10 -6Q13 0 10 6';
 const SLEEP_SIGN = 'M22 0H27L22 6H27M31 -10H38L31 -2H38';
 const ROCK_EDGE = 'M-9 -7H9M-6 -7L-3 -11M0 -7L3 -11M6 -7L9 -11';
+const PADLOCK = 'M-2.5 0H2.5V4H-2.5ZM-1.5 0C-1.5 -4 1.5 -4 1.5 0';
 const FORCE_ARROW = 'M0 4V-4M-2.5 -1.5L0 -4L2.5 -1.5';
 
 interface TechniqueSymbol extends Point {
@@ -25,7 +27,8 @@ const LIMB_SYMBOLS: Partial<Record<Technique, TechniqueSymbol>> = {
   kneebar: { pathData: ROCK_EDGE, x: 0, y: 0, rotation: 0 },
   gaston: { pathData: FORCE_ARROW, x: 0.09, y: 0, rotation: 90 },
   mantle: { pathData: FORCE_ARROW, x: 0.08, y: 0.03, rotation: 180 },
-  undercling: { pathData: FORCE_ARROW, x: 0.22, y: -0.06, rotation: 0 },
+  undercling: { pathData: FORCE_ARROW, x: 0.24, y: 0.05, rotation: 0 },
+  lockOff: { pathData: PADLOCK, x: 0.08, y: 0.02, rotation: 0 },
 };
 
 function listSymbols(
@@ -61,17 +64,18 @@ function listSymbols(
 
 /** Symbols for what a still pose cannot show: speed, rest, and the direction of a push or a pull. */
 export function buildTechniqueShapes(
-  stance: Stance,
+  { from, to }: PoseTransition,
   skeleton: Skeleton,
-  opacity: number,
+  progress: number,
   canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   'worklet';
   const scale = skeleton.bodyHeight / 100;
-  return listSymbols(stance, skeleton).map((symbol) => ({
+  const previousSymbols = listSymbols(from, skeleton);
+  return listSymbols(to, skeleton).map((symbol) => ({
     kind: 'layer',
     bounds: getRectBetween(symbol, symbol, SYMBOL_EXTENT * scale + 2 * canvasPixelsPerScreenPoint),
-    opacity,
+    opacity: previousSymbols.some(({ pathData }) => pathData === symbol.pathData) ? 1 : progress,
     shapes: strokeWithOutline(
       { kind: 'path', ...symbol, scale },
       wallColors.foreground,

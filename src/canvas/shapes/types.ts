@@ -28,10 +28,17 @@ export interface PolylinesShape extends ShapeStyle {
   lines: Point[][];
 }
 
-/** SVG path data that is scaled, rotated clockwise in degrees, then moved to (x, y). */
+/** The index of a verb in PATH_VERBS, then its absolute coordinates. */
+export type PathCommand = number[];
+
+/** SVG's letters in the order of Skia's PathVerb. A conic has no letter. */
+export const PATH_VERBS = 'MLQ CZ';
+
+/** A path that is scaled, rotated clockwise in degrees, then moved to (x, y). */
 export interface PathShape extends Point, ShapeStyle {
   kind: 'path';
-  pathData: string;
+  /** SVG path data, or commands for a path that is drawn on every frame: they need no parsing. */
+  pathData: string | PathCommand[];
   scale: number;
   rotation: number;
 }

@@ -1,4 +1,4 @@
-import { getDirection, getDistance, translatePoint } from '@/domain/geometry';
+import { clampToCircle, getDirection, getDistance, translatePoint } from '@/domain/geometry';
 import { type JointName, type Joints, LIMBS, type Point } from '@/domain/types';
 
 import { getBoneLengths, LIMB_JOINT_NAMES } from './solveLimb';
@@ -17,13 +17,6 @@ export function getJoints({ neck, pelvis, LH, RH, LF, RF }: Skeleton): Required<
     leftKnee: LF.joint,
     rightKnee: RF.joint,
   };
-}
-
-function clampToCircle(point: Point, center: Point, radius: number): Point {
-  'worklet';
-  return getDistance(center, point) <= radius
-    ? point
-    : translatePoint(center, getDirection(center, point), radius);
 }
 
 /** The stance's hints once the joint is as near to `target` as the limbs allow. In pixels. */

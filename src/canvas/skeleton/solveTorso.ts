@@ -1,5 +1,6 @@
 import {
   clamp,
+  clampToCircle,
   getDirection,
   getDistance,
   interpolatePoint,
@@ -25,6 +26,10 @@ const STANDING_LEG_LENGTH = 0.48;
 const UPRIGHT_BIAS = 1;
 /** Feet that are less than this below the hands carry little weight, so the arms straighten. */
 const MIN_SUPPORT_DROP = 0.55;
+/** Hands that are nearer together than this are kept above the head, not beside it. */
+const MIN_HAND_SEPARATION = 0.2;
+/** How far a foot's technique can move the shoulders from their usual position. */
+const MAX_NECK_SHIFT = 0.17;
 /** The hips stay this far above the canvas's bottom edge. */
 const MIN_HIP_HEIGHT = 0.12;
 
@@ -71,7 +76,11 @@ function estimateTorso(stance: Stance): Torso | undefined {
   });
   const standingDrop =
     getDistance(hands, feet) / bodyHeight - BODY.torsoLength - STANDING_LEG_LENGTH;
-  const hangingDrop = ARM_DROP + Math.max(0, MIN_SUPPORT_DROP - footDrop) / 3;
+  const handSeparation =
+    contacts.LH && contacts.RH ? getDistance(contacts.LH, contacts.RH) / bodyHeight : 1;
+  const hangingDrop =
+    ARM_DROP +
+    Math.max(0, (MIN_SUPPORT_DROP - footDrop) / 3, 0.6 * (MIN_HAND_SEPARATION - handSeparation));
   const armDrop =
     technique === 'rest' || technique === 'dyno'
       ? BODY.armLength
@@ -87,11 +96,11 @@ function estimateTorso(stance: Stance): Torso | undefined {
   };
 }
 
-/** The torso that has the limb's end of it at `point`. `spine` is a unit vector towards the neck. */
-function placeTorso(limb: Limb, point: Point, spine: Point, bodyHeight: number): Torso {
+/** The torso that has `torsoEnd` at `point`. `spine` is a unit vector towards the neck. */
+function placeTorso(torsoEnd: keyof Torso, point: Point, spine: Point, bodyHeight: number): Torso {
   'worklet';
   const length = BODY.torsoLength * bodyHeight;
-  return isHand(limb)
+  return torsoEnd === 'neck'
     ? { neck: point, pelvis: translatePoint(point, spine, -length) }
     : { neck: translatePoint(point, spine, length), pelvis: point };
 }
@@ -102,11 +111,11 @@ function getStemTorso(leftFoot: Point, rightFoot: Point, bodyHeight: number): To
   const { x, y } = interpolatePoint(leftFoot, rightFoot, 0.5);
   const halfSpan = getDistance(leftFoot, rightFoot) / 2;
   const rise = Math.sqrt(Math.max(0, (BODY.legLength * bodyHeight) ** 2 - halfSpan ** 2));
-  return placeTorso('LF', { x, y: y - rise }, { x: 0, y: -1 }, bodyHeight);
+  return placeTorso('pelvis', { x, y: y - rise }, { x: 0, y: -1 }, bodyHeight);
 }
 
-/** The torso that the limb's technique prefers, regardless of the other limbs. */
-function applyTechnique(torso: Torso, limb: Limb, stance: Stance): Torso {
+/** The torso that the limb's technique prefers. It can be out of the other limbs' reach. */
+function applyTechnique(torso: Torso, usualNeck: Point, limb: Limb, stance: Stance): Torso {
   'worklet';
   const { contacts, limbTechniques, bodyHeight } = stance;
   const technique = limbTechniques[limb];
@@ -119,7 +128,8 @@ function applyTechnique(torso: Torso, limb: Limb, stance: Stance): Torso {
   const { torsoOffset, torsoDistance, lean } = style;
   const contact = contacts[limb];
   let side = getLimbSide(limb);
-  let point = isHand(limb) ? torso.neck : torso.pelvis;
+  const torsoEnd = isHand(limb) ? 'neck' : 'pelvis';
+  let point = torso[torsoEnd];
   if (contact && torsoOffset) {
     point = translatePoint(contact, { x: side * torsoOffset.x, y: torsoOffset.y }, bodyHeight);
   } else if (contact && torsoDistance) {
@@ -129,7 +139,10 @@ function applyTechnique(torso: Torso, limb: Limb, stance: Stance): Torso {
   const spine = lean
     ? { x: side * Math.sin(lean), y: -Math.cos(lean) }
     : getDirection(torso.pelvis, torso.neck);
-  return placeTorso(limb, point, spine, bodyHeight);
+  const placed = placeTorso(torsoEnd, point, spine, bodyHeight);
+  if (isHand(limb)) return placed;
+  const neck = clampToCircle(placed.neck, usualNeck, MAX_NECK_SHIFT * bodyHeight);
+  return placeTorso('neck', neck, getDirection(placed.pelvis, neck), bodyHeight);
 }
 
 /** Moves the torso, keeping `length`, until each limb reaches its contact as nearly as it can. */
@@ -189,11 +202,12 @@ export function solveTorso(stance: Stance, previousTorso: Torso): Torso {
   'worklet';
   const { limbTechniques, technique, bodyHeight } = stance;
   let torso = estimateTorso(stance) ?? previousTorso;
+  const usualNeck = torso.neck;
   // The move's own technique is applied last, so that it prevails over earlier ones.
   for (const isOwnTechnique of [false, true]) {
     for (const limb of LIMBS) {
       if ((limbTechniques[limb] === technique) === isOwnTechnique) {
-        torso = applyTechnique(torso, limb, stance);
+        torso = applyTechnique(torso, usualNeck, limb, stance);
       }
     }
   }

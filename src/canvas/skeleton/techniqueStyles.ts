@@ -24,7 +24,7 @@ export interface LimbStyle {
   tagDirection?: Point;
 }
 
-export const ARM_STYLE: LimbStyle = { bend: { x: 0.45, y: 0.8, z: 0 }, tipDirection: null };
+export const ARM_STYLE: LimbStyle = { bend: { x: 0.65, y: 0.75, z: 0 }, tipDirection: null };
 
 /** A knee points mostly into the wall: outwards above a low foot, and upwards beside a high one. */
 export function getLegStyle(legDirection: Point, isOnWall: boolean): LimbStyle {
@@ -55,6 +55,7 @@ export const TECHNIQUE_STYLES: Partial<Record<Technique, LimbStyle>> = {
     torsoOffset: { x: -0.11, y: 0.13 },
   },
   undercling: {
+    tagDirection: { x: -0.2, y: -1 },
     bend: { x: -0.2, y: 1, z: 0 },
     tipDirection: { x: 0.55, y: -0.84 },
     torsoOffset: { x: -0.33, y: -0.13 },

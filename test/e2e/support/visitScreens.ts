@@ -73,7 +73,9 @@ async function visitWallEditor(page: Page, inspect: Inspect) {
   await inspectBehind(page, inspect, 'Edit Wall', 'Find by colour');
   await inspect('Find by colour');
   await tapControl(page, 'Back');
+  await tapControl(page, 'Reset view');
   await tapControl(page, 'Select', 'radio');
+  await inspect('Select');
   await wall.tap({ x: 0.32, y: 0.25 });
   await inspect('Protection sheet');
   await wall.tap({ x: 0.28, y: 0.39 });

@@ -284,3 +284,29 @@ test('the strip counts the falls at a move', async () => {
 
   expect(listStripLabels()[1]).toBe('Move 2: Right hand up and left to crimp, 1 fall');
 });
+
+describe('with the Figure panel open', () => {
+  const pelvis = { x: 0.45, y: 0.72 };
+
+  async function openPosedStart() {
+    const device = await openEditor({ moves: [{ ...buildMoves(START)[0], joints: { pelvis } }] });
+    await pressControl('Figure');
+    return device;
+  }
+
+  test('dragging the hips stores their position', async () => {
+    const device = await openPosedStart();
+
+    await dragOnWall(pelvis, { x: 0.55, y: 0.72 });
+
+    expect((await loadMoves(device))[0].joints.pelvis.x).toBeCloseTo(0.55);
+  });
+
+  test('Reset removes the stored joints', async () => {
+    const device = await openPosedStart();
+
+    await pressControl('Reset');
+
+    expect((await loadMoves(device))[0].joints).toBeNull();
+  });
+});

@@ -5,7 +5,7 @@ import { renderJpeg } from '@/services/offscreen';
 import { buildClimb, buildHold } from '@test/support/builders';
 import { openClimb, pressControl, startApp } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
-import { layOutWall, tapWall } from '@test/support/wall';
+import { dragOnWall, layOutWall, tapWall } from '@test/support/wall';
 
 const PHOTO_SIZE = { width: 500, height: 500 };
 
@@ -22,10 +22,17 @@ function drawRedRoute(canvas) {
   }
 }
 
-async function findByColorAt(x, y, holds = []) {
+function drawRock(canvas) {
+  canvas.clear(Skia.Color('gray'));
+  for (let x = 0; x < PHOTO_SIZE.width; x += 5) {
+    canvas.drawRect({ x, y: 0, width: 2, height: PHOTO_SIZE.height }, Skia.Paint());
+  }
+}
+
+async function findByColorAt(x, y, holds = [], drawWall = drawRedRoute) {
   const device = await createTestDevice();
   const { photoUri } = await device.addPhotoClimb(buildClimb({ name: 'Red', holds }), PHOTO_SIZE);
-  await device.services.files.writeBytes(photoUri, renderJpeg(Skia, PHOTO_SIZE, 0.9, drawRedRoute));
+  await device.services.files.writeBytes(photoUri, renderJpeg(Skia, PHOTO_SIZE, 0.9, drawWall));
   await startApp(device);
   await openClimb('Red');
   await pressControl('Edit Wall');
@@ -33,7 +40,7 @@ async function findByColorAt(x, y, holds = []) {
   await pressControl('Find by colour');
   await layOutWall();
   await tapWall(x, y);
-  await screen.findByText(/^Tap a ring|^Found no holds/);
+  await screen.findByText(/^Tap a ring|^Found no holds|^This is for gym/);
   return device;
 }
 
@@ -104,4 +111,18 @@ test('suggestions that would pass 300 holds are refused with the limit', async (
   await pressControl('Add 3 holds');
 
   expect(screen.getByText('A climb can have up to 300 holds.')).toBeVisible();
+});
+
+test('a drag drops the suggestions inside its box', async () => {
+  await findByColorAt(0.2, 0.2);
+
+  await dragOnWall({ x: 0.3, y: 0.3 }, { x: 0.9, y: 0.9 });
+
+  expect(screen.getByRole('button', { name: 'Add 1 hold' })).toBeEnabled();
+});
+
+test('a tap on rock says that the tool is for gyms', async () => {
+  await findByColorAt(0.5, 0.5, [], drawRock);
+
+  expect(screen.getByText(/^This is for gym holds/)).toBeVisible();
 });

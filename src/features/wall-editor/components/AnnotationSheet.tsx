@@ -47,7 +47,7 @@ export function AnnotationSheet(props: AnnotationSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  portrait: { height: 188, flexShrink: 1 },
+  portrait: { height: 176, flexShrink: 1 },
   landscape: { flex: 1 },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

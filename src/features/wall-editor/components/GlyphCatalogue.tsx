@@ -55,7 +55,13 @@ function GlyphCatalogue<Name extends GlyphName>({
               foreground={colors[color]}
               background={isSelected ? colors.selected : colors.surface}
             />
-            <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <Text
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.caption}
+            >
               {captions[name]}
             </Text>
           </Touchable>
@@ -89,7 +95,7 @@ export function ProtectionCatalogue(props: CatalogueProps<ProtectionKind>): Reac
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.xs },
     gridInSheet: { marginHorizontal: -spacing.lg },
     item: {
       width: '19.9%',
@@ -98,5 +104,6 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       borderRadius: radii.md,
     },
+    caption: { letterSpacing: -0.2 },
     selected: { backgroundColor: colors.selected },
   });

@@ -1,0 +1,39 @@
+import { buildPoseSequence, getPoseFrame } from '@/canvas/shapes/poseFrames';
+import { buildClimb, buildMoves, onFreePoint } from '@test/support/builders';
+
+import { followClimber, getOpeningViewport } from '../rules/editorViewport';
+
+const LAYOUT = { canvasSize: { width: 4000, height: 3000 }, viewSize: { width: 400, height: 500 } };
+const SEQUENCE = buildPoseSequence(
+  buildClimb({ photoWidth: 4000, photoHeight: 3000 }),
+  buildMoves({
+    LH: onFreePoint(0.69, 0.4),
+    RH: onFreePoint(0.71, 0.4),
+    LF: onFreePoint(0.69, 0.5),
+    RF: onFreePoint(0.71, 0.5),
+  }),
+);
+const FRAME = getPoseFrame(SEQUENCE, 0);
+
+test('the editor opens zoomed in on a route in a landscape photo', () => {
+  const { zoom, x } = getOpeningViewport(SEQUENCE, 0, LAYOUT);
+
+  expect(zoom).toBeGreaterThan(4);
+  expect(x).toBeCloseTo(0.7);
+});
+
+test('the viewport stays still while the climber is in view', () => {
+  expect(followClimber({ zoom: 3, x: 0.65, y: 0.5 }, FRAME, LAYOUT)).toEqual({
+    zoom: 3,
+    x: 0.65,
+    y: 0.5,
+  });
+});
+
+test('the viewport pans to a climber whose hands are at its top edge', () => {
+  expect(followClimber({ zoom: 3, x: 0.7, y: 0.67 }, FRAME, LAYOUT)).toEqual({
+    zoom: 3,
+    x: 0.7,
+    y: expect.closeTo(0.42),
+  });
+});
