@@ -7,6 +7,7 @@ import type { Beta, ClimbDetails, HoldType, MediaItem, Point } from '@/domain/ty
 import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
 import type { PickedFile } from '@/storage/pickedFiles';
+import type { StagedVideo } from '@/storage/videos';
 
 /** The New Climb form, after Android destroyed the activity during its pick. */
 export interface ClimbDraft {
@@ -38,6 +39,8 @@ export type RouteParameters = {
    */
   BetaEditor: { betaId: string; draft?: Beta; stagedVideoPath?: string };
   Playback: { betaId: string; shouldAutoplay?: boolean };
+  /** With `details`, it makes a new climb. Otherwise it adds a beta to the open one. */
+  VideoAnalysis: { video: StagedVideo; details?: ClimbDetails };
   RecallQuiz: { betaId: string };
   GearList: { betaId: string };
   Attempts: { betaId: string };

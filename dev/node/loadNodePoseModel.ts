@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { debuglog } from 'node:util';
 import { compileFunction } from 'node:vm';
 
 import { loadLiteRt } from '@litertjs/core';
@@ -7,6 +8,9 @@ import { loadLiteRt } from '@litertjs/core';
 import type { RunModel } from '@/services/PoseModel';
 
 import { loadLiteRtModel } from '../loadLiteRtModel';
+
+/** Prints only with NODE_DEBUG=litert. */
+const logDebug = debuglog('litert');
 
 /** Evaluates the Emscripten loader as CommonJS, although its package declares ES modules. */
 function importScripts(scriptPath: string): void {
@@ -17,8 +21,15 @@ function importScripts(scriptPath: string): void {
 
 export async function loadNodePoseModel(): Promise<RunModel> {
   // LiteRT.js expects the globals of a web worker.
-  Object.assign(globalThis, { self: globalThis, importScripts });
-  await loadLiteRt(path.join(require.resolve('@litertjs/core'), '../../wasm'));
+  Object.assign(globalThis, { self: globalThis, importScripts, Module: { printErr: logDebug } });
+  // It always warns that Node has no WebGPU.
+  const { warn } = console;
+  console.warn = logDebug;
+  try {
+    await loadLiteRt(path.join(require.resolve('@litertjs/core'), '../../wasm'));
+  } finally {
+    console.warn = warn;
+  }
   return loadLiteRtModel(
     readFileSync(require.resolve('@mediapipe/pose/pose_landmark_heavy.tflite')),
   );

@@ -2,60 +2,113 @@ import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
 
 import type { Climb } from '@/domain/types';
 import { describeImportFailure } from '@/features/beta-file/rules/describeImportFailure';
 import { importFile } from '@/features/beta-file/services/importBatch';
 import { planSharing } from '@/features/beta-file/services/planSharing';
-import { writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
+import { planBackup, writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
 import type { AppServices } from '@/services/AppServices';
 import { createTaskContext } from '@/services/longTask';
-import { startRuntime } from '@/store/appRuntime';
+import { loadExistingClimb } from '@/storage/ClimbRepository';
+import { type AppRuntime, startRuntime } from '@/store/appRuntime';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 
 import { resolveArgumentPath } from './resolveArgumentPath';
+import { addBetaFromVideo, parseSeed } from '../node/analyzeVideoCommand';
 import { createNodeServices } from '../node/createNodeServices';
 import { EXPORT_COMMANDS } from '../node/exportCommands';
 import { loadNodeSkia } from '../node/nodeDrawingContext';
+
+const USAGE = `Usage: npm run beta-file -- <command>
+  <roundtrip|pdf|video|card> <input.beta> <output>
+  analyze-video <input.mp4> <output.beta> --tap <x>,<y> --start-seconds <number> [--climb <existing.beta>]`;
+
+interface CommandArguments {
+  inputPaths: string[];
+  options: { tap?: string; 'start-seconds'?: string; climb?: string };
+}
+
+interface Command {
+  inputCount: number;
+  /** Returns the FileStore path of the output. */
+  writeOutput: (runtime: AppRuntime, commandArguments: CommandArguments) => Promise<string>;
+}
+
+async function importClimbFile(runtime: AppRuntime, filePath: string): Promise<Climb> {
+  const result = await importFile(
+    runtime,
+    { uri: pathToFileURL(filePath).href },
+    createTaskContext(),
+  );
+  if (result.status !== 'refused') return loadExistingClimb(runtime.repository, result.climbId);
+  const { title, message } = describeImportFailure(result.error);
+  throw new Error(`${title}\n${message}`);
+}
 
 async function shareClimb(services: AppServices, climb: Climb): Promise<string> {
   const { fullPlan } = await planSharing(services, climb, createTaskContext());
   return writeBetaFile(services, fullPlan, createTaskContext());
 }
 
-const COMMANDS = new Map(Object.entries({ roundtrip: shareClimb, ...EXPORT_COMMANDS }));
+async function backUpClimb(services: AppServices, climb: Climb): Promise<string> {
+  return writeBetaFile(services, await planBackup(services.files, climb), createTaskContext());
+}
+
+const COMMANDS = new Map<string, Command>();
+for (const [name, writeClimb] of Object.entries({ roundtrip: shareClimb, ...EXPORT_COMMANDS })) {
+  COMMANDS.set(name, {
+    inputCount: 1,
+    writeOutput: async (runtime, { inputPaths }) =>
+      writeClimb(runtime.services, await importClimbFile(runtime, inputPaths[0])),
+  });
+}
+COMMANDS.set('analyze-video', {
+  inputCount: 1,
+  async writeOutput(runtime, { inputPaths, options }) {
+    const seed = parseSeed(options.tap, options['start-seconds']);
+    const climb = options.climb
+      ? await importClimbFile(runtime, resolveArgumentPath(options.climb))
+      : undefined;
+    return backUpClimb(
+      runtime.services,
+      await addBetaFromVideo(runtime, inputPaths[0], seed, climb),
+    );
+  },
+});
 
 /** Returns the exit code. */
-async function runCommand(commandArguments: string[], rootDirectory: string): Promise<number> {
-  const [commandName, input, output] = commandArguments;
-  const writeOutput = COMMANDS.get(commandName);
-  if (!writeOutput || commandArguments.length !== 3) {
-    const commandNames = [...COMMANDS.keys()].join('|');
-    console.error(`Usage: npm run beta-file -- <${commandNames}> <input.beta> <output>`);
+async function runCommand(rootDirectory: string): Promise<number> {
+  const { positionals, values: options } = parseArgs({
+    allowPositionals: true,
+    options: {
+      tap: { type: 'string' },
+      'start-seconds': { type: 'string' },
+      climb: { type: 'string' },
+    },
+  });
+  const command = COMMANDS.get(positionals[0]);
+  const inputPaths = positionals.slice(1).map(resolveArgumentPath);
+  const outputPath = inputPaths.pop();
+  if (!outputPath || inputPaths.length !== command?.inputCount) {
+    console.error(USAGE);
     return 2;
   }
 
   const services = await createNodeServices(await loadNodeSkia(), rootDirectory);
-  const runtime = await startRuntime(services);
-  const sourceFile = { uri: pathToFileURL(resolveArgumentPath(input)).href };
-  const result = await importFile(runtime, sourceFile, createTaskContext());
-  if (result.status === 'refused') {
-    const { title, message } = describeImportFailure(result.error);
-    console.error(`${title}\n${message}`);
-    return 1;
-  }
-
-  const climb = await runtime.repository.loadClimb(result.climbId);
-  if (!climb) throw new Error(`climbId ${result.climbId} is not stored after its import`);
-  const outputUri = services.files.getUri(await writeOutput(services, climb));
-  copyFileSync(fileURLToPath(outputUri), resolveArgumentPath(output));
+  const resultPath = await command.writeOutput(await startRuntime(services), {
+    inputPaths,
+    options,
+  });
+  copyFileSync(fileURLToPath(services.files.getUri(resultPath)), outputPath);
   return 0;
 }
 
 async function main(): Promise<void> {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'chalkline-beta-file-'));
   try {
-    process.exitCode = await runCommand(process.argv.slice(2), rootDirectory);
+    process.exitCode = await runCommand(rootDirectory);
   } catch (error) {
     console.error(getErrorMessage(error, String(error)));
     process.exitCode = 1;

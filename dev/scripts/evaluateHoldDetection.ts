@@ -68,7 +68,7 @@ async function evaluateHoldDetection(): Promise<void> {
     );
     const photo = await loadImage(skia, createNodeFileStore(directory), `${photoName}.jpg`);
     if (!photo) throw new Error(`${fileName} has no readable ${photoName}.jpg beside it`);
-    const image = readIndexedImage(skia, photo);
+    const image = await readIndexedImage(skia, photo);
     photo.dispose();
 
     centersByPhoto[photoName] = labels.routes.map(({ color, tap, holdIndexes }) => {

@@ -6,6 +6,7 @@ export { LimbBadge } from './components/LimbBadge';
 export { PlaybackCanvas } from './components/PlaybackCanvas';
 export { PlaybackControls } from './components/PlaybackControls';
 export { ResetViewButton } from './components/ResetViewButton';
+export { StepBanner } from './components/StepBanner';
 export type { WallAccessibility } from './components/wallAccessibility';
 export { WallCanvas, type WallCanvasProps } from './components/WallCanvas';
 export { WallLayout } from './components/WallLayout';

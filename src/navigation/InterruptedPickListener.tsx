@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useOpenAnalysis } from '@/components/ui';
 import { attachPickedFile } from '@/features/media';
 import type { AppNavigation } from '@/routeTypes';
 import { stagePickedPhoto } from '@/storage/photos';
@@ -26,6 +27,7 @@ export function InterruptedPickListener(): null {
   const { getClimb } = useClimbActions();
   const { showToast, reportError } = useToast();
   const showClimb = useShowClimb();
+  const openAnalysis = useOpenAnalysis();
 
   async function resumeClimbPick(
     purpose: Extract<PickPurpose, { climbId: string }>,
@@ -37,6 +39,9 @@ export function InterruptedPickListener(): null {
         return stagePickedPhoto(services, pickedFile.path, (photo) =>
           navigation.navigate('PhotoAlignment', { photo }),
         );
+      case 'betaFromVideo':
+        await showClimb(purpose.climbId);
+        return openAnalysis(purpose, pickedFile);
       case 'attachment':
         await showClimb(purpose.climbId, purpose.holdId ? 'WallEditor' : undefined);
         await attachPickedFile(runtime, { climb: getClimb(), holdId: purpose.holdId }, pickedFile);
@@ -47,6 +52,10 @@ export function InterruptedPickListener(): null {
   async function resumePick({ purpose, pickedFile }: InterruptedPick): Promise<void> {
     if (purpose.type === 'newClimb') {
       navigation.navigate('NewClimb', { draft: { details: purpose.details, pickedFile } });
+    } else if (purpose.type === 'climbFromVideo') {
+      navigation.navigate('NewClimb', { draft: { details: purpose.details, pickedFile: null } });
+      if (pickedFile)
+        await handlePickedFile(runtime, pickedFile, () => openAnalysis(purpose, pickedFile));
     } else if (pickedFile) {
       await handlePickedFile(runtime, pickedFile, () => resumeClimbPick(purpose, pickedFile));
     }

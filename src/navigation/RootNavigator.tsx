@@ -25,6 +25,7 @@ import {
   MoveTimingScreen,
   VideoPlayerScreen,
 } from '@/features/video';
+import { VideoAnalysisScreen } from '@/features/video-analysis';
 import { WallEditorScreen } from '@/features/wall-editor';
 import type { RouteParameters } from '@/routeTypes';
 import { useClimbActions } from '@/store/hooks';
@@ -79,6 +80,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PhotoAlignment" component={PhotoAlignmentScreen} />
           <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
+          <Stack.Screen name="VideoAnalysis" component={VideoAnalysisScreen} />
           <Stack.Screen name="RecallQuiz" component={RecallQuizScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />

@@ -39,7 +39,8 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-export type Checkpoint = (fraction: number) => Promise<void>;
+/** Without `fraction`, it leaves the progress unchanged. */
+export type Checkpoint = (fraction?: number) => Promise<void>;
 
 /**
  * Returns a function to await between chunks of work. About every 30 ms it reports progress and
@@ -49,7 +50,7 @@ export function createCheckpoint({ signal, onProgress }: TaskContext): Checkpoin
   let lastYieldTime = Date.now();
   return async (fraction) => {
     if (Date.now() - lastYieldTime >= MAX_BLOCKING_MS) {
-      onProgress(fraction);
+      if (fraction !== undefined) onProgress(fraction);
       await yieldToEventLoop();
       lastYieldTime = Date.now();
     }

@@ -19,6 +19,8 @@ const detailsSchema = z.object({
 
 const purposeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('newClimb'), details: detailsSchema }),
+  z.object({ type: z.literal('climbFromVideo'), details: detailsSchema }),
+  z.object({ type: z.literal('betaFromVideo'), climbId: z.string() }),
   z.object({ type: z.literal('wallPhoto'), climbId: z.string() }),
   z.object({ type: z.literal('attachment'), climbId: z.string(), holdId: z.string().optional() }),
 ]);

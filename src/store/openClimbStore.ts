@@ -42,7 +42,8 @@ export interface EditOptions {
 type ClimbIdentity = Pick<Climb, 'id' | 'mediaDirectory'>;
 
 export interface OpenClimbActions {
-  openClimb: (climbId: string) => Promise<void>;
+  /** `previousClimb` is the state to which the first undo returns. */
+  openClimb: (climbId: string, previousClimb?: Climb) => Promise<void>;
   /** Saves pending edits and drops the undo history, if that climb is still the open one. */
   closeClimb: (climbId: string) => Promise<void>;
   /** The latest state, for a handler that can run twice between renders. */
@@ -168,7 +169,7 @@ export function createOpenClimbStore({
       await flushEdits();
     }
 
-    async function loadHistory(climbId: string): Promise<void> {
+    async function loadHistory(climbId: string, previousClimb?: Climb): Promise<void> {
       let climb: Climb;
       // An edit that arrives during the read is written before its history is replaced.
       do {
@@ -178,7 +179,9 @@ export function createOpenClimbStore({
       } while (get().history !== savedHistory);
       fileTracker = createFileTracker(files);
       fileTracker.trackFiles(climb);
-      savedHistory = createHistory(climb);
+      savedHistory = previousClimb
+        ? pushStep(createHistory(previousClimb), climb)
+        : createHistory(climb);
       set({ history: savedHistory });
     }
 
@@ -203,9 +206,9 @@ export function createOpenClimbStore({
     return {
       history: null,
 
-      async openClimb(climbId) {
+      async openClimb(climbId, previousClimb) {
         await dropHistory();
-        await enqueueTask(() => loadHistory(climbId));
+        await enqueueTask(() => loadHistory(climbId, previousClimb));
       },
 
       async closeClimb(climbId) {

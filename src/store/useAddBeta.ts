@@ -1,7 +1,6 @@
 import { addBeta, createBeta } from '@/domain/edits/betas';
-import { findUnusedName } from '@/domain/text';
-import type { Beta, Climb } from '@/domain/types';
-import { strings } from '@/strings';
+import type { Beta } from '@/domain/types';
+import { getDefaultBetaName } from '@/strings/getDefaultBetaName';
 
 import { useClimbActions, useServices } from './hooks';
 
@@ -10,11 +9,6 @@ interface NewBetaOptions {
   name?: string;
   /** The new beta gets copies of its moves, and its video. */
   source: Pick<Beta, 'moves' | 'videoId'>;
-}
-
-export function getDefaultBetaName({ betas }: Climb): string {
-  const isUsed = (name: string): boolean => betas.some((beta) => beta.name === name);
-  return findUnusedName(strings.climbing.defaultBetaName, isUsed, betas.length + 1);
 }
 
 /** Returns a function that adds a beta to the open climb and returns its id; null at the limit. */

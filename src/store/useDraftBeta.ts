@@ -1,9 +1,9 @@
 import { createBeta } from '@/domain/edits/betas';
 import { LimitError, LIMITS } from '@/domain/limits';
 import type { RouteParameters } from '@/routeTypes';
+import { getDefaultBetaName } from '@/strings/getDefaultBetaName';
 
 import { useClimbActions, useServices, useToast } from './hooks';
-import { getDefaultBetaName } from './useAddBeta';
 
 /**
  * Returns a function that creates the Beta Editor's parameters for a new beta, which is stored

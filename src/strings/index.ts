@@ -16,6 +16,7 @@ import { playback } from './playback';
 import { recallQuiz } from './recallQuiz';
 import { settings } from './settings';
 import { video } from './video';
+import { videoAnalysis } from './videoAnalysis';
 import { wall } from './wall';
 import { wallEditor } from './wallEditor';
 
@@ -39,6 +40,7 @@ export const strings = {
   recallQuiz,
   settings,
   video,
+  videoAnalysis,
   wall,
   wallEditor,
 };

@@ -51,6 +51,8 @@ export const settings = {
 
   about: 'About',
   version: (version: string): string => `Version ${version}`,
+  modelCredit:
+    'Beta from a video uses Google’s MediaPipe Pose model (Apache License 2.0). It runs on this phone.',
   privacyStatement: [
     'Your climbs stay on this phone. Chalkline has no account, makes no network requests, and collects no data about you.',
     'Something leaves the phone only when you share or save it. Chalkline removes the location from the photos and videos you add, and from every file in a climb you share.',

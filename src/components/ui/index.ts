@@ -32,6 +32,7 @@ export { TextField } from './TextField';
 export { Tile } from './Tile';
 export { Toast } from './Toast';
 export { Touchable } from './Touchable';
+export { useAnalysisPicker, useOpenAnalysis } from './useAnalysisPicker';
 export { useAsyncAction } from './useAsyncAction';
 export { useBackButton } from './useBackButton';
 export { useBetaMenuActions } from './useBetaMenuActions';

@@ -60,7 +60,7 @@ export function setLimbPosition(
 ): Beta {
   const { limbs } = getById(beta.moves, moveId);
   if (isSamePosition(limbs[limb], position)) return beta;
-  return updateMove(beta, moveId, { limbs: { ...limbs, [limb]: position } });
+  return updateMove(beta, moveId, { limbs: { ...limbs, [limb]: position }, needsReview: false });
 }
 
 /** Makes the limb carry over from the previous move again. */

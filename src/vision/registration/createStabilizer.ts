@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { getDistance } from '@/domain/geometry';
 import {
   composeProjections,
   createScaling,
@@ -15,9 +16,11 @@ import { readGrayImage } from './grayImage';
 import { detectKeypoints } from './keypoints';
 import { matchFeature, rankMatches } from './matchFeatures';
 
-const ANALYSIS_SIDE = 400;
+const ANALYSIS_SIDE = 360;
 // In pixels at ANALYSIS_SIDE.
 const TOLERANCE_PIXELS = 1.5;
+/** A smaller motion counts as none, so that the frames of a still camera are not resampled. */
+const NOISE_PIXELS = 0.5;
 const SEARCH_RADIUS_PIXELS = 60;
 
 const MIN_INLIER_COUNT = 12;
@@ -82,6 +85,10 @@ export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabil
         projection: composeProjections(estimate.projection, keyframe.projection),
       };
     }
-    return previous.projection;
+    const { projection } = previous;
+    const isStill = features.every(
+      (point) => getDistance(point, projectPixelPoint(projection, point)) < NOISE_PIXELS * scale,
+    );
+    return isStill && estimate ? createScaling(1) : projection;
   };
 }

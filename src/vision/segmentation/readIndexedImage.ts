@@ -1,6 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { drawInBands } from '@/services/drawInBands';
 import type { SkiaApi } from '@/services/DrawingContext';
+import { createCheckpoint, createTaskContext } from '@/services/longTask';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
 import { drawImage } from '@/storage/loadImage';
 
@@ -9,7 +11,11 @@ import { createIndexedImage, type IndexedImage } from './indexedImage';
 /** The rules' lengths in pixels assume an image of this area. */
 const ANALYSIS_PIXEL_COUNT = 768 * 1024;
 
-export function readIndexedImage(skia: SkiaApi, photo: SkImage): IndexedImage {
+export async function readIndexedImage(
+  skia: SkiaApi,
+  photo: SkImage,
+  checkpoint = createCheckpoint(createTaskContext()),
+): Promise<IndexedImage> {
   const scale = Math.sqrt(ANALYSIS_PIXEL_COUNT / (photo.width() * photo.height()));
   const size = {
     width: Math.round(photo.width() * scale),
@@ -18,8 +24,9 @@ export function readIndexedImage(skia: SkiaApi, photo: SkImage): IndexedImage {
   const surface = createSurface(skia, size);
   try {
     const bounds = { x: 0, y: 0, ...size };
-    drawImage(surface.getCanvas(), photo, bounds);
-    return createIndexedImage(readRgbaPixels(surface.getCanvas(), bounds), size);
+    const canvas = surface.getCanvas();
+    await drawInBands(canvas, bounds, () => drawImage(canvas, photo, bounds), checkpoint);
+    return createIndexedImage(readRgbaPixels(canvas, bounds), size);
   } finally {
     surface.dispose();
   }

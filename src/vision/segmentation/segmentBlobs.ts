@@ -1,4 +1,5 @@
 import type { Rect } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 import type { Circle } from './components';
 import { type IndexedImage, sampleEllipse } from './indexedImage';
@@ -98,7 +99,7 @@ function measureBlob(
 export async function segmentBlobs(
   image: IndexedImage,
   pixelBounds: Rect,
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<ColorBlob[]> {
   const { width, height, palette, paletteIndices } = image;
   const right = Math.min(pixelBounds.x + pixelBounds.width, width - SEED_STEP);

@@ -12,6 +12,8 @@ import { strings } from '@/strings';
 
 import { BetaCanvas } from './BetaCanvas';
 import { type BetaTool, BetaTools } from './BetaTools';
+import { DraftReviewRow } from './DraftReviewRow';
+import { FromVideoButton } from './FromVideoButton';
 import { LimbPicker } from './LimbPicker';
 import { MoveHint } from './MoveHint';
 import { MoveMenu } from './MoveMenu';
@@ -132,11 +134,17 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
             selectedIndex={moveIndex}
             actions={actions}
           />
-          <TechniqueChips
-            selectedTechnique={move.technique}
-            limbKind={findMovedLimbKind(step)}
-            actions={actions}
-          />
+          {beta === draft && videoPath === null ? (
+            <FromVideoButton climbId={climb.id} />
+          ) : (
+            <DraftReviewRow moves={beta.moves} moveIndex={moveIndex} actions={actions}>
+              <TechniqueChips
+                selectedTechnique={move.technique}
+                limbKind={findMovedLimbKind(step)}
+                actions={actions}
+              />
+            </DraftReviewRow>
+          )}
         </View>
       )}
       {activeTool === 'menu' && (

@@ -42,6 +42,7 @@ export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactE
       </View>
       <View style={styles.row}>
         <FallBadge fallCount={fallCount} />
+        {move.needsReview && <Icon name="help-circle" size={15} color="warningText" />}
         {clip && <Icon name="link" size={13} color="warningText" />}
         {caption !== '' && (
           <Text

@@ -9,6 +9,7 @@ export function getMoveLabel(step: MoveStep, fallCount: number): string {
     describeMove(step),
     describeTechnique(step),
     step.move.sectionName,
+    step.move.needsReview && strings.videoAnalysis.review.flag,
     fallCount > 0 && climbing.fallCount(fallCount),
   ];
   return `${climbing.moveNumber(step.moveIndex + 1)}: ${details.filter(Boolean).join(', ')}`;

@@ -2,7 +2,14 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { MEDIA_SOURCES, PermissionNotice, type PhotoPicker, Text, Tile } from '@/components/ui';
+import {
+  MEDIA_SOURCES,
+  type MediaPickerController,
+  PermissionNotice,
+  type PhotoPicker,
+  Text,
+  Tile,
+} from '@/components/ui';
 import type { MediaSource } from '@/domain/types';
 import type { Photo } from '@/storage/photos';
 import { useServices } from '@/store/hooks';
@@ -14,22 +21,32 @@ export type CanvasChoice = { source: 'blank' } | { source: MediaSource; photo: P
 interface CanvasSourcePickerProps {
   choice: CanvasChoice;
   photoPicker: PhotoPicker;
+  analysisPicker: MediaPickerController;
   onChooseBlank: () => void;
 }
 
 export function CanvasSourcePicker({
   choice,
   photoPicker,
+  analysisPicker,
   onChooseBlank,
 }: CanvasSourcePickerProps): ReactElement {
   const { files } = useServices();
-  const { isBusy, deniedSource, pickPhoto } = photoPicker;
+  const isBusy = photoPicker.isBusy || analysisPicker.isBusy;
+  const deniedSource = photoPicker.deniedSource ?? analysisPicker.deniedSource;
   const { permissionDenied } = strings.common;
 
   return (
     <View style={styles.picker}>
       <Text variant="label">{strings.climbForm.wall}</Text>
       <View role="radiogroup" aria-label={strings.climbForm.wall} style={styles.tiles}>
+        <Tile
+          icon="videocam-outline"
+          label={strings.videoAnalysis.source}
+          isSelected={false}
+          disabled={isBusy}
+          onPress={() => analysisPicker.pickMedia('library')}
+        />
         {MEDIA_SOURCES.map(({ source, icon, label }) => (
           <Tile
             key={source}
@@ -37,7 +54,7 @@ export function CanvasSourcePicker({
             label={label}
             isSelected={choice.source === source}
             disabled={isBusy}
-            onPress={() => pickPhoto(source)}
+            onPress={() => photoPicker.pickPhoto(source)}
           />
         ))}
         <Tile

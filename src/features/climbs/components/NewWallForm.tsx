@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import { usePhotoPicker } from '@/components/ui';
+import { useAnalysisPicker, usePhotoPicker } from '@/components/ui';
 import type { ClimbDetails } from '@/domain/types';
 import type { ClimbDraft } from '@/routeTypes';
 import { useRuntime } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';
 import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
+import { getDefaultClimbName } from '@/strings/getDefaultClimbName';
 
 import { type CanvasChoice, CanvasSourcePicker } from './CanvasSourcePicker';
 import { ClimbForm } from './ClimbForm';
@@ -24,6 +25,16 @@ export function NewWallForm({ draft }: { draft?: ClimbDraft }): ReactElement {
   const photoPicker = usePhotoPicker({ type: 'newClimb', details }, (pickedPhoto, source) =>
     setChoice({ source, photo: pickedPhoto }),
   );
+  const analysisPicker = useAnalysisPicker({
+    type: 'climbFromVideo',
+    details: {
+      ...details,
+      name:
+        details.name.trim() ||
+        getDefaultClimbName(details.discipline, runtime.services.clock.getDate()),
+      location: details.location.trim(),
+    },
+  });
 
   const resumePick = useEffectEvent(photoPicker.resumePick);
   useEffect(() => {
@@ -47,6 +58,7 @@ export function NewWallForm({ draft }: { draft?: ClimbDraft }): ReactElement {
       <CanvasSourcePicker
         choice={choice}
         photoPicker={photoPicker}
+        analysisPicker={analysisPicker}
         onChooseBlank={() => setChoice({ source: 'blank' })}
       />
     </ClimbForm>

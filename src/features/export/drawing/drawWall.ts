@@ -1,9 +1,10 @@
-import type { ClipOp, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { drawShapes } from '@/canvas/renderers/drawShapes';
 import { buildGridShapes } from '@/canvas/shapes/gridShapes';
 import type { Rect, Size } from '@/domain/types';
 import type { ViewTransform } from '@/domain/viewport';
+import { drawClipped, drawInBands } from '@/services/drawInBands';
 import type { DrawingContext } from '@/services/DrawingContext';
 import type { Checkpoint } from '@/services/longTask';
 import { drawImage } from '@/storage/loadImage';
@@ -14,11 +15,7 @@ import { fillRect } from './drawText';
 import type { WallView } from '../rules/wallViews';
 import type { CroppedPhoto } from '../services/cropPhoto';
 
-// Skia's enums are values of a module that loads React Native; the compiler checks this copy.
-const INTERSECT_CLIP: ClipOp.Intersect = 1;
-
-// Drawing blocks the JS thread, so a wall is drawn in parts.
-const BAND_HEIGHT = 16;
+// Drawing blocks the JS thread, so shapes are drawn in batches.
 const SHAPE_BATCH_SIZE = 40;
 
 export interface WallResources {
@@ -26,13 +23,6 @@ export interface WallResources {
   canvasSize: Size;
   /** Null draws the grid. */
   photo: CroppedPhoto<SkImage> | null;
-}
-
-export function drawClipped(canvas: SkCanvas, clip: Rect, draw: () => void): void {
-  canvas.save();
-  canvas.clipRect(clip, INTERSECT_CLIP, false);
-  draw();
-  canvas.restore();
 }
 
 /** Maps `crop`, in canvas pixels, onto `area`. */
@@ -75,11 +65,12 @@ export async function drawWall(
       : drawShapes(canvas, drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint));
 
   fillRect(canvas, drawing, area, wallColors.background);
-  for (let offsetY = 0; offsetY < area.height; offsetY += BAND_HEIGHT) {
-    await checkpoint(offsetY / area.height);
-    const band = { ...area, y: area.y + offsetY, height: BAND_HEIGHT };
-    drawClipped(canvas, band, () => drawInCanvasPixels(canvas, crop, area, drawBackground));
-  }
+  await drawInBands(
+    canvas,
+    area,
+    () => drawInCanvasPixels(canvas, crop, area, drawBackground),
+    checkpoint,
+  );
   drawBrand(canvas, drawing, area);
   for (let start = 0; start < shapes.length; start += SHAPE_BATCH_SIZE) {
     await checkpoint(1);

@@ -1,12 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Rect } from '@/domain/types';
+import { drawClipped } from '@/services/drawInBands';
 import type { Checkpoint } from '@/services/longTask';
 import { copyToOpaqueImage, createSurface, readRgbaPixels } from '@/services/offscreen';
 import type { VideoFrame, VideoSource } from '@/services/VideoEncoder';
 
 import { drawCaption } from './drawCaption';
-import { drawClipped, drawViewShapes, getCropTransform } from './drawWall';
+import { drawViewShapes, getCropTransform } from './drawWall';
 import { buildMovingLayer, drawStaticLayer, type VideoScene } from './videoScene';
 import { getCoveredRects } from '../rules/coveredRects';
 import { FRAME_RATE, getMotionProgress, MOTION_FRAME_COUNT } from '../rules/videoLayout';

@@ -33,7 +33,7 @@ export function useHoldDetection(photoPath: string): HoldDetection {
     try {
       const photo = await imageCache.acquireImage(photoPath);
       if (!photo) throw new AppError('imageUndecodable', `photoPath ${photoPath} is not an image`);
-      return readIndexedImage(drawing.skia, photo);
+      return await readIndexedImage(drawing.skia, photo);
     } finally {
       await imageCache.releaseImage(photoPath);
     }

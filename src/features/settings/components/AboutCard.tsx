@@ -22,7 +22,7 @@ export function AboutCard(): ReactElement {
           </Text>
         </View>
       </View>
-      {strings.settings.privacyStatement.map((paragraph) => (
+      {[...strings.settings.privacyStatement, strings.settings.modelCredit].map((paragraph) => (
         <Text key={paragraph} variant="secondary">
           {paragraph}
         </Text>

@@ -2,6 +2,7 @@ import { getDistance } from '@/domain/geometry';
 import { getLocalSimilarity, type Projection, projectPixelPoint } from '@/domain/projection';
 import { findMinimum, getMean } from '@/domain/statistics';
 import { LIMBS } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 import type { Circle } from '@/vision/segmentation/components';
 import { type ColorBlob, getMaterialDifference } from '@/vision/segmentation/segmentBlobs';
 
@@ -69,7 +70,7 @@ function getColorDensity(blob: ColorBlob, blobs: ColorBlob[]): number {
 export async function rateBlobsByColor(
   blobs: ColorBlob[],
   samples: PoseSample[],
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<CandidateHold[]> {
   const usedBlobs = listUsedBlobs(blobs, samples);
   const candidates: CandidateHold[] = [];

@@ -1,6 +1,7 @@
 import { getDistance } from '@/domain/geometry';
 import { isHand } from '@/domain/pose';
 import type { Limb } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 import type { CandidateHold } from './candidateHolds';
 import { isOccluded, type Observation } from './observations';
@@ -89,7 +90,7 @@ export async function decodeContacts(
   limb: Limb,
   observations: Observation[],
   holds: CandidateHold[],
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<Contact[]> {
   let bestPath: Path = { hold: null, firstIndex: 0, cost: 0, previous: null };
   let pathsByHold = new Map([[bestPath.hold, bestPath]]);

@@ -1,6 +1,7 @@
 import { getDistance } from '@/domain/geometry';
 import { isHand } from '@/domain/pose';
 import type { Limb } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 import type { CandidateHold } from './candidateHolds';
 import { type Contact, decodeContacts } from './decodeContacts';
@@ -68,7 +69,7 @@ function unifyNearbyHolds(contacts: Contact[], samples: PoseSample[]): Contact[]
 export async function detectContacts(
   samples: PoseSample[],
   holds: CandidateHold[],
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<Record<Limb, Contact[]>> {
   async function detectLimbContacts(limb: Limb, limbHolds: CandidateHold[]): Promise<Contact[]> {
     const observations = listObservations(samples, limb);

@@ -2,6 +2,7 @@ import { getDistance } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
 import { invertProjection } from '@/domain/projection';
 import { toTouchTarget } from '@/domain/snapping';
+import type { Checkpoint } from '@/services/longTask';
 
 import { assignHoldRoles } from './assignHoldRoles';
 import { buildDraft, type Draft, type DraftTarget } from './buildDraft';
@@ -15,7 +16,11 @@ import type { PoseTrack } from '../tracking/types';
 const UNMARKED_LOG_ODDS_PENALTY = 0.5;
 
 export type DraftWarning =
-  'climberLost' | 'durationExceeded' | 'moveCountExceeded' | 'mostlyUncertain';
+  | 'climberLost'
+  | 'durationExceeded'
+  | 'moveCountExceeded'
+  | 'mostlyUncertain'
+  | 'alignmentUncertain';
 
 export interface DraftResult extends Draft {
   warnings: DraftWarning[];
@@ -47,7 +52,7 @@ export async function createDraft(
   { samples, endReason }: PoseTrack,
   candidates: CandidateHold[],
   target: DraftTarget,
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<DraftResult> {
   const contacts = await detectContacts(samples, addMarkedHolds(candidates, target), checkpoint);
   const groups = groupEvents(contacts, samples);

@@ -10,7 +10,12 @@ import { getMedian } from '@/domain/statistics';
 import { LIMBS } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
 import { withFile } from '@/services/fileHandles';
-import { createCheckpoint, rejectOnAbort, type TaskContext } from '@/services/longTask';
+import {
+  type Checkpoint,
+  createCheckpoint,
+  rejectOnAbort,
+  type TaskContext,
+} from '@/services/longTask';
 import type { Photo } from '@/storage/photos';
 import { stageImage } from '@/storage/stageVideoFrame';
 import type { AppRuntime } from '@/store/appRuntime';
@@ -48,9 +53,9 @@ async function detectCandidateHolds(
   skia: SkiaApi,
   wall: WallImage,
   { samples }: PoseTrack,
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<CandidateHold[]> {
-  const image = readIndexedImage(skia, wall.image);
+  const image = await readIndexedImage(skia, wall.image, checkpoint);
   await checkpoint();
   if (isNaturalRock(image)) return [];
 
@@ -87,7 +92,7 @@ export async function analyzeVideo(
       video,
       onPose,
       runModel: (input) => rejectOnAbort(poseModel.runModel(input), task.signal),
-      checkpoint: (fraction) => checkpoint(fraction * TRACKING_PROGRESS_FRACTION),
+      checkpoint: (fraction) => checkpoint(fraction && fraction * TRACKING_PROGRESS_FRACTION),
     };
     const track = await trackPose(context, seed);
     if (!track) return null;

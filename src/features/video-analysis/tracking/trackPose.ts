@@ -144,6 +144,7 @@ async function trackFromFrame(
     timeMs: number,
   ): Promise<PoseTrack['endReason'] | null> {
     if (timeMs - seed.timeMs > MAX_CLIMB_DURATION_MS) return 'durationExceeded';
+    await checkpoint();
     const projection = stabilizeFrame(frame);
     const pose = await findTrackedClimber(
       createEstimator(frame, timeMs),

@@ -9,9 +9,17 @@ import type {
   StrokeCap,
 } from '@shopify/react-native-skia';
 
-import { composeProjections, createScaling, type Projection } from '@/domain/projection';
+import {
+  composeProjections,
+  createScaling,
+  type Projection,
+  projectPixelPoint,
+} from '@/domain/projection';
+import type { Rect } from '@/domain/types';
+import { drawClipped, drawInBands } from '@/services/drawInBands';
 import type { SkiaApi } from '@/services/DrawingContext';
 import { limitSize } from '@/services/ImageProcessor';
+import type { Checkpoint } from '@/services/longTask';
 import { createSurface } from '@/services/offscreen';
 import type { VideoReader } from '@/services/VideoFrames';
 import { MAX_PHOTO_SIDE } from '@/storage/photos';
@@ -19,24 +27,24 @@ import { wallColors } from '@/theme/colors';
 import { drawProjectedImage } from '@/vision/drawProjectedImage';
 
 import {
+  getMaskBounds,
   getWallBounds,
   isCameraStill,
   listMaskSegments,
   MASK_RADIUS_TORSOS,
   selectWallFrames,
+  type WallFrame,
 } from './wallLayout';
 import type { PoseSample, PoseTrack } from '../tracking/types';
 
 const FRAME_SIDE = 1920;
-/** Drawing blocks the JS thread, so it is done in horizontal bands of this many pixels. */
-const BAND_PIXEL_COUNT = 100_000;
 const MASK_BLUR_TORSOS = 0.08;
 
 // Skia's enums are values of a module that loads React Native; the compiler checks these copies.
 const ERASE_BLEND_MODE: BlendMode.DstOut = 8;
 const MINIMUM_BLEND_MODE: BlendMode.Darken = 16;
 const MAXIMUM_BLEND_MODE: BlendMode.Lighten = 17;
-const INTERSECT_CLIP: ClipOp.Intersect = 1;
+const DIFFERENCE_CLIP: ClipOp.Difference = 0;
 const NORMAL_BLUR: BlurStyle.Normal = 0;
 const STROKE_STYLE: PaintStyle.Stroke = 1;
 const ROUND_CAP: StrokeCap.Round = 1;
@@ -90,11 +98,11 @@ export async function renderWallImage(
   skia: SkiaApi,
   video: VideoReader,
   track: PoseTrack,
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<WallImage> {
   const { samples, frameSize } = track;
   const bounds = getWallBounds(track);
-  const wallSamples = await selectWallFrames(track, bounds, checkpoint);
+  const wallFrames = await selectWallFrames(track, bounds, checkpoint);
   const [referenceFrame] = await video.readFrames([samples[0].timeMs], FRAME_SIDE);
   const frameScale = referenceFrame.width() / frameSize.width;
   const size = limitSize(
@@ -107,17 +115,16 @@ export async function renderWallImage(
   const canvas = surface.getCanvas();
   const snapshots: SkImage[] = [];
 
-  async function drawInBands(draw: () => void): Promise<void> {
-    const height = Math.ceil(BAND_PIXEL_COUNT / size.width);
-    for (let y = 0; y < size.height; y += height) {
-      canvas.save();
-      canvas.clipRect({ x: 0, y, width: size.width, height }, INTERSECT_CLIP, false);
-      canvas.saveLayer();
-      draw();
-      canvas.restore();
-      canvas.restore();
-      await checkpoint();
-    }
+  function toImageRect({ x, y, width, height }: Rect): Rect {
+    return {
+      ...projectPixelPoint(projection, { x, y }),
+      width: width * scale,
+      height: height * scale,
+    };
+  }
+
+  function drawArea(area: Rect, draw: () => void): Promise<void> {
+    return drawInBands(canvas, toImageRect(area), draw, checkpoint);
   }
 
   function drawFrame(frame: SkImage, sample: PoseSample): void {
@@ -128,17 +135,26 @@ export async function renderWallImage(
     );
   }
 
-  async function drawWithoutClimber(sample: PoseSample): Promise<void> {
+  /** A layer is slow, so only the bounds of the mask get one. */
+  function drawMaskedFrame(frame: SkImage, sample: PoseSample): void {
+    const maskBounds = toImageRect(getMaskBounds(sample));
+    drawClipped(canvas, maskBounds, () => drawFrame(frame, sample), DIFFERENCE_CLIP);
+    drawClipped(canvas, maskBounds, () => {
+      canvas.saveLayer();
+      drawFrame(frame, sample);
+      canvas.concat(projection);
+      eraseClimber(skia, canvas, sample);
+      canvas.restore();
+    });
+  }
+
+  async function drawWithoutClimber({ sample, area }: WallFrame): Promise<void> {
     const isReference = sample === samples[0];
     const [frame] = isReference
       ? [referenceFrame]
       : await video.readFrames([sample.timeMs], FRAME_SIDE);
     try {
-      await drawInBands(() => {
-        drawFrame(frame, sample);
-        canvas.concat(projection);
-        eraseClimber(skia, canvas, sample);
-      });
+      await drawArea(area, () => drawMaskedFrame(frame, sample));
     } finally {
       if (!isReference) frame.dispose();
     }
@@ -146,17 +162,17 @@ export async function renderWallImage(
 
   try {
     canvas.clear(skia.Color(wallColors.background));
-    await drawInBands(() => drawFrame(referenceFrame, samples[0]));
-    for (const sample of wallSamples.toReversed()) await drawWithoutClimber(sample);
+    await drawArea(bounds, () => drawFrame(referenceFrame, samples[0]));
+    for (const wallFrame of wallFrames.toReversed()) await drawWithoutClimber(wallFrame);
 
     // A median also removes other people who move. With parallax, it would remove small holds.
     if (isCameraStill(track)) {
       snapshots.push(surface.makeImageSnapshot());
       for (const sample of [samples[samples.length >> 1], samples[samples.length - 1]]) {
-        await drawWithoutClimber(sample);
+        await drawWithoutClimber({ sample, area: bounds });
         snapshots.push(surface.makeImageSnapshot());
       }
-      await drawInBands(() => drawMedian(skia, canvas, snapshots));
+      await drawArea(bounds, () => drawMedian(skia, canvas, snapshots));
     }
     return { image: surface.makeImageSnapshot(), projection };
   } finally {

@@ -2,18 +2,27 @@ import { containsPoint, getBounds, getDistance, getUnion, toPixelPoint } from '@
 import { invertProjection, projectPixelPoint } from '@/domain/projection';
 import { findMinimum } from '@/domain/statistics';
 import { LIMBS, type Point, type Rect, type Size } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 import { BONES, getDistanceToSegment, getHeadCenter } from '../tracking/landmarks';
 import type { PoseSample, PoseTrack } from '../tracking/types';
 
 /** Covers loose clothing, a landmark's error and some of the shadow. */
 export const MASK_RADIUS_TORSOS = 0.6;
+/** Includes the mask's blurred edge, and the space between two grid points. */
+const OUTER_MASK_RADIUS_TORSOS = 0.9;
 const ROUTE_MARGIN_TORSOS = 0.6;
 const GRID_STEP_COUNT = 48;
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_FRAME_COUNT = 15;
 /** Of the frame's height. */
 const MAX_STILL_CAMERA_SHIFT_FRACTION = 0.01;
+
+/** A frame, and the area of the wall that is taken from it. */
+export interface WallFrame {
+  sample: PoseSample;
+  area: Rect;
+}
 
 /** The reference frame's bounds, extended if a visible limb leaves them. */
 export function getWallBounds({ frameSize, samples }: PoseTrack): Rect {
@@ -44,14 +53,17 @@ export function listMaskSegments({ landmarks }: PoseSample): [Point, Point][] {
   ];
 }
 
+export function getMaskBounds(sample: PoseSample): Rect {
+  return getBounds(listMaskSegments(sample).flat(), OUTER_MASK_RADIUS_TORSOS * sample.torsoLength);
+}
+
 /** Those of `points` that are outside the sample's frame or behind the climber. */
 function listHiddenPoints(sample: PoseSample, frameSize: Size, points: Point[]): Point[] {
   const frameBounds = { x: 0, y: 0, ...frameSize };
   const toFrame = invertProjection(sample.projection);
   const segments = listMaskSegments(sample);
-  // The mask's edge is blurred, and the grid is coarse.
-  const radius = 1.5 * MASK_RADIUS_TORSOS * sample.torsoLength;
-  const maskBounds = getBounds(segments.flat(), radius);
+  const radius = OUTER_MASK_RADIUS_TORSOS * sample.torsoLength;
+  const maskBounds = getMaskBounds(sample);
   return points.filter(
     (point) =>
       !containsPoint(frameBounds, projectPixelPoint(toFrame, point)) ||
@@ -64,8 +76,8 @@ function listHiddenPoints(sample: PoseSample, frameSize: Size, points: Point[]):
 export async function selectWallFrames(
   { frameSize, samples }: PoseTrack,
   bounds: Rect,
-  checkpoint: () => Promise<void>,
-): Promise<PoseSample[]> {
+  checkpoint: Checkpoint,
+): Promise<WallFrame[]> {
   const gridPoints = Array.from({ length: GRID_STEP_COUNT ** 2 }, (_, index) => ({
     x: bounds.x + (bounds.width * ((index % GRID_STEP_COUNT) + 0.5)) / GRID_STEP_COUNT,
     y: bounds.y + (bounds.height * (Math.floor(index / GRID_STEP_COUNT) + 0.5)) / GRID_STEP_COUNT,
@@ -83,17 +95,18 @@ export async function selectWallFrames(
     await checkpoint();
   }
 
-  const selectedSamples = [samples[0]];
-  while (selectedSamples.length < MAX_FRAME_COUNT) {
+  const gridStep = Math.max(bounds.width, bounds.height) / GRID_STEP_COUNT;
+  const wallFrames = [{ sample: samples[0], area: bounds }];
+  while (wallFrames.length < MAX_FRAME_COUNT) {
     const results = candidates.map(({ sample, hiddenPoints }) => ({
       sample,
       points: remainingPoints.filter((point) => hiddenPoints.has(point)),
     }));
     const best = findMinimum(results, ({ points }) => points.length);
     if (!best || best.points.length === remainingPoints.length) break;
-    selectedSamples.push(best.sample);
+    wallFrames.push({ sample: best.sample, area: getBounds(remainingPoints, gridStep) });
     remainingPoints = best.points;
     await checkpoint();
   }
-  return selectedSamples;
+  return wallFrames;
 }

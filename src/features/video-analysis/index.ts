@@ -1,0 +1,1 @@
+export { VideoAnalysisScreen } from './screens/VideoAnalysisScreen';
