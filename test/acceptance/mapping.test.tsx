@@ -8,6 +8,7 @@ import {
   onFreePoint,
   onHold,
 } from '@test/support/builders';
+import { createFakeClock } from '@test/support/fakeClock';
 import {
   openClimb,
   pressControl,
@@ -62,12 +63,13 @@ test('acceptance 3: a placed crimp is at the same point after reopening the clim
 test('acceptance 4: playback shows the left hand released at the move that releases it', async () => {
   const hold = buildHold({ x: 0.3, y: 0.2 });
   const start = { RH: onFreePoint(0.6, 0.3), LF: onFreePoint(0.4, 0.8), RF: onFreePoint(0.6, 0.8) };
-  await startAppWithClimb(
+  const { services } = await startAppWithClimb(
     buildClimb({
       holds: [hold],
       betas: [buildBeta({ moves: buildMoves(start, { LH: onHold(hold.id) }) })],
     }),
   );
+  services.clock = createFakeClock();
   await pressControl('Edit Wall');
   await pressControl('Moves', 'tab');
 

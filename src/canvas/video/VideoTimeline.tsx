@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getFrameIndex, getFrameTimeMs } from '@/domain/frameTimes';
 import { clamp } from '@/domain/geometry';
 import { strings } from '@/strings';
 import { formatVideoTime } from '@/strings/formatVideoTime';
@@ -53,6 +54,7 @@ const Marker = memo(function Marker({ fraction }: { fraction: number }): ReactEl
 export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): ReactElement {
   const { status, track, timeStore, liveTimeMs, seekToTime, setIsScrubbing } = video;
   const maxTimeMs = Math.max(1, track ? getLastFrameTimeMs(track) : 0);
+  const frameRate = track?.frameRate ?? 1;
   const settledTimeMs = useSettledTimeMs(video);
   const trackWidth = useSharedValue(1);
   const dragTimeMs = useSharedValue<number | null>(null);
@@ -83,7 +85,8 @@ export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): Rea
     transform: [{ translateX: Math.min(thumbTimeMs.get() / maxTimeMs, 1) * trackWidth.get() }],
   }));
   const timeProps = useAnimatedProps(() => {
-    const text = formatVideoTime(thumbTimeMs.get());
+    const frameIndex = getFrameIndex(thumbTimeMs.get(), frameRate);
+    const text = formatVideoTime(getFrameTimeMs(frameIndex, frameRate));
     return { text, defaultValue: text };
   });
 

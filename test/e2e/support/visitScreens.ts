@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { chooseFile, generatePhoto, tapControl } from './preview';
 import { createWallDriver } from './touchWall';
+import { visitVideoScreens } from './visitVideoScreens';
 
 const SAMPLE_ROUTE_SIZE = { width: 1100, height: 2000 };
 const LONGEST_TEXT = 'Where the wild walls wander west of the Wetterhorn '.repeat(6);
@@ -156,6 +157,7 @@ async function visitSharing(page: Page, inspect: Inspect) {
 export async function visitScreens(page: Page, inspect: Inspect) {
   await visitEmptyStates(page, inspect);
   await page.goto(new URL('/?sample', page.url()).href);
+  await visitVideoScreens(page, inspect);
   await tapControl(page, /^Blue Streak/);
   for (const visit of [
     visitClimbDetail,
