@@ -42,7 +42,7 @@ function buildShapesAfter(moveFields) {
 describe('markers', () => {
   test('only a changed limb has a previous position marker', () => {
     const dashedRings = buildShapesAfter({ limbs: { RH: onHold('jug') } }).filter(
-      ({ dashLength, stroke }) => dashLength && stroke !== wallColors.outline,
+      ({ kind, stroke }) => kind === 'path' && stroke !== wallColors.outline,
     );
 
     expect(dashedRings).toMatchObject([{ x: 600, y: 300, stroke: limbColors.RH }]);

@@ -31,10 +31,15 @@ function buildElement(tagName: string, attributes: Attributes, text = ''): strin
   return text ? `${markup}>${escapeMarkup(text)}</${tagName}>` : `${markup}/>`;
 }
 
+/** A PDF has only cubic curves. Multiples of 3 keep a converted quadratic's coordinates short. */
+function roundCoordinate(value: number): number {
+  return 3 * Math.round(value / 3);
+}
+
 function formatPathData(pathData: PathShape['pathData']): string {
   if (typeof pathData === 'string') return pathData;
   return pathData
-    .map(([verb, ...values]) => PATH_VERBS[verb] + values.map(Math.round).join(' '))
+    .map(([verb, ...values]) => PATH_VERBS[verb] + values.map(roundCoordinate).join(' '))
     .join('');
 }
 

@@ -136,25 +136,22 @@ export function buildSkeletonShape(
     return [...parts, buildLimbPart(kneePad, skeletonColors.hair)];
   };
 
-  const buildArm = (limb: Limb): PlainShape => {
+  const buildArm = (limb: Limb): PathCommand[] => {
     const { root, joint, base, corner, tip } = toLocalChain(skeleton[limb], limbPlacement);
-    const arm = [
+    return [
       ...buildCapsule(root, joint, RADII.upperArm),
       ...buildCapsule(joint, base, RADII.forearm),
       ...buildCapsule(base, tip, RADII.palm),
       ...buildCapsule(base, corner, RADII.thumb),
     ];
-    return buildLimbPart(arm, skeletonColors.skin);
   };
 
   return buildLayer(skeleton, BOUNDS_MARGIN * scale, [
-    buildPath(HIPS_PATH, torsoPlacement, outline),
     ...buildLeg('LF'),
     ...buildLeg('RF'),
     buildPath(HIPS_PATH, torsoPlacement, { fill: skeletonColors.trousers }),
     buildPath(SHIRT_PATH, torsoPlacement, outline),
-    buildArm('LH'),
-    buildArm('RH'),
+    buildLimbPart(buildArm('LH').concat(buildArm('RH')), skeletonColors.skin),
     buildPath(HEAD_PATH, headPlacement, { ...outline, fill: skeletonColors.skin }),
     buildPath(HAIR_PATH, headPlacement, { fill: skeletonColors.hair }),
     buildPath(SHIRT_PATH, torsoPlacement, { fill: skeletonColors.shirt }),

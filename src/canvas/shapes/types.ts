@@ -28,7 +28,7 @@ export interface PolylinesShape extends ShapeStyle {
   lines: Point[][];
 }
 
-/** The index of a verb in PATH_VERBS, then its absolute coordinates. */
+/** The index of a verb in PATH_VERBS, then its absolute coordinates. SVG rounds them to 3 units. */
 export type PathCommand = number[];
 
 /** SVG's letters in the order of Skia's PathVerb. A conic has no letter. */

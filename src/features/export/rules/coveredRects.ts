@@ -45,9 +45,13 @@ export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Re
           ? getBounds(line, padding)
           : getLineRects(line, padding, MAX_SEGMENT_LENGTH * pixelSize),
       );
-    case 'path':
+    case 'path': {
+      if (typeof shape.pathData === 'string') return [crop];
+      const maxCoordinate = Math.max(...shape.pathData.flat().map(Math.abs));
+      return [getRectBetween(shape, shape, Math.SQRT2 * maxCoordinate * shape.scale + padding)];
+    }
     case 'paragraph':
-      // Only a renderer knows their extent.
+      // Only a renderer knows its extent, or that of SVG path data.
       return [crop];
   }
 }
