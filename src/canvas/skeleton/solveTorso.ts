@@ -32,6 +32,8 @@ const MIN_HAND_SEPARATION = 0.2;
 const MAX_NECK_SHIFT = 0.17;
 /** The hips stay this far above the canvas's bottom edge. */
 const MIN_HIP_HEIGHT = 0.12;
+/** How far the hips sink below the lower foot. */
+const MAX_HIP_DROP = 0.1;
 
 /** How far the hips shift from under the hands towards over the feet. */
 const WEIGHT_SHIFT = 0.25;
@@ -88,7 +90,11 @@ function estimateTorso(stance: Stance): Torso | undefined {
 
   const neck = translatePoint(hands, downward, armDrop * bodyHeight);
   const pelvis = translatePoint(neck, downward, BODY.torsoLength * bodyHeight);
-  const maxPelvisY = canvasSize.height - MIN_HIP_HEIGHT * bodyHeight;
+  const lowerFootY = Math.max(contacts.LF?.y ?? feet.y, contacts.RF?.y ?? feet.y);
+  const maxPelvisY = Math.min(
+    canvasSize.height - MIN_HIP_HEIGHT * bodyHeight,
+    lowerFootY + MAX_HIP_DROP * bodyHeight,
+  );
   const lift = clamp(pelvis.y - maxPelvisY, 0, ARM_DROP * bodyHeight);
   return {
     neck: { x: neck.x, y: neck.y - lift },

@@ -30,7 +30,11 @@ export const ARM_STYLE: LimbStyle = { bend: { x: 0.65, y: 0.75, z: 0 }, tipDirec
 export function getLegStyle(legDirection: Point, isOnWall: boolean): LimbStyle {
   'worklet';
   return {
-    bend: { x: 0.3 + 0.15 * legDirection.y, y: -0.3 - 0.4 * Math.abs(legDirection.x), z: 0.8 },
+    bend: {
+      x: 0.3 + 0.15 * Math.abs(legDirection.y),
+      y: -0.3 - 0.4 * Math.abs(legDirection.x),
+      z: 0.8,
+    },
     tipDirection: isOnWall ? { x: 0.75, y: 0.25 } : { x: 0.45, y: 0.75 },
   };
 }
