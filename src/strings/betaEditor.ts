@@ -13,7 +13,8 @@ export const betaEditor = {
   },
   handsOnly: 'Hands only',
   otherLimbs: 'or',
-  reassignLimb: (limbName: string): string => `Use ${limbName.toLowerCase()} instead`,
+  reassignLimb: (limb: string, limbName: string): string =>
+    `${limb}: use ${limbName.toLowerCase()} instead`,
   limb: 'Limb',
   limbStates: { unset: 'Not set', freePoint: 'Rock', released: 'Let go' },
   releaseLimb: 'Let go',

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+
+import { readVideoTrack } from '@/services/readVideoTrack';
+import { createNodeFileStore } from '@dev/node/nodeFileStore';
 
 import {
   chooseFile,
@@ -37,7 +40,7 @@ after(() => rmSync(outputDirectory, { recursive: true }));
 
 function generateNumberedClip() {
   const clipPath = path.join(outputDirectory, 'numbered.mp4');
-  const options = `-v error -f lavfi -i ${CLIP_SOURCE} -frames:v ${FRAME_COUNT} -sc_threshold 0 -pix_fmt yuv420p`;
+  const options = `-v error -y -f lavfi -i ${CLIP_SOURCE} -frames:v ${FRAME_COUNT} -sc_threshold 0 -pix_fmt yuv420p`;
   execFileSync('ffmpeg', [...options.split(' '), clipPath]);
   return clipPath;
 }
@@ -75,6 +78,23 @@ async function goToFrame(page, frameNumber) {
     assert.equal(await readFrameNumber(page), frame + 1);
   }
 }
+
+test('the track of a rotated clip has its upright size and exact frame rate', async () => {
+  const bytes = readFileSync(generateNumberedClip());
+  const matrixOffset = bytes.lastIndexOf('tkhd') + 44;
+  [0, 1, 0, -1, 0].forEach((value, index) =>
+    bytes.writeInt32BE(value << 16, matrixOffset + 4 * index),
+  );
+  writeFileSync(path.join(outputDirectory, 'rotated.mp4'), bytes);
+
+  const track = await readVideoTrack(createNodeFileStore(outputDirectory), 'rotated.mp4');
+
+  assert.deepEqual(track, {
+    size: { width: 320, height: 240 },
+    durationMs: 6673,
+    frameRate: 30000 / 1001,
+  });
+});
 
 test('a beta that is mapped beside a numbered clip', async (testContext) => {
   const page = await openPreview(testContext);

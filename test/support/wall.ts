@@ -85,7 +85,8 @@ export function readMovingLayerColor(point: Point, screenOffsetY = 0) {
 export function readMarkerColor(point: Point & { size?: number }) {
   const { layout, liveTransform } = getWallCanvas().props.viewport;
   const screenRadius = (point.size ?? 0) * layout.canvasSize.width * liveTransform.get().scale;
-  return readMovingLayerColor(point, -Math.max(8, screenRadius) - 0.5);
+  // The ring's outer edge lies beyond the thinner ring that marks a previous position.
+  return readMovingLayerColor(point, -Math.max(8, screenRadius) - 1.15);
 }
 
 /** Starts a gesture and sends one event per animation frame. Returns a function that ends it. */

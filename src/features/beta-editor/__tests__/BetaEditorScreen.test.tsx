@@ -167,7 +167,7 @@ test('one tap corrects the limb of a tapped move', async () => {
   const device = await openEditor({ moves: buildMoves(START) });
   await tapWall(CRIMP.x, CRIMP.y);
 
-  await pressControl('Use right hand instead');
+  await pressControl('RH: use right hand instead');
 
   expect((await loadMoves(device)).map(({ limbs }) => limbs)).toEqual([
     START,

@@ -16,7 +16,7 @@ test('the draft button selects the next move that needs review', () => {
   expect(screen.getByRole('radio', { name: /^Move 2/ })).toBeChecked();
 });
 
-test.each(['Looks right', 'Not a move', 'Use right hand instead'])(
+test.each(['Looks right', 'Not a move', 'RH: use right hand instead'])(
   '%s ends the review of a move',
   async (controlName) => {
     await pressControl(controlName);

@@ -90,7 +90,7 @@ export function MoveHint(props: MoveHintProps): ReactElement {
           {LIMBS.filter((limb) => limb !== placedLimbs[0]).map((limb) => (
             <Touchable
               key={limb}
-              aria-label={betaEditor.reassignLimb(climbing.limbs[limb])}
+              aria-label={betaEditor.reassignLimb(limb, climbing.limbs[limb])}
               onPress={() => actions.reassignLimb(placedLimbs[0], limb)}
               style={styles.button}
             >
