@@ -9,20 +9,13 @@ import { pressControl, typeText } from '@test/support/renderApp';
 
 // Only the native modules are replaced. The entry and the device services are the phone's own.
 // As in Android's Expo Go, there is no ExpoMediaLibraryNext and no NitroModules.
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  return {
-    ...expo,
-    registerRootComponent: jest.fn(),
-    requireNativeModule(name) {
-      if (name === 'ExpoMediaLibraryNext') throw new Error(`Cannot find native module '${name}'`);
-      return expo.requireNativeModule(name);
-    },
-  };
+jest.mock('expo-media-library', () => {
+  throw new Error("Cannot find native module 'ExpoMediaLibraryNext'");
 });
 jest.mock('react-native-nitro-modules', () => {
   throw new Error('The native NitroModules module could not be found');
 });
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
 // jest-expo's mock of getSharedPayloads is asynchronous, and the native function is not.
 jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [], clearSharedPayloads: jest.fn() }));

@@ -3,6 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playLightHaptic } from '@/components/ui';
+import { isSecondTapOfControl } from '@/components/ui/useDoubleTapGuard';
 import { isOnCanvas, toNormalizedPoint } from '@/domain/geometry';
 import type { TouchTarget, WallTouch } from '@/domain/snapping';
 import type { Point } from '@/domain/types';
@@ -56,13 +57,17 @@ export function useWallGesture({
     scheduleOnRN(setSettledViewport, { ...liveViewport.get() });
   };
 
+  function handleTap(touch: WallTouch, windowPoint: Point): void {
+    if (!isSecondTapOfControl(windowPoint)) onTap?.(touch);
+  }
+
   const tap = Gesture.Tap()
     .withTestId('wall-tap')
     .maxDistance(TAP_TOLERANCE)
     .onEnd((event, isSuccessful) => {
       const touch = toWallTouch(fromScreenPoint(event, liveTransform.get()));
-      if (onTap && isSuccessful && !isMultiTouch.get() && isOnCanvas(touch.point)) {
-        scheduleOnRN(onTap, touch);
+      if (isSuccessful && !isMultiTouch.get() && isOnCanvas(touch.point)) {
+        scheduleOnRN(handleTap, touch, { x: event.absoluteX, y: event.absoluteY });
       }
     });
 

@@ -12,23 +12,35 @@ const DOUBLE_TAP_DISTANCE = 28;
 interface Tap {
   targetKey: string;
   screenPoint: Point;
+  /** On the clock of touch events. */
   timeMs: number;
 }
 
 type PressHandler = (event: GestureResponderEvent) => void;
 
 // Shared by all controls, since the second tap can land on another screen.
-let lastTap: Tap | undefined;
+let lastTap: (Tap & { epochMs: number }) | undefined;
+
+function isDoubleTap(firstTap: Tap, screenPoint: Point, intervalMs: number): boolean {
+  return (
+    intervalMs < DOUBLE_TAP_MS &&
+    getDistance(firstTap.screenPoint, screenPoint) < DOUBLE_TAP_DISTANCE
+  );
+}
 
 /** Returns false for the second tap of a double tap whose first tap had another target. */
 function acceptTap(tap: Tap): boolean {
   const isRedirected =
     lastTap !== undefined &&
     lastTap.targetKey !== tap.targetKey &&
-    tap.timeMs - lastTap.timeMs < DOUBLE_TAP_MS &&
-    getDistance(lastTap.screenPoint, tap.screenPoint) < DOUBLE_TAP_DISTANCE;
-  if (!isRedirected) lastTap = tap;
+    isDoubleTap(lastTap, tap.screenPoint, tap.timeMs - lastTap.timeMs);
+  if (!isRedirected) lastTap = { ...tap, epochMs: Date.now() };
   return !isRedirected;
+}
+
+/** Whether a tap gesture, which has no timestamp, ends a double tap that began on a control. */
+export function isSecondTapOfControl(screenPoint: Point): boolean {
+  return lastTap !== undefined && isDoubleTap(lastTap, screenPoint, Date.now() - lastTap.epochMs);
 }
 
 /**

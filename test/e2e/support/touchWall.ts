@@ -35,6 +35,14 @@ export async function sendStrokes(page: Page, strokes: [Point, Point][], holdMs 
   await waitForFrames(page);
 }
 
+/** Waits only if a control at that point has just been tapped, since the wall would ignore the tap. */
+async function waitForDoubleTapTimeout(page: Page, pagePoint: Point) {
+  await page.waitForFunction(({ x, y }) => {
+    const click = globalThis.lastClick;
+    return !click || Math.hypot(click.x - x, click.y - y) > 30 || Date.now() - click.timeMs > 500;
+  }, pagePoint);
+}
+
 /** Touches a visible, unzoomed wall at normalised points. */
 export function createWallDriver(page: Page, canvasSize: Size, wallIndex = 0) {
   async function getPagePoint({ x, y }: Point) {
@@ -55,6 +63,7 @@ export function createWallDriver(page: Page, canvasSize: Size, wallIndex = 0) {
     getPagePoint,
     async tap(point: Point) {
       const { x, y } = await getPagePoint(point);
+      await waitForDoubleTapTimeout(page, { x, y });
       await page.touchscreen.tap(x, y);
     },
     async drag(from: Point, to: Point) {

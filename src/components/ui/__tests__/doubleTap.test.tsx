@@ -1,6 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Touchable } from '../Touchable';
+import { isSecondTapOfControl } from '../useDoubleTapGuard';
+
+jest.useFakeTimers();
 
 let timestamp = 0;
 let pressedLabels;
@@ -71,4 +74,13 @@ test('a press from a screen reader counts', () => {
   fireEvent.press(screen.getByLabelText('Cancel'), { nativeEvent: {} });
 
   expect(pressedLabels).toEqual(['Export', 'Cancel']);
+});
+
+test.each([
+  [150, true],
+  [400, false],
+])('for a tap on the wall %i ms later, isSecondTapOfControl is %p', (delayMs, expected) => {
+  jest.advanceTimersByTime(delayMs);
+
+  expect(isSecondTapOfControl({ x: 105, y: 700 })).toBe(expected);
 });

@@ -18,6 +18,7 @@ import type { FileContent } from '../zip/writeZip';
 
 /** Only this much of a photo is read into memory. An image that is longer is re-encoded. */
 const MAX_READ_BYTES = 16 * 2 ** 20;
+const MAX_HEADER_BYTES = 4 * 2 ** 20;
 /** The size of an encoding that only proves that the photo can be decoded. */
 const PROBE_SIDE = 64;
 
@@ -57,7 +58,7 @@ export async function sanitizePhoto(
 ): Promise<Size | null> {
   const originalBytes = await readFileStart(services.files, path, MAX_READ_BYTES);
   const bytes = await stripPhotoMetadata(originalBytes, createCancelCheck(signal));
-  const size = readImageSize(drawing.skia, bytes ?? originalBytes);
+  const size = readImageSize(drawing.skia, (bytes ?? originalBytes).slice(0, MAX_HEADER_BYTES));
   if (size && size.width * size.height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new BetaFileError({ code: 'photoTooLarge' });
   }

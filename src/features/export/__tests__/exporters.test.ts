@@ -67,6 +67,15 @@ describe.each([
 
     expect(device.listFiles()).toHaveLength(1);
   });
+
+  test('is made for a climb with a damaged photo', async () => {
+    const climb = await device.addPhotoClimb(buildFiveMoveClimb());
+    await device.services.files.writeBytes(climb.photoUri, Buffer.from('not a photo'));
+
+    await runExporter(exportBeta, climb);
+
+    expect(device.listFiles()).toEqual([expect.stringContaining('-output-'), climb.photoUri]);
+  });
 });
 
 test('the guide embeds the photo once for its overview and all rows', async () => {
