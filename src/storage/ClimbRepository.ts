@@ -6,6 +6,8 @@ export interface ClimbRepository {
   /** Most recently edited first. */
   listClimbs(): Promise<ClimbSummary[]>;
   loadClimb(climbId: string): Promise<Climb | null>;
+  /** The climb with the id `originId` and its duplicates, most recently edited first. */
+  listIdsByOrigin(originId: string): Promise<string[]>;
   /** Stores the whole climb, replacing any climb that has its id. */
   putClimb(climb: Climb): Promise<void>;
   /**

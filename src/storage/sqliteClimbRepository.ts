@@ -29,6 +29,9 @@ const LIST_FILE_REFERENCES_SQL = `
 const DATABASE_SIZE_SQL =
   'SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size';
 
+const LIST_IDS_BY_ORIGIN_SQL =
+  'SELECT id FROM Climb WHERE ? IN (id, originId) ORDER BY updatedAt DESC';
+
 const DELETE_CLIMB_SQL = 'DELETE FROM Climb WHERE id = ?';
 
 export function createSqliteClimbRepository(database: Database): ClimbRepository {
@@ -37,6 +40,12 @@ export function createSqliteClimbRepository(database: Database): ClimbRepository
       database.runQueries((sql) => sql.queryRows<ClimbSummary>(LIST_CLIMBS_SQL, [])),
 
     loadClimb: (climbId) => database.runQueries((sql) => readClimb(sql, climbId)),
+
+    listIdsByOrigin: (originId) =>
+      database.runQueries(async (sql) => {
+        const rows = await sql.queryRows<{ id: string }>(LIST_IDS_BY_ORIGIN_SQL, [originId]);
+        return rows.map(({ id }) => id);
+      }),
 
     putClimb: (climb) =>
       database.runTransaction(async (sql) => {

@@ -5,7 +5,7 @@ import type { DrawingContext } from '@/services/DrawingContext';
 import type { ClimbRepository } from '@/storage/ClimbRepository';
 import { initializeDatabase } from '@/storage/database';
 import { createImageCache, type ImageCache } from '@/storage/imageCache';
-import { createOrphanedFileScan } from '@/storage/orphanedFiles';
+import { createOrphanedFileScan, type OrphanedFileScan } from '@/storage/orphanedFiles';
 import { recoverClimbs } from '@/storage/recoverClimbs';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
 import { insertClimb } from '@/storage/writeClimb';
@@ -23,6 +23,7 @@ export interface AppRuntime {
   repository: ClimbRepository;
   drawing: DrawingContext;
   imageCache: ImageCache;
+  cleanDirectory: OrphanedFileScan['cleanDirectory'];
   climbListStore: StoreApi<ClimbListState>;
   openClimbStore: StoreApi<OpenClimbState>;
   editorStore: StoreApi<EditorState>;
@@ -63,6 +64,7 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
     repository,
     drawing,
     imageCache: createImageCache(drawing.skia, files),
+    cleanDirectory,
     climbListStore,
     openClimbStore: createOpenClimbStore({ repository, files, clock, cleanDirectory, reportError }),
     editorStore: createEditorStore(),

@@ -33,6 +33,11 @@ export function createMemoryClimbRepository(): ClimbRepository {
     listClimbs: async () =>
       [...climbs.values()].map(toSummary).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
     loadClimb: async (climbId) => climbs.get(climbId) ?? null,
+    listIdsByOrigin: async (originId) =>
+      [...climbs.values()]
+        .filter((climb) => [climb.id, climb.originId].includes(originId))
+        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+        .map(({ id }) => id),
     putClimb: async (climb) => void climbs.set(climb.id, climb),
     async saveChanges({ id, mediaDirectory }, climb) {
       if (climbs.get(id)?.mediaDirectory !== mediaDirectory) {

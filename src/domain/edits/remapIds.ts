@@ -1,38 +1,54 @@
 import type { Climb } from '../types';
 import { mapMoveLimbs } from './moves';
 
-/** Replaces the id of the climb and of each row, and every reference to them. */
-export function remapIds(climb: Climb, getNewId: (id: string) => string): Climb {
-  const remapReference = (id: string | null): string | null => id && getNewId(id);
+/** An id is unique only within its table. */
+export type IdTable =
+  | 'climb'
+  | 'holds'
+  | 'protection'
+  | 'labels'
+  | 'detailPhotos'
+  | 'media'
+  | 'betas'
+  | 'moves'
+  | 'attempts';
 
-  function remapRow<Row extends { id: string }>(row: Row): Row {
-    return { ...row, id: getNewId(row.id) };
+/** Replaces the id of the climb and of each row, and every reference to them. */
+export function remapIds(climb: Climb, getNewId: (id: string, table: IdTable) => string): Climb {
+  const remapReference = (id: string | null, table: IdTable): string | null =>
+    id && getNewId(id, table);
+
+  function remapRow<Row extends { id: string }>(row: Row, table: IdTable): Row {
+    return { ...row, id: getNewId(row.id, table) };
   }
 
   return {
-    ...remapRow(climb),
-    holds: climb.holds.map(remapRow),
-    protection: climb.protection.map(remapRow),
-    labels: climb.labels.map(remapRow),
-    detailPhotos: climb.detailPhotos.map(remapRow),
-    media: climb.media.map((item) => ({ ...remapRow(item), ownerId: getNewId(item.ownerId) })),
+    ...remapRow(climb, 'climb'),
+    holds: climb.holds.map((hold) => remapRow(hold, 'holds')),
+    protection: climb.protection.map((protection) => remapRow(protection, 'protection')),
+    labels: climb.labels.map((label) => remapRow(label, 'labels')),
+    detailPhotos: climb.detailPhotos.map((photo) => remapRow(photo, 'detailPhotos')),
+    media: climb.media.map((item) => ({
+      ...remapRow(item, 'media'),
+      ownerId: getNewId(item.ownerId, item.ownerType === 'hold' ? 'holds' : 'climb'),
+    })),
     betas: climb.betas.map((beta) => ({
-      ...remapRow(beta),
-      videoId: remapReference(beta.videoId),
+      ...remapRow(beta, 'betas'),
+      videoId: remapReference(beta.videoId, 'media'),
       moves: beta.moves.map((move) => ({
-        ...mapMoveLimbs(remapRow(move), (position) =>
+        ...mapMoveLimbs(remapRow(move, 'moves'), (position) =>
           position.state === 'onHold'
-            ? { ...position, holdId: getNewId(position.holdId) }
+            ? { ...position, holdId: getNewId(position.holdId, 'holds') }
             : position,
         ),
-        protectionId: remapReference(move.protectionId),
+        protectionId: remapReference(move.protectionId, 'protection'),
       })),
     })),
     attempts: climb.attempts.map((attempt) => ({
-      ...remapRow(attempt),
-      betaId: remapReference(attempt.betaId),
-      startMoveId: remapReference(attempt.startMoveId),
-      moveId: remapReference(attempt.moveId),
+      ...remapRow(attempt, 'attempts'),
+      betaId: remapReference(attempt.betaId, 'betas'),
+      startMoveId: remapReference(attempt.startMoveId, 'moves'),
+      moveId: remapReference(attempt.moveId, 'moves'),
     })),
   };
 }
