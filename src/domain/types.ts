@@ -220,7 +220,9 @@ export interface Climb extends ClimbDetails, ClimbCanvas {
 }
 
 export interface ClimbSummary
-  extends ClimbDetails, Pick<Climb, 'id' | 'photoUri' | 'mediaDirectory' | 'updatedAt'> {
+  extends
+    ClimbDetails,
+    Pick<Climb, 'id' | 'photoUri' | 'mediaDirectory' | 'isArchived' | 'updatedAt'> {
   betaCount: number;
 }
 

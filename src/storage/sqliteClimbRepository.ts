@@ -8,7 +8,7 @@ import { type Columns, queryColumns } from './tables';
 import { insertClimb, updateClimb } from './writeClimb';
 
 const LIST_CLIMBS_SQL = `
-  SELECT id, name, discipline, grade, location, photoUri, mediaDirectory, updatedAt,
+  SELECT id, name, discipline, grade, location, photoUri, mediaDirectory, isArchived, updatedAt,
     (SELECT count(*) FROM Beta WHERE climbId = Climb.id) AS betaCount
   FROM Climb ORDER BY updatedAt DESC`;
 
@@ -37,7 +37,10 @@ const DELETE_CLIMB_SQL = 'DELETE FROM Climb WHERE id = ?';
 export function createSqliteClimbRepository(database: Database): ClimbRepository {
   return {
     listClimbs: () =>
-      database.runQueries((sql) => sql.queryRows<ClimbSummary>(LIST_CLIMBS_SQL, [])),
+      database.runQueries(async (sql) => {
+        const rows = await sql.queryRows<ClimbSummary>(LIST_CLIMBS_SQL, []);
+        return rows.map((row) => ({ ...row, isArchived: Boolean(row.isArchived) }));
+      }),
 
     loadClimb: (climbId) => database.runQueries((sql) => readClimb(sql, climbId)),
 

@@ -9,7 +9,7 @@ import { removeMediaDirectory } from '@/storage/mediaFiles';
 export interface ClimbListState {
   summaries: ClimbSummary[];
   refreshClimbs: () => Promise<void>;
-  deleteClimb: (summary: ClimbSummary) => Promise<void>;
+  deleteClimb: (climb: Pick<ClimbSummary, 'id' | 'mediaDirectory'>) => Promise<void>;
 }
 
 export function createClimbListStore(

@@ -4,6 +4,7 @@ export const climbDetail = {
   editWall: 'Edit Wall',
   editClimb: 'Edit Climb',
   share: 'Share',
+  menu: 'Climb menu',
   expandWall: 'Enlarge wall',
   collapseWall: 'Shrink wall',
   newClimbOnWall: 'New climb on this wall',
@@ -20,6 +21,7 @@ export const climbDetail = {
   copySuffix: (copyNumber: number): string => (copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`),
   exportBeta: 'Export',
   betaName: 'Beta name',
+  betaNameInUse: 'Another beta has this name.',
   deleteBeta: 'Delete beta',
   deleteBetaTitle: (name: string): string => `Delete “${name}”?`,
   deleteBetaMessage: (attemptCount: number): string =>

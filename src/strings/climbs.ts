@@ -7,9 +7,15 @@ export const climbList = {
   createClimb: 'Create a climb',
   noMatchesTitle: 'No climbs found',
   noMatchesMessage: 'Try another name, location, grade or discipline.',
+  archive: 'Archive',
+  unarchive: 'Unarchive',
+  archivedTag: 'Archived',
+  archived: (name: string): string => `Archived “${name}”`,
+  unarchived: (name: string): string => `“${name}” is back in your list`,
+  moreActions: 'Archive or delete',
   deleteClimb: 'Delete climb',
   deleteTitle: (name: string): string => `Delete “${name}”?`,
-  deleteMessage: 'Its betas, photos, videos and notes go with it. This can’t be undone.',
+  deleteMessage: 'Its betas, attempts, photos, videos and notes go with it. This can’t be undone.',
 };
 
 export const climbForm = {

@@ -35,6 +35,7 @@ test('acceptance 12: deleting a climb removes its files and one entry from the l
   await waitFor(() => expect(device.listFiles()).toHaveLength(4));
 
   fireEvent(await screen.findByText('Roof'), 'longPress');
+  await pressControl('Delete');
   await pressControl('Delete climb');
 
   await waitFor(() => expect(device.listFiles()).toEqual([]));

@@ -47,5 +47,5 @@ testFaults('replacing the photo', {
 testFaults('deleting a climb', {
   seed,
   navigate: async () => fireEvent(await screen.findByText('Roof'), 'longPress'),
-  buttons: ['Delete climb'],
+  buttons: ['Delete', 'Delete climb'],
 });

@@ -11,6 +11,7 @@ function toSummary({
   location,
   photoUri,
   mediaDirectory,
+  isArchived,
   updatedAt,
   betas,
 }: Climb) {
@@ -22,6 +23,7 @@ function toSummary({
     location,
     photoUri,
     mediaDirectory,
+    isArchived,
     updatedAt,
     betaCount: betas.length,
   };

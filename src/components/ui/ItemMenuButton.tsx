@@ -5,13 +5,13 @@ import { strings } from '@/strings';
 import { ConfirmDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { type MenuAction, MenuSheet } from './MenuSheet';
-import { PromptDialog } from './PromptDialog';
+import { PromptDialog, type PromptFormProps } from './PromptDialog';
 
 interface ItemMenuButtonProps {
   name: string;
   /** Listed before Rename and Delete. */
   actions?: MenuAction[];
-  renameDialog: { label: string; maxLength?: number; onSubmit: (name: string) => void };
+  renameDialog: Pick<PromptFormProps, 'label' | 'maxLength' | 'getError' | 'onSubmit'>;
   deleteDialog: { title: string; message: string; confirmLabel: string; onConfirm: () => void };
 }
 

@@ -6,11 +6,13 @@ import { DialogButtons } from './Dialog';
 import { FormDialog } from './FormDialog';
 import { TextField } from './TextField';
 
-interface PromptFormProps {
+export interface PromptFormProps {
   label: string;
   initialValue?: string;
   placeholder?: string;
   maxLength?: number;
+  /** Returns the message for a trimmed text that cannot be submitted. */
+  getError?: (text: string) => string | undefined;
   /** Receives the trimmed text, which is never empty. */
   onSubmit: (text: string) => void;
   /** Also called before `onSubmit`. */
@@ -19,15 +21,18 @@ interface PromptFormProps {
 
 function PromptForm({
   initialValue = '',
+  getError,
   onSubmit,
   onClose,
   ...fieldProps
 }: PromptFormProps): ReactElement {
   const [text, setText] = useState(initialValue);
   const trimmedText = text.trim();
+  const error = getError?.(trimmedText);
+  const isValid = trimmedText !== '' && error === undefined;
 
   function submitText(): void {
-    if (!trimmedText) return;
+    if (!isValid) return;
     onClose();
     onSubmit(trimmedText);
   }
@@ -40,12 +45,13 @@ function PromptForm({
         selectTextOnFocus
         returnKeyType="done"
         value={text}
+        error={error}
         onChangeText={setText}
         onSubmitEditing={submitText}
       />
       <DialogButtons
         confirmLabel={strings.common.save}
-        isConfirmDisabled={!trimmedText}
+        isConfirmDisabled={!isValid}
         onConfirm={submitText}
         onCancel={onClose}
       />

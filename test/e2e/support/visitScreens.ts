@@ -53,6 +53,7 @@ async function visitClimbDetail(page: Page, inspect: Inspect) {
   }
   await inspect('Edit Climb');
   await tapControl(page, 'Save');
+  await inspectBehind(page, inspect, 'Climb menu', 'Close');
   await inspectBehind(page, inspect, 'More actions for Pocket beta', 'Rename');
   await page.getByLabel('Beta name').fill(LONGEST_TEXT);
   await inspect('Rename');
@@ -150,6 +151,8 @@ async function visitSharing(page: Page, inspect: Inspect) {
   await tapControl(page, 'Back');
   await page.getByText('Pink Tooth').click({ delay: 1000 });
   await page.getByRole('dialog').waitFor();
+  await inspect('Card menu');
+  await tapControl(page, 'Delete');
   await inspect('Delete climb');
 }
 

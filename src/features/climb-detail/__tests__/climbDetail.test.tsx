@@ -1,7 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { changeAppState } from '@test/support/appState';
-import { buildBeta, buildClimb, buildFullClimb, buildMoves } from '@test/support/builders';
+import {
+  buildBeta,
+  buildClimb,
+  buildFullClimb,
+  buildMoves,
+  onFreePoint,
+  RELEASED,
+} from '@test/support/builders';
 import {
   openClimb,
   pressControl,
@@ -13,6 +21,12 @@ import { createTestDevice } from '@test/support/testDevice';
 
 import { getCopyName } from '../rules/getCopyName';
 
+const LIMBS_BY_MOVE = [
+  { LH: onFreePoint(0.4, 0.6) },
+  { RH: onFreePoint(0.5, 0.3) },
+  { LH: RELEASED },
+];
+
 let device;
 
 async function chooseBetaAction(label) {
@@ -20,9 +34,14 @@ async function chooseBetaAction(label) {
   await pressControl(label);
 }
 
+async function chooseClimbAction(label) {
+  await pressControl('Climb menu');
+  await pressControl(label);
+}
+
 describe('a climb with one beta', () => {
   beforeEach(async () => {
-    const beta = buildBeta({ name: 'Static', moves: buildMoves({}, {}, {}) });
+    const beta = buildBeta({ name: 'Static', moves: buildMoves(...LIMBS_BY_MOVE) });
     device = await startAppWithClimb(buildClimb({ name: 'Roof', betas: [beta] }));
   });
 
@@ -51,7 +70,10 @@ describe('a climb with one beta', () => {
   test('Duplicate adds a beta with the same moves', async () => {
     await chooseBetaAction('Duplicate');
 
-    expect(await screen.findByRole('button', { name: 'Static copy' })).toHaveTextContent(/3 moves/);
+    await waitFor(async () => {
+      const [, copy] = (await device.loadLatestClimb()).betas;
+      expect(copy.moves.map(({ limbs }) => limbs)).toEqual(LIMBS_BY_MOVE);
+    });
   });
 
   test('Rename changes the name of the beta', async () => {
@@ -60,6 +82,51 @@ describe('a climb with one beta', () => {
     await pressControl('Save');
 
     expect(await screen.findByRole('button', { name: 'Play Tall beta' })).toBeVisible();
+  });
+
+  test('Rename refuses the name of another beta', async () => {
+    await chooseBetaAction('Duplicate');
+    await chooseBetaAction('Rename');
+
+    await typeText('Beta name', 'static COPY');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Another beta has this name.');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('Duplicate scrolls to the copy', async () => {
+    await chooseBetaAction('Duplicate');
+    const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+    fireEvent(await screen.findByText('Static copy'), 'contentSizeChange', 390, 900);
+
+    expect(scrollToEnd).toHaveBeenCalledTimes(1);
+  });
+
+  test('New Beta then Back stores no beta', async () => {
+    await pressControl('New Beta');
+    await pressControl('Back');
+    await screen.findByRole('button', { name: 'Edit Wall' });
+
+    expect((await device.loadLatestClimb()).betas).toHaveLength(1);
+  });
+
+  test('shows its name once', () => {
+    expect(screen.getAllByText('Roof')).toHaveLength(1);
+  });
+
+  test('is archived from its menu', async () => {
+    await chooseClimbAction('Archive');
+    await screen.findByText('Archived “Roof”');
+
+    expect((await device.loadLatestClimb()).isArchived).toBe(true);
+  });
+
+  test('is deleted from its menu after confirmation', async () => {
+    await chooseClimbAction('Delete');
+    await pressControl('Delete climb');
+
+    expect(await screen.findByText('No climbs yet')).toBeVisible();
   });
 
   test('Delete removes the beta after confirmation', async () => {
@@ -82,9 +149,18 @@ describe('a climb with one beta', () => {
   test('Edit Climb saves the details', async () => {
     await pressControl('Edit Climb');
     await typeText('Name', 'Big roof');
+    await pressControl('Trad', 'radio');
+    await typeText('Grade', 'E5 6b');
+    await typeText('Location', 'Stanage');
     await pressControl('Save');
+    await screen.findByRole('heading', { name: 'Big roof' });
 
-    expect(await screen.findByRole('heading', { name: 'Big roof' })).toBeVisible();
+    expect(await device.loadLatestClimb()).toMatchObject({
+      name: 'Big roof',
+      discipline: 'trad',
+      grade: 'E5 6b',
+      location: 'Stanage',
+    });
   });
 
   test('Edit Climb keeps the form when the write fails', async () => {
@@ -116,7 +192,7 @@ describe('New climb on this wall', () => {
     );
     await startApp(device);
     await openClimb('Spray wall');
-    await pressControl('New climb on this wall');
+    await chooseClimbAction('New climb on this wall');
     await typeText('Name', 'Problem 2');
     await pressControl('Save');
     await screen.findByRole('tab', { name: 'Holds' });

@@ -8,7 +8,7 @@ import {
   useLinkVideoAction,
 } from '@/components/ui';
 import { listBetaAttempts } from '@/domain/attempts';
-import { mergeChanges } from '@/domain/collections';
+import { mergeChanges, removeById } from '@/domain/collections';
 import { deleteBeta, editBeta } from '@/domain/edits/betas';
 import { TEXT_LIMITS } from '@/domain/limits';
 import type { Beta } from '@/domain/types';
@@ -18,6 +18,7 @@ import { useAddBeta } from '@/store/useAddBeta';
 import { strings } from '@/strings';
 
 import { getCopyName } from '../rules/getCopyName';
+import { isBetaNameUsed } from '../rules/isBetaNameUsed';
 
 export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
@@ -31,6 +32,11 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
 
   function duplicateBeta(): void {
     addBeta({ name: getCopyName(beta.name, openClimb.betas), source: beta });
+  }
+
+  function getNameError(name: string): string | undefined {
+    const otherBetas = removeById(openClimb.betas, betaId);
+    return isBetaNameUsed(name, otherBetas) ? climbDetail.betaNameInUse : undefined;
   }
 
   function renameBeta(name: string): void {
@@ -62,6 +68,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
       renameDialog={{
         label: climbDetail.betaName,
         maxLength: TEXT_LIMITS.betaName,
+        getError: getNameError,
         onSubmit: renameBeta,
       }}
       deleteDialog={{

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button, ButtonRow, EmptyState, ScrollPage } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
@@ -11,23 +12,21 @@ import { BetaRow } from './BetaRow';
 
 export function BetasTab(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { id: climbId, betas } = useOpenClimb();
+  const { betas } = useOpenClimb();
   const createDraft = useDraftBeta();
+  const scrollRef = useRef<ScrollView>(null);
+  const laidOutCountRef = useRef(betas.length);
   const { climbDetail } = strings;
+
+  function revealAddedBeta(): void {
+    if (betas.length > laidOutCountRef.current) scrollRef.current?.scrollToEnd();
+    laidOutCountRef.current = betas.length;
+  }
 
   function startNewBeta(): void {
     const parameters = createDraft();
     if (parameters) navigation.navigate('BetaEditor', parameters);
   }
-
-  const newClimbButton = (
-    <Button
-      variant="text"
-      icon="duplicate-outline"
-      label={climbDetail.newClimbOnWall}
-      onPress={() => navigation.navigate('NewClimb', { sourceClimbId: climbId })}
-    />
-  );
 
   if (betas.length === 0) {
     return (
@@ -37,12 +36,13 @@ export function BetasTab(): ReactElement {
         message={climbDetail.noBetasMessage}
       >
         <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
-        {newClimbButton}
       </EmptyState>
     );
   }
   return (
     <ScrollPage
+      scrollRef={scrollRef}
+      onContentSizeChange={revealAddedBeta}
       footer={
         <ButtonRow>
           <Button
@@ -59,7 +59,6 @@ export function BetasTab(): ReactElement {
       {betas.map((beta) => (
         <BetaRow key={beta.id} beta={beta} />
       ))}
-      {newClimbButton}
     </ScrollPage>
   );
 }

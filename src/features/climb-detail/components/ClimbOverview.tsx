@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AutoViewportButton, useAnnotationShapes, useAutoViewport, WallCanvas } from '@/canvas';
 import { GradeBadge, IconButton, Text, useBackButton, useIsLandscape } from '@/components/ui';
+import { listHoldMedia } from '@/domain/edits/media';
+import { findItemAt, type WallTouch } from '@/domain/snapping';
 import type { Climb } from '@/domain/types';
+import { HoldMediaStrip } from '@/features/media';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 import { spacing, type Theme, useStyles } from '@/theme';
@@ -36,7 +39,18 @@ export function ClimbOverview({
   }));
   const { viewport, setIsManual } = autoViewport;
   const staticShapes = useAnnotationShapes(climb, viewport);
-  const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
+  const subtitle = joinDetails([
+    climb.isArchived ? strings.climbList.archivedTag : null,
+    climb.location,
+  ]);
+  const [mediaHoldId, setMediaHoldId] = useState<string>();
+
+  function toggleHoldMedia(touch: WallTouch): void {
+    const ownerIds = new Set(climb.media.map(({ ownerId }) => ownerId));
+    const holds = climb.holds.filter(({ id }) => ownerIds.has(id));
+    const holdId = findItemAt(climb, holds, touch)?.id;
+    setMediaHoldId(holdId === mediaHoldId ? undefined : holdId);
+  }
 
   return (
     <SafeAreaView edges={isLandscape || isExpanded ? ['bottom'] : []} style={styles.overview}>
@@ -44,19 +58,29 @@ export function ClimbOverview({
         photoUri={climb.photoUri}
         viewport={viewport}
         staticShapes={staticShapes}
+        onTap={toggleHoldMedia}
         onViewportGesture={() => setIsManual(true)}
       >
         <AutoViewportButton autoViewport={autoViewport} />
+        {mediaHoldId !== undefined && (
+          <HoldMediaStrip
+            key={mediaHoldId}
+            shouldAutoplay
+            items={listHoldMedia(climb, [mediaHoldId])}
+          />
+        )}
       </WallCanvas>
       <View style={styles.details}>
         <GradeBadge grade={climb.grade} />
         <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={isExpanded ? undefined : 2}>
+          <Text role="heading" variant="heading" numberOfLines={isExpanded ? undefined : 2}>
             {climb.name}
           </Text>
-          <Text variant="secondary" color="mutedText" numberOfLines={isExpanded ? undefined : 1}>
-            {joinDetails(subtitleParts)}
-          </Text>
+          {subtitle !== '' && (
+            <Text variant="secondary" color="mutedText" numberOfLines={isExpanded ? undefined : 1}>
+              {subtitle}
+            </Text>
+          )}
         </View>
         {isExpanded ? (
           <CollapseButton onPress={onToggleExpanded} />
@@ -81,7 +105,7 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.md,
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
-      paddingVertical: spacing.sm,
+      paddingVertical: spacing.xs,
     },
     texts: { flex: 1 },
   });

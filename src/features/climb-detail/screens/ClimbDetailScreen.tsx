@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/routeTypes';
 import { useClimbActions, useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
+import { ClimbMenuButton } from '../components/ClimbMenuButton';
 import { ClimbOverview } from '../components/ClimbOverview';
 import { ClimbTabs } from '../components/ClimbTabs';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -15,6 +16,8 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 const SIDE_EDGES: Edge[] = ['left', 'right'];
 /** In a shorter window, the tabs need more than half of the height. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
+/** The height in points that the overview leaves to the tabs, whose two bars take 120. */
+const MIN_TABS_HEIGHT = 340;
 
 export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): ReactElement {
   const climb = useOpenClimb();
@@ -29,17 +32,18 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
       ? styles.tallOverview
       : styles.shortOverview;
   const overviewStyle = isLandscape ? styles.sideOverview : topOverviewStyle;
+  const tabsStyle = isLandscape ? styles.fill : styles.bottomTabs;
   useEffect(() => () => void closeClimb(climb.id), [closeClimb, climb.id]);
 
   return (
     <Screen
-      title={climb.name}
+      title={strings.climbing.disciplines[climb.discipline]}
       edges={SIDE_EDGES}
       headerRight={
         <>
           <IconButton
             variant="header"
-            icon="brush-outline"
+            icon="shapes-outline"
             label={strings.climbDetail.editWall}
             onPress={() => navigation.navigate('WallEditor')}
           />
@@ -55,6 +59,7 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
             label={strings.climbDetail.editClimb}
             onPress={() => navigation.navigate('EditClimb')}
           />
+          <ClimbMenuButton climb={climb} />
         </>
       }
     >
@@ -68,7 +73,7 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
         </View>
         <View
           style={[
-            isKeyboardVisible ? StyleSheet.absoluteFill : styles.fill,
+            isKeyboardVisible ? StyleSheet.absoluteFill : tabsStyle,
             isWallExpanded && styles.hidden,
           ]}
         >
@@ -84,7 +89,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   hidden: { display: 'none' },
-  shortOverview: { height: '42%' },
+  bottomTabs: { flex: 1, minHeight: MIN_TABS_HEIGHT },
+  shortOverview: { height: '42%', flexShrink: 1 },
   tallOverview: { height: '50%' },
   sideOverview: { width: '42%' },
 });

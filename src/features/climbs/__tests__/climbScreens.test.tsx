@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClimb } from '@test/support/builders';
-import { pressControl, startApp, typeText } from '@test/support/renderApp';
+import { openClimb, pressControl, startApp, typeText } from '@test/support/renderApp';
 import { createJpeg, createTestDevice } from '@test/support/testDevice';
 
 let device;
@@ -26,6 +26,7 @@ describe('Climb List', () => {
 
   test('a long press deletes the climb after confirmation', async () => {
     fireEvent(await screen.findByText('Roof'), 'longPress');
+    await pressControl('Delete');
     await pressControl('Delete climb');
 
     await waitFor(() => expect(screen.queryByText('Roof')).toBeNull());
@@ -34,9 +35,12 @@ describe('Climb List', () => {
 
   test('cancelling the confirmation keeps the climb', async () => {
     fireEvent(await screen.findByText('Roof'), 'longPress');
+    await pressControl('Delete');
     await pressControl('Cancel');
 
-    expect(await screen.findByText('Roof')).toBeVisible();
+    // Opening a climb waits for every queued write.
+    await openClimb('Slab');
+    expect(await device.repository.listClimbs()).toHaveLength(2);
   });
 });
 

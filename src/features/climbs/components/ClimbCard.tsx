@@ -15,13 +15,13 @@ const MIN_HEIGHT_FOR_SQUARE_PHOTO = 480;
 interface ClimbCardProps {
   summary: ClimbSummary;
   onOpen: (summary: ClimbSummary) => void;
-  onDelete: (summary: ClimbSummary) => void;
+  onOpenMenu: (summary: ClimbSummary) => void;
 }
 
 export const ClimbCard = memo(function ClimbCard({
   summary,
   onOpen,
-  onDelete,
+  onOpenMenu,
 }: ClimbCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
@@ -35,10 +35,10 @@ export const ClimbCard = memo(function ClimbCard({
       aria-label={[summary.name, discipline, summary.grade, betaCount, editedDate]
         .filter(Boolean)
         .join(', ')}
-      accessibilityActions={[{ name: 'delete', label: strings.climbList.deleteClimb }]}
-      onAccessibilityAction={() => onDelete(summary)}
+      accessibilityActions={[{ name: 'openMenu', label: strings.climbList.moreActions }]}
+      onAccessibilityAction={() => onOpenMenu(summary)}
       onPress={() => onOpen(summary)}
-      onLongPress={() => onDelete(summary)}
+      onLongPress={() => onOpenMenu(summary)}
       style={styles.card}
     >
       <View style={[styles.photo, height < MIN_HEIGHT_FOR_SQUARE_PHOTO && styles.widePhoto]}>

@@ -15,7 +15,7 @@ const TABLET_MIN_SIDE = 600;
 interface ClimbGridProps {
   summaries: ClimbSummary[];
   onOpen: (summary: ClimbSummary) => void;
-  onDelete: (summary: ClimbSummary) => void;
+  onOpenMenu: (summary: ClimbSummary) => void;
 }
 
 function getColumnCount({ width, height }: Size): number {
@@ -23,10 +23,13 @@ function getColumnCount({ width, height }: Size): number {
   return width > height ? 3 : 2;
 }
 
-export function ClimbGrid({ summaries, onOpen, onDelete }: ClimbGridProps): ReactElement {
+export function ClimbGrid({ summaries, onOpen, onOpenMenu }: ClimbGridProps): ReactElement {
   const columnCount = getColumnCount(useWindowDimensions());
   const [query, setQuery] = useState('');
-  const searchIndex = useMemo(() => buildSearchIndex(summaries), [summaries]);
+  const searchIndex = useMemo(
+    () => buildSearchIndex(summaries.filter(({ isArchived }) => !isArchived)),
+    [summaries],
+  );
   const matches = useMemo(() => searchClimbs(searchIndex, query), [searchIndex, query]);
 
   return (
@@ -44,7 +47,7 @@ export function ClimbGrid({ summaries, onOpen, onDelete }: ClimbGridProps): Reac
           numColumns={columnCount}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <ClimbCard summary={item} onOpen={onOpen} onDelete={onDelete} />
+            <ClimbCard summary={item} onOpen={onOpen} onOpenMenu={onOpenMenu} />
           )}
           // Anchoring would hide a climb that moves to the top.
           maintainVisibleContentPosition={{ disabled: true }}

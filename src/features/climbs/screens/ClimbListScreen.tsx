@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BrandMark, Button, ConfirmDialog, EmptyState, IconButton, Screen } from '@/components/ui';
+import { BrandMark, Button, EmptyState, IconButton, Screen } from '@/components/ui';
 import type { ClimbSummary } from '@/domain/types';
 import { usePickBetaFiles } from '@/features/beta-file';
 import type { ScreenProps } from '@/routeTypes';
@@ -13,13 +13,14 @@ import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
 import { ClimbGrid } from '../components/ClimbGrid';
+import { ClimbMenu } from '../components/ClimbMenu';
 
 export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): ReactElement {
-  const { summaries, refreshClimbs, deleteClimb } = useStore(useRuntime().climbListStore);
+  const { summaries, refreshClimbs } = useStore(useRuntime().climbListStore);
   const { flushEdits } = useClimbActions();
   const { reportError } = useToast();
   const showClimb = useShowClimb();
-  const [climbToDelete, setClimbToDelete] = useState<ClimbSummary | null>(null);
+  const [menuClimb, setMenuClimb] = useState<ClimbSummary | null>(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -84,7 +85,7 @@ export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): React
         </EmptyState>
       ) : (
         <View style={styles.list}>
-          <ClimbGrid summaries={summaries} onOpen={openClimb} onDelete={setClimbToDelete} />
+          <ClimbGrid summaries={summaries} onOpen={openClimb} onOpenMenu={setMenuClimb} />
           <IconButton
             variant="primary"
             icon="add"
@@ -94,15 +95,7 @@ export function ClimbListScreen({ navigation }: ScreenProps<'ClimbList'>): React
           />
         </View>
       )}
-      {climbToDelete && (
-        <ConfirmDialog
-          title={strings.climbList.deleteTitle(climbToDelete.name)}
-          message={strings.climbList.deleteMessage}
-          confirmLabel={strings.climbList.deleteClimb}
-          onConfirm={() => deleteClimb(climbToDelete).catch(reportError)}
-          onClose={() => setClimbToDelete(null)}
-        />
-      )}
+      <ClimbMenu climb={menuClimb} onClose={() => setMenuClimb(null)} />
     </Screen>
   );
 }

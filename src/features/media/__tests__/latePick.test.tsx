@@ -35,6 +35,7 @@ test('a video that arrives while another climb is open is attached to its own cl
 
 test('a video that arrives after its climb was deleted leaves no climb and no file', async () => {
   await fireEventAsync(await screen.findByText('Roof'), 'longPress');
+  await pressControl('Delete');
   await pressControl('Delete climb');
 
   finishPick();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { MediaItem } from '@/domain/types';
@@ -10,13 +10,26 @@ import { getMediaTitle } from '../rules/getMediaTitle';
 
 interface HoldMediaStripProps {
   items: MediaItem[];
+  /** Plays the first voice note on mount. */
+  shouldAutoplay?: boolean;
   /** Called as an item is opened or played. */
-  onOpen: () => void;
+  onOpen?: () => void;
 }
 
 /** A read-only row of close-ups and voice notes, laid over the bottom left of the wall. */
-export function HoldMediaStrip({ items, onOpen }: HoldMediaStripProps): ReactElement {
+export function HoldMediaStrip({
+  items,
+  shouldAutoplay,
+  onOpen,
+}: HoldMediaStripProps): ReactElement {
   const player = useVoiceNotePlayer(items);
+
+  const startAutoplay = useEffectEvent(() => {
+    const note = items.find(({ kind }) => kind === 'voice');
+    if (shouldAutoplay && note) void player.playNote(note);
+  });
+  useEffect(() => startAutoplay(), []);
+
   return (
     <FlatList
       horizontal

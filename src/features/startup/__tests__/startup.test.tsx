@@ -37,6 +37,7 @@ test('Retry after a render error shows the climbs without a second startup', asy
     throw new Error('Injected failure');
   });
   await fireEventAsync(await screen.findByText('Roof'), 'longPress');
+  await pressControl('Delete');
 
   await pressControl('Retry');
 
