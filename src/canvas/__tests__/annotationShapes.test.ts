@@ -1,7 +1,7 @@
 import { buildClimb, buildHold } from '@test/support/builders';
 
 import { buildAnnotationShapes } from '../shapes/annotationShapes';
-import { layOutText } from '../shapes/textLayout';
+import { layOutLabel, layOutText } from '../shapes/textLayout';
 
 const CANVAS_SIZE = { width: 1000, height: 1500 };
 
@@ -26,6 +26,18 @@ test.each([
   expect(x + width / 2).toBeCloseTo(1000);
   expect(y - height / 2).toBeCloseTo(0);
   expect(width).toBeLessThan(1001);
+});
+
+test.each([
+  [10, 11],
+  [2, 20],
+  [0.1, 32],
+])('at %d pixels per point, a label of 40 pixels measures %d points', (scale, expectedSize) => {
+  const label = { id: 'label', text: 'Crux', x: 0.5, y: 0.5, fontSize: 40 };
+
+  const { fontSize } = layOutLabel(buildClimb({ photoWidth: 1000 }), label, scale);
+
+  expect(fontSize / scale).toBeCloseTo(expectedSize);
 });
 
 test('a start hold carries a tag', () => {

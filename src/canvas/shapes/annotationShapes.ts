@@ -1,3 +1,4 @@
+import { getClipNumbers } from '@/domain/clips';
 import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { Climb, ClimbCanvas, Hold, Point, Protection, TextLabel } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
@@ -12,6 +13,7 @@ import type { Shape } from './types';
 const RING_WIDTH = 2;
 const MAX_BADGE_RADIUS = 8;
 export const PROTECTION_RADIUS = 12;
+const CLIP_NUMBER_FONT_SIZE = 13;
 
 const UNUSED_HOLD_OPACITY = 0.55;
 
@@ -22,6 +24,8 @@ const MAX_PROTECTION_FRACTION = 0.028;
 const TYPE_BADGE_DEGREES = 45;
 
 export type Annotations = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'labels' | 'media'>;
+
+export type ProtectionWall = ClimbCanvas & Pick<Climb, 'protection'>;
 
 function getRimPoint(center: Point, radius: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
@@ -97,17 +101,35 @@ function buildHoldShapes(
   return [...shapes, ...buildHoldCaptions(canvas, hold, canvasPixelsPerScreenPoint)];
 }
 
-function buildProtectionShapes(
-  canvas: ClimbCanvas,
+/** The badge of one item of `wall.protection`, with its clip number beside it. */
+export function buildProtectionShapes(
+  wall: ProtectionWall,
   protection: Protection,
   canvasPixelsPerScreenPoint: number,
 ): Shape[] {
-  const center = toPixelPoint(protection, getCanvasSize(canvas));
+  const center = toPixelPoint(protection, getCanvasSize(wall));
   const radius = Math.min(
     PROTECTION_RADIUS * canvasPixelsPerScreenPoint,
-    MAX_PROTECTION_FRACTION * Math.max(canvas.photoWidth, canvas.photoHeight),
+    MAX_PROTECTION_FRACTION * Math.max(wall.photoWidth, wall.photoHeight),
   );
-  return buildGlyphBadge(protection.kind, { ...center, radius, foreground: wallColors.protection });
+  const badge = buildGlyphBadge(protection.kind, {
+    ...center,
+    radius,
+    foreground: wallColors.protection,
+  });
+  const text = getClipNumbers(wall.protection).get(protection.id)?.toString();
+  if (!text) return badge;
+
+  const fontSize = CLIP_NUMBER_FONT_SIZE * canvasPixelsPerScreenPoint;
+  const offset = radius + fontSize * (0.2 + 0.3 * text.length);
+  const fitsOnRight = center.x + offset + fontSize <= wall.photoWidth;
+  const x = center.x + (fitsOnRight ? offset : -offset);
+  const style = {
+    fill: wallColors.protection,
+    stroke: wallColors.outline,
+    strokeWidth: 0.3 * fontSize,
+  };
+  return [...badge, { kind: 'text', text, x, y: center.y, fontSize, ...style }];
 }
 
 function fadeShape(shape: Shape): Shape {
@@ -157,7 +179,9 @@ export function buildAnnotationShapes(
       buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
     ),
     ...labels.flatMap((label) =>
-      getCachedShapes(label, sharedInputs, () => buildUserText(layOutLabel(annotations, label))),
+      getCachedShapes(label, sharedInputs, () =>
+        buildUserText(layOutLabel(annotations, label, canvasPixelsPerScreenPoint)),
+      ),
     ),
   ];
 }

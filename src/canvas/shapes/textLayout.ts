@@ -5,6 +5,9 @@ import type { ClimbCanvas, Point, Size, TextLabel } from '@/domain/types';
 export const LINE_HEIGHT = 1.15;
 const MAX_LINE_WIDTH = 11;
 
+/** In screen points. */
+const LABEL_FONT_SIZE_RANGE = { min: 11, max: 32 };
+
 /** Lines of text centred on (x, y), in canvas pixels. */
 export interface TextBlock extends Point, Size {
   lines: string[];
@@ -72,8 +75,17 @@ export function layOutText(
   };
 }
 
-export function layOutLabel(canvas: ClimbCanvas, label: TextLabel): TextBlock {
+/** A label scales with the wall while it stays within LABEL_FONT_SIZE_RANGE. */
+export function layOutLabel(
+  canvas: ClimbCanvas,
+  label: TextLabel,
+  canvasPixelsPerScreenPoint: number,
+): TextBlock {
   const canvasSize = getCanvasSize(canvas);
-  const fontSize = (label.fontSize / 1000) * canvas.photoWidth;
+  const fontSize = clamp(
+    (label.fontSize / 1000) * canvas.photoWidth,
+    LABEL_FONT_SIZE_RANGE.min * canvasPixelsPerScreenPoint,
+    LABEL_FONT_SIZE_RANGE.max * canvasPixelsPerScreenPoint,
+  );
   return layOutText(label.text, toPixelPoint(label, canvasSize), fontSize, canvasSize);
 }

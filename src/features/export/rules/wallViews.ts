@@ -1,4 +1,4 @@
-import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
+import { buildAnnotationShapes, buildProtectionShapes } from '@/canvas/shapes/annotationShapes';
 import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
 import type { Shape } from '@/canvas/shapes/types';
 import { clamp, containsPoint, toPixelPoint } from '@/domain/geometry';
@@ -77,12 +77,17 @@ export function buildSnapshot(
     ...climb,
     // A photo shows the holds itself, and the pose highlights those in use.
     holds: climb.canvasType === 'blank' ? getUsedHolds(climb.holds, posesOfMove) : [],
-    protection: climb.protection.filter(isInCrop),
+    protection: [],
     labels: climb.labels.filter(isInCrop),
     media: [],
   };
   const shapes = [
     ...buildAnnotationShapes(visiblePart, canvasPixelsPerScreenPoint),
+    ...climb.protection
+      .filter(isInCrop)
+      .flatMap((protection) =>
+        buildProtectionShapes(climb, protection, canvasPixelsPerScreenPoint),
+      ),
     ...buildPoseShapes(transitions[moveIndex], 1, {
       canvasPixelsPerScreenPoint,
       isSkeletonVisible,

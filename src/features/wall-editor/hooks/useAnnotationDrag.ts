@@ -36,11 +36,14 @@ export function useAnnotationDrag(
   climb: Climb,
   draggableAnnotations: Annotation[],
   selected: Annotation | undefined,
-  { liveTransform }: ViewportController,
+  { liveTransform, canvasPixelsPerScreenPoint }: ViewportController,
 ): { drag: DragController; movingShapes: DerivedValue<Shape[]> } {
   const { applyEdit } = useClimbActions();
-  const handles = draggableAnnotations.map((annotation) => getAnnotationTarget(climb, annotation));
-  const selectedTarget = selected && getAnnotationTarget(climb, selected);
+  const handles = draggableAnnotations.map((annotation) =>
+    getAnnotationTarget(climb, annotation, canvasPixelsPerScreenPoint),
+  );
+  const selectedTarget =
+    selected && getAnnotationTarget(climb, selected, canvasPixelsPerScreenPoint);
 
   const drag = useDrag({
     handles,

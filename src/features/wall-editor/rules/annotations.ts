@@ -40,9 +40,13 @@ export function getAnnotationKey({ kind, item }: Annotation): AnnotationKey {
   return { kind, id: item.id };
 }
 
-export function getAnnotationTarget(climb: Climb, { kind, item }: Annotation): TouchTarget {
+export function getAnnotationTarget(
+  climb: Climb,
+  { kind, item }: Annotation,
+  canvasPixelsPerScreenPoint: number,
+): TouchTarget {
   if (kind !== 'label') return toTouchTarget(climb, item);
-  const { x, y, width, height } = layOutLabel(climb, item);
+  const { x, y, width, height } = layOutLabel(climb, item, canvasPixelsPerScreenPoint);
   return { x, y, radius: height / 2, halfLength: Math.max(0, width - height / 2) / 2 };
 }
 
@@ -51,7 +55,9 @@ export function findAnnotationAt(
   annotations: Annotation[],
   touch: WallTouch,
 ): Annotation | undefined {
-  const targets = annotations.map((annotation) => getAnnotationTarget(climb, annotation));
+  const targets = annotations.map((annotation) =>
+    getAnnotationTarget(climb, annotation, touch.canvasPixelsPerScreenPoint),
+  );
   const pixelPoint = toPixelPoint(touch.point, getCanvasSize(climb));
   return annotations[findTargetIndex(targets, pixelPoint, touch.canvasPixelsPerScreenPoint)];
 }
