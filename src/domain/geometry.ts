@@ -1,5 +1,8 @@
 import type { ClimbCanvas, Point, Rect, Size } from './types';
 
+/** The whole of a canvas or photo, normalised. */
+export const UNIT_RECT: Rect = { x: 0, y: 0, width: 1, height: 1 };
+
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
@@ -94,6 +97,31 @@ export function getRectBetween(first: Point, second: Point, padding = 0): Rect {
     width: Math.abs(second.x - first.x) + 2 * padding,
     height: Math.abs(second.y - first.y) + 2 * padding,
   };
+}
+
+/** Clockwise from the top left. */
+export function getCorners({ x, y, width, height }: Rect): Point[] {
+  'worklet';
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function getCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Twice the triangle's area, negative if its corners run anticlockwise. */
+export function getSignedArea(a: Point, b: Point, c: Point): number {
+  'worklet';
+  return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
+}
+
+export function doRectsOverlap(a: Rect, b: Rect): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
 export function containsPoint({ x, y, width, height }: Rect, point: Point, margin = 0): boolean {

@@ -1,7 +1,7 @@
 import { clamp, toNormalizedPoint, toPixelPoint } from './geometry';
 import type { Point, Rect, Size } from './types';
 
-const MAX_ZOOM = 8;
+export const MAX_ZOOM = 8;
 /** In screen points. */
 const MIN_EDGE_DISTANCE = 8;
 
@@ -21,6 +21,8 @@ export interface ViewLayout {
   canvasSize: Size;
   /** In screen points. */
   viewSize: Size;
+  /** MAX_ZOOM by default. Detail photos raise it. */
+  maxZoom?: number;
 }
 
 /** screenPoint = pixelPoint × scale + (x, y) */
@@ -33,15 +35,21 @@ export function getFitScale(contentSize: Size, viewSize: Size): number {
   return Math.min(viewSize.width / contentSize.width, viewSize.height / contentSize.height);
 }
 
+function clampZoom(zoom: number, { maxZoom }: ViewLayout): number {
+  'worklet';
+  return clamp(zoom, 1, maxZoom ?? MAX_ZOOM);
+}
+
 function clampCenter(center: number, visibleFraction: number): number {
   'worklet';
   return visibleFraction >= 1 ? 0.5 : clamp(center, visibleFraction / 2, 1 - visibleFraction / 2);
 }
 
 /** Limits the zoom, and keeps the canvas against the view's edges or centred between them. */
-export function clampViewport(viewport: Viewport, { canvasSize, viewSize }: ViewLayout): Viewport {
+export function clampViewport(viewport: Viewport, layout: ViewLayout): Viewport {
   'worklet';
-  const zoom = clamp(viewport.zoom, 1, MAX_ZOOM);
+  const { canvasSize, viewSize } = layout;
+  const zoom = clampZoom(viewport.zoom, layout);
   const scale = zoom * getFitScale(canvasSize, viewSize);
   return {
     zoom,
@@ -73,6 +81,16 @@ export function fromScreenPoint(screenPoint: Point, { scale, x, y }: ViewTransfo
   return { x: (screenPoint.x - x) / scale, y: (screenPoint.y - y) / scale };
 }
 
+/** The canvas pixels in view. The area can reach past the canvas. */
+export function getVisibleArea(viewport: Viewport, layout: ViewLayout): Rect {
+  const transform = getViewTransform(viewport, layout);
+  return {
+    ...fromScreenPoint({ x: 0, y: 0 }, transform),
+    width: layout.viewSize.width / transform.scale,
+    height: layout.viewSize.height / transform.scale,
+  };
+}
+
 export function panViewport(viewport: Viewport, screenDelta: Point, layout: ViewLayout): Viewport {
   'worklet';
   const { canvasSize, viewSize } = layout;
@@ -100,7 +118,7 @@ export function zoomViewport(
     fromScreenPoint(focalScreenPoint, getViewTransform(current, layout)),
     layout.canvasSize,
   );
-  const zoom = clamp(current.zoom * factor, 1, MAX_ZOOM);
+  const zoom = clampZoom(current.zoom * factor, layout);
   const ratio = current.zoom / zoom;
   return clampViewport(
     {

@@ -8,7 +8,7 @@ import { createMediaFilePath, createStagingPath } from './mediaFiles';
 export const MAX_PHOTO_SIDE = 4096;
 export const MAX_DETAIL_PHOTO_SIDE = 2048;
 
-type PhotoServices = Pick<AppServices, 'createId' | 'files' | 'imageProcessor'>;
+export type PhotoServices = Pick<AppServices, 'createId' | 'files' | 'imageProcessor'>;
 
 export interface Photo extends Size {
   /** A FileStore path. */

@@ -1,9 +1,11 @@
 import { BLANK_CANVAS, createClimb } from '@/domain/edits/climb';
 import { createMove } from '@/domain/edits/moves';
+import { getCorners } from '@/domain/geometry';
 import type {
   Attempt,
   Beta,
   Climb,
+  DetailPhoto,
   Hold,
   LimbPosition,
   LimbPositions,
@@ -11,6 +13,7 @@ import type {
   MediaItem,
   Move,
   Protection,
+  Rect,
   TextLabel,
 } from '@/domain/types';
 
@@ -64,6 +67,13 @@ export function buildProtection(fields: Partial<Protection> = {}): Protection {
 
 export function buildLabel(fields: Partial<TextLabel> = {}): TextLabel {
   return { id: createTestId('label'), text: 'Crux', x: 0.2, y: 0.2, fontSize: 40, ...fields };
+}
+
+/** An upright photo that covers the normalised `area`. */
+export function buildDetailPhoto(area: Rect, fields: Partial<DetailPhoto> = {}): DetailPhoto {
+  const id = createTestId('detail');
+  const uri = `climbs/test/${id}.jpg`;
+  return { id, uri, width: 2048, height: 2048, corners: getCorners(area), ...fields };
 }
 
 export function buildMove(fields: Partial<Move> = {}): Move {

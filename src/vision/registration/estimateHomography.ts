@@ -1,4 +1,4 @@
-import { clamp, getBounds } from '@/domain/geometry';
+import { clamp, getBounds, getSignedArea } from '@/domain/geometry';
 import {
   composeProjections,
   createScaling,
@@ -57,10 +57,6 @@ function fitHomography(pairs: PointPair[]): Projection {
     [...solveLinearSystem(normalRows), 1],
     invertProjection(toNormalization),
   );
-}
-
-export function getSignedArea(a: Point, b: Point, c: Point): number {
-  return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 }
 
 /** False if any three of the pairs are collinear or mirrored. */

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { clampToCanvas, getDistance, toNormalizedPoint } from '@/domain/geometry';
+import { clampToCanvas, getDistance, getSignedArea, toNormalizedPoint } from '@/domain/geometry';
 import { projectPixelPoint } from '@/domain/projection';
 import type { PhotoAlignment, Point } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
@@ -8,7 +8,6 @@ import type { FileStore } from '@/services/FileStore';
 import type { TaskContext } from '@/services/longTask';
 import { loadImage } from '@/storage/loadImage';
 
-import { getSignedArea } from './estimateHomography';
 import { registerImages, REGISTRATION_SIDE } from './registerImages';
 
 export interface PhotoRegistration {

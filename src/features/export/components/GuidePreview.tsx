@@ -18,13 +18,13 @@ export function GuidePreview({ source }: { source: ExportSource }): ReactElement
   const state = usePreview(loadGuideExcerpt, source);
   if (state.status !== 'loaded') return <PreviewStatus state={state} />;
 
-  const { canvasSize, photo, rows } = state.preview;
+  const { background, rows } = state.preview;
   const remainingCount = source.beta.moves.length - rows.length;
   return (
     <View role="group" aria-label={strings.exportScreen.formats.pdf.preview} style={styles.page}>
       {rows.map(({ snapshot, step }, moveIndex) => (
         <View key={moveIndex} style={styles.row}>
-          <MoveSnapshot canvasSize={canvasSize} photo={photo} snapshot={snapshot} />
+          <MoveSnapshot background={background} snapshot={snapshot} />
           <View style={styles.details}>
             <Text variant="chip" color="accentText">
               {joinDetails([strings.climbing.moveNumber(moveIndex + 1), describeTechnique(step)])}

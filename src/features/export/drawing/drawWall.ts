@@ -1,8 +1,10 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { drawDetailPhoto } from '@/canvas/detail-photos/drawDetailPhoto';
 import { drawShapes } from '@/canvas/renderers/drawShapes';
+import { buildDetailPhotoOutline } from '@/canvas/shapes/detailPhotoShapes';
 import { buildGridShapes } from '@/canvas/shapes/gridShapes';
-import type { Rect, Size } from '@/domain/types';
+import type { Rect } from '@/domain/types';
 import type { ViewTransform } from '@/domain/viewport';
 import { drawClipped, drawInBands } from '@/services/drawInBands';
 import type { DrawingContext } from '@/services/DrawingContext';
@@ -13,16 +15,14 @@ import { wallColors } from '@/theme/colors';
 import { drawBrand } from './drawBrand';
 import { fillRect } from './drawText';
 import type { WallView } from '../rules/wallViews';
-import type { CroppedPhoto } from '../services/cropPhoto';
+import type { ImageBackground } from '../services/loadBackground';
 
 // Drawing blocks the JS thread, so shapes are drawn in batches.
 const SHAPE_BATCH_SIZE = 40;
 
 export interface WallResources {
   drawing: DrawingContext;
-  canvasSize: Size;
-  /** Null draws the grid. */
-  photo: CroppedPhoto<SkImage> | null;
+  background: ImageBackground;
 }
 
 /** Maps `crop`, in canvas pixels, onto `area`. */
@@ -50,25 +50,42 @@ export function drawViewShapes(
   drawInCanvasPixels(canvas, crop, area, () => drawShapes(canvas, drawing, shapes));
 }
 
+/** Draws the photo or the grid, then the detail photos, in canvas pixels. */
+function drawBackground(
+  canvas: SkCanvas,
+  { drawing, background }: WallResources,
+  canvasPixelsPerScreenPoint: number,
+): void {
+  const { canvasSize, photo: wallPhoto, details } = background;
+  if (wallPhoto) drawImage(canvas, wallPhoto.content, wallPhoto.area);
+  else drawShapes(canvas, drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint));
+  for (const { photo, content } of details) {
+    if (content) drawDetailPhoto(canvas, content, photo, canvasSize);
+    drawShapes(
+      canvas,
+      drawing,
+      buildDetailPhotoOutline(photo, !content, canvasSize, canvasPixelsPerScreenPoint),
+    );
+  }
+}
+
 /** Fills `area` with the background, the app's mark and the view's shapes. */
 export async function drawWall(
   canvas: SkCanvas,
-  { drawing, canvasSize, photo }: WallResources,
+  resources: WallResources,
   view: WallView,
   area: Rect,
   checkpoint: Checkpoint,
 ): Promise<void> {
   const { crop, canvasPixelsPerScreenPoint, shapes } = view;
-  const drawBackground = (): void =>
-    photo
-      ? drawImage(canvas, photo.content, photo.area)
-      : drawShapes(canvas, drawing, buildGridShapes(canvasSize, canvasPixelsPerScreenPoint));
+  const { drawing } = resources;
+  const drawBand = (): void => drawBackground(canvas, resources, canvasPixelsPerScreenPoint);
 
   fillRect(canvas, drawing, area, wallColors.background);
   await drawInBands(
     canvas,
     area,
-    () => drawInCanvasPixels(canvas, crop, area, drawBackground),
+    () => drawInCanvasPixels(canvas, crop, area, drawBand),
     checkpoint,
   );
   drawBrand(canvas, drawing, area);

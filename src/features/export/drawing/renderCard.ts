@@ -13,7 +13,7 @@ import { darkColors, wallColors } from '@/theme/colors';
 import { CLIP_COLOR, getMoveLabels, type MoveLabel } from '../rules/moveLabels';
 import { buildRouteGeometry } from '../rules/routeGeometry';
 import { buildOverview } from '../rules/wallViews';
-import { cropPhotoToImage } from '../services/cropPhoto';
+import { disposeBackground, loadImageBackground } from '../services/loadBackground';
 import type { ExportRuntime, ExportSource } from '../types';
 import { drawHeading } from './drawHeading';
 import { fitParagraph } from './drawText';
@@ -95,18 +95,18 @@ export async function renderCard(
   const scale = pixelWidth / CARD_WIDTH;
   const size = { width: pixelWidth, height: Math.round((legendTop + LEGEND_HEIGHT) * scale) };
   const maxSide = Math.ceil(Math.max(wall.width, wall.height) * scale);
-  const photo = await cropPhotoToImage(runtime, { climb, crop, maxSide }, task.signal);
+  const request = { climb, crop, maxSide, detailScale: pixelWidth / crop.width };
+  const background = await loadImageBackground(runtime, request, task.signal);
   try {
     return await renderJpegAsync(drawing.skia, size, CARD_JPEG_QUALITY, async (canvas) => {
       canvas.clear(drawing.skia.Color(darkColors.page));
       canvas.scale(scale, scale);
       drawHeading(canvas, drawing, source, HEADING);
-      const resources = { drawing, canvasSize: route.canvasSize, photo };
-      await drawWall(canvas, resources, overview, wall, createCheckpoint(task));
+      await drawWall(canvas, { drawing, background }, overview, wall, createCheckpoint(task));
       const legendItems = getLegendItems(getMoveLabels(route));
       drawLegend(canvas, drawing, legendItems, legendTop + LEGEND_HEIGHT / 2);
     });
   } finally {
-    photo?.content.dispose();
+    disposeBackground(background);
   }
 }

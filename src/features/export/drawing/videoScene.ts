@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
 import { getUnion } from '@/domain/geometry';
@@ -6,11 +6,12 @@ import type { Rect } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 import type { Checkpoint } from '@/services/longTask';
 
+import { getMaxScale } from '../rules/cropGeometry';
 import { buildRouteGeometry, type RouteGeometry } from '../rules/routeGeometry';
-import { getVideoCrops } from '../rules/videoCrops';
+import { cutToDetailPhotos, getVideoCrops } from '../rules/videoCrops';
 import { getVideoLayout, type VideoLayout } from '../rules/videoLayout';
 import { buildStaticShapes, type WallView } from '../rules/wallViews';
-import { type CroppedPhoto, cropPhotoToImage } from '../services/cropPhoto';
+import { type ImageBackground, loadImageBackground } from '../services/loadBackground';
 import type { ExportRuntime, ExportSource } from '../types';
 import { drawHeading } from './drawHeading';
 import { drawWall } from './drawWall';
@@ -25,10 +26,10 @@ export interface VideoScene {
   route: RouteGeometry;
   layout: VideoLayout;
   cropsByMove: Rect[];
-  photo: CroppedPhoto<SkImage> | null;
+  background: ImageBackground;
 }
 
-/** The caller disposes the scene's photo. */
+/** The caller disposes the scene's background. */
 export async function loadVideoScene(
   runtime: ExportRuntime,
   source: ExportSource,
@@ -36,12 +37,13 @@ export async function loadVideoScene(
 ): Promise<VideoScene> {
   const route = buildRouteGeometry(source);
   const layout = getVideoLayout(route.canvasSize);
-  const cropsByMove = getVideoCrops(route, layout.wall);
+  const cropsByMove = cutToDetailPhotos(getVideoCrops(route, layout.wall), route, layout.wall);
   const crop = getUnion(cropsByMove);
-  const scale = layout.wall.width / Math.min(...cropsByMove.map(({ width }) => width));
+  const scale = getMaxScale(cropsByMove, layout.wall.width);
   const maxSide = Math.ceil(Math.max(crop.width, crop.height) * scale);
-  const photo = await cropPhotoToImage(runtime, { climb: source.climb, crop, maxSide }, signal);
-  return { drawing: runtime.drawing, source, route, layout, cropsByMove, photo };
+  const request = { climb: source.climb, crop, maxSide, detailScale: scale };
+  const background = await loadImageBackground(runtime, request, signal);
+  return { drawing: runtime.drawing, source, route, layout, cropsByMove, background };
 }
 
 function getViewAtMove(
@@ -62,7 +64,7 @@ export async function drawStaticLayer(
   moveIndex: number,
   checkpoint: Checkpoint,
 ): Promise<void> {
-  const { drawing, source, route, layout, photo } = scene;
+  const { drawing, source, route, layout } = scene;
   const { crop, canvasPixelsPerScreenPoint } = getViewAtMove(scene, moveIndex);
   const view = {
     crop,
@@ -70,8 +72,7 @@ export async function drawStaticLayer(
     shapes: buildStaticShapes(source.climb, route, canvasPixelsPerScreenPoint),
   };
   drawHeading(canvas, drawing, source, layout.heading);
-  const resources = { drawing, canvasSize: route.canvasSize, photo };
-  await drawWall(canvas, resources, view, layout.wall, checkpoint);
+  await drawWall(canvas, scene, view, layout.wall, checkpoint);
 }
 
 /** The climber at `progress` (0 to 1) through a move. */

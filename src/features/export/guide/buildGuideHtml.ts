@@ -5,9 +5,10 @@ import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import type { PageLayout } from '@/services/Printer';
 import { joinDetails } from '@/strings/joinDetails';
 
+import { getMaxScale } from '../rules/cropGeometry';
 import { buildRouteGeometry } from '../rules/routeGeometry';
 import { buildSnapshot } from '../rules/wallViews';
-import { cropPhotoToDataUri } from '../services/cropPhoto';
+import { loadSvgBackground } from '../services/loadBackground';
 import type { ExportRuntime, ExportSource } from '../types';
 import { buildGuideStyles } from './guideStyles';
 import { buildMoveRowMarkup } from './moveRowMarkup';
@@ -15,12 +16,14 @@ import { buildSummary } from './summaryMarkup';
 import { buildBackgroundDefinition } from './wallMarkup';
 
 const MAX_PHOTO_SIDE = 1600;
+/** A snapshot's width in print, at about 250 dpi. */
+const SNAPSHOT_PIXEL_WIDTH = 700;
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 
-/** A self-contained document: it embeds its photo and fonts, and may load nothing else. */
+/** A self-contained document: it embeds its photos and fonts, and may load nothing else. */
 export async function buildGuideHtml(
-  { services }: ExportRuntime,
+  runtime: ExportRuntime,
   source: ExportSource,
   page: PageLayout,
   task: TaskContext,
@@ -42,18 +45,19 @@ export async function buildGuideHtml(
     rows.push(buildMoveRowMarkup(source, route, moveIndex, snapshot, section));
   }
 
-  const request = { climb, crop: getUnion(crops), maxSide: MAX_PHOTO_SIDE };
-  const photo = await cropPhotoToDataUri(services, request, task.signal);
+  const detailScale = getMaxScale(crops, SNAPSHOT_PIXEL_WIDTH);
+  const request = { climb, crop: getUnion(crops), maxSide: MAX_PHOTO_SIDE, detailScale };
+  const background = await loadSvgBackground(runtime, request, task.signal);
   return `<!DOCTYPE html>
 <html lang="en">
 <head>
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
   <title>${escapeMarkup(joinDetails([climb.name, beta.name]))}</title>
-  <style>${buildGuideStyles(page, await services.printer.loadFonts())}</style>
+  <style>${buildGuideStyles(page, await runtime.services.printer.loadFonts())}</style>
 </head>
 <body>
-  ${buildBackgroundDefinition(photo, route.canvasSize)}
+  ${buildBackgroundDefinition(background)}
   ${summary.markup}
   ${rows.join('\n')}
 </body>

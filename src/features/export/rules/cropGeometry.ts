@@ -2,7 +2,7 @@
 
 import { clamp } from '@/domain/geometry';
 import type { Rect, Size } from '@/domain/types';
-import { fitViewportToBounds, fromScreenPoint, getViewTransform } from '@/domain/viewport';
+import { fitViewportToBounds, getVisibleArea, type ViewLayout } from '@/domain/viewport';
 
 /** The whole pixels of `limits` that `rect` touches. */
 export function intersectPixels(rect: Rect, limits: Rect): Rect {
@@ -19,12 +19,16 @@ export function intersectPixels(rect: Rect, limits: Rect): Rect {
 }
 
 /** What a view shows when it is fitted to `bounds`. It can reach past a canvas of another shape. */
-export function getCrop(bounds: Rect, canvasSize: Size, viewSize: Size): Rect {
-  const layout = { canvasSize, viewSize };
-  const transform = getViewTransform(fitViewportToBounds(bounds, layout), layout);
-  return {
-    ...fromScreenPoint({ x: 0, y: 0 }, transform),
-    width: viewSize.width / transform.scale,
-    height: viewSize.height / transform.scale,
-  };
+export function getCrop(
+  bounds: Rect,
+  { canvasSize, maxZoom }: Omit<ViewLayout, 'viewSize'>,
+  viewSize: Size,
+): Rect {
+  const layout = { canvasSize, viewSize, maxZoom };
+  return getVisibleArea(fitViewportToBounds(bounds, layout), layout);
+}
+
+/** Output pixels per canvas pixel in the closest of `crops`, each drawn `pixelWidth` wide. */
+export function getMaxScale(crops: Rect[], pixelWidth: number): number {
+  return pixelWidth / Math.min(...crops.map(({ width }) => width));
 }

@@ -4,8 +4,11 @@ import {
   type PoseSequence,
   type PoseTransition,
 } from '@/canvas/shapes/poseFrames';
+import { getTopoPoints } from '@/canvas/shapes/topoShapes';
 import { combineBounds, getStepBounds } from '@/canvas/stepBounds';
-import type { Rect } from '@/domain/types';
+import { findDetailPhotoAt, getMaxZoom } from '@/domain/detailPhotos';
+import { toNormalizedPoint } from '@/domain/geometry';
+import type { DetailPhoto, Rect } from '@/domain/types';
 
 import type { ExportSource } from '../types';
 import { intersectPixels } from './cropGeometry';
@@ -17,6 +20,9 @@ export interface RouteGeometry extends PoseSequence {
   boundsByMove: (Rect | null)[];
   /** The whole canvas if no move sets a limb. */
   bounds: Rect;
+  /** The detail photo that the hands are on after each move. */
+  detailPhotosByMove: (DetailPhoto | undefined)[];
+  maxZoom: number;
 }
 
 export function buildRouteGeometry({ climb, beta }: ExportSource): RouteGeometry {
@@ -25,5 +31,9 @@ export function buildRouteGeometry({ climb, beta }: ExportSource): RouteGeometry
   const transitions = beta.moves.map((_, moveIndex) => getPoseTransition(sequence, moveIndex));
   const boundsByMove = beta.moves.map((_, moveIndex) => getStepBounds(sequence, moveIndex));
   const bounds = intersectPixels(combineBounds(boundsByMove) ?? canvasBounds, canvasBounds);
-  return { ...sequence, transitions, boundsByMove, bounds };
+  const detailPhotosByMove = getTopoPoints(sequence).map(
+    (point) => point && findDetailPhotoAt(climb, toNormalizedPoint(point, sequence.canvasSize)),
+  );
+  const maxZoom = getMaxZoom(climb.detailPhotos, sequence.canvasSize);
+  return { ...sequence, transitions, boundsByMove, bounds, detailPhotosByMove, maxZoom };
 }

@@ -1,5 +1,6 @@
-import { getUnion } from '@/domain/geometry';
-import type { Rect, Size } from '@/domain/types';
+import { getPixelBounds } from '@/domain/detailPhotos';
+import { getBounds, getUnion } from '@/domain/geometry';
+import type { DetailPhoto, Rect, Size } from '@/domain/types';
 import { getFitScale } from '@/domain/viewport';
 
 import { getCrop, intersectPixels } from './cropGeometry';
@@ -7,8 +8,12 @@ import type { RouteGeometry } from './routeGeometry';
 
 /** In a taller crop, the climber is too small to follow on a phone. */
 const MAX_CROP_BODY_HEIGHTS = 3.25;
+const HAND_MARGIN_BODY_HEIGHTS = 0.1;
 
-type RouteExtent = Pick<RouteGeometry, 'bounds' | 'boundsByMove' | 'bodyHeight' | 'canvasSize'>;
+type RouteExtent = Pick<
+  RouteGeometry,
+  'bounds' | 'boundsByMove' | 'bodyHeight' | 'canvasSize' | 'maxZoom'
+>;
 
 interface MoveGroup {
   bounds: Rect | null;
@@ -53,7 +58,7 @@ function growToSize(rect: Rect, minSize: Size): Rect {
 export function getVideoCrops(route: RouteExtent, viewSize: Size): Rect[] {
   const { canvasSize, bodyHeight } = route;
   const tallestBounds = { x: 0, y: 0, width: 1, height: MAX_CROP_BODY_HEIGHTS * bodyHeight };
-  const largestCrop = getCrop(tallestBounds, canvasSize, viewSize);
+  const largestCrop = getCrop(tallestBounds, route, viewSize);
   const isShort = groupMoves(route, largestCrop).length === 1;
   // A video that has cuts anyway keeps inside the canvas, so that no bars show beside it.
   const scale = isShort ? 1 : Math.min(1, getFitScale(largestCrop, canvasSize));
@@ -61,6 +66,25 @@ export function getVideoCrops(route: RouteExtent, viewSize: Size): Rect[] {
   return groupMoves(route, cropSize).flatMap(({ bounds, moveCount }) => {
     // Equal crops keep the climber's size the same across cuts.
     const framedBounds = bounds && !isShort ? growToSize(bounds, cropSize) : route.bounds;
-    return new Array<Rect>(moveCount).fill(getCrop(framedBounds, canvasSize, viewSize));
+    return new Array<Rect>(moveCount).fill(getCrop(framedBounds, route, viewSize));
+  });
+}
+
+/** Replaces the crops of the moves on each detail photo with one of that photo, if it is closer. */
+export function cutToDetailPhotos(crops: Rect[], route: RouteGeometry, viewSize: Size): Rect[] {
+  const { detailPhotosByMove, contactsByMove, bodyHeight, canvasSize } = route;
+  const detailCrops = new Map<DetailPhoto | undefined, Rect>();
+  for (const photo of new Set(detailPhotosByMove)) {
+    if (!photo) continue;
+    const handBounds = contactsByMove
+      .filter((_, moveIndex) => detailPhotosByMove[moveIndex] === photo)
+      .flatMap(({ LH, RH }) => [LH, RH].filter((hand) => hand !== undefined))
+      .map((hand) => getBounds([hand], HAND_MARGIN_BODY_HEIGHTS * bodyHeight));
+    const bounds = getUnion([getPixelBounds(photo, canvasSize), ...handBounds]);
+    detailCrops.set(photo, getCrop(bounds, route, viewSize));
+  }
+  return crops.map((crop, moveIndex) => {
+    const detailCrop = detailCrops.get(detailPhotosByMove[moveIndex]);
+    return detailCrop && detailCrop.width < crop.width ? detailCrop : crop;
   });
 }

@@ -49,9 +49,9 @@ export function buildOverview(
   route: RouteGeometry,
   { width, minHeight, maxHeight }: OverviewLimits,
 ): WallView {
-  const { bounds, canvasSize } = route;
+  const { bounds } = route;
   const height = clamp((width * bounds.height) / bounds.width, minHeight, maxHeight);
-  const crop = getCrop(bounds, canvasSize, { width, height });
+  const crop = getCrop(bounds, route, { width, height });
   const canvasPixelsPerScreenPoint = crop.width / width;
   const shapes = [
     ...buildStaticShapes(climb, route, canvasPixelsPerScreenPoint),
@@ -67,7 +67,7 @@ export function buildSnapshot(
   moveIndex: number,
 ): WallView {
   const { canvasSize, steps, transitions } = route;
-  const crop = getCrop(route.boundsByMove[moveIndex] ?? route.bounds, canvasSize, SNAPSHOT_SIZE);
+  const crop = getCrop(route.boundsByMove[moveIndex] ?? route.bounds, route, SNAPSHOT_SIZE);
   const canvasPixelsPerScreenPoint = crop.width / SNAPSHOT_SIZE.width;
   const isInCrop = (point: Point): boolean => containsPoint(crop, toPixelPoint(point, canvasSize));
   const posesOfMove = steps

@@ -5,6 +5,7 @@ import { createVideoRenderer } from '../drawing/videoRenderer';
 import { loadVideoScene } from '../drawing/videoScene';
 import { getExportFileName } from '../rules/exportText';
 import type { Exporter } from '../types';
+import { disposeBackground } from './loadBackground';
 
 const ESTIMATED_BASE_BYTE_COUNT = 2_000_000;
 const ESTIMATED_BYTES_PER_MOVE = 200_000;
@@ -23,6 +24,6 @@ export const exportVideo: Exporter = async (runtime, source, task) => {
     );
   } finally {
     renderer.dispose();
-    scene.photo?.content.dispose();
+    disposeBackground(scene.background);
   }
 };

@@ -1,12 +1,11 @@
 import { getUnion } from '@/domain/geometry';
 import type { MoveStep } from '@/domain/moveSteps';
-import type { Size } from '@/domain/types';
 import { toJpegDataUri } from '@/services/base64';
 import { JPEG_QUALITY } from '@/services/ImageProcessor';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import { renderJpegAsync } from '@/services/offscreen';
 
-import { type CroppedPhoto, cropPhotoToDataUri } from './cropPhoto';
+import { disposeBackground, loadSvgBackground, type SvgBackground } from './loadBackground';
 import { drawCaption } from '../drawing/drawCaption';
 import { drawViewShapes } from '../drawing/drawWall';
 import { renderCard } from '../drawing/renderCard';
@@ -26,8 +25,7 @@ export type PreviewLoader<Preview> = (
 ) => Promise<Preview>;
 
 export interface GuideExcerpt {
-  canvasSize: Size;
-  photo: CroppedPhoto<string> | null;
+  background: SvgBackground;
   rows: { step: MoveStep; snapshot: WallView }[];
 }
 
@@ -39,9 +37,13 @@ export const loadGuideExcerpt: PreviewLoader<GuideExcerpt> = async (runtime, sou
     snapshot: buildSnapshot(source, route, step.moveIndex),
   }));
   const crop = getUnion(rows.map(({ snapshot }) => snapshot.crop));
-  const request = { climb: source.climb, crop, maxSide: GUIDE_PHOTO_SIDE };
-  const photo = await cropPhotoToDataUri(runtime.services, request, task.signal);
-  return { canvasSize: route.canvasSize, photo, rows };
+  const request = {
+    climb: source.climb,
+    crop,
+    maxSide: GUIDE_PHOTO_SIDE,
+    detailScale: GUIDE_PHOTO_SIDE / crop.width,
+  };
+  return { background: await loadSvgBackground(runtime, request, task.signal), rows };
 };
 
 /** A data URI of the frame that ends the video's middle move. */
@@ -57,7 +59,7 @@ export const loadVideoPreview: PreviewLoader<string> = async (runtime, source, t
     });
     return toJpegDataUri(bytes);
   } finally {
-    scene.photo?.content.dispose();
+    disposeBackground(scene.background);
   }
 };
 

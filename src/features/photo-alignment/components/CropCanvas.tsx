@@ -4,13 +4,13 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { useDrag, useViewport, WallCanvas } from '@/canvas';
 import { buildPreviewShapes } from '@/canvas/alignment/previewShapes';
-import { toNormalizedPoint } from '@/domain/geometry';
+import { getCorners, toNormalizedPoint } from '@/domain/geometry';
 import { toTouchTarget } from '@/domain/snapping';
 import type { Climb, Rect } from '@/domain/types';
 import { spacing, wallColors } from '@/theme';
 
 import { buildCropShapes } from '../rules/buildCropShapes';
-import { getCorners, moveCorner } from '../rules/crop';
+import { moveCorner } from '../rules/crop';
 
 interface CropCanvasProps {
   climb: Climb;

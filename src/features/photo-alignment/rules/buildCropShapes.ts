@@ -1,10 +1,8 @@
 import { strokeWithOutline } from '@/canvas/shapes/outline';
 import type { Shape } from '@/canvas/shapes/types';
-import { getDirection, toPixelPoint, translatePoint } from '@/domain/geometry';
+import { getCorners, getDirection, toPixelPoint, translatePoint } from '@/domain/geometry';
 import type { Rect, Size } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
-
-import { getCorners } from './crop';
 
 /** In screen points. */
 const CORNER_LENGTH = 22;

@@ -1,4 +1,4 @@
-import { clampToCanvas, getRectBetween } from '@/domain/geometry';
+import { clampToCanvas, getCorners, getRectBetween, UNIT_RECT } from '@/domain/geometry';
 import type { PhotoAlignment, Point, Rect } from '@/domain/types';
 
 /** Normalised. */
@@ -10,18 +10,7 @@ export interface PhotoCrop {
   crop: Rect;
 }
 
-export const NO_CROP: PhotoCrop = { quarterTurns: 0, crop: { x: 0, y: 0, width: 1, height: 1 } };
-
-/** Clockwise from the top left. */
-export function getCorners({ x, y, width, height }: Rect): Point[] {
-  'worklet';
-  return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
-  ];
-}
+export const NO_CROP: PhotoCrop = { quarterTurns: 0, crop: UNIT_RECT };
 
 /** Moves one corner towards `point`, stopping short of the opposite one. */
 export function moveCorner(crop: Rect, cornerIndex: number, point: Point): Rect {
