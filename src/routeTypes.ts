@@ -3,7 +3,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Beta, ClimbDetails, HoldType, MediaItem, Point } from '@/domain/types';
+import type {
+  Beta,
+  ClimbDetails,
+  DetailPhoto,
+  HoldType,
+  MediaItem,
+  Point,
+  Rect,
+} from '@/domain/types';
 import type { SourceFile } from '@/services/SourceFile';
 import type { Photo } from '@/storage/photos';
 import type { PickedFile } from '@/storage/pickedFiles';
@@ -28,10 +36,13 @@ export type RouteParameters = {
   NewClimb:
     { sourceClimbId?: string; draft?: ClimbDraft; videoFrame?: VideoFrameSource } | undefined;
   ClimbDetail: undefined;
-  /** Each new `changedPoint` is brought into view. */
-  WallEditor: { changedPoint?: Point } | undefined;
+  /** Each new `changedPoint` is brought into view. The view is fitted to the detail photo `framedPhotoId`. */
+  WallEditor: { changedPoint?: Point; framedPhotoId?: string } | undefined;
   PhotoAlignment: { photo: Photo };
   PhotoCrop: { photoPath: string };
+  /** The staged photo starts in the middle of `visibleArea`, which is in canvas pixels. */
+  AddDetailPhoto: { photo: Photo; visibleArea?: Rect };
+  EditDetailPhoto: { photo: DetailPhoto };
   HoldDetection: { photoPath: string; holdType: HoldType | null };
   /**
    * `draft` is a new beta with that id, which the climb gains with its first edit.

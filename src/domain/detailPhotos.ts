@@ -11,7 +11,7 @@ import { type Projection, solveProjection } from './projection';
 import type { Climb, ClimbCanvas, DetailPhoto, Point, Rect, Size } from './types';
 import { MAX_ZOOM } from './viewport';
 
-/** How far the zoom goes past the point where a detail photo is as large as the whole canvas was. */
+/** In multiples of the zoom at which a detail photo about fills the view. */
 const MAX_DETAIL_MAGNIFICATION = 5;
 /** Of a placed photo's longest edge, as a fraction of the canvas's longer side. */
 export const PLACED_FRACTION_RANGE = { min: 0.02, max: 2 } as const;
@@ -33,6 +33,12 @@ export function getPlacedLength(photo: Placement, canvasSize: Size): number {
   'worklet';
   const corners = getPixelCorners(photo, canvasSize);
   return Math.max(...corners.map((corner, index) => getDistance(corner, corners[(index + 1) % 4])));
+}
+
+/** The same as a fraction of the canvas's longer side. */
+export function getPlacedFraction(photo: Placement, canvasSize: Size): number {
+  'worklet';
+  return getPlacedLength(photo, canvasSize) / Math.max(canvasSize.width, canvasSize.height);
 }
 
 /** From the pixels of the photo, decoded at `imageSize`, to canvas pixels. */
@@ -71,9 +77,8 @@ export function findDetailPhotoAt(wall: DetailWall, point: Point): DetailPhoto |
 }
 
 export function getMaxZoom(photos: Placement[], canvasSize: Size): number {
-  const canvasLength = Math.max(canvasSize.width, canvasSize.height);
   const zooms = photos.map((photo) => {
-    const fraction = getPlacedLength(photo, canvasSize) / canvasLength;
+    const fraction = getPlacedFraction(photo, canvasSize);
     return MAX_DETAIL_MAGNIFICATION / Math.max(fraction, PLACED_FRACTION_RANGE.min);
   });
   return Math.max(MAX_ZOOM, ...zooms);

@@ -1,4 +1,4 @@
-import { toPixelPoint } from './geometry';
+import { toNormalizedPoint, toPixelPoint } from './geometry';
 import type { PhotoAlignment, Point, Size } from './types';
 
 /** A row-major 3 × 3 matrix from the old photo's pixels to the new photo's. */
@@ -78,6 +78,15 @@ export function projectPixelPoint(matrix: Projection, { x, y }: Point): Point {
     x: (matrix[0] * x + matrix[1] * y + matrix[2]) / weight,
     y: (matrix[3] * x + matrix[4] * y + matrix[5]) / weight,
   };
+}
+
+export function projectNormalizedPoint(
+  projection: Projection,
+  point: Point,
+  fromSize: Size,
+  toSize: Size,
+): Point {
+  return toNormalizedPoint(projectPixelPoint(projection, toPixelPoint(point, fromSize)), toSize);
 }
 
 /** The scale and clockwise rotation of the similarity closest to the projection at one pixel. */

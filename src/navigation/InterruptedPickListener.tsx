@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useOpenAnalysis } from '@/components/ui';
 import { attachPickedFile } from '@/features/media';
 import type { AppNavigation } from '@/routeTypes';
-import { stagePickedPhoto } from '@/storage/photos';
+import { MAX_DETAIL_PHOTO_SIDE, stagePickedPhoto } from '@/storage/photos';
 import { listCaptures, type PickedFile, saveCapture } from '@/storage/pickedFiles';
 import {
   type InterruptedPick,
@@ -39,6 +39,14 @@ export function InterruptedPickListener(): null {
         return stagePickedPhoto(services, pickedFile.path, (photo) =>
           navigation.navigate('PhotoAlignment', { photo }),
         );
+      case 'detailPhoto':
+        await showClimb(purpose.climbId, 'WallEditor');
+        return stagePickedPhoto(
+          services,
+          pickedFile.path,
+          (photo) => navigation.navigate('AddDetailPhoto', { photo }),
+          MAX_DETAIL_PHOTO_SIDE,
+        );
       case 'betaFromVideo':
         await showClimb(purpose.climbId);
         return openAnalysis(purpose, pickedFile);
@@ -54,8 +62,9 @@ export function InterruptedPickListener(): null {
       navigation.navigate('NewClimb', { draft: { details: purpose.details, pickedFile } });
     } else if (purpose.type === 'climbFromVideo') {
       navigation.navigate('NewClimb', { draft: { details: purpose.details, pickedFile: null } });
-      if (pickedFile)
+      if (pickedFile) {
         await handlePickedFile(runtime, pickedFile, () => openAnalysis(purpose, pickedFile));
+      }
     } else if (pickedFile) {
       await handlePickedFile(runtime, pickedFile, () => resumeClimbPick(purpose, pickedFile));
     }

@@ -11,6 +11,7 @@ import { ImportScreen, IncomingFileListener } from '@/features/beta-file';
 import { ClimbDetailScreen } from '@/features/climb-detail';
 import { ClimbListScreen, EditClimbScreen, NewClimbScreen } from '@/features/climbs';
 import { CompareScreen } from '@/features/compare';
+import { AddDetailPhotoScreen, EditDetailPhotoScreen } from '@/features/detail-photos';
 import { ExportScreen } from '@/features/export';
 import { GearListScreen } from '@/features/gear-list';
 import { HoldDetectionScreen } from '@/features/hold-detection';
@@ -79,6 +80,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="HoldDetection" component={HoldDetectionScreen} />
           <Stack.Screen name="PhotoAlignment" component={PhotoAlignmentScreen} />
           <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />
+          <Stack.Screen name="AddDetailPhoto" component={AddDetailPhotoScreen} />
+          <Stack.Screen name="EditDetailPhoto" component={EditDetailPhotoScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="VideoAnalysis" component={VideoAnalysisScreen} />
           <Stack.Screen name="RecallQuiz" component={RecallQuizScreen} />

@@ -19,12 +19,12 @@ export interface Photo extends Size {
 export async function stagePhoto(
   services: PhotoServices,
   sourcePath: string,
-  operations: Omit<ImageOperations, 'maxSide'> = {},
+  operations: Partial<ImageOperations> = {},
 ): Promise<Photo> {
   const { files, imageProcessor } = services;
   const { uri, width, height } = await imageProcessor.encodeJpeg(files.getUri(sourcePath), {
-    ...operations,
     maxSide: MAX_PHOTO_SIDE,
+    ...operations,
   });
   const path = createStagingPath(services, '.jpg');
   await files.moveFromUri(uri, path);
@@ -39,8 +39,9 @@ export async function stagePickedPhoto(
   services: PhotoServices,
   pickedPath: string,
   onStaged: (photo: Photo) => void | Promise<void>,
+  maxSide = MAX_PHOTO_SIDE,
 ): Promise<void> {
-  const photo = await stagePhoto(services, pickedPath);
+  const photo = await stagePhoto(services, pickedPath, { maxSide });
   try {
     await onStaged(photo);
   } catch (error) {

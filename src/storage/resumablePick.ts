@@ -22,6 +22,7 @@ const purposeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('climbFromVideo'), details: detailsSchema }),
   z.object({ type: z.literal('betaFromVideo'), climbId: z.string() }),
   z.object({ type: z.literal('wallPhoto'), climbId: z.string() }),
+  z.object({ type: z.literal('detailPhoto'), climbId: z.string() }),
   z.object({ type: z.literal('attachment'), climbId: z.string(), holdId: z.string().optional() }),
 ]);
 

@@ -63,7 +63,7 @@ export async function startRuntime(services: AppServices): Promise<AppRuntime> {
     services,
     repository,
     drawing,
-    imageCache: createImageCache(drawing.skia, files),
+    imageCache: createImageCache(drawing.skia, services),
     cleanDirectory,
     climbListStore,
     openClimbStore: createOpenClimbStore({ repository, files, clock, cleanDirectory, reportError }),

@@ -9,7 +9,7 @@ export const errors = {
     databaseTooNew:
       'Your climbs were saved by a newer Chalkline. Update the app to open them. Nothing has been changed.',
     imageUndecodable: 'This photo could not be read. It is damaged, or not a photo.',
-    pickAbandoned: 'The photo was not used, because you left the editor.',
+    pickAbandoned: 'The photo was not used, because you left before it was ready.',
     saveFailed: 'Your last change could not be saved, so it was undone.',
     storageFull: 'Not enough space',
     videoUnreadable: 'This video could not be added. It is damaged, or not an MP4 or MOV file.',

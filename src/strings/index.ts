@@ -6,6 +6,7 @@ import { climbing } from './climbing';
 import { climbForm, climbList } from './climbs';
 import { common } from './common';
 import { compare } from './compare';
+import { detailPhotos } from './detailPhotos';
 import { errors } from './errors';
 import { exportScreen } from './exportScreen';
 import { gearList } from './gearList';
@@ -28,6 +29,7 @@ export const strings = {
   climbing,
   climbList,
   common,
+  detailPhotos,
   errors,
   photoAlignment,
   holdDetection,

@@ -1,10 +1,17 @@
 import { formatCount } from './formatCount';
 
 export const photoAlignment = {
+  wallPhoto: 'Wall photo',
   replacePhoto: 'Replace Photo',
   sheetMessage: 'Holds and moves stay on the rock.',
   cropAndRotate: 'Crop and rotate',
   alignTitle: 'Line Up the Photos',
+  aligning: 'Lining up the photos…',
+  aligned: 'The photos lined themselves up',
+  alignedUncertainly: 'The photos may match like this',
+  checkStep: 'Check that the marks sit on the rock',
+  useTwoPoints: 'Use two points',
+  notAligned: 'No match was found. Line the photos up by hand.',
   oldPhoto: 'Old',
   newPhoto: 'New',
   oldPhotoStep: 'Old: put the points on spots you recognise',
@@ -22,7 +29,7 @@ export const photoAlignment = {
   clampedWarning: (count: number): string =>
     `${formatCount(count, 'mark was', 'marks were')} outside the photo and moved to its edge.`,
   cropTitle: 'Crop and Rotate',
-  cropHint: 'Drag the corners to crop.',
+  cropHint: 'Drag the box, its edges or its corners.',
   rotateLeft: 'Rotate left',
   rotateRight: 'Rotate right',
 };

@@ -25,11 +25,12 @@ beforeEach(async () => {
   await startApp(device);
   await openClimb('Roof');
   await pressControl('Edit Wall');
-  await pressControl('Replace Photo');
+  await pressControl('Add/Replace Photo');
 });
 
 /** The reference points start on the first two holds. */
 async function alignNewPhoto(firstPoint, secondPoint) {
+  await pressControl('Replace Photo');
   await pressControl('Library');
   await screen.findByRole('heading', { name: 'Line Up the Photos' });
   await layOutWall();

@@ -41,7 +41,7 @@ testFaults('deleting a hold', {
 testFaults('replacing the photo', {
   seed,
   navigate: openWallEditor,
-  buttons: ['Replace Photo', 'Library', 'Apply'],
+  buttons: ['Add/Replace Photo', 'Replace Photo', 'Library', 'Apply'],
 });
 
 testFaults('deleting a climb', {

@@ -21,6 +21,8 @@ import { HintStrip } from '../components/HintStrip';
 import { StepBanner } from '../components/StepBanner';
 import { WallLayout } from '../components/WallLayout';
 
+const NO_MOVED_SIDES = { fromPoints: false, toPoints: false };
+
 function getHint(problem: AlignmentProblem | null, clampedCount: number): string {
   const { problems, outsidePhoto, allOnPhoto } = strings.photoAlignment;
   if (problem) return problems[problem];
@@ -31,19 +33,33 @@ interface AlignmentEditorProps {
   climb: Climb;
   /** Another photo of the climb's wall. */
   photo: Photo;
+  /** An automatic result to accept. Without it, the user drags two points. */
+  proposal?: { alignment: PhotoAlignment; isCertain: boolean };
+  /** Replaces the hint until a point is moved. */
+  initialHint?: string;
   /** `alignment` maps the climb's canvas to `photo`. A failure shows a toast. */
   onApply: (alignment: PhotoAlignment) => Promise<void>;
 }
 
 /** The content of a screen on which the user drags reference points on two photos. */
-export function AlignmentEditor({ climb, photo, onApply }: AlignmentEditorProps): ReactElement {
+export function AlignmentEditor({
+  climb,
+  photo,
+  proposal,
+  initialHint,
+  onApply,
+}: AlignmentEditorProps): ReactElement {
   const { isRunning, runAction } = useAsyncAction();
-  const [alignment, setAlignment] = useState(() => createInitialAlignment(climb.holds));
-  const [movedSides, setMovedSides] = useState({ fromPoints: false, toPoints: false });
+  const [alignment, setAlignment] = useState(
+    () => proposal?.alignment ?? createInitialAlignment(climb.holds),
+  );
+  const [movedSides, setMovedSides] = useState(NO_MOVED_SIDES);
 
   const oldSize = getCanvasSize(climb);
   const newCanvas = useMemo(() => toPhotoCanvas(photo), [photo]);
-  const problem = findAlignmentProblem(alignment, oldSize, photo);
+  const isProposalShown = alignment === proposal?.alignment;
+  const isAnyPointMoved = movedSides.fromPoints || movedSides.toPoints;
+  const problem = isProposalShown ? null : findAlignmentProblem(alignment, oldSize, photo);
   const preview = useMemo(
     () => (problem ? undefined : reprojectClimb(climb, newCanvas, alignment)),
     [problem, climb, newCanvas, alignment],
@@ -52,12 +68,26 @@ export function AlignmentEditor({ climb, photo, onApply }: AlignmentEditorProps)
   const hasPerspective = alignment.fromPoints.length === 4;
   const { photoAlignment } = strings;
 
+  const manualSteps = [
+    { text: photoAlignment.oldPhotoStep, isCompleted: isAnyPointMoved },
+    { text: photoAlignment.newPhotoStep, isCompleted: movedSides.toPoints },
+  ];
+  const proposalSteps = [
+    {
+      text: proposal?.isCertain ? photoAlignment.aligned : photoAlignment.alignedUncertainly,
+      isCompleted: true,
+    },
+    { text: photoAlignment.checkStep, isCompleted: false },
+  ];
+
   function movePoints(side: keyof PhotoAlignment, points: Point[]): void {
     setAlignment({ ...alignment, [side]: points });
     setMovedSides({ ...movedSides, [side]: true });
   }
 
   function togglePerspective(): void {
+    // The added points have yet to be put on matching spots.
+    if (!hasPerspective) setMovedSides(NO_MOVED_SIDES);
     setAlignment(
       hasPerspective
         ? removePerspectivePoints(alignment)
@@ -77,29 +107,33 @@ export function AlignmentEditor({ climb, photo, onApply }: AlignmentEditorProps)
             onMovePoints={movePoints}
           />
           <HintStrip
-            hint={getHint(problem, clampedCount)}
+            hint={
+              initialHint && !isAnyPointMoved && !problem
+                ? initialHint
+                : getHint(problem, clampedCount)
+            }
             isWarning={problem !== null || clampedCount > 0}
           />
         </>
       }
     >
       <View style={styles.controls}>
-        <StepBanner
-          steps={[
-            {
-              text: photoAlignment.oldPhotoStep,
-              isCompleted: movedSides.fromPoints || movedSides.toPoints,
-            },
-            { text: photoAlignment.newPhotoStep, isCompleted: movedSides.toPoints },
-          ]}
-        />
+        <StepBanner steps={isProposalShown ? proposalSteps : manualSteps} />
         <View style={styles.actions}>
-          <Chip
-            role="checkbox"
-            label={photoAlignment.anotherAngle}
-            isSelected={hasPerspective}
-            onPress={togglePerspective}
-          />
+          {isProposalShown ? (
+            <Button
+              variant="secondary"
+              label={photoAlignment.useTwoPoints}
+              onPress={togglePerspective}
+            />
+          ) : (
+            <Chip
+              role="checkbox"
+              label={photoAlignment.anotherAngle}
+              isSelected={hasPerspective}
+              onPress={togglePerspective}
+            />
+          )}
           <Button
             label={photoAlignment.apply}
             disabled={problem !== null}

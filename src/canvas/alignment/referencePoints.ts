@@ -1,13 +1,5 @@
-import {
-  clamp,
-  getDirection,
-  getDistance,
-  interpolatePoint,
-  toNormalizedPoint,
-  toPixelPoint,
-  translatePoint,
-} from '@/domain/geometry';
-import { projectPixelPoint, solveProjection } from '@/domain/projection';
+import { getDistance, getSignedArea, isOnCanvas, toPixelPoint } from '@/domain/geometry';
+import { invertProjection, projectNormalizedPoint, solveProjection } from '@/domain/projection';
 import type { Hold, PhotoAlignment, Point, Size } from '@/domain/types';
 
 // As fractions of the photo's diagonal.
@@ -16,8 +8,9 @@ const MIN_TRIANGLE_HEIGHT = 0.02;
 
 // Normalised.
 const MIN_INITIAL_SPAN = 0.3;
-const INITIAL_MARGIN = 0.06;
-const SIDE_POINT_DISTANCE = 0.3;
+const GRID_MARGIN = 0.1;
+
+const GRID_SIZE = 7;
 
 const TRIANGLES = [
   [0, 1, 2],
@@ -25,6 +18,11 @@ const TRIANGLES = [
   [0, 2, 3],
   [1, 2, 3],
 ];
+
+interface PointPair {
+  from: Point;
+  to: Point;
+}
 
 export type AlignmentProblem = 'tooClose' | 'collinear' | 'crossed';
 
@@ -42,17 +40,10 @@ export function createInitialAlignment(holds: Hold[]): PhotoAlignment {
   return { fromPoints, toPoints: fromPoints };
 }
 
-function clampToMargin({ x, y }: Point): Point {
-  return {
-    x: clamp(x, INITIAL_MARGIN, 1 - INITIAL_MARGIN),
-    y: clamp(y, INITIAL_MARGIN, 1 - INITIAL_MARGIN),
-  };
-}
-
 /** The triangle's smallest height, negative if its corners run anticlockwise. */
 function getSignedHeight([a, b, c]: Point[]): number {
-  const doubleArea = (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
-  return doubleArea / Math.max(getDistance(a, b), getDistance(b, c), getDistance(c, a));
+  const base = Math.max(getDistance(a, b), getDistance(b, c), getDistance(c, a));
+  return base === 0 ? 0 : getSignedArea(a, b, c) / base;
 }
 
 function toDiagonalUnits(points: Point[], { width, height }: Size): Point[] {
@@ -90,35 +81,56 @@ export function findAlignmentProblem(
   return fromHeights.some((height, index) => height * toHeights[index] < 0) ? 'crossed' : null;
 }
 
-/** Adds a pair on each side of the first two, at the position that their similarity transform predicts. */
+function listGridPoints(): Point[] {
+  const coordinates = Array.from(
+    { length: GRID_SIZE },
+    (_, index) => GRID_MARGIN + (index * (1 - 2 * GRID_MARGIN)) / (GRID_SIZE - 1),
+  );
+  return coordinates.flatMap((y) => coordinates.map((x) => ({ x, y })));
+}
+
+/** Pairs on a grid over each photo that `alignment` maps to each other, and that are inside both. */
+function listCandidatePairs(alignment: PhotoAlignment, fromSize: Size, toSize: Size): PointPair[] {
+  const gridPoints = listGridPoints();
+  const projection = solveProjection(alignment, fromSize, toSize);
+  const inverse = invertProjection(projection);
+  const pairs = [
+    ...gridPoints.map((from) => ({
+      from,
+      to: projectNormalizedPoint(projection, from, fromSize, toSize),
+    })),
+    ...gridPoints.map((to) => ({
+      from: projectNormalizedPoint(inverse, to, toSize, fromSize),
+      to,
+    })),
+  ].filter(({ from, to }) => isOnCanvas(from) && isOnCanvas(to));
+  // There are none if the first two points coincide, or leave the photos no overlap.
+  return pairs.length > 0 ? pairs : gridPoints.map((point) => ({ from: point, to: point }));
+}
+
+/** Adds two well-spread pairs that agree with the first two, so that the projection is unchanged. */
 export function addPerspectivePoints(
   alignment: PhotoAlignment,
   fromSize: Size,
   toSize: Size,
 ): PhotoAlignment {
-  const [first, second] = alignment.fromPoints;
-  const { x, y } = getDirection(first, second);
-  const sidePoints = [1, -1].map((side) =>
-    clampToMargin(
-      translatePoint(
-        interpolatePoint(first, second, 0.5),
-        { x: -y, y: x },
-        side * SIDE_POINT_DISTANCE,
-      ),
-    ),
-  );
-  const projection = solveProjection(alignment, fromSize, toSize);
-  const projectedPoints = findAlignmentProblem(alignment, fromSize, toSize)
-    ? sidePoints
-    : sidePoints.map((point) =>
-        clampToMargin(
-          toNormalizedPoint(projectPixelPoint(projection, toPixelPoint(point, fromSize)), toSize),
+  const candidates = listCandidatePairs(alignment, fromSize, toSize);
+  const fromPoints = [...alignment.fromPoints];
+  const toPoints = [...alignment.toPoints];
+  while (fromPoints.length < 4) {
+    const edges = fromPoints.flatMap((a, index) => fromPoints.slice(index + 1).map((b) => [a, b]));
+    const minHeights = candidates.map(({ from }) =>
+      Math.min(
+        ...edges.map((edge) =>
+          Math.abs(getSignedHeight(toDiagonalUnits([...edge, from], fromSize))),
         ),
-      );
-  return {
-    fromPoints: [first, second, ...sidePoints],
-    toPoints: [...alignment.toPoints, ...projectedPoints],
-  };
+      ),
+    );
+    const { from, to } = candidates[minHeights.indexOf(Math.max(...minHeights))];
+    fromPoints.push(from);
+    toPoints.push(to);
+  }
+  return { fromPoints, toPoints };
 }
 
 export function removePerspectivePoints({ fromPoints, toPoints }: PhotoAlignment): PhotoAlignment {

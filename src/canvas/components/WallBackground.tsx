@@ -1,11 +1,11 @@
-import { Picture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { Picture, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { type ReactElement, useMemo } from 'react';
 
 import type { Size } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 import { drawImage } from '@/storage/loadImage';
 
-import { RELEASE_DELAY_MS } from '../hooks/usePhoto';
+import { useImagePicture } from '../hooks/useImagePicture';
 import { recordShapes } from '../renderers/recordShapes';
 import { buildGridShapes } from '../shapes/gridShapes';
 
@@ -17,14 +17,8 @@ interface WallBackgroundProps {
   canvasPixelsPerScreenPoint: number;
 }
 
-/** Skia's Image and ImageShader components ignore mipmaps, so the photo would shimmer. */
-function recordPhoto({ skia }: DrawingContext, photo: SkImage, size: Size): SkPicture {
-  const bounds = { x: 0, y: 0, ...size };
-  const recorder = skia.PictureRecorder();
-  drawImage(recorder.beginRecording(bounds), photo, bounds);
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
+function drawWallPhoto(canvas: SkCanvas, photo: SkImage, canvasSize: Size): void {
+  drawImage(canvas, photo, { x: 0, y: 0, ...canvasSize });
 }
 
 /** The photo, or a grid if there is none. */
@@ -34,16 +28,7 @@ export function WallBackground({
   canvasSize,
   canvasPixelsPerScreenPoint,
 }: WallBackgroundProps): ReactElement {
-  const photoPicture = useMemo(
-    () => photo && recordPhoto(drawing, photo, canvasSize),
-    [drawing, photo, canvasSize],
-  );
-  // Until it is disposed, the picture keeps the photo's pixels in memory.
-  useEffect(() => {
-    if (!photoPicture) return undefined;
-    return () => void setTimeout(() => photoPicture.dispose(), RELEASE_DELAY_MS);
-  }, [photoPicture]);
-
+  const photoPicture = useImagePicture(drawing, photo, canvasSize, drawWallPhoto);
   const picture = useMemo(
     () =>
       photoPicture ??

@@ -1,7 +1,7 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia';
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { type ComposedGesture, GestureDetector } from 'react-native-gesture-handler';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
@@ -13,6 +13,8 @@ import { recordStaticLayer } from '../staticLayer';
 import { Magnifier } from './Magnifier';
 import { getAccessibilityProps, type WallAccessibility } from './wallAccessibility';
 import { WallBackground } from './WallBackground';
+import { DetailPhotoPicture } from '../detail-photos/DetailPhotoPicture';
+import { useDecodingPlan } from '../detail-photos/useDecodingPlan';
 import { usePhoto } from '../hooks/usePhoto';
 import { useWallGesture, type WallGestureOptions } from '../hooks/useWallGesture';
 import { recordShapes } from '../renderers/recordShapes';
@@ -26,6 +28,10 @@ export interface WallCanvasProps extends WallGestureOptions, PropsWithChildren {
   /** Recorded on the UI thread whenever it changes. */
   movingShapes?: DerivedValue<Shape[]>;
   areShapesHidden?: boolean;
+  /** Skia nodes in canvas pixels, drawn between the photos and the shapes. */
+  imageLayer?: ReactNode;
+  /** Replaces the standard tap, drag, pan and zoom. */
+  gesture?: ComposedGesture;
   accessibility?: WallAccessibility;
 }
 
@@ -35,15 +41,19 @@ export function WallCanvas({
   staticShapes,
   movingShapes,
   areShapesHidden,
+  imageLayer,
+  gesture,
   accessibility,
   children,
   ...gestureOptions
 }: WallCanvasProps): ReactElement {
   const { viewport, drag } = gestureOptions;
   const { layout, liveTransform, canvasPixelsPerScreenPoint } = viewport;
-  const { drawing } = useRuntime();
+  const runtime = useRuntime();
+  const { drawing } = runtime;
   const photo = usePhoto(photoUri);
-  const gesture = useWallGesture(gestureOptions);
+  const decodingPlan = useDecodingPlan(viewport);
+  const standardGesture = useWallGesture(gestureOptions);
 
   const staticPictures = useMemo(
     () => recordStaticLayer(drawing, staticShapes),
@@ -71,6 +81,17 @@ export function WallCanvas({
           canvasPixelsPerScreenPoint={canvasPixelsPerScreenPoint}
         />
       )}
+      {decodingPlan.map(({ photo: detailPhoto, maxSide }) => (
+        <DetailPhotoPicture
+          key={detailPhoto.id}
+          runtime={runtime}
+          photo={detailPhoto}
+          maxSide={maxSide}
+          canvasSize={layout.canvasSize}
+          canvasPixelsPerScreenPoint={canvasPixelsPerScreenPoint}
+        />
+      ))}
+      {imageLayer}
       {!areShapesHidden &&
         staticPictures.map((picture, index) => <Picture key={index} picture={picture} />)}
     </>
@@ -78,7 +99,7 @@ export function WallCanvas({
 
   return (
     <View style={styles.container}>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={gesture ?? standardGesture}>
         <View
           testID="wall"
           collapsable={false}

@@ -1,9 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
-import type { ClimbCanvas } from '@/domain/types';
 import type { ViewLayout } from '@/domain/viewport';
 
-import { useViewport, type ViewportController } from './useViewport';
+import { useViewport, type ViewedCanvas, type ViewportController } from './useViewport';
 import type { AutoViewport } from '../autoViewport';
 
 export interface AutoViewportController {
@@ -17,7 +16,7 @@ export interface AutoViewportController {
 
 /** A viewport that moves to `getTargetViewport`'s result until the user pans or zooms. */
 export function useAutoViewport(
-  canvas: ClimbCanvas,
+  canvas: ViewedCanvas,
   getTargetViewport: (layout: ViewLayout) => AutoViewport,
   motionDurationMs?: number,
 ): AutoViewportController {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/domain/geometry';
@@ -6,6 +6,7 @@ import { getUsedHoldIds } from '@/domain/pose';
 import type { Move } from '@/domain/types';
 import { useSetting } from '@/store/hooks';
 
+import { useStableScale } from './useStableScale';
 import type { ViewportController } from './useViewport';
 import { type Annotations, buildAnnotationShapes } from '../shapes/annotationShapes';
 import {
@@ -16,16 +17,6 @@ import {
 } from '../shapes/poseFrames';
 import { buildPoseShapes } from '../shapes/poseShapes';
 import type { Shape } from '../shapes/types';
-
-const MAX_SCALE_DRIFT = 1.25;
-
-/** Ignores small changes of zoom, as a followed view makes on every move. */
-function useStableScale(scale: number): number {
-  const [stableScale, setStableScale] = useState(scale);
-  if (Math.max(scale / stableScale, stableScale / scale) <= MAX_SCALE_DRIFT) return stableScale;
-  setStableScale(scale);
-  return scale;
-}
 
 /** The static layer's shapes. With a `sequence`, the holds that it does not use fade. */
 export function useAnnotationShapes(

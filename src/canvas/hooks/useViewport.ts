@@ -7,7 +7,8 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { ClimbCanvas, Size } from '@/domain/types';
+import { getMaxZoom } from '@/domain/detailPhotos';
+import type { ClimbCanvas, DetailPhoto, Size } from '@/domain/types';
 import {
   FIT_VIEWPORT,
   getViewTransform,
@@ -17,11 +18,16 @@ import {
 } from '@/domain/viewport';
 
 const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
+const NO_DETAIL_PHOTOS: DetailPhoto[] = [];
 const DEFAULT_DURATION_MS = 250;
+
+export type ViewedCanvas = ClimbCanvas & { detailPhotos?: DetailPhoto[] };
 
 /** Pan and zoom for one WallCanvas, or for several of the same size. */
 export interface ViewportController {
   layout: ViewLayout;
+  /** They set the zoom limit, and a WallCanvas draws them at the size that the view needs. */
+  detailPhotos: DetailPhoto[];
   isMeasured: boolean;
   /** Changes on every frame of a gesture, without a React render. */
   liveViewport: SharedValue<Viewport>;
@@ -36,14 +42,19 @@ export interface ViewportController {
 }
 
 export function useViewport(
-  { photoWidth, photoHeight }: ClimbCanvas,
+  { photoWidth, photoHeight, detailPhotos = NO_DETAIL_PHOTOS }: ViewedCanvas,
   initialViewport = FIT_VIEWPORT,
 ): ViewportController {
   const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
   const [settledViewport, setSettledViewport] = useState(initialViewport);
+  const canvasSize = useMemo(
+    () => ({ width: photoWidth, height: photoHeight }),
+    [photoWidth, photoHeight],
+  );
+  const maxZoom = useMemo(() => getMaxZoom(detailPhotos, canvasSize), [detailPhotos, canvasSize]);
   const layout = useMemo(
-    () => ({ canvasSize: { width: photoWidth, height: photoHeight }, viewSize }),
-    [photoWidth, photoHeight, viewSize],
+    () => ({ canvasSize, viewSize, maxZoom }),
+    [canvasSize, viewSize, maxZoom],
   );
   const liveViewport = useSharedValue(initialViewport);
   const liveTransform = useDerivedValue(() => getViewTransform(liveViewport.get(), layout));
@@ -58,6 +69,7 @@ export function useViewport(
 
   return {
     layout,
+    detailPhotos,
     isMeasured: viewSize !== UNMEASURED_SIZE,
     liveViewport,
     liveTransform,

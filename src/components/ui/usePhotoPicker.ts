@@ -1,5 +1,10 @@
 import type { MediaSource } from '@/domain/types';
-import { type Photo, stagePickedPhoto } from '@/storage/photos';
+import {
+  MAX_DETAIL_PHOTO_SIDE,
+  MAX_PHOTO_SIDE,
+  type Photo,
+  stagePickedPhoto,
+} from '@/storage/photos';
 import type { PickPurpose } from '@/storage/resumablePick';
 import { useServices } from '@/store/hooks';
 
@@ -15,8 +20,9 @@ export function usePhotoPicker(
   onPick: (photo: Photo, source: MediaSource) => void | Promise<void>,
 ): PhotoPicker {
   const services = useServices();
+  const maxSide = purpose.type === 'detailPhoto' ? MAX_DETAIL_PHOTO_SIDE : MAX_PHOTO_SIDE;
   const { pickMedia, ...picker } = useMediaPicker('photo', purpose, ({ path, source }) =>
-    stagePickedPhoto(services, path, (photo) => onPick(photo, source)),
+    stagePickedPhoto(services, path, (photo) => onPick(photo, source), maxSide),
   );
   return { ...picker, pickPhoto: pickMedia };
 }

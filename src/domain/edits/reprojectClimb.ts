@@ -2,16 +2,18 @@ import { mapChanged } from '../collections';
 import { mapMoves } from './betas';
 import { roundFontSize } from './labels';
 import { mapMoveLimbs } from './moves';
-import {
-  clamp,
-  clampToCanvas,
-  getCanvasSize,
-  getDistance,
-  toNormalizedPoint,
-  toPixelPoint,
-} from '../geometry';
-import { getLocalSimilarity, projectPixelPoint, solveProjection } from '../projection';
-import type { Climb, ClimbCanvas, Hold, Move, PhotoAlignment, Point, TextLabel } from '../types';
+import { clamp, clampToCanvas, getCanvasSize, getDistance, toPixelPoint } from '../geometry';
+import { getLocalSimilarity, projectNormalizedPoint, solveProjection } from '../projection';
+import type {
+  Climb,
+  ClimbCanvas,
+  Hold,
+  Move,
+  PhotoAlignment,
+  Point,
+  Size,
+  TextLabel,
+} from '../types';
 
 /** A point that stays on the edge can land this far outside through rounding alone. */
 const ROUNDING_TOLERANCE = 1e-9;
@@ -23,24 +25,25 @@ export interface Reprojection {
   clampedCount: number;
 }
 
-/** Puts the climb on `canvas`, with every annotation and free point moved to stay on the rock. */
-export function reprojectClimb(
+/** Projects the annotations, free points, joints and falls for which `isAffected` is true. */
+export function projectAnnotations(
   climb: Climb,
-  canvas: ClimbCanvas,
+  toSize: Size,
   alignment: PhotoAlignment,
+  isAffected: (point: Point) => boolean,
 ): Reprojection {
   const fromSize = getCanvasSize(climb);
-  const toSize = getCanvasSize(canvas);
   const projection = solveProjection(alignment, fromSize, toSize);
   // Sizes are fractions of the canvas's width.
   const widthRatio = fromSize.width / toSize.width;
   const clampedPoints = new Set<string>();
 
   function projectPoint(point: Point): Point {
-    return toNormalizedPoint(projectPixelPoint(projection, toPixelPoint(point, fromSize)), toSize);
+    return isAffected(point) ? projectNormalizedPoint(projection, point, fromSize, toSize) : point;
   }
 
   function projectItem<Item extends Point>(item: Item): Item {
+    if (!isAffected(item)) return item;
     const point = projectPoint(item);
     const clampedPoint = clampToCanvas(point);
     if (getDistance(point, clampedPoint) > ROUNDING_TOLERANCE) {
@@ -50,6 +53,7 @@ export function reprojectClimb(
   }
 
   function projectHold(hold: Hold): Hold {
+    if (!isAffected(hold)) return hold;
     const { scale, degrees } = getLocalSimilarity(projection, toPixelPoint(hold, fromSize));
     const size = clamp(hold.size * scale * widthRatio, MIN_HOLD_SIZE, 1);
     return {
@@ -60,6 +64,7 @@ export function reprojectClimb(
   }
 
   function projectLabel(label: TextLabel): TextLabel {
+    if (!isAffected(label)) return label;
     const { scale } = getLocalSimilarity(projection, toPixelPoint(label, fromSize));
     return { ...projectItem(label), fontSize: roundFontSize(label.fontSize * scale * widthRatio) };
   }
@@ -68,26 +73,48 @@ export function reprojectClimb(
     const projectedMove = mapMoveLimbs(move, (position) =>
       position.state === 'freePoint' ? projectItem(position) : position,
     );
-    if (!move.joints) return projectedMove;
+    if (!move.joints || !Object.values(move.joints).some(isAffected)) return projectedMove;
     const entries = Object.entries(move.joints).map(([name, point]) => [name, projectPoint(point)]);
     return { ...projectedMove, joints: Object.fromEntries(entries) };
   }
 
   const projectedClimb: Climb = {
     ...climb,
-    ...canvas,
     holds: climb.holds.map(projectHold),
     protection: climb.protection.map(projectItem),
     labels: climb.labels.map(projectLabel),
-    detailPhotos: climb.detailPhotos.map((photo) => ({
-      ...photo,
-      corners: photo.corners.map(projectPoint),
-    })),
     betas: mapMoves(climb.betas, projectMove),
     attempts: mapChanged(climb.attempts, (attempt) =>
-      attempt.fallPoint ? { ...attempt, fallPoint: projectPoint(attempt.fallPoint) } : attempt,
+      attempt.fallPoint && isAffected(attempt.fallPoint)
+        ? { ...attempt, fallPoint: projectPoint(attempt.fallPoint) }
+        : attempt,
     ),
-    photoAlignment: alignment,
   };
   return { climb: projectedClimb, clampedCount: clampedPoints.size };
+}
+
+/** Puts the climb on `canvas`, with its annotations and detail photos moved to stay on the rock. */
+export function reprojectClimb(
+  climb: Climb,
+  canvas: ClimbCanvas,
+  alignment: PhotoAlignment,
+): Reprojection {
+  const fromSize = getCanvasSize(climb);
+  const toSize = getCanvasSize(canvas);
+  const projection = solveProjection(alignment, fromSize, toSize);
+  const detailPhotos = climb.detailPhotos.map((photo) => ({
+    ...photo,
+    corners: photo.corners.map((corner) =>
+      projectNormalizedPoint(projection, corner, fromSize, toSize),
+    ),
+  }));
+  const { climb: projectedClimb, clampedCount } = projectAnnotations(
+    climb,
+    toSize,
+    alignment,
+    () => true,
+  );
+  const { canvasType, photoUri, photoWidth, photoHeight } = canvas;
+  const wall = { canvasType, photoUri, photoWidth, photoHeight, detailPhotos };
+  return { climb: { ...projectedClimb, ...wall, photoAlignment: alignment }, clampedCount };
 }

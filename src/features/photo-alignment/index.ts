@@ -1,4 +1,4 @@
-export { ReplacePhotoSheet } from './components/ReplacePhotoSheet';
+export { useRegistration } from './hooks/useRegistration';
 export { useReplaceUnmarkedPhoto } from './hooks/useReplaceUnmarkedPhoto';
 export { PhotoAlignmentScreen } from './screens/PhotoAlignmentScreen';
 export { PhotoCropScreen } from './screens/PhotoCropScreen';

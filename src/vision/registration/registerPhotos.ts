@@ -4,9 +4,9 @@ import { clampToCanvas, getDistance, getSignedArea, toNormalizedPoint } from '@/
 import { projectPixelPoint } from '@/domain/projection';
 import type { PhotoAlignment, Point } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
-import type { FileStore } from '@/services/FileStore';
-import type { TaskContext } from '@/services/longTask';
-import { loadImage } from '@/storage/loadImage';
+import { assertNotCancelled, type TaskContext } from '@/services/longTask';
+import type { PhotoServices } from '@/storage/photos';
+import { loadReducedImage } from '@/storage/readProcessedPhoto';
 
 import { registerImages, REGISTRATION_SIDE } from './registerImages';
 
@@ -38,15 +38,16 @@ function toImageFractions(pixelPoints: Point[], image: SkImage): Point[] {
 /** Registers two FileStore photos. Null if they do not match, or if one is missing. */
 export async function registerPhotos(
   skia: SkiaApi,
-  files: FileStore,
+  services: PhotoServices,
   fromPath: string,
   toPath: string,
   task: TaskContext,
 ): Promise<PhotoRegistration | null> {
-  const fromImage = await loadImage(skia, files, fromPath, REGISTRATION_SIDE);
+  const fromImage = await loadReducedImage(skia, services, fromPath, REGISTRATION_SIDE);
   let toImage: SkImage | null = null;
   try {
-    toImage = await loadImage(skia, files, toPath, REGISTRATION_SIDE);
+    assertNotCancelled(task.signal);
+    toImage = await loadReducedImage(skia, services, toPath, REGISTRATION_SIDE);
     if (!fromImage || !toImage) return null;
     const registration = await registerImages(skia, fromImage, toImage, task);
     if (!registration) return null;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { useViewport, type ViewportController } from '@/canvas';
 import type { Climb } from '@/domain/types';
@@ -10,7 +10,7 @@ import { getAnnotationViewport } from '../rules/getAnnotationViewport';
 
 /**
  * A viewport that carries over when one editor replaces another. Otherwise it starts at the
- * result of `getOpeningViewport`, or framed on the annotations.
+ * result of `getOpeningViewport`, or framed on the annotations, as it is again on a new photo.
  */
 export function useEditorViewport(
   climb: Climb,
@@ -25,9 +25,12 @@ export function useEditorViewport(
   const applyOpeningViewport = useEffectEvent(() =>
     animateViewport(getOpeningViewport?.(layout) ?? getAnnotationViewport(climb, layout), 0),
   );
+  const fittedPhotoUriRef = useRef(inheritedViewport && climb.photoUri);
   useLayoutEffect(() => {
-    if (isMeasured && !inheritedViewport) applyOpeningViewport();
-  }, [isMeasured, inheritedViewport]);
+    if (!isMeasured || fittedPhotoUriRef.current === climb.photoUri) return;
+    fittedPhotoUriRef.current = climb.photoUri;
+    applyOpeningViewport();
+  }, [isMeasured, climb.photoUri]);
 
   useEffect(
     () =>

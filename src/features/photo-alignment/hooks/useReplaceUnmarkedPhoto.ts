@@ -6,9 +6,9 @@ import { useOpenClimb, useServices } from '@/store/hooks';
 
 import { useReplacePhoto } from './useReplacePhoto';
 
-function needsAlignment({ holds, protection, labels, betas }: Climb): boolean {
+function needsAlignment({ holds, protection, labels, detailPhotos, betas }: Climb): boolean {
   return (
-    holds.length + protection.length + labels.length > 0 ||
+    holds.length + protection.length + labels.length + detailPhotos.length > 0 ||
     betas.some(({ moves }) => listFreePoints(moves).length > 0)
   );
 }

@@ -97,7 +97,7 @@ export async function proposeRegisteredBeta(
   const silentTask = { ...task, onProgress: () => undefined };
   const registration = await registerPhotos(
     drawing.skia,
-    services.files,
+    services,
     climb.photoUri,
     analysis.photo.path,
     silentTask,

@@ -1,11 +1,21 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { mapChanged } from '@/domain/collections';
+import { getDetailProjection } from '@/domain/detailPhotos';
 import { addHolds } from '@/domain/edits/holds';
-import { clamp, clampToCanvas, getDistance } from '@/domain/geometry';
+import {
+  clamp,
+  clampToCanvas,
+  getCanvasSize,
+  getDistance,
+  toNormalizedPoint,
+  toPixelPoint,
+} from '@/domain/geometry';
+import { getLocalSimilarity, invertProjection, projectPixelPoint } from '@/domain/projection';
 import { toTouchTarget, type WallTouch } from '@/domain/snapping';
-import type { Climb, ClimbCanvas, Hold, Point } from '@/domain/types';
+import type { Climb, ClimbCanvas, DetailPhoto, Hold, Point } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
+import { toPhotoCanvas } from '@/storage/photos';
 import { fitHold, PATCH_SIZE, readPatch } from '@/vision/segmentation/fitHold';
 
 // In screen points.
@@ -37,6 +47,33 @@ export function findRingInPhoto(
       size: Math.max(circle.radius + RING_GAP, MIN_RADIUS) * pixelWidth,
     }
   );
+}
+
+/** `findRingInPhoto` in the pixels of a detail photo. The touch and the ring are on `canvas`. */
+export function findRingInDetailPhoto(
+  skia: SkiaApi,
+  image: SkImage,
+  photo: DetailPhoto,
+  canvas: ClimbCanvas,
+  touch: WallTouch,
+): Ring | null {
+  const canvasSize = getCanvasSize(canvas);
+  const projection = getDetailProjection(photo, photo, canvasSize);
+  const photoPoint = projectPixelPoint(
+    invertProjection(projection),
+    toPixelPoint(touch.point, canvasSize),
+  );
+  const { scale } = getLocalSimilarity(projection, photoPoint);
+  const ring = findRingInPhoto(skia, image, toPhotoCanvas({ ...photo, path: photo.uri }), {
+    point: toNormalizedPoint(photoPoint, photo),
+    canvasPixelsPerScreenPoint: touch.canvasPixelsPerScreenPoint / scale,
+  });
+  if (!ring) return null;
+  const pixelCenter = projectPixelPoint(projection, toPixelPoint(ring, photo));
+  return {
+    ...clampToCanvas(toNormalizedPoint(pixelCenter, canvasSize)),
+    size: (ring.size * photo.width * scale) / canvasSize.width,
+  };
 }
 
 /** In the unit of a hold's `size`. */

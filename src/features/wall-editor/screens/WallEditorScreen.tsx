@@ -1,13 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import { HintStrip, useAnnotationShapes, useRevealPoint, type WallAccessibility } from '@/canvas';
+import { getVisibleArea } from '@/domain/viewport';
 import { EditorCanvas, EditorScreen, ToolButton, useEditorViewport } from '@/features/editor-shell';
-import { ReplacePhotoSheet } from '@/features/photo-alignment';
 import type { ScreenProps } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
+import { PhotoSheet } from '../components/PhotoSheet';
 import { useAnnotationDrag } from '../hooks/useAnnotationDrag';
+import { useFrameDetailPhoto } from '../hooks/useFrameDetailPhoto';
 import { useRevealChange } from '../hooks/useRevealChange';
 import { useToolContext } from '../hooks/useToolContext';
 import { describeAnnotation, getAnnotationKey } from '../rules/annotations';
@@ -66,6 +68,7 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
   );
   useRevealPoint(viewport, context.selected?.item);
   useRevealChange(viewport, route.params?.changedPoint);
+  useFrameDetailPhoto(viewport, route.params);
 
   function selectTool(name: ToolName): void {
     setToolName(name);
@@ -87,7 +90,12 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
           accessibility={getAccessibility(context)}
         >
           {tool.overlay}
-          {isPhotoSheetOpen && <ReplacePhotoSheet onClose={() => setIsPhotoSheetOpen(false)} />}
+          {isPhotoSheetOpen && (
+            <PhotoSheet
+              visibleArea={getVisibleArea(viewport.settledViewport, viewport.layout)}
+              onClose={() => setIsPhotoSheetOpen(false)}
+            />
+          )}
         </EditorCanvas>
       }
       hint={<HintStrip hint={tool.hint} />}
@@ -104,7 +112,7 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
           ))}
           <ToolButton
             icon="image-outline"
-            label={strings.photoAlignment.replacePhoto}
+            label={strings.detailPhotos.tool}
             onPress={() => setIsPhotoSheetOpen(true)}
           />
         </>

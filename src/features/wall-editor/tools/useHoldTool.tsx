@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { usePhoto } from '@/canvas/hooks/usePhoto';
 import { Button } from '@/components/ui';
+import { findDetailPhotoAt } from '@/domain/detailPhotos';
 import { updateHold } from '@/domain/edits/holds';
 import type { WallTouch } from '@/domain/snapping';
 import type { HoldType } from '@/domain/types';
@@ -13,7 +14,13 @@ import { strings } from '@/strings';
 import type { ToolContext, WallTool } from './WallTool';
 import { HoldCatalogue } from '../components/HoldCatalogue';
 import { usePlacement } from '../hooks/usePlacement';
-import { findHoldWithRing, findRingInPhoto, placeHold } from '../rules/holdPlacement';
+import {
+  findHoldWithRing,
+  findRingInDetailPhoto,
+  findRingInPhoto,
+  placeHold,
+  type Ring,
+} from '../rules/holdPlacement';
 
 export function useHoldTool({
   climb: { photoUri },
@@ -21,7 +28,7 @@ export function useHoldTool({
   selectAnnotation,
 }: ToolContext): WallTool {
   const navigation = useNavigation<AppNavigation>();
-  const { drawing } = useRuntime();
+  const { drawing, imageCache } = useRuntime();
   const { applyEdit, getClimb } = useClimbActions();
   const photo = usePhoto(photoUri);
   const [pickedType, setPickedType] = useState<HoldType | null>(null);
@@ -29,8 +36,17 @@ export function useHoldTool({
   const holdType = selectedHold ? selectedHold.type : pickedType;
   const placeAnnotation = usePlacement('hold', selectAnnotation);
 
+  function findRing(touch: WallTouch): Ring | null {
+    const climb = getClimb();
+    const detailPhoto = findDetailPhotoAt(climb, touch.point);
+    const detailImage = detailPhoto && imageCache.findDecodedImage(detailPhoto.uri);
+    if (detailImage)
+      return findRingInDetailPhoto(drawing.skia, detailImage, detailPhoto, climb, touch);
+    return photo ? findRingInPhoto(drawing.skia, photo, climb, touch) : null;
+  }
+
   function onTap(touch: WallTouch): void {
-    const ring = photo ? findRingInPhoto(drawing.skia, photo, getClimb(), touch) : null;
+    const ring = findRing(touch);
     const markedHold = ring && findHoldWithRing(getClimb(), ring);
     if (markedHold) return selectAnnotation({ kind: 'hold', id: markedHold.id });
     placeAnnotation(touch, (climb, id) => placeHold(climb, { id, type: holdType }, touch, ring));

@@ -1,0 +1,30 @@
+export const detailPhotos = {
+  tool: 'Add/Replace Photo',
+  sheetTitle: 'Photos',
+  addPhoto: 'Add photo',
+  addMessage: 'Place a closer picture, such as the crux, on the wall.',
+  listHint: 'Tap a photo to move or delete it.',
+  photoNumber: (photoNumber: number): string => `Detail photo ${photoNumber}`,
+  placeTitle: 'Place the Photo',
+  hints: {
+    manual: 'Drag, pinch and turn the photo into place.\nPinch beside it to zoom the wall.',
+    searching: 'Looking for its place on the wall…\nOr drag, pinch and turn it there yourself.',
+    aligned: 'The photo lined itself up.\nCheck that the rock matches at its edges.',
+    uncertain:
+      'This may be its place, but the match is weak.\nCheck that the rock matches at its edges.',
+    missing: 'This photo is missing or damaged.\nIts marks stay if you delete it.',
+  },
+  seeThrough: 'See through',
+  place: 'Place photo',
+  discard: {
+    title: 'Discard this photo?',
+    message: 'It is not on the wall yet.',
+    confirmLabel: 'Discard',
+  },
+  moveTitle: 'Take its marks along?',
+  moveMessage: 'The holds, protection and text on this photo can move with it.',
+  moveWithAnnotations: 'Move the marks too',
+  movePhotoOnly: 'Move only the photo',
+  deletePhoto: 'Delete photo',
+  deleted: 'Photo deleted. Its marks stay.',
+};
