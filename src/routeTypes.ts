@@ -54,9 +54,9 @@ export type RouteParameters = {
   VideoAnalysis: { video: StagedVideo; details?: ClimbDetails };
   RecallQuiz: { betaId: string };
   GearList: { betaId: string };
-  Attempts: { betaId: string };
-  /** The list of moves opens at `moveIndex`, or else at the latest fall. */
-  LogAttempt: { betaId: string; moveIndex?: number };
+  Attempts: { betaId: string } | undefined;
+  /** With `attemptId`, it corrects that attempt. The others are the defaults of a new one. */
+  LogAttempt: { attemptId?: string; betaId?: string; moveIndex?: number } | undefined;
   EditClimb: undefined;
   Compare: undefined;
   MediaViewer: { mediaId: string };

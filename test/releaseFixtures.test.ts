@@ -3,7 +3,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { initializeDatabase } from '@/storage/database';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
@@ -17,7 +17,7 @@ const FIXTURES_DIRECTORY = path.join(__dirname, 'fixtures');
 function moveAttemptsToClimb(climb) {
   return {
     attempts: climb.betas.flatMap(({ id, attempts = [] }) =>
-      attempts.map((attempt) => ({ ...attempt, betaId: id })),
+      attempts.map(({ deletedMoveIndex, ...attempt }) => ({ ...attempt, betaId: id })),
     ),
     ...climb,
     betas: climb.betas.map(({ attempts, ...beta }) => beta),
@@ -54,3 +54,37 @@ describe.each(readdirSync(FIXTURES_DIRECTORY).filter((name) => /^\d/.test(name))
     });
   },
 );
+
+describe.each([
+  [0, 0],
+  [99, -1],
+])('a fall that release 1.0.0 stored with deletedMoveIndex %i', (deletedMoveIndex, moveIndex) => {
+  const readFixture = (name) => readFileSync(path.join(FIXTURES_DIRECTORY, '1.0.0', name));
+  const { id, betas } = JSON.parse(readFixture('climb.json').toString());
+  const expectedAttempts = [{ outcome: 'fell', moveId: betas[0].moves.at(moveIndex).id }];
+
+  test('gets a move when the database opens', async () => {
+    const sql = await openNodeDatabase(new Uint8Array(readFixture('chalkline.db')));
+    await sql.runStatement('UPDATE Attempt SET moveId = NULL, deletedMoveIndex = ?', [
+      deletedMoveIndex,
+    ]);
+
+    const repository = createSqliteClimbRepository(await initializeDatabase(sql));
+
+    expect((await repository.loadClimb(id)).attempts).toMatchObject(expectedAttempts);
+  });
+
+  test('gets a move when its backup is imported', async () => {
+    const device = await createRunningDevice();
+    const entries = unzipSync(new Uint8Array(readFixture('climb.beta')));
+    const manifest = JSON.parse(strFromU8(entries['manifest.json']));
+    Object.assign(manifest.attempts[0], { moveId: null, deletedMoveIndex });
+
+    await importBytes(
+      device,
+      zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) }),
+    );
+
+    expect((await device.repository.loadClimb(id)).attempts).toMatchObject(expectedAttempts);
+  });
+});

@@ -39,7 +39,7 @@ function buildAttempts({ id, moves }: Beta, { attempts: fallIndices = [] }: Samp
     fallPoint: null,
     outcome: moveIndex === null ? 'sent' : 'fell',
     moveId: moveIndex === null ? null : moves[moveIndex].id,
-    deletedMoveIndex: null,
+    startPoint: null,
     note: '',
     createdAt: new Date(Date.now() - (fallIndices.length - 1 - index) * MS_PER_DAY).toISOString(),
   }));

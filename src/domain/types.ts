@@ -129,14 +129,15 @@ export interface Move {
 export interface Attempt {
   id: string;
   betaId: string | null;
+  /** `sent` means that it reached the top, which for a link is not a send. */
   outcome: 'sent' | 'fell';
   /** The first move of a link; null for an attempt from the ground. */
   startMoveId: string | null;
-  /** The move of a fall. Null for a send, and once that move is deleted. */
+  /** Replaces `startMoveId` in a link that has no beta. It can lie outside the canvas. */
+  startPoint: Point | null;
+  /** The move of a fall, if it is known. */
   moveId: string | null;
-  /** The index that the move of a fall had when it was deleted; otherwise null. */
-  deletedMoveIndex: number | null;
-  /** The position of a fall that has no move. It can lie outside the canvas. */
+  /** Replaces `moveId` in a fall that has no beta. It can lie outside the canvas. */
   fallPoint: Point | null;
   note: string;
   createdAt: string;
@@ -217,6 +218,15 @@ export interface Climb extends ClimbDetails, ClimbCanvas {
   attempts: Attempt[];
   media: MediaItem[];
   photoAlignment: PhotoAlignment | null;
+}
+
+export type ClimbStatus = 'untried' | 'project' | 'sent' | 'flashed';
+
+/** Derived from the attempts. The other fields describe the last beta tried on a project. */
+export interface ClimbProgress {
+  status: ClimbStatus;
+  maxMoveIndex: number | null;
+  moveCount: number;
 }
 
 export interface ClimbSummary

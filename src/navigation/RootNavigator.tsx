@@ -70,7 +70,6 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="GearList" component={GearListScreen} />
         <Stack.Screen name="Attempts" component={AttemptsScreen} />
-        <Stack.Screen name="LogAttempt" component={LogAttemptScreen} />
         <Stack.Screen name="LinkVideo" component={LinkVideoScreen} />
         <Stack.Screen name="LinkBeta" component={LinkBetaScreen} />
         <Stack.Group screenOptions={CANVAS_OPTIONS}>
@@ -84,6 +83,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="EditDetailPhoto" component={EditDetailPhotoScreen} />
           <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="VideoAnalysis" component={VideoAnalysisScreen} />
+          <Stack.Screen name="LogAttempt" component={LogAttemptScreen} />
           <Stack.Screen name="RecallQuiz" component={RecallQuizScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />

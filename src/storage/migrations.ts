@@ -140,6 +140,7 @@ export const MIGRATIONS = [
   CREATE INDEX AttemptByMove ON Attempt (climbId, moveId);
   `,
   // SQLite cannot drop NOT NULL from a column, so Hold.type and the Attempt table are rebuilt.
+  // A fall with a deletedMoveIndex gets the move that has that index, or else the last move.
   `
   ALTER TABLE Climb ADD COLUMN originId TEXT;
   ALTER TABLE Climb ADD COLUMN isArchived INTEGER NOT NULL DEFAULT 0;
@@ -176,8 +177,8 @@ export const MIGRATIONS = [
     betaId TEXT,
     outcome TEXT NOT NULL,
     startMoveId TEXT,
+    startPoint TEXT,
     moveId TEXT,
-    deletedMoveIndex INTEGER,
     fallPoint TEXT,
     note TEXT NOT NULL,
     createdAt TEXT NOT NULL,
@@ -186,9 +187,13 @@ export const MIGRATIONS = [
     FOREIGN KEY (climbId, startMoveId) REFERENCES Move,
     FOREIGN KEY (climbId, moveId) REFERENCES Move
   ) STRICT;
-  INSERT INTO Attempt (climbId, id, "index", betaId, outcome, moveId, deletedMoveIndex, note, createdAt)
+  INSERT INTO Attempt (climbId, id, "index", betaId, outcome, note, createdAt, moveId)
   SELECT climbId, id, row_number() OVER (PARTITION BY climbId ORDER BY createdAt, "index") - 1,
-    betaId, outcome, moveId, deletedMoveIndex, note, createdAt
+    betaId, outcome, note, createdAt,
+    coalesce(moveId, (
+      SELECT id FROM Move
+      WHERE climbId = BetaAttempt.climbId AND betaId = BetaAttempt.betaId AND "index" <= deletedMoveIndex
+      ORDER BY "index" DESC LIMIT 1))
   FROM BetaAttempt;
   DROP TABLE BetaAttempt;
   CREATE INDEX AttemptByBeta ON Attempt (climbId, betaId);

@@ -170,7 +170,7 @@ export const ATTEMPT_TABLE = defineTable<Attempt>('Attempt', {
   outcome: 'scalar',
   startMoveId: 'scalar',
   moveId: 'scalar',
-  deletedMoveIndex: 'scalar',
+  startPoint: 'json',
   fallPoint: 'json',
   note: 'scalar',
   createdAt: 'scalar',

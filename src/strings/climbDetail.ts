@@ -15,7 +15,6 @@ export const climbDetail = {
   noBetasTitle: 'No betas yet',
   noBetasMessage: 'Map the moves limb by limb, then play them back.',
   playBeta: (name: string): string => `Play ${name}`,
-  betaAction: (label: string, name: string): string => `${label}: ${name}`,
   editBeta: 'Edit',
   duplicateBeta: 'Duplicate',
   copySuffix: (copyNumber: number): string => (copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`),
@@ -27,7 +26,7 @@ export const climbDetail = {
   deleteBetaMessage: (attemptCount: number): string =>
     attemptCount === 0
       ? 'Its moves go with it. This can’t be undone.'
-      : `Its moves and ${formatCount(attemptCount, 'logged attempt')} go with it. This can’t be undone.`,
+      : `Its moves go with it. This can’t be undone. The climb’s log keeps its ${formatCount(attemptCount, 'attempt')}.`,
 
   noNotesTitle: 'No notes yet',
   noNotesMessage: 'Write down how to get there, and when the rock is at its best.',

@@ -12,6 +12,7 @@ export const common = {
   save: 'Save',
   loading: 'Loading',
   openSettings: 'Open Settings',
+  labelledValue: (label: string, value: string): string => `${label}: ${value}`,
   moreActions: (name: string): string => `More actions for ${name}`,
   mediaSources: { camera: 'Camera', library: 'Library' } satisfies Record<MediaSource, string>,
   permissionDenied: {

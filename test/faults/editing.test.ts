@@ -49,3 +49,20 @@ testFaults('deleting a climb', {
   navigate: async () => fireEvent(await screen.findByText('Roof'), 'longPress'),
   buttons: ['Delete', 'Delete climb'],
 });
+
+testFaults('archiving a climb', {
+  seed,
+  navigate: async () => fireEvent(await screen.findByText('Roof'), 'longPress'),
+  buttons: ['Archive'],
+});
+
+testFaults('correcting an attempt', {
+  seed,
+  async navigate() {
+    await openClimb('Roof');
+    await pressControl('Project');
+    await pressControl(/^Fell at move 2/);
+    await pressControl('Sent', 'radio');
+  },
+  buttons: ['Save'],
+});

@@ -103,7 +103,7 @@ export function buildAttempt(fields: Partial<Attempt> = {}): Attempt {
     outcome: 'sent',
     startMoveId: null,
     moveId: null,
-    deletedMoveIndex: null,
+    startPoint: null,
     fallPoint: null,
     note: '',
     createdAt: CREATED_AT,

@@ -82,14 +82,14 @@ function createMoveArbitrary(wall) {
 function createAttemptArbitrary(betas) {
   const result = fc.oneof(
     fc.constant({ outcome: 'sent' }),
-    record({ fallPoint: unboundedPoint }),
+    record({ fallPoint: unboundedPoint, startPoint: fc.option(unboundedPoint) }),
     ...betas.flatMap((beta) => [
       record({
         betaId: fc.constant(beta.id),
         moveId: pickId(beta.moves),
         startMoveId: fc.option(pickId(beta.moves)),
       }),
-      record({ betaId: fc.constant(beta.id), deletedMoveIndex: fc.nat(199) }),
+      record({ betaId: fc.constant(beta.id) }),
     ]),
   );
   const details = record({ id, note: text(TEXT_LIMITS.attemptNote), createdAt: timestamp });

@@ -11,8 +11,10 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** `radio` is one of a group; `checkbox` toggles. */
-  role?: 'radio' | 'checkbox';
+  /** `radio` is one of a group; `checkbox` toggles; `button` opens a sheet. */
+  role?: 'radio' | 'checkbox' | 'button';
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   icon?: IconName;
 }
 
@@ -21,6 +23,7 @@ export function Chip({
   isSelected,
   onPress,
   role = 'radio',
+  accessibilityLabel = label,
   icon,
 }: ChipProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -28,8 +31,8 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
-      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >

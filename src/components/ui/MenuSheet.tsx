@@ -32,11 +32,11 @@ export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactEle
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
-        {actions.map((action) => {
+        {actions.map((action, index) => {
           const color = action.isDestructive ? 'errorText' : 'text';
           return (
             <Touchable
-              key={action.label}
+              key={index}
               aria-label={action.label}
               disabled={action.disabled}
               onPress={() => runAction(action)}

@@ -8,10 +8,30 @@ import { strings } from '@/strings';
 
 import type { MenuAction } from './MenuSheet';
 
+/** The recall quiz and the gear list, each only if it applies. */
+export function useRehearsalActions(beta: Beta): MenuAction[] {
+  const navigation = useNavigation<AppNavigation>();
+  const betaId = beta.id;
+  const actions: (MenuAction | false)[] = [
+    beta.moves.length > 1 && {
+      icon: 'school-outline',
+      label: strings.recallQuiz.title,
+      onPress: () => navigation.navigate('RecallQuiz', { betaId }),
+    },
+    hasClips(beta.moves) && {
+      icon: 'link-outline',
+      label: strings.climbing.gearList,
+      onPress: () => navigation.navigate('GearList', { betaId }),
+    },
+  ];
+  return actions.filter((action) => action !== false);
+}
+
 /** The menu actions for working on a beta, each only if it applies. `moveIndex` is the current move. */
 export function useBetaMenuActions(beta: Beta, moveIndex?: number): MenuAction[] {
   const navigation = useNavigation<AppNavigation>();
   const { attempts } = useOpenClimb();
+  const rehearsalActions = useRehearsalActions(beta);
   const betaId = beta.id;
   const actions: (MenuAction | false)[] = [
     {
@@ -24,16 +44,7 @@ export function useBetaMenuActions(beta: Beta, moveIndex?: number): MenuAction[]
       label: strings.attempts.title,
       onPress: () => navigation.navigate('Attempts', { betaId }),
     },
-    beta.moves.length > 1 && {
-      icon: 'school-outline',
-      label: strings.recallQuiz.title,
-      onPress: () => navigation.navigate('RecallQuiz', { betaId }),
-    },
-    hasClips(beta.moves) && {
-      icon: 'link-outline',
-      label: strings.climbing.gearList,
-      onPress: () => navigation.navigate('GearList', { betaId }),
-    },
+    ...rehearsalActions,
   ];
   return actions.filter((action) => action !== false);
 }

@@ -36,9 +36,10 @@ export function putBeta(climb: Climb, beta: Beta): Climb {
   return isStored ? editBeta(climb, beta.id, () => beta) : addBeta(climb, beta);
 }
 
+/** The beta's attempts stay in the climb's log. */
 export function deleteBeta(climb: Climb, betaId: string): Climb {
-  const attempts = climb.attempts.filter((attempt) => attempt.betaId !== betaId);
-  return { ...climb, betas: removeById(climb.betas, betaId), attempts };
+  const betas = removeById(climb.betas, betaId);
+  return { ...climb, betas, attempts: rebaseAttempts(climb, betas) };
 }
 
 export function findLastEditedBeta(climb: Climb): Beta | undefined {

@@ -1,4 +1,4 @@
-import { rebaseAttempts } from './attempts';
+import { rebaseAttempts, sortAttempts } from './attempts';
 import { unlinkVideo } from './media';
 import { reprojectClimb } from './reprojectClimb';
 import { type Identified, mapChanged, mergeChanges } from '../collections';
@@ -60,14 +60,34 @@ function convertAttempts(
   return mapChanged(after.attempts, (attempt) => {
     if (uneditedAttempts.has(attempt)) return attempt;
     const attempts = rebaseAttempts({ ...after, attempts: [attempt] }, target.betas);
-    if (!alignment || !attempt.fallPoint) return attempts[0];
+    if (!alignment) return attempts[0];
     return reprojectClimb({ ...after, betas: [], attempts }, target, alignment).climb.attempts[0];
   });
 }
 
+const RESULT_FIELDS = [
+  'betaId',
+  'outcome',
+  'startMoveId',
+  'startPoint',
+  'moveId',
+  'fallPoint',
+] as const;
+
+/** The fields of a result depend on each other, so a change to one of them replaces them all. */
+function rebaseAttempt(attempt: Attempt, before: Attempt, after: Attempt): Attempt {
+  const isSameResult = RESULT_FIELDS.every((name) => before[name] === after[name]);
+  return isSameResult ? rebaseFields(attempt, before, after) : after;
+}
+
+function rebaseAttemptRows(attempts: Attempt[], before: Attempt[], after: Attempt[]): Attempt[] {
+  const rows = rebaseRows(attempts, before, after, rebaseAttempt);
+  return rows === attempts || rows === after ? rows : sortAttempts(rows);
+}
+
 /**
  * Repeats on `snapshot` the edit that turned `before` into `after`, which must leave the wall as it
- * is and add no move. A reference to a beta, move or video that `snapshot` lacks becomes null, and
+ * is and add no move. A reference to a beta, move or video that `snapshot` lacks is replaced, and
  * the media of a hold that it lacks is omitted. `alignment` maps the canvas of `before` to that of
  * `snapshot`, and is null if they are the same.
  */
@@ -86,6 +106,6 @@ export function rebaseSnapshot(
         : unlinkVideo(beta),
   );
   const editedAttempts = convertAttempts({ ...snapshot, betas }, before, after, alignment);
-  const attempts = rebaseRows(snapshot.attempts, before.attempts, editedAttempts);
+  const attempts = rebaseAttemptRows(snapshot.attempts, before.attempts, editedAttempts);
   return { ...rebaseFields(snapshot, before, after), media, betas, attempts };
 }

@@ -1,3 +1,4 @@
+import { mapAttemptPoints } from './attempts';
 import { mapChanged } from '../collections';
 import { mapMoves } from './betas';
 import { roundFontSize } from './labels';
@@ -85,9 +86,7 @@ export function projectAnnotations(
     labels: climb.labels.map(projectLabel),
     betas: mapMoves(climb.betas, projectMove),
     attempts: mapChanged(climb.attempts, (attempt) =>
-      attempt.fallPoint && isAffected(attempt.fallPoint)
-        ? { ...attempt, fallPoint: projectPoint(attempt.fallPoint) }
-        : attempt,
+      mapAttemptPoints(attempt, (point) => (isAffected(point) ? projectPoint(point) : point)),
     ),
   };
   return { climb: projectedClimb, clampedCount: clampedPoints.size };

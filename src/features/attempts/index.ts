@@ -1,2 +1,3 @@
+export { ClimbStatusRow } from './components/ClimbStatusRow';
 export { AttemptsScreen } from './screens/AttemptsScreen';
 export { LogAttemptScreen } from './screens/LogAttemptScreen';

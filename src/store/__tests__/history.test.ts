@@ -1,4 +1,4 @@
-import { addAttempt } from '@/domain/edits/attempts';
+import { addAttempt, replaceAttempt } from '@/domain/edits/attempts';
 import { addBeta, deleteBeta, editBeta } from '@/domain/edits/betas';
 import { addHolds } from '@/domain/edits/holds';
 import { addMediaItem, deleteMediaItem } from '@/domain/edits/media';
@@ -48,7 +48,7 @@ describe('an attempt', () => {
     expect(runOperations(...logFall, undoStep, redoStep).climb.attempts).toEqual([FALL]);
   });
 
-  test('loses its move when redo deletes that move', () => {
+  test('goes to the remaining move when redo deletes its own', () => {
     const { climb } = runOperations(
       applyStep(addBeta, BETA),
       applyStep(deleteCrux),
@@ -57,7 +57,47 @@ describe('an attempt', () => {
       redoStep,
     );
 
-    expect(climb.attempts).toMatchObject([{ betaId: 'beta', moveId: null, deletedMoveIndex: 1 }]);
+    expect(climb.attempts).toMatchObject([{ betaId: 'beta', moveId: BETA.moves[0].id }]);
+  });
+
+  test('returns to its move when the deletion of that move is undone', () => {
+    const editNote = (climb) => replaceAttempt(climb, { ...climb.attempts[0], note: 'Wet' });
+
+    const { climb } = runOperations(
+      ...logFall,
+      applyStep(deleteCrux),
+      applyOutside(editNote),
+      undoStep,
+    );
+
+    expect(climb.attempts).toMatchObject([{ moveId: 'crux', note: 'Wet' }]);
+  });
+
+  test('that was corrected to a send gets no move from redo', () => {
+    const send = buildAttempt({ id: FALL.id });
+
+    const { climb } = runOperations(
+      ...logFall,
+      undoStep,
+      applyOutside(replaceAttempt, send),
+      redoStep,
+    );
+
+    expect(climb.attempts).toEqual([send]);
+  });
+
+  test('keeps the order of its corrected day through undo', () => {
+    const send = buildAttempt();
+
+    const { climb } = runOperations(
+      ...logFall,
+      applyOutside(addAttempt, send),
+      applyStep(deleteCrux),
+      applyOutside(replaceAttempt, { ...send, createdAt: '2020-01-01T00:00:00.000Z' }),
+      undoStep,
+    );
+
+    expect(climb.attempts.map(({ id }) => id)).toEqual([send.id, FALL.id]);
   });
 
   test('keeps its fall point on the rock when a crop is undone', () => {

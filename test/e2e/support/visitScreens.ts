@@ -136,9 +136,14 @@ async function visitPlayback(page: Page, inspect: Inspect) {
 }
 
 async function visitProjectScreens(page: Page, inspect: Inspect) {
-  for (const action of ['Log attempt', 'Attempts', 'Rack']) {
-    await inspectBehind(page, inspect, new RegExp(`^${action}: Where`), 'Back');
-  }
+  await inspectBehind(page, inspect, 'Log attempt', 'Back');
+  await inspectBehind(page, inspect, /^Sent \d+ attempts/, /^Fell at move 9 /);
+  await inspect('Edit attempt');
+  await inspectBehind(page, inspect, /^Day: /, 'Close');
+  await inspectBehind(page, inspect, /^Beta: /, 'Close');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Back');
+  await inspectBehind(page, inspect, /^Rack: Where/, 'Back');
   await inspectBehind(page, inspect, /^Test me: Where/, /^Crux/);
   await inspectBehind(page, inspect, 'Show', 'Continue');
   while (await page.getByRole('button', { name: 'Show' }).isVisible()) {

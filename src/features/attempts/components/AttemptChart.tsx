@@ -2,7 +2,8 @@ import { memo, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import type { Attempt, Move } from '@/domain/types';
+import { findAttemptBeta } from '@/domain/attempts';
+import type { Attempt, Climb } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing, type Theme, useStyles } from '@/theme';
 
@@ -15,21 +16,23 @@ const AXIS_WIDTH = 64;
 /** The chart is not virtualised, so it shows only the latest attempts. */
 const MAX_BAR_COUNT = 100;
 
-/** A bar for each attempt, grouped by day, over grid lines that mark the sections. */
+/** A bar for each attempt, grouped by day, over the sections of the beta if they share one. */
 export const AttemptChart = memo(function AttemptChart({
+  climb,
   attempts,
-  moves,
 }: {
+  climb: Climb;
   attempts: Attempt[];
-  moves: Move[];
 }): ReactElement {
   const styles = useStyles(createStyles);
   const scrollRef = useRef<ScrollView>(null);
+  const hasOneBeta = attempts.every(({ betaId }) => betaId === attempts[0].betaId);
+  const sharedBeta = hasOneBeta ? findAttemptBeta(climb, attempts[0]) : undefined;
 
   return (
     <>
       <View accessible role="img" aria-label={strings.attempts.chartTitle}>
-        {getGridLines(moves).map(({ label, height }) => (
+        {getGridLines(sharedBeta?.moves ?? []).map(({ label, height }) => (
           <View key={height} style={[styles.gridLine, { bottom: LABEL_HEIGHT + height }]}>
             <Text
               variant="badge"
@@ -54,7 +57,7 @@ export const AttemptChart = memo(function AttemptChart({
             <View key={dayAttempts[0].id} style={styles.day}>
               <View style={styles.bars}>
                 {dayAttempts.map((attempt) => (
-                  <AttemptBar key={attempt.id} attempt={attempt} moves={moves} />
+                  <AttemptBar key={attempt.id} climb={climb} attempt={attempt} />
                 ))}
               </View>
               <Text variant="badge" color="mutedText" allowFontScaling={false} style={styles.date}>

@@ -1,56 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, Text } from '@/components/ui';
-import { getFallMoveIndex } from '@/domain/attempts';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { findAttemptBeta, isFlash, isFromGround, isSend } from '@/domain/attempts';
 import type { MoveStep } from '@/domain/moveSteps';
-import type { Attempt, Beta } from '@/domain/types';
+import type { Attempt, Climb } from '@/domain/types';
+import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
 import { describeAttempt } from '@/strings/describeAttempts';
 import { describeMove } from '@/strings/describeMove';
+import { formatRelativeDate } from '@/strings/formatRelativeDate';
+import { joinDetails } from '@/strings/joinDetails';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
 interface AttemptRowProps {
-  beta: Beta;
-  steps: MoveStep[];
-  attemptNumber: number;
+  climb: Climb;
   attempt: Attempt;
-  onDelete: (attempt: Attempt) => void;
+  fallStep?: MoveStep;
+  today: Date;
 }
 
+function AttemptIcon({ climb, attempt }: Pick<AttemptRowProps, 'climb' | 'attempt'>): ReactElement {
+  if (!isFromGround(attempt)) return <Icon name="git-commit-outline" color="warningText" />;
+  if (!isSend(attempt)) return <Icon name="arrow-down-circle-outline" color="errorText" />;
+  return <Icon name={isFlash(climb, attempt) ? 'flash' : 'checkmark-circle'} color="successText" />;
+}
+
+/** A tap opens the attempt for correction. */
 export const AttemptRow = memo(function AttemptRow({
-  beta,
-  steps,
-  attemptNumber,
+  climb,
   attempt,
-  onDelete,
+  fallStep,
+  today,
 }: AttemptRowProps): ReactElement {
   const styles = useStyles(createStyles);
-  const moveIndex = getFallMoveIndex(attempt, beta.moves);
+  const navigation = useNavigation<AppNavigation>();
+  const betaName = climb.betas.length > 1 ? findAttemptBeta(climb, attempt)?.name : null;
+  const details = joinDetails([betaName, fallStep && describeMove(fallStep)]);
   return (
-    <View style={styles.row}>
-      {moveIndex === null ? (
-        <Icon name="checkmark-circle" color="successText" />
-      ) : (
-        <Icon name="arrow-down-circle-outline" color="errorText" />
-      )}
-      <View accessible style={styles.texts}>
-        <Text variant="strong">{describeAttempt(attempt, beta.moves)}</Text>
-        {moveIndex !== null && (
+    <Touchable
+      accessibilityHint={strings.attempts.editAttempt}
+      onPress={() => navigation.navigate('LogAttempt', { attemptId: attempt.id })}
+      style={styles.row}
+    >
+      <AttemptIcon climb={climb} attempt={attempt} />
+      <View style={styles.texts}>
+        <Text variant="strong">
+          {joinDetails([
+            describeAttempt(climb, attempt),
+            formatRelativeDate(attempt.createdAt, today),
+          ])}
+        </Text>
+        {details !== '' && (
           <Text variant="secondary" color="mutedText">
-            {attempt.moveId === null
-              ? strings.attempts.deletedMove
-              : describeMove(steps[moveIndex])}
+            {details}
           </Text>
         )}
-        {attempt.note ? <Text variant="secondary">{attempt.note}</Text> : null}
+        {attempt.note !== '' && <Text variant="secondary">{attempt.note}</Text>}
       </View>
-      <IconButton
-        icon="trash-outline"
-        label={strings.attempts.deleteLabel(attemptNumber)}
-        onPress={() => onDelete(attempt)}
-      />
-    </View>
+      <Icon name="chevron-forward" size={18} color="mutedText" />
+    </Touchable>
   );
 });
 
@@ -60,10 +70,9 @@ const createStyles = ({ colors }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       marginTop: spacing.sm,
-      paddingLeft: spacing.lg,
-      paddingRight: spacing.xs,
+      paddingHorizontal: spacing.lg,
       borderRadius: radii.row,
       backgroundColor: colors.surface,
     },
-    texts: { flex: 1, padding: spacing.md, paddingRight: 0 },
+    texts: { flex: 1, padding: spacing.md },
   });

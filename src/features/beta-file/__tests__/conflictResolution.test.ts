@@ -23,7 +23,7 @@ test('a fall at a move that the file lacks keeps the index of that move', () => 
     buildClimb({ betas: [{ ...beta, moves: [moves[0]] }] }),
   );
 
-  expect(climb.attempts).toMatchObject([{ moveId: null, deletedMoveIndex: 1 }]);
+  expect(climb.attempts).toMatchObject([{ moveId: moves[0].id }]);
 });
 
 test('the attempts of a backup replace the stored ones', () => {

@@ -15,11 +15,18 @@ function groupLimbsByMoveId(rows: Manifest['limbs']): Map<string, LimbPositions>
   return limbsByMoveId;
 }
 
-/** Oldest first. `index` only breaks ties, since release 1.0.0 counts it within each beta. */
-function buildAttempts({ attempts }: Manifest): Attempt[] {
+/**
+ * Oldest first. `index` only breaks ties, since release 1.0.0 counts it within each beta. That
+ * release also writes `deletedMoveIndex`, for a fall whose move was deleted.
+ */
+function buildAttempts({ attempts }: Manifest, betas: Beta[]): Attempt[] {
   return [...attempts]
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.index - b.index)
-    .map(({ index, ...attempt }) => attempt);
+    .map(({ index, deletedMoveIndex, ...attempt }) => {
+      const moves = betas.find(({ id }) => id === attempt.betaId)?.moves;
+      if (deletedMoveIndex === null || !moves) return attempt;
+      return { ...attempt, moveId: moves[Math.min(deletedMoveIndex, moves.length - 1)].id };
+    });
 }
 
 function buildBetas(manifest: Manifest, createId: () => string): Beta[] {
@@ -41,6 +48,7 @@ function buildBetas(manifest: Manifest, createId: () => string): Beta[] {
 /** The climb's file paths are still names in the archive, and it has no `mediaDirectory` yet. */
 export function deserializeClimb(manifest: Manifest, createId: () => string): Climb {
   assertManifestIntegrity(manifest);
+  const betas = buildBetas(manifest, createId);
   return {
     ...manifest.climb,
     mediaDirectory: '',
@@ -50,8 +58,8 @@ export function deserializeClimb(manifest: Manifest, createId: () => string): Cl
     protection: manifest.protection.map(({ climbId, ...protection }) => protection),
     labels: manifest.labels.map(({ climbId, ...label }) => label),
     detailPhotos: manifest.detailPhotos,
-    betas: buildBetas(manifest, createId),
-    attempts: buildAttempts(manifest),
+    betas,
+    attempts: buildAttempts(manifest, betas),
     media: manifest.media,
     photoAlignment: manifest.photoAlignment,
   };

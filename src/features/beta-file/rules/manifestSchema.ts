@@ -164,6 +164,7 @@ export const ROW_SCHEMAS = {
     outcome: z.enum(['sent', 'fell']),
     startMoveId: id.nullable().default(null),
     moveId: id.nullable().default(null),
+    startPoint: unboundedPoint.nullable().default(null),
     deletedMoveIndex: index.lt(LIMITS.moveCount).nullable().default(null),
     fallPoint: unboundedPoint.nullable().default(null),
     note: limitText(TEXT_LIMITS.attemptNote),

@@ -57,7 +57,7 @@ function listLimbRows({ id, limbs }: Move): object[] {
 function toAttemptRow(attempt: Attempt, index: number): object {
   return {
     ...pickFields(attempt, ['id', 'betaId', 'outcome', 'note', 'createdAt']),
-    ...pickFields(attempt, ['startMoveId', 'moveId', 'deletedMoveIndex', 'fallPoint']),
+    ...pickFields(attempt, ['startMoveId', 'moveId', 'startPoint', 'fallPoint']),
     index,
   };
 }

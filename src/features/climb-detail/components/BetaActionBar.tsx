@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, useBetaMenuActions } from '@/components/ui';
+import { Icon, Text, Touchable, useRehearsalActions } from '@/components/ui';
 import type { Beta } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing, type Theme, useStyles } from '@/theme';
 
 export function BetaActionBar({ beta }: { beta: Beta }): ReactElement {
   const styles = useStyles(createStyles);
-  const actions = useBetaMenuActions(beta);
+  const actions = useRehearsalActions(beta);
   return (
     <View style={styles.bar}>
       {actions.map(({ icon, label, onPress }) => (
         <Touchable
           key={label}
-          aria-label={strings.climbDetail.betaAction(label, beta.name)}
+          aria-label={strings.common.labelledValue(label, beta.name)}
           onPress={onPress}
           style={styles.action}
         >

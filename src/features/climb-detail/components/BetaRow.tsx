@@ -6,7 +6,7 @@ import { IconButton, ListRow } from '@/components/ui';
 import { isSent, listBetaAttempts } from '@/domain/attempts';
 import { hasClips } from '@/domain/gearList';
 import { getSections } from '@/domain/sections';
-import type { Attempt, Beta } from '@/domain/types';
+import type { Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
@@ -18,8 +18,8 @@ import { BetaActionBar } from './BetaActionBar';
 import { BetaMenuButton } from './BetaMenuButton';
 
 /** Any other beta keeps a plain row, with these actions in its menu only. */
-function hasActionBar({ moves }: Beta, attempts: Attempt[]): boolean {
-  return attempts.length > 0 || hasClips(moves) || getSections(moves).length > 0;
+function hasActionBar({ moves }: Beta): boolean {
+  return hasClips(moves) || getSections(moves).length > 0;
 }
 
 export function BetaRow({ beta }: { beta: Beta }): ReactElement {
@@ -43,7 +43,7 @@ export function BetaRow({ beta }: { beta: Beta }): ReactElement {
         />
         <BetaMenuButton beta={beta} />
       </ListRow>
-      {hasActionBar(beta, attempts) && <BetaActionBar beta={beta} />}
+      {hasActionBar(beta) && <BetaActionBar beta={beta} />}
     </View>
   );
 }

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, EmptyState, ScrollPage } from '@/components/ui';
+import { ClimbStatusRow } from '@/features/attempts';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { useDraftBeta } from '@/store/useDraftBeta';
 import { strings } from '@/strings';
+import { spacing } from '@/theme';
 
 import { BetaRow } from './BetaRow';
 
 export function BetasTab(): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { betas } = useOpenClimb();
+  const climb = useOpenClimb();
+  const { betas } = climb;
   const createDraft = useDraftBeta();
   const scrollRef = useRef<ScrollView>(null);
   const laidOutCountRef = useRef(betas.length);
@@ -30,13 +33,18 @@ export function BetasTab(): ReactElement {
 
   if (betas.length === 0) {
     return (
-      <EmptyState
-        icon="footsteps-outline"
-        title={climbDetail.noBetasTitle}
-        message={climbDetail.noBetasMessage}
-      >
-        <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
-      </EmptyState>
+      <>
+        <View style={styles.status}>
+          <ClimbStatusRow climb={climb} />
+        </View>
+        <EmptyState
+          icon="footsteps-outline"
+          title={climbDetail.noBetasTitle}
+          message={climbDetail.noBetasMessage}
+        >
+          <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
+        </EmptyState>
+      </>
     );
   }
   return (
@@ -56,9 +64,12 @@ export function BetasTab(): ReactElement {
         </ButtonRow>
       }
     >
+      <ClimbStatusRow climb={climb} />
       {betas.map((beta) => (
         <BetaRow key={beta.id} beta={beta} />
       ))}
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({ status: { padding: spacing.lg, paddingBottom: 0 } });
