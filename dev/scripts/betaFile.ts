@@ -7,11 +7,14 @@ import { parseArgs } from 'node:util';
 import type { Climb } from '@/domain/types';
 import { describeImportFailure } from '@/features/beta-file/rules/describeImportFailure';
 import { importFile } from '@/features/beta-file/services/importBatch';
+import { mergeWithDefaults } from '@/features/beta-file/services/mergeArchive';
 import { planSharing } from '@/features/beta-file/services/planSharing';
+import { stageArchive } from '@/features/beta-file/services/stageArchive';
 import { planBackup, writeBetaFile } from '@/features/beta-file/services/writeBetaFile';
 import type { AppServices } from '@/services/AppServices';
 import { createTaskContext } from '@/services/longTask';
 import { loadExistingClimb } from '@/storage/ClimbRepository';
+import { createStagingPath } from '@/storage/mediaFiles';
 import { type AppRuntime, startRuntime } from '@/store/appRuntime';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 
@@ -23,6 +26,7 @@ import { loadNodeSkia } from '../node/nodeDrawingContext';
 
 const USAGE = `Usage: npm run beta-file -- <command>
   <roundtrip|pdf|video|card> <input.beta> <output>
+  merge <mine.beta> <theirs.beta> <output.beta>
   analyze-video <input.mp4> <output.beta> --tap <x>,<y> --start-seconds <number> [--climb <existing.beta>]`;
 
 interface CommandArguments {
@@ -36,15 +40,30 @@ interface Command {
   writeOutput: (runtime: AppRuntime, commandArguments: CommandArguments) => Promise<string>;
 }
 
+function toRefusal(cause: unknown): Error {
+  const { title, message } = describeImportFailure(cause);
+  return new Error(`${title}\n${message}`);
+}
+
 async function importClimbFile(runtime: AppRuntime, filePath: string): Promise<Climb> {
-  const result = await importFile(
-    runtime,
-    { uri: pathToFileURL(filePath).href },
-    createTaskContext(),
+  const sourceFile = { uri: pathToFileURL(filePath).href };
+  const result = await importFile(runtime, sourceFile, createTaskContext());
+  if (result.status === 'refused') throw toRefusal(result.error);
+  return loadExistingClimb(runtime.repository, result.climbId);
+}
+
+async function mergeClimbFile(runtime: AppRuntime, climb: Climb, filePath: string): Promise<Climb> {
+  const sourceFile = { uri: pathToFileURL(filePath).href };
+  const context = createTaskContext();
+  const stagingDirectory = createStagingPath(runtime.services);
+  const archive = await stageArchive(runtime.services, sourceFile, stagingDirectory, context).catch(
+    (error: unknown) => Promise.reject(toRefusal(error)),
   );
-  if (result.status !== 'refused') return loadExistingClimb(runtime.repository, result.climbId);
-  const { title, message } = describeImportFailure(result.error);
-  throw new Error(`${title}\n${message}`);
+  const { status } = await mergeWithDefaults(runtime, archive, climb.id, context);
+  if (status === 'unaligned') {
+    throw new Error(`The wall of ${filePath} could not be aligned with that of "${climb.name}"`);
+  }
+  return loadExistingClimb(runtime.repository, climb.id);
 }
 
 async function shareClimb(services: AppServices, climb: Climb): Promise<string> {
@@ -64,6 +83,13 @@ for (const [name, writeClimb] of Object.entries({ roundtrip: shareClimb, ...EXPO
       writeClimb(runtime.services, await importClimbFile(runtime, inputPaths[0])),
   });
 }
+COMMANDS.set('merge', {
+  inputCount: 2,
+  async writeOutput(runtime, { inputPaths }) {
+    const climb = await importClimbFile(runtime, inputPaths[0]);
+    return backUpClimb(runtime.services, await mergeClimbFile(runtime, climb, inputPaths[1]));
+  },
+});
 COMMANDS.set('analyze-video', {
   inputCount: 1,
   async writeOutput(runtime, { inputPaths, options }) {

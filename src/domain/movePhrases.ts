@@ -34,7 +34,7 @@ function listDirections(from: Point, to: Point, canvasSize: Size): Direction[] {
 }
 
 export function findPoint(
-  { holdsById }: PhraseContext,
+  { holdsById }: Pick<PhraseContext, 'holdsById'>,
   position?: LimbPosition,
 ): Point | undefined {
   if (position?.state === 'onHold') return holdsById.get(position.holdId);

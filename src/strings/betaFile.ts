@@ -1,6 +1,7 @@
 import { MAX_PHOTO_MEGAPIXELS } from '@/domain/limits';
 
 import { formatCount } from './formatCount';
+import { formatList } from './formatList';
 import { formatNames } from './formatNames';
 
 const ASK_AGAIN = 'Ask for it to be sent again.';
@@ -25,19 +26,35 @@ export const betaFile = {
   alreadyExists: 'You already have this climb',
   keepBoth: 'Keep both',
   replace: 'Replace',
-  replaceDiscards: (name: string, contents: string, editDate: string): string =>
-    `Replace discards your “${name}” (${contents}) and its notes. Last edited: ${editDate}.`,
+  replaceTitle: (name: string): string => `Replace your “${name}”?`,
+  replaceAnyway: 'Replace anyway',
+  replaceDiscards: (names: string[]): string =>
+    names.length > 1
+      ? `Your ${formatList(names)} are not in this file, and will be lost.`
+      : `Not in this file, and so lost: your ${names[0]}.`,
   attemptsKept: 'Your attempts are kept.',
-  attemptsDiscarded: (count: number): string =>
-    `You also lose ${formatCount(count, 'logged attempt')}.`,
+  attemptCount: (count: number): string => `${formatCount(count, 'logged attempt')}`,
+  attemptsHint: 'Untick them if they are not yours.',
 
   importingFile: (fileNumber: number, fileCount: number): string =>
     `Importing file ${fileNumber} of ${fileCount}…`,
-  batchSummary: (addedCount: number, skippedCount: number, refusedCount: number): string =>
-    `${addedCount} added, ${skippedCount} skipped, ${refusedCount} refused`,
+  batchSummary: (counts: Record<'added' | 'merged' | 'skipped' | 'refused', number>): string =>
+    [
+      `${counts.added} added`,
+      ...(counts.merged > 0 ? [`${counts.merged} added to yours`] : []),
+      `${counts.skipped} skipped`,
+      `${counts.refused} refused`,
+    ].join(', '),
+  batchQuestion: (count: number): string => `You already have ${count} of these climbs`,
+  skip: 'Skip',
   batchStopped: (count: number): string => `Stopped with ${formatCount(count, 'file')} to go.`,
   skippedHint: 'To replace a climb or keep both, import its file on its own.',
-  results: { added: 'Added', skipped: 'Skipped: you already have it' },
+  results: {
+    added: 'Added',
+    skipped: 'Skipped: you already have it',
+    unchanged: 'Skipped: you already have everything in it',
+    unaligned: 'Skipped: its photo differs from yours. Import it on its own to line them up.',
+  },
   addedIncomplete: (count: number): string =>
     `Added, with ${formatCount(count, 'media item')} missing from the file`,
   unnamedFile: 'Unnamed file',
@@ -61,18 +78,23 @@ export const betaFile = {
   freeSpace: 'Free up some space on this phone, then try again.',
   openFailed: 'It could not be opened. Save it to this phone, then try again.',
   fileProblems: {
-    notZip: 'It is not a zip archive, so it is not a .beta file.',
+    empty: `It is empty, so it may not have finished downloading. ${ASK_AGAIN}`,
+    photo: 'It is a photo, not a climb. To use it as a wall, create a climb and choose Library.',
+    video: 'It is a video, not a climb. To use it, open a climb and add it under Media.',
+    notZip: 'It is not a climb. Ask your friend to tap Share in Chalkline and choose Climb file.',
+    zippedBackup:
+      'It is a zipped folder of climbs. Unzip it in your Files app, then import the .beta files inside. You can pick them all at once.',
     truncated: `Its end is cut off. ${ASK_AGAIN}`,
-    damaged: `The archive is damaged. ${ASK_AGAIN}`,
-    crcMismatch: `Part of it is damaged: its checksum is wrong. ${ASK_AGAIN}`,
+    damaged: `It is damaged. ${ASK_AGAIN}`,
+    crcMismatch: `Part of it is damaged. ${ASK_AGAIN}`,
     sizeMismatch: `Part of it is not the size that it claims to be. ${ASK_AGAIN}`,
     encrypted: 'It is locked with a password. Zip it again without one.',
     compressionUnsupported:
       'It uses an unusual kind of compression. Zip it again with the standard one.',
-    manifestMissing: 'There is no climb in it: manifest.json is missing.',
-    manifestAmbiguous: 'It holds more than one manifest.json. Zip each climb on its own.',
-    manifestTooLarge: 'Its manifest.json is over 16 MB.',
-    manifestNotJson: 'Its manifest.json is not valid JSON in UTF-8.',
+    manifestMissing: 'It is a zip file with no climb in it.',
+    manifestAmbiguous: 'It holds more than one climb. Zip each climb on its own.',
+    manifestTooLarge: 'Its holds, moves and notes come to over 16 MB.',
+    manifestNotJson: `The climb in it is damaged. ${ASK_AGAIN}`,
     formatUnknown: 'It is in another app’s format.',
     versionTooNew: 'It was made by a newer version of Chalkline.',
     mediaTooLarge: 'A video or other media file in it is over 200 MB.',

@@ -12,6 +12,7 @@ import { exportScreen } from './exportScreen';
 import { gearList } from './gearList';
 import { holdDetection } from './holdDetection';
 import { media } from './media';
+import { merge } from './merge';
 import { photoAlignment } from './photoAlignment';
 import { playback } from './playback';
 import { recallQuiz } from './recallQuiz';
@@ -39,6 +40,7 @@ export const strings = {
   exportScreen,
   gearList,
   media,
+  merge,
   recallQuiz,
   settings,
   video,

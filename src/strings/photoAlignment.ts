@@ -14,8 +14,8 @@ export const photoAlignment = {
   notAligned: 'No match was found. Line the photos up by hand.',
   oldPhoto: 'Old',
   newPhoto: 'New',
-  oldPhotoStep: 'Old: put the points on spots you recognise',
-  newPhotoStep: 'New: drag each point to the same spot',
+  oldPhotoStep: (title: string): string => `${title}: put the points on spots you recognise`,
+  newPhotoStep: (title: string): string => `${title}: drag each point to the same spot`,
   anotherAngle: 'Taken from another angle?',
   apply: 'Apply',
   problems: {

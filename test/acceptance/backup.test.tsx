@@ -7,7 +7,7 @@ import {
   loadClimbContent,
   setPickedFiles,
 } from '@test/support/betaFiles';
-import { buildClimb, buildMediaItem } from '@test/support/builders';
+import { buildAttempt, buildClimb, buildMediaItem } from '@test/support/builders';
 import { pressControl, restartApp, startApp } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
 
@@ -72,11 +72,29 @@ test('importing several files sums up what was added, skipped and refused', asyn
   await startApp(device);
 
   await pressControl('Import a .beta file');
+  await pressControl('Skip');
 
   expect(await screen.findByText('1 added, 1 skipped, 1 refused')).toBeVisible();
   expect(screen.getByText('notes.txt')).toBeVisible();
   await pressControl('Done');
   expect(await screen.findByText('Slab')).toBeVisible();
+});
+
+test('importing several files can add a backup’s attempts to a stored climb', async () => {
+  const device = await createTestDevice();
+  const climb = buildClimb();
+  await device.repository.putClimb(climb);
+  setPickedFiles(device, {
+    'existing.beta': await exportClimb(device, { ...climb, attempts: [buildAttempt()] }),
+    'new.beta': await exportClimb(device, buildClimb()),
+  });
+  await startApp(device);
+
+  await pressControl('Import a .beta file');
+  await pressControl('Add to mine');
+
+  expect(await screen.findByText('Added to yours: 1 logged attempt')).toBeVisible();
+  expect((await device.repository.loadClimb(climb.id)).attempts).toHaveLength(1);
 });
 
 test('importing several files names the climb that lacks media', async () => {

@@ -6,7 +6,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useIsLandscape } from '@/components/ui';
 import { solveProjection } from '@/domain/projection';
 import type { Climb, ClimbCanvas, PhotoAlignment, Point } from '@/domain/types';
-import { strings } from '@/strings';
 import { wallColors } from '@/theme';
 
 import {
@@ -25,6 +24,7 @@ interface AlignmentCanvasesProps {
   /** Undefined while the reference points are unusable. */
   projectedClimb: Climb | undefined;
   alignment: PhotoAlignment;
+  titles: [string, string];
   onMovePoints: (side: keyof PhotoAlignment, points: Point[]) => void;
 }
 
@@ -33,6 +33,7 @@ export function AlignmentCanvases({
   newCanvas,
   projectedClimb,
   alignment,
+  titles,
   onMovePoints,
 }: AlignmentCanvasesProps): ReactElement {
   const isLandscape = useIsLandscape();
@@ -104,11 +105,10 @@ export function AlignmentCanvases({
     ];
   });
 
-  const { oldPhoto, newPhoto } = strings.photoAlignment;
   return (
     <View style={[styles.canvases, isLandscape && styles.row]}>
       <TitledCanvas
-        title={oldPhoto}
+        title={titles[0]}
         photoUri={climb.photoUri}
         viewport={oldViewport}
         staticShapes={oldStaticShapes}
@@ -116,7 +116,7 @@ export function AlignmentCanvases({
         drag={oldDrag}
       />
       <TitledCanvas
-        title={newPhoto}
+        title={titles[1]}
         photoUri={newCanvas.photoUri}
         viewport={newViewport}
         staticShapes={newStaticShapes}

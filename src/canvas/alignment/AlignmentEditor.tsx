@@ -37,6 +37,8 @@ interface AlignmentEditorProps {
   proposal?: { alignment: PhotoAlignment; isCertain: boolean };
   /** Replaces the hint until a point is moved. */
   initialHint?: string;
+  /** Of the climb's canvas and of `photo`. */
+  titles?: [string, string];
   /** `alignment` maps the climb's canvas to `photo`. A failure shows a toast. */
   onApply: (alignment: PhotoAlignment) => Promise<void>;
 }
@@ -47,6 +49,7 @@ export function AlignmentEditor({
   photo,
   proposal,
   initialHint,
+  titles = [strings.photoAlignment.oldPhoto, strings.photoAlignment.newPhoto],
   onApply,
 }: AlignmentEditorProps): ReactElement {
   const { isRunning, runAction } = useAsyncAction();
@@ -69,8 +72,8 @@ export function AlignmentEditor({
   const { photoAlignment } = strings;
 
   const manualSteps = [
-    { text: photoAlignment.oldPhotoStep, isCompleted: isAnyPointMoved },
-    { text: photoAlignment.newPhotoStep, isCompleted: movedSides.toPoints },
+    { text: photoAlignment.oldPhotoStep(titles[0]), isCompleted: isAnyPointMoved },
+    { text: photoAlignment.newPhotoStep(titles[1]), isCompleted: movedSides.toPoints },
   ];
   const proposalSteps = [
     {
@@ -104,6 +107,7 @@ export function AlignmentEditor({
             newCanvas={newCanvas}
             projectedClimb={preview?.climb}
             alignment={alignment}
+            titles={titles}
             onMovePoints={movePoints}
           />
           <HintStrip

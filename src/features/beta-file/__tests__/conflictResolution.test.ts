@@ -1,10 +1,6 @@
 import { buildAttempt, buildBeta, buildClimb, buildMove } from '@test/support/builders';
 
-import {
-  carryOverAttempts,
-  countDiscardedAttempts,
-  duplicateClimb,
-} from '../rules/conflictResolution';
+import { carryOverAttempts, duplicateClimb } from '../rules/conflictResolution';
 
 const moves = [buildMove(), buildMove()];
 const beta = buildBeta({ moves });
@@ -26,16 +22,18 @@ test('a fall at a move that the file lacks keeps the index of that move', () => 
   expect(climb.attempts).toMatchObject([{ moveId: moves[0].id }]);
 });
 
-test('the attempts of a backup replace the stored ones', () => {
+test('the attempts of a backup join the stored ones', () => {
   const send = buildAttempt();
 
   const climb = carryOverAttempts(existingClimb, buildClimb({ betas: [beta], attempts: [send] }));
 
-  expect(climb.attempts).toEqual([send]);
+  expect(climb.attempts).toEqual([fall, send]);
 });
 
-test('the attempts of a beta that the file lacks count as discarded', () => {
-  expect(countDiscardedAttempts(existingClimb, buildClimb({ betas: [buildBeta()] }))).toBe(1);
+test('the attempts of a beta that the file lacks stay with the climb', () => {
+  const climb = carryOverAttempts(existingClimb, buildClimb({ betas: [buildBeta()] }));
+
+  expect(climb.attempts).toMatchObject([{ id: fall.id, betaId: null }]);
 });
 
 test('a duplicate gets the first number that no name has', () => {

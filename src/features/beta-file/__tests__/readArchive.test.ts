@@ -68,7 +68,9 @@ test.each([
 });
 
 test.each([
-  ['an empty file', 'notZip', () => new Uint8Array()],
+  ['an empty file', 'empty', () => new Uint8Array()],
+  ['a JPEG', 'photo', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
+  ['a zipped backup directory', 'zippedBackup', () => zipSync({ 'Backup/Roof.beta': file })],
   ['a text file', 'notZip', () => strToU8('Left hand to the crimp, then jump for the top.')],
   ['half a file', 'truncated', () => file.slice(0, file.length / 2)],
   ['a wrong CRC', 'crcMismatch', () => patchCentralHeader(file, 16, 1, 4)],

@@ -1,69 +1,126 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Button, ScrollPage, TaskProgress, Text, useLongTask } from '@/components/ui';
+import { Button, ButtonRow, ListRow, ScrollPage, TaskProgress, Text } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
 import type { SourceFile } from '@/services/SourceFile';
 import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
 
 import { ImportResultRow } from './ImportResultRow';
 import { Notice } from './Notice';
-import { importBatch, type ImportResult } from '../services/importBatch';
+import { useStagedTasks } from '../hooks/useStagedTasks';
+import { listContentCounts } from '../rules/describeClimb';
+import { importBatch, type ImportResult, mergeBatch } from '../services/importBatch';
+
+type Phase = 'importing' | 'asking' | 'merging' | 'finished';
 
 export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): ReactElement {
   const runtime = useRuntime();
   const navigation = useNavigation<AppNavigation>();
-  const task = useLongTask();
   const [results, setResults] = useState<ImportResult[]>([]);
-  const [isFinished, setIsFinished] = useState(false);
+  const [phase, setPhase] = useState<Phase>('importing');
 
-  const startImport = useEffectEvent(() =>
-    task.runTask(async (context) => {
-      const addResult = (result: ImportResult): void => setResults((list) => [...list, result]);
-      try {
-        await importBatch(runtime, sourceFiles, addResult, context);
-      } finally {
-        setIsFinished(true);
-        // The list may have got the focus back before the last transaction.
-        await runtime.climbListStore.getState().refreshClimbs();
-      }
-    }),
+  function putResult(result: ImportResult): void {
+    setResults((list) => [
+      ...list.filter(({ sourceFile }) => sourceFile !== result.sourceFile),
+      result,
+    ]);
+  }
+
+  async function finishPhase(operation: Promise<void>, nextPhase: Phase): Promise<void> {
+    try {
+      await operation;
+    } finally {
+      setPhase(nextPhase);
+      // The list may have got the focus back before the last transaction.
+      await runtime.climbListStore.getState().refreshClimbs();
+    }
+  }
+
+  const task = useStagedTasks((batchDirectory, context) =>
+    finishPhase(
+      importBatch(runtime, { sourceFiles, batchDirectory }, putResult, context),
+      'asking',
+    ),
   );
-  useEffect(() => void startImport(), []);
+  const pending = results.filter((result) => result.status === 'skipped');
 
-  const betaFileStrings = strings.betaFile;
-  const added = results.filter(({ status }) => status === 'added');
-  const skipped = results.filter(({ status }) => status === 'skipped');
-  const refused = results.filter(({ status }) => status === 'refused');
-  const remainingCount = sourceFiles.length - results.length;
-  const fileNumber = Math.min(results.length + 1, sourceFiles.length);
+  function startMerging(): void {
+    void task.runTask((context) => {
+      setPhase('merging');
+      return finishPhase(mergeBatch(runtime, pending, putResult, context), 'finished');
+    });
+  }
 
-  if (!isFinished) {
+  const { betaFile, merge } = strings;
+  if (phase === 'importing' || task.isRunning) {
+    const fileNumber = Math.min(results.length + 1, sourceFiles.length);
+    const label =
+      phase === 'importing'
+        ? betaFile.importingFile(fileNumber, sourceFiles.length)
+        : betaFile.importing;
     return (
       <ScrollPage>
-        <TaskProgress
-          label={betaFileStrings.importingFile(fileNumber, sourceFiles.length)}
-          task={task}
-        />
+        <TaskProgress label={label} task={task} />
       </ScrollPage>
     );
   }
 
+  if (phase === 'asking' && pending.length > 0) {
+    const buttons = (
+      <ButtonRow>
+        <Button variant="secondary" label={betaFile.skip} onPress={() => setPhase('finished')} />
+        <Button label={merge.addToMine} onPress={startMerging} />
+      </ButtonRow>
+    );
+    return (
+      <ScrollPage footer={buttons}>
+        <Text role="heading" variant="title">
+          {betaFile.batchQuestion(pending.length)}
+        </Text>
+        <Text color="mutedText">{`${merge.batchHint} ${merge.keepsMine}`}</Text>
+        {pending.map(({ archive, climbName }) => (
+          <ListRow
+            key={archive.archivePath}
+            icon="document-outline"
+            title={climbName}
+            subtitle={joinDetails(listContentCounts(archive.climb))}
+          />
+        ))}
+      </ScrollPage>
+    );
+  }
+
+  const filterResults = (...statuses: ImportResult['status'][]): ImportResult[] =>
+    results.filter(({ status }) => statuses.includes(status));
+  const [added, merged, refused] = [
+    filterResults('added'),
+    filterResults('merged'),
+    filterResults('refused'),
+  ];
+  const skipped = filterResults('skipped', 'unchanged', 'unaligned');
+  const remainingCount = sourceFiles.length - results.length;
   return (
     <ScrollPage
       footer={<Button label={strings.common.done} onPress={() => navigation.popToTop()} />}
     >
       <Text role="heading" variant="title">
-        {betaFileStrings.batchSummary(added.length, skipped.length, refused.length)}
+        {betaFile.batchSummary({
+          added: added.length,
+          merged: merged.length,
+          skipped: skipped.length,
+          refused: refused.length,
+        })}
       </Text>
-      {remainingCount > 0 && <Notice message={betaFileStrings.batchStopped(remainingCount)} />}
+      {remainingCount > 0 && <Notice message={betaFile.batchStopped(remainingCount)} />}
       {skipped.length > 0 && (
         <Text variant="secondary" color="mutedText">
-          {betaFileStrings.skippedHint}
+          {betaFile.skippedHint}
         </Text>
       )}
-      {[...refused, ...skipped, ...added].map((result, index) => (
+      {[...refused, ...skipped, ...merged, ...added].map((result, index) => (
         <ImportResultRow key={index} result={result} />
       ))}
     </ScrollPage>

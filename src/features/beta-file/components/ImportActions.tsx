@@ -1,33 +1,73 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, ConfirmDialog } from '@/components/ui';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
 import type { ConflictResolution } from '../rules/conflictResolution';
+import { describeReplacement } from '../rules/describeDiff';
+import type { ImportPreview } from '../services/previewImport';
 
 interface ImportActionsProps {
-  hasConflict: boolean;
+  preview: ImportPreview;
   onImport: (conflictResolution: ConflictResolution) => void;
+  /** Undefined if there is no climb to add to. */
+  onChooseTarget?: () => void;
 }
 
-export function ImportActions({ hasConflict, onImport }: ImportActionsProps): ReactElement {
+/** The ways to import the file other than a merge. Replace asks first if anything would be lost. */
+export function ImportActions({
+  preview,
+  onImport,
+  onChooseTarget,
+}: ImportActionsProps): ReactElement {
+  const { merge, replacement } = preview;
+  const [lossDescription, setLossDescription] = useState<string | null>(null);
+  const { betaFile } = strings;
+
+  function requestReplacement(description: string | null): void {
+    if (description) setLossDescription(description);
+    else onImport('replace');
+  }
+
   return (
     <View style={styles.row}>
-      {hasConflict && (
+      {!merge && onChooseTarget && (
         <Button
-          variant="destructive"
-          label={strings.betaFile.replace}
-          onPress={() => onImport('replace')}
+          variant="secondary"
+          label={strings.merge.addToClimb}
+          onPress={onChooseTarget}
           style={styles.button}
         />
       )}
       <Button
-        label={hasConflict ? strings.betaFile.keepBoth : strings.betaFile.import}
+        variant={merge ? 'secondary' : 'primary'}
+        label={merge ? betaFile.keepBoth : betaFile.import}
         onPress={() => onImport('duplicate')}
         style={styles.button}
       />
+      {replacement && (
+        <Button
+          variant="secondary"
+          label={betaFile.replace}
+          onPress={() =>
+            requestReplacement(
+              describeReplacement(replacement.existingClimb, replacement.reverseDiff),
+            )
+          }
+          style={styles.button}
+        />
+      )}
+      {replacement && lossDescription !== null && (
+        <ConfirmDialog
+          title={betaFile.replaceTitle(replacement.existingClimb.name)}
+          message={lossDescription}
+          confirmLabel={betaFile.replaceAnyway}
+          onConfirm={() => onImport('replace')}
+          onClose={() => setLossDescription(null)}
+        />
+      )}
     </View>
   );
 }

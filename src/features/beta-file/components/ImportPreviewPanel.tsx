@@ -1,60 +1,76 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnotationShapes, useViewport, WallCanvas, WallLayout } from '@/canvas';
-import { GradeBadge, ScrollPage, Text } from '@/components/ui';
+import { GradeBadge, ScrollPage, Text, useIsLandscape } from '@/components/ui';
+import type { Climb } from '@/domain/types';
 import { strings } from '@/strings';
 import { formatByteCount } from '@/strings/formatByteCount';
 import { joinDetails } from '@/strings/joinDetails';
 import { spacing } from '@/theme';
 
 import { Notice } from './Notice';
-import { describeReplacement, listContentCounts } from '../rules/describeClimb';
+import { listContentCounts } from '../rules/describeClimb';
 import type { ImportPreview } from '../services/previewImport';
 
-/** The children are pinned below the details. */
+/** Of the window's height in portrait, so that a long list leaves room for the wall. */
+const MAX_PANEL_FRACTION = 0.68;
+
+interface ImportPreviewPanelProps extends PropsWithChildren {
+  preview: ImportPreview;
+  /** The climb to draw: the file's, or the result of a merge. */
+  wallClimb: Climb;
+  footer: ReactNode;
+}
+
+/** The children follow the file's details. */
 export function ImportPreviewPanel({
   preview,
+  wallClimb,
+  footer,
   children,
-}: PropsWithChildren<{ preview: ImportPreview }>): ReactElement {
-  const { archive, climb, existingClimb, isWallPhotoMissing, missingMediaCount } = preview;
-  const viewport = useViewport(climb);
-  const staticShapes = useAnnotationShapes(climb, viewport);
+}: ImportPreviewPanelProps): ReactElement {
+  const { archive, climb, isWallPhotoMissing, missingMediaCount } = preview;
+  const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
+  const viewport = useViewport(wallClimb);
+  const staticShapes = useAnnotationShapes(wallClimb, viewport);
   const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
 
   return (
     <WallLayout
       wall={
-        <WallCanvas photoUri={climb.photoUri} viewport={viewport} staticShapes={staticShapes} />
+        <WallCanvas photoUri={wallClimb.photoUri} viewport={viewport} staticShapes={staticShapes} />
       }
     >
-      <ScrollPage footer={children}>
-        <View style={styles.details}>
-          <Text role="heading" variant="title">
-            {climb.name}
-          </Text>
-          <View style={styles.row}>
-            <GradeBadge grade={climb.grade} />
-            <Text variant="label" color="mutedText" numberOfLines={1} style={styles.metadata}>
-              {joinDetails(subtitleParts)}
+      <View
+        style={
+          isLandscape ? styles.fill : [styles.panel, { maxHeight: height * MAX_PANEL_FRACTION }]
+        }
+      >
+        <ScrollPage footer={footer}>
+          <View style={styles.details}>
+            <Text role="heading" variant="title">
+              {climb.name}
+            </Text>
+            <View style={styles.row}>
+              <GradeBadge grade={climb.grade} />
+              <Text variant="label" color="mutedText" numberOfLines={1} style={styles.fill}>
+                {joinDetails(subtitleParts)}
+              </Text>
+            </View>
+            <Text variant="label">{joinDetails(listContentCounts(climb))}</Text>
+            <Text variant="secondary" color="mutedText">
+              {strings.betaFile.unpackedSize(formatByteCount(archive.unpackedByteCount))}
             </Text>
           </View>
-          <Text variant="label">{joinDetails(listContentCounts(climb))}</Text>
-          <Text variant="secondary" color="mutedText">
-            {strings.betaFile.unpackedSize(formatByteCount(archive.unpackedByteCount))}
-          </Text>
-        </View>
-        {existingClimb && (
-          <Notice
-            title={strings.betaFile.alreadyExists}
-            message={describeReplacement(existingClimb, climb)}
-          />
-        )}
-        {isWallPhotoMissing && <Notice message={strings.betaFile.missingWallPhoto} />}
-        {missingMediaCount > 0 && (
-          <Notice message={strings.betaFile.missingMedia(missingMediaCount)} />
-        )}
-      </ScrollPage>
+          {children}
+          {isWallPhotoMissing && <Notice message={strings.betaFile.missingWallPhoto} />}
+          {missingMediaCount > 0 && (
+            <Notice message={strings.betaFile.missingMedia(missingMediaCount)} />
+          )}
+        </ScrollPage>
+      </View>
     </WallLayout>
   );
 }
@@ -62,5 +78,6 @@ export function ImportPreviewPanel({
 const styles = StyleSheet.create({
   details: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  metadata: { flex: 1 },
+  fill: { flex: 1 },
+  panel: { flexShrink: 1 },
 });

@@ -5,12 +5,16 @@ import { Icon, Text } from '@/components/ui';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
+import { listMergedNames } from '../rules/describeDiff';
 import { describeImportFailure } from '../rules/describeImportFailure';
 import type { ImportResult } from '../services/importBatch';
 
 const ICONS = {
   added: { name: 'checkmark-circle', color: 'successText' },
   skipped: { name: 'remove-circle-outline', color: 'mutedText' },
+  merged: { name: 'checkmark-circle', color: 'successText' },
+  unchanged: { name: 'remove-circle-outline', color: 'mutedText' },
+  unaligned: { name: 'warning-outline', color: 'warningText' },
   refused: { name: 'alert-circle', color: 'errorText' },
 } as const;
 
@@ -20,6 +24,11 @@ function describeResult(result: ImportResult): { name: string; outcome: string }
       name: result.climbName,
       outcome: strings.betaFile.addedIncomplete(result.missingFileCount),
     };
+  }
+  if (result.status === 'merged') {
+    const { diff, restoredFiles } = result.plan;
+    const names = listMergedNames(diff, result.climb, restoredFiles.length);
+    return { name: result.climbName, outcome: strings.merge.mergedContents(names) };
   }
   if (result.status !== 'refused') {
     return { name: result.climbName, outcome: strings.betaFile.results[result.status] };

@@ -6,15 +6,14 @@ import type { AppNavigation } from '@/routeTypes';
 import type { SourceFile } from '@/services/SourceFile';
 import { strings } from '@/strings';
 
-import { ImportActions } from './ImportActions';
-import { ImportPreviewPanel } from './ImportPreviewPanel';
+import { ImportForm } from './ImportForm';
 import { useFileImport } from '../hooks/useFileImport';
 import { usePickBetaFiles } from '../hooks/usePickBetaFiles';
 import { describeImportFailure } from '../rules/describeImportFailure';
 
 export function SingleImport({ sourceFile }: { sourceFile: SourceFile }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { state, task, startImport } = useFileImport(sourceFile);
+  const { state, task, taskLabel, getCommands } = useFileImport(sourceFile);
   const pickFiles = usePickBetaFiles((sourceFiles) =>
     navigation.replace('Import', { sourceFiles }),
   );
@@ -24,7 +23,7 @@ export function SingleImport({ sourceFile }: { sourceFile: SourceFile }): ReactE
     const readingTask = { ...task, cancelTask: navigation.goBack };
     return (
       <ScrollPage>
-        <TaskProgress label={strings.betaFile.reading} task={readingTask} />
+        <TaskProgress label={taskLabel} task={readingTask} />
       </ScrollPage>
     );
   }
@@ -38,15 +37,10 @@ export function SingleImport({ sourceFile }: { sourceFile: SourceFile }): ReactE
   }
 
   return (
-    <ImportPreviewPanel preview={state.preview}>
-      {task.isRunning ? (
-        <TaskProgress label={strings.betaFile.importing} task={task} />
-      ) : (
-        <ImportActions
-          hasConflict={state.preview.existingClimb !== null}
-          onImport={(conflictResolution) => startImport(state.preview, conflictResolution)}
-        />
-      )}
-    </ImportPreviewPanel>
+    <ImportForm
+      preview={state.preview}
+      commands={getCommands(state.preview)}
+      progress={task.isRunning ? <TaskProgress label={taskLabel} task={task} /> : null}
+    />
   );
 }

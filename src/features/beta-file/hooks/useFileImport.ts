@@ -1,69 +1,63 @@
 import { useNavigation, usePreventRemoveContext } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { type LongTask, useLongTask } from '@/components/ui';
+import type { LongTask } from '@/components/ui';
+import type { Climb, PhotoAlignment } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
-import { createStagingPath } from '@/storage/mediaFiles';
+import { loadExistingClimb } from '@/storage/ClimbRepository';
 import { useRuntime, useToast } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';
 import { strings } from '@/strings';
 
+import { useStagedTasks } from './useStagedTasks';
+import type { MergeOptions } from '../merge/mergeClimbs';
 import { BetaFileError } from '../rules/BetaFileError';
 import type { ConflictResolution } from '../rules/conflictResolution';
 import { importClimb } from '../services/importClimb';
-import { type ImportPreview, previewImport } from '../services/previewImport';
+import { mergeArchive, type MergePlan } from '../services/mergeArchive';
+import { type ImportPreview, previewImport, previewMerge } from '../services/previewImport';
 
 type ImportState =
   | { status: 'reading' }
   | { status: 'ready'; preview: ImportPreview }
   | { status: 'refused'; error: unknown };
 
+export interface ImportCommands {
+  startImport: (conflictResolution: ConflictResolution, includesAttempts: boolean) => void;
+  startMerge: (plan: MergePlan, options: MergeOptions) => void;
+  /** Previews a merge into that climb. Without `alignment`, the walls are aligned automatically. */
+  chooseTarget: (climbId: string, alignment?: PhotoAlignment) => Promise<void>;
+}
+
 interface FileImport {
   state: ImportState;
   task: LongTask;
-  startImport: (preview: ImportPreview, conflictResolution: ConflictResolution) => void;
+  taskLabel: string;
+  getCommands: (preview: ImportPreview) => ImportCommands;
 }
 
 /** Reads the file on mount, and removes its staged copy on unmount. */
 export function useFileImport(sourceFile: SourceFile): FileImport {
   const runtime = useRuntime();
   const navigation = useNavigation<AppNavigation>();
-  const { showToast, reportError } = useToast();
+  const { showToast } = useToast();
   const showClimb = useShowClimb();
   const { preventedRoutes } = usePreventRemoveContext();
   const isAboveUnsavedInput = Object.values(preventedRoutes).some((route) => route.preventRemove);
-  const task = useLongTask();
   const [state, setState] = useState<ImportState>({ status: 'reading' });
-  const startedTasksRef = useRef<Promise<void>[]>([]);
+  const [taskLabel, setTaskLabel] = useState(strings.betaFile.reading);
 
-  function startTask(operation: (context: TaskContext) => Promise<void>): void {
-    startedTasksRef.current.push(task.runTask(operation));
-  }
-
-  const startReading = useEffectEvent((stagingDirectory: string) =>
-    startTask(async (context) => {
-      try {
-        const preview = await previewImport(runtime, sourceFile, stagingDirectory, context);
-        setState({ status: 'ready', preview });
-      } catch (error) {
-        if (error instanceof TaskCancelledError) throw error;
-        setState({ status: 'refused', error });
-      }
-    }),
-  );
-
-  useEffect(() => {
-    const stagingDirectory = createStagingPath(runtime.services);
-    const startedTasks = startedTasksRef.current;
-    startReading(stagingDirectory);
-    return () => {
-      Promise.all(startedTasks)
-        .then(() => runtime.services.files.removePath(stagingDirectory))
-        .catch(reportError);
-    };
-  }, [runtime, reportError]);
+  const task = useStagedTasks(async (stagingDirectory, context) => {
+    try {
+      const preview = await previewImport(runtime, sourceFile, stagingDirectory, context);
+      setState({ status: 'ready', preview });
+    } catch (error) {
+      if (error instanceof TaskCancelledError) throw error;
+      setState({ status: 'refused', error });
+    }
+  });
 
   async function showImportedClimb(climbId: string): Promise<void> {
     try {
@@ -79,11 +73,15 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
     }
   }
 
-  function startImport({ archive }: ImportPreview, conflictResolution: ConflictResolution): void {
-    startTask(async (context) => {
+  function startWriting(
+    writeClimb: (context: TaskContext) => Promise<Climb>,
+    formatToast: (climbName: string) => string,
+  ): void {
+    void task.runTask(async (context) => {
+      setTaskLabel(strings.betaFile.importing);
       try {
-        const climb = await importClimb(runtime, archive, conflictResolution, context);
-        showToast(strings.betaFile.imported(climb.name));
+        const climb = await writeClimb(context);
+        showToast(formatToast(climb.name));
         await showImportedClimb(climb.id);
       } catch (error) {
         // Any other failure shows a toast and leaves the preview, for another try.
@@ -93,5 +91,30 @@ export function useFileImport(sourceFile: SourceFile): FileImport {
     });
   }
 
-  return { state, task, startImport };
+  function getCommands(preview: ImportPreview): ImportCommands {
+    const { archive } = preview;
+    return {
+      startImport(conflictResolution, includesAttempts) {
+        const climb = includesAttempts ? archive.climb : { ...archive.climb, attempts: [] };
+        startWriting(
+          (context) => importClimb(runtime, { ...archive, climb }, conflictResolution, context),
+          strings.betaFile.imported,
+        );
+      },
+      startMerge: (plan, options) =>
+        startWriting(
+          (context) => mergeArchive(runtime, archive, plan, options, context),
+          strings.merge.merged,
+        ),
+      chooseTarget: (climbId, alignment) =>
+        task.runTask(async (context) => {
+          setTaskLabel(strings.merge.aligning);
+          const local = await loadExistingClimb(runtime.repository, climbId);
+          const merge = await previewMerge(runtime, preview, { local, alignment }, context);
+          setState({ status: 'ready', preview: { ...preview, merge } });
+        }),
+    };
+  }
+
+  return { state, task, taskLabel, getCommands };
 }

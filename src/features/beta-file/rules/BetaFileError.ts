@@ -1,7 +1,11 @@
 import type { LimitName } from '@/domain/limits';
 
 export type FileProblemCode =
+  | 'empty'
+  | 'photo'
+  | 'video'
   | 'notZip'
+  | 'zippedBackup'
   | 'truncated'
   | 'damaged'
   | 'crcMismatch'

@@ -4,6 +4,9 @@ import { TEXT_LIMITS } from '@/domain/limits';
 import { appendSuffix, findUnusedName } from '@/domain/text';
 import type { Climb } from '@/domain/types';
 
+import { mergeAttempts } from '../merge/mergeClimbs';
+
+/** A merge has options of its own: see `mergeArchive`. */
 export type ConflictResolution = 'duplicate' | 'replace';
 
 /** Gives the climb `climbId`, and its name a number that none of `existingNames` has. */
@@ -17,15 +20,10 @@ export function duplicateClimb(climb: Climb, existingNames: string[], climbId: s
   return { ...duplicate, name, originId: climb.originId ?? climb.id };
 }
 
-/** If `climb` has no attempts, its betas get those that they have in `existingClimb`. */
+/** Adds the attempts of `existingClimb`, which take precedence over those with the same id. */
 export function carryOverAttempts(existingClimb: Climb, climb: Climb): Climb {
-  if (climb.attempts.length > 0) return climb;
   const attempts = rebaseAttempts(existingClimb, climb.betas);
-  return { ...climb, attempts: attempts.filter(({ betaId }) => betaId !== null) };
-}
-
-/** How many attempts are lost if `climb` replaces `existingClimb`. */
-export function countDiscardedAttempts(existingClimb: Climb, climb: Climb): number {
-  const keptIds = new Set(carryOverAttempts(existingClimb, climb).attempts.map(({ id }) => id));
-  return existingClimb.attempts.filter(({ id }) => !keptIds.has(id)).length;
+  const existingIds = new Set(attempts.map(({ id }) => id));
+  const addedAttempts = climb.attempts.filter(({ id }) => !existingIds.has(id));
+  return { ...climb, attempts: mergeAttempts(attempts, addedAttempts) };
 }

@@ -1,4 +1,5 @@
 import { isStorageFullError } from '@/domain/errors';
+import { LimitError } from '@/domain/limits';
 import { strings } from '@/strings';
 import { getErrorMessage } from '@/strings/getErrorMessage';
 
@@ -20,6 +21,9 @@ export function describeImportFailure(error: unknown): ImportFailure {
   const betaFileStrings = strings.betaFile;
   if (isStorageFullError(error)) {
     return { title: getErrorMessage(error), message: betaFileStrings.freeSpace };
+  }
+  if (error instanceof LimitError) {
+    return { title: strings.merge.doesNotFit, message: getErrorMessage(error) };
   }
   if (!(error instanceof BetaFileError)) {
     return {

@@ -22,7 +22,10 @@ export function indexEntries(entries: ZipEntry[]): EntryIndex {
   const [manifest, nextManifest] = paths
     .filter(({ segments }) => segments.at(-1) === MANIFEST_NAME && !segments.includes('__MACOSX'))
     .sort((a, b) => a.segments.length - b.segments.length);
-  if (!manifest) throw new BetaFileError({ code: 'manifestMissing' });
+  if (!manifest) {
+    const hasBetaFiles = entries.some(({ name }) => name.toLowerCase().endsWith('.beta'));
+    throw new BetaFileError({ code: hasBetaFiles ? 'zippedBackup' : 'manifestMissing' });
+  }
   if (nextManifest?.segments.length === manifest.segments.length) {
     throw new BetaFileError({ code: 'manifestAmbiguous' });
   }

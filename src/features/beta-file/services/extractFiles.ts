@@ -2,17 +2,19 @@ import { mapChanged } from '@/domain/collections';
 import type { Climb, Size } from '@/domain/types';
 import { withFile } from '@/services/fileHandles';
 import { assertSpaceAvailable, createCheckpoint, type TaskContext } from '@/services/longTask';
+import { createMediaFilePath } from '@/storage/mediaFiles';
 import { MAX_DETAIL_PHOTO_SIDE, MAX_PHOTO_SIDE } from '@/storage/photos';
 import type { AppRuntime } from '@/store/appRuntime';
 
 import type { ArchiveContent } from './readArchive';
 import { sanitizePhoto, sanitizeRecording } from './sanitizeFiles';
-import type { RenamedFile } from '../rules/climbFiles';
+import { getExtension, renameClimbFiles, type RenamedFile } from '../rules/climbFiles';
 import { readZipEntry } from '../zip/readZipEntry';
 
 export interface StagedArchive extends ArchiveContent {
   /** FileStore path of the app's copy of the file. */
   archivePath: string;
+  stagingDirectory: string;
 }
 
 function getMaxSide({ detailPhotos }: Climb, photoPath: string): number {
@@ -73,4 +75,17 @@ export async function extractFiles(
     }
   });
   return climb;
+}
+
+/** The archive's climb with its wall photo in the staging directory. No other file is extracted. */
+export function extractWallPhoto(
+  runtime: AppRuntime,
+  archive: StagedArchive,
+  context: TaskContext,
+): Promise<Climb> {
+  const { renamedClimb, renamedFiles } = renameClimbFiles(archive.climb, (file) =>
+    createMediaFilePath(runtime.services, archive.stagingDirectory, getExtension(file)),
+  );
+  const wallPhotos = renamedFiles.filter(({ path }) => path === archive.climb.photoUri);
+  return extractFiles(runtime, archive, { renamedClimb, renamedFiles: wallPhotos }, context);
 }

@@ -4,14 +4,63 @@ import type { SourceFile } from '@/services/SourceFile';
 import { createStagingPath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
+import type { StagedArchive } from './extractFiles';
 import { importClimb } from './importClimb';
+import { loadRelatedClimbs } from './loadRelatedClimbs';
+import { type MergeResult, mergeWithDefaults } from './mergeArchive';
 import { runSteps } from './runSteps';
 import { stageArchive } from './stageArchive';
 
+interface StoredClimbResult {
+  sourceFile: SourceFile;
+  climbId: string;
+  climbName: string;
+}
+
+/** The file of a climb that is already stored. */
+export type SkippedResult = StoredClimbResult & { status: 'skipped'; archive: StagedArchive };
+
 export type ImportResult =
-  | { status: 'added'; climbId: string; climbName: string; missingFileCount: number }
-  | { status: 'skipped'; climbId: string; climbName: string }
+  | (StoredClimbResult & ({ status: 'added'; missingFileCount: number } | MergeResult))
+  | SkippedResult
   | { status: 'refused'; sourceFile: SourceFile; error: unknown };
+
+function toRefusal(sourceFile: SourceFile, error: unknown): ImportResult {
+  if (error instanceof TaskCancelledError) throw error;
+  return { status: 'refused', sourceFile, error };
+}
+
+/** A climb in `addedIds` does not count as an origin, so a backup restores every duplicate. */
+async function stageAndImport(
+  runtime: AppRuntime,
+  sourceFile: SourceFile,
+  { stagingDirectory, addedIds }: { stagingDirectory: string; addedIds: string[] },
+  context: TaskContext,
+): Promise<ImportResult> {
+  const { services, repository } = runtime;
+  try {
+    const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
+    const relatedClimbs = await loadRelatedClimbs(repository, archive.climb);
+    const local = relatedClimbs.find(({ id }) => id === archive.climb.id || !addedIds.includes(id));
+    if (local) {
+      return { status: 'skipped', sourceFile, climbId: local.id, climbName: local.name, archive };
+    }
+    const climb = await importClimb(runtime, archive, 'duplicate', context);
+    const sizes = await Promise.all(
+      listFilePaths(climb).map((path) => services.files.getSize(path)),
+    );
+    const missingFileCount = sizes.filter((size) => size === null).length;
+    return {
+      status: 'added',
+      sourceFile,
+      climbId: climb.id,
+      climbName: climb.name,
+      missingFileCount,
+    };
+  } catch (error) {
+    return toRefusal(sourceFile, error);
+  }
+}
 
 /** Imports a file with no preview. A climb that is already stored is skipped. */
 export async function importFile(
@@ -19,34 +68,49 @@ export async function importFile(
   sourceFile: SourceFile,
   context: TaskContext,
 ): Promise<ImportResult> {
-  const { services, repository } = runtime;
-  const stagingDirectory = createStagingPath(services);
+  const stagingDirectory = createStagingPath(runtime.services);
   try {
-    const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
-    const { id: climbId, name: climbName } = archive.climb;
-    if (await repository.loadClimb(climbId)) return { status: 'skipped', climbId, climbName };
-    const climb = await importClimb(runtime, archive, 'duplicate', context);
-    const sizes = await Promise.all(
-      listFilePaths(climb).map((path) => services.files.getSize(path)),
-    );
-    const missingFileCount = sizes.filter((size) => size === null).length;
-    return { status: 'added', climbId, climbName, missingFileCount };
-  } catch (error) {
-    if (error instanceof TaskCancelledError) throw error;
-    return { status: 'refused', sourceFile, error };
+    return await stageAndImport(runtime, sourceFile, { stagingDirectory, addedIds: [] }, context);
   } finally {
-    await services.files.removePath(stagingDirectory);
+    await runtime.services.files.removePath(stagingDirectory);
   }
 }
 
-/** Each file is its own transaction, so cancelling keeps the climbs reported so far. */
+/**
+ * Each file is its own transaction, so cancelling keeps the climbs reported so far. A skipped file
+ * stays in `batchDirectory` for `mergeBatch`; the caller removes that directory.
+ */
 export async function importBatch(
   runtime: AppRuntime,
-  sourceFiles: SourceFile[],
+  { sourceFiles, batchDirectory }: { sourceFiles: SourceFile[]; batchDirectory: string },
   onResult: (result: ImportResult) => void,
   context: TaskContext,
 ): Promise<void> {
-  await runSteps(sourceFiles, context, async (sourceFile, stepContext) =>
-    onResult(await importFile(runtime, sourceFile, stepContext)),
-  );
+  const addedIds: string[] = [];
+  await runSteps(sourceFiles, context, async (sourceFile, stepContext) => {
+    const stagingDirectory = `${batchDirectory}/${runtime.services.createId()}`;
+    const staging = { stagingDirectory, addedIds };
+    const result = await stageAndImport(runtime, sourceFile, staging, stepContext);
+    if (result.status === 'added') addedIds.push(result.climbId);
+    onResult(result);
+    if (result.status !== 'skipped') await runtime.services.files.removePath(stagingDirectory);
+  });
+}
+
+/** Adds each skipped file to its stored climb, in a transaction of its own. */
+export async function mergeBatch(
+  runtime: AppRuntime,
+  skippedResults: SkippedResult[],
+  onResult: (result: ImportResult) => void,
+  context: TaskContext,
+): Promise<void> {
+  await runSteps(skippedResults, context, async ({ archive, ...skipped }, stepContext) => {
+    try {
+      const result = await mergeWithDefaults(runtime, archive, skipped.climbId, stepContext);
+      onResult({ ...skipped, ...result });
+    } catch (error) {
+      onResult(toRefusal(skipped.sourceFile, error));
+    }
+    await runtime.services.files.removePath(archive.stagingDirectory);
+  });
 }

@@ -1,21 +1,51 @@
-import type { Climb } from '@/domain/types';
+import type { Climb, PhotoAlignment } from '@/domain/types';
 import type { TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
-import { createMediaFilePath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
-import { extractFiles, type StagedArchive } from './extractFiles';
+import { alignCanvases } from './alignCanvases';
+import { extractWallPhoto, type StagedArchive } from './extractFiles';
+import { loadRelatedClimbs } from './loadRelatedClimbs';
+import { type MergePlan, planMerge } from './mergeArchive';
 import { stageArchive } from './stageArchive';
-import { getExtension, renameClimbFiles } from '../rules/climbFiles';
+import { IDENTITY_ALIGNMENT, invertAlignment } from '../merge/canvasAlignment';
+import { type ClimbDiff, diffClimbs } from '../merge/diffClimbs';
+import { omitMediaFiles } from '../rules/outgoingClimb';
+
+export interface MergePreview {
+  local: Climb;
+  /** Null until the two walls are aligned. */
+  plan: MergePlan | null;
+  isAlignmentCertain: boolean;
+}
 
 export interface ImportPreview {
   archive: StagedArchive;
   /** For display. Of its files, only the wall photo is extracted. */
   climb: Climb;
-  /** The stored climb with the same id. */
-  existingClimb: Climb | null;
+  /** The stored climbs with the same id or origin. */
+  relatedClimbs: Climb[];
+  /** At first for the first related climb; null if there is none. */
+  merge: MergePreview | null;
+  /** The stored climb with the same id, and what it has that the file lacks. */
+  replacement: { existingClimb: Climb; reverseDiff: ClimbDiff } | null;
   isWallPhotoMissing: boolean;
   missingMediaCount: number;
+}
+
+/** Without `alignment`, the walls are aligned automatically. */
+export async function previewMerge(
+  runtime: AppRuntime,
+  { archive, climb }: Pick<ImportPreview, 'archive' | 'climb'>,
+  { local, alignment }: { local: Climb; alignment?: PhotoAlignment },
+  context: TaskContext,
+): Promise<MergePreview> {
+  const result = alignment
+    ? { alignment, isCertain: true }
+    : await alignCanvases(runtime, local, climb, context);
+  const plan =
+    result && (await planMerge(runtime.services.files, archive, local, result.alignment));
+  return { local, plan, isAlignmentCertain: result?.isCertain ?? false };
 }
 
 /** Writes only to `stagingDirectory`, which the caller removes. */
@@ -27,25 +57,28 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const { services, repository, openClimbStore } = runtime;
   const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
-  const { id, photoUri, media } = archive.climb;
-  const { renamedClimb, renamedFiles } = renameClimbFiles(archive.climb, (file) =>
-    createMediaFilePath(services, stagingDirectory, getExtension(file)),
-  );
-  const wallPhotos = renamedFiles.filter(({ path }) => path === photoUri);
-  const climb = await extractFiles(
-    runtime,
-    archive,
-    { renamedClimb, renamedFiles: wallPhotos },
-    context,
-  );
+  const climb = await extractWallPhoto(runtime, archive, context);
+  const missingPaths = archive.climb.media
+    .filter(({ kind, uri }) => kind !== 'link' && !archive.mediaEntries.has(uri))
+    .map(({ uri }) => uri);
+
+  function previewReplacement({ local, plan }: MergePreview): ImportPreview['replacement'] {
+    const alignment = invertAlignment(plan?.diff.alignment ?? IDENTITY_ALIGNMENT);
+    const reverseDiff = diffClimbs(omitMediaFiles(archive.climb, missingPaths), local, alignment);
+    return { existingClimb: local, reverseDiff };
+  }
 
   await openClimbStore.getState().flushEdits();
-  const isMissing = (path: string): boolean => !archive.mediaEntries.has(path);
+  const relatedClimbs = await loadRelatedClimbs(repository, climb);
+  const local = relatedClimbs.at(0);
+  const merge = local ? await previewMerge(runtime, { archive, climb }, { local }, context) : null;
   return {
     archive,
     climb,
-    existingClimb: await repository.loadClimb(id),
+    relatedClimbs,
+    merge,
+    replacement: merge?.local.id === climb.id ? previewReplacement(merge) : null,
     isWallPhotoMissing: climb.photoUri !== null && !(await services.files.getSize(climb.photoUri)),
-    missingMediaCount: media.filter(({ kind, uri }) => kind !== 'link' && isMissing(uri)).length,
+    missingMediaCount: missingPaths.length,
   };
 }

@@ -22,5 +22,5 @@ export async function stageArchive(
   const content = await withFile(files.openForReading(archivePath), (file) =>
     readArchive(file, createId, createCheckpoint(context)),
   );
-  return { ...content, archivePath };
+  return { ...content, archivePath, stagingDirectory };
 }

@@ -7,12 +7,12 @@ import {
   END_RECORD,
   getUint64,
   hasRecord,
-  LOCAL_HEADER,
   readExactView,
   ZIP64_END_RECORD,
   ZIP64_LOCATOR,
 } from './zipRecords';
 import { BetaFileError } from '../rules/BetaFileError';
+import { identifyContent, SIGNATURE_BYTE_COUNT } from '../rules/identifyContent';
 
 const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_BYTES = 8 * 2 ** 20;
@@ -57,8 +57,7 @@ async function locateDirectory(file: FileReadHandle): Promise<DirectoryLocation>
   let endOffset = tailSize - END_RECORD.size;
   while (endOffset >= 0 && !hasRecord(tail, endOffset, END_RECORD)) endOffset -= 1;
   if (endOffset < 0) {
-    const head = await readExactView(file, 0, Math.min(file.size, LOCAL_HEADER.size));
-    throw new BetaFileError({ code: hasRecord(head, 0, LOCAL_HEADER) ? 'truncated' : 'notZip' });
+    throw new BetaFileError({ code: identifyContent(await file.read(0, SIGNATURE_BYTE_COUNT)) });
   }
 
   const locatorOffset = endOffset - ZIP64_LOCATOR.size;

@@ -1,0 +1,77 @@
+import * as fc from 'fast-check';
+
+import { remapIds } from '@/domain/edits/remapIds';
+import { createTaskContext } from '@/services/longTask';
+import {
+  addFullClimb,
+  createRunningDevice,
+  exportClimb,
+  loadClimbContent,
+  readArchiveBytes,
+  stageBytes,
+} from '@test/support/betaFiles';
+import { climbArbitrary } from '@test/support/climbArbitrary';
+
+import { IDENTITY_ALIGNMENT } from '../merge/canvasAlignment';
+import { getDefaultMergeOptions } from '../merge/mergeClimbs';
+import { mergeArchive, mergeWithDefaults, planMerge } from '../services/mergeArchive';
+
+async function mergeBytes(device, climbId, bytes) {
+  const archive = await stageBytes(device, bytes);
+  return mergeWithDefaults(device.runtime, archive, climbId, createTaskContext());
+}
+
+async function createBackedUpClimb() {
+  const device = await createRunningDevice();
+  const climb = await addFullClimb(device);
+  const { updatedAt, ...content } = await loadClimbContent(device, climb.id);
+  return { device, climb, content, backup: await exportClimb(device, climb) };
+}
+
+test('a backup brings back deleted rows with their files', async () => {
+  const { device, climb, content, backup } = await createBackedUpClimb();
+  await device.repository.putClimb({ ...climb, betas: [], attempts: [], media: [] });
+
+  await mergeBytes(device, climb.id, backup);
+
+  expect(await loadClimbContent(device, climb.id)).toMatchObject(content);
+});
+
+test('a backup brings back the missing file of a row that I have', async () => {
+  const { device, climb, content, backup } = await createBackedUpClimb();
+  await device.services.files.removePath(climb.media[0].uri);
+
+  await mergeBytes(device, climb.id, backup);
+
+  expect(await loadClimbContent(device, climb.id)).toMatchObject(content);
+});
+
+test('my own file changes nothing', async () => {
+  const { device, climb, backup } = await createBackedUpClimb();
+
+  expect(await mergeBytes(device, climb.id, backup)).toEqual({ status: 'unchanged' });
+});
+
+test('a climb on a wall that does not match is not merged without a preview', async () => {
+  const { device, backup } = await createBackedUpClimb();
+  const other = await addFullClimb(device);
+
+  expect(await mergeBytes(device, other.id, backup)).toEqual({ status: 'unaligned' });
+});
+
+test('any merge is stored whole, and makes a valid file', async () => {
+  const device = await createRunningDevice();
+  const property = fc.asyncProperty(climbArbitrary, climbArbitrary, async (local, other) => {
+    await device.repository.putClimb(local);
+    const incoming = remapIds(other, (id, table) => (table === 'climb' ? local.id : id));
+    const archive = await stageBytes(device, await exportClimb(device, incoming));
+    const plan = await planMerge(device.services.files, archive, local, IDENTITY_ALIGNMENT);
+    const options = getDefaultMergeOptions(plan.diff);
+
+    const merged = await mergeArchive(device.runtime, archive, plan, options, createTaskContext());
+
+    expect(await device.repository.loadClimb(local.id)).toEqual(merged);
+    await expect(readArchiveBytes(await exportClimb(device, merged))).resolves.toBeDefined();
+  });
+  await fc.assert(property, { seed: 20270108, numRuns: 15 });
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+
+import { Text, TextField } from '@/components/ui';
+import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
+
+import { CheckboxRow } from './CheckboxRow';
+import { Notice } from './Notice';
+import {
+  countClampedPoints,
+  listExceededLimits,
+  MAX_SENDER_NAME_LENGTH,
+  type MergeOptions,
+} from '../merge/mergeClimbs';
+import { listAdditionNames } from '../rules/describeDiff';
+import type { MergePlan } from '../services/mergeArchive';
+
+interface MergeDetailsProps {
+  plan: MergePlan;
+  options: MergeOptions;
+  onChange: (changes: Partial<MergeOptions>) => void;
+}
+
+/** What a merge adds, with a tick on each beta, and any limit that prevents it. */
+export function MergeDetails({ plan, options, onChange }: MergeDetailsProps): ReactElement {
+  const { diff, restoredFiles } = plan;
+  const { merge } = strings;
+  const equalNames = diff.betas.flatMap(({ beta, status }) =>
+    status === 'equal' ? beta.name : [],
+  );
+  const hasBetas = equalNames.length < diff.betas.length;
+  const additionNames = listAdditionNames(diff);
+  if (restoredFiles.length > 0) additionNames.push(merge.missingFileCount(restoredFiles.length));
+  const clampedCount = countClampedPoints(diff, options);
+
+  function setBetaChecked(betaId: string, isChecked: boolean): void {
+    const otherIds = options.betaIds.filter((id) => id !== betaId);
+    onChange({ betaIds: isChecked ? [...otherIds, betaId] : otherIds });
+  }
+
+  if (!hasBetas && additionNames.length === 0 && diff.additions.attempts.length === 0) {
+    return <Text color="mutedText">{merge.nothingNew}</Text>;
+  }
+
+  return (
+    <>
+      {listExceededLimits(diff, options).map(({ limitName, count }) => (
+        <Notice
+          key={limitName}
+          title={strings.errors.byLimit[limitName]}
+          message={`${merge.overLimit(count)} ${limitName === 'betaCount' ? merge.untickBetas : merge.deleteSome}`}
+        />
+      ))}
+      {diff.betas.map(
+        ({ beta, status }) =>
+          status !== 'equal' && (
+            <CheckboxRow
+              key={beta.id}
+              title={beta.name}
+              subtitle={joinDetails([
+                merge.betaStatuses[status],
+                strings.climbing.moveCount(beta.moves.length),
+              ])}
+              isChecked={options.betaIds.includes(beta.id)}
+              onChange={(isChecked) => setBetaChecked(beta.id, isChecked)}
+            />
+          ),
+      )}
+      {additionNames.length > 0 && <Text variant="label">{merge.alsoAdds(additionNames)}</Text>}
+      {clampedCount > 0 && <Notice message={merge.outsidePhoto(clampedCount)} />}
+      <Text variant="secondary" color="mutedText">
+        {equalNames.length > 0 && `${merge.alreadyHave(equalNames)} `}
+        {merge.keepsMine}
+      </Text>
+      {hasBetas && (
+        <TextField
+          label={merge.from}
+          placeholder={merge.fromPlaceholder}
+          autoCapitalize="words"
+          returnKeyType="done"
+          maxLength={MAX_SENDER_NAME_LENGTH}
+          value={options.senderName}
+          onChangeText={(senderName) => onChange({ senderName })}
+        />
+      )}
+    </>
+  );
+}
