@@ -84,3 +84,6 @@ export const skeletonColors = {
 };
 
 export const holdRoleColors: Record<HoldRole, string> = { start: '#4ADE80', finish: '#F9A8D4' };
+
+/** The two betas of a comparison. They differ from the limb colours, and in lightness. */
+export const sideColors = { A: '#2EF2C9', B: '#FF6BD6' };

@@ -1,21 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { chooseFile, openPreview, tapControl } from './support/preview';
-
-async function readDownload(download) {
-  const buffer = readFileSync(await download.path());
-  return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
-}
+import { readDownload, shareClimbFile } from './support/shareClimbFile';
 
 test('a shared climb imports in another browser and plays back', async (testContext) => {
   const sender = await openPreview(testContext, '/?sample');
   await tapControl(sender, /Boulder, V4/);
-  await tapControl(sender, 'Share');
-  const download = sender.waitForEvent('download');
-  await tapControl(sender, /^Share (file|with videos)/);
-  const file = await readDownload(await download);
+  const file = await shareClimbFile(sender);
 
   const recipient = await openPreview(testContext);
   await chooseFile(recipient, 'Import a .beta file', 'button', file);

@@ -45,6 +45,8 @@ export interface TimerPlayback extends Playback {
   request: MoveRequest;
   /** Animates that move, and stays paused on it. Its identity is stable from move to move. */
   playSingleMove: (moveIndex: number) => void;
+  /** Plays those moves once, and pauses on the last. */
+  playRange: (range: MoveRange) => void;
 }
 
 export interface PlaybackOptions {
@@ -69,6 +71,7 @@ export function usePlayback(
   // A failed write can remove moves while they are displayed.
   const moveIndex = Math.min(request.moveIndex, moveCount - 1);
   const [isPlaying, setIsPlaying] = useState(false);
+  const [pauseIndex, setPauseIndex] = useState<number | null>(null);
   const [isNarrationPending, setIsNarrationPending] = useState(false);
   const isNarrating = isNarrationPending && narrateMove !== undefined;
   const moveProgress = useSharedValue(0);
@@ -120,7 +123,8 @@ export function usePlayback(
     else jumpToMove(nextIndex);
   }
 
-  function playFromMove(nextIndex: number): void {
+  function playFromMove(nextIndex: number, nextPauseIndex: number | null = null): void {
+    setPauseIndex(nextPauseIndex);
     setIsPlaying(true);
     showMove(nextIndex, nextIndex > 0);
   }
@@ -149,8 +153,9 @@ export function usePlayback(
   }, [isNarrating, request]);
 
   const finishMove = useEffectEvent(() => {
-    if (hasNextMove || loopRange) playFromMove(followingIndex);
-    else pausePlaying();
+    if ((hasNextMove || loopRange) && moveIndex !== pauseIndex) {
+      playFromMove(followingIndex, pauseIndex);
+    } else pausePlaying();
   });
   const moveDurationMs = (moveDurationsMs?.[moveIndex] ?? MOVE_DURATION_MS) / speed;
   useEffect(() => {
@@ -168,6 +173,7 @@ export function usePlayback(
     jumpToMove,
     goToMove,
     playSingleMove,
+    playRange: ({ firstMoveIndex, lastMoveIndex }) => playFromMove(firstMoveIndex, lastMoveIndex),
     playFromMove,
     playFromCurrentMove,
     togglePlaying,

@@ -67,7 +67,10 @@ async function visitClimbDetail(page: Page, inspect: Inspect) {
     await tapControl(page, tabName, 'tab');
     await inspect(tabName);
   }
-  await inspectBehind(page, inspect, 'Compare', 'Back');
+  await inspectBehind(page, inspect, 'Compare', /^Stretches/);
+  await inspect('Stretches');
+  await tapControl(page, 'Close');
+  await inspectBehind(page, inspect, 'Overlay', 'Back');
 }
 
 async function visitWallEditor(page: Page, inspect: Inspect) {

@@ -34,13 +34,7 @@ export async function alignCanvases(
   }
   const registration =
     local.photoUri && incoming.photoUri
-      ? await registerPhotos(
-          drawing.skia,
-          services.files,
-          incoming.photoUri,
-          local.photoUri,
-          context,
-        )
+      ? await registerPhotos(drawing.skia, services, incoming.photoUri, local.photoUri, context)
       : null;
   if (!guess || !registration) return guess ?? registration;
   // A guess that the photos confirm is exact, and a registration is not.

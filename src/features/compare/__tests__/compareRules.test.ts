@@ -10,8 +10,12 @@ import {
 
 import { alignMoveSequences, pairMovesByIndex } from '../rules/alignMoveSequences';
 import { describeDifference } from '../rules/describeDifference';
+import { createTargetTest } from '../rules/stepEquality';
 
-const CANVAS_SIZE = { width: 1000, height: 2000 };
+const isSameTarget = createTargetTest([], {
+  canvasSize: { width: 1000, height: 2000 },
+  bodyHeight: 100,
+});
 const CLIMB = buildClimb({ protection: ['bolt1', 'bolt2'].map((id) => buildProtection({ id })) });
 const START = { limbs: { LH: onHold('start'), RH: onHold('start') } };
 
@@ -40,9 +44,13 @@ describe('two moves', () => {
       { limbs: { LH: onHold('a'), RH: onHold('start') } },
       moveTo('LH', 'a'),
     ],
-    ['free points are 9 pixels apart', freeMove(0.5, 0.5), freeMove(0.509, 0.5)],
+    [
+      'free points are under a tenth of the body height apart',
+      freeMove(0.5, 0.5),
+      freeMove(0.509, 0.5),
+    ],
   ])('are the same when %s', (_case, moveA, moveB) => {
-    expect(formatSteps(pairMovesByIndex(buildSteps(moveA), buildSteps(moveB), CANVAS_SIZE))).toBe(
+    expect(formatSteps(pairMovesByIndex(buildSteps(moveA), buildSteps(moveB), isSameTarget))).toBe(
       '0=0 1=1',
     );
   });
@@ -61,11 +69,11 @@ describe('two moves', () => {
     const stepsB = buildSteps(moveB);
 
     test('differ', () => {
-      expect(formatSteps(pairMovesByIndex(stepsA, stepsB, CANVAS_SIZE))).toBe('0=0 1≠1');
+      expect(formatSteps(pairMovesByIndex(stepsA, stepsB, isSameTarget))).toBe('0=0 1≠1');
     });
 
     test('are described so', () => {
-      expect(describeDifference(stepsA[1], stepsB[1], CANVAS_SIZE)).toBe(expected);
+      expect(describeDifference(stepsA[1], stepsB[1], isSameTarget)).toBe(expected);
     });
   });
 });
@@ -75,15 +83,15 @@ describe('with one extra foot move', () => {
   const long = buildSteps(moveTo('RF', 'foot'), moveTo('LH', 'a'), moveTo('RH', 'b'));
 
   test('pairing by index marks every later step', () => {
-    expect(formatSteps(pairMovesByIndex(short, long, CANVAS_SIZE))).toBe('0=0 1≠1 2≠2 -≠3');
+    expect(formatSteps(pairMovesByIndex(short, long, isSameTarget))).toBe('0=0 1≠1 2≠2 -≠3');
   });
 
   test('in B, the alignment marks one step', () => {
-    expect(formatSteps(alignMoveSequences(short, long, CANVAS_SIZE))).toBe('0=0 -≠1 1=2 2=3');
+    expect(formatSteps(alignMoveSequences(short, long, isSameTarget))).toBe('0=0 -≠1 1=2 2=3');
   });
 
   test('in A, the alignment marks one step', () => {
-    expect(formatSteps(alignMoveSequences(long, short, CANVAS_SIZE))).toBe('0=0 1≠- 2=1 3=2');
+    expect(formatSteps(alignMoveSequences(long, short, isSameTarget))).toBe('0=0 1≠- 2=1 3=2');
   });
 });
 
@@ -91,11 +99,11 @@ test('the alignment pairs differing moves of the same limb', () => {
   const stepsA = buildSteps(moveTo('LH', 'a'));
   const stepsB = buildSteps(moveTo('RF', 'foot'), moveTo('LH', 'b'));
 
-  expect(formatSteps(alignMoveSequences(stepsA, stepsB, CANVAS_SIZE))).toBe('0=0 -≠1 1≠2');
+  expect(formatSteps(alignMoveSequences(stepsA, stepsB, isSameTarget))).toBe('0=0 -≠1 1≠2');
 });
 
 test('a beta of only its start aligns with a longer one', () => {
-  const steps = alignMoveSequences(buildSteps(moveTo('LH', 'a')), buildSteps(), CANVAS_SIZE);
+  const steps = alignMoveSequences(buildSteps(moveTo('LH', 'a')), buildSteps(), isSameTarget);
 
   expect(formatSteps(steps)).toBe('0=0 1≠-');
 });

@@ -76,6 +76,7 @@ export function BetaPicker({ side, climb, chosenBeta, onChoose }: BetaPickerProp
 
 const styles = StyleSheet.create({
   button: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,31 +1,60 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, Text, useIsLandscape } from '@/components/ui';
+import { Button, Icon, Text, Touchable, useIsLandscape } from '@/components/ui';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
+import { HunkSheet } from './HunkSheet';
 import type { Comparison } from '../hooks/useComparison';
 import { findMoveStep } from '../rules/comparedBeta';
 import { describeDifference } from '../rules/describeDifference';
+import { describeHunk } from '../rules/describeHunk';
 import { findNextDifference } from '../rules/stepNavigation';
 
-/** Describes the difference at the current step, and navigates to the next step that differs. */
+/** Counts the hunks, describes the current difference, and navigates to the next one. */
 export function DifferenceSummary({ comparison }: { comparison: Comparison }): ReactElement {
   const isLandscape = useIsLandscape();
-  const { sides, steps, playback } = comparison;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { sides, steps, playback, hunks, activeHunk, isSameTarget } = comparison;
   const stepIndex = playback.moveIndex;
   const step = steps[stepIndex];
-  const differenceCount = steps.filter(({ isDifferent }) => isDifferent).length;
   const nextDifferenceIndex = findNextDifference(steps, stepIndex);
   const { compare } = strings;
+  const hasHunks = hunks.hand.length + hunks.foot.length > 0;
+  const stepCounter = (
+    <Text variant="caption" color="mutedText" isCompact>
+      {compare.stepOfTotal(stepIndex + 1, steps.length)}
+    </Text>
+  );
 
   return (
     <>
       <View style={styles.heading}>
-        <Text variant="chip" color="mutedText" isCompact style={styles.fill}>
-          {`${compare.stepOfTotal(stepIndex + 1, steps.length)} · ${compare.differenceCount(differenceCount)}`}
-        </Text>
+        {hasHunks ? (
+          <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
+            <View style={styles.summaryLine}>
+              <Text
+                variant="chip"
+                color="accentText"
+                isCompact
+                numberOfLines={2}
+                style={styles.summaryText}
+              >
+                {compare.hunkCounts(hunks.hand.length, hunks.foot.length)}
+              </Text>
+              <Icon name="chevron-down" size={16} color="accentText" />
+            </View>
+            {stepCounter}
+          </Touchable>
+        ) : (
+          <View style={styles.summary}>
+            <Text variant="chip" isCompact>
+              {nextDifferenceIndex === -1 ? compare.noDifferences : compare.noHunks}
+            </Text>
+            {stepCounter}
+          </View>
+        )}
         <Button
           variant="text"
           label={compare.nextDifference}
@@ -35,21 +64,27 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
       </View>
       <View style={isLandscape ? styles.fill : styles.twoLines}>
         <ScrollView key={stepIndex} tabIndex={0} contentContainerStyle={styles.description}>
-          <Text variant="strong" color={step.isDifferent ? 'text' : 'mutedText'}>
-            {describeDifference(
-              findMoveStep(sides.A, step.A),
-              findMoveStep(sides.B, step.B),
-              sides.A.sequence.canvasSize,
-            )}
+          <Text variant="strong" color={activeHunk || step.isDifferent ? 'text' : 'mutedText'}>
+            {activeHunk
+              ? describeHunk(activeHunk, isSameTarget)
+              : describeDifference(
+                  findMoveStep(sides.A, step.A),
+                  findMoveStep(sides.B, step.B),
+                  isSameTarget,
+                )}
           </Text>
         </ScrollView>
       </View>
+      {isSheetOpen && <HunkSheet comparison={comparison} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
+  summary: { flex: 1, justifyContent: 'center' },
+  summaryLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  summaryText: { flexShrink: 1 },
   fill: { flex: 1 },
   twoLines: { height: 50 },
   description: { paddingHorizontal: spacing.md },

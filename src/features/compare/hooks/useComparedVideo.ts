@@ -21,11 +21,11 @@ export function useComparedVideo(
   climb: Climb,
   beta: Beta,
   steps: ComparisonStep[],
-  side: Side,
+  { side, hasPane }: { side: Side; hasPane: boolean },
 ): ComparedVideo {
   const [isEnabled, setIsEnabled] = useState(true);
   const path = findLinkedVideo(climb, beta)?.uri ?? null;
-  const video = useVideo(isEnabled ? path : null);
+  const video = useVideo(isEnabled && hasPane ? path : null);
   const moveTimesMs = useMoveTimes(video, beta.moves);
   const isReady = video.status === 'ready';
   const stepTimesMs = useMemo(

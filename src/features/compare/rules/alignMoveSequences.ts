@@ -1,7 +1,7 @@
 import type { MoveStep } from '@/domain/moveSteps';
-import { LIMBS, type Size } from '@/domain/types';
+import { LIMBS } from '@/domain/types';
 
-import { isSameStep } from './stepEquality';
+import { isSameStep, type TargetTest } from './stepEquality';
 
 // Any pair costs less than leaving both moves unpaired, and a pair that moves the same limbs least.
 const GAP_COST = 2;
@@ -19,12 +19,12 @@ export interface ComparisonStep extends Record<Side, number | null> {
 export function pairMovesByIndex(
   stepsA: MoveStep[],
   stepsB: MoveStep[],
-  canvasSize: Size,
+  isSameTarget: TargetTest,
 ): ComparisonStep[] {
   return Array.from({ length: Math.max(stepsA.length, stepsB.length) }, (_, index) => {
     const stepA = stepsA.at(index);
     const stepB = stepsB.at(index);
-    const isDifferent = !stepA || !stepB || !isSameStep(stepA, stepB, canvasSize);
+    const isDifferent = !stepA || !stepB || !isSameStep(stepA, stepB, isSameTarget);
     return { A: stepA ? index : null, B: stepB ? index : null, isDifferent };
   });
 }
@@ -37,13 +37,17 @@ function addLimbMask(step: MoveStep): MaskedStep {
   return { ...step, limbMask };
 }
 
-function getPairCost(stepA: MaskedStep, stepB: MaskedStep, canvasSize: Size): number {
+function getPairCost(stepA: MaskedStep, stepB: MaskedStep, isSameTarget: TargetTest): number {
   if (stepA.limbMask !== stepB.limbMask) return OTHER_LIMBS_COST;
-  return isSameStep(stepA, stepB, canvasSize) ? 0 : SAME_LIMBS_COST;
+  return isSameStep(stepA, stepB, isSameTarget) ? 0 : SAME_LIMBS_COST;
 }
 
 /** `costs[indexA][indexB]` is the least cost of aligning the moves from those indices onward. */
-function computeCosts(stepsA: MaskedStep[], stepsB: MaskedStep[], canvasSize: Size): Uint16Array[] {
+function computeCosts(
+  stepsA: MaskedStep[],
+  stepsB: MaskedStep[],
+  isSameTarget: TargetTest,
+): Uint16Array[] {
   const countA = stepsA.length;
   const countB = stepsB.length;
   const costs = Array.from({ length: countA + 1 }, () => new Uint16Array(countB + 1));
@@ -54,7 +58,7 @@ function computeCosts(stepsA: MaskedStep[], stepsB: MaskedStep[], canvasSize: Si
     row[countB] = nextRow[countB] + GAP_COST;
     for (let indexB = countB - 1; indexB >= 0; indexB -= 1) {
       row[indexB] = Math.min(
-        nextRow[indexB + 1] + getPairCost(stepsA[indexA], stepsB[indexB], canvasSize),
+        nextRow[indexB + 1] + getPairCost(stepsA[indexA], stepsB[indexB], isSameTarget),
         nextRow[indexB] + GAP_COST,
         row[indexB + 1] + GAP_COST,
       );
@@ -67,20 +71,20 @@ function computeCosts(stepsA: MaskedStep[], stepsB: MaskedStep[], canvasSize: Si
 export function alignMoveSequences(
   sequenceA: MoveStep[],
   sequenceB: MoveStep[],
-  canvasSize: Size,
+  isSameTarget: TargetTest,
 ): ComparisonStep[] {
   const stepsA = sequenceA.map(addLimbMask);
   const stepsB = sequenceB.map(addLimbMask);
-  const costs = computeCosts(stepsA, stepsB, canvasSize);
+  const costs = computeCosts(stepsA, stepsB, isSameTarget);
   // The two starts always share the first step, so each side has a pose at every step.
-  const steps = pairMovesByIndex([stepsA[0]], [stepsB[0]], canvasSize);
+  const steps = pairMovesByIndex([stepsA[0]], [stepsB[0]], isSameTarget);
   let indexA = 1;
   let indexB = 1;
   while (indexA < stepsA.length || indexB < stepsB.length) {
     const stepA = stepsA.at(indexA);
     const stepB = stepsB.at(indexB);
     const cost = costs[indexA][indexB];
-    const pairCost = stepA && stepB ? getPairCost(stepA, stepB, canvasSize) : null;
+    const pairCost = stepA && stepB ? getPairCost(stepA, stepB, isSameTarget) : null;
     if (pairCost !== null && cost === costs[indexA + 1][indexB + 1] + pairCost) {
       steps.push({ A: indexA++, B: indexB++, isDifferent: pairCost > 0 });
     } else if (stepA && cost === costs[indexA + 1][indexB] + GAP_COST) {

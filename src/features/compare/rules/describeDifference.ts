@@ -1,9 +1,9 @@
 import type { MoveStep } from '@/domain/moveSteps';
-import type { Limb, Size } from '@/domain/types';
+import type { Limb } from '@/domain/types';
 import { strings } from '@/strings';
 import { capitalizeFirstLetter } from '@/strings/capitalizeFirstLetter';
 
-import { isSameTarget } from './stepEquality';
+import type { TargetTest } from './stepEquality';
 
 const { climbing, compare } = strings;
 
@@ -25,13 +25,13 @@ function describeUnsharedLimbs(limbsA: Limb[], limbsB: Limb[]): string[] {
 }
 
 /** Covers the limbs that both moves change. */
-function describeTargets(stepA: MoveStep, stepB: MoveStep, canvasSize: Size): string[] {
+function describeTargets(stepA: MoveStep, stepB: MoveStep, isSameTarget: TargetTest): string[] {
   const phrases: string[] = [];
   const placedLimbs: Limb[] = [];
   for (const limb of stepA.changedLimbs) {
     const positionA = stepA.pose[limb];
     const positionB = stepB.pose[limb];
-    if (!stepB.changedLimbs.includes(limb) || isSameTarget(positionA, positionB, canvasSize)) {
+    if (!stepB.changedLimbs.includes(limb) || isSameTarget(positionA, positionB)) {
       continue;
     }
     if (positionA?.state === 'released' || positionB?.state === 'released') {
@@ -55,13 +55,13 @@ function describeClips(stepA: MoveStep, stepB: MoveStep): string[] {
 export function describeDifference(
   stepA: MoveStep | null,
   stepB: MoveStep | null,
-  canvasSize: Size,
+  isSameTarget: TargetTest,
 ): string {
   if (!stepA || !stepB) return compare.onlyOneMove(stepA ? 'A' : 'B');
 
   const phrases = [
     ...describeUnsharedLimbs(stepA.changedLimbs, stepB.changedLimbs),
-    ...describeTargets(stepA, stepB, canvasSize),
+    ...describeTargets(stepA, stepB, isSameTarget),
     ...describeClips(stepA, stepB),
   ];
   if (stepA.move.technique !== stepB.move.technique) {

@@ -1,32 +1,42 @@
+import type { PoseSequence } from '@/canvas/shapes/poseFrames';
+import { findPoint } from '@/domain/movePhrases';
 import type { MoveStep } from '@/domain/moveSteps';
 import { isSamePosition } from '@/domain/pose';
-import type { LimbPosition, Size } from '@/domain/types';
+import type { Hold, LimbPosition } from '@/domain/types';
 
-/** Free points this close are one target. A fraction of the canvas's width. */
-const SAME_POINT_DISTANCE = 0.01;
+/** A free point this close to another target is that target. In body heights. */
+const SAME_POINT_DISTANCE = 0.1;
 
-export function isSameTarget(
-  first: LimbPosition | undefined,
-  second: LimbPosition | undefined,
-  canvasSize: Size,
-): boolean {
-  if (first?.state !== 'freePoint' || second?.state !== 'freePoint') {
-    return isSamePosition(first, second);
-  }
-  const deltaX = first.x - second.x;
-  const deltaY = ((first.y - second.y) * canvasSize.height) / canvasSize.width;
-  return deltaX * deltaX + deltaY * deltaY <= SAME_POINT_DISTANCE * SAME_POINT_DISTANCE;
+export type TargetTest = (first?: LimbPosition, second?: LimbPosition) => boolean;
+
+/** Returns a test of whether two limb positions are the same target. */
+export function createTargetTest(
+  holds: Hold[],
+  { canvasSize, bodyHeight }: Pick<PoseSequence, 'canvasSize' | 'bodyHeight'>,
+): TargetTest {
+  const wall = { holdsById: new Map(holds.map((hold) => [hold.id, hold])) };
+  const maxSquaredDistance = (SAME_POINT_DISTANCE * bodyHeight) ** 2;
+  return (first, second) => {
+    if (first?.state !== 'freePoint' && second?.state !== 'freePoint') {
+      return isSamePosition(first, second);
+    }
+    const firstPoint = findPoint(wall, first);
+    const secondPoint = findPoint(wall, second);
+    if (!firstPoint || !secondPoint) return false;
+    const deltaX = (firstPoint.x - secondPoint.x) * canvasSize.width;
+    const deltaY = (firstPoint.y - secondPoint.y) * canvasSize.height;
+    return deltaX * deltaX + deltaY * deltaY <= maxSquaredDistance;
+  };
 }
 
-export function isSameStep(first: MoveStep, second: MoveStep, canvasSize: Size): boolean {
+export function isSameStep(first: MoveStep, second: MoveStep, isSameTarget: TargetTest): boolean {
   return (
     first.changedLimbs.length === second.changedLimbs.length &&
     first.move.technique === second.move.technique &&
     first.move.protectionId === second.move.protectionId &&
     first.changedLimbs.every(
       (limb, index) =>
-        limb === second.changedLimbs[index] &&
-        isSameTarget(first.pose[limb], second.pose[limb], canvasSize),
+        limb === second.changedLimbs[index] && isSameTarget(first.pose[limb], second.pose[limb]),
     )
   );
 }

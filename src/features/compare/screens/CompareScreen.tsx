@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { PlaybackControls, useAutoViewport, WallLayout } from '@/canvas';
 import { getAutoViewport } from '@/canvas/autoViewport';
 import { getRouteBounds } from '@/canvas/stepBounds';
-import { Chip, KeepAwakeWhileFocused, Screen } from '@/components/ui';
+import { Chip, IconButton, KeepAwakeWhileFocused, Screen } from '@/components/ui';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
+import { BetaPicker } from '../components/BetaPicker';
+import { CaptionRow } from '../components/CaptionRow';
 import { ComparePane } from '../components/ComparePane';
 import { DifferenceSummary } from '../components/DifferenceSummary';
+import { OverlayPane } from '../components/OverlayPane';
 import { StepStrip } from '../components/StepStrip';
 import { useComparison } from '../hooks/useComparison';
 import { SIDES } from '../rules/alignMoveSequences';
@@ -19,7 +22,7 @@ export function CompareScreen(): ReactElement {
   // Nothing is edited here, and a snapshot keeps both betas even if a failed write removes one.
   const [climb] = useState(useOpenClimb());
   const comparison = useComparison(climb);
-  const { sides, steps, playback, isAligned, toggleAligned } = comparison;
+  const { sides, steps, playback, isAligned, toggleAligned, isOverlaid } = comparison;
   const routeBounds = useMemo(
     () => getRouteBounds([sides.A.sequence, sides.B.sequence]),
     [sides.A.sequence, sides.B.sequence],
@@ -34,22 +37,47 @@ export function CompareScreen(): ReactElement {
     playback.motionDurationMs,
   );
 
+  const paneProps = { climb, comparison, autoViewport };
+  const overlayButton = (
+    <IconButton
+      variant="header"
+      icon={isOverlaid ? 'layers' : 'layers-outline'}
+      label={isOverlaid ? strings.compare.sideBySide : strings.compare.overlay}
+      onPress={comparison.toggleOverlaid}
+    />
+  );
+
   return (
-    <Screen title={strings.compare.title} subtitle={climb.name} background="surface">
+    <Screen
+      title={strings.compare.title}
+      subtitle={climb.name}
+      background="surface"
+      headerRight={overlayButton}
+    >
       <KeepAwakeWhileFocused />
       <WallLayout
         wall={
-          <View style={styles.panes}>
-            {SIDES.map((side) => (
-              <ComparePane
-                key={side}
-                side={side}
-                climb={climb}
-                comparison={comparison}
-                autoViewport={autoViewport}
-              />
-            ))}
-          </View>
+          <>
+            <View style={styles.pickers}>
+              {SIDES.map((side) => (
+                <BetaPicker
+                  key={side}
+                  side={side}
+                  climb={climb}
+                  chosenBeta={sides[side].beta}
+                  onChoose={(beta) => comparison.chooseBeta(side, beta)}
+                />
+              ))}
+            </View>
+            <View style={styles.panes}>
+              {isOverlaid ? (
+                <OverlayPane {...paneProps} />
+              ) : (
+                SIDES.map((side) => <ComparePane key={side} side={side} {...paneProps} />)
+              )}
+            </View>
+            <CaptionRow comparison={comparison} />
+          </>
         }
       >
         <DifferenceSummary comparison={comparison} />
@@ -70,4 +98,7 @@ export function CompareScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row', gap: 2 } });
+const styles = StyleSheet.create({
+  pickers: { flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', gap: 2 },
+});

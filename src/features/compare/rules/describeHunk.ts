@@ -1,0 +1,85 @@
+import type { MoveStep } from '@/domain/moveSteps';
+import type { Limb } from '@/domain/types';
+import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
+
+import { type Side, SIDES } from './alignMoveSequences';
+import { type DiffHunk, getTechnique, LIMBS_BY_KIND } from './diffHunks';
+import type { TargetTest } from './stepEquality';
+
+const { climbing, compare } = strings;
+const sentences = compare.hunkSentences;
+
+function listMovedLimbs({ changedLimbs }: MoveStep, { limbKind }: DiffHunk): Limb[] {
+  return changedLimbs.filter((limb) => LIMBS_BY_KIND[limbKind].includes(limb));
+}
+
+/** What is notable about a side's moves, as verb phrases: "matches", "bumps". */
+function listActions(hunk: DiffHunk, side: Side): string[] {
+  return hunk[side].flatMap((step, index, steps) => {
+    const technique = getTechnique(step, hunk.limbKind);
+    if (technique) return compare.techniqueVerbs[technique];
+    const [limb] = listMovedLimbs(step, hunk);
+    const phrase = step.phrases.find((candidate) => 'limb' in candidate && candidate.limb === limb);
+    if (phrase?.kind === 'match') return compare.techniqueVerbs.match;
+    if (phrase?.kind === 'release') return sentences.releases(climbing.limbs[limb].toLowerCase());
+
+    const previousStep = index > 0 ? steps[index - 1] : hunk.precedingSteps[side];
+    const isBump =
+      hunk.limbKind === 'hand' &&
+      previousStep?.phrases.some((previous) => previous.kind === 'reach' && previous.limb === limb);
+    return isBump ? compare.techniqueVerbs.bump : [];
+  });
+}
+
+/** Whether B goes to each target that A goes to: with the same limb, or else with either. */
+function hasSameTargets(hunk: DiffHunk, isSameLimb: boolean, isSameTarget: TargetTest): boolean {
+  return hunk.A.every((stepA) =>
+    listMovedLimbs(stepA, hunk).every((limbA) =>
+      hunk.B.some((stepB) =>
+        listMovedLimbs(stepB, hunk).some(
+          (limbB) =>
+            (!isSameLimb || limbA === limbB) && isSameTarget(stepA.pose[limbA], stepB.pose[limbB]),
+        ),
+      ),
+    ),
+  );
+}
+
+/** One sentence about the most telling difference in a hunk. */
+export function describeHunk(hunk: DiffHunk, isSameTarget: TargetTest): string {
+  const { limbKind, A, B, isClosed } = hunk;
+  const [actionsA, actionsB] = SIDES.map((side) => listActions(hunk, side));
+  const actionA = actionsA.find((action) => !actionsB.includes(action));
+  const actionB = actionsB.find((action) => !actionsA.includes(action));
+  if (actionA && actionB) return sentences.actions(actionA, actionB);
+
+  const hasOtherStart =
+    A.at(0)?.moveIndex === 0 &&
+    B.at(0)?.moveIndex === 0 &&
+    LIMBS_BY_KIND[limbKind].some((limb) => !isSameTarget(A[0].pose[limb], B[0].pose[limb]));
+  if (hasOtherStart) return sentences.otherStart(limbKind);
+
+  const extraCount = Math.abs(A.length - B.length);
+  const longerSide = A.length > B.length ? 'A' : 'B';
+  if (A.length === 0 || B.length === 0) {
+    return sentences.continues(longerSide, extraCount, limbKind);
+  }
+  if (!isClosed) return sentences.otherFinish(limbKind);
+  if (extraCount > 0) return sentences.extraMoves(longerSide, extraCount, limbKind);
+  if (actionA) return sentences.soleAction('A', actionA);
+  if (actionB) return sentences.soleAction('B', actionB);
+  if (hasSameTargets(hunk, true, isSameTarget)) return sentences.otherOrder(limbKind);
+  if (hasSameTargets(hunk, false, isSameTarget)) return sentences.otherLimb(limbKind);
+  return sentences.otherHolds(limbKind);
+}
+
+/** "A: moves 10–13 · B: move 8" */
+export function describeHunkMoves(hunk: DiffHunk): string {
+  return joinDetails(
+    SIDES.map((side) => {
+      const [first, last] = [hunk[side].at(0), hunk[side].at(-1)];
+      return first && last && compare.sideMoves(side, first.moveIndex + 1, last.moveIndex + 1);
+    }),
+  );
+}
