@@ -9,6 +9,7 @@ import { createMediaDirectoryPath, createMediaFilePath } from '@/storage/mediaFi
 import { toPhotoCanvas } from '@/storage/photos';
 import { createSqliteClimbRepository } from '@/storage/sqliteClimbRepository';
 
+import { addSampleDetailPhoto } from './addSampleDetailPhoto';
 import { addSampleVideos } from './addSampleVideos';
 import { buildSampleClimb } from './buildSampleClimb';
 import { SAMPLE_BOULDER } from './sampleBoulder';
@@ -22,15 +23,15 @@ export async function addSampleClimbs(services: AppServices): Promise<void> {
   for (const sample of [SAMPLE_ROUTE, SAMPLE_BOULDER]) {
     if (await repository.loadClimb(sample.id)) continue;
 
-    const { photoSize, holds } = sample;
+    const { photoSize, holds, detailArea } = sample;
     const mediaDirectory = createMediaDirectoryPath(services);
     const path = createMediaFilePath(services, mediaDirectory, 'jpg');
     const drawWall = (canvas: SkCanvas): void =>
       sample.drawWall({ canvas, random: createRandom(7), ...photoSize }, Object.values(holds));
     await services.files.writeBytes(path, renderJpeg(Skia, photoSize, JPEG_QUALITY, drawWall));
-    const climb = buildSampleClimb(sample, toPhotoCanvas({ path, ...photoSize }), mediaDirectory);
-    await repository.putClimb(
-      sample.hasVideos ? await addSampleVideos(services, climb, drawWall) : climb,
-    );
+    let climb = buildSampleClimb(sample, toPhotoCanvas({ path, ...photoSize }), mediaDirectory);
+    if (detailArea) climb = await addSampleDetailPhoto(services, climb, detailArea, drawWall);
+    if (sample.hasVideos) climb = await addSampleVideos(services, climb, drawWall);
+    await repository.putClimb(climb);
   }
 }

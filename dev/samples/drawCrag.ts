@@ -1,4 +1,4 @@
-import { BlendMode, Skia } from '@shopify/react-native-skia';
+import { BlendMode, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import { toPixelPoint } from '@/domain/geometry';
 
@@ -17,7 +17,7 @@ const GRAYSCALE_MATRIX = [
   0, 0, 0, 0, 1,
 ];
 
-function drawGrain({ canvas }: Painter, frequencyX: number, frequencyY: number): void {
+export function drawGrain(canvas: SkCanvas, frequencyX: number, frequencyY: number): void {
   const paint = Skia.Paint();
   paint.setShader(Skia.Shader.MakeFractalNoise(frequencyX, frequencyY, 4, 1, 0, 0));
   paint.setColorFilter(Skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX));
@@ -63,7 +63,7 @@ export function drawCrag(painter: Painter, holds: SampleHold[]): void {
     const radius = hold.size * width;
     drawLump(painter, toPixelPoint(hold, painter), radius * 0.8, radius * 0.4, '#CFC6B6');
   }
-  drawGrain(painter, 0.02, 0.03);
+  drawGrain(canvas, 0.02, 0.03);
 
   const skyline = Array.from({ length: 21 }, (_, index) => [
     1 - index / 20,

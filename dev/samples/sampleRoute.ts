@@ -41,6 +41,7 @@ export const SAMPLE_ROUTE: SampleClimb = {
   },
   photoSize: { width: 1100, height: 2000 },
   drawWall: drawCrag,
+  detailArea: { x: 0.35, y: 0.29, width: 0.38, height: 0.16 },
   holds: {
     left1: { type: 'foothold', x: 0.37, y: 0.93, size: 0.02 },
     right1: { type: 'foothold', x: 0.5, y: 0.9, size: 0.02 },
@@ -68,7 +69,7 @@ export const SAMPLE_ROUTE: SampleClimb = {
     cam: { kind: 'cam', x: 0.32, y: 0.25, note: '0.5 purple' },
     anchor: { kind: 'anchor', x: 0.63, y: 0.09, note: '' },
   },
-  labels: [{ text: 'Crux', x: 0.28, y: 0.39, fontSize: 55 }],
+  labels: [{ text: 'Seeps', x: 0.86, y: 0.44, fontSize: 45 }],
   betas: [
     {
       name: 'Pocket beta',

@@ -4,6 +4,7 @@ import type {
   HoldType,
   Limb,
   ProtectionKind,
+  Rect,
   Size,
   Technique,
 } from '@/domain/types';
@@ -40,6 +41,8 @@ export interface SampleClimb {
   details: ClimbDetails & { approachNotes: string; conditionsNotes: string };
   photoSize: Size;
   drawWall: (painter: Painter, holds: SampleHold[]) => void;
+  /** The normalised area of a detail photo. */
+  detailArea?: Rect;
   holds: Record<string, SampleHold>;
   protection: Record<string, { kind: ProtectionKind; x: number; y: number; note: string }>;
   labels: { text: string; x: number; y: number; fontSize: number }[];

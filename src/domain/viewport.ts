@@ -23,6 +23,8 @@ export interface ViewLayout {
   viewSize: Size;
   /** MAX_ZOOM by default. Detail photos raise it. */
   maxZoom?: number;
+  /** The screen points that stay free around the canvas. */
+  margin?: number;
 }
 
 /** screenPoint = pixelPoint × scale + (x, y) */
@@ -33,6 +35,15 @@ export interface ViewTransform extends Point {
 export function getFitScale(contentSize: Size, viewSize: Size): number {
   'worklet';
   return Math.min(viewSize.width / contentSize.width, viewSize.height / contentSize.height);
+}
+
+function getInnerSize({ viewSize, margin }: ViewLayout): Size {
+  'worklet';
+  if (!margin) return viewSize;
+  return {
+    width: Math.max(1, viewSize.width - 2 * margin),
+    height: Math.max(1, viewSize.height - 2 * margin),
+  };
 }
 
 function clampZoom(zoom: number, { maxZoom }: ViewLayout): number {
@@ -48,7 +59,8 @@ function clampCenter(center: number, visibleFraction: number): number {
 /** Limits the zoom, and keeps the canvas against the view's edges or centred between them. */
 export function clampViewport(viewport: Viewport, layout: ViewLayout): Viewport {
   'worklet';
-  const { canvasSize, viewSize } = layout;
+  const { canvasSize } = layout;
+  const viewSize = getInnerSize(layout);
   const zoom = clampZoom(viewport.zoom, layout);
   const scale = zoom * getFitScale(canvasSize, viewSize);
   return {
@@ -62,7 +74,7 @@ export function getViewTransform(viewport: Viewport, layout: ViewLayout): ViewTr
   'worklet';
   const { canvasSize, viewSize } = layout;
   const { zoom, x, y } = clampViewport(viewport, layout);
-  const scale = zoom * getFitScale(canvasSize, viewSize);
+  const scale = zoom * getFitScale(canvasSize, getInnerSize(layout));
   return {
     scale,
     x: viewSize.width / 2 - x * canvasSize.width * scale,

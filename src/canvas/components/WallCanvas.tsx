@@ -113,7 +113,7 @@ export function WallCanvas({
                 {staticLayer}
                 {!areShapesHidden && <Picture picture={movingPicture} />}
               </Group>
-              {drag && (
+              {drag && !drag.isMagnifierHidden && (
                 <Magnifier activeDrag={drag.activeDrag} viewport={viewport}>
                   {staticLayer}
                 </Magnifier>

@@ -3,7 +3,7 @@ import { findSnapIndex, findTargetIndex, type TouchTarget } from '@/domain/snapp
 import type { Point, Size } from '@/domain/types';
 import { fromScreenPoint, type ViewTransform } from '@/domain/viewport';
 
-import type { ActiveDrag } from './useDrag';
+import type { ActiveDrag, DragOptions } from './useDrag';
 
 /** Null if no handle is under `screenPoint`. */
 export function startDrag(
@@ -11,10 +11,13 @@ export function startDrag(
   screenPoint: Point,
   transform: ViewTransform,
   isCenteredOnFinger: boolean,
+  findHandleIndex?: DragOptions['findHandleIndex'],
 ): ActiveDrag | null {
   'worklet';
   const finger = fromScreenPoint(screenPoint, transform);
-  const handleIndex = findTargetIndex(handles, finger, 1 / transform.scale);
+  const handleIndex = findHandleIndex
+    ? findHandleIndex(finger)
+    : findTargetIndex(handles, finger, 1 / transform.scale);
   if (handleIndex < 0) return null;
   const { x, y } = isCenteredOnFinger ? finger : handles[handleIndex];
   return {

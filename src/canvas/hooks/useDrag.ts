@@ -21,6 +21,9 @@ export interface ActiveDrag {
 export interface DragOptions {
   /** What can be dragged. */
   handles: TouchTarget[];
+  /** A worklet that returns the handle for a touch, or -1. By default, the nearest is taken. */
+  findHandleIndex?: (pixelPoint: Point) => number;
+  isMagnifierHidden?: boolean;
   /** True centres the handle under the finger; false keeps the offset at which it was touched. */
   isCenteredOnFinger?: boolean;
   /** Entering one of these gives a light haptic. */

@@ -44,6 +44,7 @@ export interface ViewportController {
 export function useViewport(
   { photoWidth, photoHeight, detailPhotos = NO_DETAIL_PHOTOS }: ViewedCanvas,
   initialViewport = FIT_VIEWPORT,
+  margin = 0,
 ): ViewportController {
   const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
   const [settledViewport, setSettledViewport] = useState(initialViewport);
@@ -53,8 +54,8 @@ export function useViewport(
   );
   const maxZoom = useMemo(() => getMaxZoom(detailPhotos, canvasSize), [detailPhotos, canvasSize]);
   const layout = useMemo(
-    () => ({ canvasSize, viewSize, maxZoom }),
-    [canvasSize, viewSize, maxZoom],
+    () => ({ canvasSize, viewSize, maxZoom, margin }),
+    [canvasSize, viewSize, maxZoom, margin],
   );
   const liveViewport = useSharedValue(initialViewport);
   const liveTransform = useDerivedValue(() => getViewTransform(liveViewport.get(), layout));

@@ -37,6 +37,7 @@ export function useWallGesture({
   const {
     activeDrag,
     handles = NO_TARGETS,
+    findHandleIndex,
     onDrop,
     snapTargets = NO_TARGETS,
     isCenteredOnFinger = false,
@@ -83,7 +84,13 @@ export function useWallGesture({
     .onStart(() => {
       const startedDrag = isMultiTouch.get()
         ? null
-        : startDrag(handles, touchDownPoint.get(), liveTransform.get(), isCenteredOnFinger);
+        : startDrag(
+            handles,
+            touchDownPoint.get(),
+            liveTransform.get(),
+            isCenteredOnFinger,
+            findHandleIndex,
+          );
       activeDrag?.set(startedDrag);
       if (startedDrag) scheduleOnRN(playLightHaptic);
       else if (onViewportGesture) scheduleOnRN(onViewportGesture);

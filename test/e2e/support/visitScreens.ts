@@ -83,7 +83,7 @@ async function visitWallEditor(page: Page, inspect: Inspect) {
   await inspect('Select');
   await wall.tap({ x: 0.32, y: 0.25 });
   await inspect('Protection sheet');
-  await wall.tap({ x: 0.28, y: 0.39 });
+  await wall.tap({ x: 0.86, y: 0.44 });
   await inspect('Label sheet');
   await wall.tap({ x: 0.61, y: 0.42 });
   await inspect('Hold sheet');

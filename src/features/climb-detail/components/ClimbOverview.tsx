@@ -1,18 +1,31 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AutoViewportButton, useAnnotationShapes, useAutoViewport, WallCanvas } from '@/canvas';
+import {
+  AutoViewportButton,
+  useAnnotationShapes,
+  useAutoViewport,
+  usePoseSequence,
+  WallCanvas,
+} from '@/canvas';
+import { useStableScale } from '@/canvas/hooks/useStableScale';
+import { buildTopoShapes } from '@/canvas/shapes/topoShapes';
 import { GradeBadge, IconButton, Text, useBackButton, useIsLandscape } from '@/components/ui';
+import { findLastEditedBeta } from '@/domain/edits/betas';
 import { listHoldMedia } from '@/domain/edits/media';
+import { listFreePoints } from '@/domain/pose';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
-import type { Climb } from '@/domain/types';
+import type { Climb, Move } from '@/domain/types';
 import { HoldMediaStrip } from '@/features/media';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 import { spacing, type Theme, useStyles } from '@/theme';
 
+import { TopoBetaButton } from './TopoBetaButton';
 import { getOverviewViewport } from '../rules/getOverviewViewport';
+
+const NO_MOVES: Move[] = [];
 
 interface ClimbOverviewProps {
   climb: Climb;
@@ -33,12 +46,22 @@ export function ClimbOverview({
 }: ClimbOverviewProps): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
+  const [betaId, setBetaId] = useState<string>();
+  const beta = climb.betas.find(({ id }) => id === betaId) ?? findLastEditedBeta(climb);
+  const moves = beta?.moves ?? NO_MOVES;
+  const sequence = usePoseSequence(climb, moves);
+  const points = [...climb.holds, ...climb.protection, ...climb.labels, ...listFreePoints(moves)];
   const autoViewport = useAutoViewport(climb, (layout) => ({
-    ...getOverviewViewport([...climb.holds, ...climb.protection, ...climb.labels], layout),
+    ...getOverviewViewport(points, layout),
     isFollowing: false,
   }));
   const { viewport, setIsManual } = autoViewport;
-  const staticShapes = useAnnotationShapes(climb, viewport);
+  const annotationShapes = useAnnotationShapes(climb, viewport, sequence);
+  const scale = useStableScale(viewport.canvasPixelsPerScreenPoint);
+  const staticShapes = useMemo(
+    () => [...annotationShapes, ...buildTopoShapes(climb, sequence, scale)],
+    [annotationShapes, climb, sequence, scale],
+  );
   const subtitle = joinDetails([
     climb.isArchived ? strings.climbList.archivedTag : null,
     climb.location,
@@ -68,6 +91,9 @@ export function ClimbOverview({
             shouldAutoplay
             items={listHoldMedia(climb, [mediaHoldId])}
           />
+        )}
+        {beta && climb.betas.length > 1 && (
+          <TopoBetaButton betas={climb.betas} selectedBeta={beta} onSelect={setBetaId} />
         )}
       </WallCanvas>
       <View style={styles.details}>

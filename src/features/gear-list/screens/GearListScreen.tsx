@@ -5,13 +5,14 @@ import { GlyphIcon } from '@/canvas';
 import { MoveRow, Screen, ScrollPage, Text } from '@/components/ui';
 import { getClip } from '@/domain/clips';
 import { getById } from '@/domain/collections';
-import { getGearList } from '@/domain/gearList';
+import { getGearList, hasClips } from '@/domain/gearList';
 import { findSection, getSections } from '@/domain/sections';
 import type { ScreenProps } from '@/routeTypes';
 import { useBeta } from '@/store/useBeta';
 import { strings } from '@/strings';
 import { capitalizeFirstLetter } from '@/strings/capitalizeFirstLetter';
 import { describeProtection } from '@/strings/describeMove';
+import { listGearNotes } from '@/strings/listGearNotes';
 import { radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
 
 export function GearListScreen({ route }: ScreenProps<'GearList'>): ReactElement {
@@ -40,10 +41,17 @@ export function GearListScreen({ route }: ScreenProps<'GearList'>): ReactElement
               </Text>
             </View>
           ))}
+          {listGearNotes(climb.protection, beta.moves).map((note) => (
+            <Text key={note} color="mutedText">
+              {note}
+            </Text>
+          ))}
         </View>
-        <Text role="heading" variant="heading">
-          {strings.gearList.order}
-        </Text>
+        {hasClips(beta.moves) && (
+          <Text role="heading" variant="heading">
+            {strings.gearList.order}
+          </Text>
+        )}
         <View style={styles.clips}>
           {beta.moves.map(
             ({ id, protectionId }, moveIndex) =>

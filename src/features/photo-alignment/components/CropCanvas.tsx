@@ -1,16 +1,23 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { useDrag, useViewport, WallCanvas } from '@/canvas';
 import { buildPreviewShapes } from '@/canvas/alignment/previewShapes';
-import { getCorners, toNormalizedPoint } from '@/domain/geometry';
+import { toNormalizedPoint } from '@/domain/geometry';
 import { toTouchTarget } from '@/domain/snapping';
-import type { Climb, Rect } from '@/domain/types';
-import { spacing, wallColors } from '@/theme';
+import type { Climb, Point, Rect } from '@/domain/types';
+import { FIT_VIEWPORT } from '@/domain/viewport';
 
 import { buildCropShapes } from '../rules/buildCropShapes';
-import { moveCorner } from '../rules/crop';
+import {
+  CROP_HANDLES,
+  findCropHandleIndex,
+  getCropHandlePoint,
+  moveCropHandle,
+} from '../rules/crop';
+
+/** In screen points. As the view's margin, it also keeps the corners out of Android's back gesture zone. */
+const TOUCH_TOLERANCE = 28;
 
 interface CropCanvasProps {
   climb: Climb;
@@ -19,29 +26,35 @@ interface CropCanvasProps {
 }
 
 export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactElement {
-  const viewport = useViewport(climb);
-  const {
-    liveTransform,
-    canvasPixelsPerScreenPoint,
-    layout: { canvasSize },
-  } = viewport;
+  const viewport = useViewport(climb, FIT_VIEWPORT, TOUCH_TOLERANCE);
+  const { liveTransform, canvasPixelsPerScreenPoint } = viewport;
+  const { canvasSize } = viewport.layout;
   const staticShapes = useMemo(
     () => buildPreviewShapes(climb, canvasPixelsPerScreenPoint),
     [climb, canvasPixelsPerScreenPoint],
   );
-  const handles = getCorners(crop).map((corner) => toTouchTarget(climb, corner));
+
+  const findHandleIndex = (pixelPoint: Point): number => {
+    'worklet';
+    const distance = TOUCH_TOLERANCE / liveTransform.get().scale;
+    const tolerance = toNormalizedPoint({ x: distance, y: distance }, canvasSize);
+    return findCropHandleIndex(crop, toNormalizedPoint(pixelPoint, canvasSize), tolerance);
+  };
   const drag = useDrag({
-    handles,
-    onDrop: (cornerIndex, { point }) => onChange(moveCorner(crop, cornerIndex, point)),
+    handles: CROP_HANDLES.map((handle) => toTouchTarget(climb, getCropHandlePoint(crop, handle))),
+    findHandleIndex,
+    isMagnifierHidden: true,
+    onDrop: (handleIndex, { point }) =>
+      onChange(moveCropHandle(crop, CROP_HANDLES[handleIndex], point)),
   });
 
   const { activeDrag } = drag;
   const movingShapes = useDerivedValue(() => {
     const currentDrag = activeDrag.get();
     const liveCrop = currentDrag
-      ? moveCorner(
+      ? moveCropHandle(
           crop,
-          currentDrag.handleIndex,
+          CROP_HANDLES[currentDrag.handleIndex],
           toNormalizedPoint(currentDrag.pixelPoint, canvasSize),
         )
       : crop;
@@ -49,19 +62,12 @@ export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactEle
   });
 
   return (
-    <View style={styles.frame}>
-      <WallCanvas
-        photoUri={climb.photoUri}
-        viewport={viewport}
-        staticShapes={staticShapes}
-        movingShapes={movingShapes}
-        drag={drag}
-      />
-    </View>
+    <WallCanvas
+      photoUri={climb.photoUri}
+      viewport={viewport}
+      staticShapes={staticShapes}
+      movingShapes={movingShapes}
+      drag={drag}
+    />
   );
 }
-
-// The padding keeps the corners out of Android's back gesture zone at the screen's edges.
-const styles = StyleSheet.create({
-  frame: { flex: 1, padding: spacing.xxl, backgroundColor: wallColors.background },
-});

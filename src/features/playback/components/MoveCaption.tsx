@@ -1,28 +1,46 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
 import { Text, useIsLandscape } from '@/components/ui';
+import { clamp } from '@/domain/geometry';
 import type { MoveStep } from '@/domain/moveSteps';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
 import { fonts, radii, spacing, type Theme, useStyles } from '@/theme';
 
-// The height does not depend on the text, so that the wall keeps its size from move to move.
+import { estimateCaptionHeight, getDescriptionVariant } from '../rules/captionLayout';
+
 const MIN_HEIGHT = 124;
-const WINDOW_HEIGHT_FRACTION = 0.15;
+/** A caption that needs more scrolls. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
 
 interface MoveCaptionProps {
-  step: MoveStep;
-  moveCount: number;
+  steps: MoveStep[];
+  moveIndex: number;
 }
 
-export function MoveCaption({ step, moveCount }: MoveCaptionProps): ReactElement {
+export function MoveCaption({ steps, moveIndex }: MoveCaptionProps): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
-  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const window = useWindowDimensions();
+  // In landscape, the column beside the wall is about as wide as the window's shorter side.
+  const textWidth = (Math.min(window.width, window.height) - 2 * spacing.lg) / window.fontScale;
+  // One height for the whole beta, so that the wall keeps its size from move to move.
+  const contentHeight = useMemo(
+    () => Math.max(...steps.map((item) => estimateCaptionHeight(item, textWidth))),
+    [steps, textWidth],
+  );
+  const height = clamp(
+    spacing.md + contentHeight * window.fontScale,
+    MIN_HEIGHT,
+    MAX_WINDOW_HEIGHT_FRACTION * window.height,
+  );
+  const step = steps[moveIndex];
+  const moveCount = steps.length;
+  const description = describeMove(step);
   const { technique, note } = step.move;
-  const { moveIndex, pose, changedLimbs, sectionName } = step;
+  const { pose, changedLimbs, sectionName } = step;
 
   return (
     <View style={isLandscape ? styles.fill : { height }}>
@@ -50,7 +68,7 @@ export function MoveCaption({ step, moveCount }: MoveCaptionProps): ReactElement
             </Text>
           )}
         </View>
-        <Text variant="display">{describeMove(step)}</Text>
+        <Text variant={getDescriptionVariant(description, textWidth)}>{description}</Text>
         {note ? (
           <Text variant="heading" style={styles.note}>
             {note}

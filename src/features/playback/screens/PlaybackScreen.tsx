@@ -96,7 +96,7 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactElement
           </WallWithVideo>
         }
       >
-        <MoveCaption step={sequence.steps[moveIndex]} moveCount={moveCount} />
+        <MoveCaption steps={sequence.steps} moveIndex={moveIndex} />
         <MoveScrubber playback={playback} sections={sections} loopRange={loopRange} />
         <PlaybackControls
           playback={playback}

@@ -65,7 +65,7 @@ export function HoldSheet({ climb, hold, onClose }: HoldSheetProps): ReactElemen
       {activeTab === 'size' && (
         <>
           <SizeSlider
-            min={0.002}
+            min={0.0005}
             max={0.25}
             value={hold.size}
             onChange={(size) => adjustHold({ size })}

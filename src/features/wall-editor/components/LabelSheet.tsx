@@ -61,7 +61,7 @@ export function LabelSheet({
         onChangeText={setText}
         onBlur={handleBlur}
       />
-      <SizeSlider min={5} max={200} value={label.fontSize} onChange={setFontSize} />
+      <SizeSlider min={1} max={200} value={label.fontSize} onChange={setFontSize} />
     </EditorPanel>
   );
 }
