@@ -1,5 +1,5 @@
 export const detailPhotos = {
-  tool: 'Add/Replace Photo',
+  tool: 'Add/Replace\nPhoto',
   sheetTitle: 'Photos',
   addPhoto: 'Add photo',
   addMessage: 'Place a closer picture, such as the crux, on the wall.',
@@ -7,12 +7,11 @@ export const detailPhotos = {
   photoNumber: (photoNumber: number): string => `Detail photo ${photoNumber}`,
   placeTitle: 'Place the Photo',
   hints: {
-    manual: 'Drag, pinch and turn the photo into place.\nPinch beside it to zoom the wall.',
-    searching: 'Looking for its place on the wall…\nOr drag, pinch and turn it there yourself.',
-    aligned: 'The photo lined itself up.\nCheck that the rock matches at its edges.',
-    uncertain:
-      'This may be its place, but the match is weak.\nCheck that the rock matches at its edges.',
-    missing: 'This photo is missing or damaged.\nIts marks stay if you delete it.',
+    manual: 'Drag, pinch and turn the photo into place.',
+    searching: 'Looking for its place… Or drag it there.',
+    aligned: 'It lined itself up. Check the edges.',
+    uncertain: 'This is a weak match. Check the edges.',
+    missing: 'This photo is missing or damaged.',
   },
   seeThrough: 'See through',
   place: 'Place photo',

@@ -11,7 +11,7 @@ export const photoAlignment = {
   alignedUncertainly: 'The photos may match like this',
   checkStep: 'Check that the marks sit on the rock',
   useTwoPoints: 'Use two points',
-  notAligned: 'No match was found. Line the photos up by hand.',
+  notAligned: 'No match found. Line them up by hand.',
   oldPhoto: 'Old',
   newPhoto: 'New',
   oldPhotoStep: (title: string): string => `${title}: put the points on spots you recognise`,

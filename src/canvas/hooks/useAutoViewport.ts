@@ -1,5 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
+import { getMaxZoom, isOnDetailPhoto } from '@/domain/detailPhotos';
 import type { ViewLayout } from '@/domain/viewport';
 
 import { useViewport, type ViewedCanvas, type ViewportController } from './useViewport';
@@ -21,10 +22,13 @@ export function useAutoViewport(
   motionDurationMs?: number,
 ): AutoViewportController {
   const viewport = useViewport(canvas);
-  const { layout, isMeasured, animateViewport } = viewport;
+  const { layout, detailPhotos, isMeasured, animateViewport } = viewport;
   const [isManual, setIsManual] = useState(false);
   const appliedLayoutRef = useRef<ViewLayout>(null);
-  const { x, y, zoom, isFollowing } = getTargetViewport(layout);
+  const { x, y, zoom: targetZoom, isFollowing } = getTargetViewport(layout);
+  // Beside a detail photo, its higher zoom limit would only enlarge the blur.
+  const centeredPhotos = detailPhotos.filter((photo) => isOnDetailPhoto(photo, { x, y }));
+  const zoom = Math.min(targetZoom, getMaxZoom(centeredPhotos, layout.canvasSize));
 
   const applyViewport = useEffectEvent(() => {
     // The first layout and a rotation are not animated.

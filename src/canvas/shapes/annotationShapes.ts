@@ -1,5 +1,5 @@
 import { getClipNumbers } from '@/domain/clips';
-import { getCanvasSize, toPixelPoint } from '@/domain/geometry';
+import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { Climb, ClimbCanvas, Hold, Point, Protection, TextLabel } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
@@ -13,11 +13,12 @@ import type { Shape } from './types';
 const RING_WIDTH = 2;
 const MAX_BADGE_RADIUS = 8;
 export const PROTECTION_RADIUS = 12;
+const MIN_PROTECTION_RADIUS = 5;
 const CLIP_NUMBER_FONT_SIZE = 13;
 
 const UNUSED_HOLD_OPACITY = 0.55;
 
-/** Of the canvas's longer side, so that protection does not cover a wall that is shown small. */
+/** Of the canvas's height, so that protection does not cover a route that is shown small. */
 const MAX_PROTECTION_FRACTION = 0.028;
 
 /** Where the type badge sits on the ring of an unrotated hold, clockwise from the top. */
@@ -108,9 +109,10 @@ export function buildProtectionShapes(
   canvasPixelsPerScreenPoint: number,
 ): Shape[] {
   const center = toPixelPoint(protection, getCanvasSize(wall));
-  const radius = Math.min(
+  const radius = clamp(
+    MAX_PROTECTION_FRACTION * wall.photoHeight,
+    MIN_PROTECTION_RADIUS * canvasPixelsPerScreenPoint,
     PROTECTION_RADIUS * canvasPixelsPerScreenPoint,
-    MAX_PROTECTION_FRACTION * Math.max(wall.photoWidth, wall.photoHeight),
   );
   const badge = buildGlyphBadge(protection.kind, {
     ...center,

@@ -11,6 +11,8 @@ const HAND_TO_HAND_SPANS = { start: 0.35, long: 0.5 };
 const LONG_POSE_PERCENTILE = 0.85;
 /** After more hand moves than this, a foot may only have been left unmapped. */
 const MAX_FOOT_AGE = 2;
+/** Of the number of poses with both hands. With fewer poses that have feet, the hands count too. */
+const MIN_FOOT_SAMPLE_FRACTION = 0.3;
 /** Each further pose multiplies the weight of the start's estimate by this. */
 const START_WEIGHT_DECAY = 0.7;
 
@@ -111,9 +113,8 @@ function estimateFromContacts(moves: SizeInput[], canvasSize: Size, isPhoto: boo
       .filter(({ span }) => span > MIN_SPAN * canvasSize.height);
   const footSamples = toSamples(listHandToFootSpans(moves));
   const hasFeet = footSamples.length > 0;
-  const samples = hasFeet
-    ? footSamples
-    : toSamples(moves.map(({ contacts }) => getSpan(contacts.LH, contacts.RH)));
+  const handSamples = toSamples(moves.map(({ contacts }) => getSpan(contacts.LH, contacts.RH)));
+  const samples = hasFeet ? footSamples : handSamples;
   if (samples.length === 0) {
     return moves.map(() => ({ bodyHeight: DEFAULT_BODY_HEIGHT * canvasSize.height, parallax: 0 }));
   }
@@ -124,8 +125,17 @@ function estimateFromContacts(moves: SizeInput[], canvasSize: Size, isPhoto: boo
   const scales = handYs.map((y) => Math.exp(slope * (y - handYs[0])));
 
   const typicalSpans = hasFeet ? HAND_TO_FOOT_SPANS : HAND_TO_HAND_SPANS;
-  const spans = samples.map(({ span, moveIndex }) => span / scales[moveIndex]);
-  const longPoseEstimate = getPercentile(spans, LONG_POSE_PERCENTILE) / typicalSpans.long;
+  const getLongSpan = (spanSamples: SpanSample[]): number =>
+    getPercentile(
+      spanSamples.map(({ span, moveIndex }) => span / scales[moveIndex]),
+      LONG_POSE_PERCENTILE,
+    );
+  // Feet that are mapped only in a crux are often high, and would shrink the whole route's climber.
+  const hasSparseFeet = footSamples.length < MIN_FOOT_SAMPLE_FRACTION * handSamples.length;
+  const longPoseEstimate = Math.max(
+    getLongSpan(samples) / typicalSpans.long,
+    hasSparseFeet ? getLongSpan(handSamples) / HAND_TO_HAND_SPANS.long : 0,
+  );
   const startEstimate = Math.min(
     firstSample.span / typicalSpans.start,
     MAX_START_BODY_HEIGHT * canvasSize.height,
