@@ -66,3 +66,9 @@ testFaults('correcting an attempt', {
   },
   buttons: ['Save'],
 });
+
+testFaults('adding a detail photo', {
+  seed,
+  navigate: openWallEditor,
+  buttons: ['Add/Replace Photo', 'Add photo', 'Library', 'Place photo'],
+});

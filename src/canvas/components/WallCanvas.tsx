@@ -113,7 +113,7 @@ export function WallCanvas({
                 {staticLayer}
                 {!areShapesHidden && <Picture picture={movingPicture} />}
               </Group>
-              {drag && !drag.isMagnifierHidden && (
+              {drag && !drag.pixelBox && (
                 <Magnifier activeDrag={drag.activeDrag} viewport={viewport}>
                   {staticLayer}
                 </Magnifier>

@@ -1,9 +1,10 @@
+import { findBoxHandleIndex } from '@/domain/boxHandles';
 import { clamp } from '@/domain/geometry';
 import { findSnapIndex, findTargetIndex, type TouchTarget } from '@/domain/snapping';
-import type { Point, Size } from '@/domain/types';
+import type { Point, Rect, Size } from '@/domain/types';
 import { fromScreenPoint, type ViewTransform } from '@/domain/viewport';
 
-import type { ActiveDrag, DragOptions } from './useDrag';
+import type { ActiveDrag } from './useDrag';
 
 /** Null if no handle is under `screenPoint`. */
 export function startDrag(
@@ -11,12 +12,12 @@ export function startDrag(
   screenPoint: Point,
   transform: ViewTransform,
   isCenteredOnFinger: boolean,
-  findHandleIndex?: DragOptions['findHandleIndex'],
+  pixelBox?: Rect,
 ): ActiveDrag | null {
   'worklet';
   const finger = fromScreenPoint(screenPoint, transform);
-  const handleIndex = findHandleIndex
-    ? findHandleIndex(finger)
+  const handleIndex = pixelBox
+    ? findBoxHandleIndex(pixelBox, finger, 1 / transform.scale)
     : findTargetIndex(handles, finger, 1 / transform.scale);
   if (handleIndex < 0) return null;
   const { x, y } = isCenteredOnFinger ? finger : handles[handleIndex];

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { TouchTarget, WallTouch } from '@/domain/snapping';
-import type { Point } from '@/domain/types';
+import type { Point, Rect } from '@/domain/types';
 
 export interface ActiveDrag {
   handleIndex: number;
@@ -21,9 +21,8 @@ export interface ActiveDrag {
 export interface DragOptions {
   /** What can be dragged. */
   handles: TouchTarget[];
-  /** A worklet that returns the handle for a touch, or -1. By default, the nearest is taken. */
-  findHandleIndex?: (pixelPoint: Point) => number;
-  isMagnifierHidden?: boolean;
+  /** Given if `handles` are the BOX_HANDLES of a box. Such a drag shows no magnifier. */
+  pixelBox?: Rect;
   /** True centres the handle under the finger; false keeps the offset at which it was touched. */
   isCenteredOnFinger?: boolean;
   /** Entering one of these gives a light haptic. */

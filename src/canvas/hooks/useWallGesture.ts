@@ -37,7 +37,7 @@ export function useWallGesture({
   const {
     activeDrag,
     handles = NO_TARGETS,
-    findHandleIndex,
+    pixelBox,
     onDrop,
     snapTargets = NO_TARGETS,
     isCenteredOnFinger = false,
@@ -89,7 +89,7 @@ export function useWallGesture({
             touchDownPoint.get(),
             liveTransform.get(),
             isCenteredOnFinger,
-            findHandleIndex,
+            pixelBox,
           );
       activeDrag?.set(startedDrag);
       if (startedDrag) scheduleOnRN(playLightHaptic);

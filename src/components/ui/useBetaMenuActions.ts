@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { hasClips } from '@/domain/gearList';
 import type { Beta } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
@@ -11,6 +10,7 @@ import type { MenuAction } from './MenuSheet';
 /** The recall quiz and the gear list, each only if it applies. */
 export function useRehearsalActions(beta: Beta): MenuAction[] {
   const navigation = useNavigation<AppNavigation>();
+  const { protection } = useOpenClimb();
   const betaId = beta.id;
   const actions: (MenuAction | false)[] = [
     beta.moves.length > 1 && {
@@ -18,7 +18,7 @@ export function useRehearsalActions(beta: Beta): MenuAction[] {
       label: strings.recallQuiz.title,
       onPress: () => navigation.navigate('RecallQuiz', { betaId }),
     },
-    hasClips(beta.moves) && {
+    protection.length > 0 && {
       icon: 'link-outline',
       label: strings.climbing.gearList,
       onPress: () => navigation.navigate('GearList', { betaId }),

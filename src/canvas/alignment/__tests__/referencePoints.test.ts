@@ -1,4 +1,6 @@
+import { projectPixelPoint, solveProjection } from '@/domain/projection';
 import { buildHold } from '@test/support/builders';
+import { pointCloseTo } from '@test/support/matchers';
 
 import {
   addPerspectivePoints,
@@ -50,4 +52,19 @@ test('the two added points start as a usable set', () => {
   const alignment = addPerspectivePoints(createInitialAlignment([]), SIZE, SIZE);
 
   expect(findAlignmentProblem(alignment, SIZE, SIZE)).toBeNull();
+});
+
+test('adding two points moves nothing, although the new photo shows only a part of the old one', () => {
+  const landscapeSize = { width: 4000, height: 3000 };
+  const [fromPoints, toPoints] = [
+    [0.3, 0.7],
+    [0.2, 0.8],
+  ].map((yValues) => yValues.map((y) => ({ x: 0.5, y })));
+
+  const alignment = addPerspectivePoints({ fromPoints, toPoints }, landscapeSize, SIZE);
+
+  const projection = solveProjection(alignment, landscapeSize, SIZE);
+  expect(projectPixelPoint(projection, { x: 2500, y: 1000 })).toMatchObject(
+    pointCloseTo(2500, 1000),
+  );
 });

@@ -4,6 +4,7 @@ import { getSections } from '@/domain/sections';
 import { LIMBS, type Rect } from '@/domain/types';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
+import { listGearNotes } from '@/strings/listGearNotes';
 import { buildBrandMarkSvg } from '@/theme/brandMark';
 import { lightColors } from '@/theme/colors';
 
@@ -48,8 +49,9 @@ function buildDetailsMarkup({ climb, beta }: ExportSource): string {
   const gearItems = getGearList(climb.protection, beta.moves).map((item) =>
     escapeMarkup(strings.climbing.gearItem(item)),
   );
+  const gearNotes = listGearNotes(climb.protection, beta.moves).map(escapeMarkup);
   return [
-    buildListMarkup(strings.climbing.gearList, gearItems),
+    buildListMarkup(strings.climbing.gearList, [...gearItems, ...gearNotes]),
     buildListMarkup(guide.sections, getSections(beta.moves).map(buildSectionMarkup)),
     buildNotesMarkup(guide.approach, climb.approachNotes),
     buildNotesMarkup(guide.conditions, climb.conditionsNotes),

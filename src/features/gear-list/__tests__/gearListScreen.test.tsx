@@ -19,7 +19,7 @@ test('the gear list has counts, in the order of first use', async () => {
   expect(items.map(({ props }) => props.children)).toEqual(['1 cam (0.5 purple)', '2 quickdraws']);
 });
 
-test('a beta that clips nothing offers no gear list', async () => {
+test('a climb without protection offers no gear list', async () => {
   await startAppWithClimb(buildClimb({ betas: [buildBeta()] }));
 
   await pressControl('More actions for Beta 1');

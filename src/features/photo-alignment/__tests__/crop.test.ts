@@ -1,15 +1,17 @@
-import { CROP_HANDLES, findCropHandleIndex, moveCropHandle } from '../rules/crop';
+import { BOX_HANDLES, findBoxHandleIndex } from '@/domain/boxHandles';
+
+import { moveCropHandle } from '../rules/crop';
 
 const CROP = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
-const TOLERANCE = { x: 0.05, y: 0.05 };
+const PIXEL_BOX = { x: 100, y: 100, width: 200, height: 200 };
 
 test.each([
-  ['just outside a corner', { x: 0.21, y: 0.79 }, { x: 0, y: 1 }],
-  ['anywhere along an edge', { x: 0.76, y: 0.35 }, { x: 1, y: 0.5 }],
-  ['inside the box', { x: 0.35, y: 0.6 }, { x: 0.5, y: 0.5 }],
-  ['far outside the box', { x: 0.1, y: 0.5 }, undefined],
+  ['just outside a corner', { x: 80, y: 320 }, { x: 0, y: 1 }],
+  ['anywhere along an edge', { x: 305, y: 140 }, { x: 1, y: 0.5 }],
+  ['inside the box', { x: 140, y: 240 }, { x: 0.5, y: 0.5 }],
+  ['far outside the box', { x: 40, y: 200 }, undefined],
 ])('a touch %s takes the matching handle', (_description, point, expectedHandle) => {
-  expect(CROP_HANDLES[findCropHandleIndex(CROP, point, TOLERANCE)]).toEqual(expectedHandle);
+  expect(BOX_HANDLES[findBoxHandleIndex(PIXEL_BOX, point, 1)]).toEqual(expectedHandle);
 });
 
 test('an edge moves along one axis', () => {

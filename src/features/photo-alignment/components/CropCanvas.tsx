@@ -3,21 +3,14 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { useDrag, useViewport, WallCanvas } from '@/canvas';
 import { buildPreviewShapes } from '@/canvas/alignment/previewShapes';
-import { toNormalizedPoint } from '@/domain/geometry';
+import { BOX_HANDLES, BOX_TOUCH_TOLERANCE } from '@/domain/boxHandles';
+import { getCorners, getRectBetween, toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
 import { toTouchTarget } from '@/domain/snapping';
-import type { Climb, Point, Rect } from '@/domain/types';
+import type { Climb, Rect } from '@/domain/types';
 import { FIT_VIEWPORT } from '@/domain/viewport';
 
 import { buildCropShapes } from '../rules/buildCropShapes';
-import {
-  CROP_HANDLES,
-  findCropHandleIndex,
-  getCropHandlePoint,
-  moveCropHandle,
-} from '../rules/crop';
-
-/** In screen points. As the view's margin, it also keeps the corners out of Android's back gesture zone. */
-const TOUCH_TOLERANCE = 28;
+import { getCropHandlePoint, moveCropHandle } from '../rules/crop';
 
 interface CropCanvasProps {
   climb: Climb;
@@ -26,7 +19,8 @@ interface CropCanvasProps {
 }
 
 export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactElement {
-  const viewport = useViewport(climb, FIT_VIEWPORT, TOUCH_TOLERANCE);
+  // The margin takes touches outside the corners, and keeps those out of Android's back gesture zone.
+  const viewport = useViewport(climb, FIT_VIEWPORT, BOX_TOUCH_TOLERANCE);
   const { liveTransform, canvasPixelsPerScreenPoint } = viewport;
   const { canvasSize } = viewport.layout;
   const staticShapes = useMemo(
@@ -34,18 +28,14 @@ export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactEle
     [climb, canvasPixelsPerScreenPoint],
   );
 
-  const findHandleIndex = (pixelPoint: Point): number => {
-    'worklet';
-    const distance = TOUCH_TOLERANCE / liveTransform.get().scale;
-    const tolerance = toNormalizedPoint({ x: distance, y: distance }, canvasSize);
-    return findCropHandleIndex(crop, toNormalizedPoint(pixelPoint, canvasSize), tolerance);
-  };
+  const [topLeft, , bottomRight] = getCorners(crop).map((corner) =>
+    toPixelPoint(corner, canvasSize),
+  );
   const drag = useDrag({
-    handles: CROP_HANDLES.map((handle) => toTouchTarget(climb, getCropHandlePoint(crop, handle))),
-    findHandleIndex,
-    isMagnifierHidden: true,
+    handles: BOX_HANDLES.map((handle) => toTouchTarget(climb, getCropHandlePoint(crop, handle))),
+    pixelBox: getRectBetween(topLeft, bottomRight),
     onDrop: (handleIndex, { point }) =>
-      onChange(moveCropHandle(crop, CROP_HANDLES[handleIndex], point)),
+      onChange(moveCropHandle(crop, BOX_HANDLES[handleIndex], point)),
   });
 
   const { activeDrag } = drag;
@@ -54,7 +44,7 @@ export function CropCanvas({ climb, crop, onChange }: CropCanvasProps): ReactEle
     const liveCrop = currentDrag
       ? moveCropHandle(
           crop,
-          CROP_HANDLES[currentDrag.handleIndex],
+          BOX_HANDLES[currentDrag.handleIndex],
           toNormalizedPoint(currentDrag.pixelPoint, canvasSize),
         )
       : crop;
