@@ -32,9 +32,9 @@ export interface VideoFrameSource {
 /** ClimbDetail and the screens above it show the open climb, so they take no climb id. */
 export type RouteParameters = {
   ClimbList: undefined;
-  /** With `sourceClimbId`, the new climb starts with that climb's photo, holds and protection. */
-  NewClimb:
-    { sourceClimbId?: string; draft?: ClimbDraft; videoFrame?: VideoFrameSource } | undefined;
+  HoldPicker: undefined;
+  /** With `keptIds`, the new climb has the open climb's wall, and those holds and protection. */
+  NewClimb: { keptIds?: string[]; draft?: ClimbDraft; videoFrame?: VideoFrameSource } | undefined;
   ClimbDetail: undefined;
   /** Each new `changedPoint` is brought into view. The view is fitted to the detail photo `framedPhotoId`. */
   WallEditor: { changedPoint?: Point; framedPhotoId?: string } | undefined;

@@ -38,6 +38,16 @@ describe.each(readdirSync(FIXTURES_DIRECTORY).filter((name) => /^\d/.test(name))
       expect(await repository.loadClimb(expectedClimb.id)).toMatchObject(expectedClimb);
     });
 
+    test('its climb is listed with its status', async () => {
+      const sql = await openNodeDatabase(new Uint8Array(readFixture('chalkline.db')));
+
+      const repository = createSqliteClimbRepository(await initializeDatabase(sql));
+
+      expect(await repository.listClimbs()).toMatchObject([
+        { name: expectedClimb.name, status: 'project' },
+      ]);
+    });
+
     test('its .beta file imports with every row and photo', async () => {
       const device = await createRunningDevice();
       const file = new Uint8Array(readFixture('climb.beta'));

@@ -56,7 +56,6 @@ export function getMaxMoveIndex(attempts: Attempt[], moves: Move[]): number | nu
   return maxMoveIndex < 0 ? null : maxMoveIndex;
 }
 
-/** The repository derives the same in SQL, for the list. */
 export function getClimbProgress(climb: Climb): ClimbProgress {
   const { attempts } = climb;
   const moves = findLastTriedBeta(climb)?.moves ?? [];

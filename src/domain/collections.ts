@@ -33,3 +33,8 @@ export function updateById<Item extends Identified>(
 export function removeById<Item extends Identified>(items: Item[], id: string): Item[] {
   return items.filter((item) => item.id !== id);
 }
+
+/** Removes `value` if `values` has it, and otherwise appends it. */
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

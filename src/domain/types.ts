@@ -229,11 +229,18 @@ export interface ClimbProgress {
   moveCount: number;
 }
 
+/** A hold's `x`, `y` and `size` in whole thousandths, which keeps a long list quick to load. */
+export type PackedRing = [x: number, y: number, size: number];
+
 export interface ClimbSummary
   extends
     ClimbDetails,
-    Pick<Climb, 'id' | 'photoUri' | 'mediaDirectory' | 'isArchived' | 'updatedAt'> {
+    ClimbCanvas,
+    ClimbProgress,
+    Pick<Climb, 'id' | 'mediaDirectory' | 'isArchived' | 'updatedAt'> {
   betaCount: number;
+  /** The holds, or for a climb that has none, the free points of its first beta, with size 0. */
+  rings: PackedRing[];
 }
 
 export type ClimbEdit = (climb: Climb) => Climb;

@@ -9,7 +9,12 @@ import { AttemptsScreen, LogAttemptScreen } from '@/features/attempts';
 import { BetaEditorScreen } from '@/features/beta-editor';
 import { ImportScreen, IncomingFileListener } from '@/features/beta-file';
 import { ClimbDetailScreen } from '@/features/climb-detail';
-import { ClimbListScreen, EditClimbScreen, NewClimbScreen } from '@/features/climbs';
+import {
+  ClimbListScreen,
+  EditClimbScreen,
+  HoldPickerScreen,
+  NewClimbScreen,
+} from '@/features/climbs';
 import { CompareScreen } from '@/features/compare';
 import { AddDetailPhotoScreen, EditDetailPhotoScreen } from '@/features/detail-photos';
 import { ExportScreen } from '@/features/export';
@@ -76,6 +81,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
           <Stack.Screen name="WallEditor" component={WallEditorScreen} options={EDITOR_OPTIONS} />
           <Stack.Screen name="BetaEditor" component={BetaEditorScreen} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="HoldPicker" component={HoldPickerScreen} />
           <Stack.Screen name="HoldDetection" component={HoldDetectionScreen} />
           <Stack.Screen name="PhotoAlignment" component={PhotoAlignmentScreen} />
           <Stack.Screen name="PhotoCrop" component={PhotoCropScreen} />

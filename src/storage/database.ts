@@ -3,6 +3,7 @@ import { createTaskQueue } from '@/domain/taskQueue';
 import type { SqlExecutor } from '@/services/SqlExecutor';
 
 import { MIGRATIONS } from './migrations';
+import { rebuildSummaries } from './writeClimb';
 
 type DatabaseTask<Result> = (sql: SqlExecutor) => Promise<Result>;
 
@@ -49,6 +50,7 @@ export async function initializeDatabase(
     await runInTransaction(sql, async () => {
       await sql.executeScript(script);
       if (version === 0) await onCreate?.();
+      else await rebuildSummaries(sql);
     });
   }
 

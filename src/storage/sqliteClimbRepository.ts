@@ -7,10 +7,7 @@ import { readClimb } from './readClimb';
 import { type Columns, queryColumns } from './tables';
 import { insertClimb, updateClimb } from './writeClimb';
 
-const LIST_CLIMBS_SQL = `
-  SELECT id, name, discipline, grade, location, photoUri, mediaDirectory, isArchived, updatedAt,
-    (SELECT count(*) FROM Beta WHERE climbId = Climb.id) AS betaCount
-  FROM Climb ORDER BY updatedAt DESC`;
+const LIST_CLIMBS_SQL = 'SELECT summary FROM Climb ORDER BY updatedAt DESC';
 
 const FILE_REFERENCE_COLUMNS: Columns<FileReferences> = {
   photoUri: 'scalar',
@@ -38,8 +35,13 @@ export function createSqliteClimbRepository(database: Database): ClimbRepository
   return {
     listClimbs: () =>
       database.runQueries(async (sql) => {
-        const rows = await sql.queryRows<ClimbSummary>(LIST_CLIMBS_SQL, []);
-        return rows.map((row) => ({ ...row, isArchived: Boolean(row.isArchived) }));
+        const rows = await queryColumns<{ summary: ClimbSummary }>(
+          sql,
+          { summary: 'json' },
+          LIST_CLIMBS_SQL,
+          [],
+        );
+        return rows.map(({ summary }) => summary);
       }),
 
     loadClimb: (climbId) => database.runQueries((sql) => readClimb(sql, climbId)),

@@ -1,8 +1,10 @@
 import { AppError } from '@/domain/errors';
+import { summarizeClimb } from '@/domain/summarizeClimb';
 import type { Climb } from '@/domain/types';
 import type { SqlExecutor, SqlValue } from '@/services/SqlExecutor';
 
 import { diffClimb } from './diffClimb';
+import { readClimb } from './readClimb';
 import {
   buildDeleteSql,
   buildReindexSql,
@@ -16,17 +18,24 @@ const INSERTED_COLUMNS = Object.keys(CLIMB_COLUMNS) as (keyof ClimbRow)[];
 const UPDATED_COLUMNS = INSERTED_COLUMNS.filter((column) => column !== 'id');
 
 const INSERT_CLIMB_SQL = `
-  INSERT INTO Climb (${INSERTED_COLUMNS.join()}) VALUES (${INSERTED_COLUMNS.map(() => '?').join()})`;
+  INSERT INTO Climb (summary, ${INSERTED_COLUMNS.join()})
+  VALUES (?, ${INSERTED_COLUMNS.map(() => '?').join()})`;
 
 // An import that replaces a climb keeps its id, and gives it a new mediaDirectory.
 const UPDATE_CLIMB_SQL = `
-  UPDATE Climb SET ${UPDATED_COLUMNS.map((column) => `${column} = ?`).join()}
+  UPDATE Climb SET summary = ?, ${UPDATED_COLUMNS.map((column) => `${column} = ?`).join()}
   WHERE id = ? AND mediaDirectory = ?`;
 
-function listColumnValues(row: ClimbRow, columns: (keyof ClimbRow)[]): SqlValue[] {
-  return columns
-    .map((column) => row[column])
+function serializeSummary(climb: Climb): string {
+  return JSON.stringify(summarizeClimb(climb));
+}
+
+/** The summary, then the value of each of `columns`. */
+function listColumnValues(climb: Climb, columns: (keyof ClimbRow)[]): SqlValue[] {
+  const values = columns
+    .map((column) => climb[column])
     .map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  return [serializeSummary(climb), ...values];
 }
 
 async function writeChildRows(
@@ -67,4 +76,16 @@ export async function updateClimb(
     throw new AppError('climbNotFound', `climbId ${id} has been deleted or replaced`);
   }
   await writeChildRows(sql, savedClimb, climb);
+}
+
+/** Derives the summary of every climb from its rows again, as a migration requires. */
+export async function rebuildSummaries(sql: SqlExecutor): Promise<void> {
+  for (const { id } of await sql.queryRows<{ id: string }>('SELECT id FROM Climb', [])) {
+    const climb = await readClimb(sql, id);
+    if (!climb) continue;
+    await sql.runStatement('UPDATE Climb SET summary = ? WHERE id = ?', [
+      serializeSummary(climb),
+      id,
+    ]);
+  }
 }

@@ -1,3 +1,5 @@
+import { formatCount } from './formatCount';
+
 export const climbList = {
   search: 'Search climbs',
   clearSearch: 'Clear search',
@@ -7,6 +9,19 @@ export const climbList = {
   createClimb: 'Create a climb',
   noMatchesTitle: 'No climbs found',
   noMatchesMessage: 'Try another name, location, grade or discipline.',
+  allArchivedMessage: 'All of your climbs are archived.',
+  showAll: 'Show all climbs',
+  showArchived: (count: number): string => `Show ${count} archived`,
+  showClimbs: (count: number): string => `Show ${formatCount(count, 'climb')}`,
+  matchCount: (count: number, climbCount: number): string =>
+    count === climbCount ? formatCount(count, 'climb') : `${count} of ${climbCount}`,
+  sort: 'Sort',
+  sortTitle: 'Sort by',
+  sortOrders: { lastEdited: 'Last edited', grade: 'Grade', name: 'Name' },
+  filter: 'Filter',
+  filterLabel: (count: number): string => (count === 0 ? 'Filter' : `Filter, ${count} active`),
+  clearFilters: 'Clear filters',
+  status: 'Status',
   archive: 'Archive',
   unarchive: 'Unarchive',
   archivedTag: 'Archived',
@@ -32,7 +47,17 @@ export const climbForm = {
   blank: 'Blank',
   chosenPhoto: 'Chosen wall photo',
   sameWall: (name: string): string => `Same wall as “${name}”`,
-  sameWallDetail: 'Its holds and protection come with it.',
+  sameWallDetail: (holdCount: number): string =>
+    holdCount === 0 ? 'Starts with no holds' : `Starts with ${formatCount(holdCount, 'hold')}`,
+  recentLocations: 'Recent places',
+  numberedName: (name: string, nameNumber: number): string =>
+    nameNumber === 1 ? name : `${name} (${nameNumber})`,
+  pickHoldsHint: 'Tap the holds of the new climb',
+  keepAll: 'Keep all',
+  startClean: 'Start clean',
+  next: 'Next',
+  pickerItem: (name: string, itemNumber: number, isKept: boolean): string =>
+    `${name} ${itemNumber}, ${isKept ? 'kept' : 'not kept'}`,
   discardTitles: { create: 'Discard this climb?', edit: 'Discard your changes?' },
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',

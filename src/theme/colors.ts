@@ -61,6 +61,7 @@ export const wallColors = {
   blankCanvas: '#1A1A2E',
   grid: '#3A3A5A',
   banner: 'rgba(30,58,95,0.92)',
+  sentBadge: '#15753C',
   completedStep: '#4ADE80',
   foreground: '#FFFFFF',
   outline: '#0B0B0F',

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 
 import {
@@ -77,92 +78,127 @@ function recordMoveCaptions(page, count) {
   }, count);
 }
 
-test('working a roped route', async (testContext) => {
+/** From Climb Detail. Returns the backup of the only climb. */
+async function backUpClimb(page) {
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Settings');
+  const download = page.waitForEvent('download');
+  await tapControl(page, /^Back up all climbs/);
+  const buffer = await readFile(await (await download).path());
+  await page.close();
+  return { name: 'Project.beta', mimeType: 'application/zip', buffer };
+}
+
+/** Returns the page of a new phone, at the Climb Detail of the backup's climb. */
+async function restoreBackup(testContext, backupFile) {
   const page = await openPreview(testContext);
+  await chooseFile(page, 'Import a .beta file', 'button', backupFile);
+  await tapControl(page, 'Import');
+  return page;
+}
+
+async function logFall(page, point, note) {
+  await tapControl(page, 'Log attempt');
+  await page.getByLabel('Note (optional)').fill(note);
+  await createWallDriver(page, PHOTO_SIZE).tap(point);
+  await page.getByText(/^Fell at move/).waitFor();
+  await tapControl(page, 'Fell');
+  await page.getByRole('button', { name: 'Edit Wall' }).waitFor();
+}
+
+let routeBackup;
+
+/** The route is mapped once, by whichever test runs first. Each test restores its own copy. */
+async function openRoute(testContext) {
+  if (!routeBackup) {
+    const page = await openPreview(testContext);
+    await mapRoute(page, createWallDriver(page, PHOTO_SIZE));
+    routeBackup = await backUpClimb(page);
+  }
+  return restoreBackup(testContext, routeBackup);
+}
+
+test('Playback loops only the crux', async (testContext) => {
+  const page = await openRoute(testContext);
+
+  await tapControl(page, 'Play Beta 1');
+  await tapControl(page, 'Loop', 'checkbox');
+  await tapControl(page, 'Crux (moves 3–4)');
+  await page.getByRole('button', { name: 'Pause' }).waitFor();
+
+  assert.deepEqual(
+    new Set(await recordMoveCaptions(page, 4)),
+    new Set(['Move 3 of 5', 'Move 4 of 5']),
+  );
+});
+
+test('a quiz with one miss lists that move', async (testContext) => {
+  const page = await openRoute(testContext);
   const wall = createWallDriver(page, PHOTO_SIZE);
-  await mapRoute(page, wall);
 
-  await testContext.test('Playback loops only the crux', async () => {
-    await tapControl(page, 'Play Beta 1');
-    await tapControl(page, 'Loop', 'checkbox');
-    await tapControl(page, 'Crux (moves 3–4)');
-    await page.getByRole('button', { name: 'Pause' }).waitFor();
+  await chooseBetaAction(page, 'Test me');
+  await tapControl(page, 'Whole beta');
+  await wall.drag(START.RF, FINISH.RF);
+  await wall.tap(BOLTS[0]);
+  await wall.drag(START.RH, FINISH.RH);
+  await tapControl(page, 'Continue');
+  await wall.drag(START.RH, FINISH.RH);
+  await wall.tap(BOLTS[1]);
+  await wall.drag(START.LF, FINISH.LF);
+  await page.getByText('3 of 4 right').waitFor();
 
-    assert.deepEqual(
-      new Set(await recordMoveCaptions(page, 4)),
-      new Set(['Move 3 of 5', 'Move 4 of 5']),
-    );
-  });
+  assert.equal(await page.getByText('Left hand up').filter({ visible: true }).count(), 1);
+});
 
-  await testContext.test('a quiz with one miss lists that move', async () => {
-    await chooseBetaAction(page, 'Test me');
-    await tapControl(page, 'Whole beta');
-    await wall.drag(START.RF, FINISH.RF);
-    await wall.tap(BOLTS[0]);
-    await wall.drag(START.RH, FINISH.RH);
-    await tapControl(page, 'Continue');
-    await wall.drag(START.RH, FINISH.RH);
-    await wall.tap(BOLTS[1]);
-    await wall.drag(START.LF, FINISH.LF);
-    await page.getByText('3 of 4 right').waitFor();
+test('a tap on the wall logs a fall at the move to that point', async (testContext) => {
+  const page = await openRoute(testContext);
 
-    assert.equal(await page.getByText('Left hand up').filter({ visible: true }).count(), 1);
-  });
+  await logFall(page, FINISH.RH, '');
 
-  await testContext.test('the row shows a logged fall and a logged send', async () => {
-    await tapControl(page, 'Back');
-    await chooseBetaAction(page, 'Log attempt');
-    await page.getByLabel('Note (optional)').fill('Foot slipped');
-    await tapControl(page, /^Fell at move 4:/);
-    await page.getByRole('button', { name: 'Next move' }).waitFor();
-    await tapControl(page, 'Back');
-    await page.getByText('High point: move 4').waitFor();
-    await chooseBetaAction(page, 'Log attempt');
-    await tapControl(page, 'Sent');
+  assert.match(
+    await page.getByRole('button', { name: /^Beta 1/ }).innerText(),
+    /High point: move 4/,
+  );
+});
 
-    assert.match(await page.getByRole('button', { name: /2 attempts/ }).innerText(), /Sent/);
-  });
+test('a restored backup has the attempts', async (testContext) => {
+  const page = await openRoute(testContext);
+  await logFall(page, FINISH.RH, 'Foot slipped');
+  await tapControl(page, 'Log attempt');
+  await tapControl(page, 'Sent');
+  await page.getByRole('button', { name: 'Sent 2 attempts' }).waitFor();
 
-  await testContext.test('a restored backup', async (backupContext) => {
-    await tapControl(page, 'Back');
-    await tapControl(page, 'Settings');
-    const download = page.waitForEvent('download');
-    await tapControl(page, /^Back up all climbs/);
-    const newPhone = await openPreview(backupContext);
-    await chooseFile(newPhone, 'Import a .beta file', 'button', await (await download).path());
-    await tapControl(newPhone, 'Import');
+  const newPhone = await restoreBackup(testContext, await backUpClimb(page));
 
-    await backupContext.test('has the attempts', async () => {
-      await chooseBetaAction(newPhone, 'Attempts');
-      await newPhone.getByText('Foot slipped').waitFor();
+  await chooseBetaAction(newPhone, 'Attempts');
+  await newPhone.getByText('Foot slipped').waitFor();
+  assert.deepEqual(await newPhone.getByText(/^(Sent|Fell .*) · /).allInnerTexts(), [
+    'Sent · Today',
+    'Fell at move 4 · Today',
+  ]);
+});
 
-      assert.deepEqual(await newPhone.getByText(/^(Sent|Fell .*) · /).allInnerTexts(), [
-        'Sent · Today',
-        'Fell at move 4 · Today',
-      ]);
-    });
+test('a restored backup has the clips', async (testContext) => {
+  const page = await openRoute(testContext);
 
-    await backupContext.test('has the clips', async () => {
-      await tapControl(newPhone, 'Back');
-      await chooseBetaAction(newPhone, 'Rack');
-      await newPhone.getByText('2 quickdraws').waitFor();
+  await chooseBetaAction(page, 'Rack');
+  await page.getByText('2 quickdraws').waitFor();
 
-      assert.deepEqual(await newPhone.getByText(/^Bolt \d/).allInnerTexts(), [
-        'Bolt 1 · Slab',
-        'Bolt 2 · Crux',
-      ]);
-    });
+  assert.deepEqual(await page.getByText(/^Bolt \d/).allInnerTexts(), [
+    'Bolt 1 · Slab',
+    'Bolt 2 · Crux',
+  ]);
+});
 
-    await backupContext.test('has the sections', async () => {
-      await tapControl(newPhone, 'Back');
-      await chooseBetaAction(newPhone, 'Test me');
-      await newPhone.getByText('Whole beta').waitFor();
+test('a restored backup has the sections', async (testContext) => {
+  const page = await openRoute(testContext);
 
-      assert.deepEqual(await newPhone.getByText(/\(moves? \d/).allInnerTexts(), [
-        'Slab (moves 1–2)',
-        'Crux (moves 3–4)',
-        'Exit (move 5)',
-      ]);
-    });
-  });
+  await chooseBetaAction(page, 'Test me');
+  await page.getByText('Whole beta').waitFor();
+
+  assert.deepEqual(await page.getByText(/\(moves? \d/).allInnerTexts(), [
+    'Slab (moves 1–2)',
+    'Crux (moves 3–4)',
+    'Exit (move 5)',
+  ]);
 });

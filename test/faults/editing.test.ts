@@ -72,3 +72,14 @@ testFaults('adding a detail photo', {
   navigate: openWallEditor,
   buttons: ['Add/Replace Photo', 'Add photo', 'Library', 'Place photo'],
 });
+
+testFaults('creating a climb on the same wall', {
+  seed,
+  async navigate() {
+    await openClimb('Roof');
+    for (const name of ['Climb menu', 'New climb on this wall', 'Keep all', 'Next']) {
+      await pressControl(name);
+    }
+  },
+  buttons: ['Save'],
+});

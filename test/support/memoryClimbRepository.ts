@@ -1,39 +1,16 @@
 import { listFilePaths } from '@/domain/climbFiles';
 import { AppError } from '@/domain/errors';
+import { summarizeClimb } from '@/domain/summarizeClimb';
 import type { Climb } from '@/domain/types';
 import type { ClimbRepository } from '@/storage/ClimbRepository';
-
-function toSummary({
-  id,
-  name,
-  discipline,
-  grade,
-  location,
-  photoUri,
-  mediaDirectory,
-  isArchived,
-  updatedAt,
-  betas,
-}: Climb) {
-  return {
-    id,
-    name,
-    discipline,
-    grade,
-    location,
-    photoUri,
-    mediaDirectory,
-    isArchived,
-    updatedAt,
-    betaCount: betas.length,
-  };
-}
 
 export function createMemoryClimbRepository(): ClimbRepository {
   const climbs = new Map<string, Climb>();
   return {
     listClimbs: async () =>
-      [...climbs.values()].map(toSummary).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
+      [...climbs.values()]
+        .map(summarizeClimb)
+        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
     loadClimb: async (climbId) => climbs.get(climbId) ?? null,
     listIdsByOrigin: async (originId) =>
       [...climbs.values()]

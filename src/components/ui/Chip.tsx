@@ -16,6 +16,8 @@ interface ChipProps {
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   icon?: IconName;
+  /** Follows the label, unless it is 0. */
+  badgeCount?: number;
 }
 
 export function Chip({
@@ -25,6 +27,7 @@ export function Chip({
   role = 'radio',
   accessibilityLabel = label,
   icon,
+  badgeCount = 0,
 }: ChipProps): ReactElement {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onSelected' : 'text';
@@ -40,6 +43,11 @@ export function Chip({
       <Text variant="chip" color={color} isCompact style={styles.label}>
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <Text variant="badge" color="selected" isCompact style={styles.badge}>
+          {badgeCount}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -47,6 +55,7 @@ export function Chip({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     chip: {
+      maxWidth: 280,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -58,5 +67,11 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.inset,
     },
     selected: { borderColor: colors.selected, backgroundColor: colors.selected },
+    badge: {
+      paddingHorizontal: 6,
+      paddingVertical: 1,
+      borderRadius: radii.md,
+      backgroundColor: colors.onSelected,
+    },
     label: { flexShrink: 1 },
   });

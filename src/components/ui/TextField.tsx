@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -14,6 +14,7 @@ import { radii, spacing, type Theme, typography, useStyles, useTheme } from '@/t
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;

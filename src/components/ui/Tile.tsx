@@ -27,7 +27,7 @@ export function Tile({ icon, label, isSelected, onPress, disabled }: TileProps):
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected]}
     >
-      <Icon name={icon} size={34} color={isSelected ? 'onSelected' : 'accentText'} />
+      <Icon name={icon} size={28} color={isSelected ? 'onSelected' : 'accentText'} />
       <Text variant="label" color={isSelected ? 'onSelected' : 'text'} isCompact>
         {label}
       </Text>

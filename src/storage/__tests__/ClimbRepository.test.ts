@@ -2,7 +2,16 @@ import { deleteBeta, editBeta } from '@/domain/edits/betas';
 import { deleteHold } from '@/domain/edits/holds';
 import { deleteMove, reorderMove, resetLimb } from '@/domain/edits/moves';
 import { deleteProtection } from '@/domain/edits/protection';
-import { buildBeta, buildClimb, buildFullClimb, buildMediaItem } from '@test/support/builders';
+import {
+  buildAttempt,
+  buildBeta,
+  buildClimb,
+  buildFullClimb,
+  buildHold,
+  buildMediaItem,
+  buildMoves,
+  onFreePoint,
+} from '@test/support/builders';
 import { createMemoryClimbRepository } from '@test/support/memoryClimbRepository';
 import { createTestDevice } from '@test/support/testDevice';
 
@@ -43,6 +52,54 @@ describe.each([
     await repository.putClimb(buildClimb({ name: 'Newer', updatedAt: '2026-02-01T00:00:00.000Z' }));
 
     expect(await repository.listClimbs()).toMatchObject([{ name: 'Newer' }, { name: 'Older' }]);
+  });
+
+  describe('listClimbs derives the progress', () => {
+    const betas = [buildMoves({}, {}, {}, {}), buildMoves({}, {}, {})].map((moves) =>
+      buildBeta({ moves }),
+    );
+    const buildFall = ({ id, moves }, moveIndex, fields = {}) =>
+      buildAttempt({ betaId: id, outcome: 'fell', moveId: moves[moveIndex].id, ...fields });
+
+    test.each([
+      ['no attempt', [], { status: 'untried' }],
+      [
+        'a flash',
+        [buildAttempt(), buildFall(betas[0], 1)],
+        { status: 'flashed', maxMoveIndex: null },
+      ],
+      ['a send', [buildFall(betas[0], 1), buildAttempt()], { status: 'sent' }],
+      ['a link to the top', [buildAttempt({ startPoint: { x: 0, y: 0 } })], { status: 'project' }],
+      [
+        'falls on two betas',
+        [
+          buildFall(betas[0], 3),
+          buildFall(betas[1], 1),
+          buildFall(betas[1], 0),
+          buildAttempt({ outcome: 'fell' }),
+        ],
+        { maxMoveIndex: 1, moveCount: 3 },
+      ],
+      [
+        'the fall of a link',
+        [buildFall(betas[0], 3, { startMoveId: betas[0].moves[1].id })],
+        { maxMoveIndex: null },
+      ],
+    ])('of %s', async (_log, attempts, expectedProgress) => {
+      await repository.putClimb(buildClimb({ betas, attempts }));
+
+      expect(await repository.listClimbs()).toMatchObject([expectedProgress]);
+    });
+  });
+
+  test.each([
+    ['the holds', [buildHold({ x: 0.5, y: 0.25, size: 0.125 })], [500, 250, 125]],
+    ['the free points if there is no hold', [], [750, 500, 0]],
+  ])('listClimbs has rings for %s', async (_source, holds, expectedRing) => {
+    const betas = [buildBeta({ moves: buildMoves({ LH: onFreePoint(0.75, 0.5) }) })];
+    await repository.putClimb(buildClimb({ holds, betas }));
+
+    expect(await repository.listClimbs()).toMatchObject([{ rings: [expectedRing] }]);
   });
 
   test('listClimbs counts betas', async () => {

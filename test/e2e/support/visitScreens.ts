@@ -34,6 +34,7 @@ async function visitEmptyStates(page: Page, inspect: Inspect) {
   await inspect('Refused import');
   await tapControl(page, 'Back');
   await tapControl(page, 'Create a climb');
+  await page.getByLabel('Name').clear();
   await tapControl(page, 'Save');
   await inspect('New Climb');
   await page.getByLabel('Name').fill('Blank');
@@ -53,7 +54,10 @@ async function visitClimbDetail(page: Page, inspect: Inspect) {
   }
   await inspect('Edit Climb');
   await tapControl(page, 'Save');
-  await inspectBehind(page, inspect, 'Climb menu', 'Close');
+  await inspectBehind(page, inspect, 'Climb menu', 'New climb on this wall');
+  await inspect('Hold picker');
+  await inspectBehind(page, inspect, 'Next', 'Back');
+  await tapControl(page, 'Back');
   await inspectBehind(page, inspect, 'More actions for Pocket beta', 'Rename');
   await page.getByLabel('Beta name').fill(LONGEST_TEXT);
   await inspect('Rename');
@@ -163,6 +167,8 @@ async function visitSharing(page: Page, inspect: Inspect) {
   const filePath = await (await download).path();
   await tapControl(page, 'Back');
   await inspect('List');
+  await inspectBehind(page, inspect, 'Filter', 'Close');
+  await inspectBehind(page, inspect, /^Sort: /, 'Close');
   await chooseFile(page, 'Import a .beta file', 'button', filePath);
   await page.getByRole('button', { name: 'Keep both' }).waitFor();
   await inspect('Import');

@@ -175,8 +175,9 @@ describe('a logged fall', () => {
   });
 
   test('stays in the log when its beta is deleted', async () => {
-    for (const name of ['More actions for Beta 1', 'Delete', 'Delete beta', 'Project'])
+    for (const name of ['More actions for Beta 1', 'Delete', 'Delete beta', 'Project']) {
       await pressControl(name);
+    }
 
     expect(await screen.findByText('Fell · Today')).toBeVisible();
   });

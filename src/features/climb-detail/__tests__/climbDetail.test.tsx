@@ -2,22 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { changeAppState } from '@test/support/appState';
-import {
-  buildBeta,
-  buildClimb,
-  buildFullClimb,
-  buildMoves,
-  onFreePoint,
-  RELEASED,
-} from '@test/support/builders';
-import {
-  openClimb,
-  pressControl,
-  startApp,
-  startAppWithClimb,
-  typeText,
-} from '@test/support/renderApp';
-import { createTestDevice } from '@test/support/testDevice';
+import { buildBeta, buildClimb, buildMoves, onFreePoint, RELEASED } from '@test/support/builders';
+import { pressControl, startAppWithClimb, typeText } from '@test/support/renderApp';
 
 import { getCopyName } from '../rules/getCopyName';
 
@@ -50,7 +36,7 @@ describe('a climb with one beta', () => {
   });
 
   test('has a plain row, with no project actions', () => {
-    expect(screen.queryByText('Log attempt')).toBeNull();
+    expect(screen.queryByText('Test me')).toBeNull();
   });
 
   test('Enlarge wall hides the tabs', async () => {
@@ -175,46 +161,6 @@ describe('a climb with one beta', () => {
 
     expect(await screen.findByText('Not enough space')).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Big roof');
-  });
-});
-
-describe('New climb on this wall', () => {
-  let source;
-
-  beforeEach(async () => {
-    device = await createTestDevice();
-    source = await device.addPhotoClimb(
-      buildFullClimb({
-        name: 'Spray wall',
-        location: 'Garage',
-        updatedAt: '2020-01-01T00:00:00.000Z',
-      }),
-    );
-    await startApp(device);
-    await openClimb('Spray wall');
-    await chooseClimbAction('New climb on this wall');
-    await typeText('Name', 'Problem 2');
-    await pressControl('Save');
-    await screen.findByRole('tab', { name: 'Holds' });
-  });
-
-  test('copies the location, holds and protection, and nothing else', async () => {
-    expect(await device.loadLatestClimb()).toMatchObject({
-      name: 'Problem 2',
-      location: 'Garage',
-      holds: source.holds,
-      protection: source.protection,
-      labels: [],
-      betas: [],
-      media: [],
-    });
-  });
-
-  test('gives the new climb its own photo file', async () => {
-    const { photoUri, mediaDirectory } = await device.loadLatestClimb();
-
-    expect(await device.services.files.listDirectory(mediaDirectory)).toEqual([photoUri]);
-    expect(photoUri).not.toBe(source.photoUri);
   });
 });
 

@@ -10,6 +10,12 @@ import { strings } from '@/strings';
 export function ClimbMenuButton({ climb }: { climb: Climb }): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const [isOpen, setIsOpen] = useState(false);
+
+  function startClimbOnSameWall(): void {
+    if (climb.holds.length + climb.protection.length > 0) navigation.navigate('HoldPicker');
+    else navigation.navigate('NewClimb', { keptIds: [] });
+  }
+
   return (
     <>
       <IconButton
@@ -24,7 +30,7 @@ export function ClimbMenuButton({ climb }: { climb: Climb }): ReactElement {
           {
             icon: 'duplicate-outline',
             label: strings.climbDetail.newClimbOnWall,
-            onPress: () => navigation.navigate('NewClimb', { sourceClimbId: climb.id }),
+            onPress: startClimbOnSameWall,
           },
         ]}
         onRemove={() => navigation.popTo('ClimbList')}

@@ -1,19 +1,39 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildClimb } from '@test/support/builders';
-import { openClimb, pressControl, startApp, typeText } from '@test/support/renderApp';
+import { buildAttempt, buildClimb } from '@test/support/builders';
+import { createFakeClock } from '@test/support/fakeClock';
+import { openClimb, pressControl, restartApp, startApp, typeText } from '@test/support/renderApp';
 import { createJpeg, createTestDevice } from '@test/support/testDevice';
 
 let device;
 
 beforeEach(async () => {
   device = await createTestDevice();
+  device.services.clock = createFakeClock(new Date(2027, 0, 8));
 });
+
+function listCardNames() {
+  return screen.queryAllByText(/^(Roof|Slab)$/).map(({ props }) => props.children);
+}
 
 describe('Climb List', () => {
   beforeEach(async () => {
-    await device.repository.putClimb(buildClimb({ name: 'Roof' }));
-    await device.repository.putClimb(buildClimb({ name: 'Slab' }));
+    await device.repository.putClimb(
+      buildClimb({
+        name: 'Roof',
+        grade: 'V10',
+        location: 'Albarracín',
+        attempts: [buildAttempt({ outcome: 'fell' })],
+      }),
+    );
+    await device.repository.putClimb(
+      buildClimb({
+        name: 'Slab',
+        grade: 'V2',
+        location: 'Albarracín',
+        updatedAt: '2020-01-01T00:00:00.000Z',
+      }),
+    );
     await startApp(device);
   });
 
@@ -22,6 +42,58 @@ describe('Climb List', () => {
 
     expect(await screen.findByText('Roof')).toBeVisible();
     expect(screen.queryByText('Slab')).toBeNull();
+  });
+
+  test('two taps in the filter sheet show the projects at one location', async () => {
+    await pressControl('Filter');
+
+    await pressControl('Project', 'checkbox');
+    await pressControl('Albarracín', 'checkbox');
+    await pressControl('Show 1 climb');
+
+    expect(listCardNames()).toEqual(['Roof']);
+  });
+
+  test('sorting by grade puts V2 before V10', async () => {
+    await pressControl('Sort: Last edited');
+    await pressControl('Grade');
+
+    expect(screen.UNSAFE_getByProps({ numColumns: 4 }).props.data).toMatchObject([
+      { grade: 'V2' },
+      { grade: 'V10' },
+    ]);
+  });
+
+  test('an archived climb is listed only by the Archived filter', async () => {
+    fireEvent(await screen.findByText('Roof'), 'longPress');
+    await pressControl('Archive');
+    await waitFor(() => expect(listCardNames()).toEqual(['Slab']));
+
+    await pressControl('Filter');
+    await pressControl('Archived', 'checkbox');
+    await pressControl('Close');
+
+    expect(listCardNames()).toEqual(['Roof']);
+  });
+
+  test('a new climb is not hidden by an earlier search', async () => {
+    await typeText('Search climbs', 'roof');
+    await pressControl('New climb');
+    await pressControl('Save');
+    await screen.findByRole('tab', { name: 'Holds' });
+
+    await pressControl('Back');
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: /^Boulder, 8 Jan/ })).toBeVisible();
+  });
+
+  test('New Climb offers the locations of the list', async () => {
+    await pressControl('New climb');
+
+    await pressControl('Albarracín', 'checkbox');
+
+    expect(screen.getByLabelText('Location')).toHaveDisplayValue('Albarracín');
   });
 
   test('a long press deletes the climb after confirmation', async () => {
@@ -63,6 +135,25 @@ describe('New Climb', () => {
     await pressControl('Save');
 
     expect(await screen.findByText('Give the climb a name.')).toBeVisible();
+  });
+
+  test('the next climb gets the last discipline and a name of its own', async () => {
+    await pressControl('Sport', 'radio');
+    await pressControl('Save');
+    await screen.findByRole('tab', { name: 'Holds' });
+    await restartApp(device);
+
+    await pressControl('New climb');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Sport, 8 Jan (2)');
+  });
+
+  test('a typed name stays when the discipline changes', async () => {
+    await typeText('Name', 'Roof');
+
+    await pressControl('Sport', 'radio');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Roof');
   });
 
   test('a picked photo becomes the canvas', async () => {

@@ -1,38 +1,46 @@
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { BrandMark, GradeBadge, Text, Touchable } from '@/components/ui';
+import { GradeBadge, Text, Touchable } from '@/components/ui';
 import type { ClimbSummary } from '@/domain/types';
-import { useThumbnailUri } from '@/features/media';
 import { strings } from '@/strings';
+import { describeProgress } from '@/strings/describeAttempts';
 import { formatRelativeDate } from '@/strings/formatRelativeDate';
 import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
 
-/** On a phone in landscape, a square photo would push the name off the screen. */
-const MIN_HEIGHT_FOR_SQUARE_PHOTO = 480;
+import { ProgressBadge } from './ProgressBadge';
+import { RouteThumbnail } from './RouteThumbnail';
 
 interface ClimbCardProps {
   summary: ClimbSummary;
+  today: Date;
   onOpen: (summary: ClimbSummary) => void;
   onOpenMenu: (summary: ClimbSummary) => void;
 }
 
 export const ClimbCard = memo(function ClimbCard({
   summary,
+  today,
   onOpen,
   onOpenMenu,
 }: ClimbCardProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
-  const thumbnailUri = useThumbnailUri(summary.photoUri);
+  const { name, grade, location } = summary;
   const discipline = strings.climbing.disciplines[summary.discipline];
   const betaCount = strings.climbing.betaCount(summary.betaCount);
-  const editedDate = formatRelativeDate(summary.updatedAt);
+  const editedDate = formatRelativeDate(summary.updatedAt, today);
 
   return (
     <Touchable
-      aria-label={[summary.name, discipline, summary.grade, betaCount, editedDate]
+      aria-label={[
+        name,
+        discipline,
+        grade,
+        location,
+        describeProgress(summary),
+        betaCount,
+        editedDate,
+      ]
         .filter(Boolean)
         .join(', ')}
       accessibilityActions={[{ name: 'openMenu', label: strings.climbList.moreActions }]}
@@ -41,32 +49,30 @@ export const ClimbCard = memo(function ClimbCard({
       onLongPress={() => onOpenMenu(summary)}
       style={styles.card}
     >
-      <View style={[styles.photo, height < MIN_HEIGHT_FOR_SQUARE_PHOTO && styles.widePhoto]}>
-        <BrandMark size={56} lineColor={wallColors.grid} holdColor={wallColors.grid} />
-        {thumbnailUri ? (
-          <Image
-            source={thumbnailUri}
-            accessibilityLabel=""
-            recyclingKey={thumbnailUri}
-            cachePolicy="memory"
-            style={styles.thumbnail}
-          />
-        ) : null}
+      <RouteThumbnail summary={summary}>
+        <ProgressBadge progress={summary} />
+      </RouteThumbnail>
+      <View style={styles.titles}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        {location !== '' && (
+          <Text variant="secondary" color="mutedText" numberOfLines={1}>
+            {location}
+          </Text>
+        )}
       </View>
-      <Text variant="strong" numberOfLines={1} style={styles.name}>
-        {summary.name}
-      </Text>
       <View style={styles.badges}>
         <Text variant="caption" color="onHeader" isCompact style={styles.discipline}>
           {discipline}
         </Text>
-        <GradeBadge grade={summary.grade} />
+        <GradeBadge grade={grade} />
       </View>
       <View style={styles.metadata}>
-        <Text variant="chip" color="mutedText">
+        <Text variant="caption" color="mutedText">
           {betaCount}
         </Text>
-        <Text variant="chip" color="mutedText">
+        <Text variant="caption" color="mutedText">
           {editedDate}
         </Text>
       </View>
@@ -77,22 +83,12 @@ export const ClimbCard = memo(function ClimbCard({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: {
+      flex: 1,
       margin: 6,
       borderRadius: radii.lg,
       backgroundColor: colors.surface,
       boxShadow: '0 2px 8px rgba(0,0,0,0.1)',
     },
-    photo: {
-      aspectRatio: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      overflow: 'hidden',
-      borderTopLeftRadius: radii.lg,
-      borderTopRightRadius: radii.lg,
-      backgroundColor: wallColors.blankCanvas,
-    },
-    widePhoto: { aspectRatio: 1.6 },
-    thumbnail: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     badges: {
       position: 'absolute',
       top: spacing.sm,
@@ -110,13 +106,13 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.sm,
       backgroundColor: wallColors.overlay,
     },
-    name: { marginTop: spacing.md, marginHorizontal: spacing.md },
+    titles: { flexGrow: 1, marginTop: spacing.sm, marginHorizontal: spacing.md },
     metadata: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
       margin: spacing.md,
-      marginTop: 2,
+      marginTop: spacing.xs,
     },
   });

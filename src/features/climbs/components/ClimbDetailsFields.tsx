@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Chip, Text, TextField } from '@/components/ui';
 import { TEXT_LIMITS } from '@/domain/limits';
@@ -7,14 +7,20 @@ import { type ClimbDetails, DISCIPLINES } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
+import { RecentLocations } from './RecentLocations';
+
 interface ClimbDetailsFieldsProps {
   details: ClimbDetails;
+  nameRef: Ref<TextInput>;
+  isNameSelectedOnFocus: boolean;
   nameError?: string;
   onChange: (details: ClimbDetails) => void;
 }
 
 export function ClimbDetailsFields({
   details,
+  nameRef,
+  isNameSelectedOnFocus,
   nameError,
   onChange,
 }: ClimbDetailsFieldsProps): ReactElement {
@@ -22,6 +28,8 @@ export function ClimbDetailsFields({
   return (
     <>
       <TextField
+        ref={nameRef}
+        selectTextOnFocus={isNameSelectedOnFocus}
         label={climbForm.name}
         placeholder={climbForm.namePlaceholder}
         autoCapitalize="words"
@@ -63,6 +71,10 @@ export function ClimbDetailsFields({
           style={styles.location}
         />
       </View>
+      <RecentLocations
+        location={details.location}
+        onChange={(location) => onChange({ ...details, location })}
+      />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
-import { shallow } from 'zustand/shallow';
+import type { TextInput } from 'react-native';
 
 import { Button, DiscardGuard, Screen, ScrollPage, useAsyncAction } from '@/components/ui';
 import type { ClimbDetails } from '@/domain/types';
@@ -11,28 +10,28 @@ import { ClimbDetailsFields } from './ClimbDetailsFields';
 interface ClimbFormProps extends PropsWithChildren {
   mode: 'create' | 'edit';
   details: ClimbDetails;
-  /** Going back asks first if `details` differ from these. Defaults to the initial `details`. */
-  savedDetails?: ClimbDetails;
-  hasUnsavedPhoto?: boolean;
+  /** If true, going back requires confirmation. */
+  hasChanges: boolean;
+  /** Typing replaces this name. */
+  defaultName?: string;
   isSaveDisabled?: boolean;
   onChange: (details: ClimbDetails) => void;
   /** Receives valid, trimmed details. */
   onSave: (details: ClimbDetails) => Promise<void>;
 }
 
-/** A whole screen. The children follow the fields. */
+/** A whole screen. The children precede the fields. */
 export function ClimbForm({
   mode,
   details,
-  savedDetails,
-  hasUnsavedPhoto = false,
+  hasChanges,
+  defaultName,
   isSaveDisabled,
   onChange,
   onSave,
   children,
 }: ClimbFormProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
-  const [initialDetails] = useState(savedDetails ?? details);
+  const nameRef = useRef<TextInput>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { isRunning: isSaving, runAction } = useAsyncAction();
   const name = details.name.trim();
@@ -40,14 +39,13 @@ export function ClimbForm({
 
   async function submitForm(): Promise<void> {
     setWasSubmitted(true);
-    if (!name) return scrollRef.current?.scrollTo({ y: 0 });
+    if (!name) return nameRef.current?.focus();
     await onSave({ ...details, name, location: details.location.trim() });
   }
 
   return (
     <Screen title={climbForm.titles[mode]}>
       <ScrollPage
-        scrollRef={scrollRef}
         footer={
           <Button
             label={strings.common.save}
@@ -57,18 +55,20 @@ export function ClimbForm({
           />
         }
       >
+        {children}
         <ClimbDetailsFields
+          nameRef={nameRef}
+          isNameSelectedOnFocus={details.name === defaultName}
           details={details}
           nameError={wasSubmitted && !name ? climbForm.nameRequired : undefined}
           onChange={onChange}
         />
-        {children}
       </ScrollPage>
       <DiscardGuard
         title={climbForm.discardTitles[mode]}
         message={climbForm.discardMessage}
         confirmLabel={climbForm.discard}
-        hasChanges={hasUnsavedPhoto || !shallow(details, initialDetails)}
+        hasChanges={hasChanges}
       />
     </Screen>
   );

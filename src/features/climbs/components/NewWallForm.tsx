@@ -6,19 +6,18 @@ import type { ClimbDraft } from '@/routeTypes';
 import { useRuntime } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';
 import { useStagedFileCleanup } from '@/store/useStagedFileCleanup';
-import { getDefaultClimbName } from '@/strings/getDefaultClimbName';
 
 import { type CanvasChoice, CanvasSourcePicker } from './CanvasSourcePicker';
 import { ClimbForm } from './ClimbForm';
+import { useNewClimbDetails } from '../hooks/useNewClimbDetails';
 import { saveNewClimb } from '../services/saveNewClimb';
-
-const EMPTY_DETAILS: ClimbDetails = { name: '', discipline: 'boulder', grade: '', location: '' };
 
 /** New Climb, on a picked photo or a blank canvas. */
 export function NewWallForm({ draft }: { draft?: ClimbDraft }): ReactElement {
   const runtime = useRuntime();
   const showClimb = useShowClimb();
-  const [details, setDetails] = useState(draft?.details ?? EMPTY_DETAILS);
+  const form = useNewClimbDetails(draft?.details);
+  const { details } = form;
   const [choice, setChoice] = useState<CanvasChoice>({ source: 'blank' });
   const photo = choice.source === 'blank' ? null : choice.photo;
   useStagedFileCleanup(photo?.path ?? null);
@@ -29,9 +28,7 @@ export function NewWallForm({ draft }: { draft?: ClimbDraft }): ReactElement {
     type: 'climbFromVideo',
     details: {
       ...details,
-      name:
-        details.name.trim() ||
-        getDefaultClimbName(details.discipline, runtime.services.clock.getDate()),
+      name: details.name.trim() || form.defaultName,
       location: details.location.trim(),
     },
   });
@@ -48,11 +45,9 @@ export function NewWallForm({ draft }: { draft?: ClimbDraft }): ReactElement {
   return (
     <ClimbForm
       mode="create"
-      details={details}
-      savedDetails={EMPTY_DETAILS}
-      hasUnsavedPhoto={photo !== null}
+      {...form}
+      hasChanges={form.hasChanges || photo !== null}
       isSaveDisabled={photoPicker.isBusy}
-      onChange={setDetails}
       onSave={saveClimb}
     >
       <CanvasSourcePicker

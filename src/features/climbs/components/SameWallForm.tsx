@@ -7,27 +7,32 @@ import { useShowClimb } from '@/store/useShowClimb';
 import { strings } from '@/strings';
 
 import { ClimbForm } from './ClimbForm';
+import { useNewClimbDetails } from '../hooks/useNewClimbDetails';
 import { saveClimbOnSameWall } from '../services/saveNewClimb';
 
 /** New Climb, on the wall of the climb that is open. */
-export function SameWallForm({ sourceClimbId }: { sourceClimbId: string }): ReactElement {
+export function SameWallForm({ keptIds }: { keptIds: string[] }): ReactElement {
   const runtime = useRuntime();
   const showClimb = useShowClimb();
-  const [{ name: sourceName, discipline, location }] = useState(useOpenClimb());
-  const [details, setDetails] = useState({ name: '', discipline, grade: '', location });
+  const [source] = useState(useOpenClimb());
+  const form = useNewClimbDetails({ discipline: source.discipline, location: source.location });
+  const holdCount = source.holds.filter(({ id }) => keptIds.includes(id)).length;
   const { climbForm } = strings;
 
   async function saveClimb(validDetails: ClimbDetails): Promise<void> {
-    await showClimb(await saveClimbOnSameWall(runtime, validDetails, sourceClimbId), 'WallEditor');
+    await showClimb(
+      await saveClimbOnSameWall(runtime, validDetails, source, keptIds),
+      'WallEditor',
+    );
   }
 
   return (
-    <ClimbForm mode="create" details={details} onChange={setDetails} onSave={saveClimb}>
+    <ClimbForm mode="create" {...form} onSave={saveClimb}>
       <Text variant="label">{climbForm.wall}</Text>
       <ListRow
         icon="duplicate-outline"
-        title={climbForm.sameWall(sourceName)}
-        subtitle={climbForm.sameWallDetail}
+        title={climbForm.sameWall(source.name)}
+        subtitle={climbForm.sameWallDetail(holdCount)}
       />
     </ClimbForm>
   );

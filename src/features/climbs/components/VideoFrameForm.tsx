@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui';
@@ -12,6 +12,7 @@ import { strings } from '@/strings';
 import { radii, wallColors } from '@/theme';
 
 import { ClimbForm } from './ClimbForm';
+import { useNewClimbDetails } from '../hooks/useNewClimbDetails';
 import { saveNewClimb } from '../services/saveNewClimb';
 
 /** New Climb, on a frame of one of the open climb's videos. It gets a copy of that video. */
@@ -19,7 +20,7 @@ export function VideoFrameForm({ photo, video }: VideoFrameSource): ReactElement
   const runtime = useRuntime();
   const showClimb = useShowClimb();
   const { discipline, location } = useOpenClimb();
-  const [details, setDetails] = useState({ name: '', grade: '', discipline, location });
+  const form = useNewClimbDetails({ discipline, location });
   useStagedFileCleanup(photo.path);
 
   async function saveClimb(validDetails: ClimbDetails): Promise<void> {
@@ -31,7 +32,7 @@ export function VideoFrameForm({ photo, video }: VideoFrameSource): ReactElement
   }
 
   return (
-    <ClimbForm mode="create" details={details} onChange={setDetails} onSave={saveClimb}>
+    <ClimbForm mode="create" {...form} onSave={saveClimb}>
       <Image
         accessible
         accessibilityLabel={strings.climbForm.chosenPhoto}

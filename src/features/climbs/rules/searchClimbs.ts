@@ -1,47 +1,50 @@
-import type { ClimbSummary } from '@/domain/types';
-import { strings } from '@/strings';
+import { normalizeText } from './normalizeText';
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  '’': "'",
-};
+const GRADE_PATTERN = /^(v\d+|\d[abc]|5\.\d+[a-d]?)[+-]?$/;
+const UMLAUT_PATTERN = /[äöü\u0308]/i;
+const SHORT_WORD_PATTERN = /^[a-z]{1,3}$/;
+/** A dot between digits belongs to a grade, as in "5.9". */
+const SEPARATOR_PATTERN = /[\s,;:!?/()[\]"“”]+|-(?=[a-z])|\.(?!\d)/g;
 
-export interface SearchEntry {
-  summary: ClimbSummary;
-  searchText: string;
+/** Each is made of results of `getSearchText`. */
+export interface SearchFields {
+  /** The name and the location. */
+  text: string;
+  /** The grade and the discipline, whose words match only as a whole. */
+  keywords: string;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øłđıßæœ’]/g, (letter) => LETTER_REPLACEMENTS[letter]);
+function separateWords(text: string): string {
+  return normalizeText(text).replace(SEPARATOR_PATTERN, ' ');
 }
 
-export function buildSearchIndex(summaries: ClimbSummary[]): SearchEntry[] {
-  return summaries.map((summary) => {
-    const { name, location, grade, discipline } = summary;
-    return {
-      summary,
-      searchText: normalizeText(
-        `${name} ${location} ${grade} ${strings.climbing.disciplines[discipline]}`,
-      ),
-    };
-  });
+/** "Mühl" becomes "Muehl", as it is typed on a keyboard with no umlauts. */
+function expandUmlauts(text: string): string {
+  return text.normalize('NFD').replaceAll('\u0308', 'e');
 }
 
-/** The climbs that contain every word of `query`, ignoring case and accents. */
-export function searchClimbs(searchIndex: SearchEntry[], query: string): ClimbSummary[] {
-  const words = normalizeText(query).split(/\s+/);
-  return searchIndex
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .map(({ summary }) => summary);
+/** The words of `text`, with umlauts in both spellings, each between spaces. */
+export function getSearchText(text: string): string {
+  const spellings = UMLAUT_PATTERN.test(text) ? `${text} ${expandUmlauts(text)}` : text;
+  return ` ${separateWords(spellings)} `;
+}
+
+/** A grade matches a whole word of the text, a short word the start of one, and any other a part. */
+function getTextPattern(word: string): string {
+  if (GRADE_PATTERN.test(word)) return ` ${word} `;
+  return SHORT_WORD_PATTERN.test(word) ? ` ${word}` : word;
+}
+
+/** Returns a test for whether a climb has every word of `query`. */
+export function createSearchMatcher(query: string): (fields: SearchFields) => boolean {
+  const spellings = new Set([query.normalize('NFD'), expandUmlauts(query)]);
+  const termLists = Array.from(spellings, (spelling) =>
+    separateWords(spelling)
+      .split(' ')
+      .map((word) => ({ keyword: ` ${word} `, pattern: getTextPattern(word) })),
+  );
+  return ({ text, keywords }) =>
+    termLists.some((terms) =>
+      terms.every(({ keyword, pattern }) => text.includes(pattern) || keywords.includes(keyword)),
+    );
 }

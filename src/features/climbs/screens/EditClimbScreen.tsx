@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { mergeChanges } from '@/domain/collections';
 import type { Climb, ClimbDetails } from '@/domain/types';
@@ -13,7 +14,8 @@ function getDetails({ name, discipline, grade, location }: Climb): ClimbDetails 
 
 export function EditClimbScreen({ navigation }: ScreenProps<'EditClimb'>): ReactElement {
   const { applyEdit, flushEdits } = useClimbActions();
-  const [details, setDetails] = useState(getDetails(useOpenClimb()));
+  const savedDetails = getDetails(useOpenClimb());
+  const [details, setDetails] = useState(savedDetails);
 
   async function saveDetails(validDetails: ClimbDetails): Promise<void> {
     applyEdit((climb) => mergeChanges<Climb>(climb, validDetails), { isUndoable: false });
@@ -21,5 +23,13 @@ export function EditClimbScreen({ navigation }: ScreenProps<'EditClimb'>): React
     if (await flushEdits()) navigation.popTo('ClimbDetail');
   }
 
-  return <ClimbForm mode="edit" details={details} onChange={setDetails} onSave={saveDetails} />;
+  return (
+    <ClimbForm
+      mode="edit"
+      details={details}
+      hasChanges={!shallow(details, savedDetails)}
+      onChange={setDetails}
+      onSave={saveDetails}
+    />
+  );
 }

@@ -8,8 +8,8 @@ import { VideoFrameForm } from '../components/VideoFrameForm';
 
 export function NewClimbScreen({ route: { params } }: ScreenProps<'NewClimb'>): ReactElement {
   if (params?.videoFrame) return <VideoFrameForm {...params.videoFrame} />;
-  return params?.sourceClimbId ? (
-    <SameWallForm sourceClimbId={params.sourceClimbId} />
+  return params?.keptIds ? (
+    <SameWallForm keptIds={params.keptIds} />
   ) : (
     <NewWallForm draft={params?.draft} />
   );

@@ -1,25 +1,28 @@
+import { listFilePaths, mapFilePaths } from '@/domain/climbFiles';
 import { BLANK_CANVAS, createClimb } from '@/domain/edits/climb';
 import { getCanvasSize } from '@/domain/geometry';
-import type { Climb, ClimbDetails, MediaItem } from '@/domain/types';
-import { loadExistingClimb } from '@/storage/ClimbRepository';
-import { type FileServices, storeInNewDirectory } from '@/storage/mediaFiles';
+import type { Climb, ClimbDetails } from '@/domain/types';
+import type { FileStore } from '@/services/FileStore';
+import { storeInNewDirectory } from '@/storage/mediaFiles';
 import { type Photo, storePhoto, toPhotoCanvas } from '@/storage/photos';
 import type { AppRuntime } from '@/store/appRuntime';
 
-type ClimbStorage = Pick<AppRuntime, 'services' | 'repository'>;
-type CopiedFields = Partial<
-  Pick<Climb, 'photoWidth' | 'photoHeight' | 'holds' | 'protection' | 'media'>
->;
+import { selectWallParts, type WallParts } from '../rules/wallParts';
 
-/** Copies the item's file into the directory of `climb`, and makes that climb its owner. */
-async function copyMediaItem(
-  { files }: FileServices,
-  item: MediaItem,
-  climb: Climb,
-): Promise<MediaItem> {
-  const uri = `${climb.mediaDirectory}/${item.uri.split('/').at(-1)}`;
-  await files.copyFile(item.uri, uri);
-  return { ...item, uri, ownerType: 'climb', ownerId: climb.id };
+type ClimbStorage = Pick<AppRuntime, 'services' | 'repository'>;
+
+/** An imported climb can lack any of its files. */
+async function hasFile(files: FileStore, path: string): Promise<boolean> {
+  return (await files.getSize(path)) !== null;
+}
+
+/** Copies the files that `climb` refers to from another climb's directory into its own. */
+async function copyFiles(files: FileStore, climb: Climb): Promise<Climb> {
+  const getCopyPath = (path: string): string => `${climb.mediaDirectory}/${path.split('/').at(-1)}`;
+  for (const path of listFilePaths(climb)) {
+    if (await hasFile(files, path)) await files.copyFile(path, getCopyPath(path));
+  }
+  return mapFilePaths(climb, ({ path }) => getCopyPath(path));
 }
 
 /** Stores a climb on a copy of `photo`, or on a blank canvas, and returns its id. */
@@ -27,33 +30,32 @@ export async function saveNewClimb(
   { services, repository }: ClimbStorage,
   details: ClimbDetails,
   photo: Photo | null,
-  copiedFields: CopiedFields = {},
+  copiedParts: Partial<WallParts> = {},
 ): Promise<string> {
   const id = services.createId();
   const createdAt = services.clock.getDate().toISOString();
+  const media = (copiedParts.media ?? []).map((item) =>
+    item.ownerType === 'climb' ? { ...item, ownerId: id } : item,
+  );
   return storeInNewDirectory(services, async (mediaDirectory) => {
-    const canvas = photo
-      ? toPhotoCanvas(await storePhoto(services, photo, mediaDirectory))
-      : BLANK_CANVAS;
-    const climb = createClimb({ ...details, ...canvas, id, mediaDirectory, createdAt });
-    const media = await Promise.all(
-      (copiedFields.media ?? []).map((item) => copyMediaItem(services, item, climb)),
-    );
-    await repository.putClimb({ ...climb, ...copiedFields, media });
+    const emptyClimb = createClimb({ ...details, ...BLANK_CANVAS, id, mediaDirectory, createdAt });
+    const climb = await copyFiles(services.files, { ...emptyClimb, ...copiedParts, media });
+    const canvas = photo && toPhotoCanvas(await storePhoto(services, photo, mediaDirectory));
+    await repository.putClimb({ ...climb, ...canvas });
     return id;
   });
 }
 
-/** Stores a climb with the photo, holds and protection of another, and returns its id. */
+/** Stores a climb with the wall of `source` and its parts in `keptIds`, and returns its id. */
 export async function saveClimbOnSameWall(
   storage: ClimbStorage,
   details: ClimbDetails,
-  sourceClimbId: string,
+  source: Climb,
+  keptIds: string[],
 ): Promise<string> {
-  const source = await loadExistingClimb(storage.repository, sourceClimbId);
-  const { photoUri, photoWidth, photoHeight, holds, protection } = source;
-  // An imported climb can lack its photo file. The copy then has a blank canvas of the same size.
-  const hasPhoto = photoUri !== null && (await storage.services.files.getSize(photoUri)) !== null;
+  const { photoUri } = source;
+  // Without the photo's file, the new climb has a blank canvas of the same size.
+  const hasPhoto = photoUri !== null && (await hasFile(storage.services.files, photoUri));
   const photo = hasPhoto ? { path: photoUri, ...getCanvasSize(source) } : null;
-  return saveNewClimb(storage, details, photo, { photoWidth, photoHeight, holds, protection });
+  return saveNewClimb(storage, details, photo, selectWallParts(source, keptIds));
 }

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { buildClimb, buildMediaItem } from '@test/support/builders';
 import { buildVideoFile, LOCATION } from '@test/support/buildVideoFile';
@@ -104,6 +105,21 @@ describe('a picked video', () => {
   });
 });
 
+test('deleting Video 1 leaves Video 2 its title, and the next video is Video 3', async () => {
+  await openMediaTab({ kind: 'video' }, { kind: 'video' });
+
+  for (const name of ['More actions for Video 1', 'Delete', 'Delete video']) {
+    await pressControl(name);
+  }
+  await pickVideo();
+
+  await screen.findByText('1:15');
+  expect(screen.getAllByText(/^Video \d/).map(({ props }) => props.children)).toEqual([
+    'Video 3',
+    'Video 2',
+  ]);
+});
+
 test('a video with no file opens as a placeholder', async () => {
   await openMediaTab({ kind: 'video', title: 'Send' });
 
@@ -152,6 +168,15 @@ describe('a link', () => {
     await pressControl('example.com');
 
     expect(await screen.findByText('This link could not be opened.')).toBeVisible();
+  });
+
+  test('is scrolled into view', async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await addLink('example.com');
+
+    await addLink('example.org');
+
+    await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0 }));
   });
 
   test('can be renamed', async () => {

@@ -4,7 +4,7 @@ import { DialogButtons, FormDialog, TextField, useAsyncAction } from '@/componen
 import { useOpenClimb, useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 
-import { normalizeLink } from '../rules/normalizeLink';
+import { getTypedHost, normalizeLink } from '../rules/normalizeLink';
 import { attachMediaItem } from '../services/attachMedia';
 
 interface AddLinkDialogProps {
@@ -24,7 +24,7 @@ function LinkForm({ onClose }: AddLinkDialogProps): ReactElement {
   function saveLink(): void {
     setWasSubmitted(true);
     if (!url) return;
-    const link = { uri: url, durationMs: null, title: title.trim() || new URL(url).hostname };
+    const link = { uri: url, durationMs: null, title: title.trim() || getTypedHost(address) };
     void runAction(async () => {
       await attachMediaItem(runtime, { climb }, { kind: 'link', ...link });
       onClose();

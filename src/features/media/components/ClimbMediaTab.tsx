@@ -9,6 +9,7 @@ import {
   MenuSheet,
   PermissionNotice,
 } from '@/components/ui';
+import { getById } from '@/domain/collections';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
@@ -18,10 +19,10 @@ import { useVideoPicker } from '../hooks/useVideoPicker';
 import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
 import { getMediaTitle } from '../rules/getMediaTitle';
 
-/** The open climb's own media, newest first. */
+/** The media of the open climb and of its holds, newest first. */
 export function ClimbMediaTab(): ReactElement {
   const climb = useOpenClimb();
-  const items = climb.media.filter(({ ownerType }) => ownerType === 'climb');
+  const items = climb.media;
   const player = useVoiceNotePlayer(items);
   const { isBusy, deniedSource, pickMedia } = useVideoPicker(climb);
   const [overlay, setOverlay] = useState<'videoSource' | 'link' | null>(null);
@@ -58,7 +59,12 @@ export function ClimbMediaTab(): ReactElement {
         <ListPage
           items={items.toReversed()}
           renderItem={(item) => (
-            <MediaCard item={item} title={getMediaTitle(item, items)} player={player} />
+            <MediaCard
+              item={item}
+              title={getMediaTitle(item, items)}
+              hold={item.ownerType === 'hold' ? getById(climb.holds, item.ownerId) : undefined}
+              player={player}
+            />
           )}
           footer={addControls}
         />

@@ -14,7 +14,7 @@ import { RecordingBar } from './RecordingBar';
 import { MEDIA_TILE_SIZE } from './VoiceNoteButton';
 import { useVoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
 import { useVoiceNoteRecorder } from '../hooks/useVoiceNoteRecorder';
-import { getMediaTitle } from '../rules/getMediaTitle';
+import { getMediaTitle, storeSiblingTitles } from '../rules/getMediaTitle';
 import { attachPickedFile } from '../services/attachMedia';
 
 const PAGE_SIZE = 24;
@@ -44,7 +44,7 @@ export function HoldMediaSection({ holdId }: { holdId: string }): ReactElement {
   }
 
   function deleteItem(item: MediaItem): void {
-    applyEdit((current) => deleteMediaItem(current, item.id));
+    applyEdit((current) => deleteMediaItem(storeSiblingTitles(current, item.id), item.id));
     showUndoToast(strings.media.deleted(getMediaTitle(item, items)));
   }
 

@@ -11,17 +11,19 @@ import {
   Touchable,
 } from '@/components/ui';
 import { deleteMediaItem, renameMediaItem } from '@/domain/edits/media';
-import type { MediaItem, MediaKind } from '@/domain/types';
+import type { Hold, MediaItem, MediaKind } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
 import { useClimbActions } from '@/store/hooks';
 import { strings } from '@/strings';
 import { formatDuration } from '@/strings/formatDuration';
+import { joinDetails } from '@/strings/joinDetails';
 import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
 
 import { MediaThumbnail } from './MediaThumbnail';
 import { VoiceNoteButton } from './VoiceNoteButton';
 import { useOpenMediaItem } from '../hooks/useOpenMediaItem';
 import type { VoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
+import { storeSiblingTitles } from '../rules/getMediaTitle';
 
 const KIND_ICONS: Record<MediaKind, IconName> = {
   photo: 'image-outline',
@@ -33,11 +35,17 @@ const KIND_ICONS: Record<MediaKind, IconName> = {
 interface MediaCardProps {
   item: MediaItem;
   title: string;
+  /** The hold that owns the item, if the climb does not. */
+  hold?: Hold;
   player: VoiceNotePlayer;
 }
 
-/** One of the climb's own items. */
-export function MediaCard({ item, title, player }: MediaCardProps): ReactElement {
+function describeHold({ type, label }: Hold): string {
+  const { holdTypes, untypedHold } = strings.climbing;
+  return joinDetails([type ? holdTypes[type] : untypedHold, label]);
+}
+
+export function MediaCard({ item, title, hold, player }: MediaCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useNavigation<AppNavigation>();
   const { applyEdit } = useClimbActions();
@@ -53,11 +61,13 @@ export function MediaCard({ item, title, player }: MediaCardProps): ReactElement
   };
 
   function renameItem(newTitle: string): void {
-    applyEdit((climb) => renameMediaItem(climb, id, newTitle), { isUndoable: false });
+    applyEdit((climb) => renameMediaItem(storeSiblingTitles(climb, id), id, newTitle), {
+      isUndoable: false,
+    });
   }
 
   function deleteItem(): void {
-    applyEdit((climb) => deleteMediaItem(climb, id), { isUndoable: false });
+    applyEdit((climb) => deleteMediaItem(storeSiblingTitles(climb, id), id), { isUndoable: false });
   }
 
   return (
@@ -78,7 +88,7 @@ export function MediaCard({ item, title, player }: MediaCardProps): ReactElement
       <ListRow
         icon={KIND_ICONS[kind]}
         title={title}
-        subtitle={kind === 'link' ? uri : undefined}
+        subtitle={kind === 'link' ? uri : hold && describeHold(hold)}
         onPress={kind === 'link' ? () => openMediaItem(item) : undefined}
       >
         {kind === 'voice' && <VoiceNoteButton note={item} title={title} player={player} />}

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { createTaskQueue } from '@/domain/taskQueue';
-import type { MediaKind } from '@/domain/types';
+import type { ClimbCanvas, MediaKind } from '@/domain/types';
+import { yieldToEventLoop } from '@/services/longTask';
 import { useServices } from '@/store/hooks';
 
 import { ensureThumbnail } from '../services/ensureThumbnail';
@@ -33,4 +34,28 @@ export function useThumbnailUri(
 
   if (!path) return null;
   return thumbnail?.path === path ? thumbnail.uri : undefined;
+}
+
+/** Makes the missing thumbnails in the background, so that scrolling to a card decodes no photo. */
+export function usePreparedThumbnails(canvases: ClimbCanvas[]): void {
+  const services = useServices();
+  const [visitedPaths] = useState(() => new Set<string>());
+
+  useEffect(() => {
+    let isCurrent = true;
+    async function prepareThumbnails(): Promise<void> {
+      for (const { photoUri } of canvases) {
+        if (photoUri === null || visitedPaths.has(photoUri)) continue;
+        await yieldToEventLoop();
+        if (!isCurrent) return;
+        visitedPaths.add(photoUri);
+        // A card shows its own placeholder for a photo that fails.
+        await enqueueTask(() => Promise.allSettled([ensureThumbnail(services, photoUri, 'photo')]));
+      }
+    }
+    void prepareThumbnails();
+    return () => {
+      isCurrent = false;
+    };
+  }, [services, canvases, visitedPaths]);
 }

@@ -2,7 +2,8 @@ import type { MediaKind } from '@/domain/types';
 import type { AppServices } from '@/services/AppServices';
 import { getThumbnailPath } from '@/storage/mediaFiles';
 
-const THUMBNAIL_SIDE = 720;
+/** A card enlarges the part of a wall's thumbnail that has the route. */
+const THUMBNAIL_SIDE = 960;
 
 /** Returns the path of a photo's or video's thumbnail, which is made first if the cache lacks it. */
 export async function ensureThumbnail(
