@@ -1,6 +1,5 @@
 export const detailPhotos = {
-  tool: 'Add/Replace\nPhoto',
-  sheetTitle: 'Photos',
+  tool: 'Photos',
   addPhoto: 'Add photo',
   addMessage: 'Place a closer picture, such as the crux, on the wall.',
   listHint: 'Tap a photo to move or delete it.',

@@ -41,7 +41,7 @@ testFaults('deleting a hold', {
 testFaults('replacing the photo', {
   seed,
   navigate: openWallEditor,
-  buttons: ['Add/Replace Photo', 'Replace Photo', 'Library', 'Apply'],
+  buttons: ['Photos', 'Replace Photo', 'Library', 'Apply'],
 });
 
 testFaults('deleting a climb', {
@@ -70,7 +70,7 @@ testFaults('correcting an attempt', {
 testFaults('adding a detail photo', {
   seed,
   navigate: openWallEditor,
-  buttons: ['Add/Replace Photo', 'Add photo', 'Library', 'Place photo'],
+  buttons: ['Photos', 'Add photo', 'Library', 'Place photo'],
 });
 
 testFaults('creating a climb on the same wall', {

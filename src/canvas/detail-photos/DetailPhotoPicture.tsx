@@ -1,4 +1,4 @@
-import { Picture, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { Group, Picture, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import type { DetailPhoto, Size } from '@/domain/types';
@@ -59,9 +59,9 @@ export function DetailPhotoPicture({
     [drawing, photo, isMissing, canvasSize, canvasPixelsPerScreenPoint],
   );
   return (
-    <>
+    <Group clip={{ x: 0, y: 0, ...canvasSize }}>
       {picture && <Picture picture={picture} />}
       <Picture picture={outline} />
-    </>
+    </Group>
   );
 }

@@ -61,7 +61,7 @@ interface SectionStart {
   point: Point;
 }
 
-/** Each name ends a tick on the line's left, or on its right if it does not fit there. */
+/** Each name ends a tick on the line's left, or else on its right. It is omitted if neither has space. */
 function buildSectionLabels(
   starts: SectionStart[],
   canvasSize: Size,
@@ -75,6 +75,7 @@ function buildSectionLabels(
     .flatMap(({ name, point }) => {
       const { width, height } = layOutText(name, point, fontSize, canvasSize);
       const side = point.x > tickLength + width ? -1 : 1;
+      if (side === 1 && point.x + tickLength + width / 2 > canvasSize.width) return [];
       // A name moves up to clear the one below it.
       const y = Math.min(point.y, previousTop - height / 2);
       previousTop = y - height / 2;

@@ -33,7 +33,8 @@ export function ImportPreviewPanel({
   const { archive, climb, isWallPhotoMissing, missingMediaCount } = preview;
   const isLandscape = useIsLandscape();
   const { height } = useWindowDimensions();
-  const viewport = useViewport(wallClimb);
+  // A preview extracts only the wall photo, so the detail photos would show as missing.
+  const viewport = useViewport({ ...wallClimb, detailPhotos: undefined });
   const staticShapes = useAnnotationShapes(wallClimb, viewport);
   const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
 

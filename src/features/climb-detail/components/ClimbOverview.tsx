@@ -26,6 +26,10 @@ import { TopoBetaButton } from './TopoBetaButton';
 import { getOverviewViewport } from '../rules/getOverviewViewport';
 
 const NO_MOVES: Move[] = [];
+/** In screen points. Text of a readable size would cover a wall that is shown smaller. */
+const MIN_WALL_LENGTH_FOR_TEXT = 220;
+/** A rect is the tag behind a hold's role. */
+const TEXT_SHAPE_KINDS = ['text', 'paragraph', 'rect'];
 
 interface ClimbOverviewProps {
   climb: Climb;
@@ -58,10 +62,12 @@ export function ClimbOverview({
   const { viewport, setIsManual } = autoViewport;
   const annotationShapes = useAnnotationShapes(climb, viewport, sequence);
   const scale = useStableScale(viewport.canvasPixelsPerScreenPoint);
-  const staticShapes = useMemo(
-    () => [...annotationShapes, ...buildTopoShapes(climb, sequence, scale)],
-    [annotationShapes, climb, sequence, scale],
-  );
+  const staticShapes = useMemo(() => {
+    const shapes = [...annotationShapes, ...buildTopoShapes(climb, sequence, scale)];
+    const hasSpaceForText =
+      Math.max(climb.photoWidth, climb.photoHeight) / scale >= MIN_WALL_LENGTH_FOR_TEXT;
+    return hasSpaceForText ? shapes : shapes.filter(({ kind }) => !TEXT_SHAPE_KINDS.includes(kind));
+  }, [annotationShapes, climb, sequence, scale]);
   const subtitle = joinDetails([
     climb.isArchived ? strings.climbList.archivedTag : null,
     climb.location,

@@ -1,6 +1,7 @@
 import { getPixelBounds } from '@/domain/detailPhotos';
 import { getBounds, getUnion } from '@/domain/geometry';
-import type { DetailPhoto, Rect, Size } from '@/domain/types';
+import { isHand } from '@/domain/pose';
+import { type DetailPhoto, LIMBS, type Rect, type Size } from '@/domain/types';
 import { getFitScale } from '@/domain/viewport';
 
 import { getCrop, intersectPixels } from './cropGeometry';
@@ -8,7 +9,7 @@ import type { RouteGeometry } from './routeGeometry';
 
 /** In a taller crop, the climber is too small to follow on a phone. */
 const MAX_CROP_BODY_HEIGHTS = 3.25;
-const HAND_MARGIN_BODY_HEIGHTS = 0.1;
+const CONTACT_MARGIN_BODY_HEIGHTS = 0.16;
 
 type RouteExtent = Pick<
   RouteGeometry,
@@ -72,15 +73,19 @@ export function getVideoCrops(route: RouteExtent, viewSize: Size): Rect[] {
 
 /** Replaces the crops of the moves on each detail photo with one of that photo, if it is closer. */
 export function cutToDetailPhotos(crops: Rect[], route: RouteGeometry, viewSize: Size): Rect[] {
-  const { detailPhotosByMove, contactsByMove, bodyHeight, canvasSize } = route;
+  const { steps, detailPhotosByMove, contactsByMove, bodyHeight, canvasSize } = route;
   const detailCrops = new Map<DetailPhoto | undefined, Rect>();
   for (const photo of new Set(detailPhotosByMove)) {
     if (!photo) continue;
-    const handBounds = contactsByMove
-      .filter((_, moveIndex) => detailPhotosByMove[moveIndex] === photo)
-      .flatMap(({ LH, RH }) => [LH, RH].filter((hand) => hand !== undefined))
-      .map((hand) => getBounds([hand], HAND_MARGIN_BODY_HEIGHTS * bodyHeight));
-    const bounds = getUnion([getPixelBounds(photo, canvasSize), ...handBounds]);
+    const contactBounds = steps
+      .filter(({ moveIndex }) => detailPhotosByMove[moveIndex] === photo)
+      .flatMap(({ moveIndex, changedLimbs }) =>
+        LIMBS.filter((limb) => isHand(limb) || changedLimbs.includes(limb)).flatMap(
+          (limb) => contactsByMove[moveIndex][limb] ?? [],
+        ),
+      )
+      .map((contact) => getBounds([contact], CONTACT_MARGIN_BODY_HEIGHTS * bodyHeight));
+    const bounds = getUnion([getPixelBounds(photo, canvasSize), ...contactBounds]);
     detailCrops.set(photo, getCrop(bounds, route, viewSize));
   }
   return crops.map((crop, moveIndex) => {
