@@ -66,7 +66,7 @@ export type RouteParameters = {
   MoveTiming: { betaId: string };
   Import: { sourceFiles: SourceFile[] };
   Settings: undefined;
-  Export: { betaId: string };
+  Export: { betaId: string; format?: 'card' | 'video' | 'pdf' };
 };
 
 export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<

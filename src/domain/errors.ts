@@ -1,4 +1,5 @@
 export type AppErrorCode =
+  | 'betaEmpty'
   | 'climbNotFound'
   | 'climbTooLarge'
   | 'databaseTooNew'

@@ -59,8 +59,9 @@ export const betaFile = {
     `Added, with ${formatCount(count, 'media item')} missing from the file`,
   unnamedFile: 'Unnamed file',
 
-  shareTitle: 'Share climb',
-  shareHint: 'Friends open the file in Chalkline and get the wall, betas, notes and media.',
+  shareTitle: 'Share',
+  shareHeading: 'The whole climb, for friends with Chalkline',
+  shareHint: 'A .beta file with the wall, every beta, notes and media.',
   attemptsNotShared: 'Your attempts stay on this phone.',
   shareFile: (size: string): string => `Share file (${size})`,
   withVideos: (size: string): string => `Share with videos (${size})`,
@@ -81,7 +82,7 @@ export const betaFile = {
     empty: `It is empty, so it may not have finished downloading. ${ASK_AGAIN}`,
     photo: 'It is a photo, not a climb. To use it as a wall, create a climb and choose Library.',
     video: 'It is a video, not a climb. To use it, open a climb and add it under Media.',
-    notZip: 'It is not a climb. Ask your friend to tap Share in Chalkline and choose Climb file.',
+    notZip: 'It is not a climb. Ask your friend to tap Share in Chalkline and choose Share file.',
     zippedBackup:
       'It is a zipped folder of climbs. Unzip it in your Files app, then import the .beta files inside. You can pick them all at once.',
     truncated: `Its end is cut off. ${ASK_AGAIN}`,

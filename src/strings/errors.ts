@@ -4,6 +4,7 @@ import { BYTES_PER_MEGABYTE, type LimitName, LIMITS, MAX_VIDEO_MEGABYTES } from 
 export const errors = {
   unexpected: 'That didn’t work. Please try again.',
   byCode: {
+    betaEmpty: 'This beta has no moves yet. Map some, then export it.',
     climbNotFound: 'This climb is no longer on this phone.',
     climbTooLarge: 'Too big for one file',
     databaseTooNew:

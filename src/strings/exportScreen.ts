@@ -3,11 +3,19 @@ import { formatCount } from './formatCount';
 export const exportScreen = {
   title: 'Export',
   formatGroup: 'Format',
+  sectionGroup: 'Section',
+  emptyTitle: 'Nothing to export yet',
+  shareSheet: {
+    heading: 'One beta, for anyone',
+    hint: 'These open on any phone, with no app.',
+    noBeta: 'Map a beta first, to send it as a picture, a video or a PDF.',
+    betaGroup: 'Beta',
+  },
   formats: {
     pdf: {
       name: 'PDF',
       description: (moveCount: number): string =>
-        `A guide to print: the wall, your notes and ${formatCount(moveCount, 'move')} in pictures.`,
+        `A guide to print: a pocket map, then ${formatCount(moveCount, 'move')} in pictures.`,
       preview: 'Preview of the PDF',
       start: 'Export PDF',
       running: 'Making the PDF…',
@@ -25,14 +33,14 @@ export const exportScreen = {
       saved: 'Video saved to your photos',
     },
     card: {
-      name: 'Card',
+      name: 'Picture',
       description: (moveCount: number): string =>
-        `One picture for a chat or your lock screen, with ${formatCount(moveCount, 'move')} numbered.`,
-      preview: 'Preview of the card',
-      start: 'Export card',
-      running: 'Making the card…',
-      ready: 'Your card is ready',
-      saved: 'Card saved to your photos',
+        `A topo of ${formatCount(moveCount, 'move')}, for a chat or your lock screen.`,
+      preview: 'Preview of the picture',
+      start: 'Export picture',
+      running: 'Making the picture…',
+      ready: 'Your picture is ready',
+      saved: 'Picture saved to your photos',
     },
   },
   saveToDevice: 'Save to device',
@@ -43,18 +51,19 @@ export const exportScreen = {
   guide: {
     approach: 'Approach',
     conditions: 'Conditions',
-    sections: 'Sections',
-    legend: 'Key',
-    legendNotes: {
-      numbers: 'The numbers on the wall are moves.',
-      clips: 'White ones are clips.',
-      releases: 'Black ones let go.',
-      markers: 'Beside each move, the limbs that change are filled in.',
-    },
+    cues: 'Cues',
+    moreCues: (count: number): string => `and ${count} more on the next pages`,
     moveRange: (first: number, last: number): string =>
       first === last ? `move ${first}` : `moves ${first}–${last}`,
     limbStates: { freePoint: 'On the wall', released: 'Let go', unset: 'Not placed' },
   },
-  clip: 'Clip',
+  topo: {
+    handsOnly: 'Only hand moves are numbered',
+    rest: (moveNumber: number): string => `Rest at ${moveNumber}`,
+    clipActions: {
+      clip: (moveNumber: number): string => `Clip at ${moveNumber}`,
+      place: (moveNumber: number): string => `Place at ${moveNumber}`,
+    },
+  },
   nextMove: (description: string): string => `Next: ${description}`,
 };

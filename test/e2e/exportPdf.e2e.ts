@@ -44,6 +44,29 @@ test('the PDF of five moves', async (testContext) => {
   });
 });
 
+test('the PDF of 37 moves with notes, under the longest title', async (testContext) => {
+  const moves = Array.from({ length: 37 }, (_, index) =>
+    buildMove({ limbs: { LH: onFreePoint(0.5, 0.95 - index / 40) }, note: 'Hips in. '.repeat(9) }),
+  );
+  const fields = {
+    name: 'W'.repeat(80),
+    approachNotes: 'By the gate',
+    betas: [buildBeta({ moves })],
+  };
+  const pages = readPdfText(await printGuide(testContext, fields))
+    .split('\f')
+    .slice(0, -1);
+
+  await testContext.test('has at most six pages', () => {
+    assert.ok(pages.length <= 6, `It has ${pages.length} pages`);
+  });
+
+  await testContext.test('has its whole pocket map on page 1', () => {
+    assert.match(pages[0], /Finish.*By the gate/s);
+    assert.match(pages[1], /Move 1\b/);
+  });
+});
+
 test('no row is split across pages', async (testContext) => {
   const moves = Array.from({ length: 12 }, (_, index) =>
     buildMove({

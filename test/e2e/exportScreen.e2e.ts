@@ -20,7 +20,7 @@ test('the Export screen of the sample boulder', async (testContext) => {
 
   for (const [formatName, extension] of [
     ['Video', 'mp4'],
-    ['Card', 'jpg'],
+    ['Picture', 'jpg'],
   ]) {
     await testContext.test(`saves a ${formatName} that ffmpeg decodes`, async () => {
       await tapControl(page, formatName, 'radio');

@@ -1,6 +1,6 @@
 import { createFakePrinter } from '@dev/fakes/fakePrinter';
 import { createFakeVideoEncoder } from '@dev/fakes/fakeVideoEncoder';
-import { buildBeta, buildClimb } from '@test/support/builders';
+import { buildBeta, buildClimb, buildMoves, onFreePoint } from '@test/support/builders';
 import { openClimb, pressControl } from '@test/support/renderApp';
 
 import { testFaults } from './testFaults';
@@ -8,10 +8,16 @@ import { testFaults } from './testFaults';
 async function seed(device) {
   device.services.printer = createFakePrinter(device.services);
   device.services.videoEncoder = createFakeVideoEncoder(device.services.files);
-  await device.addPhotoClimb(buildClimb({ name: 'Roof', betas: [buildBeta()] }), {
-    width: 30,
-    height: 40,
-  });
+  await device.addPhotoClimb(
+    buildClimb({
+      name: 'Roof',
+      betas: [buildBeta({ moves: buildMoves({ LH: onFreePoint(0.5, 0.5) }) })],
+    }),
+    {
+      width: 30,
+      height: 40,
+    },
+  );
 }
 
 testFaults('backing up', {
@@ -20,7 +26,7 @@ testFaults('backing up', {
   buttons: [/^Back up all climbs/],
 });
 
-for (const formatName of ['PDF', 'Video', 'Card']) {
+for (const formatName of ['PDF', 'Video', 'Picture']) {
   testFaults(`exporting a ${formatName}`, {
     seed,
     async navigate() {

@@ -98,6 +98,7 @@ export function buildTopoShapes(
   wall: ProtectionWall,
   sequence: PoseSequence,
   canvasPixelsPerScreenPoint: number,
+  { omitSectionNames = false } = {},
 ): Shape[] {
   const sectionLines: Point[][] = [[]];
   const sectionStarts: SectionStart[] = [];
@@ -130,7 +131,11 @@ export function buildTopoShapes(
       .flatMap((line, index) =>
         strokeLines([line], LINE_COLORS[index % LINE_COLORS.length], LINE_WIDTH),
       ),
-    ...buildSectionLabels(sectionStarts, sequence.canvasSize, canvasPixelsPerScreenPoint),
+    ...buildSectionLabels(
+      omitSectionNames ? [] : sectionStarts,
+      sequence.canvasSize,
+      canvasPixelsPerScreenPoint,
+    ),
     ...[...clippedProtection].flatMap((protection) =>
       buildProtectionShapes(wall, protection, canvasPixelsPerScreenPoint),
     ),

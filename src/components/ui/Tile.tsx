@@ -10,7 +10,8 @@ import { Touchable } from './Touchable';
 interface TileProps {
   icon: IconName;
   label: string;
-  isSelected: boolean;
+  /** Without it, the tile is a button. */
+  isSelected?: boolean;
   onPress: () => void;
   disabled?: boolean;
 }
@@ -20,7 +21,7 @@ export function Tile({ icon, label, isSelected, onPress, disabled }: TileProps):
   const styles = useStyles(createStyles);
   return (
     <Touchable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
       disabled={disabled}

@@ -1,1 +1,2 @@
 export { ExportScreen } from './screens/ExportScreen';
+export { ShareSheet } from './components/ShareSheet';

@@ -1,5 +1,11 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Sheet, TaskProgress, Text, useLongTask } from '@/components/ui';
 import { createTaskContext } from '@/services/longTask';
@@ -15,8 +21,11 @@ import { type BetaFilePlan, writeBetaFile } from '../services/writeBetaFile';
 /** Android's share sheet lists few apps for a MIME type that they do not know. */
 const SHARED_MIME_TYPE = 'application/octet-stream';
 
-/** Shares the open climb as a `.beta` file. */
-export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElement {
+/** Shares the open climb as a `.beta` file. The children come first in the sheet. */
+export function ShareClimbSheet({
+  onClose,
+  children,
+}: PropsWithChildren<{ onClose: () => void }>): ReactElement {
   const services = useServices();
   const climb = useOpenClimb();
   const { flushEdits } = useClimbActions();
@@ -50,10 +59,16 @@ export function ShareClimbSheet({ onClose }: { onClose: () => void }): ReactElem
   const betaFileStrings = strings.betaFile;
   return (
     <Sheet title={betaFileStrings.shareTitle} onClose={onClose}>
-      <Text variant="secondary" color="mutedText">
-        {betaFileStrings.shareHint}
-        {climb.attempts.length > 0 && ` ${betaFileStrings.attemptsNotShared}`}
-      </Text>
+      {children}
+      <View>
+        <Text role="heading" variant="strong">
+          {betaFileStrings.shareHeading}
+        </Text>
+        <Text variant="secondary" color="mutedText">
+          {betaFileStrings.shareHint}
+          {climb.attempts.length > 0 && ` ${betaFileStrings.attemptsNotShared}`}
+        </Text>
+      </View>
       {!plans && <ActivityIndicator aria-label={strings.common.loading} />}
       {plans && plans.omittedPaths.length > 0 && (
         <Notice message={describeOmittedFiles(climb, plans.omittedPaths)} />

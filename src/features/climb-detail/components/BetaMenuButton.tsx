@@ -55,7 +55,7 @@ export function BetaMenuButton({ beta }: { beta: Beta }): ReactElement {
     linkVideoAction,
     { icon: 'copy-outline', label: climbDetail.duplicateBeta, onPress: duplicateBeta },
     {
-      icon: 'download-outline',
+      icon: 'share-outline',
       label: climbDetail.exportBeta,
       onPress: () => navigation.navigate('Export', { betaId }),
     },

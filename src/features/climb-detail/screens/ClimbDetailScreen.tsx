@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Edge } from 'react-native-safe-area-context';
 
 import { IconButton, Screen, useIsLandscape } from '@/components/ui';
-import { ShareClimbSheet } from '@/features/beta-file';
+import { ShareSheet } from '@/features/export';
 import type { ScreenProps } from '@/routeTypes';
 import { useClimbActions, useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
@@ -80,7 +80,7 @@ export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): R
           <ClimbTabs />
         </View>
       </View>
-      {isSharing && <ShareClimbSheet onClose={() => setIsSharing(false)} />}
+      {isSharing && <ShareSheet onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }

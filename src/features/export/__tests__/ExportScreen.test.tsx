@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { TaskCancelledError } from '@/services/longTask';
+import { buildBeta } from '@test/support/builders';
+import { buildFiveMoveClimb } from '@test/support/exportFixtures';
 import { openExportScreen } from '@test/support/exportScreen';
-import { pressControl } from '@test/support/renderApp';
+import { pressControl, startAppWithClimb } from '@test/support/renderApp';
 
 function listFilesIn(device, directory) {
   return device.listFiles().filter((path) => path.startsWith(directory));
@@ -41,7 +43,7 @@ test('the PDF preview shows the first moves and counts the rest', async () => {
 
 test.each([
   ['Video', 'mp4'],
-  ['Card', 'jpg'],
+  ['Picture', 'jpg'],
 ])('a %s is saved to the photo library', async (formatName, extension) => {
   const device = await openExportScreen();
 
@@ -52,6 +54,39 @@ test.each([
   expect(listFilesIn(device, 'external')).toEqual([
     `external/photos/Test climb Beta 1.${extension}`,
   ]);
+});
+
+test('a video of one section has only its moves', async () => {
+  const climb = buildFiveMoveClimb();
+  climb.betas[0].moves[3].sectionName = 'Crux';
+  const { services } = await openExportScreen(climb);
+
+  await pressControl('Video', 'radio');
+  await pressControl('Crux', 'radio');
+  await pressControl('Export video');
+  await pressControl('Save to device');
+  await screen.findByText('Video saved to your photos');
+
+  const bytes = await services.files.readBytes('external/photos/Test climb Beta 1 Crux.mp4');
+  expect(JSON.parse(Buffer.from(bytes).toString()).frameCount).toBe(48);
+});
+
+test('a tile of the Share sheet opens that format', async () => {
+  await startAppWithClimb(buildFiveMoveClimb());
+
+  await pressControl('Share');
+  await pressControl('Picture');
+
+  expect(await screen.findByRole('img', { name: 'Preview of the picture' })).toBeVisible();
+});
+
+test('the Share sheet offers no picture of an empty beta', async () => {
+  await startAppWithClimb(buildFiveMoveClimb({ betas: [buildBeta()] }));
+
+  await pressControl('Share');
+  await screen.findByRole('button', { name: /^Share file/ });
+
+  expect(screen.getByRole('button', { name: 'Picture' })).toBeDisabled();
 });
 
 test('denied photo access shows the settings prompt', async () => {

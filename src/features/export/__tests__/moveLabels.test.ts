@@ -1,8 +1,10 @@
 import { array, assert, integer, property, record } from 'fast-check';
 
+import { containsPoint, getRectBetween } from '@/domain/geometry';
 import {
   buildBeta,
   buildClimb,
+  buildLabel,
   buildMove,
   buildMoves,
   buildProtection,
@@ -11,72 +13,115 @@ import {
 } from '@test/support/builders';
 import { toExportSource } from '@test/support/exportFixtures';
 
-import { placeLabels } from '../rules/labelPlacement';
-import { getMoveLabels } from '../rules/moveLabels';
 import { buildRouteGeometry } from '../rules/routeGeometry';
+import { buildTopo } from '../topo/buildTopo';
+import { hasOverlap, placeLabels } from '../topo/labelPlacement';
+import { groupMoveNumbers, listTopoTags } from '../topo/moveLabels';
 
-const AREA = { x: 0, y: 0, width: 540, height: 400 };
+const LIMITS = { width: 540, minHeight: 405, maxHeight: 828 };
+const START = { LH: onFreePoint(0.5, 0.5) };
 
-function getLabels(moves, protection = []) {
-  const climb = buildClimb({ protection, betas: [buildBeta({ moves })] });
-  return getMoveLabels(buildRouteGeometry(toExportSource(climb)));
+function buildRoute(moves, fields = {}, section = undefined) {
+  const climb = buildClimb({ ...fields, betas: [buildBeta({ moves })] });
+  return { climb, route: buildRouteGeometry({ ...toExportSource(climb), section }) };
 }
 
-function hasOverlap({ centers, labelSize }) {
-  const minDistance = labelSize - 1e-6;
-  return centers.some((first, index) =>
-    centers
-      .slice(0, index)
-      .some(
-        ({ x, y }) => Math.abs(x - first.x) < minDistance && Math.abs(y - first.y) < minDistance,
-      ),
+/** "1 LF, 2 RF" for each hold. */
+function formatNumbers({ route }) {
+  return groupMoveNumbers(route).map(({ numbers }) =>
+    numbers.map(({ moveNumber, limb }) => `${moveNumber} ${limb}`).join(', '),
+  );
+}
+
+/** A hand and a foot move in turn, straight up. */
+function buildLadder(moveCount) {
+  return Array.from({ length: moveCount }, (_, index) =>
+    buildMove({
+      limbs: { [index % 2 ? 'LF' : 'LH']: onFreePoint(0.5, 0.9 - (0.8 * index) / moveCount) },
+    }),
   );
 }
 
 test('a release-only move is numbered at the previous position of the limb', () => {
-  const labels = getLabels(buildMoves({ LH: onFreePoint(0.5, 0.5) }, { LH: RELEASED }));
-
-  expect(labels[1]).toMatchObject({ moveNumber: 2, isRelease: true, target: { x: 500, y: 750 } });
+  expect(formatNumbers(buildRoute(buildMoves(START, { LH: RELEASED })))).toEqual(['1 LH, 2 LH']);
 });
 
 test('a foot swap is numbered once', () => {
   const foothold = onFreePoint(0.5, 0.5);
+  const moves = buildMoves({ LF: foothold }, { LF: RELEASED, RF: foothold });
 
-  const labels = getLabels(buildMoves({ LF: foothold }, { LF: RELEASED, RF: foothold }));
-
-  expect(labels.map(({ moveNumber, limb }) => `${moveNumber} ${limb}`)).toEqual(['1 LF', '2 RF']);
+  expect(formatNumbers(buildRoute(moves))).toEqual(['1 LF, 2 RF']);
 });
 
-test('a clip is numbered on its protection', () => {
-  const bolt = buildProtection({ x: 0.7, y: 0.4 });
-
-  const labels = getLabels([buildMove({ protectionId: bolt.id })], [bolt]);
-
-  expect(labels).toMatchObject([{ moveNumber: 1, limb: null, target: { x: 700, y: 600 } }]);
+test('a long beta numbers only its hand moves', () => {
+  expect(formatNumbers(buildRoute(buildLadder(18))).slice(0, 3)).toEqual(['1 LH', '3 LH', '5 LH']);
 });
 
-test('the first label is on its target, and the second on that target is to its right', () => {
-  const target = { x: 120, y: 90 };
+test('a section keeps the numbers that its moves have in the beta', () => {
+  const section = { name: 'Crux', firstMoveIndex: 4, lastMoveIndex: 5 };
 
-  expect(placeLabels([target, target], AREA, 24).centers).toEqual([target, { x: 144, y: 90 }]);
+  expect(formatNumbers(buildRoute(buildLadder(18), {}, section))).toEqual(['5 LH', '6 LF']);
 });
 
-test('a label on a corner stays inside the area', () => {
-  expect(placeLabels([{ x: 0, y: 0 }], AREA, 24).centers).toEqual([{ x: 12, y: 12 }]);
+test('the topo tags the start, sections, rests, clips and finish', () => {
+  const bolt = buildProtection();
+  const moves = [
+    { limbs: START },
+    { technique: 'rest', sectionName: 'Crux' },
+    { protectionId: bolt.id },
+    {},
+  ].map(buildMove);
+
+  const { route } = buildRoute(moves, { protection: [bolt] });
+
+  expect(listTopoTags(route).map(({ text }) => text)).toEqual([
+    'Start',
+    'Rest at 2',
+    'Crux',
+    'Clip at 3',
+    'Finish',
+  ]);
 });
 
-test('labels never overlap', () => {
-  const point = record({ x: integer({ min: -50, max: 600 }), y: integer({ min: -50, max: 450 }) });
+test('every hand move of the longest beta has its number on the topo', () => {
+  const { climb, route } = buildRoute(buildLadder(200));
+
+  const { shapes } = buildTopo(climb, route, LIMITS);
+
+  expect(shapes.filter(({ kind }) => kind === 'text')).toHaveLength(100);
+});
+
+test('a wall label near the route is inside the topo', () => {
+  const moves = buildMoves({ LH: onFreePoint(0.5, 0.5), LF: onFreePoint(0.5, 0.65) });
+  const { climb, route } = buildRoute(moves, { labels: [buildLabel({ x: 0.5, y: 0.38 })] });
+
+  expect(containsPoint(buildTopo(climb, route, LIMITS).crop, { x: 500, y: 550 })).toBe(true);
+});
+
+test('a label covers neither a hold nor another label', () => {
+  const point = record({ x: integer({ min: 0, max: 540 }), y: integer({ min: 0, max: 400 }) });
 
   assert(
-    property(array(point, { maxLength: 120, size: 'max' }), (targets) => {
-      expect(hasOverlap(placeLabels(targets, AREA, 26))).toBe(false);
+    property(array(point, { maxLength: 40, size: 'max' }), (points) => {
+      const holds = points.map((center) => getRectBetween(center, center, 8));
+      const requests = points.map((center) => ({
+        target: { ...center, radius: 8 },
+        direction: { x: 1, y: 0 },
+        width: 26,
+        height: 26,
+      }));
+      const space = {
+        area: { x: 0, y: 0, width: 540, height: 400 },
+        obstacles: holds,
+        gapUnit: 26,
+      };
+
+      const rects = placeLabels(requests, space);
+
+      const isCovering = (rect, index) =>
+        [...holds, ...rects.slice(0, index)].some((other) => hasOverlap(rect, other));
+      expect(rects.filter(isCovering)).toEqual([]);
     }),
+    { seed: 20270108 },
   );
-});
-
-test('the 800 labels of the longest beta fit around one hold', () => {
-  const placement = placeLabels(new Array(800).fill({ x: 100, y: 100 }), AREA, 26);
-
-  expect(hasOverlap(placement)).toBe(false);
 });

@@ -41,7 +41,7 @@ export function ExportActions({ format, controller }: ExportActionsProps): React
           style={styles.button}
         />
         <Button
-          icon="download-outline"
+          icon="save-outline"
           label={strings.exportScreen.saveToDevice}
           disabled={file.isBusy}
           onPress={file.saveFile}

@@ -7,7 +7,7 @@ import { spacing } from '@/theme';
 
 import { EXPORT_FORMATS, type ExportFormat } from '../types';
 
-const ICONS: Record<ExportFormat, { idle: IconName; selected: IconName }> = {
+export const FORMAT_ICONS: Record<ExportFormat, { idle: IconName; selected: IconName }> = {
   pdf: { idle: 'document-text-outline', selected: 'document-text' },
   video: { idle: 'videocam-outline', selected: 'videocam' },
   card: { idle: 'image-outline', selected: 'image' },
@@ -33,7 +33,7 @@ export function FormatPicker({
         {EXPORT_FORMATS.map((format) => (
           <Tile
             key={format}
-            icon={ICONS[format][format === selectedFormat ? 'selected' : 'idle']}
+            icon={FORMAT_ICONS[format][format === selectedFormat ? 'selected' : 'idle']}
             label={formats[format].name}
             isSelected={format === selectedFormat}
             disabled={disabled}

@@ -5,6 +5,7 @@ import { describeMove, describeTechnique } from '@/strings/describeMove';
 import { joinDetails } from '@/strings/joinDetails';
 import { darkColors, lightColors } from '@/theme/colors';
 
+import { drawMoveList } from './drawMoveList';
 import { drawBadge, drawText, fillRect } from './drawText';
 import type { VideoScene } from './videoScene';
 
@@ -24,18 +25,17 @@ const DESCRIPTION_STYLE = { fontSize: 38, color: darkColors.text };
 const NOTE_STYLE = { fontSize: 26, color: lightColors.border };
 const NEXT_STYLE = { fontSize: 22, color: darkColors.mutedText };
 
-/** Draws a move's number, section, technique, description and note, and the next move if it fits. */
+/** Draws a move's number, section, technique, description and note, and the next moves that fit. */
 export function drawCaption(canvas: SkCanvas, scene: VideoScene, moveIndex: number): void {
-  const { drawing, source, route } = scene;
+  const { drawing, route } = scene;
   const area = scene.layout.caption;
-  const { moves } = source.beta;
   const step = route.steps[moveIndex];
   const description = describeMove(step);
   const technique = describeTechnique(step);
   const note = step.move.note.trim();
 
   const track = { ...area, height: PROGRESS_BAR_HEIGHT };
-  const progressWidth = (area.width * (moveIndex + 1)) / moves.length;
+  const progressWidth = (area.width * (moveIndex + 1)) / route.steps.length;
   fillRect(canvas, drawing, area, darkColors.surface);
   fillRect(canvas, drawing, track, darkColors.border);
   fillRect(canvas, drawing, { ...track, width: progressWidth }, lightColors.accent);
@@ -49,7 +49,7 @@ export function drawCaption(canvas: SkCanvas, scene: VideoScene, moveIndex: numb
   const techniqueWidth = technique
     ? drawBadge(canvas, drawing, technique, TECHNIQUE_STYLE, rightCenter)
     : 0;
-  const moveNumber = strings.climbing.moveOfTotal(moveIndex + 1, moves.length);
+  const moveNumber = strings.climbing.moveOfTotal(step.moveIndex + 1, route.betaMoveCount);
   const numberBox = { x, y, width: width - techniqueWidth, height: NUMBER_ROW_HEIGHT };
   drawText(
     canvas,
@@ -65,7 +65,9 @@ export function drawCaption(canvas: SkCanvas, scene: VideoScene, moveIndex: numb
   if (note) y += drawText(canvas, drawing, note, NOTE_STYLE, { x, y, width, height: bottom - y });
 
   const nextBox = { x, y: bottom - NEXT_ROW_HEIGHT, width, height: NEXT_ROW_HEIGHT };
-  if (moveIndex + 1 < moves.length && y <= nextBox.y) {
+  if (scene.layout.moveList) {
+    drawMoveList(canvas, scene, moveIndex, scene.layout.moveList);
+  } else if (moveIndex + 1 < route.steps.length && y <= nextBox.y) {
     const nextDescription = describeMove(route.steps[moveIndex + 1]);
     drawText(canvas, drawing, strings.exportScreen.nextMove(nextDescription), NEXT_STYLE, nextBox);
   }

@@ -1,77 +1,57 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { drawShapes } from '@/canvas/renderers/drawShapes';
-import { buildLimbMarker } from '@/canvas/shapes/markerShapes';
-import type { Shape } from '@/canvas/shapes/types';
-import { LIMBS, type Point, type Rect } from '@/domain/types';
+import type { Rect } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 import { renderJpegAsync } from '@/services/offscreen';
 import { strings } from '@/strings';
-import { darkColors, wallColors } from '@/theme/colors';
+import { darkColors } from '@/theme/colors';
 
-import { CLIP_COLOR, getMoveLabels, type MoveLabel } from '../rules/moveLabels';
-import { buildRouteGeometry } from '../rules/routeGeometry';
-import { buildOverview } from '../rules/wallViews';
 import { disposeBackground, loadImageBackground } from '../services/loadBackground';
 import type { ExportRuntime, ExportSource } from '../types';
 import { drawHeading } from './drawHeading';
 import { fitParagraph } from './drawText';
 import { drawWall } from './drawWall';
+import { buildRouteGeometry, type RouteGeometry } from '../rules/routeGeometry';
+import { buildTopo } from '../topo/buildTopo';
+import { type LegendItem, listLegendItems } from '../topo/legendItems';
+import { omitsFootMoves } from '../topo/moveLabels';
 
 const CARD_JPEG_QUALITY = 0.92;
 /** At its tallest, the card is 9:16. */
-const OVERVIEW_LIMITS = { width: 540, minHeight: 405, maxHeight: 828 };
+const TOPO_LIMITS = { width: 540, minHeight: 405, maxHeight: 828 };
 
 // The card is laid out at the width of a portrait video, whose heading it shares.
 const CARD_WIDTH = 720;
 const HEADING: Rect = { x: 0, y: 0, width: CARD_WIDTH, height: 112 };
 const LEGEND_HEIGHT = 64;
-const LEGEND_STYLE = { fontSize: 18, color: darkColors.text };
-const LEGEND_SYMBOL_RADIUS = 12;
+const LEGEND_STYLE = { fontSize: 20, color: darkColors.text };
+const LEGEND_SYMBOL_RADIUS = 11;
 const LEGEND_SYMBOL_WIDTH = 31;
 
-interface LegendItem {
-  text: string;
-  buildSymbol: (center: Point) => Shape[];
-}
-
-function getLegendItems(labels: MoveLabel[]): LegendItem[] {
-  const items: LegendItem[] = LIMBS.map((limb) => ({
-    text: strings.climbing.limbs[limb],
-    buildSymbol: (center) => buildLimbMarker(limb, center, false, 1),
-  }));
-  const addCircleItem = (text: string, fill: string): void => {
-    const style = { fill, stroke: wallColors.foreground, strokeWidth: 3 };
-    items.push({
-      text,
-      buildSymbol: (center) => [
-        { kind: 'circle', ...center, radius: LEGEND_SYMBOL_RADIUS - 2, ...style },
-      ],
-    });
-  };
-  if (labels.some(({ isRelease }) => isRelease)) {
-    addCircleItem(strings.exportScreen.guide.limbStates.released, wallColors.outline);
-  }
-  if (labels.some(({ limb }) => !limb)) addCircleItem(strings.exportScreen.clip, CLIP_COLOR);
-  return items;
-}
-
-/** Spreads the items evenly along a row whose middle is at `y`. */
+/** A row whose middle is at `y`: what the numbers' colours mean, and what is not numbered. */
 function drawLegend(
   canvas: SkCanvas,
   drawing: DrawingContext,
-  items: LegendItem[],
+  route: RouteGeometry,
   y: number,
 ): void {
+  const items: (Pick<LegendItem, 'text'> & Partial<LegendItem>)[] = listLegendItems(route);
+  if (omitsFootMoves(route)) items.push({ text: strings.exportScreen.topo.handsOnly });
   const maxSize = { width: CARD_WIDTH, height: LEGEND_HEIGHT };
   const paragraphs = items.map(({ text }) => fitParagraph(drawing, text, LEGEND_STYLE, maxSize));
-  const widths = paragraphs.map((paragraph) => LEGEND_SYMBOL_WIDTH + paragraph.getLongestLine());
-  const gap = (CARD_WIDTH - widths.reduce((sum, width) => sum + width)) / (items.length + 1);
+  const indents = items.map(({ buildSymbol }) => (buildSymbol ? LEGEND_SYMBOL_WIDTH : 0));
+  const widths = paragraphs.map((paragraph, index) => indents[index] + paragraph.getLongestLine());
+  const gap = (CARD_WIDTH - widths.reduce((sum, width) => sum + width, 0)) / (items.length + 1);
   let x = gap;
   paragraphs.forEach((paragraph, index) => {
-    drawShapes(canvas, drawing, items[index].buildSymbol({ x: x + LEGEND_SYMBOL_RADIUS, y }));
-    paragraph.paint(canvas, x + LEGEND_SYMBOL_WIDTH, y - paragraph.getHeight() / 2);
+    const symbol = items[index].buildSymbol?.(
+      { x: x + LEGEND_SYMBOL_RADIUS, y },
+      LEGEND_SYMBOL_RADIUS,
+    );
+    if (symbol) drawShapes(canvas, drawing, [symbol]);
+    paragraph.paint(canvas, x + indents[index], y - paragraph.getHeight() / 2);
     paragraph.dispose();
     x += widths[index] + gap;
   });
@@ -87,8 +67,8 @@ export async function renderCard(
   const { drawing } = runtime;
   const { climb } = source;
   const route = buildRouteGeometry(source);
-  const overview = buildOverview(climb, route, OVERVIEW_LIMITS);
-  const { crop } = overview;
+  const topo = buildTopo(climb, route, TOPO_LIMITS);
+  const { crop } = topo;
   const wall = { ...HEADING, y: HEADING.height, height: (CARD_WIDTH * crop.height) / crop.width };
   const legendTop = wall.y + wall.height;
 
@@ -102,9 +82,8 @@ export async function renderCard(
       canvas.clear(drawing.skia.Color(darkColors.page));
       canvas.scale(scale, scale);
       drawHeading(canvas, drawing, source, HEADING);
-      await drawWall(canvas, { drawing, background }, overview, wall, createCheckpoint(task));
-      const legendItems = getLegendItems(getMoveLabels(route));
-      drawLegend(canvas, drawing, legendItems, legendTop + LEGEND_HEIGHT / 2);
+      await drawWall(canvas, { drawing, background }, topo, wall, createCheckpoint(task));
+      drawLegend(canvas, drawing, route, legendTop + LEGEND_HEIGHT / 2);
     });
   } finally {
     disposeBackground(background);

@@ -63,14 +63,16 @@ export function createVideoRenderer(scene: VideoScene): VideoRenderer {
     if (isSceneCut) await cutToMove(moveIndex, checkpoint);
 
     let dirtyRects: Rect[] = [];
-    if (frameIndex === 0) {
+    const { isStart } = scene.route.transitions[moveIndex];
+    if (isStart && frameInMove === 0) {
       dirtyRects = redrawClimber(0, 1);
-    } else if (moveIndex > 0 && frameInMove < MOTION_FRAME_COUNT) {
+    } else if (!isStart && frameInMove < MOTION_FRAME_COUNT) {
       dirtyRects = redrawClimber(moveIndex, getMotionProgress(frameInMove));
     }
     if (frameInMove === 0) {
       drawCaption(canvas, scene, moveIndex);
       dirtyRects.push(layout.caption);
+      if (layout.moveList) dirtyRects.push(layout.moveList);
     }
     return { isSceneCut, dirtyRects, readPixels: (area) => readRgbaPixels(canvas, area) };
   }

@@ -36,7 +36,7 @@ export async function loadVideoScene(
   signal: AbortSignal,
 ): Promise<VideoScene> {
   const route = buildRouteGeometry(source);
-  const layout = getVideoLayout(route.canvasSize);
+  const layout = getVideoLayout(route.aspectRatio);
   const cropsByMove = cutToDetailPhotos(getVideoCrops(route, layout.wall), route, layout.wall);
   const crop = getUnion(cropsByMove);
   const scale = getMaxScale(cropsByMove, layout.wall.width);

@@ -16,8 +16,8 @@ import { buildSummary } from './summaryMarkup';
 import { buildBackgroundDefinition } from './wallMarkup';
 
 const MAX_PHOTO_SIDE = 1600;
-/** A snapshot's width in print, at about 250 dpi. */
-const SNAPSHOT_PIXEL_WIDTH = 700;
+/** A snapshot's width in print, at about 400 dpi. */
+const SNAPSHOT_PIXEL_WIDTH = 600;
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 
@@ -60,6 +60,7 @@ export async function buildGuideHtml(
   ${buildBackgroundDefinition(background)}
   ${summary.markup}
   ${rows.join('\n')}
+  ${summary.appendixMarkup}
 </body>
 </html>`;
 }

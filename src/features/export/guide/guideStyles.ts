@@ -13,42 +13,49 @@ const LIMB_STYLES = LIMBS.map(
 const LAYOUT_STYLES = `
   * { box-sizing: border-box; margin: 0; padding: 0 }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none }
-  body { font: 11pt/1.3 Assistant, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; font-variant-ligatures: none }
+  body { font: 10pt/1.3 Assistant, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; font-variant-ligatures: none }
   ul { list-style: none }
-  small { font-size: 10pt; font-weight: 400; color: ${colors.mutedText} }
+  small { font-size: 9pt; font-weight: 400; color: ${colors.mutedText} }
   .definitions { position: absolute; width: 0; height: 0 }
-  .wall { display: block; width: 100%; border-radius: 8pt; background: ${wallColors.background}; font-weight: 700 }
+  .wall { display: block; width: 100%; border-radius: 6pt; background: ${wallColors.background}; font-weight: 700 }
 
-  header { display: flex; align-items: flex-start; gap: 16pt; padding-bottom: 10pt; border-bottom: 2pt solid ${colors.accent} }
+  header { display: flex; align-items: center; gap: 16pt; padding: 9pt 14pt; border-radius: 6pt; color: ${colors.onHeader}; background: ${colors.header} }
   .title { flex: 1; min-width: 0 }
-  .title p { font-size: 12pt; color: ${colors.mutedText} }
-  h1 { font-size: 26pt; line-height: 1.2 }
-  .grade { display: inline-block; padding: 2pt 9pt; margin-left: 4pt; border-radius: 7pt; font-size: 15pt; vertical-align: 3pt; color: ${colors.onSelected}; background: ${colors.gradeBadge} }
-  .brand { display: flex; align-items: center; gap: 4pt; margin-top: 8pt; font-weight: 700; white-space: nowrap }
+  .title p { font-size: 11pt; color: ${colors.onHeaderMuted}; white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
+  h1 { font-size: 23pt; line-height: 1.2 }
+  h1.long { font-size: 14pt }
+  .grade { display: inline-block; padding: 1pt 8pt; margin-left: 4pt; border-radius: 6pt; font-size: 13pt; vertical-align: 12%; background: ${colors.gradeBadge} }
+  .brand { display: flex; align-items: center; gap: 4pt; font-weight: 700; white-space: nowrap }
   .brand svg { width: 16pt; height: 16pt }
 
-  .summary { display: flow-root; padding: 14pt 0 8pt }
-  .overview { float: left; width: 60%; margin: 0 3% 6pt 0; break-inside: avoid }
-  .wide .overview { float: none; width: 100% }
-  .wide .limb { width: 25% }
-  .summary h2 { margin: 12pt 0 2pt; font-size: 13pt; color: ${colors.accentText}; break-after: avoid }
-  .summary h2:first-of-type { margin-top: 0 }
+  .summary { padding-top: 10pt; page-break-after: always }
+  .tall { display: flex; align-items: flex-start }
+  .tall .topo { width: 61%; margin-right: 3% }
+  .tall .facts { flex: 1; min-width: 0; margin-top: -9pt }
+  .legend { display: flex; flex-wrap: wrap; padding-top: 4pt; font-size: 9pt }
+  .legend li { display: flex; align-items: center; margin-right: 9pt }
+  .legend svg { width: 9pt; height: 9pt; margin-right: 3pt }
+  .facts h2 { margin: 8pt 0 2pt; font-size: 12pt; color: ${colors.accentText}; break-after: avoid }
+  .cues li { display: flex }
+  .cues b { flex: none; width: 19pt }
+  .cue-section { font-weight: 700; border-bottom: 0.75pt solid ${colors.text} }
   .notes { white-space: pre-line }
 
   article { break-inside: avoid }
-  .section { padding: 8pt 0 3pt; font-size: 16pt; border-bottom: 2pt solid ${colors.text} }
-  .move { display: flex; align-items: flex-start; padding: 6pt 0; border-top: 0.75pt solid ${colors.border} }
-  .snapshot { width: 34.5%; margin-right: 3% }
-  .details { flex: 1; min-width: 0 }
-  .number { font-size: 12pt; font-weight: 700; color: ${colors.accentText} }
-  .technique { padding: 0 7pt; margin-left: 4pt; border: 1pt solid; border-radius: 9pt; font-size: 10pt; color: ${colors.text} }
-  h3 { font-size: 17pt; line-height: 1.2 }
-  .note { padding-left: 7pt; border-left: 2pt solid ${colors.accent} }
+  .section { padding: 1pt 8pt; margin-bottom: 3pt; border-radius: 4pt; font-size: 11pt; color: ${colors.onHeader}; background: ${colors.header} }
+  .section small { color: ${colors.onHeaderMuted} }
+  .move { display: flex; align-items: center; margin-bottom: 3pt; border-radius: 6pt; background: ${colors.page} }
+  .snapshot { width: 20%; margin-right: 2% }
+  .details { flex: 1; min-width: 0; padding: 2pt 8pt 2pt 0 }
+  .number { font-weight: 700; color: ${colors.accentText} }
+  .technique { padding: 0 6pt; margin-left: 4pt; border-radius: 9pt; font-size: 9pt; color: ${colors.onPrimary}; background: ${colors.primary} }
+  h3 { font-size: 13pt; line-height: 1.2 }
+  .note { padding-left: 6pt; border-left: 2pt solid ${colors.accent}; line-height: 1.15 }
 
-  .limbs { display: flex; flex-wrap: wrap; margin: 4pt 0 }
-  .limb { display: flex; align-items: center; gap: 5pt; width: 50%; padding: 2pt 4pt 2pt 0; color: ${colors.mutedText} }
+  .limbs { width: 25%; padding: 2pt 4pt 2pt 0 }
+  .limb { display: flex; align-items: center; gap: 4pt; padding: 1pt 0; font-size: 9pt; line-height: 1; color: ${colors.mutedText} }
   .changed { font-weight: 700; color: ${colors.text} }
-  .marker { flex: none; width: 18pt; height: 18pt; border: 0.75pt solid; font-size: 8.5pt; font-weight: 700; line-height: 16.5pt; text-align: center }`;
+  .marker { flex: none; width: 14pt; height: 14pt; border: 0.75pt solid; font-size: 7pt; font-weight: 700; line-height: 12.5pt; text-align: center }`;
 
 function buildFontFace(weight: number, base64: string): string {
   return `@font-face { font-family: Assistant; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}) }`;

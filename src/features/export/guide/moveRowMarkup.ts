@@ -4,21 +4,20 @@ import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeMove, describeTechnique } from '@/strings/describeMove';
 
-import { describeLimbPosition } from '../rules/exportText';
+import { describeLimbPosition, describeMoveRange } from '../rules/exportText';
 import type { RouteGeometry } from '../rules/routeGeometry';
 import type { WallView } from '../rules/wallViews';
 import type { ExportSource } from '../types';
 import { buildWallMarkup } from './wallMarkup';
 
 /** A changed limb has a filled marker and bold text, so that it stands out without colour. */
-export function buildLimbMarkup(limb: Limb, text: string, isChanged: boolean): string {
+function buildLimbMarkup(limb: Limb, text: string, isChanged: boolean): string {
   return `<li class="limb${isChanged ? ' changed' : ''}"><span class="marker ${limb}">${limb}</span><span>${escapeMarkup(text)}</span></li>`;
 }
 
 /** "Crux moves 9–14" */
-export function buildSectionMarkup({ name, firstMoveIndex, lastMoveIndex }: Section): string {
-  const range = strings.exportScreen.guide.moveRange(firstMoveIndex + 1, lastMoveIndex + 1);
-  return `<bdi>${escapeMarkup(name)}</bdi> <small>${range}</small>`;
+function buildSectionMarkup(section: Section): string {
+  return `<bdi>${escapeMarkup(section.name)}</bdi> <small>${describeMoveRange(section)}</small>`;
 }
 
 /** `section` is the one that this move starts. Its heading is in the row, so both share a page. */
@@ -46,9 +45,9 @@ export function buildMoveRowMarkup(
       <div class="details">
         <p class="number">${strings.climbing.moveNumber(moveIndex + 1)}${technique && ` <span class="technique">${technique}</span>`}</p>
         <h3>${escapeMarkup(describeMove(step))}</h3>
-        <ul class="limbs">${limbs.join('')}</ul>
         ${note && `<p class="note" dir="auto">${escapeMarkup(note)}</p>`}
       </div>
+      <ul class="limbs">${limbs.join('')}</ul>
     </div>
   </article>`;
 }

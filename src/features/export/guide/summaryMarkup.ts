@@ -1,24 +1,38 @@
-import { escapeMarkup } from '@/canvas/renderers/svgMarkup';
+import { buildSvgMarkup, escapeMarkup } from '@/canvas/renderers/svgMarkup';
 import { getGearList } from '@/domain/gearList';
-import { getSections } from '@/domain/sections';
-import { LIMBS, type Rect } from '@/domain/types';
+import type { Rect } from '@/domain/types';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 import { listGearNotes } from '@/strings/listGearNotes';
 import { buildBrandMarkSvg } from '@/theme/brandMark';
 import { lightColors } from '@/theme/colors';
 
-import { getSubtitle } from '../rules/exportText';
-import { getMoveLabels } from '../rules/moveLabels';
-import type { RouteGeometry } from '../rules/routeGeometry';
-import { buildOverview } from '../rules/wallViews';
-import type { ExportSource } from '../types';
-import { buildLimbMarkup, buildSectionMarkup } from './moveRowMarkup';
+import { buildCueMarkup, estimateLineCount } from './cueMarkup';
 import { buildWallMarkup } from './wallMarkup';
+import { getSubtitle } from '../rules/exportText';
+import type { RouteGeometry } from '../rules/routeGeometry';
+import { buildTopo } from '../topo/buildTopo';
+import { listLegendItems } from '../topo/legendItems';
+import { omitsFootMoves } from '../topo/moveLabels';
+import type { ExportSource } from '../types';
 
-// At their tallest, both fit on a Letter page under a title of three lines.
-const NARROW_OVERVIEW_LIMITS = { width: 480, minHeight: 360, maxHeight: 840 };
-const WIDE_OVERVIEW_LIMITS = { width: 760, minHeight: 400, maxHeight: 760 };
+// Both fit on a Letter page under the longest title. The text has `lineCount` lines, each of at least
+// `lineLength` characters.
+const TALL_LAYOUT = {
+  topoLimits: { width: 440, minHeight: 560, maxHeight: 800 },
+  lineCount: 44,
+  lineLength: 34,
+  className: 'tall',
+};
+const WIDE_LAYOUT = {
+  topoLimits: { width: 720, minHeight: 360, maxHeight: 500 },
+  lineCount: 18,
+  lineLength: 100,
+  className: 'wide',
+};
+const HEADING_LINE_COUNT = 2;
+/** A longer title is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 const { guide } = strings.exportScreen;
 
@@ -27,10 +41,10 @@ function buildHeaderMarkup(source: ExportSource): string {
   const subtitle = joinDetails([strings.climbing.disciplines[discipline], getSubtitle(source)]);
   return `<header>
     <div class="title">
-      <h1><bdi>${escapeMarkup(name)}</bdi>${grade.trim() && ` <span class="grade">${escapeMarkup(grade)}</span>`}</h1>
+      <h1${name.length > MAX_LARGE_TITLE_LENGTH ? ' class="long"' : ''}><bdi>${escapeMarkup(name)}</bdi>${grade.trim() && ` <span class="grade">${escapeMarkup(grade)}</span>`}</h1>
       <p>${escapeMarkup(subtitle)}</p>
     </div>
-    <div class="brand">${buildBrandMarkSvg(lightColors.text)}${strings.common.appName}</div>
+    <div class="brand">${buildBrandMarkSvg(lightColors.onHeader)}${strings.common.appName}</div>
   </header>`;
 }
 
@@ -39,54 +53,57 @@ function buildNotesMarkup(heading: string, notes: string): string {
   return text && `<h2>${heading}</h2><p class="notes" dir="auto">${escapeMarkup(text)}</p>`;
 }
 
-function buildListMarkup(heading: string, itemMarkups: string[]): string {
-  const items = itemMarkups.map((markup) => `<li>${markup}</li>`).join('');
-  return items && `<h2>${heading}</h2><ul>${items}</ul>`;
-}
-
-/** Empty if the climb has no gear list, sections or notes. */
-function buildDetailsMarkup({ climb, beta }: ExportSource): string {
-  const gearItems = getGearList(climb.protection, beta.moves).map((item) =>
-    escapeMarkup(strings.climbing.gearItem(item)),
+/** The gear in the order of use, then what else to know about it. */
+function listRackLines({ climb, beta }: ExportSource): string[] {
+  const items = getGearList(climb.protection, beta.moves).map((item) =>
+    strings.climbing.gearItem(item),
   );
-  const gearNotes = listGearNotes(climb.protection, beta.moves).map(escapeMarkup);
-  return [
-    buildListMarkup(strings.climbing.gearList, [...gearItems, ...gearNotes]),
-    buildListMarkup(guide.sections, getSections(beta.moves).map(buildSectionMarkup)),
-    buildNotesMarkup(guide.approach, climb.approachNotes),
-    buildNotesMarkup(guide.conditions, climb.conditionsNotes),
-  ].join('');
+  return [items.join(', '), ...listGearNotes(climb.protection, beta.moves)].filter(Boolean);
 }
 
 function buildLegendMarkup(route: RouteGeometry): string {
-  const labels = getMoveLabels(route);
-  const items = LIMBS.map((limb) => buildLimbMarkup(limb, strings.climbing.limbs[limb], true));
-  const notes = [
-    guide.legendNotes.numbers,
-    labels.some(({ limb }) => !limb) ? guide.legendNotes.clips : '',
-    labels.some(({ isRelease }) => isRelease) ? guide.legendNotes.releases : '',
-    guide.legendNotes.markers,
-  ];
-  return `<h2>${guide.legend}</h2><ul class="limbs">${items.join('')}</ul><p><small>${notes.join(' ')}</small></p>`;
+  const items = listLegendItems(route).map(({ text, buildSymbol }) => {
+    const symbol = buildSvgMarkup([buildSymbol({ x: 10, y: 10 }, 8.5)]);
+    return `<li><svg viewBox="0 0 20 20">${symbol}</svg>${text}</li>`;
+  });
+  if (omitsFootMoves(route)) items.push(`<li>${strings.exportScreen.topo.handsOnly}</li>`);
+  return `<ul class="legend">${items.join('')}</ul>`;
 }
 
 export interface Summary {
   markup: string;
-  /** The canvas pixels that the overview shows. */
+  /** Follows the moves: the notes, if they are too long for page 1. */
+  appendixMarkup: string;
+  /** The canvas pixels that the topo shows. */
   crop: Rect;
 }
 
-/** What comes before the moves: the title, the whole route, its key and the details. */
+/** Page 1, which works alone as a pocket map: the title, the topo, the cues and the rack. */
 export function buildSummary(source: ExportSource, route: RouteGeometry): Summary {
-  const details = buildDetailsMarkup(source);
-  const isWide = !details && route.canvasSize.width >= route.bounds.height;
-  const limits = isWide ? WIDE_OVERVIEW_LIMITS : NARROW_OVERVIEW_LIMITS;
-  const overview = buildOverview(source.climb, route, limits);
+  const { climb } = source;
+  const layout = route.aspectRatio > 1 ? WIDE_LAYOUT : TALL_LAYOUT;
+  const topo = buildTopo(climb, route, layout.topoLimits);
+  const rack = listRackLines(source).join('\n');
+  const countBlockLines = (text: string): number =>
+    text.trim() ? estimateLineCount(text.trim(), layout.lineLength) + HEADING_LINE_COUNT : 0;
+
+  const notesMarkup =
+    buildNotesMarkup(guide.approach, climb.approachNotes) +
+    buildNotesMarkup(guide.conditions, climb.conditionsNotes);
+  const notesLineCount =
+    countBlockLines(climb.approachNotes) + countBlockLines(climb.conditionsNotes);
+  const freeLineCount = layout.lineCount - countBlockLines(rack);
+  const hasRoomForNotes = notesLineCount <= freeLineCount / 3;
+  const cueLineCount = freeLineCount - HEADING_LINE_COUNT - (hasRoomForNotes ? notesLineCount : 0);
   const markup = `${buildHeaderMarkup(source)}
-    <section class="summary${isWide ? ' wide' : ''}">
-      <div class="overview">${buildWallMarkup(overview)}</div>
-      ${buildLegendMarkup(route)}
-      ${details}
+    <section class="summary ${layout.className}">
+      <div class="topo">${buildWallMarkup(topo)}${buildLegendMarkup(route)}</div>
+      <div class="facts">
+        ${buildCueMarkup(route.steps, cueLineCount, layout.lineLength)}
+        ${buildNotesMarkup(strings.climbing.gearList, rack)}
+        ${hasRoomForNotes ? notesMarkup : ''}
+      </div>
     </section>`;
-  return { markup, crop: overview.crop };
+  const appendixMarkup = hasRoomForNotes ? '' : `<section class="facts">${notesMarkup}</section>`;
+  return { markup, appendixMarkup, crop: topo.crop };
 }

@@ -18,7 +18,7 @@ export interface ExportedFile {
 export interface ExportController {
   task: LongTask;
   startExport: () => void;
-  /** Null until this format has been exported. */
+  /** Null until this format and section have been exported. */
   file: ExportedFile | null;
 }
 
@@ -31,14 +31,15 @@ export function useExport(source: ExportSource, format: ExportFormat): ExportCon
   const { showToast } = useToast();
   const task = useLongTask();
   const { isRunning: isBusy, runAction } = useAsyncAction();
-  const [pathsByFormat, setPathsByFormat] = useState<Partial<Record<ExportFormat, string>>>({});
+  const [pathsByKey, setPathsByKey] = useState<Partial<Record<string, string>>>({});
   const [deniedPath, setDeniedPath] = useState<string | null>(null);
+  const fileKey = `${format} ${source.section?.firstMoveIndex}`;
   const handler = FILE_HANDLERS[format];
 
   function startExport(): void {
     void task.runTask(async (context) => {
       const exportedPath = await handler.exportBeta(runtime, source, context);
-      setPathsByFormat((paths) => ({ ...paths, [format]: exportedPath }));
+      setPathsByKey((paths) => ({ ...paths, [fileKey]: exportedPath }));
     });
   }
 
@@ -48,7 +49,7 @@ export function useExport(source: ExportSource, format: ExportFormat): ExportCon
     if (outcome === 'saved') showToast(strings.exportScreen.formats[format].saved);
   }
 
-  const path = pathsByFormat[format];
+  const path = pathsByKey[fileKey];
   if (!path) return { task, startExport, file: null };
   const file: ExportedFile = {
     isSaveDenied: path === deniedPath,

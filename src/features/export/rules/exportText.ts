@@ -1,4 +1,5 @@
 import { getById } from '@/domain/collections';
+import type { MoveRange } from '@/domain/sections';
 import { truncateText } from '@/domain/text';
 import type { Climb, LimbPosition } from '@/domain/types';
 import { toFileName } from '@/storage/outputFiles';
@@ -12,13 +13,25 @@ import type { ExportSource } from '../types';
 /** Reserves part of a file's name for the beta's name. */
 const MAX_CLIMB_NAME_LENGTH = 36;
 
-export function getExportFileName({ climb, beta }: ExportSource, extension: string): string {
-  return toFileName(`${truncateText(climb.name, MAX_CLIMB_NAME_LENGTH)} ${beta.name}`, extension);
+export function getExportFileName(
+  { climb, beta, section }: ExportSource,
+  extension: string,
+): string {
+  const names = [truncateText(climb.name, MAX_CLIMB_NAME_LENGTH), beta.name, section?.name];
+  return toFileName(names.filter(Boolean).join(' '), extension);
+}
+
+/** "moves 9–14" */
+export function describeMoveRange({ firstMoveIndex, lastMoveIndex }: MoveRange): string {
+  return strings.exportScreen.guide.moveRange(firstMoveIndex + 1, lastMoveIndex + 1);
 }
 
 /** "Pocket beta · 24 moves · Céüse" */
-export function getSubtitle({ climb, beta }: ExportSource): string {
-  return joinDetails([beta.name, strings.climbing.moveCount(beta.moves.length), climb.location]);
+export function getSubtitle({ climb, beta, section }: ExportSource): string {
+  const moves = section
+    ? `${section.name}, ${describeMoveRange(section)}`
+    : strings.climbing.moveCount(beta.moves.length);
+  return joinDetails([beta.name, moves, climb.location]);
 }
 
 export function describeLimbPosition(climb: Climb, position: LimbPosition | undefined): string {

@@ -10,6 +10,7 @@ export interface VideoLayout {
   heading: Rect;
   wall: Rect;
   caption: Rect;
+  moveList?: Rect;
 }
 
 const PORTRAIT_LAYOUT: VideoLayout = {
@@ -21,13 +22,26 @@ const PORTRAIT_LAYOUT: VideoLayout = {
 
 const LANDSCAPE_LAYOUT: VideoLayout = {
   size: { width: 1280, height: 720 },
-  heading: { x: 896, y: 0, width: 384, height: 192 },
+  heading: { x: 896, y: 0, width: 384, height: 144 },
   wall: { x: 0, y: 0, width: 896, height: 720 },
-  caption: { x: 896, y: 192, width: 384, height: 528 },
+  caption: { x: 896, y: 144, width: 384, height: 240 },
+  moveList: { x: 896, y: 384, width: 384, height: 336 },
 };
 
-export function getVideoLayout(canvasSize: Size): VideoLayout {
-  return canvasSize.width > canvasSize.height ? LANDSCAPE_LAYOUT : PORTRAIT_LAYOUT;
+/** From this ratio of width to height, a route is larger in the traverse layout. */
+const MIN_TRAVERSE_ASPECT_RATIO = 1.6;
+
+const TRAVERSE_LAYOUT: VideoLayout = {
+  size: { width: 1280, height: 720 },
+  heading: { x: 0, y: 560, width: 416, height: 160 },
+  wall: { x: 0, y: 0, width: 1280, height: 560 },
+  caption: { x: 416, y: 560, width: 864, height: 160 },
+};
+
+/** `aspectRatio` is the route's width over its height. */
+export function getVideoLayout(aspectRatio: number): VideoLayout {
+  if (aspectRatio >= MIN_TRAVERSE_ASPECT_RATIO) return TRAVERSE_LAYOUT;
+  return aspectRatio > 1 ? LANDSCAPE_LAYOUT : PORTRAIT_LAYOUT;
 }
 
 /** How far the limbs have travelled in a frame of a move, eased at both ends. */

@@ -1,17 +1,16 @@
 import { buildAnnotationShapes, buildProtectionShapes } from '@/canvas/shapes/annotationShapes';
 import { buildPoseShapes } from '@/canvas/shapes/poseShapes';
 import type { Shape } from '@/canvas/shapes/types';
-import { clamp, containsPoint, toPixelPoint } from '@/domain/geometry';
+import { containsPoint, toPixelPoint } from '@/domain/geometry';
 import { getUsedHoldIds, type Pose } from '@/domain/pose';
 import type { Climb, Hold, Point, Rect } from '@/domain/types';
 
 import type { ExportSource } from '../types';
 import { getCrop } from './cropGeometry';
-import { buildMoveLabelShapes } from './moveLabels';
 import type { RouteGeometry } from './routeGeometry';
 
 /** In points. */
-const SNAPSHOT_SIZE = { width: 330, height: 275 };
+const SNAPSHOT_SIZE = { width: 270, height: 190 };
 
 /** A part of the wall with what is drawn over the photo or the grid. */
 export interface WallView {
@@ -19,13 +18,6 @@ export interface WallView {
   crop: Rect;
   canvasPixelsPerScreenPoint: number;
   shapes: Shape[];
-}
-
-/** In points. The route's shape decides the height. */
-export interface OverviewLimits {
-  width: number;
-  minHeight: number;
-  maxHeight: number;
 }
 
 /** Without the badges for a hold's media, which cannot be opened in an export. */
@@ -41,23 +33,6 @@ export function buildStaticShapes(
 function getUsedHolds(holds: Hold[], poses: Pose[]): Hold[] {
   const usedIds = getUsedHoldIds(poses.map((limbs) => ({ limbs })));
   return holds.filter(({ id }) => usedIds.has(id));
-}
-
-/** The whole route, with its moves numbered. */
-export function buildOverview(
-  climb: Climb,
-  route: RouteGeometry,
-  { width, minHeight, maxHeight }: OverviewLimits,
-): WallView {
-  const { bounds } = route;
-  const height = clamp((width * bounds.height) / bounds.width, minHeight, maxHeight);
-  const crop = getCrop(bounds, route, { width, height });
-  const canvasPixelsPerScreenPoint = crop.width / width;
-  const shapes = [
-    ...buildStaticShapes(climb, route, canvasPixelsPerScreenPoint),
-    ...buildMoveLabelShapes(route, crop, canvasPixelsPerScreenPoint),
-  ];
-  return { crop, canvasPixelsPerScreenPoint, shapes };
 }
 
 /** The climber after one move. Other holds are not marked, which keeps a long PDF small. */

@@ -50,7 +50,7 @@ export const loadGuideExcerpt: PreviewLoader<GuideExcerpt> = async (runtime, sou
 export const loadVideoPreview: PreviewLoader<string> = async (runtime, source, task) => {
   const scene = await loadVideoScene(runtime, source, task.signal);
   const { drawing, layout } = scene;
-  const moveIndex = Math.floor(source.beta.moves.length / 2);
+  const moveIndex = Math.floor(scene.route.steps.length / 2);
   try {
     const bytes = await renderJpegAsync(drawing.skia, layout.size, JPEG_QUALITY, async (canvas) => {
       await drawStaticLayer(canvas, scene, moveIndex, createCheckpoint(task));

@@ -50,7 +50,7 @@ export function PlaybackHeaderButtons({
       />
       <IconButton
         variant="header"
-        icon="download-outline"
+        icon="share-outline"
         label={strings.playback.export}
         onPress={() => navigation.navigate('Export', { betaId: beta.id })}
       />
