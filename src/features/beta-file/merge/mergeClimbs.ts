@@ -1,5 +1,5 @@
 import type { Identified } from '@/domain/collections';
-import { rebaseAttempts } from '@/domain/edits/attempts';
+import { rebaseAttempts, sortAttempts } from '@/domain/edits/attempts';
 import { type IdTable, remapIds } from '@/domain/edits/remapIds';
 import { type LimitName, LIMITS, TEXT_LIMITS } from '@/domain/limits';
 import { listFreePoints } from '@/domain/pose';
@@ -83,9 +83,7 @@ function appendNotes(localNotes: string, addedNotes: string): string {
 
 export function mergeAttempts(attempts: Attempt[], addedAttempts: Attempt[]): Attempt[] {
   if (addedAttempts.length === 0) return attempts;
-  return [...attempts, ...addedAttempts].sort(
-    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
-  );
+  return sortAttempts([...attempts, ...addedAttempts]);
 }
 
 /**

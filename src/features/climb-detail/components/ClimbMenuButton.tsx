@@ -25,6 +25,7 @@ export function ClimbMenuButton({ climb }: { climb: Climb }): ReactElement {
         onPress={() => setIsOpen(true)}
       />
       <ClimbMenu
+        isClimbOpen
         climb={isOpen ? climb : null}
         actions={[
           {

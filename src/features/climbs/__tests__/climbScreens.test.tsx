@@ -76,6 +76,21 @@ describe('Climb List', () => {
     expect(listCardNames()).toEqual(['Roof']);
   });
 
+  test('Archive keeps what an import wrote after the climb was closed', async () => {
+    await openClimb('Roof');
+    await pressControl('Back');
+    await device.repository.putClimb({
+      ...(await device.loadLatestClimb()),
+      approachNotes: 'Imported',
+    });
+
+    fireEvent(await screen.findByText('Roof'), 'longPress');
+    await pressControl('Archive');
+    await screen.findByText('Archived “Roof”');
+
+    expect((await device.loadLatestClimb()).approachNotes).toBe('Imported');
+  });
+
   test('a new climb is not hidden by an earlier search', async () => {
     await typeText('Search climbs', 'roof');
     await pressControl('New climb');

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { GradeBadge, Text, Touchable } from '@/components/ui';
 import type { ClimbSummary } from '@/domain/types';
 import { strings } from '@/strings';
-import { describeProgress } from '@/strings/describeAttempts';
 import { formatRelativeDate } from '@/strings/formatRelativeDate';
 import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
 
-import { ProgressBadge } from './ProgressBadge';
+import { getProgressLabel, ProgressBadge } from './ProgressBadge';
 import { RouteThumbnail } from './RouteThumbnail';
 
 interface ClimbCardProps {
@@ -29,29 +28,27 @@ export const ClimbCard = memo(function ClimbCard({
   const discipline = strings.climbing.disciplines[summary.discipline];
   const betaCount = strings.climbing.betaCount(summary.betaCount);
   const editedDate = formatRelativeDate(summary.updatedAt, today);
+  // In the order of the elements, which voice control matches against the label.
+  const texts = [
+    name,
+    location,
+    getProgressLabel(summary),
+    discipline,
+    grade,
+    betaCount,
+    editedDate,
+  ];
 
   return (
     <Touchable
-      aria-label={[
-        name,
-        discipline,
-        grade,
-        location,
-        describeProgress(summary),
-        betaCount,
-        editedDate,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={texts.filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'openMenu', label: strings.climbList.moreActions }]}
       onAccessibilityAction={() => onOpenMenu(summary)}
       onPress={() => onOpen(summary)}
       onLongPress={() => onOpenMenu(summary)}
       style={styles.card}
     >
-      <RouteThumbnail summary={summary}>
-        <ProgressBadge progress={summary} />
-      </RouteThumbnail>
+      <RouteThumbnail summary={summary} />
       <View style={styles.titles}>
         <Text variant="strong" numberOfLines={2}>
           {name}
@@ -61,6 +58,7 @@ export const ClimbCard = memo(function ClimbCard({
             {location}
           </Text>
         )}
+        <ProgressBadge progress={summary} />
       </View>
       <View style={styles.badges}>
         <Text variant="caption" color="onHeader" isCompact style={styles.discipline}>
@@ -106,7 +104,7 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.sm,
       backgroundColor: wallColors.overlay,
     },
-    titles: { flexGrow: 1, marginTop: spacing.sm, marginHorizontal: spacing.md },
+    titles: { flexGrow: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.md },
     metadata: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -10,6 +10,8 @@ type MenuClimb = Pick<Climb, 'id' | 'name' | 'mediaDirectory' | 'isArchived'>;
 interface ClimbMenuProps {
   /** Null while the menu is closed. The component stays mounted, as its dialog outlasts the menu. */
   climb: MenuClimb | null;
+  /** True on Climb Detail. */
+  isClimbOpen?: boolean;
   /** Listed before Archive and Delete. */
   actions?: MenuAction[];
   /** Called as the climb leaves the list, archived or deleted. */
@@ -19,12 +21,13 @@ interface ClimbMenuProps {
 
 export function ClimbMenu({
   climb,
+  isClimbOpen,
   actions = [],
   onRemove,
   onClose,
 }: ClimbMenuProps): ReactElement {
   const { refreshClimbs, deleteClimb } = useRuntime().climbListStore.getState();
-  const { applyEditToClimb, flushEdits } = useClimbActions();
+  const { openClimb, applyEditToClimb, flushEdits } = useClimbActions();
   const { showToast, reportError } = useToast();
   const [climbToDelete, setClimbToDelete] = useState<MenuClimb | null>(null);
   const { climbList } = strings;
@@ -37,6 +40,8 @@ export function ClimbMenu({
   }
 
   async function toggleArchived(target: MenuClimb): Promise<void> {
+    // The store keeps the last opened climb, which an import can have changed since.
+    if (!isClimbOpen) await openClimb(target.id);
     await setArchived(target, !target.isArchived);
     if (target.isArchived) return showToast(climbList.unarchived(target.name));
     onRemove?.();

@@ -12,17 +12,25 @@ const STATUS_ICONS = {
   flashed: 'flash',
 } as const;
 
-/** Lies over the bottom left of a card's photo. */
+/** "Sent", or a project's high point: "Move 5 of 9". Null for a climb that was not tried. */
+export function getProgressLabel({
+  status,
+  maxMoveIndex,
+  moveCount,
+}: ClimbProgress): string | null {
+  if (maxMoveIndex !== null) return strings.climbing.moveOfTotal(maxMoveIndex + 1, moveCount);
+  return status === 'untried' ? null : strings.attempts.statuses[status];
+}
+
+/** Lies above the top left of its parent, over a card's photo. */
 export function ProgressBadge({ progress }: { progress: ClimbProgress }): ReactElement | null {
-  const { status, maxMoveIndex, moveCount } = progress;
+  const { status } = progress;
   if (status === 'untried') return null;
   return (
     <View style={[styles.badge, status !== 'project' && styles.sent]}>
       <Icon name={STATUS_ICONS[status]} size={14} color="onHeader" />
       <Text variant="caption" color="onHeader" isCompact>
-        {maxMoveIndex === null
-          ? strings.attempts.statuses[status]
-          : strings.climbing.moveOfTotal(maxMoveIndex + 1, moveCount)}
+        {getProgressLabel(progress)}
       </Text>
     </View>
   );
@@ -32,7 +40,8 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     left: spacing.sm,
-    bottom: spacing.sm,
+    bottom: '100%',
+    marginBottom: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

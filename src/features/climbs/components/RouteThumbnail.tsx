@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -20,11 +20,8 @@ function toPercentage(fraction: number): DimensionValue {
   return `${100 * fraction}%`;
 }
 
-/** The wall's cached thumbnail, framed on the route, with its rings. The children lie over it. */
-export function RouteThumbnail({
-  summary,
-  children,
-}: PropsWithChildren<{ summary: ClimbSummary }>): ReactElement {
+/** The wall's cached thumbnail, framed on the route, with its rings. */
+export function RouteThumbnail({ summary }: { summary: ClimbSummary }): ReactElement {
   const aspectRatio =
     useWindowDimensions().height < MIN_HEIGHT_FOR_SQUARE_PHOTO ? WIDE_ASPECT_RATIO : 1;
   const thumbnailUri = useThumbnailUri(summary.photoUri);
@@ -68,7 +65,6 @@ export function RouteThumbnail({
         />
         <Path d={ringPathData} stroke={wallColors.highlight} strokeWidth={ringWidth} />
       </Svg>
-      {children}
     </View>
   );
 }
