@@ -73,7 +73,7 @@ async function sendClimb(sender, recipient, action) {
 /** Returns the phone with its new canvas. */
 async function cropPhoto({ page, wall }) {
   await tapControl(page, 'Edit Wall');
-  await tapControl(page, 'Add/Replace Photo');
+  await tapControl(page, 'Photos');
   await tapControl(page, 'Crop and rotate');
   await page.getByRole('button', { name: 'Rotate left' }).waitFor();
   await wall.drag({ x: 0.005, y: 0.005 }, { x: 0.2, y: 0.2 });
