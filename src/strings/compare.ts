@@ -53,6 +53,7 @@ export const compare = {
     otherOrder: (limbKind: LimbKind): string =>
       `A and B make the same ${limbKind} moves in another order`,
     otherLimb: (limbKind: LimbKind): string => `B takes the same holds with the other ${limbKind}`,
+    otherTarget: (limb: string): string => `A and B put the ${limb} on different holds`,
     otherHolds: (limbKind: LimbKind): string => `A and B use different ${limbKind}holds`,
   },
   techniqueVerbs: {

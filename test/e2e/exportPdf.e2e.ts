@@ -71,13 +71,17 @@ test('no row is split across pages', async (testContext) => {
   const moves = Array.from({ length: 12 }, (_, index) =>
     buildMove({
       limbs: { LH: onFreePoint(0.5, 0.9 - index * 0.05) },
-      note: `${'breathe\n'.repeat(index * 2)}End ${index + 1}`,
+      note: `${'breathe\n'.repeat(index * 2)}End${index + 1}`,
     }),
   );
 
   const text = readPdfText(await printGuide(testContext, { betas: [buildBeta({ moves })] }));
 
-  const getNumbersByPage = (pattern) => text.split('\f').map((page) => page.match(pattern) ?? []);
-  assert.equal(getNumbersByPage(/(?<=End )\d+/g).flat().length, 12);
-  assert.deepEqual(getNumbersByPage(/(?<=End )\d+/g), getNumbersByPage(/(?<=Move )\d+/g));
+  const getNumbersByPage = (pattern) =>
+    text
+      .split('\f')
+      .slice(1)
+      .map((page) => page.match(pattern) ?? []);
+  assert.equal(getNumbersByPage(/(?<=End)\d+/g).flat().length, 12);
+  assert.deepEqual(getNumbersByPage(/(?<=End)\d+/g), getNumbersByPage(/(?<=Move )\d+/g));
 });

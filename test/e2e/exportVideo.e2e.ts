@@ -110,12 +110,13 @@ test('the video of five moves', async (testContext) => {
     await testContext.test(`has ${limb} on its target as second ${moveIndex + 1} ends`, () => {
       const transform = getCropTransform(cropsByMove[moveIndex], layout.wall);
       const { x, y } = toScreenPoint(toPixelPoint(target, route.canvasSize), transform);
-      const pixelAboveLetters = `crop=1:1:${Math.round(x)}:${Math.round(y) - 13}`;
+      const ringRadius = route.contactsByMove[moveIndex][limb].holdRadius * transform.scale || 13;
+      const pixelOnRing = `crop=1:1:${Math.round(x)}:${Math.round(y - ringRadius)}`;
       const lastFrame = `select=eq(n\\,${moveIndex * 24 + 23})`;
 
       const color = runFfmpeg(
         file,
-        `-vf ${lastFrame},format=rgb24,${pixelAboveLetters} -frames:v 1 -f rawvideo`,
+        `-vf ${lastFrame},format=rgb24,${pixelOnRing} -frames:v 1 -f rawvideo`,
       );
 
       const errors = expectedColor.map((value, channel) => Math.abs(color[channel] - value));

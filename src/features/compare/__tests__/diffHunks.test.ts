@@ -30,7 +30,9 @@ test.each([
   ['A matches where B bumps', 'RH1 LH2 RH3 LH3 RH4', 'RH1 RH2 LH3 RH4'],
   ['Only B dynos', 'LH1 RH2', 'LH1:dyno RH2'],
   ['A and B make the same hand moves in another order', 'LH1 RH2', 'RH2 LH1'],
-  ['A and B use different handholds', 'LH1 RH3 LH4', 'LH2 RH3 LH4'],
+  ['A and B put the left hand on different holds', 'LH1 RH3 LH4', 'LH2 RH3 LH4'],
+  ['A and B use different handholds', 'LH1 RH3 LH5 RH6', 'LH2 RH4 LH5 RH6'],
+  ['B takes the same holds with the other hand', 'LH1 RH2 LH5 RH6', 'RH1 LH2 RH6 LH5'],
   ['A and B finish on different handholds', 'LH1 RH2', 'LH1 RH3'],
   ['B goes on for one more hand move', 'LH1', 'LH1 RH2'],
 ])('one hunk is described as "%s"', (expected, textA, textB) => {

@@ -32,18 +32,20 @@ function listActions(hunk: DiffHunk, side: Side): string[] {
   });
 }
 
-/** Whether B goes to each target that A goes to: with the same limb, or else with either. */
-function hasSameTargets(hunk: DiffHunk, isSameLimb: boolean, isSameTarget: TargetTest): boolean {
-  return hunk.A.every((stepA) =>
-    listMovedLimbs(stepA, hunk).every((limbA) =>
-      hunk.B.some((stepB) =>
-        listMovedLimbs(stepB, hunk).some(
-          (limbB) =>
-            (!isSameLimb || limbA === limbB) && isSameTarget(stepA.pose[limbA], stepB.pose[limbB]),
-        ),
-      ),
+/** The limbs that A puts where B does not: with the same limb or, if not `isSameLimb`, with either. */
+function listUnmatchedLimbs(hunk: DiffHunk, isSameLimb: boolean, isSameTarget: TargetTest): Limb[] {
+  const [placementsA, placementsB] = SIDES.map((side) =>
+    hunk[side].flatMap((step) =>
+      listMovedLimbs(step, hunk).map((limb) => ({ limb, position: step.pose[limb] })),
     ),
   );
+  const unmatchedPlacements = placementsA.filter(
+    (a) =>
+      !placementsB.some(
+        (b) => (!isSameLimb || a.limb === b.limb) && isSameTarget(a.position, b.position),
+      ),
+  );
+  return [...new Set(unmatchedPlacements.map(({ limb }) => limb))];
 }
 
 /** One sentence about the most telling difference in a hunk. */
@@ -69,8 +71,12 @@ export function describeHunk(hunk: DiffHunk, isSameTarget: TargetTest): string {
   if (extraCount > 0) return sentences.extraMoves(longerSide, extraCount, limbKind);
   if (actionA) return sentences.soleAction('A', actionA);
   if (actionB) return sentences.soleAction('B', actionB);
-  if (hasSameTargets(hunk, true, isSameTarget)) return sentences.otherOrder(limbKind);
-  if (hasSameTargets(hunk, false, isSameTarget)) return sentences.otherLimb(limbKind);
+
+  const limbs = listUnmatchedLimbs(hunk, true, isSameTarget);
+  if (limbs.length === 0) return sentences.otherOrder(limbKind);
+  if (listUnmatchedLimbs(hunk, false, isSameTarget).length === 0)
+    return sentences.otherLimb(limbKind);
+  if (limbs.length === 1) return sentences.otherTarget(climbing.limbs[limbs[0]].toLowerCase());
   return sentences.otherHolds(limbKind);
 }
 

@@ -73,11 +73,13 @@ export function findDiffHunks(
   const [stepsA, stepsB] = [allSteps.A, allSteps.B].map((steps) =>
     steps.filter(({ changedLimbs }) => changedLimbs.includes(left) || changedLimbs.includes(right)),
   );
+  const [stancesA, stancesB] = [stepsA, stepsB].map((steps) =>
+    steps.map(({ pose }) => ({ left: pose[left], right: pose[right] })),
+  );
   const sharedStances = findCommonSubsequence(
-    stepsA,
-    stepsB,
-    (a, b) =>
-      isSameTarget(a.pose[left], b.pose[left]) && isSameTarget(a.pose[right], b.pose[right]),
+    stancesA,
+    stancesB,
+    (a, b) => isSameTarget(a.left, b.left) && isSameTarget(a.right, b.right),
   );
 
   const ends = [
