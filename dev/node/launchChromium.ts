@@ -18,10 +18,10 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     // A generated tone stands in for the microphone.
-    args: ['--use-fake-device-for-media-stream'],
+    args: ['--use-fake-device-for-media-stream', ...extraArguments],
   });
 }

@@ -1,4 +1,4 @@
-import { runExpo } from './expoCli';
+import { buildPreview } from './expoCli';
 
-runExpo(['export', '--platform', 'web', '--no-minify'], 'dev');
+buildPreview();
 console.log('Built the browser preview in dev/dist.');

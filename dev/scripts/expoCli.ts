@@ -31,3 +31,8 @@ export function runExpo(commandArguments: string[], workingDirectory = '.'): str
     encoding: 'utf8',
   });
 }
+
+/** Builds the browser preview in dev/dist. */
+export function buildPreview(): void {
+  runExpo(['export', '--platform', 'web', '--no-minify'], 'dev');
+}

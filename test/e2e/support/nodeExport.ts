@@ -10,7 +10,7 @@ import { toPhotoCanvas } from '@/storage/photos';
 import { createNodeServices } from '@dev/node/createNodeServices';
 import { loadNodeSkia } from '@dev/node/nodeDrawingContext';
 
-import { generateWallPhoto } from '../../../bench/export/generateWallPhoto';
+import { generateWallPhoto } from '../../../bench/generateWallPhoto';
 
 const PHOTO_SIZE = { width: 750, height: 1000 };
 

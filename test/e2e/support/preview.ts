@@ -1,20 +1,17 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { TestContext } from 'node:test';
 
 import type { BrowserContextOptions, Page } from 'playwright-core';
-import sirv from 'sirv';
 
 import { launchChromium } from '@dev/node/launchChromium';
+import { servePreview } from '@dev/node/servePreview';
 
 const TIMEOUT_MS = 90_000;
 
-async function servePreview(testContext: TestContext) {
-  const server = createServer(sirv('dev/dist')).listen(0, '127.0.0.1');
-  testContext.after(() => server.close());
-  await once(server, 'listening');
-  return `http://localhost:${server.address().port}`;
+async function startServer(testContext: TestContext) {
+  const { origin, close } = await servePreview();
+  testContext.after(close);
+  return origin;
 }
 
 /**
@@ -26,7 +23,7 @@ export async function openPreview(
   path = '/',
   options: BrowserContextOptions = {},
 ): Promise<Page> {
-  const origin = process.env.PREVIEW_URL ?? (await servePreview(testContext));
+  const origin = process.env.PREVIEW_URL ?? (await startServer(testContext));
   const browser = await launchChromium();
   const problems: string[] = [];
   testContext.after(async () => {
