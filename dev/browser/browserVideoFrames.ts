@@ -1,81 +1,67 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { BlobSource, CanvasSink, Input, type InputVideoTrack, MP4, QTFF, WEBM } from 'mediabunny';
 
 import { AppError } from '@/domain/errors';
+import { withFile } from '@/services/fileHandles';
 import type { FileStore } from '@/services/FileStore';
 import { JPEG_QUALITY, limitSize } from '@/services/ImageProcessor';
-import { createOpaqueImage } from '@/services/offscreen';
-import type { VideoFrames } from '@/services/VideoFrames';
+import { createOpaqueImage, encodeJpeg } from '@/services/offscreen';
+import type { VideoFrames, VideoReader } from '@/services/VideoFrames';
 
-function waitForEvent(
-  video: HTMLVideoElement,
-  handlerName: 'onloadeddata' | 'onseeked',
-): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    video[handlerName] = resolve;
-    video.onerror = () =>
-      reject(
-        new AppError('videoUndecodable', `Decoding ${video.src} failed: ${video.error?.message}`),
-      );
+const THUMBNAIL_SIDE = 1024;
+
+function throwDecodingError(cause: unknown): never {
+  throw new AppError('videoUndecodable', `Decoding failed: ${String(cause)}`, { cause });
+}
+
+async function readFrames(
+  track: InputVideoTrack,
+  timesMs: number[],
+  maxSide: number,
+): Promise<SkImage[]> {
+  const size = limitSize({ width: track.displayWidth, height: track.displayHeight }, maxSide);
+  const context = new OffscreenCanvas(size.width, size.height).getContext('2d', {
+    willReadFrequently: true,
+  });
+  const firstSeconds = await track.getFirstTimestamp();
+  // At a frame's exact time, rounding can select the previous frame.
+  const timesSeconds = timesMs.map((timeMs) => Math.max(firstSeconds, (timeMs + 0.1) / 1000));
+  const images: SkImage[] = [];
+  for await (const frame of new CanvasSink(track, { ...size, fit: 'fill' }).canvasesAtTimestamps(
+    timesSeconds,
+  )) {
+    if (!frame || !context) throw new Error(`No frame for one of timesMs ${timesMs.join()}`);
+    context.drawImage(frame.canvas, 0, 0);
+    const { buffer } = context.getImageData(0, 0, size.width, size.height).data;
+    images.push(createOpaqueImage(Skia, new Uint8Array(buffer), size));
+  }
+  return images;
+}
+
+/** Uses WebCodecs, since a `<video>` decodes from the previous key frame for every seek. */
+async function openVideoUri(uri: string): Promise<VideoReader> {
+  const input = new Input({
+    source: new BlobSource(await (await fetch(uri)).blob()),
+    formats: [MP4, QTFF, WEBM],
+  });
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) throw new Error(`${uri} has no video track`);
+  return {
+    durationMs: (await track.computeDuration()) * 1000,
+    readFrames: (timesMs, maxSide) => readFrames(track, timesMs, maxSide).catch(throwDecodingError),
+    close: async () => input.dispose(),
+  };
+}
+
+export function createBrowserVideoThumbnail(videoUri: string): Promise<string> {
+  return withFile(openVideoUri(videoUri), async (video) => {
+    const [frame] = await video.readFrames([0], THUMBNAIL_SIDE);
+    const bytes = encodeJpeg(frame, JPEG_QUALITY).slice();
+    frame.dispose();
+    return URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
   });
 }
 
-async function loadVideo(uri: string): Promise<HTMLVideoElement> {
-  const video = document.createElement('video');
-  video.src = uri;
-  await waitForEvent(video, 'onloadeddata');
-  // A browser that cannot decode the video track still loads the audio track.
-  if (video.videoWidth === 0) throw new AppError('videoUndecodable', `videoWidth of ${uri} is 0`);
-  return video;
-}
-
-async function drawFrame(
-  video: HTMLVideoElement,
-  timeMs: number,
-  maxSide: number,
-): Promise<OffscreenCanvasRenderingContext2D> {
-  // At a frame's exact time, rounding can select the previous frame.
-  video.currentTime = (timeMs + 0.1) / 1000;
-  await waitForEvent(video, 'onseeked');
-  const { width, height } = limitSize(
-    { width: video.videoWidth, height: video.videoHeight },
-    maxSide,
-  );
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('OffscreenCanvas has no 2d context');
-  context.drawImage(video, 0, 0, width, height);
-  return context;
-}
-
-export async function createBrowserVideoThumbnail(videoUri: string): Promise<string> {
-  const { canvas } = await drawFrame(await loadVideo(videoUri), 0, Infinity);
-  return URL.createObjectURL(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
-  );
-}
-
 export function createBrowserVideoFrames(files: FileStore): VideoFrames {
-  return {
-    async openVideo(path) {
-      const video = await loadVideo(files.getUri(path));
-      return {
-        durationMs: video.duration * 1000,
-
-        async readFrames(timesMs, maxSide) {
-          const images: SkImage[] = [];
-          for (const timeMs of timesMs) {
-            const context = await drawFrame(video, timeMs, maxSide);
-            const { width, height } = context.canvas;
-            const { buffer } = context.getImageData(0, 0, width, height).data;
-            images.push(createOpaqueImage(Skia, new Uint8Array(buffer), { width, height }));
-          }
-          return images;
-        },
-
-        async close() {
-          video.removeAttribute('src');
-          video.load();
-        },
-      };
-    },
-  };
+  return { openVideo: (path) => openVideoUri(files.getUri(path)).catch(throwDecodingError) };
 }

@@ -15,6 +15,9 @@ import { LandmarkOverlay } from './LandmarkOverlay';
 import type { AnalysisRequest } from '../services/analyzeVideo';
 import type { Landmarks } from '../tracking/landmarks';
 
+/** In the video's time. Each seek competes with the analysis for the decoder. */
+const DISPLAY_INTERVAL_MS = 800;
+
 export type SeedProblem = 'noClimber' | 'noMoves';
 
 interface ClimberPickerProps {
@@ -39,6 +42,8 @@ export function ClimberPicker({
   const { videoAnalysis } = strings;
 
   function showPose(timeMs: number, frameLandmarks: Landmarks): void {
+    const elapsedMs = timeMs - video.timeStore.getState();
+    if (elapsedMs > 0 && elapsedMs < DISPLAY_INTERVAL_MS) return;
     video.seekToTime(timeMs);
     setLandmarks(frameLandmarks);
   }

@@ -4,9 +4,9 @@ import type { Limb } from '@/domain/types';
 import type { Checkpoint } from '@/services/longTask';
 
 import type { CandidateHold } from './candidateHolds';
+import { getContactEvidence, isContactUncertain } from './contactEvidence';
 import { type Contact, decodeContacts } from './decodeContacts';
 import { findDwells, getWeightedCenter } from './dwells';
-import { isContactUncertain } from './isContactUncertain';
 import { listObservations, type Observation } from './observations';
 import type { PoseSample } from '../tracking/types';
 
@@ -16,6 +16,7 @@ const DWELL_LOG_ODDS = -1.7;
 const FOOTHOLD_LOG_ODDS_BONUS = 0.5;
 /** Below this, a hold's colour is no evidence that the route uses it. */
 const MIN_ROUTE_LOG_ODDS = 0.3;
+const MIN_EVIDENCE = 1.5;
 const MIN_VISIBLE_SAMPLE_COUNT = 4;
 
 // In torso lengths.
@@ -35,6 +36,16 @@ function correctHold(contact: Contact, observations: Observation[]): Contact {
   return getDistance(center, hold) <= hold.radius
     ? contact
     : { ...contact, hold: { ...center, radius: 0, logOdds: DWELL_LOG_ODDS } };
+}
+
+/** A contact needs the route's colour, or a sighting. Only a hand must be on a hold at the start. */
+function isSupportedByEvidence(contact: Contact, samples: PoseSample[]): boolean {
+  const { limb, hold, firstIndex } = contact;
+  return (
+    hold.logOdds >= MIN_ROUTE_LOG_ODDS ||
+    (isHand(limb) && firstIndex === 0) ||
+    getContactEvidence(contact, samples) >= MIN_EVIDENCE
+  );
 }
 
 /** A hidden limb that appears to leave its hold and to return has stayed on it. */
@@ -88,6 +99,7 @@ export async function detectContacts(
     return unifyNearbyHolds(
       contacts
         .filter((_, index) => !isFalseDetour(contacts, index, samples))
+        .filter((contact) => isSupportedByEvidence(contact, samples))
         .map((contact) => correctHold(contact, observations)),
       samples,
     );

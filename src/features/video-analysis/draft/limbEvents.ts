@@ -3,8 +3,9 @@ import { isHand } from '@/domain/pose';
 import type { Limb } from '@/domain/types';
 
 import type { CandidateHold } from '../contacts/candidateHolds';
+import { isContactUncertain } from '../contacts/contactEvidence';
 import type { Contact } from '../contacts/decodeContacts';
-import { isContactUncertain } from '../contacts/isContactUncertain';
+import { listObservations } from '../contacts/observations';
 import type { PoseSample } from '../tracking/types';
 
 /** A limb that is off the wall for less time is on its way to the next hold. */
@@ -36,12 +37,12 @@ function findReleaseIndex(
   ) {
     return undefined;
   }
-  const offset = samples
-    .slice(lastIndex + 1, endIndex)
-    .findIndex(
-      ({ landmarks, torsoLength }) =>
-        getDistance(landmarks[limb], hold) > MIN_RELEASE_DISTANCE_TORSOS * torsoLength,
-    );
+  // A swinging foot is blurred, but only a hand can be hidden on its hold.
+  const offset = listObservations(samples.slice(lastIndex + 1, endIndex), limb).findIndex(
+    (observation) =>
+      (!isHand(limb) || observation.visibility === 1) &&
+      getDistance(observation, hold) > MIN_RELEASE_DISTANCE_TORSOS * observation.sample.torsoLength,
+  );
   return offset < 0 ? undefined : lastIndex + 1 + offset;
 }
 

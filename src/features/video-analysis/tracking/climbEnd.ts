@@ -11,6 +11,7 @@ const MAX_LOWERING_STEP = 0.7;
 const RETREAT_DISTANCE = 0.6;
 
 const MAX_GROUND_DURATION_MS = 2000;
+const HELD_SAMPLE_COUNT = 3;
 
 function listRaisedHands({ landmarks, torsoLength }: PoseSample): ('LH' | 'RH')[] {
   const maxY = landmarks.pelvis.y - MIN_RAISED_HAND_HEIGHT * torsoLength;
@@ -63,7 +64,11 @@ export function removeDescent(allSamples: PoseSample[]): PoseSample[] {
   const distances = samples.map(
     ({ landmarks: { pelvis } }) => Math.abs(pelvis.x - start.x) + start.y - pelvis.y,
   );
-  const farthestIndex = distances.indexOf(Math.max(...distances));
+  // The extreme of a swing or a jump is not a position that the climber holds.
+  const heldDistances = distances.map((_, index) =>
+    Math.min(...distances.slice(Math.max(0, index - HELD_SAMPLE_COUNT + 1), index + 1)),
+  );
+  const farthestIndex = distances.lastIndexOf(Math.max(...heldDistances));
   const descentIndex = samples.findIndex(
     (sample, index) =>
       index > farthestIndex && getDescent(samples[farthestIndex], sample) > RETREAT_DISTANCE,
