@@ -1,2 +1,16 @@
-// jest-expo's iOS and Android presets need this file; Metro would use the same preset without it.
-module.exports = { presets: ['babel-preset-expo'] };
+const expoOptions = {
+  // For Jest, as `inlineRequires` is for Metro.
+  lazyImports: () => true,
+  // Outlining would move a worklet's inner functions out of it, and so off the UI thread.
+  'react-compiler': { environment: { enableFunctionOutlining: false } },
+};
+
+/** A test's imports are not lazy, since they can register Jest hooks. */
+function isTestFile(filePath = '') {
+  return filePath.includes('__tests__') || filePath.startsWith(`${__dirname}/test/`);
+}
+
+module.exports = {
+  presets: [['babel-preset-expo', expoOptions]],
+  overrides: [{ test: isTestFile, presets: ['babel-preset-expo'] }],
+};

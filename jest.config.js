@@ -14,21 +14,30 @@ const sharedConfig = {
   ],
 };
 
+/** The presets' own transform, with the React Compiler on as it is in the app. */
+function createTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return { '^(?!.*/node_modules/).*/src/(?!.*__tests__).*\\.tsx?$': ['babel-jest', { caller }] };
+}
+
 /** @type {import('jest').Config} */
 module.exports = {
   // On a cold cache, the first render of a test file compiles much of React Native.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
       displayName: 'ios',
       preset: 'jest-expo/ios',
+      transform: createTransform('ios'),
       testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     },
     {
       ...sharedConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
+      transform: createTransform('android'),
       testMatch: ['<rootDir>/test/acceptance/*.test.{ts,tsx}'],
     },
   ],

@@ -6,11 +6,8 @@ import { attachPickedFile } from '@/features/media';
 import type { AppNavigation } from '@/routeTypes';
 import { MAX_DETAIL_PHOTO_SIDE, stagePickedPhoto } from '@/storage/photos';
 import { listCaptures, type PickedFile, saveCapture } from '@/storage/pickedFiles';
-import {
-  type InterruptedPick,
-  type PickPurpose,
-  takeInterruptedPick,
-} from '@/storage/resumablePick';
+import type { PickPurpose } from '@/storage/pickRequest';
+import { type InterruptedPick, takeInterruptedPick } from '@/storage/resumablePick';
 import { handlePickedFile } from '@/store/handlePickedFile';
 import { useClimbActions, useRuntime, useToast } from '@/store/hooks';
 import { useShowClimb } from '@/store/useShowClimb';

@@ -1,8 +1,10 @@
 import type {
+  SkColor,
   SkData,
   SkFont,
   Skia,
   SkParagraphBuilder,
+  SkPath,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
@@ -20,6 +22,10 @@ export interface DrawingContext {
   fontProvider: SkTypefaceFontProvider;
   /** Shared, on the JS thread only: each native builder counts as 1 MB until it is collected. */
   paragraphBuilder: SkParagraphBuilder;
+  // Caches by the app's constant strings. The UI runtime fills its own copy of each.
+  colors: Map<string, SkColor>;
+  svgPaths: Map<string, SkPath>;
+  textWidths: Map<string, number>;
 }
 
 export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingContext {
@@ -32,5 +38,8 @@ export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingCo
     font: skia.Font(typeface, REFERENCE_FONT_SIZE),
     fontProvider,
     paragraphBuilder: skia.ParagraphBuilder.Make({}, fontProvider),
+    colors: new Map(),
+    svgPaths: new Map(),
+    textWidths: new Map(),
   };
 }

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Climb } from '@/domain/types';
@@ -26,18 +26,24 @@ export function useToast(): ToastActions {
   return useRuntime().toastStore.getState();
 }
 
-function skipSubscription(): () => void {
-  return () => undefined;
-}
-
 /**
  * The open climb. Await `openClimb` before navigating to a screen that calls this. A covered
- * screen stays mounted, so it subscribes to edits only while it has the focus.
+ * screen stays mounted, so edits render it only while it has the focus.
  */
 export function useOpenClimb(): Climb {
   const { openClimbStore } = useRuntime();
-  const isFocused = useIsFocused();
-  const subscribe = isFocused ? openClimbStore.subscribe : skipSubscription;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      const unsubscribe = openClimbStore.subscribe(() => navigation.isFocused() && onChange());
+      return () => {
+        removeFocusListener();
+        unsubscribe();
+      };
+    },
+    [navigation, openClimbStore],
+  );
   const climb = useSyncExternalStore(subscribe, () => openClimbStore.getState().history?.climb);
   if (!climb) throw new Error('useOpenClimb was called before openClimb');
   return climb;

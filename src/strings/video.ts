@@ -19,7 +19,7 @@ export const video = {
 
   newClimbFromFrame: 'New climb from this frame',
   videoIsCopied: 'The new climb gets its own copy of the video.',
-  useFrameAsPhoto: 'Use this frame as the wall photo',
+  frameAsPhoto: 'Use this frame as the wall photo',
 
   linkVideo: 'Link a video',
   linkedVideo: 'Linked video',

@@ -28,7 +28,9 @@ function getScreenPoint(point: Point) {
 
 async function waitForTransform() {
   await waitFor(() => {
-    const { layout, liveViewport, liveTransform } = getWallCanvas().props.viewport;
+    const { layout, isMeasured, isReady, liveViewport, liveTransform } =
+      getWallCanvas().props.viewport;
+    expect(isReady).toBe(isMeasured);
     expect(liveTransform.get()).toEqual(getViewTransform(liveViewport.get(), layout));
   });
 }
@@ -43,6 +45,8 @@ export async function layOutWall(size = { width: 390, height: 520 }) {
 }
 
 export async function fireWallGesture(name: 'tap' | 'pan' | 'pinch', events: object[]) {
+  // A gesture gets its tag in an effect of the render that created it.
+  await waitFor(() => expect(getWallGesture(name).handlerTag).toBeGreaterThan(0));
   await act(async () => fireGestureHandler(getWallGesture(name), events));
   await waitForTransform();
 }

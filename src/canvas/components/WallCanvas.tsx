@@ -55,7 +55,7 @@ export function WallCanvas({
   const decodingPlan = useDecodingPlan(viewport);
   const standardGesture = useWallGesture(gestureOptions);
 
-  const staticPictures = useMemo(
+  const staticPicture = useMemo(
     () => recordStaticLayer(drawing, staticShapes),
     [drawing, staticShapes],
   );
@@ -92,8 +92,7 @@ export function WallCanvas({
         />
       ))}
       {imageLayer}
-      {!areShapesHidden &&
-        staticPictures.map((picture, index) => <Picture key={index} picture={picture} />)}
+      {!areShapesHidden && <Picture picture={staticPicture} />}
     </>
   );
 
@@ -107,7 +106,7 @@ export function WallCanvas({
           style={StyleSheet.absoluteFill}
           {...getAccessibilityProps(accessibility)}
         >
-          {viewport.isMeasured && (
+          {viewport.isReady && (
             <Canvas style={styles.canvas}>
               <Group transform={transform}>
                 {staticLayer}

@@ -5,25 +5,23 @@ import type { Size } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 
 import { RELEASE_DELAY_MS } from './usePhoto';
+import { recordPicture } from '../renderers/recordShapes';
 
 /**
  * Records what `drawContent` draws of `image`, in canvas pixels. Skia's Image and ImageShader
  * components ignore mipmaps, so a photo would shimmer in them.
  */
 export function useImagePicture(
-  { skia }: DrawingContext,
+  drawing: DrawingContext,
   image: SkImage | null | undefined,
   canvasSize: Size,
   drawContent: (canvas: SkCanvas, image: SkImage, canvasSize: Size) => void,
 ): SkPicture | null {
-  const picture = useMemo(() => {
-    if (!image) return null;
-    const recorder = skia.PictureRecorder();
-    drawContent(recorder.beginRecording({ x: 0, y: 0, ...canvasSize }), image, canvasSize);
-    const recording = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return recording;
-  }, [skia, image, canvasSize, drawContent]);
+  const picture = useMemo(
+    () =>
+      image ? recordPicture(drawing, (canvas) => drawContent(canvas, image, canvasSize)) : null,
+    [drawing, image, canvasSize, drawContent],
+  );
 
   // Until it is disposed, the picture keeps the image's pixels in memory.
   useEffect(() => {

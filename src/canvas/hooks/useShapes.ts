@@ -21,36 +21,15 @@ import type { Shape } from '../shapes/types';
 /** The static layer's shapes. With a `sequence`, the holds that it does not use fade. */
 export function useAnnotationShapes(
   annotations: Annotations,
-  viewport: ViewportController,
+  { isReady, canvasPixelsPerScreenPoint }: ViewportController,
   sequence?: PoseSequence,
 ): Shape[] {
-  const usedHoldIds = useMemo(
-    () => getUsedHoldIds(sequence?.steps.map(({ move }) => move) ?? []),
-    [sequence],
-  );
-  const canvasPixelsPerScreenPoint = useStableScale(viewport.canvasPixelsPerScreenPoint);
-  const { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media } =
-    annotations;
-  return useMemo(
-    () =>
-      buildAnnotationShapes(
-        { canvasType, photoUri, photoWidth, photoHeight, holds, protection, labels, media },
-        canvasPixelsPerScreenPoint,
-        usedHoldIds,
-      ),
-    [
-      canvasType,
-      photoUri,
-      photoWidth,
-      photoHeight,
-      holds,
-      protection,
-      labels,
-      media,
-      canvasPixelsPerScreenPoint,
-      usedHoldIds,
-    ],
-  );
+  const scale = useStableScale(canvasPixelsPerScreenPoint);
+  return useMemo(() => {
+    if (!isReady) return [];
+    const usedHoldIds = getUsedHoldIds(sequence?.steps.map(({ move }) => move) ?? []);
+    return buildAnnotationShapes(annotations, scale, usedHoldIds);
+  }, [annotations, isReady, scale, sequence]);
 }
 
 export function usePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {

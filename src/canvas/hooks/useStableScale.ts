@@ -1,11 +1,15 @@
 import { useState } from 'react';
 
-const MAX_SCALE_DRIFT = 1.25;
+const SCALE_STEP = 1.25;
 
-/** Ignores small changes of zoom, as a followed view makes on every move. */
+/**
+ * A power of SCALE_STEP, so that screens share their recordings. It ignores small changes of zoom,
+ * as a followed view makes on every move.
+ */
 export function useStableScale(scale: number): number {
-  const [stableScale, setStableScale] = useState(scale);
-  if (Math.max(scale / stableScale, stableScale / scale) <= MAX_SCALE_DRIFT) return stableScale;
-  setStableScale(scale);
-  return scale;
+  const exponent = Math.log(scale) / Math.log(SCALE_STEP);
+  const [stableExponent, setStableExponent] = useState(Math.round(exponent));
+  if (Math.abs(exponent - stableExponent) <= 1) return SCALE_STEP ** stableExponent;
+  setStableExponent(Math.round(exponent));
+  return SCALE_STEP ** Math.round(exponent);
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import {
   type DerivedValue,
   type SharedValue,
@@ -29,6 +29,8 @@ export interface ViewportController {
   /** They set the zoom limit, and a WallCanvas draws them at the size that the view needs. */
   detailPhotos: DetailPhoto[];
   isMeasured: boolean;
+  /** True one render after `isMeasured`, when layout effects have set the opening viewport. */
+  isReady: boolean;
   /** Changes on every frame of a gesture, without a React render. */
   liveViewport: SharedValue<Viewport>;
   liveTransform: DerivedValue<ViewTransform>;
@@ -68,10 +70,14 @@ export function useViewport(
     [liveViewport],
   );
 
+  const isMeasured = viewSize !== UNMEASURED_SIZE;
+  const isReady = useDeferredValue(isMeasured);
+
   return {
     layout,
     detailPhotos,
-    isMeasured: viewSize !== UNMEASURED_SIZE,
+    isMeasured,
+    isReady,
     liveViewport,
     liveTransform,
     settledViewport,

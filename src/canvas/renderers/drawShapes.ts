@@ -1,7 +1,6 @@
 import type {
   PaintStyle,
   SkCanvas,
-  SkColor,
   SkPaint,
   SkPath,
   StrokeCap,
@@ -37,8 +36,7 @@ interface DrawPass {
   drawing: DrawingContext;
   fillPaint: SkPaint;
   strokePaint: SkPaint;
-  colors: Record<string, SkColor>;
-  /** By `pathData` or `lines`, since outlines and repeated glyphs use the same path. */
+  /** By path commands or `lines`, since a stroke and its outline use the same path. */
   paths: Map<unknown, SkPath>;
 }
 
@@ -62,15 +60,18 @@ function createPath(skia: SkiaApi, shape: PathShape | PolylinesShape): SkPath {
 
 function drawCenteredText(
   canvas: SkCanvas,
-  { font }: DrawingContext,
+  { font, textWidths }: DrawingContext,
   text: string,
   paint: SkPaint,
 ): void {
   'worklet';
-  // CanvasKit does not implement font.measureText.
-  const width = font
-    .getGlyphWidths(font.getGlyphIDs(text))
-    .reduce((sum, glyphWidth) => sum + glyphWidth, 0);
+  let width = textWidths.get(text);
+  if (width === undefined) {
+    // CanvasKit does not implement font.measureText.
+    const glyphWidths = font.getGlyphWidths(font.getGlyphIDs(text));
+    width = glyphWidths.reduce((sum, glyphWidth) => sum + glyphWidth, 0);
+    textWidths.set(text, width);
+  }
   canvas.drawText(text, -width / 2, BASELINE_OFFSET * REFERENCE_FONT_SIZE, paint, font);
 }
 
@@ -121,35 +122,39 @@ function drawGeometry(
     case 'path':
     case 'polylines': {
       const key = shape.kind === 'path' ? shape.pathData : shape.lines;
-      const path = paths.get(key) ?? createPath(drawing.skia, shape);
-      paths.set(key, path);
+      const cache: Map<unknown, SkPath> = typeof key === 'string' ? drawing.svgPaths : paths;
+      const path = cache.get(key) ?? createPath(drawing.skia, shape);
+      cache.set(key, path);
       return canvas.drawPath(path, paint);
     }
   }
 }
 
+function drawWithPaint(pass: DrawPass, shape: PlainShape, paint: SkPaint, color: string): void {
+  'worklet';
+  const { skia, colors } = pass.drawing;
+  const parsedColor = colors.get(color) ?? skia.Color(color);
+  colors.set(color, parsedColor);
+  paint.setColor(parsedColor);
+  if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
+  drawGeometry(pass, shape, paint);
+}
+
 function drawShape(pass: DrawPass, shape: PlainShape): void {
   'worklet';
-  const { fillPaint, strokePaint, colors } = pass;
+  const { fillPaint, strokePaint } = pass;
   const { skia } = pass.drawing;
-  const drawWithPaint = (paint: SkPaint, color: string): void => {
-    colors[color] ??= skia.Color(color);
-    paint.setColor(colors[color]);
-    if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
-    drawGeometry(pass, shape, paint);
-  };
-
   if (shape.stroke) {
     const localScale = getLocalScale(shape);
     const dashLength = (shape.dashLength ?? 0) / localScale;
     const dashEffect = dashLength > 0 ? skia.PathEffect.MakeDash([dashLength, dashLength]) : null;
     if (dashEffect) strokePaint.setPathEffect(dashEffect);
     strokePaint.setStrokeWidth((shape.strokeWidth ?? 1) / localScale);
-    drawWithPaint(strokePaint, shape.stroke);
+    drawWithPaint(pass, shape, strokePaint, shape.stroke);
     if (dashEffect) strokePaint.setPathEffect(null);
     dashEffect?.dispose();
   }
-  if (shape.fill) drawWithPaint(fillPaint, shape.fill);
+  if (shape.fill) drawWithPaint(pass, shape, fillPaint, shape.fill);
 }
 
 function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
@@ -182,7 +187,7 @@ export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Sh
   strokePaint.setStyle(STROKE_STYLE);
   strokePaint.setStrokeCap(ROUND_CAP);
   strokePaint.setStrokeJoin(ROUND_JOIN);
-  const pass: DrawPass = { canvas, drawing, fillPaint, strokePaint, colors: {}, paths: new Map() };
+  const pass: DrawPass = { canvas, drawing, fillPaint, strokePaint, paths: new Map() };
   for (const shape of shapes) {
     if (shape.kind === 'layer') drawLayer(pass, shape);
     else drawPlacedShape(pass, shape);

@@ -1,4 +1,4 @@
-import type { SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import type { DrawingContext } from '@/services/DrawingContext';
 
@@ -8,11 +8,19 @@ import type { Shape } from '../shapes/types';
 /** Larger than any canvas, since a hanging limb or a label can reach past its edge. */
 const RECORDING_BOUNDS = { x: -1e5, y: -1e5, width: 2e5, height: 2e5 };
 
-export function recordShapes(drawing: DrawingContext, shapes: Shape[]): SkPicture {
+export function recordPicture(
+  { skia }: DrawingContext,
+  draw: (canvas: SkCanvas) => void,
+): SkPicture {
   'worklet';
-  const recorder = drawing.skia.PictureRecorder();
-  drawShapes(recorder.beginRecording(RECORDING_BOUNDS), drawing, shapes);
+  const recorder = skia.PictureRecorder();
+  draw(recorder.beginRecording(RECORDING_BOUNDS));
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;
+}
+
+export function recordShapes(drawing: DrawingContext, shapes: Shape[]): SkPicture {
+  'worklet';
+  return recordPicture(drawing, (canvas) => drawShapes(canvas, drawing, shapes));
 }

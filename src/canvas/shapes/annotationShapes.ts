@@ -1,9 +1,10 @@
 import { getClipNumbers } from '@/domain/clips';
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
-import type { Climb, ClimbCanvas, Hold, Point, Protection, TextLabel } from '@/domain/types';
+import type { Climb, ClimbCanvas, Hold, Point, Protection } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
 import { buildGlyphShapes, type GlyphName, type GlyphPlacement } from './glyphs';
+import { createItemCache } from './itemCache';
 import { strokeWithOutline } from './outline';
 import { layOutLabel } from './textLayout';
 import { buildHoldCaptions, buildUserText } from './textShapes';
@@ -138,20 +139,7 @@ function fadeShape(shape: Shape): Shape {
   return { ...shape, opacity: (shape.opacity ?? 1) * UNUSED_HOLD_OPACITY };
 }
 
-const shapesByItem = new WeakMap<Hold | TextLabel, { inputs: string; shapes: Shape[] }>();
-
-/** `inputs` lists what the shapes depend on besides `item`. */
-function getCachedShapes(
-  item: Hold | TextLabel,
-  inputs: string,
-  buildShapes: () => Shape[],
-): Shape[] {
-  const cached = shapesByItem.get(item);
-  if (cached?.inputs === inputs) return cached.shapes;
-  const shapes = buildShapes();
-  shapesByItem.set(item, { inputs, shapes });
-  return shapes;
-}
+const getCachedShapes = createItemCache<Shape[]>();
 
 /**
  * The holds, protection and labels of a climb. If `usedHoldIds` has any, the other holds fade. An
@@ -178,12 +166,13 @@ export function buildAnnotationShapes(
   return [
     ...holds.flatMap(getHoldShapes),
     ...protection.flatMap((item) =>
-      buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
-    ),
-    ...labels.flatMap((label) =>
-      getCachedShapes(label, sharedInputs, () =>
-        buildUserText(layOutLabel(annotations, label, canvasPixelsPerScreenPoint)),
+      getCachedShapes(item, sharedInputs, () =>
+        buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
       ),
     ),
+    ...labels.flatMap((label) => {
+      const block = layOutLabel(annotations, label, canvasPixelsPerScreenPoint);
+      return getCachedShapes(block, '', () => buildUserText(block));
+    }),
   ];
 }

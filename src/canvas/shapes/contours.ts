@@ -8,16 +8,6 @@ const [MOVE, QUADRATIC, CUBIC] = [...'MQC'].map((letter) => PATH_VERBS.indexOf(l
 /** A cubic curve with control points at this multiple of the radius approximates a semicircle. */
 const CAP_CONTROL = 4 / 3;
 
-/** For SVG path data that has only the absolute commands of PATH_VERBS, with integer coordinates. */
-export function parsePathData(pathData: string): PathCommand[] {
-  return pathData
-    .split(/(?=[A-Z])/)
-    .map((command) => [
-      PATH_VERBS.indexOf(command[0]),
-      ...(command.match(/-?\d+/g) ?? []).map(Number),
-    ]);
-}
-
 /** One side of a capsule and the cap after it. (x, y) is the unit vector along the capsule. */
 function buildHalfCapsule(
   bulge: Point,

@@ -3,7 +3,6 @@ import { isHand } from '@/domain/pose';
 import type { Limb, Point } from '@/domain/types';
 import { limbColors, wallColors } from '@/theme/colors';
 
-import { parsePathData } from './contours';
 import { MARKER_RADIUS } from './markerLayout';
 import { strokeWithOutline } from './outline';
 import type { CircleShape, PlainShape, Shape, ShapeStyle } from './types';
@@ -13,9 +12,8 @@ const MARKER_FONT_SIZE = 11;
 const ARROW_HEAD_LENGTH = 7;
 
 /** Straight dashes, since a dashed circle takes several kilobytes in a PDF. */
-const DASHED_RING_PATH = parsePathData(
-  'M99 -15L99 15M81 60L60 81M15 99L-15 99M-60 81L-81 60M-99 15L-99 -15M-81 -60L-60 -81M-15 -99L15 -99M60 -81L81 -60',
-);
+const DASHED_RING_PATH =
+  'M99 -15L99 15M81 60L60 81M15 99L-15 99M-60 81L-81 60M-99 15L-99 -15M-81 -60L-60 -81M-15 -99L15 -99M60 -81L81 -60';
 const DASHED_RING_RADIUS = 100;
 
 /** A circle for a hand and a rounded square for a foot, so that colour is not the only cue. */

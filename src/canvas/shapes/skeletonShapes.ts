@@ -2,7 +2,7 @@ import { getDistance, interpolatePoint } from '@/domain/geometry';
 import type { Limb, Point } from '@/domain/types';
 import { limbColors, skeletonColors, wallColors } from '@/theme/colors';
 
-import { buildCapsule, parsePathData } from './contours';
+import { buildCapsule } from './contours';
 import type { PathCommand, PathShape, PlainShape, Shape, ShapeStyle } from './types';
 import { BODY } from '../skeleton/proportions';
 import type { LimbChain, LimbTechniques, Skeleton } from '../skeleton/types';
@@ -29,20 +29,15 @@ const RADII = {
 };
 
 /** The origin is the neck, and the pelvis is at (0, 300). */
-const SHIRT_PATH = parsePathData(
-  'M-34 -38Q0 -26 34 -38Q62 -32 92 -22Q116 20 96 90Q74 160 74 200Q76 230 86 262Q0 282 -86 262Q-76 230 -74 200Q-74 160 -96 90Q-116 20 -92 -22Q-62 -32 -34 -38Z',
-);
-const HIPS_PATH = parsePathData(
-  'M-80 240L80 240Q102 290 92 322Q60 362 0 350Q-60 362 -92 322Q-102 290 -80 240Z',
-);
-const CHALK_BAG_PATH = parsePathData('M-25 258Q0 250 25 258L22 308Q0 324 -22 308Z');
+const SHIRT_PATH =
+  'M-33 -39Q0 -27 33 -39Q63 -33 93 -21Q117 21 96 90Q75 159 75 201Q75 231 87 261Q0 282 -87 261Q-75 231 -75 201Q-75 159 -96 90Q-117 21 -93 -21Q-63 -33 -33 -39Z';
+const HIPS_PATH = 'M-81 240L81 240Q102 291 93 321Q60 363 0 351Q-60 363 -93 321Q-102 291 -81 240Z';
+const CHALK_BAG_PATH = 'M-24 258Q0 249 24 258L21 309Q0 324 -21 309Z';
 /** The origin is the head's centre. */
-const HEAD_PATH = parsePathData(
-  'M0 -62C32 -62 50 -40 49 -8Q60 -8 56 8Q53 22 44 24Q38 42 25 52L29 96L-29 96L-25 52Q-38 42 -44 24Q-53 22 -56 8Q-60 -8 -49 -8C-50 -40 -32 -62 0 -62Z',
-);
-const HAIR_PATH = parsePathData(
-  'M0 -65C35 -65 54 -40 49 -6Q42 22 24 38Q0 46 -24 38Q-42 22 -49 -6C-54 -40 -35 -65 0 -65Z',
-);
+const HEAD_PATH =
+  'M0 -63C33 -63 51 -39 48 -9Q60 -9 57 9Q54 21 45 24Q39 42 24 51L30 96L-30 96L-24 51Q-39 42 -45 24Q-54 21 -57 9Q-60 -9 -48 -9C-51 -39 -33 -63 0 -63Z';
+const HAIR_PATH =
+  'M0 -66C36 -66 54 -39 48 -6Q42 21 24 39Q0 45 -24 39Q-42 21 -48 -6C-54 -39 -36 -66 0 -66Z';
 
 type Placement = Pick<PathShape, 'x' | 'y' | 'scale' | 'rotation'>;
 
@@ -103,7 +98,7 @@ export function buildSkeletonShape(
   const torsoPlacement = getPlacement(neck, pelvis, Math.max(torsoScale, 0.7 * scale));
 
   const buildPath = (
-    pathData: PathCommand[],
+    pathData: PathShape['pathData'],
     placement: Placement,
     style: ShapeStyle,
   ): PlainShape => ({

@@ -1,6 +1,8 @@
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { ClimbCanvas, Point, Size, TextLabel } from '@/domain/types';
 
+import { createItemCache } from './itemCache';
+
 // In multiples of the font size.
 export const LINE_HEIGHT = 1.15;
 const MAX_LINE_WIDTH = 11;
@@ -75,17 +77,21 @@ export function layOutText(
   };
 }
 
+const getCachedBlock = createItemCache<TextBlock>();
+
 /** A label scales with the wall while it stays within LABEL_FONT_SIZE_RANGE. */
 export function layOutLabel(
   canvas: ClimbCanvas,
   label: TextLabel,
   canvasPixelsPerScreenPoint: number,
 ): TextBlock {
-  const canvasSize = getCanvasSize(canvas);
   const fontSize = clamp(
     (label.fontSize / 1000) * canvas.photoWidth,
     LABEL_FONT_SIZE_RANGE.min * canvasPixelsPerScreenPoint,
     LABEL_FONT_SIZE_RANGE.max * canvasPixelsPerScreenPoint,
   );
-  return layOutText(label.text, toPixelPoint(label, canvasSize), fontSize, canvasSize);
+  return getCachedBlock(label, `${canvas.photoWidth},${canvas.photoHeight},${fontSize}`, () => {
+    const canvasSize = getCanvasSize(canvas);
+    return layOutText(label.text, toPixelPoint(label, canvasSize), fontSize, canvasSize);
+  });
 }

@@ -37,7 +37,7 @@ export const PATH_VERBS = 'MLQ CZ';
 /** A path that is scaled, rotated clockwise in degrees, then moved to (x, y). */
 export interface PathShape extends Point, ShapeStyle {
   kind: 'path';
-  /** SVG path data, or commands for a path that is drawn on every frame: they need no parsing. */
+  /** SVG path data for a constant path, which is parsed once and kept; otherwise commands. */
   pathData: string | PathCommand[];
   scale: number;
   rotation: number;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { AppNavigation } from '@/routeTypes';
 import type { PickedFile } from '@/storage/pickedFiles';
-import type { PickPurpose } from '@/storage/resumablePick';
+import type { PickPurpose } from '@/storage/pickRequest';
 import { preparePickedVideo } from '@/storage/videos';
 import { useServices } from '@/store/hooks';
 

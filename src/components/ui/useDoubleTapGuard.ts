@@ -4,6 +4,8 @@ import type { GestureResponderEvent } from 'react-native';
 import { getDistance } from '@/domain/geometry';
 import type { Point } from '@/domain/types';
 
+import { useStableCallback } from './useStableCallback';
+
 /** From one release to the next. */
 const DOUBLE_TAP_MS = 400;
 /** In screen points. It is less than the distance between the centres of adjacent controls. */
@@ -54,13 +56,14 @@ export function useDoubleTapGuard(
 ): PressHandler {
   const instanceId = useId();
   const targetKey = controlKey ?? `${instanceId} ${label}`;
-  return (event) => {
+  return useStableCallback((event) => {
     // A press from a keyboard or a screen reader has no position.
     if (event?.nativeEvent?.pageX) {
       // The native timestamp is not delayed by the render that the first tap started.
-      const { pageX: x, pageY: y, timestamp: timeMs = event.timeStamp } = event.nativeEvent;
+      const { pageX: x, pageY: y, timestamp } = event.nativeEvent;
+      const timeMs = timestamp ?? event.timeStamp;
       if (!acceptTap({ targetKey, screenPoint: { x, y }, timeMs })) return undefined;
     }
     return onPress?.(event);
-  };
+  });
 }

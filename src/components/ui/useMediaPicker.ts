@@ -3,7 +3,8 @@ import { useState } from 'react';
 import type { MediaSource } from '@/domain/types';
 import type { PickKind } from '@/services/MediaPicker';
 import { type PickedFile, stagePickedFile } from '@/storage/pickedFiles';
-import { type PickPurpose, startResumablePick } from '@/storage/resumablePick';
+import type { PickPurpose } from '@/storage/pickRequest';
+import { startResumablePick } from '@/storage/resumablePick';
 import { handlePickedFile } from '@/store/handlePickedFile';
 import { useRuntime } from '@/store/hooks';
 

@@ -5,7 +5,7 @@ import {
   type Photo,
   stagePickedPhoto,
 } from '@/storage/photos';
-import type { PickPurpose } from '@/storage/resumablePick';
+import type { PickPurpose } from '@/storage/pickRequest';
 import { useServices } from '@/store/hooks';
 
 import { type MediaPickerController, useMediaPicker } from './useMediaPicker';

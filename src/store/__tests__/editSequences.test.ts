@@ -30,6 +30,7 @@ import {
   onHold,
   RELEASED,
 } from '@test/support/builders';
+import { buildVideoFile } from '@test/support/buildVideoFile';
 
 const createId = () => crypto.randomUUID();
 
@@ -171,6 +172,9 @@ test('after every step, a backup imports with the same betas and attempts', asyn
 
   await runSequences({ numRuns: 15, isAlwaysFlushed: true }, async ({ device, climb }) => {
     await recipient.repository.deleteClimb('climb');
+    for (const { uri } of climb.media.filter(({ kind }) => kind === 'video')) {
+      await device.services.files.writeBytes(uri, buildVideoFile());
+    }
 
     await importBytes(recipient, await exportClimb(device, climb));
 

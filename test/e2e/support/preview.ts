@@ -69,8 +69,9 @@ function separateClicks() {
   addEventListener(
     'click',
     (event) => {
-      if (event.target.closest('button, [role=radio], [role=tab], [data-testid=scrim]'))
+      if (event.target.closest('button, [role=radio], [role=tab], [data-testid=scrim]')) {
         globalThis.lastClick = { x: event.pageX, y: event.pageY, timeMs: Date.now() };
+      }
       if (!globalThis.isDoubleTapping) offsetMs += 1000;
       Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
     },

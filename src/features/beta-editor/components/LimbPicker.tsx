@@ -5,7 +5,7 @@ import { LimbBadge } from '@/canvas';
 import { Text, Touchable } from '@/components/ui';
 import { getById } from '@/domain/collections';
 import type { MoveStep } from '@/domain/moveSteps';
-import { type Hold, type LimbPosition, LIMBS } from '@/domain/types';
+import { type Hold, type Limb, type LimbPosition, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
@@ -27,66 +27,88 @@ function describePosition(holds: Hold[], position: LimbPosition | undefined): st
   return strings.betaEditor.limbStates[position?.state ?? 'unset'];
 }
 
+interface LimbButtonProps {
+  limb: Limb;
+  status: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function LimbButton({ limb, status, isSelected, onPress }: LimbButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${strings.climbing.limbs[limb]}: ${status}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      <LimbBadge limb={limb} />
+      <Text
+        variant="badge"
+        color={isSelected ? 'onSelected' : 'mutedText'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {status}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ActionButtonProps {
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function ActionButton({ label, disabled, onPress }: ActionButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, styles.action]}
+    >
+      <Text variant="caption" maxFontSizeMultiplier={1.1} style={styles.actionLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function LimbPicker({ holds, state, step, actions }: LimbPickerProps): ReactElement {
   const styles = useStyles(createStyles);
   const { move, pose, changedLimbs } = step;
   const { pickedLimb } = state.selection;
   const activeLimb = findActiveLimb(state);
   const limbToReset = pickedLimb ?? (changedLimbs.length === 1 ? changedLimbs[0] : null);
-  const limbActions = [
-    {
-      label: strings.betaEditor.releaseLimb,
-      disabled: !activeLimb || pose[activeLimb]?.state === 'released',
-      onPress: actions.releaseLimb,
-    },
-    {
-      label: strings.betaEditor.resetLimb,
-      disabled: !limbToReset || !move.limbs[limbToReset],
-      onPress: () => limbToReset && actions.resetLimb(limbToReset),
-    },
-  ];
 
   return (
     <View style={styles.row}>
       <View role="radiogroup" aria-label={strings.betaEditor.limb} style={styles.limbs}>
-        {LIMBS.map((limb) => {
-          const isSelected = limb === activeLimb;
-          const status = describePosition(holds, pose[limb]);
-          return (
-            <Touchable
-              key={limb}
-              role="radio"
-              aria-label={`${strings.climbing.limbs[limb]}: ${status}`}
-              aria-checked={isSelected}
-              onPress={() => actions.pickLimb(limb === pickedLimb ? null : limb)}
-              style={[styles.button, isSelected && styles.selected]}
-            >
-              <LimbBadge limb={limb} />
-              <Text
-                variant="badge"
-                color={isSelected ? 'onSelected' : 'mutedText'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-              >
-                {status}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {LIMBS.map((limb) => (
+          <LimbButton
+            key={limb}
+            limb={limb}
+            status={describePosition(holds, pose[limb])}
+            isSelected={limb === activeLimb}
+            onPress={() => actions.pickLimb(limb === pickedLimb ? null : limb)}
+          />
+        ))}
       </View>
-      {limbActions.map(({ label, disabled, onPress }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          disabled={disabled}
-          onPress={onPress}
-          style={[styles.button, styles.action]}
-        >
-          <Text variant="caption" maxFontSizeMultiplier={1.1} style={styles.actionLabel}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+      <ActionButton
+        label={strings.betaEditor.releaseLimb}
+        disabled={!activeLimb || pose[activeLimb]?.state === 'released'}
+        onPress={actions.releaseLimb}
+      />
+      <ActionButton
+        label={strings.betaEditor.resetLimb}
+        disabled={!limbToReset || !move.limbs[limbToReset]}
+        onPress={() => limbToReset && actions.resetLimb(limbToReset)}
+      />
     </View>
   );
 }

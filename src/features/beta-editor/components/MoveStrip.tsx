@@ -24,6 +24,9 @@ import {
   STRIP_ITEM_WIDTH,
 } from '../rules/stripLayout';
 
+/** How many moves are rendered before the selected one when the strip opens. */
+const LEADING_MOVE_COUNT = 3;
+
 interface MoveStripProps {
   climb: Climb;
   beta: Beta;
@@ -44,6 +47,7 @@ export function MoveStrip({
   const scrollOffset = useSharedValue(0);
   const [stripWidth, setStripWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
+  const [initialScrollIndex] = useState(Math.max(0, selectedIndex - LEADING_MOVE_COUNT));
   const moveCount = beta.moves.length;
   const sectionMoveCounts = new Map(
     getSections(beta.moves).map(({ firstMoveIndex, lastMoveIndex }) => [
@@ -93,6 +97,8 @@ export function MoveStrip({
           ref={listRef}
           horizontal
           data={beta.moves}
+          initialScrollIndex={initialScrollIndex}
+          drawDistance={STRIP_ITEM_WIDTH}
           keyExtractor={({ id }) => id}
           renderItem={({ index }) => (
             <MoveStripItem

@@ -1,9 +1,9 @@
-import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, type Ref, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, useIsLandscape } from '@/components/ui';
 import type { LimbKind } from '@/domain/moveSteps';
-import type { Point, Technique } from '@/domain/types';
+import type { Technique } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -18,31 +18,43 @@ interface TechniqueChipsProps {
   actions: MoveActions;
 }
 
-export const TechniqueChips = memo(function TechniqueChips({
+interface TechniqueChipProps {
+  technique: Technique;
+  isSelected: boolean;
+  actions: MoveActions;
+  ref?: Ref<View>;
+}
+
+function TechniqueChip({ technique, isSelected, actions, ref }: TechniqueChipProps): ReactElement {
+  return (
+    <View ref={ref}>
+      <Chip
+        role="checkbox"
+        label={strings.climbing.techniques[technique]}
+        isSelected={isSelected}
+        onPress={() => actions.updateMove({ technique: isSelected ? null : technique })}
+      />
+    </View>
+  );
+}
+
+export function TechniqueChips({
   selectedTechnique,
   limbKind,
   actions,
 }: TechniqueChipsProps): ReactElement {
   const isLandscape = useIsLandscape();
   const scrollRef = useRef<ScrollView>(null);
-  const chipOffsetsRef = useRef(new Map<Technique, Point>());
+  const selectedChipRef = useRef<View>(null);
 
-  const scrollToSelectedChip = useCallback(() => {
-    const offset = selectedTechnique
-      ? chipOffsetsRef.current.get(selectedTechnique)
-      : { x: 0, y: 0 };
-    if (offset) {
+  useEffect(() => {
+    if (!selectedTechnique) scrollRef.current?.scrollTo({ x: 0, y: 0 });
+    selectedChipRef.current?.measure((x, y) =>
       scrollRef.current?.scrollTo(
-        isLandscape ? { y: offset.y } : { x: Math.max(0, offset.x - SELECTED_CHIP_INSET) },
-      );
-    }
-  }, [selectedTechnique, isLandscape]);
-  useEffect(scrollToSelectedChip, [scrollToSelectedChip, limbKind]);
-
-  function handleChipLayout(technique: Technique, offset: Point): void {
-    chipOffsetsRef.current.set(technique, offset);
-    if (technique === selectedTechnique) scrollToSelectedChip();
-  }
+        isLandscape ? { y } : { x: Math.max(0, x - SELECTED_CHIP_INSET) },
+      ),
+    );
+  }, [selectedTechnique, limbKind, isLandscape]);
 
   return (
     <ScrollView
@@ -54,26 +66,18 @@ export const TechniqueChips = memo(function TechniqueChips({
       style={styles.scroll}
       contentContainerStyle={[styles.chips, isLandscape && styles.wrapped]}
     >
-      {listTechniques(limbKind).map((technique) => {
-        const isSelected = technique === selectedTechnique;
-        return (
-          <View
-            // A new order mounts new chips, each of which reports its offset.
-            key={`${limbKind}.${technique}`}
-            onLayout={({ nativeEvent }) => handleChipLayout(technique, nativeEvent.layout)}
-          >
-            <Chip
-              role="checkbox"
-              label={strings.climbing.techniques[technique]}
-              isSelected={isSelected}
-              onPress={() => actions.updateMove({ technique: isSelected ? null : technique })}
-            />
-          </View>
-        );
-      })}
+      {listTechniques(limbKind).map((technique) => (
+        <TechniqueChip
+          key={technique}
+          ref={technique === selectedTechnique ? selectedChipRef : undefined}
+          technique={technique}
+          isSelected={technique === selectedTechnique}
+          actions={actions}
+        />
+      ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },

@@ -46,12 +46,12 @@ export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Re
           : getLineRects(line, padding, MAX_SEGMENT_LENGTH * pixelSize),
       );
     case 'path': {
-      if (typeof shape.pathData === 'string') return [crop];
-      const maxCoordinate = Math.max(...shape.pathData.flat().map(Math.abs));
+      const coordinates = shape.pathData.toString().match(/[\d.]+/g) ?? [];
+      const maxCoordinate = Math.max(...coordinates.map(Number));
       return [getRectBetween(shape, shape, Math.SQRT2 * maxCoordinate * shape.scale + padding)];
     }
     case 'paragraph':
-      // Only a renderer knows its extent, or that of SVG path data.
+      // Only a renderer knows its extent.
       return [crop];
   }
 }

@@ -43,8 +43,9 @@ export function VideoActionsButton({ item, title, video }: VideoActionsButtonPro
   }
 
   async function replaceWallPhoto(photo: Photo): Promise<void> {
-    if (!(await replaceUnmarkedPhoto(photo)))
+    if (!(await replaceUnmarkedPhoto(photo))) {
       return navigation.replace('PhotoAlignment', { photo });
+    }
     // Nothing is mapped yet, so the next step is to map the beta that the video shows.
     const parameters = navigation.isFocused() && createDraft(item.id);
     if (parameters) navigation.replace('BetaEditor', parameters);
@@ -58,7 +59,7 @@ export function VideoActionsButton({ item, title, video }: VideoActionsButtonPro
     },
     {
       icon: 'image-outline',
-      label: strings.video.useFrameAsPhoto,
+      label: strings.video.frameAsPhoto,
       onPress: () => captureFrame(replaceWallPhoto),
     },
     {

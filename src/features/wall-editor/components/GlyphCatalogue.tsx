@@ -21,6 +21,44 @@ interface GlyphCatalogueProps<Name extends GlyphName> extends CatalogueProps<Nam
   captions: Record<Name, string>;
 }
 
+interface GlyphOptionProps {
+  name: GlyphName;
+  caption: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function GlyphOption({ name, caption, isSelected, onPress }: GlyphOptionProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const color = isSelected ? 'onSelected' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={caption}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.item, isSelected && styles.selected]}
+    >
+      <GlyphIcon
+        name={name}
+        size={26}
+        foreground={colors[color]}
+        background={isSelected ? colors.selected : colors.surface}
+      />
+      <Text
+        variant="badge"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
 function GlyphCatalogue<Name extends GlyphName>({
   label,
   names,
@@ -29,7 +67,6 @@ function GlyphCatalogue<Name extends GlyphName>({
   onSelect,
   isInSheet,
 }: GlyphCatalogueProps<Name>): ReactElement {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <View
@@ -37,36 +74,15 @@ function GlyphCatalogue<Name extends GlyphName>({
       aria-label={label}
       style={[styles.grid, isInSheet && styles.gridInSheet]}
     >
-      {names.map((name) => {
-        const isSelected = name === selectedName;
-        const color = isSelected ? 'onSelected' : 'text';
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-label={captions[name]}
-            aria-checked={isSelected}
-            onPress={() => onSelect(name)}
-            style={[styles.item, isSelected && styles.selected]}
-          >
-            <GlyphIcon
-              name={name}
-              size={26}
-              foreground={colors[color]}
-              background={isSelected ? colors.selected : colors.surface}
-            />
-            <Text
-              variant="badge"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={styles.caption}
-            >
-              {captions[name]}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {names.map((name) => (
+        <GlyphOption
+          key={name}
+          name={name}
+          caption={captions[name]}
+          isSelected={name === selectedName}
+          onPress={() => onSelect(name)}
+        />
+      ))}
     </View>
   );
 }

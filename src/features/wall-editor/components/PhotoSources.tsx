@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button, MEDIA_SOURCES, PermissionNotice, Text, usePhotoPicker } from '@/components/ui';
 import { AppError } from '@/domain/errors';
 import type { Photo } from '@/storage/photos';
-import type { PickPurpose } from '@/storage/resumablePick';
+import type { PickPurpose } from '@/storage/pickRequest';
 import { strings } from '@/strings';
 
 interface PhotoSourcesProps {
