@@ -10,7 +10,7 @@ export const lightColors = {
   inset: '#F8F9FA',
   border: '#E5E7EB',
   text: '#111827',
-  mutedText: '#6B7280',
+  mutedText: '#5F6673',
   selected: '#231F20',
   onSelected: '#FFFFFF',
   primary: '#1ABC9C',
