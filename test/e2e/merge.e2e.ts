@@ -76,7 +76,8 @@ async function cropPhoto({ page, wall }) {
   await tapControl(page, 'Photos');
   await tapControl(page, 'Crop and rotate');
   await page.getByRole('button', { name: 'Rotate left' }).waitFor();
-  await wall.drag({ x: 0.005, y: 0.005 }, { x: 0.2, y: 0.2 });
+  // The crop screen has a margin, so its corner handle is inside the driver's corner.
+  await wall.drag({ x: 0.07, y: 0.07 }, { x: 0.2, y: 0.2 });
   await tapControl(page, 'Apply');
   await page.getByRole('tab', { name: 'Holds' }).waitFor();
   await tapControl(page, 'Back');

@@ -1,7 +1,5 @@
 import type { PoseSequence } from '@/canvas/shapes/poseFrames';
-import { findPoint } from '@/domain/movePhrases';
 import type { MoveStep } from '@/domain/moveSteps';
-import { isSamePosition } from '@/domain/pose';
 import type { Hold, LimbPosition } from '@/domain/types';
 
 /** A free point this close to another target is that target. In body heights. */
@@ -14,14 +12,17 @@ export function createTargetTest(
   holds: Hold[],
   { canvasSize, bodyHeight }: Pick<PoseSequence, 'canvasSize' | 'bodyHeight'>,
 ): TargetTest {
-  const wall = { holdsById: new Map(holds.map((hold) => [hold.id, hold])) };
+  const holdsById = new Map(holds.map((hold) => [hold.id, hold]));
   const maxSquaredDistance = (SAME_POINT_DISTANCE * bodyHeight) ** 2;
+  // It calls no helper, as it runs for up to 80,000 pairs when a comparison opens.
   return (first, second) => {
-    if (first?.state !== 'freePoint' && second?.state !== 'freePoint') {
-      return isSamePosition(first, second);
+    if (!first || !second || first.state === 'released' || second.state === 'released') {
+      return first?.state === second?.state;
     }
-    const firstPoint = findPoint(wall, first);
-    const secondPoint = findPoint(wall, second);
+    if (first.state === 'onHold' && second.state === 'onHold')
+      return first.holdId === second.holdId;
+    const firstPoint = first.state === 'onHold' ? holdsById.get(first.holdId) : first;
+    const secondPoint = second.state === 'onHold' ? holdsById.get(second.holdId) : second;
     if (!firstPoint || !secondPoint) return false;
     const deltaX = (firstPoint.x - secondPoint.x) * canvasSize.width;
     const deltaY = (firstPoint.y - secondPoint.y) * canvasSize.height;
