@@ -66,6 +66,7 @@ export async function addBetaFromVideo(
 
   for (const warning of proposal.warnings) console.error(warnings[warning]);
   if (!video.isWithinSizeLimit) console.error(notAttached(video.byteCount));
+  if (existingClimb) await runtime.openClimbStore.getState().openClimb(existingClimb.id);
   await saveProposal(runtime, proposal, video);
   return runtime.openClimbStore.getState().getClimb();
 }
