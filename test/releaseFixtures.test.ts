@@ -52,14 +52,20 @@ describe.each(readdirSync(FIXTURES_DIRECTORY).filter((name) => /^\d/.test(name))
       const device = await createRunningDevice();
       const file = new Uint8Array(readFixture('climb.beta'));
       const readEntry = (name) => Buffer.from(unzipSync(file)[name]).toString('hex');
-      const { mediaDirectory, media, ...expectedFields } = expectedClimb;
+      const { mediaDirectory, media, detailPhotos = [], ...expectedFields } = expectedClimb;
+      const manifest = JSON.parse(strFromU8(unzipSync(file)['manifest.json']));
+      const addContents = (items, rows) =>
+        items.map((item, index) =>
+          item.kind === 'link' ? item : { ...item, uri: readEntry(rows[index].uri) },
+        );
 
       await importBytes(device, file);
 
       expect(await loadClimbContent(device, expectedClimb.id)).toMatchObject({
         ...expectedFields,
         photoUri: readEntry('media/wall.jpg'),
-        media: media.with(0, { ...media[0], uri: readEntry('media/photo-1.jpg') }),
+        media: addContents(media, manifest.media),
+        detailPhotos: addContents(detailPhotos, manifest.detailPhotos),
       });
     });
   },
