@@ -1,22 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
 import { Skia } from '@shopify/react-native-skia';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildClimb } from './support/builders';
-import { openClimb, pressControl, startApp, typeText } from './support/renderApp';
+import { openClimb, pressControl, restartApp, startApp, typeText } from './support/renderApp';
 import { createTestDevice } from './support/testDevice';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the list shows a thumbnail, not the full photo', async () => {
+async function startListWithLargePhoto() {
   const device = await createTestDevice();
-  await device.addPhotoClimb(buildClimb());
-
+  await device.addPhotoClimb(buildClimb(), { width: 1500, height: 2000 });
   await startApp(device);
+  return device;
+}
 
-  await waitFor(() =>
-    expect(screen.UNSAFE_getByType(Image).props.source).toContain('/cache/thumbnails/'),
-  );
+const findListImageUri = () => waitFor(() => screen.UNSAFE_getByType(Image).props.source);
+
+test('the list shows a reduced copy of the photo', async () => {
+  await startListWithLargePhoto();
+
+  const bytes = new Uint8Array(readFileSync(fileURLToPath(await findListImageUri())));
+
+  expect(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)).height()).toBe(960);
+});
+
+test('the list decodes no photo once its thumbnail exists', async () => {
+  const device = await startListWithLargePhoto();
+  await findListImageUri();
+  const decodeImage = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
+
+  await restartApp(device);
+  await findListImageUri();
+
+  expect(decodeImage).not.toHaveBeenCalled();
 });
 
 test('opening and closing 50 climbs keeps no Skia image alive', async () => {

@@ -1,3 +1,4 @@
+import { transformSync } from '@babel/core';
 import ts from 'typescript';
 
 import { findPlainCallsInWorklets } from './support/workletCalls';
@@ -41,4 +42,16 @@ test.each([
   ],
 ])('the check reports %s', (_mistake, source) => {
   expect(checkSnippet(source).problems).toHaveLength(1);
+});
+
+test('the React Compiler leaves a callback inside its worklet', () => {
+  const { code } = transformSync(
+    'function useDoubled(values) { return useDerivedValue(() => values.map((value) => 2 * value)); }',
+    {
+      filename: 'src/useDoubled.ts',
+      caller: { name: 'metro', platform: 'ios', supportsReactCompiler: true },
+    },
+  );
+
+  expect(code).toMatch(/code: ?"[^"]*2\*value/);
 });

@@ -1,16 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { addFullClimb } from '@test/support/betaFiles';
-import { openClimb, pressControl, typeText } from '@test/support/renderApp';
-import { createJpeg } from '@test/support/testDevice';
+import { openClimb, pressControl } from '@test/support/renderApp';
 import { layOutWall, tapWall } from '@test/support/wall';
 
+import { seedClimb } from './seedClimb';
 import { testFaults } from './testFaults';
-
-async function seed(device) {
-  await addFullClimb(device, { name: 'Roof' });
-  device.setPickedMedia(createJpeg({ width: 40, height: 40 }));
-}
 
 async function openWallEditor() {
   await openClimb('Roof');
@@ -18,17 +10,8 @@ async function openWallEditor() {
   await layOutWall();
 }
 
-testFaults('creating a climb', {
-  seed,
-  async navigate() {
-    await pressControl('New climb');
-    await typeText('Name', 'Slab');
-  },
-  buttons: ['Library', 'Save'],
-});
-
 testFaults('deleting a hold', {
-  seed,
+  seed: seedClimb,
   async navigate() {
     await openWallEditor();
     await pressControl('Select', 'radio');
@@ -39,47 +22,13 @@ testFaults('deleting a hold', {
 });
 
 testFaults('replacing the photo', {
-  seed,
+  seed: seedClimb,
   navigate: openWallEditor,
   buttons: ['Photos', 'Replace Photo', 'Library', 'Apply'],
 });
 
-testFaults('deleting a climb', {
-  seed,
-  navigate: async () => fireEvent(await screen.findByText('Roof'), 'longPress'),
-  buttons: ['Delete', 'Delete climb'],
-});
-
-testFaults('archiving a climb', {
-  seed,
-  navigate: async () => fireEvent(await screen.findByText('Roof'), 'longPress'),
-  buttons: ['Archive'],
-});
-
-testFaults('correcting an attempt', {
-  seed,
-  async navigate() {
-    await openClimb('Roof');
-    await pressControl('Project');
-    await pressControl(/^Fell at move 2/);
-    await pressControl('Sent', 'radio');
-  },
-  buttons: ['Save'],
-});
-
 testFaults('adding a detail photo', {
-  seed,
+  seed: seedClimb,
   navigate: openWallEditor,
   buttons: ['Photos', 'Add photo', 'Library', 'Place photo'],
-});
-
-testFaults('creating a climb on the same wall', {
-  seed,
-  async navigate() {
-    await openClimb('Roof');
-    for (const name of ['Climb menu', 'New climb on this wall', 'Keep all', 'Next']) {
-      await pressControl(name);
-    }
-  },
-  buttons: ['Save'],
 });

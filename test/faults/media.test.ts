@@ -1,7 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
-import { screen } from '@testing-library/react-native';
-
-import { createFakeVideoFrames } from '@dev/fakes/fakeClimbingVideo';
 import { buildClimb, buildHold } from '@test/support/builders';
 import { buildVideoFile } from '@test/support/buildVideoFile';
 import { openHoldMedia } from '@test/support/holdMedia';
@@ -33,17 +29,4 @@ testFaults('attaching a camera video', {
     await pressControl(/^Media/);
   },
   buttons: ['Add video', 'Camera'],
-});
-
-testFaults('saving a new climb with a beta and its video', {
-  async seed(device) {
-    device.setPickedMedia(buildVideoFile(), 'mp4');
-    device.services.videoFrames = createFakeVideoFrames(Skia, 1000, () => null, 0.1);
-  },
-  async navigate() {
-    await pressControl('Create a climb');
-    await pressControl('Video', 'radio');
-    await screen.findByText('Tap your back');
-  },
-  buttons: ['Map by hand'],
 });

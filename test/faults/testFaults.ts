@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
 import { screen } from '@testing-library/react-native';
@@ -29,22 +30,29 @@ async function restartAndInspect(device: TestDevice) {
   };
 }
 
-/** Runs the operation with no fault, and copies what a crash before each call would leave. */
+/** Runs the operation with no fault, and copies each distinct state that a crash would leave. */
 async function recordCrashes(operation: Operation) {
-  const crashedDevices = [];
+  const crashedDevices = new Map();
   let committedBytes;
+  let previousContent;
   const { device, callNames } = await runOperation(
     operation,
-    async (callIndex, { rootDirectory, services }) => {
+    async (callIndex, { rootDirectory, services, listFiles }) => {
       const sql = await services.openDatabase();
       committedBytes = sql.exportUnlessInTransaction() ?? committedBytes;
-      crashedDevices[callIndex] = await createTestDevice({
-        rootDirectory,
-        databaseBytes: committedBytes,
-      });
+      const content = [
+        committedBytes,
+        listFiles().map((path) => [path, readFileSync(`${rootDirectory}/${path}`)]),
+      ];
+      if (isDeepStrictEqual(content, previousContent)) return;
+      previousContent = content;
+      crashedDevices.set(
+        callIndex,
+        await createTestDevice({ rootDirectory, databaseBytes: committedBytes }),
+      );
     },
   );
-  const before = await restartAndInspect(crashedDevices[0]);
+  const before = await restartAndInspect(crashedDevices.get(0));
   const after = await restartAndInspect(device);
   expect(after).not.toEqual(before);
   return { callNames, crashedDevices, before, after };
@@ -70,11 +78,10 @@ export function testFaults(operationName: string, operation: Operation) {
     test(
       'loses nothing to a crash at any database or file call',
       async () => {
-        for (const [callIndex, callName] of recording.callNames.entries()) {
-          const problems = listProblems(
-            await restartAndInspect(recording.crashedDevices[callIndex]),
-            recording,
-          );
+        for (const [callIndex, device] of recording.crashedDevices) {
+          const callName = recording.callNames[callIndex];
+
+          const problems = listProblems(await restartAndInspect(device), recording);
 
           expect({ callIndex, callName, problems }).toEqual({ callIndex, callName, problems: [] });
         }

@@ -1,3 +1,9 @@
+import { Skia } from '@shopify/react-native-skia';
+import { screen } from '@testing-library/react-native';
+
+import { createFakeVideoFrames } from '@dev/fakes/fakeClimbingVideo';
+import { buildClimb } from '@test/support/builders';
+import { buildVideoFile } from '@test/support/buildVideoFile';
 import { openClimb, pressControl, typeText } from '@test/support/renderApp';
 import { addVideoClimb, buildVideoBeta } from '@test/support/videoClimb';
 
@@ -26,4 +32,31 @@ testFaults('creating a climb from a frame', {
     await typeText('Name', 'Arete');
   },
   buttons: ['Save'],
+});
+
+async function seedPickedVideo(device) {
+  await device.repository.putClimb(buildClimb({ name: 'Roof' }));
+  device.setPickedMedia(buildVideoFile(), 'mp4');
+  device.services.videoFrames = createFakeVideoFrames(Skia, 1000, () => null, 0.1);
+}
+
+testFaults('saving a new climb with a beta and its video', {
+  seed: seedPickedVideo,
+  async navigate() {
+    await pressControl('New climb');
+    await pressControl('Video', 'radio');
+    await screen.findByText('Tap your back');
+  },
+  buttons: ['Map by hand'],
+});
+
+testFaults('adding a beta and its video to a climb', {
+  seed: seedPickedVideo,
+  async navigate() {
+    await openClimb('Roof');
+    await pressControl('New Beta');
+    await pressControl('From a video');
+    await screen.findByText('Tap your back');
+  },
+  buttons: ['Map by hand'],
 });
