@@ -244,7 +244,7 @@ test.each([
   const file = await exportClimb(device, await addFullClimb(device, { name: 'Roof' }));
   await startApp(device);
   await openClimb('Roof');
-  for (const name of controls) await pressControl(name);
+  for (const name of controls) await pressControl(name, /button|tab/);
   await typeText(label, 'Slab');
 
   await openFile(file);

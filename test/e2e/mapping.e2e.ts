@@ -51,7 +51,7 @@ test('the sample address loads a boulder and a route with two betas each', async
   assert.equal(await page.getByText('2 betas').count(), 2);
 });
 
-test('a long press on a card leaves the confirmation open', async (testContext) => {
+test('a long press on a card leaves its menu open', async (testContext) => {
   const page = await openPreview(testContext, '/?sample');
   const card = page.getByRole('button', { name: /Boulder, V4/ });
   await card.tap({ trial: true });
@@ -61,5 +61,5 @@ test('a long press on a card leaves the confirmation open', async (testContext) 
   await sendStrokes(page, [[point, point]], 1500);
 
   await page.getByRole('dialog').waitFor();
-  assert.equal(await page.getByRole('dialog').getAttribute('aria-label'), 'Delete “Pink Tooth”?');
+  assert.equal(await page.getByRole('dialog').getAttribute('aria-label'), 'Pink Tooth');
 });

@@ -23,7 +23,7 @@ export async function restartApp(device: TestDevice) {
 }
 
 /** Waits for an enabled control and presses it. */
-export async function pressControl(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role: string | RegExp = 'button') {
   await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
