@@ -1,9 +1,16 @@
-import { getFrameTimeMs } from '@/domain/frameTimes';
 import type { FileStore } from '@/services/FileStore';
 import type { VideoTrack } from '@/services/readVideoTrack';
 import type { VideoPlayer, VideoPlayerEvents } from '@/services/VideoPlayer';
 
-const TRACK: VideoTrack = { size: { width: 720, height: 1280 }, durationMs: 60_000, frameRate: 25 };
+const DURATION_MS = 60_000;
+const FRAME_DURATION_MS = 40;
+const TRACK: VideoTrack = {
+  size: { width: 720, height: 1280 },
+  frameTimesMs: Array.from(
+    { length: DURATION_MS / FRAME_DURATION_MS },
+    (_, index) => index * FRAME_DURATION_MS,
+  ),
+};
 
 interface FakePlayerState {
   path: string;
@@ -33,7 +40,7 @@ export function createFakeVideoPlayer(files: Pick<FileStore, 'getSize'>): FakeVi
       return TRACK;
     },
 
-    createPlayer(path, { frameRate }, events) {
+    createPlayer(path, { frameTimesMs }, events) {
       const player = { path, events, timeMs: 0, rate: 0, isMuted: true };
       players.push(player);
       queueMicrotask(() => {
@@ -43,7 +50,7 @@ export function createFakeVideoPlayer(files: Pick<FileStore, 'getSize'>): FakeVi
         View: () => null,
         playAtRate: (rate) => (player.rate = rate),
         pausePlaying: () => (player.rate = 0),
-        seekToFrame: (frameIndex) => (player.timeMs = getFrameTimeMs(frameIndex, frameRate)),
+        seekToFrame: (frameIndex) => (player.timeMs = frameTimesMs[frameIndex]),
         setIsMuted: (isMuted) => (player.isMuted = isMuted),
         setIsScrubbing: () => undefined,
         releasePlayer: () => players.splice(players.indexOf(player), 1),
@@ -52,8 +59,8 @@ export function createFakeVideoPlayer(files: Pick<FileStore, 'getSize'>): FakeVi
 
     advanceTime(durationMs) {
       for (const player of players.filter(({ rate }) => rate > 0)) {
-        player.timeMs = Math.min(player.timeMs + durationMs * player.rate, TRACK.durationMs);
-        if (player.timeMs < TRACK.durationMs) player.events.onTime(player.timeMs);
+        player.timeMs = Math.min(player.timeMs + durationMs * player.rate, DURATION_MS);
+        if (player.timeMs < DURATION_MS) player.events.onTime(player.timeMs);
         else player.events.onEnd();
       }
     },

@@ -1,3 +1,5 @@
+import type { EncodedPacketSink } from 'mediabunny';
+
 import type { Size } from '@/domain/types';
 
 import { withFile } from './fileHandles';
@@ -6,14 +8,28 @@ import type { FileStore } from './FileStore';
 export interface VideoTrack {
   /** In pixels, after the track's rotation. */
   size: Size;
-  durationMs: number;
-  frameRate: number;
+  /** The start of each frame in whole milliseconds, ascending. A phone varies their spacing. */
+  frameTimesMs: number[];
+}
+
+async function readFrameTimes(sink: EncodedPacketSink): Promise<number[]> {
+  const options = { metadataOnly: true };
+  const timesMs = new Set<number>();
+  let packet = await sink.getFirstPacket(options);
+  while (packet) {
+    // The frames that an edit list trims from the start have negative timestamps.
+    timesMs.add(Math.max(0, Math.round(packet.timestamp * 1000)));
+    packet = await sink.getNextPacket(packet, options);
+  }
+  // Packets are in decoding order.
+  return [...timesMs].sort((a, b) => a - b);
 }
 
 /** Reads the index of a video file. Rejects if the file is missing or has no video track. */
 export async function readVideoTrack(files: FileStore, path: string): Promise<VideoTrack> {
   // Imported here, so that starting the app does not evaluate it.
-  const { CustomSource, Input, MATROSKA, MP4, QTFF, WEBM } = await import('mediabunny');
+  const { CustomSource, EncodedPacketSink, Input, MATROSKA, MP4, QTFF, WEBM } =
+    await import('mediabunny');
 
   return withFile(files.openForReading(path), async (file) => {
     const source = new CustomSource({
@@ -23,12 +39,13 @@ export async function readVideoTrack(files: FileStore, path: string): Promise<Vi
     const input = new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM] });
     try {
       const track = await input.getPrimaryVideoTrack();
-      const durationSeconds = await track?.computeDuration();
-      if (!track || !durationSeconds) throw new Error(`path ${path} has no video frames`);
+      const frameTimesMs = track ? await readFrameTimes(new EncodedPacketSink(track)) : [];
+      if (!track || frameTimesMs.length === 0) {
+        throw new Error(`path ${path} has no video frames`);
+      }
       return {
         size: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
-        durationMs: Math.round(durationSeconds * 1000),
-        frameRate: (await track.computeFrameRateMetrics()).bestGuessFrameRate,
+        frameTimesMs,
       };
     } finally {
       input.dispose();

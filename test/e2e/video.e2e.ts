@@ -79,7 +79,7 @@ async function goToFrame(page, frameNumber) {
   }
 }
 
-test('the track of a rotated clip has its upright size and exact frame rate', async () => {
+test('the track of a rotated clip has its upright size', async () => {
   const bytes = readFileSync(generateNumberedClip());
   const matrixOffset = bytes.lastIndexOf('tkhd') + 44;
   [0, 1, 0, -1, 0].forEach((value, index) =>
@@ -89,11 +89,16 @@ test('the track of a rotated clip has its upright size and exact frame rate', as
 
   const track = await readVideoTrack(createNodeFileStore(outputDirectory), 'rotated.mp4');
 
-  assert.deepEqual(track, {
-    size: { width: 320, height: 240 },
-    durationMs: 6673,
-    frameRate: 30000 / 1001,
-  });
+  assert.deepEqual(track.size, { width: 320, height: 240 });
+});
+
+test('the track of a variable-rate clip has the time of each frame', async () => {
+  const options = '-v error -y -f lavfi -i testsrc=r=25,setpts=N*N -frames:v 5 -fps_mode vfr';
+  execFileSync('ffmpeg', [...options.split(' '), path.join(outputDirectory, 'variable.mp4')]);
+
+  const track = await readVideoTrack(createNodeFileStore(outputDirectory), 'variable.mp4');
+
+  assert.deepEqual(track.frameTimesMs, [0, 40, 160, 360, 640]);
 });
 
 test('a beta that is mapped beside a numbered clip', async (testContext) => {

@@ -10,7 +10,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getFrameIndex, getFrameTimeMs } from '@/domain/frameTimes';
 import { clamp } from '@/domain/geometry';
 import { strings } from '@/strings';
 import { formatVideoTime } from '@/strings/formatVideoTime';
@@ -52,9 +51,8 @@ const Marker = memo(function Marker({ fraction }: { fraction: number }): ReactEl
 
 /** A slider for the video's position. Neither a drag nor playback renders it. */
 export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): ReactElement {
-  const { status, track, timeStore, liveTimeMs, seekToTime, setIsScrubbing } = video;
+  const { status, track, timeStore, liveTimeMs, getDisplayedTimeMs, seekToTime, setIsScrubbing } = video;
   const maxTimeMs = Math.max(1, track ? getLastFrameTimeMs(track) : 0);
-  const frameRate = track?.frameRate ?? 1;
   const settledTimeMs = useSettledTimeMs(video);
   const trackWidth = useSharedValue(1);
   const dragTimeMs = useSharedValue<number | null>(null);
@@ -62,6 +60,7 @@ export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): Rea
 
   function endDrag(): void {
     setIsScrubbing(false);
+    seekToTime(getDisplayedTimeMs());
     dragTimeMs.set(null);
   }
 
@@ -85,8 +84,7 @@ export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): Rea
     transform: [{ translateX: Math.min(thumbTimeMs.get() / maxTimeMs, 1) * trackWidth.get() }],
   }));
   const timeProps = useAnimatedProps(() => {
-    const frameIndex = getFrameIndex(thumbTimeMs.get(), frameRate);
-    const text = formatVideoTime(getFrameTimeMs(frameIndex, frameRate));
+    const text = formatVideoTime(thumbTimeMs.get());
     return { text, defaultValue: text };
   });
 

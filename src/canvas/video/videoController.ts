@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getFrameIndex, getFrameTimeMs } from '@/domain/frameTimes';
+import { getFrameIndex } from '@/domain/frameTimes';
 import { clamp } from '@/domain/geometry';
 import type { VideoTrack } from '@/services/readVideoTrack';
 import type { VideoPlayer, VideoPlayerHandle } from '@/services/VideoPlayer';
@@ -35,9 +35,8 @@ export interface VideoController {
   setIsScrubbing: (isScrubbing: boolean) => void;
 }
 
-export function getLastFrameTimeMs({ durationMs, frameRate }: VideoTrack): number {
-  const frameCount = Math.round((durationMs * frameRate) / 1000);
-  return getFrameTimeMs(Math.max(0, frameCount - 1), frameRate);
+export function getLastFrameTimeMs({ frameTimesMs }: VideoTrack): number {
+  return frameTimesMs[frameTimesMs.length - 1];
 }
 
 export function createVideoController(videoPlayer: VideoPlayer): VideoController {
@@ -65,14 +64,15 @@ export function createVideoController(videoPlayer: VideoPlayer): VideoController
   function getNearbyFrameTimeMs(frameOffset: number): number {
     const { track } = getState();
     if (!track) return Math.round(timeStore.getState());
-    const frameIndex = getFrameIndex(timeStore.getState(), track.frameRate);
-    return getFrameTimeMs(frameIndex + frameOffset, track.frameRate);
+    const { frameTimesMs } = track;
+    const frameIndex = getFrameIndex(frameTimesMs, timeStore.getState()) + frameOffset;
+    return frameTimesMs[clamp(frameIndex, 0, frameTimesMs.length - 1)];
   }
 
   function seekPlayer(timeMs: number): void {
     const { track } = getState();
     timeStore.setState(clampTime(timeMs));
-    if (track) getReadyPlayer()?.seekToFrame(getFrameIndex(clampTime(timeMs), track.frameRate));
+    if (track) getReadyPlayer()?.seekToFrame(getFrameIndex(track.frameTimesMs, clampTime(timeMs)));
   }
 
   function seekToTime(timeMs: number): void {

@@ -10,15 +10,17 @@ const TIME_EVENT_INTERVAL_SECONDS = 1 / 30;
 // Nothing reports the end of a seek, and time events from before it can still arrive. So after a
 // seek, up to MAX_STALE_EVENT_COUNT events that are not just past its target are dropped.
 const MAX_STALE_EVENT_COUNT = 10;
+const MAX_SEEK_UNDERSHOOT_SECONDS = 0.04;
 const MAX_SEEK_OVERSHOOT_SECONDS = 0.2;
+
+/** More than the rounding error of a frame's time, and less than a frame at 240 frames a second. */
+const SEEK_OFFSET_MS = 2;
 
 function createPlayer(
   uri: string,
-  { frameRate }: VideoTrack,
+  { frameTimesMs }: VideoTrack,
   events: VideoPlayerEvents,
 ): VideoPlayerHandle {
-  // ExoPlayer displays the first frame from the target on; AVPlayer the frame that contains it.
-  const seekOffsetFrames = Platform.OS === 'android' ? -0.25 : 0.25;
   const player = createVideoPlayer(uri);
   player.muted = true;
   // The default on iOS stops the user's music.
@@ -32,7 +34,8 @@ function createPlayer(
   function handleTimeUpdate(timeSeconds: number): void {
     const overshootSeconds = timeSeconds - seekTargetSeconds;
     const isAtTarget =
-      overshootSeconds > -1 / frameRate && overshootSeconds < MAX_SEEK_OVERSHOOT_SECONDS;
+      overshootSeconds > -MAX_SEEK_UNDERSHOOT_SECONDS &&
+      overshootSeconds < MAX_SEEK_OVERSHOOT_SECONDS;
     if (!isAtTarget && remainingStaleEventCount > 0) {
       remainingStaleEventCount -= 1;
       return;
@@ -89,7 +92,9 @@ function createPlayer(
     pausePlaying,
 
     seekToFrame(frameIndex) {
-      seekTargetSeconds = Math.max(0, (frameIndex + seekOffsetFrames) / frameRate);
+      // ExoPlayer displays the first frame from the target on; AVPlayer the frame that contains it.
+      const offsetMs = Platform.OS === 'android' ? -SEEK_OFFSET_MS : SEEK_OFFSET_MS;
+      seekTargetSeconds = Math.max(0, frameTimesMs[frameIndex] + offsetMs) / 1000;
       remainingStaleEventCount = MAX_STALE_EVENT_COUNT;
       player.currentTime = seekTargetSeconds;
     },

@@ -28,6 +28,18 @@ test('stepFrames goes from the middle of a frame to the start of the next', asyn
   expect(videoPlayer.players[0].timeMs).toBe(1040);
 });
 
+test('stepFrames visits each frame of a variable-rate video once', async () => {
+  videoPlayer.readTrack = async () => ({ frameTimesMs: [0, 17, 33, 100, 140] });
+  await openPlayer();
+
+  const timesMs = [1, 1, 1, -1].map((frameCount) => {
+    controller.stepFrames(frameCount);
+    return videoPlayer.players[0].timeMs;
+  });
+
+  expect(timesMs).toEqual([17, 33, 100, 33]);
+});
+
 test('a seek beyond the end stops at the last frame', async () => {
   await openPlayer();
 

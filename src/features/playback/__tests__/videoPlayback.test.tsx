@@ -102,7 +102,7 @@ test('a covered screen holds no player', async () => {
   expect(device.players).toEqual([]);
 });
 
-test('a clip that fails says so, and the figure carries on', async () => {
+test('a player error is displayed, and the figure continues to play', async () => {
   await pressControl('Play');
 
   await act(async () => device.players[0].events.onError());

@@ -11,18 +11,18 @@ jest.mock('expo-video', () => ({ createVideoPlayer: () => mockNativePlayer }));
 
 function createPlayer(events = {}) {
   const videoPlayer = createDeviceVideoPlayer({ getUri: (path) => `file:///${path}` });
-  return videoPlayer.createPlayer('send.mp4', { frameRate: 25 }, events);
+  return videoPlayer.createPlayer('send.mp4', { frameTimesMs: [0, 1000, 1040] }, events);
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
-  ['ios', 1.01],
-  ['android', 0.99],
-])('on %s, frame 25 is sought at %d seconds', (platformName, expectedSeconds) => {
+  ['ios', 1.002],
+  ['android', 0.998],
+])('on %s, the frame at 1000 ms is sought at %d seconds', (platformName, expectedSeconds) => {
   jest.replaceProperty(Platform, 'OS', platformName);
 
-  createPlayer().seekToFrame(25);
+  createPlayer().seekToFrame(1);
 
   expect(mockNativePlayer.currentTime).toBe(expectedSeconds);
 });
@@ -30,7 +30,7 @@ test.each([
 test('a time event from before a seek is dropped', () => {
   const onTime = jest.fn();
   const player = createPlayer({ onTime });
-  player.seekToFrame(25);
+  player.seekToFrame(1);
   player.playAtRate(1);
 
   mockListeners.timeUpdate({ currentTime: 8 });
@@ -43,8 +43,9 @@ test('buffering after a seek does not report the player as ready again', () => {
   const onReady = jest.fn();
   createPlayer({ onReady });
 
-  for (const status of ['readyToPlay', 'loading', 'readyToPlay'])
+  for (const status of ['readyToPlay', 'loading', 'readyToPlay']) {
     mockListeners.statusChange({ status });
+  }
 
   expect(onReady).toHaveBeenCalledTimes(1);
 });
