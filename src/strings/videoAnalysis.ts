@@ -11,6 +11,8 @@ export const videoAnalysis = {
   scrubStep: 'Scrub to your start position',
   tapStep: 'Tap your back',
   noRuntime: 'Expo Go can’t track a climber. Scrub to a clear view of the wall and map by hand.',
+  unplayableMessage:
+    'It is damaged, or in a format that this phone can’t read. Pick another clip, or map by hand without it.',
   tracking: 'Following your moves…',
   seedProblems: {
     noClimber: 'No one is at that spot. Tap your back, on a frame that shows your whole body.',

@@ -115,15 +115,35 @@ test('without a runtime, Map by hand opens an empty beta beside the video', asyn
   expect(betas).toMatchObject([{ videoId: media[0].id, moves: [{ limbs: {} }] }]);
 });
 
-test('a video that does not match the wall is added after manual alignment', async () => {
-  await device.addPhotoClimb(buildClimb({ name: 'Roof' }));
-  await pickVideoForClimb('Roof');
-  await tapVideo(ON_CLIMBER);
-  await screen.findByText('Is this the same wall?');
+test('for an unplayable video, Map by hand returns to New Climb', async () => {
+  device.services.videoPlayer.readTrack = () => Promise.reject(new Error('Unknown codec'));
+  await pickVideoForNewClimb();
+  await screen.findByText(/Pick another clip/);
 
-  await pressControl('Line up by hand');
-  await pressControl('Apply');
-  await pressControl('Open the draft');
+  await pressControl('Map by hand');
 
-  expect(await screen.findByRole('radio', { name: /^Move 2: Right hand/ })).toBeVisible();
+  expect(await screen.findByRole('radio', { name: 'Blank' })).toBeVisible();
+});
+
+describe('a video that does not match the wall', () => {
+  beforeEach(async () => {
+    await device.addPhotoClimb(buildClimb({ name: 'Roof' }));
+    await pickVideoForClimb('Roof');
+    await tapVideo(ON_CLIMBER);
+    await screen.findByText('Is this the same wall?');
+    await pressControl('Line up by hand');
+  });
+
+  test('is added after manual alignment', async () => {
+    await pressControl('Apply');
+    await pressControl('Open the draft');
+
+    expect(await screen.findByRole('radio', { name: /^Move 2: Right hand/ })).toBeVisible();
+  });
+
+  test('keeps its analysis when Back closes the alignment', async () => {
+    await pressControl('Back');
+
+    expect(await screen.findByText('Is this the same wall?')).toBeVisible();
+  });
 });

@@ -30,6 +30,9 @@ interface AnalysisResultProps {
   analysis: VideoAnalysis;
   /** Null if the video does not match the wall of the open climb. */
   initialProposal: BetaProposal | null;
+  /** Displays the reference points instead of the draft. */
+  isAligning: boolean;
+  onAligningChange: (isAligning: boolean) => void;
 }
 
 /** Previews the draft, and lets the user choose the wall that it goes on. */
@@ -37,13 +40,14 @@ export function AnalysisResult({
   video,
   analysis,
   initialProposal,
+  isAligning,
+  onAligningChange,
 }: AnalysisResultProps): ReactElement {
   const services = useServices();
   const { getClimb } = useClimbActions();
   const openProposal = useOpenProposal(video);
   const { isRunning, runAction } = useAsyncAction();
   const [proposal, setProposal] = useState(initialProposal);
-  const [isAligning, setIsAligning] = useState(false);
   const [framePhoto, setFramePhoto] = useState<Photo | null>(null);
   useStagedFileCleanup(framePhoto?.path ?? null);
   const { videoAnalysis } = strings;
@@ -81,7 +85,7 @@ export function AnalysisResult({
     setProposal(
       await proposeAlignedBeta(services, analysis, getClimb(), alignment, createTaskContext()),
     );
-    setIsAligning(false);
+    onAligningChange(false);
   }
 
   if (isAligning) {
@@ -105,7 +109,7 @@ export function AnalysisResult({
         title={videoAnalysis.unmatchedTitle}
         message={videoAnalysis.unmatchedMessage}
       >
-        <Button label={videoAnalysis.alignByHand} onPress={() => setIsAligning(true)} />
+        <Button label={videoAnalysis.alignByHand} onPress={() => onAligningChange(true)} />
         <Button
           variant="secondary"
           label={videoAnalysis.makeNewClimb}
@@ -134,7 +138,7 @@ export function AnalysisResult({
         <Button
           variant="text"
           label={videoAnalysis.alignByHand}
-          onPress={() => setIsAligning(true)}
+          onPress={() => onAligningChange(true)}
         />
       )}
       {mapByHandButton}

@@ -1,10 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { StepBanner, WallLayout } from '@/canvas';
 import { useVideo, VideoScrubber, VideoSurface } from '@/canvas/video';
-import { Button, TaskProgress, Text, useAsyncAction, useLongTask } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  TaskProgress,
+  Text,
+  useAsyncAction,
+  useLongTask,
+} from '@/components/ui';
 import type { Point } from '@/domain/types';
 import type { TaskContext } from '@/services/longTask';
 import { useServices } from '@/store/hooks';
@@ -32,6 +40,7 @@ export function ClimberPicker({
   onAnalyze,
   onMapByHand,
 }: ClimberPickerProps): ReactElement {
+  const navigation = useNavigation();
   const { poseModel } = useServices();
   const video = useVideo(videoPath);
   const task = useLongTask();
@@ -64,6 +73,18 @@ export function ClimberPicker({
     if (poseModel && !isSaving) void task.runTask((context) => analyzeFromTap(tap, context));
   }
 
+  if (video.status === 'failed' && !task.isRunning) {
+    return (
+      <EmptyState
+        icon="videocam-off-outline"
+        title={strings.video.unplayable}
+        message={videoAnalysis.unplayableMessage}
+      >
+        {/* The previous screen is New Climb or an empty beta, and neither needs a video. */}
+        <Button label={videoAnalysis.mapByHand} onPress={() => navigation.goBack()} />
+      </EmptyState>
+    );
+  }
   return (
     <WallLayout
       wall={

@@ -57,7 +57,7 @@ export function ProposalPreview({
           {joinDetails([
             climbing.moveCount(moves.length),
             videoAnalysis.newHoldCount(holds.length),
-            videoAnalysis.reviewCount(reviewCount),
+            reviewCount > 0 ? videoAnalysis.reviewCount(reviewCount) : null,
           ])}
         </Text>
         {messages.map((message) => (

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { DiscardGuard, Screen } from '@/components/ui';
@@ -30,6 +31,8 @@ export function VideoAnalysisScreen({ route }: ScreenProps<'VideoAnalysis'>): Re
     analysis: VideoAnalysis;
     proposal: BetaProposal | null;
   }>();
+  const [isAligning, setIsAligning] = useState(false);
+  usePreventRemove(isAligning, () => setIsAligning(false));
   useStagedFileCleanup(video.path);
   useStagedFileCleanup(result?.analysis.photo.path ?? null);
 
@@ -81,11 +84,16 @@ export function VideoAnalysisScreen({ route }: ScreenProps<'VideoAnalysis'>): Re
           video={video}
           analysis={result.analysis}
           initialProposal={result.proposal}
+          isAligning={isAligning}
+          onAligningChange={setIsAligning}
         />
       ) : (
         <ClimberPicker videoPath={video.path} onAnalyze={runAnalysis} onMapByHand={openEmptyBeta} />
       )}
-      <DiscardGuard {...strings.videoAnalysis.discardDialog} hasChanges={result !== undefined} />
+      <DiscardGuard
+        {...strings.videoAnalysis.discardDialog}
+        hasChanges={result !== undefined && !isAligning}
+      />
     </Screen>
   );
 }
