@@ -8,6 +8,8 @@ import { WallCanvas } from './WallCanvas';
 import type { ClimberPosition } from '../autoViewport';
 import type { AutoViewportController } from '../hooks/useAutoViewport';
 import { useAnnotationShapes, usePoseShapes } from '../hooks/useShapes';
+import { getPoseFrame } from '../shapes/poseFrames';
+import { useUncoveredLimbs } from '../video/useUncoveredLimbs';
 
 interface PlaybackCanvasProps extends ClimberPosition, PropsWithChildren {
   climb: Climb;
@@ -28,6 +30,7 @@ export function PlaybackCanvas({
 }: PlaybackCanvasProps): ReactElement {
   const staticShapes = useAnnotationShapes(climb, viewport, sequence);
   const movingShapes = usePoseShapes(sequence, moveIndex, moveProgress, viewport);
+  useUncoveredLimbs(getPoseFrame(sequence, moveIndex), viewport);
   return (
     <WallCanvas
       photoUri={climb.photoUri}

@@ -11,9 +11,9 @@ import Animated, {
 import { Touchable } from '@/components/ui';
 import { clampToCanvas } from '@/domain/geometry';
 import type { Point, Size } from '@/domain/types';
-import { radii, spacing, wallColors } from '@/theme';
+import { radii, wallColors } from '@/theme';
 
-const MARGIN = spacing.sm;
+import { getMaxTranslation, INSET_MARGIN } from './insetCorners';
 
 interface InsetPaneProps extends PropsWithChildren {
   /** Null makes the pane fill its parent. */
@@ -34,8 +34,9 @@ export function InsetPane({
   onPress,
   children,
 }: InsetPaneProps): ReactElement {
-  const rangeX = insetSize ? parentSize.width - insetSize.width - 2 * MARGIN : 0;
-  const rangeY = insetSize ? parentSize.height - insetSize.height - 2 * MARGIN : 0;
+  const { x: rangeX, y: rangeY } = insetSize
+    ? getMaxTranslation(insetSize, parentSize)
+    : { x: 0, y: 0 };
   const wasDragged = useSharedValue(false);
   const translation = useAnimatedStyle(() => {
     const { x, y } = position.get();
@@ -79,8 +80,8 @@ export function InsetPane({
 const styles = StyleSheet.create({
   inset: {
     position: 'absolute',
-    left: MARGIN,
-    top: MARGIN,
+    left: INSET_MARGIN,
+    top: INSET_MARGIN,
     zIndex: 1,
     overflow: 'hidden',
     borderRadius: radii.md,

@@ -51,7 +51,8 @@ const Marker = memo(function Marker({ fraction }: { fraction: number }): ReactEl
 
 /** A slider for the video's position. Neither a drag nor playback renders it. */
 export function VideoTimeline({ video, markerTimesMs }: VideoTimelineProps): ReactElement {
-  const { status, track, timeStore, liveTimeMs, getDisplayedTimeMs, seekToTime, setIsScrubbing } = video;
+  const { status, track, timeStore, liveTimeMs, getDisplayedTimeMs, seekToTime, setIsScrubbing } =
+    video;
   const maxTimeMs = Math.max(1, track ? getLastFrameTimeMs(track) : 0);
   const settledTimeMs = useSettledTimeMs(video);
   const trackWidth = useSharedValue(1);

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { getMoveIndexAtTime, getVideoFocusRect } from '@/domain/moveTimes';
@@ -8,8 +8,10 @@ import type { Move, Point, Size } from '@/domain/types';
 import { getFitScale } from '@/domain/viewport';
 import { strings } from '@/strings';
 
+import { findClearCorner } from './insetCorners';
 import { InsetPane } from './InsetPane';
 import { useMoveTimes } from './useMoveTimes';
+import { UncoverPointsContext } from './useUncoveredLimbs';
 import type { Video } from './useVideo';
 import { VideoSurface } from './VideoSurface';
 
@@ -60,6 +62,14 @@ export function WallWithVideo({
   const videoShape = video.track && !isFollowing ? video.track.size : DEFAULT_INSET_SHAPE;
   const videoInsetSize = scaleSize(videoShape, getFitScale(videoShape, maxInsetSize));
 
+  function uncoverPoints(screenPoints: Point[]): void {
+    const { x, y } = insetPosition.get();
+    const corner = { x: Math.round(x), y: Math.round(y) };
+    const clearCorner = findClearCorner(corner, screenPoints, videoInsetSize, size);
+    if (clearCorner.x !== x || clearCorner.y !== y)
+      insetPosition.set(withTiming({ ...clearCorner }));
+  }
+
   return (
     <View
       onLayout={({ nativeEvent: { layout: bounds } }) =>
@@ -78,7 +88,9 @@ export function WallWithVideo({
           >
             {/* Scaled instead of resized, so that the markers shrink with the wall. */}
             <View collapsable={false} style={isWallInset ? [size, styles.scaledWall] : styles.fill}>
-              {wall}
+              <UncoverPointsContext value={isVideoInset ? uncoverPoints : null}>
+                {wall}
+              </UncoverPointsContext>
             </View>
           </InsetPane>
         )}

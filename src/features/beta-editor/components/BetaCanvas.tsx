@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } 
 import { useAnnotationShapes, useJointDrag, useLimbDrag } from '@/canvas';
 import { getPoseFrame, type PoseSequence } from '@/canvas/shapes/poseFrames';
 import { hasSkeleton } from '@/canvas/shapes/poseShapes';
+import { useUncoveredLimbs } from '@/canvas/video';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
 import type { Climb, Limb } from '@/domain/types';
 import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
@@ -65,6 +66,7 @@ export function BetaCanvas({
     if (next.x !== settledViewport.x || next.y !== settledViewport.y) animateViewport(next);
   });
   useEffect(() => panToClimber(), [move.id]);
+  useUncoveredLimbs(frame, viewport);
 
   function handleTap(touch: WallTouch): void {
     if (!activeTool) return actions.tapWall(touch);
