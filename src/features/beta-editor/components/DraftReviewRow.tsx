@@ -41,6 +41,8 @@ export function DraftReviewRow({
       {moves[moveIndex].needsReview ? (
         <>
           <IconButton
+            // A new key for each move keeps a double tap from deleting two moves.
+            key={moves[moveIndex].id}
             icon="trash-outline"
             label={review.delete}
             disabled={moveIndex === 0}
