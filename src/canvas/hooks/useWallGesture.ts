@@ -26,6 +26,16 @@ export interface WallGestureOptions {
   onViewportGesture?: () => void;
 }
 
+interface WindowTap {
+  windowPoint: Point;
+  epochMs: number;
+}
+
+function createWindowTap(x: number, y: number): WindowTap {
+  'worklet';
+  return { windowPoint: { x, y }, epochMs: Date.now() };
+}
+
 /** Two fingers pan and zoom. One finger taps, drags a handle, or pans. */
 export function useWallGesture({
   viewport,
@@ -58,8 +68,8 @@ export function useWallGesture({
     scheduleOnRN(setSettledViewport, { ...liveViewport.get() });
   };
 
-  function handleTap(touch: WallTouch, windowPoint: Point): void {
-    if (!isSecondTapOfControl(windowPoint)) onTap?.(touch);
+  function handleTap(touch: WallTouch, { windowPoint, epochMs }: WindowTap): void {
+    if (!isSecondTapOfControl(windowPoint, epochMs)) onTap?.(touch);
   }
 
   const tap = Gesture.Tap()
@@ -68,7 +78,7 @@ export function useWallGesture({
     .onEnd((event, isSuccessful) => {
       const touch = toWallTouch(fromScreenPoint(event, liveTransform.get()));
       if (isSuccessful && !isMultiTouch.get() && isOnCanvas(touch.point)) {
-        scheduleOnRN(handleTap, touch, { x: event.absoluteX, y: event.absoluteY });
+        scheduleOnRN(handleTap, touch, createWindowTap(event.absoluteX, event.absoluteY));
       }
     });
 

@@ -40,9 +40,12 @@ function acceptTap(tap: Tap): boolean {
   return !isRedirected;
 }
 
-/** Whether a tap gesture, which has no timestamp, ends a double tap that began on a control. */
-export function isSecondTapOfControl(screenPoint: Point): boolean {
-  return lastTap !== undefined && isDoubleTap(lastTap, screenPoint, Date.now() - lastTap.epochMs);
+/**
+ * Whether a tap gesture ends a double tap that began on a control. A gesture has no timestamp, so
+ * read `epochMs` on the UI thread, where the render that the first tap started cannot delay it.
+ */
+export function isSecondTapOfControl(screenPoint: Point, epochMs: number): boolean {
+  return lastTap !== undefined && isDoubleTap(lastTap, screenPoint, epochMs - lastTap.epochMs);
 }
 
 /**

@@ -82,5 +82,13 @@ test.each([
 ])('for a tap on the wall %i ms later, isSecondTapOfControl is %p', (delayMs, expected) => {
   jest.advanceTimersByTime(delayMs);
 
-  expect(isSecondTapOfControl({ x: 105, y: 700 })).toBe(expected);
+  expect(isSecondTapOfControl({ x: 105, y: 700 }, Date.now())).toBe(expected);
+});
+
+test('a second tap on the wall is recognised when a slow render delays its handler', () => {
+  const tapEpochMs = Date.now() + 150;
+
+  jest.advanceTimersByTime(2000);
+
+  expect(isSecondTapOfControl({ x: 105, y: 700 }, tapEpochMs)).toBe(true);
 });
