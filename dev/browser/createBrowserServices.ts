@@ -4,7 +4,7 @@ import { openDeviceDatabase } from '@/services/device/deviceDatabase';
 import { deviceDocumentPicker } from '@/services/device/deviceDocumentPicker';
 import { loadDeviceDrawingContext } from '@/services/device/deviceDrawingContext';
 import { deviceMediaPicker } from '@/services/device/deviceMediaPicker';
-import { getDeviceRegionCode } from '@/services/device/deviceRegion';
+import { getDeviceFirstWeekday, getDeviceRegionCode } from '@/services/device/deviceRegion';
 import { createDeviceVideoPlayer } from '@/services/device/deviceVideoPlayer';
 import { createLazyPoseModel } from '@/services/PoseModel';
 import { createSoftwareVideoEncoder } from '@/services/video-encoder/softwareVideoEncoder';
@@ -27,6 +27,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   return {
     createId: () => crypto.randomUUID(),
     getRegionCode: getDeviceRegionCode,
+    getFirstWeekday: getDeviceFirstWeekday,
     loadDrawingContext: loadDeviceDrawingContext,
     openDatabase: openDeviceDatabase,
     openLink: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),

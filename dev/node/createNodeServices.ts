@@ -17,7 +17,7 @@ import { createNodeFileStore } from './nodeFileStore';
 import { createNodeImageProcessor } from './nodeImageProcessor';
 import { createNodePhotoLibrary } from './nodePhotoLibrary';
 import { createNodePrinter } from './nodePrinter';
-import { getNodeRegionCode } from './nodeRegion';
+import { getNodeRegionCode, ISO_FIRST_WEEKDAY } from './nodeRegion';
 import { createNodeSharing } from './nodeSharing';
 import { createNodeVideoFrames } from './nodeVideoFrames';
 import { createFakeVideoPlayer } from '../fakes/fakeVideoPlayer';
@@ -43,6 +43,7 @@ export async function createNodeServices(
   return {
     createId: () => randomUUID(),
     getRegionCode: getNodeRegionCode,
+    getFirstWeekday: () => ISO_FIRST_WEEKDAY,
     loadDrawingContext: async () => drawing,
     openDatabase: async () => database,
     openLink: async () => undefined,

@@ -25,6 +25,8 @@ export interface AppServices {
   createId: () => string;
   /** The ISO 3166 code of the phone's region, such as "US"; null if it has none. */
   getRegionCode: () => string | null;
+  /** The day that starts a week on the phone, numbered as by `Date.getDay`. */
+  getFirstWeekday: () => number;
   loadDrawingContext: () => Promise<DrawingContext>;
   openDatabase: () => Promise<SqlExecutor>;
   openLink: (url: string) => Promise<unknown>;

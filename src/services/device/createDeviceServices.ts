@@ -16,7 +16,7 @@ import { deviceMediaPicker } from './deviceMediaPicker';
 import { devicePhotoLibrary } from './devicePhotoLibrary';
 import { createDevicePoseModel } from './devicePoseModel';
 import { devicePrinter } from './devicePrinter';
-import { getDeviceRegionCode } from './deviceRegion';
+import { getDeviceFirstWeekday, getDeviceRegionCode } from './deviceRegion';
 import { deviceSharing } from './deviceSharing';
 import { deviceSpeech } from './deviceSpeech';
 import { deviceVideoFrames } from './deviceVideoFrames';
@@ -30,6 +30,7 @@ export function createDeviceServices(): AppServices {
   return {
     createId: randomUUID,
     getRegionCode: getDeviceRegionCode,
+    getFirstWeekday: getDeviceFirstWeekday,
     loadDrawingContext: loadDeviceDrawingContext,
     openDatabase: openDeviceDatabase,
     openLink: openBrowserAsync,

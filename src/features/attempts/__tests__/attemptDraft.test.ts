@@ -67,6 +67,10 @@ test('setDay never dates an attempt after now', () => {
   expect(setDay(evening, new Date(2027, 0, 8), now).createdAt).toBe(now.toISOString());
 });
 
-test('a calendar starts on the Monday before the first of the month', () => {
-  expect(listCalendarWeeks(new Date(2027, 0, 8))[0][0]).toEqual(new Date(2026, 11, 28));
+test.each([
+  ['Sunday', 0, new Date(2026, 11, 27)],
+  ['Monday', 1, new Date(2026, 11, 28)],
+  ['Friday', 5, new Date(2027, 0, 1)],
+])('a calendar can start on the %s on or before the first', (_name, firstWeekday, expected) => {
+  expect(listCalendarWeeks(new Date(2027, 0, 8), firstWeekday)[0][0]).toEqual(expected);
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Sheet, Text, Touchable } from '@/components/ui';
+import { useServices } from '@/store/hooks';
 import { strings } from '@/strings';
 import { MIN_TOUCH_SIZE, radii, type Theme, useStyles } from '@/theme';
 
@@ -23,7 +24,8 @@ function addMonths(date: Date, monthCount: number): Date {
 export function DaySheet({ selectedDay, today, onSelect, onClose }: DaySheetProps): ReactElement {
   const styles = useStyles(createStyles);
   const [month, setMonth] = useState(selectedDay);
-  const weeks = listCalendarWeeks(month);
+  const [firstWeekday] = useState(useServices().getFirstWeekday);
+  const weeks = listCalendarWeeks(month, firstWeekday);
   const { attempts } = strings;
 
   function selectDay(day: Date): void {
