@@ -12,12 +12,17 @@ export function unpackRing([x, y, size]: PackedRing): Point & { size: number } {
   return { x: x / RING_SCALE, y: y / RING_SCALE, size: size / RING_SCALE };
 }
 
+/** A long route can have holds only in its crux, so the first beta's free points count too. */
+function listRings({ holds, protection, betas }: Climb): PackedRing[] {
+  const points = [...holds, ...listFreePoints(betas.at(0)?.moves ?? [])];
+  return (points.length > 0 ? points : protection).map(packRing);
+}
+
 /** Every write stores the result, so a change to it needs a migration, which may be empty. */
 export function summarizeClimb(climb: Climb): ClimbSummary {
-  const { id, name, discipline, grade, location, holds, betas } = climb;
+  const { id, name, discipline, grade, location, betas } = climb;
   const { canvasType, photoUri, photoWidth, photoHeight, mediaDirectory, isArchived, updatedAt } =
     climb;
-  const points = holds.length > 0 ? holds : listFreePoints(betas.at(0)?.moves ?? []);
   return {
     id,
     name,
@@ -33,6 +38,6 @@ export function summarizeClimb(climb: Climb): ClimbSummary {
     updatedAt,
     ...getClimbProgress(climb),
     betaCount: betas.length,
-    rings: points.map(packRing),
+    rings: listRings(climb),
   };
 }

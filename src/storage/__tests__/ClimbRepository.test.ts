@@ -10,6 +10,7 @@ import {
   buildHold,
   buildMediaItem,
   buildMoves,
+  buildProtection,
   onFreePoint,
 } from '@test/support/builders';
 import { createMemoryClimbRepository } from '@test/support/memoryClimbRepository';
@@ -92,14 +93,23 @@ describe.each([
     });
   });
 
-  test.each([
-    ['the holds', [buildHold({ x: 0.5, y: 0.25, size: 0.125 })], [500, 250, 125]],
-    ['the free points if there is no hold', [], [750, 500, 0]],
-  ])('listClimbs has rings for %s', async (_source, holds, expectedRing) => {
+  test('listClimbs has rings for the holds and the free points', async () => {
+    const holds = [buildHold({ x: 0.5, y: 0.25, size: 0.125 })];
     const betas = [buildBeta({ moves: buildMoves({ LH: onFreePoint(0.75, 0.5) }) })];
     await repository.putClimb(buildClimb({ holds, betas }));
 
-    expect(await repository.listClimbs()).toMatchObject([{ rings: [expectedRing] }]);
+    const [{ rings }] = await repository.listClimbs();
+
+    expect(rings).toEqual([
+      [500, 250, 125],
+      [750, 500, 0],
+    ]);
+  });
+
+  test('listClimbs has rings for the protection if nothing else is marked', async () => {
+    await repository.putClimb(buildClimb({ protection: [buildProtection({ x: 0.5, y: 0.25 })] }));
+
+    expect(await repository.listClimbs()).toMatchObject([{ rings: [[500, 250, 0]] }]);
   });
 
   test('listClimbs counts betas', async () => {

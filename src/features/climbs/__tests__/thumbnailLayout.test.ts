@@ -20,3 +20,10 @@ test('the frame of a hold in a corner stays on the photo', () => {
 test('a wall with no hold shows its middle', () => {
   expect(getFrame()).toEqual({ x: 500, y: 0, width: 1000, height: 1000 });
 });
+
+test('the frame of a route that is longer than the short side of the photo holds both ends', () => {
+  const { x, width } = getFrame([100, 500, 0], [900, 500, 0]);
+
+  expect(x).toBeLessThan(200);
+  expect(x + width).toBeGreaterThan(1800);
+});

@@ -1,10 +1,12 @@
-import { clamp, getBounds } from '@/domain/geometry';
+import { clamp, getBounds, getCenter } from '@/domain/geometry';
 import { toTouchTarget, type TouchTarget } from '@/domain/snapping';
 import { unpackRing } from '@/domain/summarizeClimb';
 import type { ClimbSummary, Rect } from '@/domain/types';
 
 /** Of the route's size on each side, which keeps most rings clear of the card's badges. */
 const MARGIN_FRACTION = 0.14;
+/** The same for a route that is too long for a frame within the canvas. */
+const MIN_MARGIN_FRACTION = 0.025;
 /** Of the canvas's longer side. A smaller frame would show the thumbnail's pixels. */
 const MIN_FRAME_FRACTION = 0.35;
 /** Of the frame's width. */
@@ -17,25 +19,35 @@ export interface ThumbnailLayout {
   ringPathData: string;
 }
 
-/** Centred on the rings. It never leaves the canvas, so it cuts the ends of a very long route. */
+/** Along one axis. A frame that is longer than the canvas is centred on the canvas. */
+function getFrameStart(center: number, frameLength: number, canvasLength: number): number {
+  const maxStart = canvasLength - frameLength;
+  return maxStart < 0 ? maxStart / 2 : clamp(center - frameLength / 2, 0, maxStart);
+}
+
+/** Centred on the rings. It extends beyond the canvas only as far as it must to hold them all. */
 function getFrame(
   { photoWidth, photoHeight }: ClimbSummary,
   rings: TouchTarget[],
   aspectRatio: number,
 ): Rect {
-  const bounds =
-    rings.length > 0
-      ? getBounds(rings, Math.max(...rings.map(({ radius }) => radius)))
-      : { x: 0, y: 0, width: photoWidth, height: photoHeight };
-  const width = clamp(
-    (1 + 2 * MARGIN_FRACTION) * Math.max(bounds.width, bounds.height * aspectRatio),
+  const hasRoute = rings.length > 0;
+  const bounds = hasRoute
+    ? getBounds(rings, Math.max(...rings.map(({ radius }) => radius)))
+    : { x: 0, y: 0, width: photoWidth, height: photoHeight };
+  const routeWidth = Math.max(bounds.width, bounds.height * aspectRatio);
+  const widthWithinCanvas = clamp(
+    (1 + 2 * MARGIN_FRACTION) * routeWidth,
     MIN_FRAME_FRACTION * Math.max(photoWidth, photoHeight),
     Math.min(photoWidth, photoHeight * aspectRatio),
   );
+  const minWidth = hasRoute ? (1 + 2 * MIN_MARGIN_FRACTION) * routeWidth : 0;
+  const width = Math.max(widthWithinCanvas, minWidth);
   const height = width / aspectRatio;
+  const center = getCenter(bounds);
   return {
-    x: clamp(bounds.x + (bounds.width - width) / 2, 0, photoWidth - width),
-    y: clamp(bounds.y + (bounds.height - height) / 2, 0, photoHeight - height),
+    x: getFrameStart(center.x, width, photoWidth),
+    y: getFrameStart(center.y, height, photoHeight),
     width,
     height,
   };
