@@ -24,17 +24,20 @@ export function OutcomeButtons({
   const { attempts } = strings;
   const topLabel = isFromGround(draft) ? attempts.sent : attempts.topped;
   const choices = [
-    { outcome: 'fell', label: attempts.fell, icon: 'arrow-down', variant: 'secondary' },
-    { outcome: 'sent', label: topLabel, icon: 'checkmark', variant: 'primary' },
+    { outcome: 'fell', label: attempts.fell, icon: 'arrow-down' },
+    { outcome: 'sent', label: topLabel, icon: 'checkmark' },
   ] as const;
 
   if (mode === 'create') {
+    // The primary button reads as Save, so it must log what the wall shows.
+    const shownOutcome = draft.moveId || draft.fallPoint ? 'fell' : 'sent';
     return (
       <>
         {choices.map(({ outcome, ...props }) => (
           <Button
             key={outcome}
             {...props}
+            variant={outcome === shownOutcome ? 'primary' : 'secondary'}
             onPress={() => onSave({ ...draft, outcome })}
             style={styles.button}
           />
