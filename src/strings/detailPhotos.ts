@@ -19,6 +19,11 @@ export const detailPhotos = {
     message: 'It is not on the wall yet.',
     confirmLabel: 'Discard',
   },
+  discardMove: {
+    title: 'Discard the new position?',
+    message: 'The photo goes back to where it was.',
+    confirmLabel: 'Discard',
+  },
   moveTitle: 'Take its marks along?',
   moveMessage: 'The holds, protection and text on this photo can move with it.',
   moveWithAnnotations: 'Move the marks too',

@@ -63,6 +63,16 @@ test.each([
   expect(holds).toMatchObject([pointCloseTo(expectedCoordinate, expectedCoordinate)]);
 });
 
+test('going back from a moved photo asks first', async () => {
+  await pressControl('Detail photo 1');
+  await layOutWall();
+  await dragOnWall({ x: 0.4, y: 0.4 }, { x: 0.3, y: 0.3 });
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard the new position?')).toBeVisible();
+});
+
 test('deleting a photo leaves its hold', async () => {
   await pressControl('Detail photo 1');
   await pressControl('Delete photo');

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Dialog, IconButton, Screen } from '@/components/ui';
+import { Button, Dialog, DiscardGuard, IconButton, Screen } from '@/components/ui';
 import {
   deleteDetailPhoto,
   hasAnnotationsOn,
@@ -45,8 +45,9 @@ export function EditDetailPhotoScreen({
 
   function deletePhoto(): void {
     navigation.popTo('WallEditor');
-    if (applyEdit((current) => deleteDetailPhoto(current, photo.id)))
+    if (applyEdit((current) => deleteDetailPhoto(current, photo.id))) {
       showUndoToast(detailPhotos.deleted);
+    }
   }
 
   return (
@@ -88,6 +89,7 @@ export function EditDetailPhotoScreen({
           />
         </Dialog>
       )}
+      <DiscardGuard hasChanges={isMoved} {...detailPhotos.discardMove} />
     </Screen>
   );
 }

@@ -75,6 +75,12 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
     context.selectAnnotation(null);
   }
 
+  function openPhotoSheet(): void {
+    // The view follows a selected annotation, which would pull it away from a placed photo.
+    context.selectAnnotation(null);
+    setIsPhotoSheetOpen(true);
+  }
+
   return (
     <EditorScreen
       mode="holds"
@@ -113,7 +119,7 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
           <ToolButton
             icon="image-outline"
             label={strings.detailPhotos.tool}
-            onPress={() => setIsPhotoSheetOpen(true)}
+            onPress={openPhotoSheet}
           />
         </>
       }
