@@ -47,12 +47,17 @@ export const climbForm = {
   blank: 'Blank',
   chosenPhoto: 'Chosen wall photo',
   sameWall: (name: string): string => `Same wall as “${name}”`,
-  sameWallDetail: (holdCount: number): string =>
-    holdCount === 0 ? 'Starts with no holds' : `Starts with ${formatCount(holdCount, 'hold')}`,
+  sameWallDetail: (holdCount: number, protectionCount: number): string => {
+    const holds = holdCount === 0 ? 'no holds' : formatCount(holdCount, 'hold');
+    return protectionCount === 0
+      ? `Starts with ${holds}`
+      : `Starts with ${formatCount(protectionCount, 'piece')} of protection and ${holds}`;
+  },
   recentLocations: 'Recent places',
   numberedName: (name: string, nameNumber: number): string =>
     nameNumber === 1 ? name : `${name} (${nameNumber})`,
   pickHoldsHint: 'Tap the holds of the new climb',
+  pickProtectionHint: 'Tap the holds and protection of the new climb',
   keepAll: 'Keep all',
   startClean: 'Start clean',
   next: 'Next',

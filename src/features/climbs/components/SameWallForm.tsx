@@ -8,6 +8,7 @@ import { strings } from '@/strings';
 
 import { ClimbForm } from './ClimbForm';
 import { useNewClimbDetails } from '../hooks/useNewClimbDetails';
+import { selectWallParts } from '../rules/wallParts';
 import { saveClimbOnSameWall } from '../services/saveNewClimb';
 
 /** New Climb, on the wall of the climb that is open. */
@@ -16,7 +17,7 @@ export function SameWallForm({ keptIds }: { keptIds: string[] }): ReactElement {
   const showClimb = useShowClimb();
   const [source] = useState(useOpenClimb());
   const form = useNewClimbDetails({ discipline: source.discipline, location: source.location });
-  const holdCount = source.holds.filter(({ id }) => keptIds.includes(id)).length;
+  const { holds, protection } = selectWallParts(source, keptIds);
   const { climbForm } = strings;
 
   async function saveClimb(validDetails: ClimbDetails): Promise<void> {
@@ -32,7 +33,7 @@ export function SameWallForm({ keptIds }: { keptIds: string[] }): ReactElement {
       <ListRow
         icon="duplicate-outline"
         title={climbForm.sameWall(source.name)}
-        subtitle={climbForm.sameWallDetail(holdCount)}
+        subtitle={climbForm.sameWallDetail(holds.length, protection.length)}
       />
     </ClimbForm>
   );

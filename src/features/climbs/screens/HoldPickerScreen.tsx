@@ -83,7 +83,11 @@ export function HoldPickerScreen({ navigation }: ScreenProps<'HoldPicker'>): Rea
           </WallCanvas>
         }
       >
-        <HintStrip hint={climbForm.pickHoldsHint} />
+        <HintStrip
+          hint={
+            source.protection.length > 0 ? climbForm.pickProtectionHint : climbForm.pickHoldsHint
+          }
+        />
         <View style={styles.buttons}>
           <ButtonRow>
             <Button
