@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -14,7 +14,7 @@ import { radii, spacing, type Theme, typography, useStyles, useTheme } from '@/t
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -26,6 +26,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 }
 
 export function TextField({
+  ref,
   label,
   onChangeText,
   onBlur,
@@ -37,6 +38,14 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+  const [isSelectedOnMount] = useState(props.autoFocus && props.selectTextOnFocus);
+
+  // On iOS, `selectTextOnFocus` applies to `focus()` but not to `autoFocus`.
+  useEffect(() => {
+    if (isSelectedOnMount) inputRef.current?.focus();
+  }, [isSelectedOnMount, inputRef]);
 
   function handleChangeText(text: string): void {
     onChangeText(replaceUnstorableCharacters(limitTextInput(props.value, text, maxLength)));
@@ -54,6 +63,7 @@ export function TextField({
       </Text>
       <TextInput
         {...props}
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={colors.mutedText}
         onChangeText={handleChangeText}

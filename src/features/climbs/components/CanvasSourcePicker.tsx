@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   MEDIA_SOURCES,
@@ -39,7 +39,12 @@ export function CanvasSourcePicker({
   return (
     <View style={styles.picker}>
       <Text variant="label">{strings.climbForm.wall}</Text>
-      <View role="radiogroup" aria-label={strings.climbForm.wall} style={styles.tiles}>
+      <View
+        role="radiogroup"
+        aria-label={strings.climbForm.wall}
+        onTouchEnd={() => Keyboard.dismiss()}
+        style={styles.tiles}
+      >
         <Tile
           icon="videocam-outline"
           label={strings.videoAnalysis.source}

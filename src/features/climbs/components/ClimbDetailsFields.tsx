@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Chip, Text, TextField } from '@/components/ui';
@@ -11,8 +11,8 @@ import { RecentLocations } from './RecentLocations';
 
 interface ClimbDetailsFieldsProps {
   details: ClimbDetails;
-  nameRef: Ref<TextInput>;
-  isNameSelectedOnFocus: boolean;
+  nameRef: RefObject<TextInput | null>;
+  hasDefaultName: boolean;
   nameError?: string;
   onChange: (details: ClimbDetails) => void;
 }
@@ -20,7 +20,7 @@ interface ClimbDetailsFieldsProps {
 export function ClimbDetailsFields({
   details,
   nameRef,
-  isNameSelectedOnFocus,
+  hasDefaultName,
   nameError,
   onChange,
 }: ClimbDetailsFieldsProps): ReactElement {
@@ -29,7 +29,8 @@ export function ClimbDetailsFields({
     <>
       <TextField
         ref={nameRef}
-        selectTextOnFocus={isNameSelectedOnFocus}
+        autoFocus={hasDefaultName}
+        selectTextOnFocus={hasDefaultName}
         label={climbForm.name}
         placeholder={climbForm.namePlaceholder}
         autoCapitalize="words"

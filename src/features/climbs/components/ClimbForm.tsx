@@ -12,7 +12,7 @@ interface ClimbFormProps extends PropsWithChildren {
   details: ClimbDetails;
   /** If true, going back requires confirmation. */
   hasChanges: boolean;
-  /** Typing replaces this name. */
+  /** This name is selected when the form opens, so that typing replaces it. */
   defaultName?: string;
   isSaveDisabled?: boolean;
   onChange: (details: ClimbDetails) => void;
@@ -58,7 +58,7 @@ export function ClimbForm({
         {children}
         <ClimbDetailsFields
           nameRef={nameRef}
-          isNameSelectedOnFocus={details.name === defaultName}
+          hasDefaultName={details.name === defaultName}
           details={details}
           nameError={wasSubmitted && !name ? climbForm.nameRequired : undefined}
           onChange={onChange}
