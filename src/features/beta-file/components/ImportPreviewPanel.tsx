@@ -33,8 +33,7 @@ export function ImportPreviewPanel({
   const { archive, climb, isWallPhotoMissing, missingMediaCount } = preview;
   const isLandscape = useIsLandscape();
   const { height } = useWindowDimensions();
-  // A preview extracts only the wall photo, so the detail photos would show as missing.
-  const viewport = useViewport({ ...wallClimb, detailPhotos: undefined });
+  const viewport = useViewport(wallClimb);
   const staticShapes = useAnnotationShapes(wallClimb, viewport);
   const subtitleParts = [strings.climbing.disciplines[climb.discipline], climb.location];
 

@@ -77,8 +77,8 @@ export async function extractFiles(
   return climb;
 }
 
-/** The archive's climb with its wall photo in the staging directory. No other file is extracted. */
-export function extractWallPhoto(
+/** The archive's climb with its wall and detail photos in the staging directory, and no media. */
+export function extractWallPhotos(
   runtime: AppRuntime,
   archive: StagedArchive,
   context: TaskContext,
@@ -86,6 +86,7 @@ export function extractWallPhoto(
   const { renamedClimb, renamedFiles } = renameClimbFiles(archive.climb, (file) =>
     createMediaFilePath(runtime.services, archive.stagingDirectory, getExtension(file)),
   );
-  const wallPhotos = renamedFiles.filter(({ path }) => path === archive.climb.photoUri);
+  const photoPaths = [archive.climb.photoUri, ...archive.climb.detailPhotos.map(({ uri }) => uri)];
+  const wallPhotos = renamedFiles.filter(({ path }) => photoPaths.includes(path));
   return extractFiles(runtime, archive, { renamedClimb, renamedFiles: wallPhotos }, context);
 }

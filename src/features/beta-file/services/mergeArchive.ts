@@ -8,7 +8,7 @@ import { createMediaFilePath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
 import { alignCanvases } from './alignCanvases';
-import { extractFiles, extractWallPhoto, type StagedArchive } from './extractFiles';
+import { extractFiles, extractWallPhotos, type StagedArchive } from './extractFiles';
 import { hasSameCanvas, IDENTITY_ALIGNMENT } from '../merge/canvasAlignment';
 import { type ClimbDiff, diffClimbs } from '../merge/diffClimbs';
 import {
@@ -113,7 +113,7 @@ export async function mergeWithDefaults(
   const { services, repository, openClimbStore } = runtime;
   await openClimbStore.getState().flushEdits();
   const local = await loadExistingClimb(repository, climbId);
-  const incoming = await extractWallPhoto(runtime, archive, context);
+  const incoming = await extractWallPhotos(runtime, archive, context);
   const canvasAlignment = await alignCanvases(runtime, local, incoming, context);
   if (!canvasAlignment?.isCertain) return { status: 'unaligned' };
 

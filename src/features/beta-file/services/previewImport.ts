@@ -4,7 +4,7 @@ import type { SourceFile } from '@/services/SourceFile';
 import type { AppRuntime } from '@/store/appRuntime';
 
 import { alignCanvases } from './alignCanvases';
-import { extractWallPhoto, type StagedArchive } from './extractFiles';
+import { extractWallPhotos, type StagedArchive } from './extractFiles';
 import { loadRelatedClimbs } from './loadRelatedClimbs';
 import { type MergePlan, planMerge } from './mergeArchive';
 import { stageArchive } from './stageArchive';
@@ -21,7 +21,7 @@ export interface MergePreview {
 
 export interface ImportPreview {
   archive: StagedArchive;
-  /** For display. Of its files, only the wall photo is extracted. */
+  /** For display. Of its files, only the wall and detail photos are extracted. */
   climb: Climb;
   /** The stored climbs with the same id or origin. */
   relatedClimbs: Climb[];
@@ -57,7 +57,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const { services, repository, openClimbStore } = runtime;
   const archive = await stageArchive(services, sourceFile, stagingDirectory, context);
-  const climb = await extractWallPhoto(runtime, archive, context);
+  const climb = await extractWallPhotos(runtime, archive, context);
   const missingPaths = archive.climb.media
     .filter(({ kind, uri }) => kind !== 'link' && !archive.mediaEntries.has(uri))
     .map(({ uri }) => uri);
