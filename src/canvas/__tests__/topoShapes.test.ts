@@ -27,6 +27,15 @@ test('the line runs between the hands', () => {
   ]);
 });
 
+test('a match bends the line by less than half of its distance', () => {
+  const hold = { state: 'freePoint', x: 0.4, y: 0.7 };
+  const match = buildMove({ limbs: { LH: hold, RH: hold } });
+
+  const [line] = buildShapes([buildHandsMove(0.9), match, buildHandsMove(0.5)]).at(-1).lines;
+
+  expect(Math.min(...line.map(({ x }) => x))).toBeGreaterThan(450);
+});
+
 test.each([
   ['a section', { sectionName: 'Crux' }, 'Crux'],
   ['a rest', { technique: 'rest' }, 'R'],

@@ -22,15 +22,29 @@ const SMOOTHING_PASS_COUNT = 2;
 const LINE_COLORS = [wallColors.highlight, wallColors.foreground];
 export const REST_COLOR = wallColors.completedStep;
 
+/** Moves each point halfway to the middle of its neighbours. A point that lacks one stays. */
+function averageWithNeighbors(points: (Point | undefined)[]): (Point | undefined)[] {
+  return points.map((point, index) => {
+    const [previous, next] = [points[index - 1], points[index + 1]];
+    if (!point || !previous || !next) return point;
+    return interpolatePoint(point, interpolatePoint(previous, next, 0.5), 0.5);
+  });
+}
+
 /**
- * Where the line passes at each move, in canvas pixels: between the hands, or else between the feet.
+ * For each move, in canvas pixels: the point between the hands, or else between the feet.
  * Undefined for a move with no contact.
  */
-export function getTopoPoints({ contactsByMove }: PoseSequence): (Point | undefined)[] {
+export function getContactMidpoints({ contactsByMove }: PoseSequence): (Point | undefined)[] {
   return contactsByMove.map(({ LH, RH, LF, RF }) => {
     const [left, right] = LH || RH ? [LH, RH] : [LF, RF];
     return left && right ? interpolatePoint(left, right, 0.5) : (left ?? right);
   });
+}
+
+/** Where the line passes at each move. Without averaging, each match would draw a spike. */
+export function getTopoPoints(sequence: PoseSequence): (Point | undefined)[] {
+  return averageWithNeighbors(averageWithNeighbors(getContactMidpoints(sequence)));
 }
 
 /** Chaikin's corner cutting, which keeps both ends. */

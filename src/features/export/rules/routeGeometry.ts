@@ -5,7 +5,7 @@ import {
   type PoseTransition,
 } from '@/canvas/shapes/poseFrames';
 import { layOutLabel } from '@/canvas/shapes/textLayout';
-import { getTopoPoints } from '@/canvas/shapes/topoShapes';
+import { getContactMidpoints } from '@/canvas/shapes/topoShapes';
 import { combineBounds, getStepBounds } from '@/canvas/stepBounds';
 import { findDetailPhotoAt, getMaxZoom } from '@/domain/detailPhotos';
 import { AppError } from '@/domain/errors';
@@ -89,7 +89,7 @@ export function buildRouteGeometry({ climb, beta, section }: ExportSource): Rout
     includeNearbyLabels(climb, moveBounds, sequence.bodyHeight),
     canvasBounds,
   );
-  const detailPhotosByMove = getTopoPoints(sequence).map(
+  const detailPhotosByMove = getContactMidpoints(sequence).map(
     (point) => point && findDetailPhotoAt(climb, toNormalizedPoint(point, sequence.canvasSize)),
   );
   const maxZoom = getMaxZoom(climb.detailPhotos, sequence.canvasSize);
