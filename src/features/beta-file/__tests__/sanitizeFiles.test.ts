@@ -8,6 +8,7 @@ import {
   importBytes,
   listAppFiles,
   readManifest,
+  stageBytes,
 } from '@test/support/betaFiles';
 import { addJpegSegment, buildPng } from '@test/support/buildPhotoFile';
 import { buildVideoFile, LOCATION } from '@test/support/buildVideoFile';
@@ -15,6 +16,7 @@ import { createJpeg } from '@test/support/testDevice';
 
 import { describeOmittedFiles } from '../rules/describeClimb';
 import { describeImportFailure } from '../rules/describeImportFailure';
+import { extractWallPhotos } from '../services/extractFiles';
 import { planSharing } from '../services/planSharing';
 import { stageArchive } from '../services/stageArchive';
 import { writeBetaFile } from '../services/writeBetaFile';
@@ -72,6 +74,17 @@ test.each([
   await importWithPhoto(role, buildPng(...size));
 
   expect(await device.loadLatestClimb()).toMatchObject(expected);
+});
+
+test('a preview extracts the detail photos', async () => {
+  const climb = await addFullClimb(device, { detailPhotos: [DETAIL_PHOTO] });
+  const entries = unzipSync(await exportClimb(device, climb));
+  const file = zipSync({ ...entries, [ENTRY_NAMES.detail]: createJpeg(DETAIL_PHOTO) });
+  const archive = await stageBytes(device, file);
+
+  const { detailPhotos } = await extractWallPhotos(device.runtime, archive, createTaskContext());
+
+  expect(await device.services.files.getSize(detailPhotos[0].uri)).toBeGreaterThan(0);
 });
 
 test('Cancel does not wait for the copy of the archive, which is removed when it ends', async () => {
