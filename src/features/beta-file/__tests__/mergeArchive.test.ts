@@ -46,6 +46,32 @@ test('a backup brings back the missing file of a row that I have', async () => {
   expect(await loadClimbContent(device, climb.id)).toMatchObject(content);
 });
 
+async function mergeIntoBlankCopy(climb, backup) {
+  const device = await createRunningDevice();
+  await device.repository.putClimb({ ...climb, canvasType: 'blank', photoUri: null });
+  await mergeBytes(device, climb.id, backup);
+  return { device, merged: await device.repository.loadClimb(climb.id) };
+}
+
+test('my blank canvas gets their wall photo as a detail photo', async () => {
+  const { climb, backup } = await createBackedUpClimb();
+
+  const { device, merged } = await mergeIntoBlankCopy(climb, backup);
+
+  const addedPhotos = merged.detailPhotos.slice(climb.detailPhotos.length);
+  expect(addedPhotos).toMatchObject([{ width: 30, height: 40 }]);
+  expect(await device.services.files.getSize(addedPhotos[0].uri)).toBeGreaterThan(0);
+});
+
+test('my wall photo does not come back as a detail photo', async () => {
+  const { device, climb, backup } = await createBackedUpClimb();
+  const friend = await mergeIntoBlankCopy(climb, backup);
+
+  const result = await mergeBytes(device, climb.id, await exportClimb(friend.device, friend.merged));
+
+  expect(result).toEqual({ status: 'unchanged' });
+});
+
 test('my own file changes nothing', async () => {
   const { device, climb, backup } = await createBackedUpClimb();
 

@@ -159,6 +159,16 @@ describe('a beta of mine with other moves', () => {
   });
 });
 
+test('a beta that I have without its video is added with its timing', () => {
+  const video = buildMediaItem({ kind: 'video', ownerType: 'climb', ownerId: climb.id });
+  const moves = beta.moves.map((move, index) => ({ ...move, videoTimeMs: 1000 * index }));
+  const backup = { ...climb, betas: [{ ...beta, moves, videoId: video.id }], media: [video] };
+
+  const [, addedBeta] = merge(climb, backup).betas;
+
+  expect([addedBeta.videoId, addedBeta.moves[2].videoTimeMs]).toEqual([video.id, 2000]);
+});
+
 test('an added beta keeps its video', () => {
   const video = buildMediaItem({ kind: 'video', ownerType: 'climb', ownerId: 'copy' });
   const betas = [buildBeta({ videoId: video.id })];

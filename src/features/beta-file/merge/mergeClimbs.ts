@@ -25,7 +25,7 @@ export interface MergeOptions {
 
 export function getDefaultMergeOptions({ betas }: Pick<ClimbDiff, 'betas'>): MergeOptions {
   const betaIds = betas
-    .filter(({ status }) => status === 'new' || status === 'changed')
+    .filter(({ status }) => status !== 'equal' && status !== 'older')
     .map(({ beta }) => beta.id);
   return { betaIds, senderName: '', includesAttempts: true };
 }

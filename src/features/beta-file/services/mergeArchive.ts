@@ -11,6 +11,7 @@ import { alignCanvases } from './alignCanvases';
 import { extractFiles, extractWallPhotos, type StagedArchive } from './extractFiles';
 import { hasSameCanvas, IDENTITY_ALIGNMENT } from '../merge/canvasAlignment';
 import { type ClimbDiff, diffClimbs } from '../merge/diffClimbs';
+import { listOfferedDetailPhotos } from '../merge/listOfferedDetailPhotos';
 import {
   getDefaultMergeOptions,
   hasAdditions,
@@ -33,7 +34,12 @@ export async function planMerge(
   alignment: PhotoAlignment,
 ): Promise<MergePlan> {
   const incoming = archive.climb;
-  const diff = diffClimbs(local, incoming, alignment);
+  const hasWallPhoto = incoming.photoUri !== null && archive.mediaEntries.has(incoming.photoUri);
+  const detailPhotos = listOfferedDetailPhotos(
+    local,
+    hasWallPhoto ? incoming : { ...incoming, photoUri: null },
+  );
+  const diff = diffClimbs(local, { ...incoming, detailPhotos }, alignment);
   const localPaths = new Map<string | null, string | null | undefined>();
   if (alignment === IDENTITY_ALIGNMENT && hasSameCanvas(local, incoming)) {
     localPaths.set(incoming.photoUri, local.photoUri);
