@@ -5,7 +5,7 @@ import { BODY } from './proportions';
 import type { ContactPoints } from './types';
 
 // Spans in body heights. A start is more compact than the long poses that follow it.
-const HAND_TO_FOOT_SPANS = { start: 0.66, long: 1.05 };
+const HAND_TO_FOOT_SPANS = { start: 0.6, long: 1.05 };
 const HAND_TO_HAND_SPANS = { start: 0.35, long: 0.5 };
 /** Omits the longest poses, which are jumps or misplaced limbs. */
 const LONG_POSE_PERCENTILE = 0.85;
