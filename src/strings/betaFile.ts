@@ -40,12 +40,14 @@ export const betaFile = {
     `Importing file ${fileNumber} of ${fileCount}…`,
   batchSummary: (counts: Record<'added' | 'merged' | 'skipped' | 'refused', number>): string =>
     [
-      `${counts.added} added`,
-      ...(counts.merged > 0 ? [`${counts.merged} added to yours`] : []),
-      `${counts.skipped} skipped`,
-      `${counts.refused} refused`,
-    ].join(', '),
-  batchQuestion: (count: number): string => `You already have ${count} of these climbs`,
+      counts.added > 0 && `${counts.added} added`,
+      counts.merged > 0 && `${counts.merged} added to yours`,
+      counts.skipped > 0 && `${counts.skipped} skipped`,
+      counts.refused > 0 && `${counts.refused} refused`,
+    ]
+      .filter(Boolean)
+      .join(', ') || 'Nothing added',
+  batchQuestion: (count: number): string => `You already have the climb in ${count} of these files`,
   skip: 'Skip',
   batchStopped: (count: number): string => `Stopped with ${formatCount(count, 'file')} to go.`,
   skippedHint: 'To replace a climb or keep both, import its file on its own.',
@@ -70,6 +72,7 @@ export const betaFile = {
   tooLargeWithVideos: (size: string): string =>
     `With its videos this climb is ${size}, too big for one file. You can leave them out.`,
   wallPhoto: 'Wall photo',
+  detailPhoto: 'Detail photo',
   filesOmitted: (names: string[]): string =>
     `Left out: ${formatNames(names)}. Chalkline can’t remove the location from a file that is damaged or in an unusual format.`,
   preparing: 'Preparing the file…',

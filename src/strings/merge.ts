@@ -19,7 +19,7 @@ export const merge = {
   unaligned: 'Their wall doesn’t match yours. Line the two up to add their beta.',
   uncertain: 'Check that their holds sit in the right places on your wall.',
   outsidePhoto: (count: number): string =>
-    `${formatCount(count, 'of their marks is', 'of their marks are')} outside your photo, and will sit on its edge.`,
+    `${formatCount(count, 'of their marks is', 'of their marks are')} outside your wall, and will sit on its edge.`,
   betaStatuses: {
     new: 'New',
     changed: 'Their version of your beta',

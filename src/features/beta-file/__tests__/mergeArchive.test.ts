@@ -67,7 +67,11 @@ test('my wall photo does not come back as a detail photo', async () => {
   const { device, climb, backup } = await createBackedUpClimb();
   const friend = await mergeIntoBlankCopy(climb, backup);
 
-  const result = await mergeBytes(device, climb.id, await exportClimb(friend.device, friend.merged));
+  const result = await mergeBytes(
+    device,
+    climb.id,
+    await exportClimb(friend.device, friend.merged),
+  );
 
   expect(result).toEqual({ status: 'unchanged' });
 });

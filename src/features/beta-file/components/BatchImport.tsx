@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Button, ButtonRow, ListRow, ScrollPage, TaskProgress, Text } from '@/components/ui';
+import { Button, ScrollPage, TaskProgress, Text } from '@/components/ui';
 import type { AppNavigation } from '@/routeTypes';
 import type { SourceFile } from '@/services/SourceFile';
 import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
-import { joinDetails } from '@/strings/joinDetails';
 
+import { BatchMergeForm } from './BatchMergeForm';
 import { ImportResultRow } from './ImportResultRow';
 import { Notice } from './Notice';
 import { useStagedTasks } from '../hooks/useStagedTasks';
-import { listContentCounts } from '../rules/describeClimb';
-import { importBatch, type ImportResult, mergeBatch } from '../services/importBatch';
+import {
+  importBatch,
+  type ImportResult,
+  mergeBatch,
+  type MergeRequest,
+} from '../services/importBatch';
 
 type Phase = 'importing' | 'asking' | 'merging' | 'finished';
 
@@ -45,16 +49,15 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
       'asking',
     ),
   );
-  const pending = results.filter((result) => result.status === 'skipped');
 
-  function startMerging(): void {
+  function startMerging(requests: MergeRequest[]): void {
     void task.runTask((context) => {
       setPhase('merging');
-      return finishPhase(mergeBatch(runtime, pending, putResult, context), 'finished');
+      return finishPhase(mergeBatch(runtime, requests, putResult, context), 'finished');
     });
   }
 
-  const { betaFile, merge } = strings;
+  const { betaFile } = strings;
   if (phase === 'importing' || task.isRunning) {
     const fileNumber = Math.min(results.length + 1, sourceFiles.length);
     const label =
@@ -68,28 +71,13 @@ export function BatchImport({ sourceFiles }: { sourceFiles: SourceFile[] }): Rea
     );
   }
 
-  if (phase === 'asking' && pending.length > 0) {
-    const buttons = (
-      <ButtonRow>
-        <Button variant="secondary" label={betaFile.skip} onPress={() => setPhase('finished')} />
-        <Button label={merge.addToMine} onPress={startMerging} />
-      </ButtonRow>
-    );
+  if (phase === 'asking' && results.some(({ status }) => status === 'skipped')) {
     return (
-      <ScrollPage footer={buttons}>
-        <Text role="heading" variant="title">
-          {betaFile.batchQuestion(pending.length)}
-        </Text>
-        <Text color="mutedText">{`${merge.batchHint} ${merge.keepsMine}`}</Text>
-        {pending.map(({ archive, climbName }) => (
-          <ListRow
-            key={archive.archivePath}
-            icon="document-outline"
-            title={climbName}
-            subtitle={joinDetails(listContentCounts(archive.climb))}
-          />
-        ))}
-      </ScrollPage>
+      <BatchMergeForm
+        results={results}
+        onMerge={startMerging}
+        onSkip={() => setPhase('finished')}
+      />
     );
   }
 

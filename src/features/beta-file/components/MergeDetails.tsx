@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Text, TextField } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 
 import { CheckboxRow } from './CheckboxRow';
 import { Notice } from './Notice';
-import {
-  countClampedPoints,
-  listExceededLimits,
-  MAX_SENDER_NAME_LENGTH,
-  type MergeOptions,
-} from '../merge/mergeClimbs';
+import { SenderField } from './SenderField';
+import { countClampedPoints, listExceededLimits, type MergeOptions } from '../merge/mergeClimbs';
 import { listAdditionNames } from '../rules/describeDiff';
 import type { MergePlan } from '../services/mergeArchive';
 
@@ -51,6 +47,7 @@ export function MergeDetails({ plan, options, onChange }: MergeDetailsProps): Re
           message={`${merge.overLimit(count)} ${limitName === 'betaCount' ? merge.untickBetas : merge.deleteSome}`}
         />
       ))}
+      {clampedCount > 0 && <Notice message={merge.outsidePhoto(clampedCount)} />}
       {diff.betas.map(
         ({ beta, status }) =>
           status !== 'equal' && (
@@ -66,23 +63,17 @@ export function MergeDetails({ plan, options, onChange }: MergeDetailsProps): Re
             />
           ),
       )}
+      {hasBetas && (
+        <SenderField
+          senderName={options.senderName}
+          onChange={(senderName) => onChange({ senderName })}
+        />
+      )}
       {additionNames.length > 0 && <Text variant="label">{merge.alsoAdds(additionNames)}</Text>}
-      {clampedCount > 0 && <Notice message={merge.outsidePhoto(clampedCount)} />}
       <Text variant="secondary" color="mutedText">
         {equalNames.length > 0 && `${merge.alreadyHave(equalNames)} `}
         {merge.keepsMine}
       </Text>
-      {hasBetas && (
-        <TextField
-          label={merge.from}
-          placeholder={merge.fromPlaceholder}
-          autoCapitalize="words"
-          returnKeyType="done"
-          maxLength={MAX_SENDER_NAME_LENGTH}
-          value={options.senderName}
-          onChangeText={(senderName) => onChange({ senderName })}
-        />
-      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ export function listContentCounts({ betas, holds, media, attempts }: Climb): str
   return [
     strings.climbing.betaCount(betas.length),
     strings.climbing.holdCount(holds.length),
-    strings.betaFile.mediaCount(media.length),
+    ...(media.length > 0 ? [strings.betaFile.mediaCount(media.length)] : []),
     ...(attempts.length > 0 ? [strings.betaFile.attemptCount(attempts.length)] : []),
   ];
 }
@@ -22,7 +22,8 @@ export function describeMediaItem({ media }: Climb, item: MediaItem): string {
 export function describeOmittedFiles(climb: Climb, paths: string[]): string {
   const names = paths.map((path) => {
     const item = climb.media.find(({ uri }) => uri === path);
-    return item ? describeMediaItem(climb, item) : strings.betaFile.wallPhoto;
+    if (item) return describeMediaItem(climb, item);
+    return path === climb.photoUri ? strings.betaFile.wallPhoto : strings.betaFile.detailPhoto;
   });
   return strings.betaFile.filesOmitted(names);
 }

@@ -18,7 +18,9 @@ interface StoredClimbResult {
 }
 
 /** The file of a climb that is already stored. */
-export type SkippedResult = StoredClimbResult & { status: 'skipped'; archive: StagedArchive };
+type SkippedResult = StoredClimbResult & { status: 'skipped'; archive: StagedArchive };
+
+export type MergeRequest = SkippedResult & { senderName: string };
 
 export type ImportResult =
   | (StoredClimbResult & ({ status: 'added'; missingFileCount: number } | MergeResult))
@@ -100,13 +102,19 @@ export async function importBatch(
 /** Adds each skipped file to its stored climb, in a transaction of its own. */
 export async function mergeBatch(
   runtime: AppRuntime,
-  skippedResults: SkippedResult[],
+  requests: MergeRequest[],
   onResult: (result: ImportResult) => void,
   context: TaskContext,
 ): Promise<void> {
-  await runSteps(skippedResults, context, async ({ archive, ...skipped }, stepContext) => {
+  await runSteps(requests, context, async ({ archive, senderName, ...skipped }, stepContext) => {
     try {
-      const result = await mergeWithDefaults(runtime, archive, skipped.climbId, stepContext);
+      const result = await mergeWithDefaults(
+        runtime,
+        archive,
+        skipped.climbId,
+        stepContext,
+        senderName,
+      );
       onResult({ ...skipped, ...result });
     } catch (error) {
       onResult(toRefusal(skipped.sourceFile, error));

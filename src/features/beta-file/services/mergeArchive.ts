@@ -115,6 +115,7 @@ export async function mergeWithDefaults(
   archive: StagedArchive,
   climbId: string,
   context: TaskContext,
+  senderName = '',
 ): Promise<MergeResult> {
   const { services, repository, openClimbStore } = runtime;
   await openClimbStore.getState().flushEdits();
@@ -124,7 +125,7 @@ export async function mergeWithDefaults(
   if (!canvasAlignment?.isCertain) return { status: 'unaligned' };
 
   const plan = await planMerge(services.files, archive, local, canvasAlignment.alignment);
-  const options = getDefaultMergeOptions(plan.diff);
+  const options = { ...getDefaultMergeOptions(plan.diff), senderName };
   if (isMergeEmpty(plan, options)) return { status: 'unchanged' };
   const climb = await mergeArchive(runtime, archive, plan, options, context);
   const { history, openClimb } = openClimbStore.getState();

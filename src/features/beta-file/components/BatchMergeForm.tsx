@@ -1,0 +1,67 @@
+import { Fragment, type ReactElement, useState } from 'react';
+
+import { Button, ButtonRow, ListRow, ScrollPage, Text } from '@/components/ui';
+import { strings } from '@/strings';
+import { joinDetails } from '@/strings/joinDetails';
+
+import { SenderField } from './SenderField';
+import { listContentCounts } from '../rules/describeClimb';
+import type { ImportResult, MergeRequest } from '../services/importBatch';
+
+interface BatchMergeFormProps {
+  results: ImportResult[];
+  onMerge: (requests: MergeRequest[]) => void;
+  onSkip: () => void;
+}
+
+/** A backup has one file per climb, so several files of one climb come from different senders. */
+function findRepeatedClimbIds(results: ImportResult[]): Set<string> {
+  const climbIds = results.flatMap((result) => (result.status === 'refused' ? [] : result.climbId));
+  return new Set(climbIds.filter((id, index) => climbIds.indexOf(id) !== index));
+}
+
+/** Lists the files of climbs that are already stored, and asks whether to merge them. */
+export function BatchMergeForm({ results, onMerge, onSkip }: BatchMergeFormProps): ReactElement {
+  const [requests, setRequests] = useState<MergeRequest[]>(() =>
+    results.flatMap((result) => (result.status === 'skipped' ? { ...result, senderName: '' } : [])),
+  );
+  const repeatedClimbIds = findRepeatedClimbIds(results);
+  const { betaFile, merge } = strings;
+
+  function setSenderName(request: MergeRequest, senderName: string): void {
+    setRequests(requests.map((other) => (other === request ? { ...other, senderName } : other)));
+  }
+
+  const buttons = (
+    <ButtonRow>
+      <Button variant="secondary" label={betaFile.skip} onPress={onSkip} />
+      <Button label={merge.addToMine} onPress={() => onMerge(requests)} />
+    </ButtonRow>
+  );
+  return (
+    <ScrollPage footer={buttons}>
+      <Text role="heading" variant="title">
+        {betaFile.batchQuestion(requests.length)}
+      </Text>
+      <Text color="mutedText">{`${merge.batchHint} ${merge.keepsMine}`}</Text>
+      {requests.map((request) => (
+        <Fragment key={request.archive.archivePath}>
+          <ListRow
+            icon="document-outline"
+            title={request.climbName}
+            subtitle={joinDetails([
+              request.sourceFile.name,
+              ...listContentCounts(request.archive.climb),
+            ])}
+          />
+          {repeatedClimbIds.has(request.climbId) && (
+            <SenderField
+              senderName={request.senderName}
+              onChange={(senderName) => setSenderName(request, senderName)}
+            />
+          )}
+        </Fragment>
+      ))}
+    </ScrollPage>
+  );
+}
