@@ -25,6 +25,7 @@ export const betaFile = {
 
   alreadyExists: 'You already have this climb',
   keepBoth: 'Keep both',
+  importSeparately: 'Import as a separate climb',
   replace: 'Replace',
   replaceTitle: (name: string): string => `Replace your “${name}”?`,
   replaceAnyway: 'Replace anyway',

@@ -1,8 +1,10 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, ListRow, ScrollPage, Text } from '@/components/ui';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
+import { spacing } from '@/theme';
 
 import { SenderField } from './SenderField';
 import { listContentCounts } from '../rules/describeClimb';
@@ -45,7 +47,7 @@ export function BatchMergeForm({ results, onMerge, onSkip }: BatchMergeFormProps
       </Text>
       <Text color="mutedText">{`${merge.batchHint} ${merge.keepsMine}`}</Text>
       {requests.map((request) => (
-        <Fragment key={request.archive.archivePath}>
+        <View key={request.archive.archivePath}>
           <ListRow
             icon="document-outline"
             title={request.climbName}
@@ -55,13 +57,19 @@ export function BatchMergeForm({ results, onMerge, onSkip }: BatchMergeFormProps
             ])}
           />
           {repeatedClimbIds.has(request.climbId) && (
-            <SenderField
-              senderName={request.senderName}
-              onChange={(senderName) => setSenderName(request, senderName)}
-            />
+            <View style={styles.sender}>
+              <SenderField
+                senderName={request.senderName}
+                onChange={(senderName) => setSenderName(request, senderName)}
+              />
+            </View>
           )}
-        </Fragment>
+        </View>
       ))}
     </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({
+  sender: { paddingLeft: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

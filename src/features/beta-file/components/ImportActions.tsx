@@ -22,9 +22,10 @@ export function ImportActions({
   onImport,
   onChooseTarget,
 }: ImportActionsProps): ReactElement {
-  const { merge, replacement } = preview;
+  const { merge, relatedClimbs, replacement } = preview;
   const [lossDescription, setLossDescription] = useState<string | null>(null);
   const { betaFile } = strings;
+  const separateLabel = relatedClimbs.length > 0 ? betaFile.keepBoth : betaFile.importSeparately;
 
   function requestReplacement(description: string | null): void {
     if (description) setLossDescription(description);
@@ -43,7 +44,7 @@ export function ImportActions({
       )}
       <Button
         variant={merge ? 'secondary' : 'primary'}
-        label={merge ? betaFile.keepBoth : betaFile.import}
+        label={merge ? separateLabel : betaFile.import}
         onPress={() => onImport('duplicate')}
         style={styles.button}
       />
