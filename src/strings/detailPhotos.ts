@@ -1,5 +1,7 @@
 export const detailPhotos = {
-  tool: 'Photos',
+  tool: 'Add/Replace Photo',
+  narrowTool: 'Replace Photo',
+  sheetTitle: 'Photos',
   addPhoto: 'Add photo',
   addMessage: 'Place a closer picture, such as the crux, on the wall.',
   listHint: 'Tap a photo to move or delete it.',

@@ -25,7 +25,7 @@ beforeEach(async () => {
   await startApp(device);
   await openClimb('Roof');
   await pressControl('Edit Wall');
-  await pressControl('Photos');
+  await pressControl('Add/Replace Photo');
 });
 
 /** The reference points start on the first two holds. */

@@ -73,7 +73,7 @@ async function sendClimb(sender, recipient, action) {
 /** Returns the phone with its new canvas. */
 async function cropPhoto({ page, wall }) {
   await tapControl(page, 'Edit Wall');
-  await tapControl(page, 'Photos');
+  await tapControl(page, 'Add/Replace Photo');
   await tapControl(page, 'Crop and rotate');
   await page.getByRole('button', { name: 'Rotate left' }).waitFor();
   // The crop screen has a margin, so its corner handle is inside the driver's corner.

@@ -24,11 +24,11 @@ testFaults('deleting a hold', {
 testFaults('replacing the photo', {
   seed: seedClimb,
   navigate: openWallEditor,
-  buttons: ['Photos', 'Replace Photo', 'Library', 'Apply'],
+  buttons: ['Add/Replace Photo', 'Replace Photo', 'Library', 'Apply'],
 });
 
 testFaults('adding a detail photo', {
   seed: seedClimb,
   navigate: openWallEditor,
-  buttons: ['Photos', 'Add photo', 'Library', 'Place photo'],
+  buttons: ['Add/Replace Photo', 'Add photo', 'Library', 'Place photo'],
 });

@@ -53,7 +53,7 @@ test('a close-up is attached to its hold', async () => {
 
 test('a replacement photo opens for alignment', async () => {
   await pressControl('Edit Wall');
-  await pressControl('Photos');
+  await pressControl('Add/Replace Photo');
   await pressControl('Replace Photo');
   await interruptPick();
 

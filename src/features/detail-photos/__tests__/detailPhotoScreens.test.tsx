@@ -16,7 +16,7 @@ beforeEach(async () => {
   device = await startAppWithClimb(buildClimb({ detailPhotos: [photo], holds: [hold] }));
   device.setPickedMedia(createJpeg({ width: 4096, height: 64 }));
   await pressControl('Edit Wall');
-  await pressControl('Photos');
+  await pressControl('Add/Replace Photo');
 });
 
 async function closeEditorAndLoadClimb() {

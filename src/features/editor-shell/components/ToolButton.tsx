@@ -9,6 +9,8 @@ const NARROW_SCREEN_WIDTH = 340;
 interface ToolButtonProps {
   icon: IconName;
   label: string;
+  /** The part of `label` to show on a narrow screen. */
+  narrowLabel?: string;
   onPress: () => void;
   /** Given for a tool that stays active; left out for a one-time action. */
   isSelected?: boolean;
@@ -19,13 +21,14 @@ interface ToolButtonProps {
 export function ToolButton({
   icon,
   label,
+  narrowLabel = label,
   onPress,
   isSelected,
   isAccented,
   disabled,
 }: ToolButtonProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const idleColor = isAccented ? 'accentText' : 'text';
   const color = isSelected ? 'onSelected' : idleColor;
   return (
@@ -43,13 +46,13 @@ export function ToolButton({
     >
       <Icon name={icon} size={20} color={color} />
       <Text
-        variant={width < NARROW_SCREEN_WIDTH ? 'badge' : 'caption'}
+        variant={isNarrow ? 'badge' : 'caption'}
         color={color}
         maxFontSizeMultiplier={1.1}
         numberOfLines={2}
         style={styles.label}
       >
-        {label}
+        {isNarrow ? narrowLabel : label}
       </Text>
     </Touchable>
   );
@@ -68,5 +71,5 @@ const createStyles = ({ colors }: Theme) =>
     },
     wrappable: { flexShrink: 1 },
     selected: { backgroundColor: colors.selected },
-    label: { lineHeight: 13, textAlign: 'center' },
+    label: { maxWidth: 80, lineHeight: 13, textAlign: 'center' },
   });

@@ -63,7 +63,7 @@ export function PhotoSheet({ visibleArea, onClose }: PhotoSheetProps): ReactElem
     );
   }
   return (
-    <Sheet title={detailPhotos.tool} onClose={onClose}>
+    <Sheet title={detailPhotos.sheetTitle} onClose={onClose}>
       <Text color="mutedText">
         {isAtLimit ? errors.byLimit.detailPhotoCount : detailPhotos.addMessage}
       </Text>

@@ -119,6 +119,7 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
           <ToolButton
             icon="image-outline"
             label={strings.detailPhotos.tool}
+            narrowLabel={strings.detailPhotos.narrowTool}
             onPress={openPhotoSheet}
           />
         </>
