@@ -1,4 +1,4 @@
-import { type Clip, getClip } from './clips';
+import { type Clip, getClip, type ProtectionWall } from './clips';
 import { getById } from './collections';
 import type { Move, Protection, ProtectionKind } from './types';
 
@@ -16,12 +16,13 @@ function getUsedIds(moves: Move[]): Set<string> {
 }
 
 /** The marked protection that no move clips or places, except anchors. Numbered clips come first. */
-export function listSkippedClips(protection: Protection[], moves: Move[]): Clip[] {
+export function listSkippedClips(wall: ProtectionWall, moves: Move[]): Clip[] {
+  const { protection } = wall;
   const usedIds = getUsedIds(moves);
   const getRank = ({ clipNumber }: Clip): number => clipNumber ?? protection.length + 1;
   return protection
     .filter(({ id, kind }) => kind !== 'anchor' && !usedIds.has(id))
-    .map((item) => getClip(protection, item))
+    .map((item) => getClip(wall, item))
     .sort((a, b) => getRank(a) - getRank(b) || b.protection.y - a.protection.y);
 }
 

@@ -89,9 +89,7 @@ export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): Mo
     const techniqueLimb = limbKind && lastMovedLimbs[limbKind];
     if (techniqueLimb) activeTechniques[techniqueLimb] = technique;
 
-    const clip = protectionId
-      ? getClip(wall.protection, getById(wall.protection, protectionId))
-      : null;
+    const clip = protectionId ? getClip(wall, getById(wall.protection, protectionId)) : null;
     const phrases: MovePhrase[] =
       moveIndex === 0
         ? [{ kind: 'start' }]

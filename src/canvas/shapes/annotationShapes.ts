@@ -1,4 +1,4 @@
-import { getClipNumbers } from '@/domain/clips';
+import { getClipNumbers, type ProtectionWall } from '@/domain/clips';
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { Climb, ClimbCanvas, Hold, Point, Protection } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
@@ -26,8 +26,6 @@ const MAX_PROTECTION_FRACTION = 0.028;
 const TYPE_BADGE_DEGREES = 45;
 
 export type Annotations = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'labels' | 'media'>;
-
-export type ProtectionWall = ClimbCanvas & Pick<Climb, 'protection'>;
 
 function getRimPoint(center: Point, radius: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
@@ -120,7 +118,7 @@ export function buildProtectionShapes(
     radius,
     foreground: wallColors.protection,
   });
-  const text = getClipNumbers(wall.protection).get(protection.id)?.toString();
+  const text = getClipNumbers(wall).get(protection.id)?.toString();
   if (!text) return badge;
 
   const fontSize = CLIP_NUMBER_FONT_SIZE * canvasPixelsPerScreenPoint;

@@ -1,9 +1,10 @@
+import type { ProtectionWall } from '@/domain/clips';
 import { getDistance, interpolatePoint } from '@/domain/geometry';
 import type { Point, Size } from '@/domain/types';
 import { climbing } from '@/strings/climbing';
 import { wallColors } from '@/theme/colors';
 
-import { buildProtectionShapes, type ProtectionWall } from './annotationShapes';
+import { buildProtectionShapes } from './annotationShapes';
 import { strokeWithOutline } from './outline';
 import type { PoseSequence } from './poseFrames';
 import { layOutText } from './textLayout';

@@ -1,4 +1,4 @@
-import { buildMove, buildProtection } from '@test/support/builders';
+import { buildClimb, buildMove, buildProtection } from '@test/support/builders';
 
 import { listGearNotes } from '../listGearNotes';
 
@@ -8,13 +8,13 @@ test('the notes name the protection that the beta skips', () => {
     ...[0.3, 0.6, 0.9].map((y) => buildProtection({ id: `bolt at ${y}`, y })),
   ];
 
-  expect(listGearNotes(protection, [buildMove({ protectionId: 'bolt at 0.6' })])).toEqual([
-    'Counted, but this beta skips: bolt 1, bolt 3, cam (0.5).',
-  ]);
+  expect(
+    listGearNotes(buildClimb({ protection }), [buildMove({ protectionId: 'bolt at 0.6' })]),
+  ).toEqual(['Counted, but this beta skips: bolt 1, bolt 3, cam (0.5).']);
 });
 
 test('an anchor gets a reminder', () => {
-  expect(listGearNotes([buildProtection({ kind: 'anchor' })], [])).toEqual([
-    'Add your gear for the anchor.',
-  ]);
+  expect(
+    listGearNotes(buildClimb({ protection: [buildProtection({ kind: 'anchor' })] }), []),
+  ).toEqual(['Add your gear for the anchor.']);
 });

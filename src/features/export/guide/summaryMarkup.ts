@@ -58,7 +58,7 @@ function listRackLines({ climb, beta }: ExportSource): string[] {
   const items = getGearList(climb.protection, beta.moves).map((item) =>
     strings.climbing.gearItem(item),
   );
-  return [items.join(', '), ...listGearNotes(climb.protection, beta.moves)].filter(Boolean);
+  return [items.join(', '), ...listGearNotes(climb, beta.moves)].filter(Boolean);
 }
 
 function buildLegendMarkup(route: RouteGeometry): string {

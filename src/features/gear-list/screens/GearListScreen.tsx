@@ -41,7 +41,7 @@ export function GearListScreen({ route }: ScreenProps<'GearList'>): ReactElement
               </Text>
             </View>
           ))}
-          {listGearNotes(climb.protection, beta.moves).map((note) => (
+          {listGearNotes(climb, beta.moves).map((note) => (
             <Text key={note} color="mutedText">
               {note}
             </Text>
@@ -60,9 +60,7 @@ export function GearListScreen({ route }: ScreenProps<'GearList'>): ReactElement
                   key={id}
                   moveIndex={moveIndex}
                   text={capitalizeFirstLetter(
-                    describeProtection(
-                      getClip(climb.protection, getById(climb.protection, protectionId)),
-                    ),
+                    describeProtection(getClip(climb, getById(climb.protection, protectionId))),
                   )}
                   detail={findSection(sections, moveIndex)?.name}
                 />

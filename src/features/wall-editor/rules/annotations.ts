@@ -87,5 +87,5 @@ export function describeAnnotation(climb: Climb, { kind, item }: Annotation): st
     const role = item.role && strings.wallEditor.holdRoles[item.role];
     return role ? `${role} ${describeHold(item)}` : describeHold(item);
   }
-  return kind === 'protection' ? describeProtection(getClip(climb.protection, item)) : item.text;
+  return kind === 'protection' ? describeProtection(getClip(climb, item)) : item.text;
 }
