@@ -48,7 +48,7 @@ test('the React Compiler leaves a callback inside its worklet', () => {
   const { code } = transformSync(
     'function useDoubled(values) { return useDerivedValue(() => values.map((value) => 2 * value)); }',
     {
-      filename: 'src/useDoubled.ts',
+      filename: 'index.ts',
       caller: { name: 'metro', platform: 'ios', supportsReactCompiler: true },
     },
   );
