@@ -74,15 +74,23 @@ test('one undo removes the beta and the holds of a draft', async () => {
   );
 });
 
-test('a video over the size limit gives a draft with no attached video', async () => {
-  const { files } = device.services;
-  const { getSize } = files;
-  files.getSize = async (path) => (path.endsWith('.mp4') ? 300e6 : getSize(path));
-  await pickVideoForNewClimb();
+describe('a video over the size limit', () => {
+  beforeEach(async () => {
+    const { files } = device.services;
+    const { getSize } = files;
+    files.getSize = async (path) => (path.endsWith('.mp4') ? 300e6 : getSize(path));
+    await pickVideoForNewClimb();
+  });
 
-  await openDraft();
+  test('is reported before the analysis', () => {
+    expect(screen.getByText(/won’t be attached/)).toBeVisible();
+  });
 
-  expect(await device.loadLatestClimb()).toMatchObject({ betas: [{ videoId: null }], media: [] });
+  test('gives a draft with no attached video', async () => {
+    await openDraft();
+
+    expect(await device.loadLatestClimb()).toMatchObject({ betas: [{ videoId: null }], media: [] });
+  });
 });
 
 test('a tap on the wall reports that no climber is there', async () => {

@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import type { Point } from '@/domain/types';
 import type { TaskContext } from '@/services/longTask';
+import type { StagedVideo } from '@/storage/videos';
 import { useServices } from '@/store/hooks';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
@@ -29,14 +30,14 @@ const DISPLAY_INTERVAL_MS = 800;
 export type SeedProblem = 'noClimber' | 'noMoves';
 
 interface ClimberPickerProps {
-  videoPath: string;
+  stagedVideo: StagedVideo;
   onAnalyze: (request: AnalysisRequest, task: TaskContext) => Promise<SeedProblem | null>;
   onMapByHand: (timeMs: number) => Promise<void>;
 }
 
 /** The video, on which a tap starts the analysis. It then displays each tracked frame. */
 export function ClimberPicker({
-  videoPath,
+  stagedVideo: { path: videoPath, byteCount, isWithinSizeLimit },
   onAnalyze,
   onMapByHand,
 }: ClimberPickerProps): ReactElement {
@@ -113,6 +114,11 @@ export function ClimberPicker({
             ) : (
               <Text role="alert" variant="label" color="warningText">
                 {problem ? videoAnalysis.seedProblems[problem] : videoAnalysis.noRuntime}
+              </Text>
+            )}
+            {!isWithinSizeLimit && (
+              <Text variant="caption" color="warningText">
+                {videoAnalysis.notAttached(byteCount)}
               </Text>
             )}
             <Button

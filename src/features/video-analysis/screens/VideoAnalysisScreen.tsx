@@ -88,7 +88,7 @@ export function VideoAnalysisScreen({ route }: ScreenProps<'VideoAnalysis'>): Re
           onAligningChange={setIsAligning}
         />
       ) : (
-        <ClimberPicker videoPath={video.path} onAnalyze={runAnalysis} onMapByHand={openEmptyBeta} />
+        <ClimberPicker stagedVideo={video} onAnalyze={runAnalysis} onMapByHand={openEmptyBeta} />
       )}
       <DiscardGuard
         {...strings.videoAnalysis.discardDialog}
