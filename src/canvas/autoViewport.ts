@@ -1,8 +1,10 @@
+import { clamp } from '@/domain/geometry';
 import type { Rect } from '@/domain/types';
 import {
   FIT_VIEWPORT,
   fitViewportToBounds,
   getViewTransform,
+  panViewport,
   type ViewLayout,
   type Viewport,
 } from '@/domain/viewport';
@@ -16,6 +18,8 @@ const MIN_CLIMBER_SCREEN_HEIGHT = 170;
 const FOLLOW_AREA = { width: 1.1, height: 1.8 };
 /** Following must enlarge the climber by at least this factor; otherwise the viewport is static. */
 const MIN_FOLLOW_GAIN = 1.25;
+/** Of the view's width. It centres a followed climber in the area to the right of an inset. */
+const INSET_OFFSET_FRACTION = 0.17;
 
 export interface ClimberPosition {
   sequence: PoseSequence;
@@ -26,11 +30,21 @@ export interface AutoViewport extends Viewport {
   isFollowing: boolean;
 }
 
+/** Pans `pixelBounds` to the right, but not out of view. */
+function offsetForInset(viewport: Viewport, pixelBounds: Rect, layout: ViewLayout): Viewport {
+  const viewWidth = layout.viewSize.width;
+  const { x, scale } = getViewTransform(viewport, layout);
+  const rightMargin = viewWidth - x - (pixelBounds.x + pixelBounds.width) * scale;
+  const offset = clamp(rightMargin, 0, INSET_OFFSET_FRACTION * viewWidth);
+  return panViewport(viewport, { x: offset, y: 0 }, layout);
+}
+
 /** Shows the whole route, or follows the climbers' current moves where they would be too small. */
 export function getAutoViewport(
   routeBounds: Rect | null,
   climbers: ClimberPosition[],
   layout: ViewLayout,
+  hasInset = false,
 ): AutoViewport {
   if (!routeBounds) return { ...FIT_VIEWPORT, isFollowing: false };
   const routeViewport = fitViewportToBounds(routeBounds, layout);
@@ -49,5 +63,6 @@ export function getAutoViewport(
     combineBounds(climbers.map(({ sequence, moveIndex }) => getStepBounds(sequence, moveIndex)));
   if (!moveBounds) return { ...routeViewport, isFollowing };
   const { x, y, zoom } = fitViewportToBounds(moveBounds, layout);
-  return { x, y, zoom: Math.min(zoom, followZoom), isFollowing };
+  const viewport = { x, y, zoom: Math.min(zoom, followZoom) };
+  return { ...(hasInset ? offsetForInset(viewport, moveBounds, layout) : viewport), isFollowing };
 }

@@ -19,9 +19,9 @@ function buildAscent(moveCount) {
   );
 }
 
-function getViewportAt(moves, moveIndex) {
+function getViewportAt(moves, moveIndex, hasInset = false) {
   const sequence = buildPoseSequence(buildClimb(), moves);
-  return getAutoViewport(getRouteBounds([sequence]), [{ sequence, moveIndex }], LAYOUT);
+  return getAutoViewport(getRouteBounds([sequence]), [{ sequence, moveIndex }], LAYOUT, hasInset);
 }
 
 test('a short route fills the view', () => {
@@ -40,6 +40,12 @@ test('the view follows the climber up a long route', () => {
     isFollowing: true,
     y: expect.closeTo(0.36, 1),
   });
+});
+
+test('a followed climber is to the right of the centre beside an inset', () => {
+  const moves = buildAscent(36);
+
+  expect(getViewportAt(moves, 25, true).x).toBeLessThan(getViewportAt(moves, 25).x);
 });
 
 test('a beta with no limb set shows the whole canvas', () => {

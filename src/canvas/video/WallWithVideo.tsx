@@ -66,8 +66,7 @@ export function WallWithVideo({
     const { x, y } = insetPosition.get();
     const corner = { x: Math.round(x), y: Math.round(y) };
     const clearCorner = findClearCorner(corner, screenPoints, videoInsetSize, size);
-    if (clearCorner.x !== x || clearCorner.y !== y)
-      insetPosition.set(withTiming({ ...clearCorner }));
+    insetPosition.set(withTiming({ ...clearCorner }));
   }
 
   return (

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } 
 import { useAnnotationShapes, useJointDrag, useLimbDrag } from '@/canvas';
 import { getPoseFrame, type PoseSequence } from '@/canvas/shapes/poseFrames';
 import { hasSkeleton } from '@/canvas/shapes/poseShapes';
-import { useUncoveredLimbs } from '@/canvas/video';
+import { useUncoveredLimbs, type VideoLayout } from '@/canvas/video';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
 import type { Climb, Limb } from '@/domain/types';
 import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
@@ -21,7 +21,7 @@ interface BetaCanvasProps extends PropsWithChildren {
   activeLimb: Limb | undefined;
   activeTool: BetaTool | null;
   actions: MoveActions;
-  isInset: boolean;
+  videoLayout: VideoLayout;
   onCloseTool: () => void;
 }
 
@@ -33,14 +33,15 @@ export function BetaCanvas({
   activeLimb,
   activeTool,
   actions,
-  isInset,
+  videoLayout,
   onCloseTool,
   children,
 }: BetaCanvasProps): ReactElement {
   const { steps } = sequence;
   const { move } = steps[moveIndex];
+  const hasInset = videoLayout === 'wallWithVideo';
   const viewport = useEditorViewport(climb, (layout) =>
-    getOpeningViewport(sequence, moveIndex, layout),
+    getOpeningViewport(sequence, moveIndex, layout, hasInset),
   );
   const staticShapes = useAnnotationShapes(climb, viewport, sequence);
   const limbDrag = useLimbDrag({
@@ -62,7 +63,7 @@ export function BetaCanvas({
   const panToClimber = useEffectEvent(() => {
     const { isMeasured, settledViewport, layout, animateViewport } = viewport;
     if (!isMeasured) return;
-    const next = followClimber(settledViewport, frame, layout);
+    const next = followClimber(settledViewport, frame, layout, hasInset);
     if (next.x !== settledViewport.x || next.y !== settledViewport.y) animateViewport(next);
   });
   useEffect(() => panToClimber(), [move.id]);
@@ -92,7 +93,7 @@ export function BetaCanvas({
       movingShapes={movingShapes}
       // A drag adds a move, which would replace the note that is being typed.
       drag={activeTool === 'note' ? undefined : drag}
-      isInset={isInset}
+      isInset={videoLayout === 'videoWithWall'}
       onTap={handleTap}
       accessibility={{ stepper }}
     >

@@ -36,7 +36,8 @@ interface BetaEditorProps {
 export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElement {
   const videoPath = useBetaVideoPath(climb, beta);
   const [rate, setRate] = useState<StudyRate>(1);
-  const [layout, setLayout] = useState<VideoLayout>('wallWithVideo');
+  const [chosenLayout, setLayout] = useState<VideoLayout>('wallWithVideo');
+  const layout = videoPath === null ? 'wall' : chosenLayout;
   const video = useVideo(videoPath, { rate });
   const hasScrubber = videoPath !== null && video.status !== 'failed';
   const { selection, actions } = useVideoMoveEditor(beta, draft, video);
@@ -60,7 +61,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
       activeLimb={findActiveLimb(state)}
       activeTool={activeTool}
       actions={actions}
-      isInset={layout === 'videoWithWall'}
+      videoLayout={layout}
       onCloseTool={closeTool}
     />
   );
@@ -83,7 +84,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
           wall={wall}
           video={video}
           moves={beta.moves}
-          layout={videoPath === null ? 'wall' : layout}
+          layout={layout}
           onLayoutChange={setLayout}
         >
           {hasScrubber && layout === 'wallWithVideo' && hint}

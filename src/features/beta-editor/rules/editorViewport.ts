@@ -14,39 +14,54 @@ import {
 /** The distance from a hand within which the next handhold usually lies. In body heights. */
 const HAND_MARGIN = 0.5;
 const FOOT_MARGIN = 0.12;
+/** The screen points at the bottom of the wall that MoveHint covers beside a video inset. */
+const HINT_OVERLAY_HEIGHT = 48;
 
 /** The pixel area of the pose and of the next move's likely targets; null with no contact. */
-function getReachBounds({ contacts, skeleton, bodyHeight }: PoseFrame): Rect | null {
+function getReachBounds(
+  { contacts, skeleton, bodyHeight }: PoseFrame,
+  handMargin = HAND_MARGIN,
+): Rect | null {
   if (Object.keys(contacts).length === 0) return null;
   return combineBounds([
-    getBounds([skeleton.LH.end, skeleton.RH.end], HAND_MARGIN * bodyHeight),
+    getBounds([skeleton.LH.end, skeleton.RH.end], handMargin * bodyHeight),
     getBounds([skeleton.LF.end, skeleton.RF.end], FOOT_MARGIN * bodyHeight),
   ]);
 }
 
 /**
  * Pans to the climber if the next move's targets can lie out of view. At a zoom that is too high
- * to show them all, it only keeps the moved limb in view. The zoom never changes.
+ * to show them all, it keeps the pose in view, or else the moved limb. The zoom never changes.
  */
-export function followClimber(viewport: Viewport, frame: PoseFrame, layout: ViewLayout): Viewport {
-  const bounds = getReachBounds(frame);
-  if (!bounds) return viewport;
+export function followClimber(
+  viewport: Viewport,
+  frame: PoseFrame,
+  layout: ViewLayout,
+  hasInset: boolean,
+): Viewport {
+  const reachBounds = getReachBounds(frame);
+  if (!reachBounds) return viewport;
   const { canvasSize, viewSize } = layout;
   const { scale } = getViewTransform(viewport, layout);
-  const slack = toNormalizedPoint(
-    {
-      x: Math.abs(viewSize.width / scale - bounds.width) / 2,
-      y: (viewSize.height / scale - bounds.height) / 2,
-    },
-    canvasSize,
+  const coveredHeight = hasInset ? HINT_OVERLAY_HEIGHT / scale : 0;
+  const visibleHeight = viewSize.height / scale - coveredHeight;
+  const bounds = [reachBounds, getReachBounds(frame, FOOT_MARGIN)].find(
+    (rect) => rect && rect.height <= visibleHeight,
   );
-  if (slack.y < 0) {
+  if (!bounds) {
     const { end } = frame.skeleton[frame.changedLimbs.at(0) ?? 'LH'];
     return revealPoint(viewport, toNormalizedPoint(end, canvasSize), layout);
   }
 
+  const slack = toNormalizedPoint(
+    {
+      x: Math.abs(viewSize.width / scale - bounds.width) / 2,
+      y: (visibleHeight - bounds.height) / 2,
+    },
+    canvasSize,
+  );
   const center = toNormalizedPoint(
-    { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 },
+    { x: bounds.x + bounds.width / 2, y: bounds.y + (bounds.height + coveredHeight) / 2 },
     canvasSize,
   );
   // Centring vertically leaves room for several moves, so the wall shifts less often.
@@ -60,11 +75,12 @@ export function getOpeningViewport(
   sequence: PoseSequence,
   moveIndex: number,
   layout: ViewLayout,
+  hasInset: boolean,
 ): Viewport | null {
   const frame = getPoseFrame(sequence, moveIndex);
   const reachBounds = getReachBounds(frame);
   if (!reachBounds) return null;
   const routeBounds = combineBounds([getRouteBounds([sequence]), reachBounds]);
-  const { zoom, x, y } = getAutoViewport(routeBounds, [{ sequence, moveIndex }], layout);
-  return followClimber({ zoom, x, y }, frame, layout);
+  const { zoom, x, y } = getAutoViewport(routeBounds, [{ sequence, moveIndex }], layout, hasInset);
+  return followClimber({ zoom, x, y }, frame, layout, hasInset);
 }

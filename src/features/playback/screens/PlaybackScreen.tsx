@@ -46,9 +46,10 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactElement
   });
   const { moveIndex, moveCount, motionDurationMs, goToMove } = playback;
   const routeBounds = useMemo(() => getRouteBounds([sequence]), [sequence]);
+  const hasInset = layout === 'wallWithVideo';
   const autoViewport = useAutoViewport(
     climb,
-    (layout) => getAutoViewport(routeBounds, [{ sequence, moveIndex }], layout),
+    (viewLayout) => getAutoViewport(routeBounds, [{ sequence, moveIndex }], viewLayout, hasInset),
     motionDurationMs,
   );
   const description = describeMove(sequence.steps[moveIndex]);
