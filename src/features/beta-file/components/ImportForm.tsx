@@ -51,7 +51,7 @@ export function ImportForm({ preview, commands, progress }: ImportFormProps): Re
       commands.chooseTarget(merge.local.id, alignment).then(closePanel);
     return (
       <WallAligner
-        local={merge.local}
+        mergePreview={merge}
         incoming={climb}
         photoPath={photoPath}
         onApply={applyAlignment}
