@@ -1,4 +1,4 @@
-import { buildClimb, buildHold } from '@test/support/builders';
+import { buildClimb, buildDetailPhoto, buildHold } from '@test/support/builders';
 
 import { buildAnnotationShapes } from '../shapes/annotationShapes';
 import { layOutLabel, layOutText } from '../shapes/textLayout';
@@ -54,4 +54,13 @@ test('a ring that the beta does not use fades', () => {
   expect(shapes.filter(({ stroke }) => stroke === '#FFFFFF').map(({ opacity }) => opacity)).toEqual(
     [undefined, 0.55],
   );
+});
+
+test('on a blank canvas, a hold on a detail photo is drawn as on a wall photo', () => {
+  const holds = [buildHold({ type: 'jug' })];
+  const detailPhotos = [buildDetailPhoto({ x: 0, y: 0, width: 1, height: 1 })];
+
+  const shapes = buildAnnotationShapes(buildClimb({ canvasType: 'blank', holds, detailPhotos }), 1);
+
+  expect(shapes).toEqual(buildAnnotationShapes(buildClimb({ canvasType: 'photo', holds }), 1));
 });

@@ -1,4 +1,5 @@
 import { getClipNumbers, type ProtectionWall } from '@/domain/clips';
+import { isOnDetailPhoto } from '@/domain/detailPhotos';
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { Climb, ClimbCanvas, Hold, Point, Protection } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
@@ -25,7 +26,9 @@ const MAX_PROTECTION_FRACTION = 0.028;
 /** Where the type badge sits on the ring of an unrotated hold, clockwise from the top. */
 const TYPE_BADGE_DEGREES = 45;
 
-export type Annotations = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'labels' | 'media'>;
+export type Annotations = ClimbCanvas &
+  Pick<Climb, 'holds' | 'protection' | 'labels' | 'media'> &
+  Partial<Pick<Climb, 'detailPhotos'>>;
 
 function getRimPoint(center: Point, radius: number, degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
@@ -48,7 +51,7 @@ function buildHoldShapes(
   canvas: ClimbCanvas,
   hold: Hold,
   canvasPixelsPerScreenPoint: number,
-  hasMedia = false,
+  { hasMedia, isOnPhoto }: { hasMedia: boolean; isOnPhoto: boolean },
 ): Shape[] {
   const center = toPixelPoint(hold, getCanvasSize(canvas));
   const radius = hold.size * canvas.photoWidth;
@@ -56,9 +59,8 @@ function buildHoldShapes(
   const glyphStyle = { rotation: hold.rotation, foreground: wallColors.foreground };
   const badgeDegrees = TYPE_BADGE_DEGREES + hold.rotation;
 
-  const isBlankCanvas = canvas.canvasType === 'blank';
   const shapes: Shape[] =
-    isBlankCanvas && hold.type
+    !isOnPhoto && hold.type
       ? buildGlyphShapes(hold.type, {
           ...center,
           ...glyphStyle,
@@ -71,7 +73,7 @@ function buildHoldShapes(
           RING_WIDTH,
           canvasPixelsPerScreenPoint,
         );
-  if (!isBlankCanvas && hold.type) {
+  if (isOnPhoto && hold.type) {
     const badgeCenter = getRimPoint(center, radius + badgeRadius / 3, badgeDegrees);
     shapes.push(
       ...buildGlyphBadge(hold.type, { ...badgeCenter, ...glyphStyle, radius: badgeRadius }),
@@ -149,14 +151,20 @@ export function buildAnnotationShapes(
   usedHoldIds?: ReadonlySet<string>,
 ): Shape[] {
   const { canvasType, photoWidth, photoHeight, holds, protection, labels, media } = annotations;
+  const detailPhotos = annotations.detailPhotos ?? [];
   const mediaOwnerIds = new Set(media.map(({ ownerId }) => ownerId));
   const sharedInputs = [canvasType, photoWidth, photoHeight, canvasPixelsPerScreenPoint].join();
 
   function getHoldShapes(hold: Hold): Shape[] {
     const hasMedia = mediaOwnerIds.has(hold.id);
     const isFaded = Boolean(usedHoldIds?.size && !usedHoldIds.has(hold.id) && !hold.role);
-    return getCachedShapes(hold, sharedInputs + hasMedia + isFaded, () => {
-      const shapes = buildHoldShapes(annotations, hold, canvasPixelsPerScreenPoint, hasMedia);
+    const isOnPhoto =
+      canvasType === 'photo' || detailPhotos.some((photo) => isOnDetailPhoto(photo, hold));
+    return getCachedShapes(hold, sharedInputs + hasMedia + isFaded + isOnPhoto, () => {
+      const shapes = buildHoldShapes(annotations, hold, canvasPixelsPerScreenPoint, {
+        hasMedia,
+        isOnPhoto,
+      });
       return isFaded ? shapes.map(fadeShape) : shapes;
     });
   }
