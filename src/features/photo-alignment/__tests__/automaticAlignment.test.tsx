@@ -24,8 +24,9 @@ async function pickShiftedPhoto(action) {
   device.setPickedMedia(renderWall(36));
   await startApp(device);
   await openClimb(climb.name);
-  for (const name of ['Edit Wall', 'Add/Replace Photo', action, 'Library'])
+  for (const name of ['Edit Wall', 'Add/Replace Photo', action, 'Library']) {
     await pressControl(name);
+  }
   return device;
 }
 
