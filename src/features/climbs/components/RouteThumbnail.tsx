@@ -15,6 +15,7 @@ const MIN_HEIGHT_FOR_SQUARE_PHOTO = 480;
 const WIDE_ASPECT_RATIO = 1.6;
 /** Of the frame's height. */
 const RING_WIDTH_FRACTION = 0.011;
+const BACKDROP_BLUR_RADIUS = 12;
 
 function toPercentage(fraction: number): DimensionValue {
   return `${100 * fraction}%`;
@@ -27,6 +28,7 @@ export function RouteThumbnail({ summary }: { summary: ClimbSummary }): ReactEle
   const thumbnailUri = useThumbnailUri(summary.photoUri);
   const { frame, ringPathData } = getThumbnailLayout(summary, aspectRatio);
   const ringWidth = RING_WIDTH_FRACTION * frame.height;
+  const isFrameBeyondPhoto = frame.x < 0 || frame.y < 0;
   const imageRect = {
     left: toPercentage(-frame.x / frame.width),
     top: toPercentage(-frame.y / frame.height),
@@ -39,6 +41,16 @@ export function RouteThumbnail({ summary }: { summary: ClimbSummary }): ReactEle
       {ringPathData === '' && (
         <BrandMark size={56} lineColor={wallColors.grid} holdColor={wallColors.grid} />
       )}
+      {thumbnailUri && isFrameBeyondPhoto ? (
+        <Image
+          source={thumbnailUri}
+          accessibilityLabel=""
+          recyclingKey={thumbnailUri}
+          cachePolicy="memory"
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      ) : null}
       {thumbnailUri ? (
         <Image
           source={thumbnailUri}
@@ -78,5 +90,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.lg,
     backgroundColor: wallColors.blankCanvas,
   },
+  backdrop: { opacity: 0.6, pointerEvents: 'none' },
   layer: { position: 'absolute', pointerEvents: 'none' },
 });
