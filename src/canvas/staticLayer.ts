@@ -2,7 +2,8 @@ import type { SkPicture } from '@shopify/react-native-skia';
 
 import type { DrawingContext } from '@/services/DrawingContext';
 
-import { recordPicture, recordShapes } from './renderers/recordShapes';
+import { recordPicture } from './renderers/recordPicture';
+import { recordShapes } from './renderers/recordShapes';
 import type { Shape } from './shapes/types';
 
 const MAX_CHUNK_SIZE = 40;

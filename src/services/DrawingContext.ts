@@ -5,6 +5,7 @@ import type {
   Skia,
   SkParagraphBuilder,
   SkPath,
+  SkPicture,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
@@ -26,6 +27,8 @@ export interface DrawingContext {
   colors: Map<string, SkColor>;
   svgPaths: Map<string, SkPath>;
   textWidths: Map<string, number>;
+  /** Lines of user text at REFERENCE_FONT_SIZE, by text and style. */
+  paragraphPictures: Map<string, SkPicture>;
 }
 
 export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingContext {
@@ -41,5 +44,6 @@ export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingCo
     colors: new Map(),
     svgPaths: new Map(),
     textWidths: new Map(),
+    paragraphPictures: new Map(),
   };
 }

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { Identified } from '@/domain/collections';
 import { type Beta, type Climb, LIMBS, type Move } from '@/domain/types';
 
@@ -37,6 +35,16 @@ interface ListChanges<Item> extends Required<RowChanges> {
   changedItems: ItemChange<Item>[];
 }
 
+/** These fields are rows of another table. */
+const CHILD_FIELDS = ['moves', 'limbs'];
+
+function hasSameColumns<Item extends object>(savedItem: Item, item: Item): boolean {
+  for (const name in item) {
+    if (item[name] !== savedItem[name] && !CHILD_FIELDS.includes(name)) return false;
+  }
+  return true;
+}
+
 /** An item has changed if its reference has. */
 function diffList<Item extends Identified>(
   savedItems: Item[] = [],
@@ -58,7 +66,7 @@ function diffList<Item extends Identified>(
     const savedItem = unmatchedItems.get(item.id);
     unmatchedItems.delete(item.id);
     if (item !== savedItem) changes.changedItems.push({ savedItem, item });
-    const isSameRow = item === savedItem || (savedItem && shallow(toRow(savedItem), toRow(item)));
+    const isSameRow = item === savedItem || (savedItem && hasSameColumns(savedItem, item));
     if (!isSameRow) changes.upsertedRows.push({ ...toRow(item), index });
     else if (savedItem !== savedItems[index]) changes.reindexedRows.push([item.id, index]);
   });

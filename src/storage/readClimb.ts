@@ -1,4 +1,4 @@
-import type { Beta, Climb, LimbPosition, Move } from '@/domain/types';
+import type { Beta, Climb, Limb, LimbPosition, Move } from '@/domain/types';
 import type { SqlExecutor } from '@/services/SqlExecutor';
 
 import {
@@ -20,8 +20,12 @@ import {
 
 const SELECT_CLIMB_SQL = `SELECT ${Object.keys(CLIMB_COLUMNS).join()} FROM Climb WHERE id = ?`;
 
-function toLimbPosition(row: LimbRow): LimbPosition {
-  if (row.state === 'onHold') return { state: 'onHold', holdId: row.holdId };
+/** One string loads much faster than 16,000 rows. SQLite's JSON would round a free point's numbers. */
+const SELECT_HOLD_POSITIONS_SQL = `
+  SELECT json_group_array(json_array(moveId, limb, holdId)) AS json
+  FROM LimbPosition WHERE climbId = ? AND state = 'onHold'`;
+
+function toPositionOffHold(row: LimbRow): LimbPosition {
   if (row.state === 'freePoint') return { state: 'freePoint', x: row.x, y: row.y };
   return { state: 'released' };
 }
@@ -38,9 +42,15 @@ async function readBetas(sql: SqlExecutor, climbId: string): Promise<Beta[]> {
     movesById.set(move.id, move);
     betasById.get(betaId)?.moves.push(move);
   }
-  for (const row of await LIMB_TABLE.readRows(sql, climbId)) {
+  const [{ json }] = await sql.queryRows<{ json: string }>(SELECT_HOLD_POSITIONS_SQL, [climbId]);
+  const holdPositions: [moveId: string, limb: Limb, holdId: string][] = JSON.parse(json);
+  for (const [moveId, limb, holdId] of holdPositions) {
+    const move = movesById.get(moveId);
+    if (move) move.limbs[limb] = { state: 'onHold', holdId };
+  }
+  for (const row of await LIMB_TABLE.readRows(sql, climbId, "state != 'onHold'")) {
     const move = movesById.get(row.moveId);
-    if (move) move.limbs[row.limb] = toLimbPosition(row);
+    if (move) move.limbs[row.limb] = toPositionOffHold(row);
   }
   return [...betasById.values()];
 }

@@ -35,7 +35,8 @@ export interface Table {
 }
 
 export interface TypedTable<Row> extends Table {
-  readRows: (sql: SqlExecutor, climbId: string) => Promise<Row[]>;
+  /** `condition` is a constant SQL expression that selects the rows. */
+  readRows: (sql: SqlExecutor, climbId: string, condition?: string) => Promise<Row[]>;
 }
 
 /** Runs a query that selects `columns`, and decodes their booleans and JSON. */
@@ -67,13 +68,14 @@ function defineTable<Row>(
 ): TypedTable<Row> {
   const columnNames = Object.keys(columns);
   const ordering = indexColumn ? `ORDER BY "${indexColumn}"` : '';
-  const query = `SELECT ${columnNames.join()} FROM ${name} WHERE climbId = ? ${ordering}`;
+  const query = `SELECT ${columnNames.join()} FROM ${name} WHERE climbId = ?`;
   return {
     name,
     keyColumns,
     valueColumns: columnNames.filter((column) => !keyColumns.includes(column)),
     indexColumn,
-    readRows: (sql, climbId) => queryColumns<Row>(sql, columns, query, [climbId]),
+    readRows: (sql, climbId, condition = 'true') =>
+      queryColumns<Row>(sql, columns, `${query} AND ${condition} ${ordering}`, [climbId]),
   };
 }
 

@@ -5,7 +5,7 @@ import type { Size } from '@/domain/types';
 import type { DrawingContext } from '@/services/DrawingContext';
 
 import { RELEASE_DELAY_MS } from './usePhoto';
-import { recordPicture } from '../renderers/recordShapes';
+import { recordPicture } from '../renderers/recordPicture';
 
 /**
  * Records what `drawContent` draws of `image`, in canvas pixels. Skia's Image and ImageShader

@@ -3,6 +3,7 @@ import type {
   SkCanvas,
   SkPaint,
   SkPath,
+  SkPicture,
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
@@ -14,9 +15,11 @@ import {
   type SkiaApi,
 } from '@/services/DrawingContext';
 
+import { recordPicture } from './recordPicture';
 import {
   BASELINE_OFFSET,
   type LayerShape,
+  type ParagraphShape,
   type PathShape,
   type PlainShape,
   type PolylinesShape,
@@ -29,6 +32,7 @@ const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
 
 const UNBOUNDED_WIDTH = 1e6;
+const MAX_PARAGRAPH_PICTURE_COUNT = 2000;
 
 /** What the shapes of one `drawShapes` call share. */
 interface DrawPass {
@@ -157,6 +161,20 @@ function drawShape(pass: DrawPass, shape: PlainShape): void {
   if (shape.fill) drawWithPaint(pass, shape, fillPaint, shape.fill);
 }
 
+/** Laying out a paragraph is slow, and a zoom changes only its scale. */
+function getParagraphPicture(pass: DrawPass, shape: ParagraphShape): SkPicture {
+  'worklet';
+  const { paragraphPictures } = pass.drawing;
+  const { text, fill, stroke, strokeWidth = 0, fontSize, opacity } = shape;
+  const key = [fill, stroke, (strokeWidth / fontSize).toFixed(3), opacity, text].join();
+  if (paragraphPictures.size > MAX_PARAGRAPH_PICTURE_COUNT) paragraphPictures.clear();
+  const picture =
+    paragraphPictures.get(key) ??
+    recordPicture(pass.drawing, (canvas) => drawShape({ ...pass, canvas }, shape));
+  paragraphPictures.set(key, picture);
+  return picture;
+}
+
 function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
   'worklet';
   if (shape.kind !== 'path' && shape.kind !== 'text' && shape.kind !== 'paragraph') {
@@ -167,7 +185,8 @@ function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
   canvas.translate(shape.x, shape.y);
   if (shape.kind === 'path' && shape.rotation !== 0) canvas.rotate(shape.rotation, 0, 0);
   canvas.scale(getLocalScale(shape), getLocalScale(shape));
-  drawShape(pass, shape);
+  if (shape.kind === 'paragraph') canvas.drawPicture(getParagraphPicture(pass, shape));
+  else drawShape(pass, shape);
   canvas.restore();
 }
 

@@ -77,7 +77,7 @@ function getJointHints({ joints }: Move, canvasSize: Size): Stance['jointHints']
   return joints ? mapJoints(joints, (point) => toPixelPoint(point, canvasSize)) : {};
 }
 
-export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
+function derivePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   const canvasSize = getCanvasSize(wall);
   const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
   const steps = getMoveSteps(wall, { moves });
@@ -103,6 +103,17 @@ export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
       parallax,
     })),
   };
+}
+
+const sequencesByMoves = new WeakMap<Move[], { wall: PoseWall; sequence: PoseSequence }>();
+
+/** The latest result for `moves` is reused, so that a tap and a render derive it once. */
+export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
+  const cached = sequencesByMoves.get(moves);
+  if (cached?.wall === wall) return cached.sequence;
+  const sequence = derivePoseSequence(wall, moves);
+  sequencesByMoves.set(moves, { wall, sequence });
+  return sequence;
 }
 
 /** A foot that the move does not place is trailed in a dyno, and once it is out of reach. */

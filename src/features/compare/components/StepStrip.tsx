@@ -39,6 +39,7 @@ export function StepStrip({ comparison }: { comparison: Comparison }): ReactElem
           ref={listRef}
           horizontal
           data={steps}
+          drawDistance={STEP_COLUMN_SIZE.width}
           renderItem={({ item, index }) => (
             <StepColumn
               sideA={sides.A}
