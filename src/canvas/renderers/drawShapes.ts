@@ -8,16 +8,11 @@ import type {
   StrokeJoin,
 } from '@shopify/react-native-skia';
 
-import {
-  DRAWING_FONT_FAMILY,
-  type DrawingContext,
-  REFERENCE_FONT_SIZE,
-  type SkiaApi,
-} from '@/services/DrawingContext';
+import { type DrawingContext, REFERENCE_FONT_SIZE, type SkiaApi } from '@/services/DrawingContext';
 
+import { drawCenteredParagraph, drawCenteredText } from './drawText';
 import { recordPicture } from './recordPicture';
 import {
-  BASELINE_OFFSET,
   type LayerShape,
   type ParagraphShape,
   type PathShape,
@@ -31,7 +26,6 @@ const STROKE_STYLE: PaintStyle.Stroke = 1;
 const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
 
-const UNBOUNDED_WIDTH = 1e6;
 const MAX_PARAGRAPH_PICTURE_COUNT = 2000;
 
 /** What the shapes of one `drawShapes` call share. */
@@ -60,40 +54,6 @@ function createPath(skia: SkiaApi, shape: PathShape | PolylinesShape): SkPath {
   const path = builder.build();
   builder.dispose();
   return path;
-}
-
-function drawCenteredText(
-  canvas: SkCanvas,
-  { font, textWidths }: DrawingContext,
-  text: string,
-  paint: SkPaint,
-): void {
-  'worklet';
-  let width = textWidths.get(text);
-  if (width === undefined) {
-    // CanvasKit does not implement font.measureText.
-    const glyphWidths = font.getGlyphWidths(font.getGlyphIDs(text));
-    width = glyphWidths.reduce((sum, glyphWidth) => sum + glyphWidth, 0);
-    textWidths.set(text, width);
-  }
-  canvas.drawText(text, -width / 2, BASELINE_OFFSET * REFERENCE_FONT_SIZE, paint, font);
-}
-
-function drawCenteredParagraph(
-  canvas: SkCanvas,
-  { paragraphBuilder }: DrawingContext,
-  text: string,
-  paint: SkPaint,
-): void {
-  'worklet';
-  paragraphBuilder.reset();
-  const paragraph = paragraphBuilder
-    .pushStyle({ fontFamilies: [DRAWING_FONT_FAMILY], fontSize: REFERENCE_FONT_SIZE }, paint)
-    .addText(text)
-    .build();
-  paragraph.layout(UNBOUNDED_WIDTH);
-  paragraph.paint(canvas, -paragraph.getLongestLine() / 2, -paragraph.getHeight() / 2);
-  paragraph.dispose();
 }
 
 /** Paths and text are drawn around the origin in their own units; this scales those to pixels. */
@@ -175,26 +135,44 @@ function getParagraphPicture(pass: DrawPass, shape: ParagraphShape): SkPicture {
   return picture;
 }
 
-function drawPlacedShape(pass: DrawPass, shape: PlainShape): void {
+function hasSamePlacement(first: Shape | undefined, second: Shape | undefined): boolean {
+  'worklet';
+  return (
+    first?.kind === 'path' &&
+    second?.kind === 'path' &&
+    first.x === second.x &&
+    first.y === second.y &&
+    first.scale === second.scale &&
+    first.rotation === second.rotation
+  );
+}
+
+/** Consecutive paths with one placement, such as the parts of a glyph, share one transform. */
+function drawPlacedShape(pass: DrawPass, shape: PlainShape, previous?: Shape, next?: Shape): void {
   'worklet';
   if (shape.kind !== 'path' && shape.kind !== 'text' && shape.kind !== 'paragraph') {
     return drawShape(pass, shape);
   }
   const { canvas } = pass;
-  canvas.save();
-  canvas.translate(shape.x, shape.y);
-  if (shape.kind === 'path' && shape.rotation !== 0) canvas.rotate(shape.rotation, 0, 0);
-  canvas.scale(getLocalScale(shape), getLocalScale(shape));
+  if (!hasSamePlacement(previous, shape)) {
+    const scale = getLocalScale(shape);
+    canvas.save();
+    canvas.translate(shape.x, shape.y);
+    if (shape.kind === 'path' && shape.rotation !== 0) canvas.rotate(shape.rotation, 0, 0);
+    canvas.scale(scale, scale);
+  }
   if (shape.kind === 'paragraph') canvas.drawPicture(getParagraphPicture(pass, shape));
   else drawShape(pass, shape);
-  canvas.restore();
+  if (!hasSamePlacement(shape, next)) canvas.restore();
 }
 
 function drawLayer(pass: DrawPass, { bounds, opacity, shapes }: LayerShape): void {
   'worklet';
   pass.fillPaint.setAlphaf(opacity);
   pass.canvas.saveLayer(pass.fillPaint, bounds);
-  for (const shape of shapes) drawPlacedShape(pass, shape);
+  shapes.forEach((shape, index) =>
+    drawPlacedShape(pass, shape, shapes[index - 1], shapes[index + 1]),
+  );
   pass.canvas.restore();
 }
 
@@ -207,10 +185,10 @@ export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Sh
   strokePaint.setStrokeCap(ROUND_CAP);
   strokePaint.setStrokeJoin(ROUND_JOIN);
   const pass: DrawPass = { canvas, drawing, fillPaint, strokePaint, paths: new Map() };
-  for (const shape of shapes) {
+  shapes.forEach((shape, index) => {
     if (shape.kind === 'layer') drawLayer(pass, shape);
-    else drawPlacedShape(pass, shape);
-  }
+    else drawPlacedShape(pass, shape, shapes[index - 1], shapes[index + 1]);
+  });
   pass.paths.forEach((path) => path.dispose());
   fillPaint.dispose();
   strokePaint.dispose();

@@ -42,3 +42,4 @@ export { useLinkVideoAction } from './useLinkVideoAction';
 export { type LongTask, useLongTask } from './useLongTask';
 export { type MediaPickerController, useMediaPicker } from './useMediaPicker';
 export { type PhotoPicker, usePhotoPicker } from './usePhotoPicker';
+export { useStableCallback } from './useStableCallback';

@@ -24,8 +24,10 @@ export function markDirtyMacroblocks(dirtyRects: Rect[], size: Size): Uint8Array
 /** Compares the macroblock at `x` in two rows. Bit N of the result is set if block N differs. */
 export function findChangedBlocks(pixels: Int32Array, previous: Int32Array, x: number): number {
   const stride = pixels.length / MACROBLOCK_SIZE;
+  const blockOffsets = BLOCK_OFFSETS;
   let blockMask = 0;
-  BLOCK_OFFSETS.forEach(({ left, top }, blockIndex) => {
+  for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
+    const { left, top } = blockOffsets[blockIndex];
     const start = top * stride + x + left;
     const end = start + stride * 4;
     for (let line = start; line < end; line += stride) {
@@ -39,7 +41,7 @@ export function findChangedBlocks(pixels: Int32Array, previous: Int32Array, x: n
         break;
       }
     }
-  });
+  }
   return blockMask;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, useStableCallback } from '@/components/ui';
 import { getById } from '@/domain/collections';
 import type { MoveStep } from '@/domain/moveSteps';
 import { type Hold, type Limb, type LimbPosition, LIMBS } from '@/domain/types';
@@ -36,12 +36,13 @@ interface LimbButtonProps {
 
 function LimbButton({ limb, status, isSelected, onPress }: LimbButtonProps): ReactElement {
   const styles = useStyles(createStyles);
+  const handlePress = useStableCallback(onPress);
   return (
     <Touchable
       role="radio"
       aria-label={`${strings.climbing.limbs[limb]}: ${status}`}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => handlePress()}
       style={[styles.button, isSelected && styles.selected]}
     >
       <LimbBadge limb={limb} />

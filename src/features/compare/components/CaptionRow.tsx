@@ -27,8 +27,9 @@ export function CaptionRow({ comparison }: { comparison: Comparison }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, maxHeight: '35%', backgroundColor: wallColors.hintStrip },
-  row: { minHeight: 46, flexDirection: 'row' },
+  // The height is constant, so that a step does not resize the walls.
+  scroller: { flexGrow: 0, flexShrink: 0, height: 62, backgroundColor: wallColors.hintStrip },
+  row: { flexGrow: 1, flexDirection: 'row' },
   caption: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Icon, type IconName, Text, Touchable } from '@/components/ui';
+import { Icon, type IconName, Text, Touchable, useStableCallback } from '@/components/ui';
 import { radii, type Theme, useStyles } from '@/theme';
 
 const NARROW_SCREEN_WIDTH = 340;
@@ -28,6 +28,7 @@ export function ToolButton({
   disabled,
 }: ToolButtonProps): ReactElement {
   const styles = useStyles(createStyles);
+  const handlePress = useStableCallback(onPress);
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const idleColor = isAccented ? 'accentText' : 'text';
   const color = isSelected ? 'onSelected' : idleColor;
@@ -37,7 +38,7 @@ export function ToolButton({
       aria-label={label}
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => handlePress()}
       style={[
         styles.button,
         label.includes(' ') && styles.wrappable,

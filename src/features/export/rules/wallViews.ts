@@ -35,7 +35,7 @@ function getUsedHolds(holds: Hold[], poses: Pose[]): Hold[] {
   return holds.filter(({ id }) => usedIds.has(id));
 }
 
-/** The climber after one move. Other holds are not marked, which keeps a long PDF small. */
+/** The climber after one move. Other holds and protection are left out, for a small PDF. */
 export function buildSnapshot(
   { climb, isSkeletonVisible }: ExportSource,
   route: RouteGeometry,
@@ -56,13 +56,10 @@ export function buildSnapshot(
     labels: climb.labels.filter(isInCrop),
     media: [],
   };
+  const { clip } = steps[moveIndex];
   const shapes = [
     ...buildAnnotationShapes(visiblePart, canvasPixelsPerScreenPoint),
-    ...climb.protection
-      .filter(isInCrop)
-      .flatMap((protection) =>
-        buildProtectionShapes(climb, protection, canvasPixelsPerScreenPoint),
-      ),
+    ...(clip ? buildProtectionShapes(climb, clip.protection, canvasPixelsPerScreenPoint) : []),
     ...buildPoseShapes(transitions[moveIndex], 1, {
       canvasPixelsPerScreenPoint,
       isSkeletonVisible,

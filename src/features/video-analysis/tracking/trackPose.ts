@@ -135,6 +135,7 @@ async function trackFromFrame(
   );
   if (!firstPose) return null;
   addSample(seed.timeMs, firstPose.landmarks, createScaling(1));
+  await checkpoint();
   const stabilizeFrame = createStabilizer(skia, referenceFrame);
   let { region } = firstPose;
   let torsoColors = [firstPose.torsoColor];

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GlyphIcon } from '@/canvas';
 import type { GlyphName } from '@/canvas/shapes/glyphs';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, useStableCallback } from '@/components/ui';
 import { HOLD_TYPES, type HoldType, PROTECTION_KINDS, type ProtectionKind } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles, useTheme } from '@/theme';
@@ -31,13 +31,14 @@ interface GlyphOptionProps {
 function GlyphOption({ name, caption, isSelected, onPress }: GlyphOptionProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const handlePress = useStableCallback(onPress);
   const color = isSelected ? 'onSelected' : 'text';
   return (
     <Touchable
       role="radio"
       aria-label={caption}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => handlePress()}
       style={[styles.item, isSelected && styles.selected]}
     >
       <GlyphIcon
