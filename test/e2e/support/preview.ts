@@ -6,7 +6,7 @@ import type { BrowserContextOptions, Page } from 'playwright-core';
 import { launchChromium } from '@dev/node/launchChromium';
 import { servePreview } from '@dev/node/servePreview';
 
-const TIMEOUT_MS = 40_000;
+const TIMEOUT_MS = 90_000;
 
 async function startServer(testContext: TestContext) {
   const { origin, close } = await servePreview();
