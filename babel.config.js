@@ -7,7 +7,7 @@ const expoOptions = {
 
 /** A test's imports are not lazy, since they can register Jest hooks. */
 function isTestFile(filePath = '') {
-  return filePath.includes('__tests__') || filePath.startsWith(`${__dirname}/test/`);
+  return filePath.includes('__tests__') || filePath.startsWith(`${module.path}/test/`);
 }
 
 module.exports = {

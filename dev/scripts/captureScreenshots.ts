@@ -9,16 +9,10 @@ const ANIMATION_TIMEOUT_MS = 2000;
 
 /** The buttons to press before each screenshot. */
 const SCREENSHOT_STEPS = [
-  [/^Pink Tooth/],
-  [/^More actions for Static/, /^Edit$/],
-  [/^Back$/, /^Compare$/, /^Next difference$/, /^Next move$/, /^Next move$/],
-  [
-    /^Back$/,
-    /^Back$/,
-    /^Blue Streak/,
-    /^Play Pocket beta/,
-    ...Array<RegExp>(14).fill(/^Next move$/),
-  ],
+  [/^Pink Tooth/, /^Play Static/, ...Array<RegExp>(7).fill(/^Next move$/)],
+  [/^Back$/, /^Back$/, /^Blue Streak/],
+  [/^More actions for Pocket beta/, /^Edit$/],
+  [/^Back$/, /^Compare$/, /^Next difference$/, /^Next move$/],
 ];
 
 async function captureAfterSteps(page: Page, buttonNames: RegExp[]): Promise<string> {

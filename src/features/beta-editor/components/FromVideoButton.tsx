@@ -7,8 +7,9 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 export function FromVideoButton({ climbId }: { climbId: string }): ReactElement {
   const { isBusy, deniedSource, pickMedia } = useAnalysisPicker({ type: 'betaFromVideo', climbId });
-  if (deniedSource)
+  if (deniedSource) {
     return <PermissionNotice message={strings.common.permissionDenied[deniedSource]} />;
+  }
   return (
     <Button
       variant="secondary"

@@ -74,8 +74,9 @@ export function describeHunk(hunk: DiffHunk, isSameTarget: TargetTest): string {
 
   const limbs = listUnmatchedLimbs(hunk, true, isSameTarget);
   if (limbs.length === 0) return sentences.otherOrder(limbKind);
-  if (listUnmatchedLimbs(hunk, false, isSameTarget).length === 0)
+  if (listUnmatchedLimbs(hunk, false, isSameTarget).length === 0) {
     return sentences.otherLimb(limbKind);
+  }
   if (limbs.length === 1) return sentences.otherTarget(climbing.limbs[limbs[0]].toLowerCase());
   return sentences.otherHolds(limbKind);
 }

@@ -19,8 +19,9 @@ export function createTargetTest(
     if (!first || !second || first.state === 'released' || second.state === 'released') {
       return first?.state === second?.state;
     }
-    if (first.state === 'onHold' && second.state === 'onHold')
+    if (first.state === 'onHold' && second.state === 'onHold') {
       return first.holdId === second.holdId;
+    }
     const firstPoint = first.state === 'onHold' ? holdsById.get(first.holdId) : first;
     const secondPoint = second.state === 'onHold' ? holdsById.get(second.holdId) : second;
     if (!firstPoint || !secondPoint) return false;

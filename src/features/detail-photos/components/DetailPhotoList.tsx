@@ -12,10 +12,11 @@ const TILE_SIZE = 64;
 
 function Thumbnail({ path }: { path: string }): ReactElement {
   const uri = useThumbnailUri(path);
-  if (!uri)
+  if (!uri) {
     return (
       <Icon name={uri === null ? 'alert-circle-outline' : 'image-outline'} color="mutedText" />
     );
+  }
   return <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />;
 }
 

@@ -43,10 +43,12 @@ function findFreeRect(
   const angles = ANGLES.map((angle) => angle + Math.atan2(direction.y, direction.x));
   const maxDistance = target.radius + Math.max(...GAPS) * gapUnit;
   const maxReach = getRectBetween(target, target, maxDistance + Math.max(width, height));
-  const nearObstacles = obstacles.filter((obstacle) => hasOverlap(obstacle, maxReach));
+  const reachableObstacles = obstacles.filter((obstacle) => hasOverlap(obstacle, maxReach));
   let latestBlocker: Rect | undefined;
   for (const gap of GAPS) {
     const distance = target.radius + gap * gapUnit;
+    const reach = getRectBetween(target, target, distance + Math.max(width, height));
+    const nearObstacles = reachableObstacles.filter((obstacle) => hasOverlap(obstacle, reach));
     for (const angle of angles) {
       const x = target.x + Math.cos(angle) * (distance + width / 2) - width / 2;
       const y = target.y + Math.sin(angle) * (distance + height / 2) - height / 2;

@@ -12,8 +12,9 @@ export function useFrameDetailPhoto(
 ): void {
   const framePhoto = useEffectEvent((photoId: string | undefined) => {
     const photo = detailPhotos.find(({ id }) => id === photoId);
-    if (photo)
+    if (photo) {
       animateViewport(fitViewportToBounds(getPixelBounds(photo, layout.canvasSize), layout));
+    }
   });
   useEffect(() => framePhoto(parameters?.framedPhotoId), [parameters]);
 }

@@ -40,8 +40,9 @@ export function useHoldTool({
     const climb = getClimb();
     const detailPhoto = findDetailPhotoAt(climb, touch.point);
     const detailImage = detailPhoto && imageCache.findDecodedImage(detailPhoto.uri);
-    if (detailImage)
+    if (detailImage) {
       return findRingInDetailPhoto(drawing.skia, detailImage, detailPhoto, climb, touch);
+    }
     return photo ? findRingInPhoto(drawing.skia, photo, climb, touch) : null;
   }
 
