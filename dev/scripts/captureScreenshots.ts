@@ -9,7 +9,7 @@ const ANIMATION_TIMEOUT_MS = 2000;
 
 /** The buttons to press before each screenshot. */
 const SCREENSHOT_STEPS = [
-  [/^Pink Tooth/, /^Play Static/, ...Array<RegExp>(7).fill(/^Next move$/)],
+  [/^Pink Tooth/, /^Play Static/, ...Array<RegExp>(3).fill(/^Next move$/)],
   [/^Back$/, /^Back$/, /^Blue Streak/],
   [/^More actions for Pocket beta/, /^Edit$/],
   [/^Back$/, /^Compare$/, /^Next difference$/, /^Next move$/],
