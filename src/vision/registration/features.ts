@@ -5,7 +5,7 @@ import type { GrayImage } from './grayImage';
 
 const PATCH_RADIUS = 12;
 const WORD_BIT_COUNT = 16;
-export const DESCRIPTOR_WORD_COUNT = 16;
+const DESCRIPTOR_WORD_COUNT = 16;
 
 /** A point in pixels of the source image. */
 export interface Feature extends Point {

@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/types';
 
-import { DESCRIPTOR_WORD_COUNT, type Feature } from './features';
+import type { Feature } from './features';
 
 // Hamming distances.
 const MAX_DISTANCE = 64;
@@ -32,6 +32,7 @@ export function matchFeature(feature: Feature, candidates: Feature[]): Match | n
   bitCountTable ??= createBitCountTable();
   const bitCounts = bitCountTable;
   const words = feature.descriptor;
+  const wordCount = words.length;
   const [word0, word1, word2, word3] = words;
   let bestIndex = -1;
   let bestDistance = Infinity;
@@ -45,7 +46,7 @@ export function matchFeature(feature: Feature, candidates: Feature[]): Match | n
       bitCounts[word2 ^ other[2]] +
       bitCounts[word3 ^ other[3]];
     if (distance > MAX_PREFIX_DISTANCE) continue;
-    for (let wordIndex = 4; wordIndex < DESCRIPTOR_WORD_COUNT; wordIndex += 1) {
+    for (let wordIndex = 4; wordIndex < wordCount && distance <= secondDistance; wordIndex += 1) {
       distance += bitCounts[words[wordIndex] ^ other[wordIndex]];
     }
     secondDistance = Math.min(secondDistance, Math.max(distance, bestDistance));
