@@ -9,6 +9,7 @@ import {
   projectPixelPoint,
 } from '@/domain/projection';
 import type { SkiaApi } from '@/services/DrawingContext';
+import type { Checkpoint } from '@/services/longTask';
 
 import { estimateHomography, type HomographyEstimate } from './estimateHomography';
 import { describeKeypoints, type Feature } from './features';
@@ -30,7 +31,7 @@ const MIN_KEYFRAME_INLIER_COUNT = 30;
  * Takes a video's frames in order, and returns the projection from each frame's pixels to those of
  * the reference frame. For a frame with too few features, it repeats the previous projection.
  */
-export type Stabilizer = (frame: SkImage) => Projection;
+export type Stabilizer = (frame: SkImage, checkpoint: Checkpoint) => Promise<Projection>;
 
 interface RegisteredFrame {
   features: Feature[];
@@ -69,8 +70,9 @@ export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabil
     return estimateHomography(rankMatches(matches), TOLERANCE_PIXELS * scale, MIN_INLIER_COUNT);
   }
 
-  return (frame) => {
+  return async (frame, checkpoint) => {
     const features = detectFeatures(frame);
+    await checkpoint();
     let estimate = registerWithKeyframe(features);
     const requiredCount = Math.max(MIN_KEYFRAME_INLIER_COUNT, (firstInlierCount ?? 0) / 2);
     if ((estimate?.inliers.length ?? 0) < requiredCount && keyframe !== previous) {

@@ -10,13 +10,20 @@ export interface IndexedImage extends Size {
   palette: Oklab[];
 }
 
+export interface ImageIndexer {
+  image: IndexedImage;
+  /** Fills the image's rows from `y` on. */
+  addRows: (rgbaBytes: Uint8Array, y: number) => void;
+}
+
 /** Keeps the top 6 bits of each channel of RGBA pixels. */
-export function createIndexedImage(rgbaBytes: Uint8Array, { width, height }: Size): IndexedImage {
-  const pixelCount = width * height;
-  const pixels = new Int32Array(rgbaBytes.buffer, rgbaBytes.byteOffset, pixelCount);
-  const paletteIndices = new Uint32Array(pixelCount);
-  const indexByKey = new Int32Array(1 << 18).fill(-1);
-  const palette: Oklab[] = [];
+function indexPixels(
+  pixels: Int32Array,
+  paletteIndices: Uint32Array,
+  indexByKey: Int32Array,
+  palette: Oklab[],
+): void {
+  const pixelCount = pixels.length;
   for (let offset = 0; offset < pixelCount; offset += 1) {
     const pixel = pixels[offset];
     const key = ((pixel >> 2) & 0x3f) | ((pixel >> 4) & 0xfc0) | ((pixel >> 6) & 0x3f000);
@@ -30,7 +37,19 @@ export function createIndexedImage(rgbaBytes: Uint8Array, { width, height }: Siz
     }
     paletteIndices[offset] = paletteIndex;
   }
-  return { width, height, paletteIndices, palette };
+}
+
+export function createImageIndexer({ width, height }: Size): ImageIndexer {
+  const paletteIndices = new Uint32Array(width * height);
+  const indexByKey = new Int32Array(1 << 18).fill(-1);
+  const palette: Oklab[] = [];
+  return {
+    image: { width, height, paletteIndices, palette },
+    addRows({ buffer, byteOffset, byteLength }, y) {
+      const pixels = new Int32Array(buffer, byteOffset, byteLength / 4);
+      indexPixels(pixels, paletteIndices.subarray(y * width), indexByKey, palette);
+    },
+  };
 }
 
 /** A point outside the image reads the nearest pixel. */

@@ -6,10 +6,11 @@ import { createCheckpoint, createTaskContext } from '@/services/longTask';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
 import { drawImage } from '@/storage/loadImage';
 
-import { createIndexedImage, type IndexedImage } from './indexedImage';
+import { createImageIndexer, type IndexedImage } from './indexedImage';
 
 /** The rules' lengths in pixels assume an image of this area. */
 const ANALYSIS_PIXEL_COUNT = 768 * 1024;
+const BAND_HEIGHT = 128;
 
 export async function readIndexedImage(
   skia: SkiaApi,
@@ -26,7 +27,13 @@ export async function readIndexedImage(
     const bounds = { x: 0, y: 0, ...size };
     const canvas = surface.getCanvas();
     await drawInBands(canvas, bounds, () => drawImage(canvas, photo, bounds), checkpoint);
-    return createIndexedImage(readRgbaPixels(canvas, bounds), size);
+    const { image, addRows } = createImageIndexer(size);
+    for (let y = 0; y < size.height; y += BAND_HEIGHT) {
+      const height = Math.min(BAND_HEIGHT, size.height - y);
+      addRows(readRgbaPixels(canvas, { ...bounds, y, height }), y);
+      await checkpoint();
+    }
+    return image;
   } finally {
     surface.dispose();
   }

@@ -146,7 +146,7 @@ async function trackFromFrame(
   ): Promise<PoseTrack['endReason'] | null> {
     if (timeMs - seed.timeMs > MAX_CLIMB_DURATION_MS) return 'durationExceeded';
     await checkpoint();
-    const projection = stabilizeFrame(frame);
+    const projection = await stabilizeFrame(frame, checkpoint);
     const pose = await findTrackedClimber(
       createEstimator(frame, timeMs),
       region,

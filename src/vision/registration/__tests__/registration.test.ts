@@ -50,12 +50,14 @@ test('registerImages rejects when it is cancelled', async () => {
   await expect(result).rejects.toThrow(TaskCancelledError);
 });
 
-test('a stabilizer follows a pan over half of the frame to 2 pixels', () => {
+test('a stabilizer follows a pan over half of the frame to 2 pixels', async () => {
   const stabilizeFrame = createStabilizer(Skia, renderWall());
 
-  const projections = [1, 2, 3, 4, 5, 6].map((step) =>
-    stabilizeFrame(renderWall(createScaling(1, { x: 0, y: 55 * step }))),
-  );
+  const projections = [];
+  for (const step of [1, 2, 3, 4, 5, 6]) {
+    const frame = renderWall(createScaling(1, { x: 0, y: 55 * step }));
+    projections.push(await stabilizeFrame(frame, async () => undefined));
+  }
 
   expect(
     getDistance(projectPixelPoint(projections.at(-1), { x: 200, y: 500 }), { x: 200, y: 170 }),

@@ -1,4 +1,4 @@
-import { createIndexedImage } from '../indexedImage';
+import { createImageIndexer } from '../indexedImage';
 
 export const PLYWOOD = [190, 160, 120];
 export const RED = [200, 30, 40];
@@ -16,7 +16,9 @@ export function createWallImage(discs, getWallColor = (_x, _y) => PLYWOOD) {
     );
     bytes.set(disc?.[3] ?? getWallColor(x, y), offset * 4);
   }
-  return createIndexedImage(bytes, IMAGE_SIZE);
+  const { image, addRows } = createImageIndexer(IMAGE_SIZE);
+  addRows(bytes, 0);
+  return image;
 }
 
 /** `#` is a set pixel. */
