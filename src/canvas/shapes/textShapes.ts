@@ -3,6 +3,7 @@ import type { ClimbCanvas, Hold, HoldRole, Point, Size } from '@/domain/types';
 import { wallEditor } from '@/strings/wallEditor';
 import { holdRoleColors, wallColors } from '@/theme/colors';
 
+import { buildTagShapes } from './tagShapes';
 import { layOutText, LINE_HEIGHT, type TextBlock } from './textLayout';
 import type { ParagraphShape, Shape } from './types';
 
@@ -33,18 +34,11 @@ function buildRoleTag(role: HoldRole, center: Point, height: number, canvasSize:
   const y = clamp(center.y, height / 2, canvasSize.height - height / 2);
   const style = { fill: holdRoleColors[role], stroke: wallColors.outline, strokeWidth: height / 6 };
   const text = wallEditor.holdRoles[role].toUpperCase();
-  return [
-    {
-      kind: 'rect',
-      x: x - width / 2,
-      y: y - height / 2,
-      width,
-      height,
-      cornerRadius: height / 8,
-      ...style,
-    },
-    { kind: 'text', text, x, y, fontSize: 0.8 * height, fill: wallColors.outline },
-  ];
+  return buildTagShapes(
+    text,
+    { x, y },
+    { width, height, cornerRadius: height / 8, fontSize: 0.8 * height, ...style },
+  );
 }
 
 /** A finish tag goes above the ring; a start tag and the hold's label go below it. */

@@ -1,4 +1,5 @@
 import { strokeWithOutline } from '@/canvas/shapes/outline';
+import { buildTagShapes } from '@/canvas/shapes/tagShapes';
 import type { Shape } from '@/canvas/shapes/types';
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { Attempt, Point, Size } from '@/domain/types';
@@ -26,18 +27,16 @@ function buildMarker(endpoint: Endpoint, point: Point, canvasSize: Size, scale: 
   const x = clamp(center.x, width / 2, canvasSize.width - width / 2);
   const y = center.y + (center.y > radius + height ? -1 : 1) * (radius + height / 2);
   const text = strings.attempts.markers[endpoint];
+  const tagStyle = {
+    width,
+    height,
+    cornerRadius: height / 4,
+    fontSize: 0.75 * height,
+    fill: color,
+  };
   return [
     ...strokeWithOutline({ kind: 'circle', ...center, radius }, color, 3, scale),
-    {
-      kind: 'rect',
-      x: x - width / 2,
-      y: y - height / 2,
-      width,
-      height,
-      cornerRadius: height / 4,
-      fill: color,
-    },
-    { kind: 'text', text, x, y, fontSize: 0.75 * height, fill: wallColors.outline },
+    ...buildTagShapes(text, { x, y }, tagStyle),
   ];
 }
 

@@ -1,5 +1,6 @@
 import { strokeWithOutline } from '@/canvas/shapes/outline';
 import type { Contact, PoseSequence } from '@/canvas/shapes/poseFrames';
+import { buildTagShapes } from '@/canvas/shapes/tagShapes';
 import type { PlainShape, Shape } from '@/canvas/shapes/types';
 import { interpolatePoint } from '@/domain/geometry';
 import { isHand } from '@/domain/pose';
@@ -129,17 +130,10 @@ export function buildLimbTags(
     taggedPoints.push(contact);
     const x = point.x + (side === 'A' ? -distance : distance);
     const y = point.y + rowIndex * height;
-    return [
-      {
-        kind: 'rect',
-        x: x - width / 2,
-        y: y - height / 2,
-        width,
-        height,
-        cornerRadius: height / 3,
-        ...style,
-      },
-      { kind: 'text', text: limb, x, y, fontSize, fill: wallColors.outline },
-    ];
+    return buildTagShapes(
+      limb,
+      { x, y },
+      { width, height, cornerRadius: height / 3, fontSize, ...style },
+    );
   });
 }
