@@ -33,6 +33,8 @@ function sortAlongRoute(protection: Protection[]): Protection[] {
     for (let index = path.length; index > 0; index -= 1) {
       const previous = path[index - 1];
       const next = path[index];
+      // The added descent alone is a lower bound of the cost, and rules out most of a long route.
+      if (next && DESCENT_PENALTY * (Math.min(previous.y, next.y) - item.y) > best.cost) continue;
       const cost =
         getSegmentCost(previous, item) +
         getSegmentCost(item, next) -

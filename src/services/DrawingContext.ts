@@ -23,12 +23,12 @@ export interface DrawingContext {
   fontProvider: SkTypefaceFontProvider;
   /** Shared, on the JS thread only: each native builder counts as 1 MB until it is collected. */
   paragraphBuilder: SkParagraphBuilder;
-  // Caches by the app's constant strings. The UI runtime fills its own copy of each.
+  // Caches. The UI runtime fills its own copy of each.
   colors: Map<string, SkColor>;
   svgPaths: Map<string, SkPath>;
   textWidths: Map<string, number>;
-  /** Lines of user text at REFERENCE_FONT_SIZE, by text and style. */
-  paragraphPictures: Map<string, SkPicture>;
+  /** Symbols, and paragraphs at REFERENCE_FONT_SIZE, by content and style. */
+  pictures: Map<string, SkPicture>;
 }
 
 export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingContext {
@@ -44,6 +44,6 @@ export function createDrawingContext(skia: SkiaApi, fontData: SkData): DrawingCo
     colors: new Map(),
     svgPaths: new Map(),
     textWidths: new Map(),
-    paragraphPictures: new Map(),
+    pictures: new Map(),
   };
 }

@@ -82,6 +82,15 @@ export const skeletonColors = {
   shirt: '#D5F5EE',
   trousers: '#AEBBD0',
   hair: '#6A5140',
+  rubber: '#3F4756',
+};
+
+/** For the arm or leg that shows a technique. */
+export const limbTints: Record<Limb, string> = {
+  LH: '#FF9494',
+  RH: '#7FB0FF',
+  LF: '#FFDE59',
+  RF: '#6EDD98',
 };
 
 export const holdRoleColors: Record<HoldRole, string> = { start: '#4ADE80', finish: '#F9A8D4' };

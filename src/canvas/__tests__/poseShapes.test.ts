@@ -15,6 +15,7 @@ import {
 import { offsetOverlappingMarkers } from '../shapes/markerLayout';
 import { buildPoseSequence, getPoseFrame, getPoseTransition } from '../shapes/poseFrames';
 import { buildPoseShapes } from '../shapes/poseShapes';
+import { resolveSymbolShapes } from '../shapes/symbols';
 
 const WALL = buildClimb({
   photoWidth: 1000,
@@ -66,9 +67,13 @@ describe('markers', () => {
   });
 
   test('a released limb has no filled marker', () => {
-    expect(
-      buildShapesAfter({ limbs: { LF: RELEASED } }).filter(({ fill }) => fill === limbColors.LF),
-    ).toMatchObject([{ kind: 'text' }]);
+    const markerShapes = buildShapesAfter({ limbs: { LF: RELEASED } })
+      .filter(({ kind }) => kind === 'symbol')
+      .flatMap(resolveSymbolShapes);
+
+    expect(markerShapes.filter(({ fill }) => fill === limbColors.LF)).toMatchObject([
+      { kind: 'text' },
+    ]);
   });
 
   test('matched hands lie side by side, the left one on the left', () => {

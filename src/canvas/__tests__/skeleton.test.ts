@@ -24,6 +24,10 @@ function solveMove(fields) {
   return getPoseFrame({ ...buildPoseSequence(WALL, moves), bodyHeight: 400 }, 1);
 }
 
+function listPoints({ root, joint, base, corner, tip, end }) {
+  return [root, joint, base, corner, tip, end];
+}
+
 function listBodyHeights(moves, wall = WALL) {
   const sequence = buildPoseSequence(wall, moves);
   return moves.map((_move, index) => getPoseFrame(sequence, index).bodyHeight);
@@ -42,7 +46,7 @@ describe('contacts', () => {
       return LIMBS.every(
         (limb) =>
           getDistance(skeleton[limb].end, contacts[limb]) === 0 &&
-          Object.values(skeleton[limb]).every(({ x, y }) => Number.isFinite(x + y)),
+          listPoints(skeleton[limb]).every(({ x, y }) => Number.isFinite(x + y)),
       );
     });
 
@@ -91,7 +95,7 @@ describe('techniques', () => {
   ])('on the same contacts, each gives a different pose (%#)', (limbs, techniques) => {
     const poses = [null, ...techniques].map((technique) => {
       const { skeleton } = solveMove({ limbs, technique });
-      return LIMBS.flatMap((limb) => Object.values(skeleton[limb]));
+      return LIMBS.flatMap((limb) => listPoints(skeleton[limb]));
     });
 
     const differences = poses.flatMap((pose, index) =>

@@ -8,25 +8,20 @@ import type {
   StrokeJoin,
 } from '@shopify/react-native-skia';
 
-import { type DrawingContext, REFERENCE_FONT_SIZE, type SkiaApi } from '@/services/DrawingContext';
+import type { Point } from '@/domain/types';
+import { type DrawingContext, REFERENCE_FONT_SIZE } from '@/services/DrawingContext';
 
-import { drawCenteredParagraph, drawCenteredText } from './drawText';
+import { drawCenteredParagraph, drawCenteredText, needsShaping } from './drawText';
 import { recordPicture } from './recordPicture';
-import {
-  type LayerShape,
-  type ParagraphShape,
-  type PathShape,
-  type PlainShape,
-  type PolylinesShape,
-  type Shape,
-} from '../shapes/types';
+import { getPlacementMatrix, getSymbolKey, resolveSymbolShapes } from '../shapes/symbols';
+import type { LayerShape, ParagraphShape, PlainShape, Shape, SymbolShape } from '../shapes/types';
 
 // Skia's enums are values of a module that loads React Native; the compiler checks these copies.
 const STROKE_STYLE: PaintStyle.Stroke = 1;
 const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
 
-const MAX_PARAGRAPH_PICTURE_COUNT = 2000;
+const MAX_CACHED_PICTURE_COUNT = 2000;
 
 /** What the shapes of one `drawShapes` call share. */
 interface DrawPass {
@@ -34,43 +29,40 @@ interface DrawPass {
   drawing: DrawingContext;
   fillPaint: SkPaint;
   strokePaint: SkPaint;
-  /** By path commands or `lines`, since a stroke and its outline use the same path. */
-  paths: Map<unknown, SkPath>;
+  /** By `lines`, since a stroke and its outline use the same path. */
+  polylinePaths: Map<Point[][], SkPath>;
 }
 
-function createPath(skia: SkiaApi, shape: PathShape | PolylinesShape): SkPath {
+function getSvgPath({ skia, svgPaths }: DrawingContext, pathData: string): SkPath {
   'worklet';
-  if (shape.kind === 'path') {
-    const { pathData } = shape;
-    const path =
-      typeof pathData === 'string'
-        ? skia.Path.MakeFromSVGString(pathData)
-        : skia.Path.MakeFromCmds(pathData);
-    if (!path) throw new Error(`pathData "${pathData}" is not a valid path`);
-    return path;
-  }
-  const builder = skia.PathBuilder.Make();
-  for (const line of shape.lines) builder.addPoly(line, false);
-  const path = builder.build();
-  builder.dispose();
+  const path = svgPaths.get(pathData) ?? skia.Path.MakeFromSVGString(pathData);
+  if (!path) throw new Error(`pathData "${pathData}" is not a valid path`);
+  svgPaths.set(pathData, path);
   return path;
 }
 
-/** Paths and text are drawn around the origin in their own units; this scales those to pixels. */
-function getLocalScale(shape: PlainShape): number {
+function getPolylinePath({ drawing, polylinePaths }: DrawPass, lines: Point[][]): SkPath {
   'worklet';
-  if (shape.kind === 'text' || shape.kind === 'paragraph') {
-    return shape.fontSize / REFERENCE_FONT_SIZE;
-  }
-  return shape.kind === 'path' ? shape.scale : 1;
+  const cachedPath = polylinePaths.get(lines);
+  if (cachedPath) return cachedPath;
+  const builder = drawing.skia.PathBuilder.Make();
+  for (const line of lines) builder.addPoly(line, false);
+  const path = builder.build();
+  builder.dispose();
+  polylinePaths.set(lines, path);
+  return path;
 }
 
-function drawGeometry(
-  { canvas, drawing, paths }: DrawPass,
-  shape: PlainShape,
-  paint: SkPaint,
-): void {
+function drawGeometry(pass: DrawPass, shape: PlainShape, paint: SkPaint, color: string): void {
   'worklet';
+  const { canvas, drawing } = pass;
+  let parsedColor = drawing.colors.get(color);
+  if (!parsedColor) {
+    parsedColor = drawing.skia.Color(color);
+    drawing.colors.set(color, parsedColor);
+  }
+  paint.setColor(parsedColor);
+  if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
   switch (shape.kind) {
     case 'circle':
       return canvas.drawCircle(shape.x, shape.y, shape.radius, paint);
@@ -84,95 +76,95 @@ function drawGeometry(
     case 'paragraph':
       return drawCenteredParagraph(canvas, drawing, shape.text, paint);
     case 'path':
-    case 'polylines': {
-      const key = shape.kind === 'path' ? shape.pathData : shape.lines;
-      const cache: Map<unknown, SkPath> = typeof key === 'string' ? drawing.svgPaths : paths;
-      const path = cache.get(key) ?? createPath(drawing.skia, shape);
-      cache.set(key, path);
-      return canvas.drawPath(path, paint);
-    }
+      return canvas.drawPath(getSvgPath(drawing, shape.pathData), paint);
+    case 'polylines':
+      return canvas.drawPath(getPolylinePath(pass, shape.lines), paint);
   }
 }
 
-function drawWithPaint(pass: DrawPass, shape: PlainShape, paint: SkPaint, color: string): void {
-  'worklet';
-  const { skia, colors } = pass.drawing;
-  const parsedColor = colors.get(color) ?? skia.Color(color);
-  colors.set(color, parsedColor);
-  paint.setColor(parsedColor);
-  if (shape.opacity !== undefined) paint.setAlphaf(shape.opacity);
-  drawGeometry(pass, shape, paint);
-}
-
-function drawShape(pass: DrawPass, shape: PlainShape): void {
+/** `localScale` is the canvas's current scale, which the stroke's lengths must not take. */
+function strokeAndFill(pass: DrawPass, shape: PlainShape, localScale: number): void {
   'worklet';
   const { fillPaint, strokePaint } = pass;
-  const { skia } = pass.drawing;
-  if (shape.stroke) {
-    const localScale = getLocalScale(shape);
+  const { stroke, fill } = shape;
+  if (stroke) {
+    const { skia } = pass.drawing;
     const dashLength = (shape.dashLength ?? 0) / localScale;
     const dashEffect = dashLength > 0 ? skia.PathEffect.MakeDash([dashLength, dashLength]) : null;
     if (dashEffect) strokePaint.setPathEffect(dashEffect);
     strokePaint.setStrokeWidth((shape.strokeWidth ?? 1) / localScale);
-    drawWithPaint(pass, shape, strokePaint, shape.stroke);
+    drawGeometry(pass, shape, strokePaint, stroke);
     if (dashEffect) strokePaint.setPathEffect(null);
     dashEffect?.dispose();
   }
-  if (shape.fill) drawWithPaint(pass, shape, fillPaint, shape.fill);
+  if (fill) drawGeometry(pass, shape, fillPaint, fill);
 }
 
-/** Laying out a paragraph is slow, and a zoom changes only its scale. */
-function getParagraphPicture(pass: DrawPass, shape: ParagraphShape): SkPicture {
+function cachePicture(pass: DrawPass, key: string, draw: (pass: DrawPass) => void): SkPicture {
   'worklet';
-  const { paragraphPictures } = pass.drawing;
-  const { text, fill, stroke, strokeWidth = 0, fontSize, opacity } = shape;
-  const key = [fill, stroke, (strokeWidth / fontSize).toFixed(3), opacity, text].join();
-  if (paragraphPictures.size > MAX_PARAGRAPH_PICTURE_COUNT) paragraphPictures.clear();
-  const picture =
-    paragraphPictures.get(key) ??
-    recordPicture(pass.drawing, (canvas) => drawShape({ ...pass, canvas }, shape));
-  paragraphPictures.set(key, picture);
+  const { pictures } = pass.drawing;
+  if (pictures.size > MAX_CACHED_PICTURE_COUNT) pictures.clear();
+  const picture = recordPicture(pass.drawing, (canvas) => draw({ ...pass, canvas }));
+  pictures.set(key, picture);
   return picture;
 }
 
-function hasSamePlacement(first: Shape | undefined, second: Shape | undefined): boolean {
+/** Shaping a paragraph is slow, and a zoom changes only its scale. */
+function getParagraphPicture(pass: DrawPass, shape: ParagraphShape, scale: number): SkPicture {
   'worklet';
+  const { text, fill, stroke, strokeWidth = 0, fontSize, opacity } = shape;
+  const key = [fill, stroke, (strokeWidth / fontSize).toFixed(3), opacity, text].join();
   return (
-    first?.kind === 'path' &&
-    second?.kind === 'path' &&
-    first.x === second.x &&
-    first.y === second.y &&
-    first.scale === second.scale &&
-    first.rotation === second.rotation
+    pass.drawing.pictures.get(key) ??
+    cachePicture(pass, key, (picturePass) => strokeAndFill(picturePass, shape, scale))
   );
 }
 
-/** Consecutive paths with one placement, such as the parts of a glyph, share one transform. */
-function drawPlacedShape(pass: DrawPass, shape: PlainShape, previous?: Shape, next?: Shape): void {
+/** Paths and text are drawn around the origin, in their own units. */
+function drawPlainShape(pass: DrawPass, shape: PlainShape): void {
   'worklet';
-  if (shape.kind !== 'path' && shape.kind !== 'text' && shape.kind !== 'paragraph') {
-    return drawShape(pass, shape);
+  const { kind } = shape;
+  if (kind === 'circle' || kind === 'rect' || kind === 'polylines') {
+    return strokeAndFill(pass, shape, 1);
   }
   const { canvas } = pass;
-  if (!hasSamePlacement(previous, shape)) {
-    const scale = getLocalScale(shape);
-    canvas.save();
-    canvas.translate(shape.x, shape.y);
-    if (shape.kind === 'path' && shape.rotation !== 0) canvas.rotate(shape.rotation, 0, 0);
-    canvas.scale(scale, scale);
+  const scale = kind === 'path' ? shape.scale : shape.fontSize / REFERENCE_FONT_SIZE;
+  canvas.save();
+  canvas.concat(getPlacementMatrix(shape, scale, kind === 'path' ? shape.rotation : 0));
+  if (kind === 'paragraph' && needsShaping(shape.text)) {
+    canvas.drawPicture(getParagraphPicture(pass, shape, scale));
+  } else {
+    strokeAndFill(pass, shape, scale);
   }
-  if (shape.kind === 'paragraph') canvas.drawPicture(getParagraphPicture(pass, shape));
-  else drawShape(pass, shape);
-  if (!hasSamePlacement(shape, next)) canvas.restore();
+  canvas.restore();
+}
+
+function drawSymbol(pass: DrawPass, symbol: SymbolShape): void {
+  'worklet';
+  const { canvas, drawing } = pass;
+  const key = getSymbolKey(symbol);
+  const picture =
+    drawing.pictures.get(key) ??
+    cachePicture(pass, key, (picturePass) => {
+      for (const shape of resolveSymbolShapes(symbol)) drawPlainShape(picturePass, shape);
+    });
+  canvas.save();
+  canvas.concat(symbol.matrix);
+  canvas.drawPicture(picture);
+  canvas.restore();
+}
+
+function drawShape(pass: DrawPass, shape: PlainShape | SymbolShape): void {
+  'worklet';
+  if (shape.kind === 'symbol') drawSymbol(pass, shape);
+  else drawPlainShape(pass, shape);
 }
 
 function drawLayer(pass: DrawPass, { bounds, opacity, shapes }: LayerShape): void {
   'worklet';
   pass.fillPaint.setAlphaf(opacity);
   pass.canvas.saveLayer(pass.fillPaint, bounds);
-  shapes.forEach((shape, index) =>
-    drawPlacedShape(pass, shape, shapes[index - 1], shapes[index + 1]),
-  );
+  for (const shape of shapes) drawShape(pass, shape);
   pass.canvas.restore();
 }
 
@@ -184,12 +176,12 @@ export function drawShapes(canvas: SkCanvas, drawing: DrawingContext, shapes: Sh
   strokePaint.setStyle(STROKE_STYLE);
   strokePaint.setStrokeCap(ROUND_CAP);
   strokePaint.setStrokeJoin(ROUND_JOIN);
-  const pass: DrawPass = { canvas, drawing, fillPaint, strokePaint, paths: new Map() };
-  shapes.forEach((shape, index) => {
+  const pass: DrawPass = { canvas, drawing, fillPaint, strokePaint, polylinePaths: new Map() };
+  for (const shape of shapes) {
     if (shape.kind === 'layer') drawLayer(pass, shape);
-    else drawPlacedShape(pass, shape, shapes[index - 1], shapes[index + 1]);
-  });
-  pass.paths.forEach((path) => path.dispose());
+    else drawShape(pass, shape);
+  }
+  pass.polylinePaths.forEach((path) => path.dispose());
   fillPaint.dispose();
   strokePaint.dispose();
 }

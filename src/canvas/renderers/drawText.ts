@@ -10,6 +10,12 @@ import { BASELINE_OFFSET } from '../shapes/types';
 
 const UNBOUNDED_WIDTH = 1e6;
 
+/** False for text of ASCII and Latin-1 letters, each of which is one glyph of the drawing font. */
+export function needsShaping(text: string): boolean {
+  'worklet';
+  return /[^ -~\u00C0-\u00FF]/.test(text);
+}
+
 export function drawCenteredText(
   canvas: SkCanvas,
   { font, textWidths }: DrawingContext,
@@ -29,11 +35,13 @@ export function drawCenteredText(
 
 export function drawCenteredParagraph(
   canvas: SkCanvas,
-  { paragraphBuilder }: DrawingContext,
+  drawing: DrawingContext,
   text: string,
   paint: SkPaint,
 ): void {
   'worklet';
+  if (!needsShaping(text)) return drawCenteredText(canvas, drawing, text, paint);
+  const { paragraphBuilder } = drawing;
   paragraphBuilder.reset();
   const paragraph = paragraphBuilder
     .pushStyle({ fontFamilies: [DRAWING_FONT_FAMILY], fontSize: REFERENCE_FONT_SIZE }, paint)

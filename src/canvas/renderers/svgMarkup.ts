@@ -1,10 +1,11 @@
+import { getSymbolKey, resolveSymbolShapes } from '../shapes/symbols';
 import {
   BASELINE_OFFSET,
   type CircleShape,
-  PATH_VERBS,
   type PathShape,
   type PlainShape,
   type Shape,
+  type SymbolShape,
 } from '../shapes/types';
 
 type Attributes = Record<string, string | number | undefined>;
@@ -31,18 +32,6 @@ function buildElement(tagName: string, attributes: Attributes, text = ''): strin
   return text ? `${markup}>${escapeMarkup(text)}</${tagName}>` : `${markup}/>`;
 }
 
-/** A PDF has only cubic curves. Multiples of 3 keep a converted quadratic's coordinates short. */
-function roundCoordinate(value: number): number {
-  return 3 * Math.round(value / 3);
-}
-
-function formatPathData(pathData: PathShape['pathData']): string {
-  if (typeof pathData === 'string') return pathData;
-  return pathData
-    .map(([verb, ...values]) => PATH_VERBS[verb] + values.map(roundCoordinate).join(' '))
-    .join('');
-}
-
 function buildGeometry(shape: Exclude<PlainShape, CircleShape>, paint: Attributes): string {
   switch (shape.kind) {
     case 'rect': {
@@ -58,7 +47,7 @@ function buildGeometry(shape: Exclude<PlainShape, CircleShape>, paint: Attribute
     case 'path': {
       const { x, y, rotation, scale } = shape;
       const transform = `translate(${formatNumber(x)} ${formatNumber(y)}) rotate(${formatNumber(rotation)}) scale(${scale.toPrecision(4)})`;
-      return buildElement('path', { d: formatPathData(shape.pathData), transform, ...paint });
+      return buildElement('path', { d: shape.pathData, transform, ...paint });
     }
     case 'text':
     case 'paragraph': {
@@ -78,7 +67,20 @@ function toPathShape({ radius, ...circle }: CircleShape): PathShape {
   return { ...circle, kind: 'path', pathData: CIRCLE_PATH_DATA, scale, rotation: 0 };
 }
 
+const contentBySymbolKey = new Map<string, string>();
+
+function buildSymbolMarkup(symbol: SymbolShape): string {
+  const key = getSymbolKey(symbol);
+  const content =
+    contentBySymbolKey.get(key) ?? resolveSymbolShapes(symbol).map(buildShapeMarkup).join('');
+  contentBySymbolKey.set(key, content);
+  const [scaleX, skewX, x, skewY, scaleY, y] = symbol.matrix;
+  const factors = [scaleX, skewY, skewX, scaleY].map((factor) => Math.round(factor * 1e4) / 1e4);
+  return `<g transform="matrix(${factors.join(' ')} ${formatNumber(x)} ${formatNumber(y)})">${content}</g>`;
+}
+
 function buildShapeMarkup(sourceShape: Shape): string {
+  if (sourceShape.kind === 'symbol') return buildSymbolMarkup(sourceShape);
   if (sourceShape.kind === 'layer') {
     return `<g opacity="${sourceShape.opacity}">${sourceShape.shapes.map(buildShapeMarkup).join('')}</g>`;
   }

@@ -4,7 +4,7 @@ import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
 import type { Climb, ClimbCanvas, Hold, Point, Protection } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
-import { buildGlyphShapes, type GlyphName, type GlyphPlacement } from './glyphs';
+import { buildGlyphBadge, buildGlyphShapes } from './glyphs';
 import { createItemCache } from './itemCache';
 import { strokeWithOutline } from './outline';
 import { layOutLabel } from './textLayout';
@@ -35,18 +35,6 @@ function getRimPoint(center: Point, radius: number, degrees: number): Point {
   return { x: center.x + radius * Math.sin(radians), y: center.y - radius * Math.cos(radians) };
 }
 
-function buildGlyphBadge(name: GlyphName, placement: Omit<GlyphPlacement, 'background'>): Shape[] {
-  const { x, y, radius } = placement;
-  return [
-    { kind: 'circle', x, y, radius, fill: wallColors.outline, opacity: 0.85 },
-    ...buildGlyphShapes(name, {
-      ...placement,
-      radius: radius * 0.76,
-      background: wallColors.outline,
-    }),
-  ];
-}
-
 function buildHoldShapes(
   canvas: ClimbCanvas,
   hold: Hold,
@@ -75,9 +63,7 @@ function buildHoldShapes(
         );
   if (isOnPhoto && hold.type) {
     const badgeCenter = getRimPoint(center, radius + badgeRadius / 3, badgeDegrees);
-    shapes.push(
-      ...buildGlyphBadge(hold.type, { ...badgeCenter, ...glyphStyle, radius: badgeRadius }),
-    );
+    shapes.push(buildGlyphBadge(hold.type, { ...badgeCenter, ...glyphStyle, radius: badgeRadius }));
   }
   if (hasMedia) {
     const badgeCenter = getRimPoint(center, radius, badgeDegrees + 180);
@@ -121,7 +107,7 @@ export function buildProtectionShapes(
     foreground: wallColors.protection,
   });
   const text = getClipNumbers(wall).get(protection.id)?.toString();
-  if (!text) return badge;
+  if (!text) return [badge];
 
   const fontSize = CLIP_NUMBER_FONT_SIZE * canvasPixelsPerScreenPoint;
   const offset = radius + fontSize * (0.2 + 0.3 * text.length);
@@ -132,7 +118,7 @@ export function buildProtectionShapes(
     stroke: wallColors.outline,
     strokeWidth: 0.3 * fontSize,
   };
-  return [...badge, { kind: 'text', text, x, y: center.y, fontSize, ...style }];
+  return [badge, { kind: 'text', text, x, y: center.y, fontSize, ...style }];
 }
 
 function fadeShape(shape: Shape): Shape {

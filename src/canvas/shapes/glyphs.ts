@@ -1,9 +1,12 @@
 import type { HoldType, Point, ProtectionKind } from '@/domain/types';
+import { wallColors } from '@/theme/colors';
 
-import type { PathShape } from './types';
+import { getPlacementMatrix } from './symbols';
+import { CURRENT_COLOR, type PathShape, type SymbolDefinition, type SymbolShape } from './types';
 
 /** Glyphs are drawn within this distance of the origin. */
 export const GLYPH_RADIUS = 10;
+const BADGE_RADIUS = 13;
 const LINE_WIDTH = 1.7;
 
 /** SVG path data. */
@@ -104,4 +107,39 @@ export function buildGlyphShapes(name: GlyphName, placement: GlyphPlacement): Pa
     shapes.push({ ...path, pathData: lines, stroke: foreground, strokeWidth: LINE_WIDTH * scale });
   }
   return shapes;
+}
+
+function defineBadge(name: GlyphName): SymbolDefinition {
+  const background = wallColors.outline;
+  return {
+    id: `${name}Badge`,
+    radius: BADGE_RADIUS,
+    shapes: [
+      { kind: 'circle', x: 0, y: 0, radius: BADGE_RADIUS, fill: background, opacity: 0.85 },
+      ...buildGlyphShapes(name, {
+        x: 0,
+        y: 0,
+        radius: GLYPH_RADIUS,
+        foreground: CURRENT_COLOR,
+        background,
+      }),
+    ],
+  };
+}
+
+const badgeDefinitions: Partial<Record<GlyphName, SymbolDefinition>> = {};
+
+/** The glyph on a dark disc of `placement.radius`. */
+export function buildGlyphBadge(
+  name: GlyphName,
+  placement: Omit<GlyphPlacement, 'background'>,
+): SymbolShape {
+  const { radius, rotation = 0, foreground } = placement;
+  badgeDefinitions[name] ??= defineBadge(name);
+  return {
+    kind: 'symbol',
+    definition: badgeDefinitions[name],
+    matrix: getPlacementMatrix(placement, radius / BADGE_RADIUS, rotation),
+    color: foreground,
+  };
 }

@@ -1,11 +1,14 @@
 import { getDirection, getDistance, translatePoint } from '@/domain/geometry';
 import { isHand } from '@/domain/pose';
-import type { Limb, Point } from '@/domain/types';
+import { type Limb, LIMBS, type Point } from '@/domain/types';
 import { limbColors, wallColors } from '@/theme/colors';
 
 import { MARKER_RADIUS } from './markerLayout';
 import { strokeWithOutline } from './outline';
-import type { CircleShape, PlainShape, Shape, ShapeStyle } from './types';
+import { getPlacementMatrix } from './symbols';
+import type { CircleShape, PlainShape, Shape, ShapeStyle, SymbolDefinition } from './types';
+
+const ORIGIN = { x: 0, y: 0 };
 
 // In screen points.
 const MARKER_FONT_SIZE = 11;
@@ -37,43 +40,39 @@ export function buildMarkerOutline(
   };
 }
 
+function defineLimbMarker(limb: Limb, isReleased: boolean): SymbolDefinition {
+  const fill = limbColors[limb];
+  const letters = { kind: 'text', text: limb, ...ORIGIN, fontSize: MARKER_FONT_SIZE } as const;
+  const outlinedFill = { fill, stroke: wallColors.outline, strokeWidth: 3 };
+  const shapes = isReleased
+    ? [
+        ...strokeWithOutline(buildMarkerOutline(limb, ORIGIN, MARKER_RADIUS, {}), fill, 2, 1),
+        { ...letters, ...outlinedFill },
+      ]
+    : [
+        buildMarkerOutline(limb, ORIGIN, MARKER_RADIUS, outlinedFill),
+        { ...letters, fill: wallColors.outline },
+      ];
+  return { id: `${limb}${isReleased ? 'Released' : ''}Marker`, radius: MARKER_RADIUS + 4, shapes };
+}
+
+// In the order of LIMBS.
+const PLACED_MARKERS = LIMBS.map((limb) => defineLimbMarker(limb, false));
+const RELEASED_MARKERS = LIMBS.map((limb) => defineLimbMarker(limb, true));
+
 /** The tag with a limb's letters. A released limb's is hollow. */
 export function buildLimbMarker(
   limb: Limb,
   center: Point,
   isReleased: boolean,
   canvasPixelsPerScreenPoint: number,
-): Shape[] {
+): Shape {
   'worklet';
-  const radius = MARKER_RADIUS * canvasPixelsPerScreenPoint;
-  const color = limbColors[limb];
-  const letters = {
-    kind: 'text',
-    text: limb,
-    x: center.x,
-    y: center.y,
-    fontSize: MARKER_FONT_SIZE * canvasPixelsPerScreenPoint,
-  } as const;
-  const outlinedFill = {
-    fill: color,
-    stroke: wallColors.outline,
-    strokeWidth: 3 * canvasPixelsPerScreenPoint,
+  return {
+    kind: 'symbol',
+    definition: (isReleased ? RELEASED_MARKERS : PLACED_MARKERS)[LIMBS.indexOf(limb)],
+    matrix: getPlacementMatrix(center, canvasPixelsPerScreenPoint, 0),
   };
-  if (isReleased) {
-    return [
-      ...strokeWithOutline(
-        buildMarkerOutline(limb, center, radius, {}),
-        color,
-        2,
-        canvasPixelsPerScreenPoint,
-      ),
-      { ...letters, ...outlinedFill },
-    ];
-  }
-  return [
-    buildMarkerOutline(limb, center, radius, outlinedFill),
-    { ...letters, fill: wallColors.outline },
-  ];
 }
 
 export function buildSelectedLimbRing(

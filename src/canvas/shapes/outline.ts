@@ -10,13 +10,16 @@ export function strokeWithOutline(
   canvasPixelsPerScreenPoint: number,
 ): PlainShape[] {
   'worklet';
+  // Object.assign is several times faster than a spread that adds keys, and this runs on each frame.
   return [
-    {
-      ...shape,
+    Object.assign({}, shape, {
       stroke: wallColors.outline,
       strokeWidth: (screenWidth + 2) * canvasPixelsPerScreenPoint,
       opacity: (shape.opacity ?? 1) * 0.75,
-    },
-    { ...shape, stroke: color, strokeWidth: screenWidth * canvasPixelsPerScreenPoint },
+    }),
+    Object.assign({}, shape, {
+      stroke: color,
+      strokeWidth: screenWidth * canvasPixelsPerScreenPoint,
+    }),
   ];
 }

@@ -54,6 +54,11 @@ function buildRopeShapes(
   );
 }
 
+function buildRing({ x, y }: Point, radius: number): CircleShape {
+  'worklet';
+  return { kind: 'circle', x, y, radius };
+}
+
 function buildLimbShapes(
   { from, to, isStart }: PoseTransition,
   progress: number,
@@ -69,17 +74,17 @@ function buildLimbShapes(
   for (const limb of to.setLimbs) {
     const startRadius = getRingRadius(startFrame, limb, canvasPixelsPerScreenPoint);
     const endRadius = getRingRadius(to, limb, canvasPixelsPerScreenPoint);
-    const getRing = (fraction: number): CircleShape => ({
-      kind: 'circle',
-      ...interpolatePoint(from.skeleton[limb].end, to.skeleton[limb].end, fraction),
-      radius: startRadius + (endRadius - startRadius) * fraction,
-    });
-    const ring = getRing(progress);
+    const startEnd = from.skeleton[limb].end;
+    const ring = buildRing(
+      interpolatePoint(startEnd, to.skeleton[limb].end, progress),
+      startRadius + (endRadius - startRadius) * progress,
+    );
     const isMoved = !isStart && to.changedLimbs.includes(limb);
     if (isMoved && from.contacts[limb]) {
+      const startRing = buildRing(startEnd, startRadius);
       previousPositionShapes.push(
-        ...buildPreviousPositionMarker(limb, getRing(0), canvasPixelsPerScreenPoint),
-        ...buildMoveArrow(limb, getRing(0), ring, canvasPixelsPerScreenPoint),
+        ...buildPreviousPositionMarker(limb, startRing, canvasPixelsPerScreenPoint),
+        ...buildMoveArrow(limb, startRing, ring, canvasPixelsPerScreenPoint),
       );
     }
     if (ring.radius > 0) {
@@ -89,13 +94,13 @@ function buildLimbShapes(
       );
     }
 
-    const tagStart = startPoints[limb] ?? from.skeleton[limb].end;
+    const tagStart = startPoints[limb] ?? startEnd;
     const tagCenter = interpolatePoint(tagStart, endPoints[limb] ?? tagStart, progress);
     if (limb === selectedLimb) {
       tagShapes.push(...buildSelectedLimbRing(limb, tagCenter, canvasPixelsPerScreenPoint));
     }
     tagShapes.push(
-      ...buildLimbMarker(limb, tagCenter, !to.contacts[limb], canvasPixelsPerScreenPoint),
+      buildLimbMarker(limb, tagCenter, !to.contacts[limb], canvasPixelsPerScreenPoint),
     );
   }
   return [...previousPositionShapes, ...ringShapes, ...tagShapes];
@@ -115,7 +120,7 @@ export function buildPoseShapes(
     ...buildRopeShapes(transition, progress, skeleton.pelvis, canvasPixelsPerScreenPoint),
     ...(isSkeletonVisible && hasSkeleton(to)
       ? [
-          buildSkeletonShape(skeleton, to.limbTechniques, canvasPixelsPerScreenPoint),
+          buildSkeletonShape(skeleton, canvasPixelsPerScreenPoint),
           ...buildTechniqueShapes(transition, skeleton, progress, canvasPixelsPerScreenPoint),
         ]
       : []),

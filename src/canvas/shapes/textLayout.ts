@@ -33,8 +33,7 @@ function estimateWidth(text: string): number {
 /** Breaks at spaces, and inside a word that is wider than `maxWidth`. */
 function wrapText(text: string, maxWidth: number): string[] {
   const parts = text
-    .trim()
-    .split(/\s+/)
+    .split(' ')
     .flatMap((word) => [
       ...(estimateWidth(word) > maxWidth ? (word.match(CHARACTER_PATTERN) ?? []) : [word]),
       ' ',
@@ -58,8 +57,10 @@ export function layOutText(
   maxFontSize: number,
   canvasSize: Size,
 ): TextBlock {
-  const lines = wrapText(text, MAX_LINE_WIDTH);
-  const relativeWidth = Math.max(...lines.map(estimateWidth));
+  const line = text.trim().replace(/\s+/g, ' ');
+  const lineWidth = estimateWidth(line);
+  const lines = lineWidth > MAX_LINE_WIDTH ? wrapText(line, MAX_LINE_WIDTH) : [line];
+  const relativeWidth = lines.length > 1 ? Math.max(...lines.map(estimateWidth)) : lineWidth;
   const relativeHeight = lines.length * LINE_HEIGHT;
   const fontSize = Math.min(
     maxFontSize,

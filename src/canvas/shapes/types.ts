@@ -28,17 +28,11 @@ export interface PolylinesShape extends ShapeStyle {
   lines: Point[][];
 }
 
-/** The index of a verb in PATH_VERBS, then its absolute coordinates. SVG rounds them to 3 units. */
-export type PathCommand = number[];
-
-/** SVG's letters in the order of Skia's PathVerb. A conic has no letter. */
-export const PATH_VERBS = 'MLQ CZ';
-
 /** A path that is scaled, rotated clockwise in degrees, then moved to (x, y). */
 export interface PathShape extends Point, ShapeStyle {
   kind: 'path';
-  /** SVG path data for a constant path, which is parsed once and kept; otherwise commands. */
-  pathData: string | PathCommand[];
+  /** Constant SVG path data, which is parsed once and kept. */
+  pathData: string;
   scale: number;
   rotation: number;
 }
@@ -55,15 +49,39 @@ export interface ParagraphShape extends Omit<TextShape, 'kind'> {
   kind: 'paragraph';
 }
 
+/** As a fill or a stroke in a SymbolDefinition: the `color` of the SymbolShape. */
+export const CURRENT_COLOR = 'currentColor';
+
+/** A constant drawing in its own units. */
+export interface SymbolDefinition {
+  /** Unique among all definitions. */
+  id: string;
+  /** Nothing but an outline is drawn further than this from the origin. */
+  radius: number;
+  shapes: PlainShape[];
+}
+
+/** One use of a definition. A renderer prepares it once for each style, and then only places it. */
+export interface SymbolShape {
+  kind: 'symbol';
+  definition: SymbolDefinition;
+  /** From the definition's units to canvas pixels: 3×3, by rows. */
+  matrix: number[];
+  color?: string;
+  /** For the strokes that have no width. In the definition's units, and one of few values. */
+  outlineWidth?: number;
+  opacity?: number;
+}
+
 /** Shapes that are drawn opaque, and then blended as one. Nothing outside `bounds` need show. */
 export interface LayerShape {
   kind: 'layer';
   bounds: Rect;
   opacity: number;
-  shapes: PlainShape[];
+  shapes: (PlainShape | SymbolShape)[];
 }
 
-export type Shape = PlainShape | LayerShape;
+export type Shape = PlainShape | SymbolShape | LayerShape;
 
 /** A shape's stroke is drawn under its fill. */
 export type PlainShape =

@@ -13,3 +13,12 @@ export const BODY = {
   /** From the torso to the wall. */
   wallDistance: 0.25,
 };
+
+/** The visible width of a torso that is turned side-on, as a fraction of its full width. */
+const SIDE_ON_WIDTH = 0.72;
+
+/** `turn` is that of a Skeleton. */
+export function getTorsoWidthScale(turn: number): number {
+  'worklet';
+  return 1 - (1 - SIDE_ON_WIDTH) * Math.abs(turn);
+}

@@ -188,5 +188,14 @@ export function solveLimb(limb: Limb, torso: Torso, stance: Stance): LimbChain {
     style,
     bodyHeight,
   );
-  return { root, joint: findJoint(base), base, corner, tip, end };
+  return {
+    root,
+    joint: findJoint(base),
+    base,
+    corner,
+    tip,
+    end,
+    grip: contacts[limb] ? 'closed' : 'open',
+    technique: (techniqueStyle && stance.limbTechniques[limb]) ?? null,
+  };
 }

@@ -22,6 +22,8 @@ export function solveSkeleton(stance: Stance, previousTorso: Torso): Skeleton {
     neck,
     pelvis,
     head: translatePoint(neck, headDirection, BODY.neckToHeadCenter * bodyHeight),
+    turn: 0,
+    gaze: 0,
     LH: solveLimb('LH', torso, stance),
     RH: solveLimb('RH', torso, stance),
     LF: solveLimb('LF', torso, stance),
@@ -31,6 +33,7 @@ export function solveSkeleton(stance: Stance, previousTorso: Torso): Skeleton {
 
 function interpolateChain(from: LimbChain, to: LimbChain, progress: number): LimbChain {
   'worklet';
+  const { grip, technique } = progress < 0.5 ? from : to;
   return {
     root: interpolatePoint(from.root, to.root, progress),
     joint: interpolatePoint(from.joint, to.joint, progress),
@@ -38,6 +41,8 @@ function interpolateChain(from: LimbChain, to: LimbChain, progress: number): Lim
     corner: interpolatePoint(from.corner, to.corner, progress),
     tip: interpolatePoint(from.tip, to.tip, progress),
     end: interpolatePoint(from.end, to.end, progress),
+    grip,
+    technique,
   };
 }
 
@@ -48,6 +53,8 @@ export function interpolateSkeleton(from: Skeleton, to: Skeleton, progress: numb
     neck: interpolatePoint(from.neck, to.neck, progress),
     pelvis: interpolatePoint(from.pelvis, to.pelvis, progress),
     head: interpolatePoint(from.head, to.head, progress),
+    turn: from.turn + (to.turn - from.turn) * progress,
+    gaze: from.gaze + (to.gaze - from.gaze) * progress,
     LH: interpolateChain(from.LH, to.LH, progress),
     RH: interpolateChain(from.RH, to.RH, progress),
     LF: interpolateChain(from.LF, to.LF, progress),

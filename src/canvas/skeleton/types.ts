@@ -26,6 +26,9 @@ export interface Torso {
   pelvis: Point;
 }
 
+/** The shape of a hand. */
+export type Grip = 'closed' | 'cupped' | 'flat' | 'open';
+
 export interface LimbChain {
   /** Shoulder or hip. */
   root: Point;
@@ -39,9 +42,16 @@ export interface LimbChain {
   tip: Point;
   /** The point of the hand or shoe that touches the wall. */
   end: Point;
+  grip: Grip;
+  /** The technique that shapes the limb. */
+  technique: Technique | null;
 }
 
 export interface Skeleton extends Torso, Record<Limb, LimbChain> {
   head: Point;
+  /** Where the chest faces: -1 is left, 0 the wall and 1 right. */
+  turn: number;
+  /** Where the head faces, on the same scale. */
+  gaze: number;
   bodyHeight: number;
 }

@@ -3,6 +3,9 @@ import { Skia } from '@shopify/react-native-skia';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
 import { createNodeDrawingContext } from '@dev/node/nodeDrawingContext';
 
+import { getPlacementMatrix } from '../../shapes/symbols';
+import { CURRENT_COLOR } from '../../shapes/types';
+import { needsShaping } from '../drawText';
 import { recordShapes } from '../recordShapes';
 
 const drawing = createNodeDrawingContext(Skia);
@@ -65,8 +68,34 @@ test('dashes and opacity do not carry over to the next shape', () => {
   expect([readColor(30, 20), readColor(30, 60)]).toEqual([BLACK, RED]);
 });
 
-test.each(['text', 'paragraph'])('a %s is centred on its point', (kind) => {
-  const readColor = renderShapes({ kind, text: 'I', x: 50, y: 50, fontSize: 60, fill: RED });
+test.each([
+  ['text', 'I'],
+  ['paragraph', 'I'],
+  ['paragraph', 'İ'],
+])('the %s "%s" is centred on its point', (kind, text) => {
+  const readColor = renderShapes({ kind, text, x: 50, y: 50, fontSize: 60, fill: RED });
 
   expect([readColor(42, 50), readColor(50, 50), readColor(58, 50)]).toEqual([BLACK, RED, BLACK]);
+});
+
+test('each use of a symbol has its own position and colour', () => {
+  const shapes = [{ kind: 'circle', x: 0, y: 0, radius: 1, fill: CURRENT_COLOR }];
+  const buildDot = (x, color) => ({
+    kind: 'symbol',
+    definition: { id: 'dot', radius: 1, shapes },
+    matrix: getPlacementMatrix({ x, y: 50 }, 10, 0),
+    color,
+  });
+
+  const readColor = renderShapes(buildDot(20, RED), buildDot(80, BLUE));
+
+  expect([readColor(25, 50), readColor(50, 50), readColor(85, 50)]).toEqual([RED, BLACK, BLUE]);
+});
+
+test('the font has a glyph for each character that is drawn without shaping', () => {
+  const characters = Array.from({ length: 512 }, (_, code) => String.fromCharCode(code));
+
+  const text = characters.filter((character) => !needsShaping(character)).join('');
+
+  expect(drawing.font.getGlyphIDs(text)).not.toContain(0);
 });

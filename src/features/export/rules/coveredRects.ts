@@ -1,3 +1,4 @@
+import { getSymbolBounds } from '@/canvas/shapes/symbols';
 import type { Shape } from '@/canvas/shapes/types';
 import { getBounds, getDistance, getRectBetween, interpolatePoint } from '@/domain/geometry';
 import type { Point, Rect } from '@/domain/types';
@@ -28,6 +29,7 @@ const MAX_SEGMENT_LENGTH = 48;
  */
 export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Rect[] {
   if (shape.kind === 'layer') return [shape.bounds];
+  if (shape.kind === 'symbol') return [getSymbolBounds(shape, ANTIALIASING_MARGIN * pixelSize)];
   const padding = (shape.strokeWidth ?? 1) / 2 + ANTIALIASING_MARGIN * pixelSize;
   switch (shape.kind) {
     case 'circle':
@@ -46,7 +48,7 @@ export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Re
           : getLineRects(line, padding, MAX_SEGMENT_LENGTH * pixelSize),
       );
     case 'path': {
-      const coordinates = shape.pathData.toString().match(/[\d.]+/g) ?? [];
+      const coordinates = shape.pathData.match(/[\d.]+/g) ?? [];
       const maxCoordinate = Math.max(...coordinates.map(Number));
       return [getRectBetween(shape, shape, Math.SQRT2 * maxCoordinate * shape.scale + padding)];
     }

@@ -1,6 +1,7 @@
 import { buildAnnotationShapes } from '@/canvas/shapes/annotationShapes';
 import { strokeWithOutline } from '@/canvas/shapes/outline';
 import type { Contact } from '@/canvas/shapes/poseFrames';
+import { getSymbolBounds } from '@/canvas/shapes/symbols';
 import { layOutText } from '@/canvas/shapes/textLayout';
 import { buildTopoShapes } from '@/canvas/shapes/topoShapes';
 import type { Shape } from '@/canvas/shapes/types';
@@ -105,6 +106,8 @@ function getObstacles(shape: Shape, canvasSize: Size, scale: number): Rect[] {
   switch (shape.kind) {
     case 'circle':
       return [getRectBetween(shape, shape, shape.radius)];
+    case 'symbol':
+      return [getSymbolBounds(shape, 0)];
     case 'polylines':
       return shape.lines
         .flat()
