@@ -11,12 +11,12 @@ import {
   TOTAL_ZEROS,
   TOTAL_ZEROS_CHROMA_DC,
 } from './cavlcTables';
+import { LEVEL_CODES, MAX_LEVEL } from './levelCodes';
 import type { NalUnitWriter } from './NalUnitWriter';
 import type { Plane } from './picture';
-import type { LevelList } from './quantization';
+import type { BlockLevels } from './quantization';
 
 const MAX_TRAILING_ONE_COUNT = 3;
-const MAX_SUFFIX_LENGTH = 6;
 
 const TOKEN_TABLES_BY_NC = Array.from({ length: 17 }, (_, nC) => {
   if (nC < 2) return COEFF_TOKENS_NC_0;
@@ -24,87 +24,120 @@ const TOKEN_TABLES_BY_NC = Array.from({ length: 17 }, (_, nC) => {
   return nC < 8 ? COEFF_TOKENS_NC_4 : COEFF_TOKENS_NC_8;
 });
 
-/** Clause 9.2.1: nC is the mean level count of the blocks to the left and above. */
-function selectTokenTable({ levelCounts, width }: Plane, x: number, y: number): CodeTable {
-  const index = (y >> 2) * (width >> 2) + (x >> 2);
-  const left = x > 0 ? levelCounts[index - 1] : 0;
-  const above = y > 0 ? levelCounts[index - (width >> 2)] : 0;
-  const nC = x > 0 && y > 0 ? (left + above + 1) >> 1 : left + above;
-  return TOKEN_TABLES_BY_NC[nC];
-}
+const SET_BIT_COUNTS_BY_BYTE = new Uint8Array(256).map(
+  (_, byte) => byte.toString(2).replace(/0/g, '').length,
+);
 
-/** Clause 9.2.2.1: level_prefix is that many zeros and a one, and level_suffix follows it. */
-function writeLevelCode(writer: NalUnitWriter, levelCode: number, suffixLength: number): void {
-  const firstEscapedCode = suffixLength === 0 ? 30 : 15 << suffixLength;
-  if (levelCode >= firstEscapedCode) {
-    writer.writeBits(1, 16);
-    writer.writeBits(levelCode - firstEscapedCode, 12);
-  } else if (suffixLength === 0 && levelCode >= 14) {
-    writer.writeBits(1, 15);
-    writer.writeBits(levelCode - 14, 4);
-  } else {
-    const stopBit = 1 << suffixLength;
-    const prefix = levelCode >> suffixLength;
-    writer.writeBits(stopBit | (levelCode & (stopBit - 1)), prefix + 1 + suffixLength);
+/** A block's run_before codes depend only on its mask, so they are joined once for each mask. */
+const runValuesByMask = new Int32Array(2 ** 16);
+const runBitCountsByMask = new Uint8Array(2 ** 16);
+
+const { clz32 } = Math;
+
+/** Clause 9.2.2.1: the levels at the positions in `mask`, from the last to the first. */
+function writeLevelCodes(
+  writer: NalUnitWriter,
+  values: Int32Array,
+  mask: number,
+  suffixLength: number,
+  canBeOne: boolean,
+): void {
+  const levelCodes = LEVEL_CODES;
+  const zeroIndex = MAX_LEVEL;
+  while (mask) {
+    const position = 31 - clz32(mask);
+    mask ^= 1 << position;
+    const index = zeroIndex + values[position];
+    const codes = levelCodes[suffixLength];
+    let code = codes[index];
+    suffixLength = code.nextSuffixLength;
+    // A level that cannot be ±1 has the code of the next one towards zero.
+    if (!canBeOne) code = codes[index > zeroIndex ? index - 1 : index + 1];
+    canBeOne = true;
+    writer.writeBits(code.value, code.bitCount);
   }
 }
 
-/** Clauses 9.2.1 and 9.2.2: coeff_token, then the levels from the last to the first. */
-function writeLevels(writer: NalUnitWriter, { count, levels }: LevelList, tokens: CodeTable): void {
+/** Clauses 9.2.1 and 9.2.2: coeff_token, the signs of the trailing ones, then the other levels. */
+function writeLevels(
+  writer: NalUnitWriter,
+  { mask, values }: BlockLevels,
+  count: number,
+  tokens: CodeTable,
+): void {
   let trailingOneCount = 0;
   let signBits = 0;
-  while (trailingOneCount < count && trailingOneCount < MAX_TRAILING_ONE_COUNT) {
-    const level = levels[count - 1 - trailingOneCount];
-    if (level !== 1 && level !== -1) break;
-    signBits = (signBits << 1) | (level < 0 ? 1 : 0);
+  while (mask && trailingOneCount < MAX_TRAILING_ONE_COUNT) {
+    const position = 31 - clz32(mask);
+    const level = values[position];
+    if (level === 1) signBits <<= 1;
+    else if (level === -1) signBits = (signBits << 1) | 1;
+    else break;
+    mask ^= 1 << position;
     trailingOneCount += 1;
   }
   const token = tokens[count][trailingOneCount];
   writer.writeBits((token.value << trailingOneCount) | signBits, token.bitCount + trailingOneCount);
+  if (!mask) return;
+  const canBeOne = trailingOneCount === MAX_TRAILING_ONE_COUNT;
+  writeLevelCodes(writer, values, mask, count > 10 && !canBeOne ? 1 : 0, canBeOne);
+}
 
-  const firstIndex = count - 1 - trailingOneCount;
-  const canFirstBeOne = trailingOneCount === MAX_TRAILING_ONE_COUNT;
-  let suffixLength = count > 10 && !canFirstBeOne ? 1 : 0;
-  for (let index = firstIndex; index >= 0; index -= 1) {
-    const level = levels[index];
-    const magnitude = level < 0 ? -level : level;
-    const minMagnitude = index === firstIndex && !canFirstBeOne ? 2 : 1;
-    writeLevelCode(writer, (magnitude - minMagnitude) * 2 + (level < 0 ? 1 : 0), suffixLength);
-    if (suffixLength === 0) suffixLength = 1;
-    if (magnitude > 3 << (suffixLength - 1) && suffixLength < MAX_SUFFIX_LENGTH) suffixLength += 1;
+function cacheRunCodes(mask: number, zerosLeft: number): void {
+  let position = 31 - clz32(mask);
+  let remainingMask = mask ^ (1 << position);
+  while (remainingMask !== 0 && zerosLeft > 0) {
+    const nextPosition = 31 - clz32(remainingMask);
+    const run = position - nextPosition - 1;
+    const { value, bitCount } = RUNS_BEFORE[Math.min(zerosLeft, 7) - 1][run];
+    runValuesByMask[mask] = (runValuesByMask[mask] << bitCount) | value;
+    runBitCountsByMask[mask] += bitCount;
+    zerosLeft -= run;
+    position = nextPosition;
+    remainingMask ^= 1 << position;
   }
 }
 
 /** Clause 9.2.3: total_zeros, then the run of zeros before each level. */
-function writeZeroRuns(writer: NalUnitWriter, list: LevelList, totalZeros: CodeTable): void {
-  const { count, positions } = list;
-  let zerosLeft = positions[count - 1] + 1 - count;
-  const totalCode = totalZeros[count - 1][zerosLeft];
+function writeZeroRuns(
+  writer: NalUnitWriter,
+  mask: number,
+  count: number,
+  totalZeros: CodeTable,
+): void {
+  const zeroCount = 32 - clz32(mask) - count;
+  const totalCode = totalZeros[count - 1][zeroCount];
   writer.writeBits(totalCode.value, totalCode.bitCount);
-  for (let index = count - 1; index > 0 && zerosLeft > 0; index -= 1) {
-    const run = positions[index] - positions[index - 1] - 1;
-    const runCode = RUNS_BEFORE[zerosLeft < 7 ? zerosLeft - 1 : 6][run];
-    writer.writeBits(runCode.value, runCode.bitCount);
-    zerosLeft -= run;
-  }
+  if (zeroCount === 0 || count === 1) return;
+  if (runBitCountsByMask[mask] === 0) cacheRunCodes(mask, zeroCount);
+  writer.writeBits(runValuesByMask[mask], runBitCountsByMask[mask]);
 }
 
-/** Writes the block at (x, y) of `plane`. `maxCount` is 16 for luma and 15 for chroma AC. */
+/** Writes the block at (x, y) of the plane. `maxCount` is 16 for luma and 15 for chroma AC. */
 export function writeResidualBlock(
   writer: NalUnitWriter,
-  list: LevelList,
+  levels: BlockLevels,
   maxCount: number,
-  plane: Plane,
+  { levelCounts, width }: Plane,
   x: number,
   y: number,
 ): void {
-  writeLevels(writer, list, selectTokenTable(plane, x, y));
-  if (list.count === 0) return;
-  plane.levelCounts[(y >> 2) * (plane.width >> 2) + (x >> 2)] = list.count;
-  if (list.count < maxCount) writeZeroRuns(writer, list, TOTAL_ZEROS);
+  const { mask } = levels;
+  const count = SET_BIT_COUNTS_BY_BYTE[mask & 0xff] + SET_BIT_COUNTS_BY_BYTE[mask >> 8];
+  const columnCount = width >> 2;
+  const index = (y >> 2) * columnCount + (x >> 2);
+  levelCounts[index] = count;
+
+  // Clause 9.2.1: nC is the mean level count of the blocks to the left and above.
+  const left = x ? levelCounts[index - 1] : 0;
+  const above = y ? levelCounts[index - columnCount] : 0;
+  const nC = x && y ? (left + above + 1) >> 1 : left + above;
+  writeLevels(writer, levels, count, TOKEN_TABLES_BY_NC[nC]);
+  if (mask && count < maxCount) writeZeroRuns(writer, mask, count, TOTAL_ZEROS);
 }
 
-export function writeChromaDcBlock(writer: NalUnitWriter, list: LevelList): void {
-  writeLevels(writer, list, COEFF_TOKENS_CHROMA_DC);
-  if (list.count > 0 && list.count < 4) writeZeroRuns(writer, list, TOTAL_ZEROS_CHROMA_DC);
+export function writeChromaDcBlock(writer: NalUnitWriter, levels: BlockLevels): void {
+  const count = SET_BIT_COUNTS_BY_BYTE[levels.mask];
+  writeLevels(writer, levels, count, COEFF_TOKENS_CHROMA_DC);
+  if (count > 0 && count < 4) writeZeroRuns(writer, levels.mask, count, TOTAL_ZEROS_CHROMA_DC);
 }

@@ -1,32 +1,62 @@
+// In a block mask, bit N stands for luma block N of a macroblock.
+
 import type { Rect, Size } from '@/domain/types';
 
 import { BLOCK_OFFSETS, MACROBLOCK_SIZE } from './picture';
 
-/** A flag for each macroblock, row by row: 1 if one of `dirtyRects` touches it. */
-export function markDirtyMacroblocks(dirtyRects: Rect[], size: Size): Uint8Array {
-  const columnCount = size.width / MACROBLOCK_SIZE;
-  const rowCount = size.height / MACROBLOCK_SIZE;
-  const flags = new Uint8Array(columnCount * rowCount);
+export const ALL_BLOCKS = 0xffff;
+
+/** By N: the mask of the first N columns of blocks, and of the first N rows. */
+const LEADING_COLUMN_MASKS = [0, 0x0505, 0x0f0f, 0x5f5f, ALL_BLOCKS];
+const LEADING_ROW_MASKS = [0, 0x0033, 0x00ff, 0x33ff, ALL_BLOCKS];
+
+/** The blocks from `start` to before `end` on one axis, counted from the macroblock's first. */
+function getRangeMask(leadingMasks: number[], start: number, end: number): number {
+  return leadingMasks[end < 4 ? end : 4] & ~leadingMasks[start > 0 ? start : 0];
+}
+
+interface DirtyBlocks {
+  /** A block mask for each macroblock, row by row. */
+  dirtyMasks: Uint16Array;
+  /** 1 for each row of macroblocks that has to be read. */
+  dirtyRows: Uint8Array;
+}
+
+/** Marks the blocks that one of `dirtyRects` touches. */
+export function markDirtyBlocks(dirtyRects: Rect[], size: Size): DirtyBlocks {
+  const columnCount = size.width >> 4;
+  const dirtyRows = new Uint8Array(size.height >> 4);
+  const dirtyMasks = new Uint16Array(columnCount * dirtyRows.length);
   for (const { x, y, width, height } of dirtyRects) {
-    const startColumn = Math.max(0, Math.floor(x / MACROBLOCK_SIZE));
-    const endColumn = Math.min(columnCount, Math.ceil((x + width) / MACROBLOCK_SIZE));
-    const startRow = Math.max(0, Math.floor(y / MACROBLOCK_SIZE));
-    const endRow = Math.min(rowCount, Math.ceil((y + height) / MACROBLOCK_SIZE));
-    for (let row = startRow; row < endRow; row += 1) {
-      for (let column = startColumn; column < endColumn; column += 1) {
-        flags[row * columnCount + column] = 1;
+    // In blocks.
+    const left = Math.max(0, x) >> 2;
+    const top = Math.max(0, y) >> 2;
+    const right = Math.ceil(Math.min(size.width, x + width) / 4);
+    const bottom = Math.ceil(Math.min(size.height, y + height) / 4);
+    for (let row = top >> 2; row * 4 < bottom; row += 1) {
+      dirtyRows[row] = 1;
+      const rowMask = getRangeMask(LEADING_ROW_MASKS, top - row * 4, bottom - row * 4);
+      for (let column = left >> 2; column * 4 < right; column += 1) {
+        dirtyMasks[row * columnCount + column] |=
+          rowMask & getRangeMask(LEADING_COLUMN_MASKS, left - column * 4, right - column * 4);
       }
     }
   }
-  return flags;
+  return { dirtyMasks, dirtyRows };
 }
 
-/** Compares the macroblock at `x` in two rows. Bit N of the result is set if block N differs. */
-export function findChangedBlocks(pixels: Int32Array, previous: Int32Array, x: number): number {
-  const stride = pixels.length / MACROBLOCK_SIZE;
+/** Compares the macroblock at `x` in two rows, and returns the blocks of `dirtyMask` that differ. */
+export function findChangedBlocks(
+  pixels: Int32Array,
+  previous: Int32Array,
+  x: number,
+  dirtyMask: number,
+): number {
+  const stride = pixels.length >> 4;
   const blockOffsets = BLOCK_OFFSETS;
   let blockMask = 0;
-  for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
+  for (let blockIndex = 0; dirtyMask >> blockIndex; blockIndex += 1) {
+    if (((dirtyMask >> blockIndex) & 1) === 0) continue;
     const { left, top } = blockOffsets[blockIndex];
     const start = top * stride + x + left;
     const end = start + stride * 4;

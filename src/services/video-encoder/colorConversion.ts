@@ -1,41 +1,83 @@
 // RGB to limited-range Y'CbCr with the BT.709 matrix (ITU-T H.264, Annex E), in 256ths.
-// `offset` is the index of an area's top left pixel, and `stride` is the length of a line.
+// `pixelOffset` and `sampleOffset` are the indices of a block's top left corner.
 
-/** Writes the luma of 4 × 4 pixels to `block`. */
-export function convertLumaBlock(
+import type { Block, Plane } from './picture';
+
+/** By a pixel's low 16 bits: the terms of red and green, the black level and the rounding. */
+const PARTIAL_LUMAS = new Uint16Array(2 ** 16).map(
+  (_, pixel) => (pixel & 0xff) * 47 + (pixel >> 8) * 157 + 16 * 256 + 128,
+);
+
+/** Sets `residual` to the luma of 4 × 4 pixels minus the samples of the plane. */
+export function readLumaResidual(
+  residual: Block,
   pixels: Int32Array,
-  offset: number,
-  stride: number,
-  block: Int32Array,
+  pixelOffset: number,
+  { samples, width }: Plane,
+  sampleOffset: number,
 ): void {
-  for (let index = 0; index < 16; index += 1) {
-    const pixel = pixels[offset + (index >> 2) * stride + (index & 3)];
-    const weightedSum =
-      (pixel & 0xff) * 47 + ((pixel >> 8) & 0xff) * 157 + ((pixel >> 16) & 0xff) * 16;
-    block[index] = ((weightedSum + 128) >> 8) + 16;
+  const partialLumas = PARTIAL_LUMAS;
+  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
+    const row = residual[rowIndex];
+    const a = pixels[pixelOffset];
+    const b = pixels[pixelOffset + 1];
+    const c = pixels[pixelOffset + 2];
+    const d = pixels[pixelOffset + 3];
+    // The shift and mask give blue times its weight of 16.
+    row.a = ((partialLumas[a & 0xffff] + ((a >> 12) & 0xff0)) >> 8) - samples[sampleOffset];
+    row.b = ((partialLumas[b & 0xffff] + ((b >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 1];
+    row.c = ((partialLumas[c & 0xffff] + ((c >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 2];
+    row.d = ((partialLumas[d & 0xffff] + ((d >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 3];
+    pixelOffset += width;
+    sampleOffset += width;
   }
 }
 
-/** Writes the chroma of 8 × 8 pixels to two 4 × 4 blocks. A sample is the mean of 2 × 2 pixels. */
-export function convertChromaBlocks(
+/** The mean chroma of 2 × 2 pixels, as (Cb << 8) | Cr. `top` and `bottom` index the left two. */
+function getChromaPair(pixels: Int32Array, top: number, bottom: number): number {
+  const a = pixels[top];
+  const b = pixels[top + 1];
+  const c = pixels[bottom];
+  const d = pixels[bottom + 1];
+  // Red and blue are 16 bits apart, so one addition sums both.
+  const redAndBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
+  const red = redAndBlue & 0x3ff;
+  const green = ((a & 0xff00) + (b & 0xff00) + (c & 0xff00) + (d & 0xff00)) >> 8;
+  const blue = redAndBlue >> 16;
+  // 0x20200 is 128.5 in 1024ths: the zero level and the rounding.
+  const blueChroma = (blue * 112 - red * 26 - green * 86 + 0x20200) >> 10;
+  const redChroma = (red * 112 - green * 102 - blue * 10 + 0x20200) >> 10;
+  return (blueChroma << 8) | redChroma;
+}
+
+/** Sets both residuals to the chroma of 8 × 8 pixels minus the samples of their planes. */
+export function readChromaResiduals(
+  blueResidual: Block,
+  redResidual: Block,
   pixels: Int32Array,
-  offset: number,
-  stride: number,
-  blueBlock: Int32Array,
-  redBlock: Int32Array,
+  pixelOffset: number,
+  { samples: blueSamples, width }: Plane,
+  { samples: redSamples }: Plane,
+  sampleOffset: number,
 ): void {
-  for (let index = 0; index < 16; index += 1) {
-    const top = offset + ((index >> 2) * stride + (index & 3)) * 2;
-    const a = pixels[top];
-    const b = pixels[top + 1];
-    const c = pixels[top + stride];
-    const d = pixels[top + stride + 1];
-    // Red and blue are 16 bits apart, so one addition sums both.
-    const redAndBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
-    const red = redAndBlue & 0xffff;
-    const green = ((a & 0xff00) + (b & 0xff00) + (c & 0xff00) + (d & 0xff00)) >> 8;
-    const blue = redAndBlue >> 16;
-    blueBlock[index] = ((blue * 112 - red * 26 - green * 86 + 512) >> 10) + 128;
-    redBlock[index] = ((red * 112 - green * 102 - blue * 10 + 512) >> 10) + 128;
+  const stride = width * 2;
+  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
+    const bottom = pixelOffset + stride;
+    const a = getChromaPair(pixels, pixelOffset, bottom);
+    const b = getChromaPair(pixels, pixelOffset + 2, bottom + 2);
+    const c = getChromaPair(pixels, pixelOffset + 4, bottom + 4);
+    const d = getChromaPair(pixels, pixelOffset + 6, bottom + 6);
+    const blueRow = blueResidual[rowIndex];
+    blueRow.a = (a >> 8) - blueSamples[sampleOffset];
+    blueRow.b = (b >> 8) - blueSamples[sampleOffset + 1];
+    blueRow.c = (c >> 8) - blueSamples[sampleOffset + 2];
+    blueRow.d = (d >> 8) - blueSamples[sampleOffset + 3];
+    const redRow = redResidual[rowIndex];
+    redRow.a = (a & 0xff) - redSamples[sampleOffset];
+    redRow.b = (b & 0xff) - redSamples[sampleOffset + 1];
+    redRow.c = (c & 0xff) - redSamples[sampleOffset + 2];
+    redRow.d = (d & 0xff) - redSamples[sampleOffset + 3];
+    pixelOffset = bottom + stride;
+    sampleOffset += width;
   }
 }

@@ -26,7 +26,12 @@ export interface H264Encoder {
 }
 
 export function createH264Encoder(size: Size): H264Encoder {
-  const reference: ReferenceFrame = { size, picture: createPicture(size), pixelRows: [] };
+  const reference: ReferenceFrame = {
+    size,
+    picture: createPicture(size),
+    pixelRows: [],
+    codersByQp: new Map(),
+  };
   let frameNumber = 0;
   let keyframeCount = 0;
 

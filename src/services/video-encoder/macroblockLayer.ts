@@ -15,28 +15,38 @@ const INTER_PATTERNS = [
   40, 39, 43, 45, 46, 17, 18, 20, 24, 19, 21, 26, 28, 23, 27, 29, 30, 22, 25, 38, 41,
 ];
 
+function writeChromaAc(
+  writer: NalUnitWriter,
+  { plane, blocks }: ResidualCoder['blue'],
+  { x, y }: SourceMacroblock,
+): void {
+  for (const { left, top, levels } of blocks) {
+    writeResidualBlock(writer, levels, 15, plane, (x >> 1) + left, (y >> 1) + top);
+  }
+}
+
 /** Clause 7.3.5.3. */
 function writeResidual(
   writer: NalUnitWriter,
-  { luma, chroma }: ResidualCoder,
-  { x, y }: SourceMacroblock,
+  { luma, blue, red }: ResidualCoder,
+  macroblock: SourceMacroblock,
   codedBlockPattern: number,
 ): void {
+  const { x, y } = macroblock;
+  const { plane, blocks } = luma;
   for (let index = 0; index < 16; index += 1) {
     if (((codedBlockPattern >> (index >> 2)) & 1) === 0) continue;
-    const { left, top, levelList } = luma.blocks[index];
-    writeResidualBlock(writer, levelList, 16, luma.plane, x + left, y + top);
+    const { left, top, levels } = blocks[index];
+    writeResidualBlock(writer, levels, 16, plane, x + left, y + top);
   }
 
   const chromaPattern = codedBlockPattern >> 4;
   if (chromaPattern === CHROMA_PATTERNS.none) return;
-  for (const { dcLevelList } of chroma) writeChromaDcBlock(writer, dcLevelList);
+  writeChromaDcBlock(writer, blue.dcLevels);
+  writeChromaDcBlock(writer, red.dcLevels);
   if (chromaPattern === CHROMA_PATTERNS.dcOnly) return;
-  for (const { plane, blocks } of chroma) {
-    for (const { left, top, levelList } of blocks) {
-      writeResidualBlock(writer, levelList, 15, plane, (x >> 1) + left, (y >> 1) + top);
-    }
-  }
+  writeChromaAc(writer, blue, macroblock);
+  writeChromaAc(writer, red, macroblock);
 }
 
 /** Writes a macroblock whose levels are in `coder`. */
@@ -54,8 +64,7 @@ export function writeMacroblock(
     writer.writeBits(0xffff, 16); // prev_intra4x4_pred_mode_flag of each block
     writer.writeUnsignedGolomb(0); // intra_chroma_pred_mode: DC
   } else {
-    writer.writeSignedGolomb(0); // mvd_l0, horizontal
-    writer.writeSignedGolomb(0); // mvd_l0, vertical
+    writer.writeBits(0b11, 2); // mvd_l0: se(0) horizontally and vertically
   }
   const patterns = macroblock.isIntra ? INTRA_PATTERNS : INTER_PATTERNS;
   writer.writeUnsignedGolomb(patterns.indexOf(codedBlockPattern));

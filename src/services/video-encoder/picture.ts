@@ -18,6 +18,21 @@ export const BLOCK_OFFSETS: BlockOffset[] = [0, 1, 2, 3].flatMap((quadrant) =>
   })),
 );
 
+/** One row or column of a block. Without a JIT, a field costs a third of an array element. */
+export interface Vector<Element = number> {
+  a: Element;
+  b: Element;
+  c: Element;
+  d: Element;
+}
+
+/** The four rows of a 4 × 4 block. */
+export type Block = Vector[];
+
+export function createBlock(): Block {
+  return Array.from({ length: 4 }, () => ({ a: 0, b: 0, c: 0, d: 0 }));
+}
+
 export interface Plane {
   width: number;
   /** Row by row. Storing a value clamps it, which is the standard's Clip1. */

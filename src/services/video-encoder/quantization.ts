@@ -1,6 +1,6 @@
 // Quantization, and the scaling that reverses it: ITU-T H.264, clauses 8.5.8 to 8.5.12.1.
 
-import { transformChromaDc } from './transform';
+import type { Block, Vector } from './picture';
 
 /** Table 8-13: the block index of each position in the zigzag scan. */
 const ZIGZAG_SCAN = [0, 1, 4, 8, 5, 2, 3, 6, 9, 12, 13, 10, 7, 11, 14, 15];
@@ -21,6 +21,9 @@ const SCALES = [
 /** The gain of the forward and the inverse transform together, by position class. */
 const TRANSFORM_GAINS = [16 / 64, 25 / 64, 20 / 64];
 
+/** The sum of the squared weights of the forward transform, by position class. */
+const SQUARED_NORMS = [16, 100, 40];
+
 /** Table 8-15 from qPI = 30. Below that, chroma has the QP of luma. */
 const CHROMA_QPS = [
   29, 30, 31, 32, 32, 33, 34, 34, 35, 35, 36, 36, 37, 37, 37, 38, 38, 38, 39, 39, 39, 39,
@@ -31,89 +34,143 @@ const ROUNDING_OFFSET = 1 / 3;
 const FRACTION_BIT_COUNT = 16;
 const FIXED_POINT_ROUNDING = Math.round(ROUNDING_OFFSET * 2 ** FRACTION_BIT_COUNT);
 
-/** Both arrays are by block index. */
+/** The largest magnitude that the transform of 8-bit differences can have. */
+export const MAX_COEFFICIENT = 36 * 255;
+
+export interface CoefficientQuantizer {
+  /** By coefficient + MAX_COEFFICIENT. */
+  levelTable: Int16Array;
+  /** The factor from a level to the decoder's coefficient. */
+  scale: number;
+  /** In the scan, counted from the block's first coded position. */
+  position: number;
+}
+
 export interface Quantizer {
-  /** Fixed-point factors from a coefficient to its level. */
-  multipliers: Int32Array;
-  /** Factors from a level to the decoder's coefficient. */
-  scales: Int32Array;
+  rows: Vector<CoefficientQuantizer>[];
+  /** The fixed-point factor from a DC coefficient to its level. */
+  dcMultiplier: number;
+  /** A residual has no AC level if its squared deviations from its mean sum to less than this. */
+  minAcEnergy: number;
 }
 
-/** The nonzero levels of one block, in scan order. */
-export interface LevelList {
-  count: number;
-  levels: Int32Array;
-  /** The position of each level in the scan, counted from the block's first coded position. */
-  positions: Int32Array;
+export interface BlockLevels {
+  /** Bit N is set if position N of the scan has a nonzero level. */
+  mask: number;
+  /** By position. Only those in `mask` are valid. */
+  values: Int32Array;
 }
 
-export function createLevelList(): LevelList {
-  return { count: 0, levels: new Int32Array(16), positions: new Int32Array(16) };
+export function createBlockLevels(): BlockLevels {
+  return { mask: 0, values: new Int32Array(16) };
 }
 
-export function getChromaQp(lumaQp: number): number {
-  return lumaQp < 30 ? lumaQp : CHROMA_QPS[lumaQp - 30];
+function roundToLevel(product: number): number {
+  const magnitude = (Math.abs(product) + FIXED_POINT_ROUNDING) >> FRACTION_BIT_COUNT;
+  return product < 0 ? 0 - magnitude : magnitude;
 }
 
-export function createQuantizer(qp: number): Quantizer {
-  const scales = Int32Array.from(
-    POSITION_CLASSES,
-    (positionClass) => SCALES[qp % 6][positionClass] << Math.floor(qp / 6),
+const levelTablesByMultiplier = new Map<number, Int16Array>();
+
+function getLevelTable(multiplier: number): Int16Array {
+  const table =
+    levelTablesByMultiplier.get(multiplier) ??
+    new Int16Array(2 * MAX_COEFFICIENT + 1).map((_, index) =>
+      roundToLevel((index - MAX_COEFFICIENT) * multiplier),
+    );
+  levelTablesByMultiplier.set(multiplier, table);
+  return table;
+}
+
+/** Coefficients before `firstPosition` of the scan get the level zero. */
+function createQuantizer(qp: number, firstPosition: number): Quantizer {
+  const scales = SCALES[qp % 6].map((scale) => scale << Math.floor(qp / 6));
+  const multipliers = scales.map((scale, positionClass) =>
+    Math.round(2 ** FRACTION_BIT_COUNT / (scale * TRANSFORM_GAINS[positionClass])),
   );
-  const multipliers = scales.map((scale, index) =>
-    Math.round(2 ** FRACTION_BIT_COUNT / (scale * TRANSFORM_GAINS[POSITION_CLASSES[index]])),
+  const coefficients = POSITION_CLASSES.map((positionClass, index) => {
+    const position = ZIGZAG_SCAN.indexOf(index) - firstPosition;
+    const levelTable = getLevelTable(position < 0 ? 0 : multipliers[positionClass]);
+    return { levelTable, scale: scales[positionClass], position };
+  });
+  const rows = [0, 4, 8, 12].map((index) => {
+    const [a, b, c, d] = coefficients.slice(index);
+    return { a, b, c, d };
+  });
+  const minProduct = 2 ** FRACTION_BIT_COUNT - FIXED_POINT_ROUNDING;
+  const minEnergies = multipliers.map(
+    (multiplier, positionClass) => (minProduct / multiplier) ** 2 / SQUARED_NORMS[positionClass],
   );
-  return { multipliers, scales };
+  return { rows, dcMultiplier: multipliers[0], minAcEnergy: Math.floor(Math.min(...minEnergies)) };
+}
+
+export function createLumaQuantizer(qp: number): Quantizer {
+  return createQuantizer(qp, 0);
+}
+
+/** It leaves the DC coefficients to `quantizeChromaDc`. */
+export function createChromaQuantizer(lumaQp: number): Quantizer {
+  return createQuantizer(lumaQp < 30 ? lumaQp : CHROMA_QPS[lumaQp - 30], 1);
+}
+
+/** The sum of the block, which is its DC coefficient. */
+export function getDcCoefficient(residual: Block): number {
+  let sum = 0;
+  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
+    const row = residual[rowIndex];
+    sum += row.a + row.b + row.c + row.d;
+  }
+  return sum;
+}
+
+/** True if no AC coefficient can reach a level, since the transform preserves energy. */
+export function isFlatResidual(
+  residual: Block,
+  dcCoefficient: number,
+  { minAcEnergy }: Quantizer,
+): boolean {
+  let energy = 0;
+  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
+    const { a, b, c, d } = residual[rowIndex];
+    energy += a * a + b * b + c * c + d * d;
+  }
+  return energy - ((dcCoefficient * dcCoefficient) >> 4) < minAcEnergy;
+}
+
+/** The 2 × 2 transform of clause 8.5.11.1, which serves in both directions. */
+function transformChromaDc(values: Int32Array): void {
+  const a = values[0];
+  const b = values[1];
+  const c = values[2];
+  const d = values[3];
+  values[0] = a + b + c + d;
+  values[1] = a - b + c - d;
+  values[2] = a + b - c - d;
+  values[3] = a - b - c + d;
 }
 
 /**
- * Fills `list` with the levels of the coefficients from `firstPosition` of the scan, and replaces
- * those coefficients with the ones that a decoder derives from the levels.
+ * Clause 8.5.11. Sets `levels` from the DC coefficients of four chroma blocks, and replaces those
+ * with the ones that a decoder derives from the levels.
  */
-export function quantizeBlock(
-  block: Int32Array,
-  firstPosition: number,
-  { multipliers, scales }: Quantizer,
-  list: LevelList,
-): void {
-  const { levels, positions } = list;
-  let count = 0;
-  for (let position = firstPosition; position < 16; position += 1) {
-    const index = ZIGZAG_SCAN[position];
-    const product = block[index] * multipliers[index];
-    const magnitude =
-      ((product < 0 ? -product : product) + FIXED_POINT_ROUNDING) >> FRACTION_BIT_COUNT;
-    if (magnitude === 0) {
-      block[index] = 0;
-      continue;
-    }
-    const level = product < 0 ? -magnitude : magnitude;
-    block[index] = level * scales[index];
-    levels[count] = level;
-    positions[count] = position - firstPosition;
-    count += 1;
-  }
-  list.count = count;
-}
-
-/** As `quantizeBlock`, for the DC coefficients of four chroma blocks (clause 8.5.11). */
 export function quantizeChromaDc(
-  values: Int32Array,
-  { multipliers, scales }: Quantizer,
-  list: LevelList,
+  coefficients: Int32Array,
+  { dcMultiplier, rows }: Quantizer,
+  levels: BlockLevels,
 ): void {
-  transformChromaDc(values);
-  list.count = 0;
+  transformChromaDc(coefficients);
+  levels.mask = 0;
   for (let position = 0; position < 4; position += 1) {
-    const product = (values[position] * multipliers[0]) >> 1;
-    const magnitude = (Math.abs(product) + FIXED_POINT_ROUNDING) >> FRACTION_BIT_COUNT;
-    values[position] = product < 0 ? -magnitude : magnitude;
-    if (magnitude === 0) continue;
-    list.levels[list.count] = values[position];
-    list.positions[list.count] = position;
-    list.count += 1;
+    const level = roundToLevel((coefficients[position] * dcMultiplier) >> 1);
+    coefficients[position] = level;
+    if (level === 0) continue;
+    levels.values[position] = level;
+    levels.mask |= 1 << position;
   }
-  if (list.count === 0) return;
-  transformChromaDc(values);
-  for (let index = 0; index < 4; index += 1) values[index] = (values[index] * scales[0]) >> 1;
+  if (levels.mask === 0) return;
+  transformChromaDc(coefficients);
+  const { scale } = rows[0].a;
+  for (let index = 0; index < 4; index += 1) {
+    coefficients[index] = (coefficients[index] * scale) >> 1;
+  }
 }

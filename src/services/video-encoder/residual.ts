@@ -1,70 +1,81 @@
 // From a macroblock's pixels to its levels and its reconstruction: ITU-T H.264, clause 8.5.
 
-import { convertChromaBlocks, convertLumaBlock } from './colorConversion';
+import { readChromaResiduals, readLumaResidual } from './colorConversion';
 import { predictChromaBlocks, predictLumaBlock } from './intraPrediction';
 import {
+  type Block,
   BLOCK_OFFSETS,
   type BlockOffset,
+  createBlock,
   type Picture,
   type Plane,
   type SourceMacroblock,
 } from './picture';
 import {
-  createLevelList,
-  createQuantizer,
-  getChromaQp,
-  type LevelList,
-  quantizeBlock,
+  type BlockLevels,
+  createBlockLevels,
+  createChromaQuantizer,
+  createLumaQuantizer,
+  getDcCoefficient,
+  isFlatResidual,
   quantizeChromaDc,
   type Quantizer,
 } from './quantization';
-import { addInverseTransform, transformResidual } from './transform';
+import { quantizeBlock, reconstructBlock, reconstructFlatBlock } from './transform';
 
 /** CodedBlockPatternChroma (Table 7-15). */
 export const CHROMA_PATTERNS = { none: 0, dcOnly: 1, dcAndAc: 2 };
 
-interface Block extends BlockOffset {
-  /** Source samples, which coding replaces with coefficients. */
-  values: Int32Array;
-  levelList: LevelList;
+interface BlockState extends BlockOffset {
+  /** From the macroblock's first sample in the plane to the block's. */
+  sampleOffset: number;
+  residual: Block;
+  levels: BlockLevels;
 }
 
 interface Component {
   plane: Plane;
   quantizer: Quantizer;
-  blocks: Block[];
+  blocks: BlockState[];
 }
 
 interface ChromaComponent extends Component {
-  dcValues: Int32Array;
-  dcLevelList: LevelList;
+  dcCoefficients: Int32Array;
+  dcLevels: BlockLevels;
 }
 
-/** The state of one slice. Its buffers hold the latest macroblock, so coding allocates nothing. */
+/** Its buffers hold the latest macroblock, so coding allocates nothing. */
 export interface ResidualCoder {
   luma: Component;
-  chroma: ChromaComponent[];
+  blue: ChromaComponent;
+  red: ChromaComponent;
 }
 
-function createComponent(plane: Plane, qp: number, blockCount: number): Component {
-  const blocks = BLOCK_OFFSETS.slice(0, blockCount).map(({ left, top }) => ({
+function createBlockStates({ width }: Plane, blockCount: number): BlockState[] {
+  return BLOCK_OFFSETS.slice(0, blockCount).map(({ left, top }) => ({
     left,
     top,
-    values: new Int32Array(16),
-    levelList: createLevelList(),
+    sampleOffset: top * width + left,
+    residual: createBlock(),
+    levels: createBlockLevels(),
   }));
-  return { plane, quantizer: createQuantizer(qp), blocks };
 }
 
-export function createResidualCoder(picture: Picture, qp: number): ResidualCoder {
-  const [lumaPlane, ...chromaPlanes] = picture;
+function createChromaComponent(plane: Plane, qp: number): ChromaComponent {
   return {
-    luma: createComponent(lumaPlane, qp, 16),
-    chroma: chromaPlanes.map((plane) => ({
-      ...createComponent(plane, getChromaQp(qp), 4),
-      dcValues: new Int32Array(4),
-      dcLevelList: createLevelList(),
-    })),
+    plane,
+    quantizer: createChromaQuantizer(qp),
+    blocks: createBlockStates(plane, 4),
+    dcCoefficients: new Int32Array(4),
+    dcLevels: createBlockLevels(),
+  };
+}
+
+export function createResidualCoder([luma, blue, red]: Picture, qp: number): ResidualCoder {
+  return {
+    luma: { plane: luma, quantizer: createLumaQuantizer(qp), blocks: createBlockStates(luma, 16) },
+    blue: createChromaComponent(blue, qp),
+    red: createChromaComponent(red, qp),
   };
 }
 
@@ -73,19 +84,21 @@ function codeLuma(
   { plane, quantizer, blocks }: Component,
   { x, y, pixels, blockMask, isIntra }: SourceMacroblock,
 ): number {
-  const { width } = plane;
+  const origin = y * plane.width + x;
   let pattern = 0;
   for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
-    const { left, top, values, levelList } = blocks[blockIndex];
-    levelList.count = 0;
-    if (((blockMask >> blockIndex) & 1) === 0) continue;
-    const offset = (y + top) * width + x + left;
-    if (isIntra) predictLumaBlock(plane, x + left, y + top);
-    convertLumaBlock(pixels, top * width + x + left, width, values);
-    transformResidual(values, plane, offset);
-    quantizeBlock(values, 0, quantizer, levelList);
-    if (levelList.count === 0) continue;
-    addInverseTransform(values, plane, offset);
+    const block = blocks[blockIndex];
+    if (((blockMask >> blockIndex) & 1) === 0) {
+      block.levels.mask = 0;
+      continue;
+    }
+    const { sampleOffset, residual, levels } = block;
+    const offset = origin + sampleOffset;
+    if (isIntra) predictLumaBlock(plane, x + block.left, y + block.top);
+    readLumaResidual(residual, pixels, x + sampleOffset, plane, offset);
+    quantizeBlock(residual, quantizer, levels);
+    if (levels.mask === 0) continue;
+    reconstructBlock(residual, 0, plane, offset);
     pattern |= 1 << (blockIndex >> 2);
   }
   return pattern;
@@ -96,50 +109,63 @@ function hasQuadrant(blockMask: number, quadrant: number): boolean {
   return ((blockMask >> (quadrant * 4)) & 0xf) !== 0;
 }
 
-/** Codes the source samples in the component's blocks, and returns one of CHROMA_PATTERNS. */
+/** Codes the residuals in the component's blocks, and returns one of CHROMA_PATTERNS. */
 function codeChroma(
-  { plane, quantizer, blocks, dcValues, dcLevelList }: ChromaComponent,
-  { x, y, blockMask, isIntra }: SourceMacroblock,
+  { plane, quantizer, blocks, dcCoefficients, dcLevels }: ChromaComponent,
+  origin: number,
+  blockMask: number,
 ): number {
-  const { width } = plane;
-  const origin = (y >> 1) * width + (x >> 1);
-  if (isIntra) predictChromaBlocks(plane, x >> 1, y >> 1);
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { left, top, values, levelList } = blocks[quadrant];
-    if (hasQuadrant(blockMask, quadrant)) {
-      transformResidual(values, plane, origin + top * width + left);
-      quantizeBlock(values, 1, quantizer, levelList);
-    } else {
-      values.fill(0);
-      levelList.count = 0;
-    }
-    dcValues[quadrant] = values[0];
+    const { residual, levels } = blocks[quadrant];
+    const isCoded = hasQuadrant(blockMask, quadrant);
+    const dcCoefficient = isCoded ? getDcCoefficient(residual) : 0;
+    dcCoefficients[quadrant] = dcCoefficient;
+    if (!isCoded || isFlatResidual(residual, dcCoefficient, quantizer)) levels.mask = 0;
+    else quantizeBlock(residual, quantizer, levels);
   }
-  quantizeChromaDc(dcValues, quantizer, dcLevelList);
+  quantizeChromaDc(dcCoefficients, quantizer, dcLevels);
 
-  let pattern = dcLevelList.count > 0 ? CHROMA_PATTERNS.dcOnly : CHROMA_PATTERNS.none;
+  let pattern = dcLevels.mask === 0 ? CHROMA_PATTERNS.none : CHROMA_PATTERNS.dcOnly;
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { left, top, values, levelList } = blocks[quadrant];
-    if (levelList.count > 0) pattern = CHROMA_PATTERNS.dcAndAc;
-    else if (dcValues[quadrant] === 0) continue;
-    values[0] = dcValues[quadrant];
-    addInverseTransform(values, plane, origin + top * width + left);
+    const { sampleOffset, residual, levels } = blocks[quadrant];
+    const dcCoefficient = dcCoefficients[quadrant];
+    if (levels.mask !== 0) {
+      reconstructBlock(residual, dcCoefficient, plane, origin + sampleOffset);
+      pattern = CHROMA_PATTERNS.dcAndAc;
+    } else if (dcCoefficient !== 0) {
+      reconstructFlatBlock(dcCoefficient, plane, origin + sampleOffset);
+    }
   }
   return pattern;
 }
 
 /** Updates the coder's levels and the picture. Returns coded_block_pattern (clause 7.4.5). */
-export function codeResidual(coder: ResidualCoder, macroblock: SourceMacroblock): number {
-  const { x, pixels, blockMask } = macroblock;
-  const { width } = coder.luma.plane;
-  const blue = coder.chroma[0];
-  const red = coder.chroma[1];
+export function codeResidual(
+  { luma, blue, red }: ResidualCoder,
+  macroblock: SourceMacroblock,
+): number {
+  const { x, y, pixels, blockMask, isIntra } = macroblock;
+  const origin = (y >> 1) * blue.plane.width + (x >> 1);
+  if (isIntra) {
+    predictChromaBlocks(blue.plane, x >> 1, y >> 1);
+    predictChromaBlocks(red.plane, x >> 1, y >> 1);
+  }
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
     if (!hasQuadrant(blockMask, quadrant)) continue;
-    const { left, top, values } = blue.blocks[quadrant];
-    const offset = x + (top * width + left) * 2;
-    convertChromaBlocks(pixels, offset, width, values, red.blocks[quadrant].values);
+    const { left, top, sampleOffset, residual } = blue.blocks[quadrant];
+    readChromaResiduals(
+      residual,
+      red.blocks[quadrant].residual,
+      pixels,
+      x + (top * luma.plane.width + left) * 2,
+      blue.plane,
+      red.plane,
+      origin + sampleOffset,
+    );
   }
-  const chromaPattern = Math.max(codeChroma(blue, macroblock), codeChroma(red, macroblock));
-  return (chromaPattern << 4) | codeLuma(coder.luma, macroblock);
+  const chromaPattern = Math.max(
+    codeChroma(blue, origin, blockMask),
+    codeChroma(red, origin, blockMask),
+  );
+  return (chromaPattern << 4) | codeLuma(luma, macroblock);
 }

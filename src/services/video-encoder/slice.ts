@@ -3,15 +3,14 @@
 import type { Size } from '@/domain/types';
 
 import type { VideoFrame } from '../VideoEncoder';
-import { findChangedBlocks, isSolidColor, markDirtyMacroblocks } from './changeDetection';
+import { ALL_BLOCKS, findChangedBlocks, isSolidColor, markDirtyBlocks } from './changeDetection';
 import { type SliceHeader, startSlice } from './headers';
 import { writeMacroblock } from './macroblockLayer';
 import { MACROBLOCK_SIZE, type Picture } from './picture';
-import { codeResidual, createResidualCoder } from './residual';
+import { codeResidual, createResidualCoder, type ResidualCoder } from './residual';
 
-const ALL_BLOCKS = 0xffff;
-/** This many macroblocks of a keyframe take about 10 ms without a JIT. */
-const BATCH_SIZE = 16;
+/** This many macroblocks of a keyframe take about 8 ms without a JIT. */
+const BATCH_SIZE = 64;
 
 /** What the encoder keeps of the previous frame. Encoding a slice updates it in place. */
 export interface ReferenceFrame {
@@ -19,6 +18,7 @@ export interface ReferenceFrame {
   picture: Picture;
   /** The source pixels of each row of macroblocks. */
   pixelRows: Int32Array[];
+  codersByQp: Map<number, ResidualCoder>;
 }
 
 function readMacroblockRow(frame: VideoFrame, y: number, width: number): Int32Array {
@@ -28,7 +28,7 @@ function readMacroblockRow(frame: VideoFrame, y: number, width: number): Int32Ar
 
 /** Returns the slice's NAL unit. `onBatchEncoded` is awaited between batches of macroblocks. */
 export async function encodeSlice(
-  { size, picture, pixelRows }: ReferenceFrame,
+  { size, picture, pixelRows, codersByQp }: ReferenceFrame,
   frame: VideoFrame,
   header: SliceHeader,
   onBatchEncoded: () => Promise<void>,
@@ -36,8 +36,9 @@ export async function encodeSlice(
   const isKeyframe = header.frameNumber === 0;
   const columnCount = size.width / MACROBLOCK_SIZE;
   const dirtyRects = isKeyframe ? [{ x: 0, y: 0, ...size }] : frame.dirtyRects;
-  const dirtyFlags = markDirtyMacroblocks(dirtyRects, size);
-  const coder = createResidualCoder(picture, header.qp);
+  const { dirtyMasks, dirtyRows } = markDirtyBlocks(dirtyRects, size);
+  const coder = codersByQp.get(header.qp) ?? createResidualCoder(picture, header.qp);
+  codersByQp.set(header.qp, coder);
   const writer = startSlice(header);
   for (const plane of picture) plane.levelCounts.fill(0);
 
@@ -48,7 +49,9 @@ export async function encodeSlice(
     const address = row * columnCount + column;
     const x = column * MACROBLOCK_SIZE;
     const y = row * MACROBLOCK_SIZE;
-    const changedBlocks = isKeyframe ? ALL_BLOCKS : findChangedBlocks(pixels, pixelRows[row], x);
+    const changedBlocks = isKeyframe
+      ? ALL_BLOCKS
+      : findChangedBlocks(pixels, pixelRows[row], x, dirtyMasks[address]);
     if (changedBlocks === 0) return;
     // Predicting a solid area from the previous picture would leave a faint copy of what was there.
     const isIntra = isKeyframe || isSolidColor(pixels, x);
@@ -63,20 +66,18 @@ export async function encodeSlice(
   }
 
   let dirtyCount = 0;
-  let dirtyAddress = dirtyFlags.indexOf(1);
-  while (dirtyAddress !== -1) {
-    const row = Math.floor(dirtyAddress / columnCount);
+  for (let row = 0; row < size.height / MACROBLOCK_SIZE; row += 1) {
+    if (!dirtyRows[row]) continue;
     const pixels = readMacroblockRow(frame, row * MACROBLOCK_SIZE, size.width);
     for (let column = 0; column < columnCount; column += 1) {
-      if (dirtyFlags[row * columnCount + column] === 0) continue;
+      if (dirtyMasks[row * columnCount + column] === 0) continue;
       encodeMacroblock(row, column, pixels);
       dirtyCount += 1;
       if (dirtyCount % BATCH_SIZE === 0) await onBatchEncoded();
     }
     pixelRows[row] = pixels;
-    dirtyAddress = dirtyFlags.indexOf(1, (row + 1) * columnCount);
   }
-  const skippedCount = dirtyFlags.length - nextAddress;
+  const skippedCount = dirtyMasks.length - nextAddress;
   if (skippedCount > 0) writer.writeUnsignedGolomb(skippedCount); // mb_skip_run
   return writer.finishUnit();
 }

@@ -1,71 +1,165 @@
-// The integer transforms of ITU-T H.264, clause 8.5. A block is 4 × 4 values, row by row, and
-// `offset` is the index of its top left sample in the plane.
+// The 4 × 4 integer transform of ITU-T H.264, clause 8.5.12, and its inverse. Each is a pass over
+// the columns and a pass over the rows. The two row passes share a function with the quantization
+// between them, so that no coefficient is stored.
 
-import type { Plane } from './picture';
+import { type Block, createBlock, type Plane, type Vector } from './picture';
+import {
+  type BlockLevels,
+  type CoefficientQuantizer,
+  MAX_COEFFICIENT,
+  type Quantizer,
+} from './quantization';
 
-/** Replaces the source samples in `block` with the transform of their difference from `plane`. */
-export function transformResidual(block: Int32Array, plane: Plane, offset: number): void {
-  const { samples, width } = plane;
-  for (let row = 0, line = offset; row < 16; row += 4, line += width) {
-    const a = block[row] - samples[line];
-    const b = block[row + 1] - samples[line + 1];
-    const c = block[row + 2] - samples[line + 2];
-    const d = block[row + 3] - samples[line + 3];
-    block[row] = a + b + c + d;
-    block[row + 1] = (a - d) * 2 + b - c;
-    block[row + 2] = a - b - c + d;
-    block[row + 3] = (c - b) * 2 + a - d;
-  }
-  for (let column = 0; column < 4; column += 1) {
-    const a = block[column];
-    const b = block[column + 4];
-    const c = block[column + 8];
-    const d = block[column + 12];
-    block[column] = a + b + c + d;
-    block[column + 4] = (a - d) * 2 + b - c;
-    block[column + 8] = a - b - c + d;
-    block[column + 12] = (c - b) * 2 + a - d;
-  }
+const ZERO_COEFFICIENT_INDEX = MAX_COEFFICIENT;
+
+/** Holds the result of the first pass. */
+const columns = createBlock();
+
+function transformColumn(output: Vector, a: number, b: number, c: number, d: number): Vector {
+  const outerSum = a + d;
+  const innerSum = b + c;
+  const outerDifference = a - d;
+  const innerDifference = b - c;
+  output.a = outerSum + innerSum;
+  output.b = outerDifference * 2 + innerDifference;
+  output.c = outerSum - innerSum;
+  output.d = outerDifference - innerDifference * 2;
+  return output;
 }
 
-/** Clauses 8.5.12.2 and 8.5.14: adds the residual of the scaled coefficients to `plane`. */
-export function addInverseTransform(block: Int32Array, plane: Plane, offset: number): void {
-  const { samples, width } = plane;
-  for (let row = 0; row < 16; row += 4) {
-    const a = block[row];
-    const b = block[row + 1];
-    const c = block[row + 2];
-    const d = block[row + 3];
-    const outer = b + (d >> 1);
-    const inner = (b >> 1) - d;
-    block[row] = a + c + outer;
-    block[row + 1] = a - c + inner;
-    block[row + 2] = a - c - inner;
-    block[row + 3] = a + c - outer;
+/**
+ * Transforms and quantizes the row (a, b, c, d), and sets `output` to the inverse transform of the
+ * scaled levels. Returns a mask of the positions that it set in `levels`.
+ */
+function codeRow(
+  output: Vector,
+  a: number,
+  b: number,
+  c: number,
+  d: number,
+  quantizers: Vector<CoefficientQuantizer>,
+  levels: Int32Array,
+): number {
+  const { a: first, b: second, c: third, d: fourth } = quantizers;
+  const zeroIndex = ZERO_COEFFICIENT_INDEX;
+  const outerSum = a + d;
+  const innerSum = b + c;
+  const outerDifference = a - d;
+  const innerDifference = b - c;
+  a = first.levelTable[zeroIndex + outerSum + innerSum];
+  b = second.levelTable[zeroIndex + outerDifference * 2 + innerDifference];
+  c = third.levelTable[zeroIndex + outerSum - innerSum];
+  d = fourth.levelTable[zeroIndex + outerDifference - innerDifference * 2];
+
+  let mask = 0;
+  if (a) {
+    levels[first.position] = a;
+    mask |= 1 << first.position;
+    a *= first.scale;
   }
-  for (let column = 0; column < 4; column += 1) {
-    const a = block[column] + 32; // Rounds the division by 64.
-    const b = block[column + 4];
-    const c = block[column + 8];
-    const d = block[column + 12];
-    const outer = b + (d >> 1);
-    const inner = (b >> 1) - d;
-    const top = offset + column;
-    samples[top] += (a + c + outer) >> 6;
-    samples[top + width] += (a - c + inner) >> 6;
-    samples[top + width * 2] += (a - c - inner) >> 6;
-    samples[top + width * 3] += (a + c - outer) >> 6;
+  if (b) {
+    levels[second.position] = b;
+    mask |= 1 << second.position;
+    b *= second.scale;
   }
+  if (c) {
+    levels[third.position] = c;
+    mask |= 1 << third.position;
+    c *= third.scale;
+  }
+  if (d) {
+    levels[fourth.position] = d;
+    mask |= 1 << fourth.position;
+    d *= fourth.scale;
+  }
+  if (!mask) {
+    output.a = output.b = output.c = output.d = 0;
+    return 0;
+  }
+
+  const sum = a + c;
+  const difference = a - c;
+  const outer = b + (d >> 1);
+  const inner = (b >> 1) - d;
+  output.a = sum + outer;
+  output.b = difference + inner;
+  output.c = difference - inner;
+  output.d = sum - outer;
+  return mask;
 }
 
-/** The 2 × 2 transform of clause 8.5.11.1, which serves in both directions. */
-export function transformChromaDc(values: Int32Array): void {
-  const a = values[0];
-  const b = values[1];
-  const c = values[2];
-  const d = values[3];
-  values[0] = a + b + c + d;
-  values[1] = a - b + c - d;
-  values[2] = a + b - c - d;
-  values[3] = a - b - c + d;
+/** Sets `levels` from the residual in `block`, and leaves `block` ready for `reconstructBlock`. */
+export function quantizeBlock(block: Block, { rows }: Quantizer, levels: BlockLevels): void {
+  const row0 = block[0];
+  const row1 = block[1];
+  const row2 = block[2];
+  const row3 = block[3];
+  const column0 = transformColumn(columns[0], row0.a, row1.a, row2.a, row3.a);
+  const column1 = transformColumn(columns[1], row0.b, row1.b, row2.b, row3.b);
+  const column2 = transformColumn(columns[2], row0.c, row1.c, row2.c, row3.c);
+  const column3 = transformColumn(columns[3], row0.d, row1.d, row2.d, row3.d);
+  const { values } = levels;
+  levels.mask =
+    codeRow(row0, column0.a, column1.a, column2.a, column3.a, rows[0], values) |
+    codeRow(row1, column0.b, column1.b, column2.b, column3.b, rows[1], values) |
+    codeRow(row2, column0.c, column1.c, column2.c, column3.c, rows[2], values) |
+    codeRow(row3, column0.d, column1.d, column2.d, column3.d, rows[3], values);
+}
+
+function addInverseColumn(
+  { samples, width }: Plane,
+  offset: number,
+  a: number,
+  b: number,
+  c: number,
+  d: number,
+): void {
+  const sum = a + c;
+  const difference = a - c;
+  const outer = b + (d >> 1);
+  const inner = (b >> 1) - d;
+  samples[offset] += (sum + outer) >> 6;
+  offset += width;
+  samples[offset] += (difference + inner) >> 6;
+  offset += width;
+  samples[offset] += (difference - inner) >> 6;
+  offset += width;
+  samples[offset] += (sum - outer) >> 6;
+}
+
+/**
+ * Clause 8.5.14: adds the decoded residual to the samples from `offset`. `chromaDc` is the scaled
+ * DC coefficient of a chroma block, and 0 for luma.
+ */
+export function reconstructBlock(
+  block: Block,
+  chromaDc: number,
+  plane: Plane,
+  offset: number,
+): void {
+  const row0 = block[0];
+  const row1 = block[1];
+  const row2 = block[2];
+  const row3 = block[3];
+  const bias = chromaDc + 32; // Rounds the division by 64.
+  addInverseColumn(plane, offset, row0.a + bias, row1.a, row2.a, row3.a);
+  addInverseColumn(plane, offset + 1, row0.b + bias, row1.b, row2.b, row3.b);
+  addInverseColumn(plane, offset + 2, row0.c + bias, row1.c, row2.c, row3.c);
+  addInverseColumn(plane, offset + 3, row0.d + bias, row1.d, row2.d, row3.d);
+}
+
+/** `reconstructBlock` for a chroma block with no AC level. */
+export function reconstructFlatBlock(
+  chromaDc: number,
+  { samples, width }: Plane,
+  offset: number,
+): void {
+  const difference = (chromaDc + 32) >> 6;
+  const end = offset + width * 4;
+  for (let line = offset; line < end; line += width) {
+    samples[line] += difference;
+    samples[line + 1] += difference;
+    samples[line + 2] += difference;
+    samples[line + 3] += difference;
+  }
 }

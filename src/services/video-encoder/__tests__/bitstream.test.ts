@@ -40,10 +40,10 @@ test('a start code in the payload gets an emulation prevention byte', () => {
 });
 
 test('CAVLC writes a block as its token, signs, levels, zero count and zero runs', () => {
-  const list = { count: 5, levels: [3, 1, -1, -1, 1], positions: [1, 3, 4, 5, 7] };
+  const levels = { mask: 0b10111010, values: [0, 3, 0, 1, -1, -1, 0, 1] };
   const [plane] = createPicture({ width: 16, height: 16 });
 
-  const bits = getPayloadBits((writer) => writeResidualBlock(writer, list, 16, plane, 0, 0));
+  const bits = getPayloadBits((writer) => writeResidualBlock(writer, levels, 16, plane, 0, 0));
 
   expect(bits).toBe(['0000100', '011', '10010', '111', '101101'].join(''));
 });
@@ -57,4 +57,13 @@ test.each(Object.entries(tables))('no code in %s is a prefix of another', (name,
   });
 
   expect(ambiguousCodes).toEqual([]);
+});
+
+test('a long run of zero bytes gets an emulation prevention byte after each pair', () => {
+  const writer = new NalUnitWriter(5);
+
+  writer.writeBits(0, 32);
+  writer.writeBits(0, 8);
+
+  expect([...writer.finishUnit()]).toEqual([0x65, 0, 0, 3, 0, 0, 3, 0, 0x80]);
 });

@@ -1,4 +1,4 @@
-import { markDirtyMacroblocks } from '../changeDetection';
+import { markDirtyBlocks } from '../changeDetection';
 import { createH264Encoder } from '../h264Encoder';
 
 const SIZE = { width: 32, height: 32 };
@@ -74,8 +74,8 @@ test('a size that is not whole macroblocks is refused', () => {
   );
 });
 
-test('a dirty area that reaches past the frame marks only the macroblocks inside', () => {
-  const flags = markDirtyMacroblocks([{ x: 20, y: -40, width: 90, height: 41 }], SIZE);
+test('a dirty area that reaches past the frame marks only the blocks inside', () => {
+  const { dirtyMasks } = markDirtyBlocks([{ x: 20, y: -40, width: 90, height: 41 }], SIZE);
 
-  expect([...flags]).toEqual([0, 1, 0, 0]);
+  expect([...dirtyMasks]).toEqual([0, 0b110010, 0, 0]);
 });
