@@ -10,8 +10,15 @@ export function getById<Item extends Identified>(items: Item[], id: string): Ite
 
 /** Like `map`, but returns `items` itself if no item changed. Saving compares references. */
 export function mapChanged<Item>(items: Item[], transform: (item: Item) => Item): Item[] {
-  const result = items.map(transform);
-  return result.every((item, index) => item === items[index]) ? items : result;
+  let result = items;
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index];
+    const transformedItem = transform(item);
+    if (transformedItem === item) continue;
+    if (result === items) result = [...items];
+    result[index] = transformedItem;
+  }
+  return result;
 }
 
 /** Like spread, but returns `item` itself if `changes` alters no field. */

@@ -59,9 +59,13 @@ export function listPlacedLimbs({ limbs }: Move): Limb[] {
 }
 
 export function listFreePoints(moves: Move[]): FreePoint[] {
-  return moves
-    .flatMap((move) => Object.values(move.limbs))
-    .filter((position) => position.state === 'freePoint');
+  const freePoints: FreePoint[] = [];
+  for (const { limbs } of moves) {
+    for (const position of Object.values(limbs)) {
+      if (position.state === 'freePoint') freePoints.push(position);
+    }
+  }
+  return freePoints;
 }
 
 export function mapJoints(joints: Joints, transform: (point: Point) => Point): Joints {

@@ -15,15 +15,25 @@ import {
   type Table,
 } from './tables';
 
-interface RowChanges {
-  upsertedRows: object[];
-  deletedKeys: object[];
-  /** Rows of which only the index changed. */
-  reindexedRows?: [id: string, index: number][];
+/** The rows with the saved indices from `firstIndex` to `lastIndex` move by `distance`. */
+interface Shift {
+  firstIndex: number;
+  lastIndex: number;
+  distance: number;
 }
 
-export interface TableChanges extends Required<RowChanges> {
+/** The changes to the rows that one climb, beta or move has in a table. */
+export interface ListChanges {
+  parentId: string;
+  upsertedRows: object[];
+  deletedKeys: object[];
+  /** For rows of which only the index changed. */
+  shifts: Shift[];
+}
+
+export interface TableChanges {
   table: Table;
+  lists: ListChanges[];
 }
 
 interface ItemChange<Item> {
@@ -31,7 +41,7 @@ interface ItemChange<Item> {
   item: Item;
 }
 
-interface ListChanges<Item> extends Required<RowChanges> {
+interface ItemListChanges<Item> extends ListChanges {
   changedItems: ItemChange<Item>[];
 }
 
@@ -45,87 +55,90 @@ function hasSameColumns<Item extends object>(savedItem: Item, item: Item): boole
   return true;
 }
 
+function addShift(shifts: Shift[], savedIndex: number, distance: number): void {
+  const previous = shifts.at(-1);
+  if (previous?.lastIndex === savedIndex - 1 && previous.distance === distance) {
+    previous.lastIndex = savedIndex;
+  } else {
+    shifts.push({ firstIndex: savedIndex, lastIndex: savedIndex, distance });
+  }
+}
+
 /** An item has changed if its reference has. */
 function diffList<Item extends Identified>(
+  parentId: string,
   savedItems: Item[] = [],
   items: Item[],
-  toRow: (item: Item) => object = (item) => item,
-): ListChanges<Item> {
-  const changes: ListChanges<Item> = {
+): ItemListChanges<Item> {
+  const changes: ItemListChanges<Item> = {
+    parentId,
     upsertedRows: [],
     deletedKeys: [],
-    reindexedRows: [],
+    shifts: [],
     changedItems: [],
   };
   if (savedItems === items) return changes;
 
-  const displacedItems = savedItems.filter((item, index) => item !== items[index]);
-  const unmatchedItems = new Map(displacedItems.map((item) => [item.id, item]));
-  items.forEach((item, index) => {
-    if (item === savedItems[index]) return;
-    const savedItem = unmatchedItems.get(item.id);
-    unmatchedItems.delete(item.id);
+  const differingIndices: number[] = [];
+  const unmatchedIndicesById = new Map<string, number>();
+  const maxLength = Math.max(savedItems.length, items.length);
+  for (let index = 0; index < maxLength; index += 1) {
+    if (items[index] === savedItems[index]) continue;
+    if (index < items.length) differingIndices.push(index);
+    if (index < savedItems.length) unmatchedIndicesById.set(savedItems[index].id, index);
+  }
+  for (const index of differingIndices) {
+    const item = items[index];
+    const savedIndex = unmatchedIndicesById.get(item.id) ?? -1;
+    const savedItem = savedIndex < 0 ? undefined : savedItems[savedIndex];
+    unmatchedIndicesById.delete(item.id);
     if (item !== savedItem) changes.changedItems.push({ savedItem, item });
     const isSameRow = item === savedItem || (savedItem && hasSameColumns(savedItem, item));
-    if (!isSameRow) changes.upsertedRows.push({ ...toRow(item), index });
-    else if (savedItem !== savedItems[index]) changes.reindexedRows.push([item.id, index]);
-  });
-  changes.deletedKeys = Array.from(unmatchedItems.keys(), (id) => ({ id }));
+    if (!isSameRow) changes.upsertedRows.push({ ...item, index });
+    else if (savedIndex !== index) addShift(changes.shifts, savedIndex, index - savedIndex);
+  }
+  changes.deletedKeys = Array.from(unmatchedIndicesById.keys(), (id) => ({ id }));
   return changes;
 }
 
-function diffMoves({ savedItem, item: beta }: ItemChange<Beta>): ListChanges<Move> {
-  return diffList(savedItem?.moves, beta.moves, ({ limbs, ...row }) => ({
-    ...row,
-    betaId: beta.id,
-  }));
-}
-
-function diffLimbs({ savedItem, item: move }: ItemChange<Move>): RowChanges {
-  const changes: RowChanges = { upsertedRows: [], deletedKeys: [] };
+function diffLimbs({ savedItem, item: move }: ItemChange<Move>): ListChanges {
+  const changes: ListChanges = { parentId: move.id, upsertedRows: [], deletedKeys: [], shifts: [] };
   for (const limb of LIMBS) {
     const position = move.limbs[limb];
     if (position === savedItem?.limbs[limb]) continue;
-    if (position) changes.upsertedRows.push({ moveId: move.id, limb, ...position });
-    else changes.deletedKeys.push({ moveId: move.id, limb });
+    if (position) changes.upsertedRows.push({ limb, ...position });
+    else changes.deletedKeys.push({ limb });
   }
   return changes;
 }
 
-function diffAlignment(savedClimb: Climb | undefined, { photoAlignment }: Climb): RowChanges {
-  if (photoAlignment === (savedClimb?.photoAlignment ?? null)) {
-    return { upsertedRows: [], deletedKeys: [] };
-  }
+function diffAlignment(savedClimb: Climb | undefined, { id, photoAlignment }: Climb): ListChanges {
+  const changes: ListChanges = { parentId: id, upsertedRows: [], deletedKeys: [], shifts: [] };
+  if (photoAlignment === (savedClimb?.photoAlignment ?? null)) return changes;
   // The climb id is this table's whole key.
   return photoAlignment
-    ? { upsertedRows: [photoAlignment], deletedKeys: [] }
-    : { upsertedRows: [], deletedKeys: [{}] };
+    ? { ...changes, upsertedRows: [photoAlignment] }
+    : { ...changes, deletedKeys: [{}] };
 }
 
-function combineChanges(table: Table, changes: RowChanges[]): TableChanges {
-  return {
-    table,
-    upsertedRows: changes.flatMap(({ upsertedRows }) => upsertedRows),
-    reindexedRows: changes.flatMap(({ reindexedRows = [] }) => reindexedRows),
-    deletedKeys: changes.flatMap(({ deletedKeys }) => deletedKeys),
-  };
-}
-
-/** The row changes from `savedClimb` to `climb`, with each table after those it refers to. */
-export function diffClimb(savedClimb: Climb | undefined, climb: Climb): TableChanges[] {
-  const betaChanges = diffList(savedClimb?.betas, climb.betas, ({ moves, ...row }) => row);
-  const moveChanges = betaChanges.changedItems.map(diffMoves);
+/** The row changes from `saved` to `climb`, with each table after those it refers to. */
+export function diffClimb(saved: Climb | undefined, climb: Climb): TableChanges[] {
+  const { id } = climb;
+  const betaChanges = diffList(id, saved?.betas, climb.betas);
+  const moveChanges = betaChanges.changedItems.map(({ savedItem, item: beta }) =>
+    diffList(beta.id, savedItem?.moves, beta.moves),
+  );
   const changedMoves = moveChanges.flatMap(({ changedItems }) => changedItems);
   return [
-    combineChanges(HOLD_TABLE, [diffList(savedClimb?.holds, climb.holds)]),
-    combineChanges(PROTECTION_TABLE, [diffList(savedClimb?.protection, climb.protection)]),
-    combineChanges(LABEL_TABLE, [diffList(savedClimb?.labels, climb.labels)]),
-    combineChanges(DETAIL_PHOTO_TABLE, [diffList(savedClimb?.detailPhotos, climb.detailPhotos)]),
-    combineChanges(MEDIA_TABLE, [diffList(savedClimb?.media, climb.media)]),
-    combineChanges(ALIGNMENT_TABLE, [diffAlignment(savedClimb, climb)]),
-    combineChanges(BETA_TABLE, [betaChanges]),
-    combineChanges(MOVE_TABLE, moveChanges),
-    combineChanges(LIMB_TABLE, changedMoves.map(diffLimbs)),
-    combineChanges(ATTEMPT_TABLE, [diffList(savedClimb?.attempts, climb.attempts)]),
+    { table: HOLD_TABLE, lists: [diffList(id, saved?.holds, climb.holds)] },
+    { table: PROTECTION_TABLE, lists: [diffList(id, saved?.protection, climb.protection)] },
+    { table: LABEL_TABLE, lists: [diffList(id, saved?.labels, climb.labels)] },
+    { table: DETAIL_PHOTO_TABLE, lists: [diffList(id, saved?.detailPhotos, climb.detailPhotos)] },
+    { table: MEDIA_TABLE, lists: [diffList(id, saved?.media, climb.media)] },
+    { table: ALIGNMENT_TABLE, lists: [diffAlignment(saved, climb)] },
+    { table: BETA_TABLE, lists: [betaChanges] },
+    { table: MOVE_TABLE, lists: moveChanges },
+    { table: LIMB_TABLE, lists: changedMoves.map(diffLimbs) },
+    { table: ATTEMPT_TABLE, lists: [diffList(id, saved?.attempts, climb.attempts)] },
   ];
 }

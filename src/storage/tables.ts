@@ -32,6 +32,8 @@ export interface Table {
   valueColumns: string[];
   /** Holds a row's index in its list. */
   indexColumn?: string;
+  /** Refers to the row that owns a row's list, unless that is the climb. */
+  parentColumn?: string;
 }
 
 export interface TypedTable<Row> extends Table {
@@ -61,7 +63,7 @@ export async function queryColumns<Row>(
 function defineTable<Row>(
   name: string,
   columns: Columns<Row>,
-  { keyColumns, indexColumn }: Pick<Table, 'keyColumns' | 'indexColumn'> = {
+  { keyColumns, indexColumn, parentColumn }: Omit<Table, 'name' | 'valueColumns'> = {
     keyColumns: ['id'],
     indexColumn: 'index',
   },
@@ -74,6 +76,7 @@ function defineTable<Row>(
     keyColumns,
     valueColumns: columnNames.filter((column) => !keyColumns.includes(column)),
     indexColumn,
+    parentColumn,
     readRows: (sql, climbId, condition = 'true') =>
       queryColumns<Row>(sql, columns, `${query} AND ${condition} ${ordering}`, [climbId]),
   };
@@ -154,18 +157,22 @@ export const BETA_TABLE = defineTable<Omit<Beta, 'moves'>>(
   },
   { keyColumns: ['id'], indexColumn: 'order' },
 );
-export const MOVE_TABLE = defineTable<Omit<Move, 'limbs'> & { betaId: string }>('Move', {
-  id: 'scalar',
-  betaId: 'scalar',
-  technique: 'scalar',
-  note: 'scalar',
-  sectionName: 'scalar',
-  protectionId: 'scalar',
-  videoTimeMs: 'scalar',
-  videoRect: 'json',
-  joints: 'json',
-  needsReview: 'boolean',
-});
+export const MOVE_TABLE = defineTable<Omit<Move, 'limbs'> & { betaId: string }>(
+  'Move',
+  {
+    id: 'scalar',
+    betaId: 'scalar',
+    technique: 'scalar',
+    note: 'scalar',
+    sectionName: 'scalar',
+    protectionId: 'scalar',
+    videoTimeMs: 'scalar',
+    videoRect: 'json',
+    joints: 'json',
+    needsReview: 'boolean',
+  },
+  { keyColumns: ['id'], indexColumn: 'index', parentColumn: 'betaId' },
+);
 export const ATTEMPT_TABLE = defineTable<Attempt>('Attempt', {
   id: 'scalar',
   betaId: 'scalar',
@@ -197,43 +204,10 @@ export const LIMB_TABLE = defineTable<LimbRow>(
     x: 'scalar',
     y: 'scalar',
   },
-  { keyColumns: ['moveId', 'limb'] },
+  { keyColumns: ['moveId', 'limb'], parentColumn: 'moveId' },
 );
 export const ALIGNMENT_TABLE = defineTable<PhotoAlignment>(
   'PhotoAlignment',
   { fromPoints: 'json', toPoints: 'json' },
   { keyColumns: [] },
 );
-
-function listJsonFields(columns: string[]): string {
-  return columns.map((column) => `value ->> '${column}'`).join();
-}
-
-/**
- * Parameters: the climb id and a JSON array of rows, so that a table takes one native call.
- * INSERT OR REPLACE would delete the old row first and cascade to its children.
- */
-export function buildUpsertSql({ name, keyColumns, valueColumns, indexColumn }: Table): string {
-  const updatedColumns = indexColumn ? [...valueColumns, `"${indexColumn}"`] : valueColumns;
-  const updatedFields = indexColumn ? [...valueColumns, 'index'] : valueColumns;
-  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
-  return `
-    INSERT INTO ${name} (climbId, ${[...keyColumns, ...updatedColumns].join()})
-    SELECT ?1, ${listJsonFields([...keyColumns, ...updatedFields])} FROM json_each(?2) WHERE true
-    ON CONFLICT DO UPDATE SET ${updatedColumns.map((column) => `${column} = excluded.${column}`).join()}`;
-}
-
-/** Parameters: the climb id and a JSON array of [id, index] pairs. */
-export function buildReindexSql({ name, indexColumn }: Table): string {
-  return `
-    WITH pair AS MATERIALIZED (SELECT value ->> 0 AS rowId, value ->> 1 AS rowIndex FROM json_each(?2))
-    UPDATE ${name} SET "${indexColumn}" = rowIndex FROM pair WHERE climbId = ?1 AND id = pair.rowId`;
-}
-
-/** Parameters: the climb id and a JSON array of row keys. */
-export function buildDeleteSql({ name, keyColumns }: Table): string {
-  const keyValues = ['?1', ...keyColumns.map((column) => listJsonFields([column]))];
-  return `
-    DELETE FROM ${name}
-    WHERE (${['climbId', ...keyColumns].join()}) IN (SELECT ${keyValues.join()} FROM json_each(?2))`;
-}

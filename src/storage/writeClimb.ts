@@ -3,15 +3,10 @@ import { summarizeClimb } from '@/domain/summarizeClimb';
 import type { Climb } from '@/domain/types';
 import type { SqlExecutor, SqlValue } from '@/services/SqlExecutor';
 
+import { buildBatchStatements } from './batchStatements';
 import { diffClimb } from './diffClimb';
 import { readClimb } from './readClimb';
-import {
-  buildDeleteSql,
-  buildReindexSql,
-  buildUpsertSql,
-  CLIMB_COLUMNS,
-  type ClimbRow,
-} from './tables';
+import { CLIMB_COLUMNS, type ClimbRow } from './tables';
 
 const INSERTED_COLUMNS = Object.keys(CLIMB_COLUMNS) as (keyof ClimbRow)[];
 // Assigning `id`, even to itself, would make SQLite scan the climb's rows in every child table.
@@ -43,17 +38,8 @@ async function writeChildRows(
   savedClimb: Climb | undefined,
   climb: Climb,
 ): Promise<void> {
-  async function runBatch(statement: string, rows: object[]): Promise<void> {
-    if (rows.length > 0) await sql.runStatement(statement, [climb.id, JSON.stringify(rows)]);
-  }
-
-  const changes = diffClimb(savedClimb, climb);
-  for (const { table, upsertedRows, reindexedRows } of changes) {
-    await runBatch(buildUpsertSql(table), upsertedRows);
-    await runBatch(buildReindexSql(table), reindexedRows);
-  }
-  for (const { table, deletedKeys } of changes.toReversed()) {
-    await runBatch(buildDeleteSql(table), deletedKeys);
+  for (const statement of buildBatchStatements(diffClimb(savedClimb, climb))) {
+    await sql.runStatement(statement.sql, [climb.id, statement.json]);
   }
 }
 

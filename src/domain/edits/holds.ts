@@ -43,7 +43,10 @@ export function countLimbPositionsOnHold(climb: Climb, holdId: string): number {
 // Written out for each limb, as it runs for up to 4,000 moves within one touch.
 function isHoldInMove({ limbs: { LH, RH, LF, RF } }: Move, holdId: string): boolean {
   return (
-    isOnHold(LH, holdId) || isOnHold(RH, holdId) || isOnHold(LF, holdId) || isOnHold(RF, holdId)
+    (LH?.state === 'onHold' && LH.holdId === holdId) ||
+    (RH?.state === 'onHold' && RH.holdId === holdId) ||
+    (LF?.state === 'onHold' && LF.holdId === holdId) ||
+    (RF?.state === 'onHold' && RF.holdId === holdId)
   );
 }
 
