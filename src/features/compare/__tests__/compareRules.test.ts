@@ -1,4 +1,5 @@
 import { getMoveSteps } from '@/domain/moveSteps';
+import { createRandom } from '@/domain/random';
 import {
   buildClimb,
   buildMove,
@@ -10,12 +11,13 @@ import {
 
 import { alignMoveSequences, pairMovesByIndex } from '../rules/alignMoveSequences';
 import { describeDifference } from '../rules/describeDifference';
-import { createTargetTest } from '../rules/stepEquality';
+import { createTargetMatcher } from '../rules/targetMatcher';
 
-const isSameTarget = createTargetTest([], {
+const matcher = createTargetMatcher([], {
   canvasSize: { width: 1000, height: 2000 },
   bodyHeight: 100,
 });
+const { isSameTarget } = matcher;
 const CLIMB = buildClimb({ protection: ['bolt1', 'bolt2'].map((id) => buildProtection({ id })) });
 const START = { limbs: { LH: onHold('start'), RH: onHold('start') } };
 
@@ -87,11 +89,11 @@ describe('with one extra foot move', () => {
   });
 
   test('in B, the alignment marks one step', () => {
-    expect(formatSteps(alignMoveSequences(short, long, isSameTarget))).toBe('0=0 -≠1 1=2 2=3');
+    expect(formatSteps(alignMoveSequences(short, long, matcher))).toBe('0=0 -≠1 1=2 2=3');
   });
 
   test('in A, the alignment marks one step', () => {
-    expect(formatSteps(alignMoveSequences(long, short, isSameTarget))).toBe('0=0 1≠- 2=1 3=2');
+    expect(formatSteps(alignMoveSequences(long, short, matcher))).toBe('0=0 1≠- 2=1 3=2');
   });
 });
 
@@ -99,11 +101,24 @@ test('the alignment pairs differing moves of the same limb', () => {
   const stepsA = buildSteps(moveTo('LH', 'a'));
   const stepsB = buildSteps(moveTo('RF', 'foot'), moveTo('LH', 'b'));
 
-  expect(formatSteps(alignMoveSequences(stepsA, stepsB, isSameTarget))).toBe('0=0 -≠1 1≠2');
+  expect(formatSteps(alignMoveSequences(stepsA, stepsB, matcher))).toBe('0=0 -≠1 1≠2');
 });
 
 test('a beta of only its start aligns with a longer one', () => {
-  const steps = alignMoveSequences(buildSteps(moveTo('LH', 'a')), buildSteps(), isSameTarget);
+  const steps = alignMoveSequences(buildSteps(moveTo('LH', 'a')), buildSteps(), matcher);
 
   expect(formatSteps(steps)).toBe('0=0 1≠-');
+});
+
+test('matchTargets finds the pairs that isSameTarget accepts', () => {
+  const random = createRandom(1);
+  const points = Array.from({ length: 60 }, () => onFreePoint(random(0, 0.05), random(0, 0.02)));
+  const positions = [...points, onHold('a'), { state: 'released' }, undefined];
+  const expectedIndices = positions.map((position) =>
+    [...positions.keys()].filter((index) => isSameTarget(position, positions[index])),
+  );
+
+  const matches = matcher.matchTargets(positions, positions);
+
+  expect(matches.map((indices) => indices.sort((a, b) => a - b))).toEqual(expectedIndices);
 });

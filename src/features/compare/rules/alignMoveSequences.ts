@@ -1,7 +1,8 @@
 import type { MoveStep } from '@/domain/moveSteps';
-import { LIMBS } from '@/domain/types';
+import type { LimbPosition } from '@/domain/types';
 
 import { isSameStep, type TargetTest } from './stepEquality';
+import type { TargetMatcher } from './targetMatcher';
 
 // Any pair costs less than leaving both moves unpaired, and a pair that moves the same limbs least.
 const GAP_COST = 2;
@@ -29,39 +30,56 @@ export function pairMovesByIndex(
   });
 }
 
-/** `limbMask` has a bit for each changed limb, since up to 40,000 pairs of steps are compared. */
-type MaskedStep = MoveStep & { limbMask: number };
-
-function addLimbMask(step: MoveStep): MaskedStep {
-  const limbMask = step.changedLimbs.reduce((mask, limb) => mask | (1 << LIMBS.indexOf(limb)), 0);
-  return { ...step, limbMask };
+function getLimbKey({ changedLimbs }: MoveStep): string {
+  return changedLimbs.join();
 }
 
-function getPairCost(stepA: MaskedStep, stepB: MaskedStep, isSameTarget: TargetTest): number {
-  if (stepA.limbMask !== stepB.limbMask) return OTHER_LIMBS_COST;
-  return isSameStep(stepA, stepB, isSameTarget) ? 0 : SAME_LIMBS_COST;
+function getFirstTarget({ pose, changedLimbs }: MoveStep): LimbPosition | undefined {
+  return changedLimbs.length > 0 ? pose[changedLimbs[0]] : undefined;
+}
+
+/** By [indexA][indexB]. */
+function computePairCosts(
+  stepsA: MoveStep[],
+  stepsB: MoveStep[],
+  { isSameTarget, matchTargets }: TargetMatcher,
+): Uint8Array[] {
+  const limbKeysB = stepsB.map(getLimbKey);
+  const rowsByLimbKey = new Map<string, Uint8Array>();
+  const candidates = matchTargets(stepsA.map(getFirstTarget), stepsB.map(getFirstTarget));
+  return stepsA.map((stepA, indexA) => {
+    const limbKey = getLimbKey(stepA);
+    const limbCosts =
+      rowsByLimbKey.get(limbKey) ??
+      Uint8Array.from(limbKeysB, (key) => (key === limbKey ? SAME_LIMBS_COST : OTHER_LIMBS_COST));
+    rowsByLimbKey.set(limbKey, limbCosts);
+    const row = limbCosts.slice();
+    for (const indexB of candidates[indexA]) {
+      if (isSameStep(stepA, stepsB[indexB], isSameTarget)) row[indexB] = 0;
+    }
+    return row;
+  });
 }
 
 /** `costs[indexA][indexB]` is the least cost of aligning the moves from those indices onward. */
-function computeCosts(
-  stepsA: MaskedStep[],
-  stepsB: MaskedStep[],
-  isSameTarget: TargetTest,
-): Uint16Array[] {
-  const countA = stepsA.length;
-  const countB = stepsB.length;
+function computeCosts(pairCosts: Uint8Array[], countB: number): Uint16Array[] {
+  const countA = pairCosts.length;
   const costs = Array.from({ length: countA + 1 }, () => new Uint16Array(countB + 1));
   costs[countA] = costs[countA].map((_, indexB) => (countB - indexB) * GAP_COST);
   for (let indexA = countA - 1; indexA >= 0; indexA -= 1) {
     const row = costs[indexA];
     const nextRow = costs[indexA + 1];
-    row[countB] = nextRow[countB] + GAP_COST;
+    const pairCostRow = pairCosts[indexA];
+    let costAfterPair = nextRow[countB];
+    let cost = costAfterPair + GAP_COST;
+    row[countB] = cost;
     for (let indexB = countB - 1; indexB >= 0; indexB -= 1) {
-      row[indexB] = Math.min(
-        nextRow[indexB + 1] + getPairCost(stepsA[indexA], stepsB[indexB], isSameTarget),
-        nextRow[indexB] + GAP_COST,
-        row[indexB + 1] + GAP_COST,
-      );
+      const costAfterA = nextRow[indexB];
+      const costWithGap = (costAfterA < cost ? costAfterA : cost) + GAP_COST;
+      const costWithPair = costAfterPair + pairCostRow[indexB];
+      cost = costWithPair < costWithGap ? costWithPair : costWithGap;
+      row[indexB] = cost;
+      costAfterPair = costAfterA;
     }
   }
   return costs;
@@ -69,22 +87,21 @@ function computeCosts(
 
 /** Needleman–Wunsch alignment, so that an inserted move marks one step and not all that follow. */
 export function alignMoveSequences(
-  sequenceA: MoveStep[],
-  sequenceB: MoveStep[],
-  isSameTarget: TargetTest,
+  stepsA: MoveStep[],
+  stepsB: MoveStep[],
+  matcher: TargetMatcher,
 ): ComparisonStep[] {
-  const stepsA = sequenceA.map(addLimbMask);
-  const stepsB = sequenceB.map(addLimbMask);
-  const costs = computeCosts(stepsA, stepsB, isSameTarget);
+  const pairCosts = computePairCosts(stepsA, stepsB, matcher);
+  const costs = computeCosts(pairCosts, stepsB.length);
   // The two starts always share the first step, so each side has a pose at every step.
-  const steps = pairMovesByIndex([stepsA[0]], [stepsB[0]], isSameTarget);
+  const steps = pairMovesByIndex([stepsA[0]], [stepsB[0]], matcher.isSameTarget);
   let indexA = 1;
   let indexB = 1;
   while (indexA < stepsA.length || indexB < stepsB.length) {
     const stepA = stepsA.at(indexA);
     const stepB = stepsB.at(indexB);
     const cost = costs[indexA][indexB];
-    const pairCost = stepA && stepB ? getPairCost(stepA, stepB, isSameTarget) : null;
+    const pairCost = stepA && stepB ? pairCosts[indexA][indexB] : null;
     if (pairCost !== null && cost === costs[indexA + 1][indexB + 1] + pairCost) {
       steps.push({ A: indexA++, B: indexB++, isDifferent: pairCost > 0 });
     } else if (stepA && cost === costs[indexA + 1][indexB] + GAP_COST) {

@@ -4,7 +4,8 @@ import type { Climb } from '@/domain/types';
 
 import { alignMoveSequences, type ComparisonStep, pairMovesByIndex } from './alignMoveSequences';
 import { type DiffHunk, findDiffHunks } from './diffHunks';
-import { createTargetTest, type TargetTest } from './stepEquality';
+import type { TargetTest } from './stepEquality';
+import { createTargetMatcher } from './targetMatcher';
 
 export interface BetaDiff {
   isSameTarget: TargetTest;
@@ -19,15 +20,16 @@ export function diffBetas(
   sequenceB: PoseSequence,
 ): BetaDiff {
   const bodyHeight = (sequenceA.bodyHeight + sequenceB.bodyHeight) / 2;
-  const isSameTarget = createTargetTest(climb.holds, { ...sequenceA, bodyHeight });
+  const matcher = createTargetMatcher(climb.holds, { ...sequenceA, bodyHeight });
+  const { isSameTarget } = matcher;
   const steps = { A: sequenceA.steps, B: sequenceB.steps };
   return {
     isSameTarget,
     indexSteps: pairMovesByIndex(steps.A, steps.B, isSameTarget),
-    alignedSteps: alignMoveSequences(steps.A, steps.B, isSameTarget),
+    alignedSteps: alignMoveSequences(steps.A, steps.B, matcher),
     hunks: {
-      hand: findDiffHunks(steps, 'hand', isSameTarget),
-      foot: findDiffHunks(steps, 'foot', isSameTarget),
+      hand: findDiffHunks(steps, 'hand', matcher),
+      foot: findDiffHunks(steps, 'foot', matcher),
     },
   };
 }

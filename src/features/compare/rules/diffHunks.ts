@@ -2,7 +2,7 @@ import { type LimbKind, type MoveStep, TECHNIQUE_LIMB_KINDS } from '@/domain/mov
 import type { Limb, Technique } from '@/domain/types';
 
 import type { Side } from './alignMoveSequences';
-import type { TargetTest } from './stepEquality';
+import type { TargetMatcher } from './targetMatcher';
 
 export const LIMB_KINDS: LimbKind[] = ['hand', 'foot'];
 export const LIMBS_BY_KIND: Record<LimbKind, [Limb, Limb]> = {
@@ -28,28 +28,23 @@ export function getTechnique({ move }: MoveStep, limbKind: LimbKind): Technique 
   return technique && (TECHNIQUE_LIMB_KINDS[technique] ?? limbKind) === limbKind ? technique : null;
 }
 
-/** The index pairs of a longest common subsequence. */
-function findCommonSubsequence<Item>(
-  itemsA: Item[],
-  itemsB: Item[],
-  isEqual: (itemA: Item, itemB: Item) => boolean,
-): Record<Side, number>[] {
-  const lengths = Array.from(
-    { length: itemsA.length + 1 },
-    () => new Uint16Array(itemsB.length + 1),
-  );
-  for (let A = itemsA.length - 1; A >= 0; A -= 1) {
-    const [row, nextRow] = [lengths[A], lengths[A + 1]];
-    for (let B = itemsB.length - 1; B >= 0; B -= 1) {
-      row[B] = isEqual(itemsA[A], itemsB[B])
-        ? nextRow[B + 1] + 1
-        : Math.max(nextRow[B], row[B + 1]);
+/** The index pairs of a longest common subsequence. `matches[A]` lists each B that equals A. */
+function findCommonSubsequence(matches: number[][], countB: number): Record<Side, number>[] {
+  // `lengths[A][B]` is for the items from those indices onward. Only a match makes a row differ.
+  const lengths = new Array<Uint16Array>(matches.length + 1).fill(new Uint16Array(countB + 1));
+  for (let A = matches.length - 1; A >= 0; A -= 1) {
+    const nextRow = lengths[A + 1];
+    const row = matches[A].length > 0 ? nextRow.slice() : nextRow;
+    for (const matchedB of matches[A]) {
+      const length = nextRow[matchedB + 1] + 1;
+      for (let B = matchedB; B >= 0 && row[B] < length; B -= 1) row[B] = length;
     }
+    lengths[A] = row;
   }
 
   const pairs = [];
-  for (let A = 0, B = 0; A < itemsA.length && B < itemsB.length;) {
-    if (isEqual(itemsA[A], itemsB[B])) pairs.push({ A: A++, B: B++ });
+  for (let A = 0, B = 0; A < matches.length && B < countB;) {
+    if (matches[A].includes(B)) pairs.push({ A: A++, B: B++ });
     else if (lengths[A + 1][B] >= lengths[A][B + 1]) A += 1;
     else B += 1;
   }
@@ -67,20 +62,17 @@ function hasDifference({ A, B, limbKind, isClosed }: DiffHunk): boolean {
 export function findDiffHunks(
   allSteps: Record<Side, MoveStep[]>,
   limbKind: LimbKind,
-  isSameTarget: TargetTest,
+  { isSameTarget, matchTargets }: TargetMatcher,
 ): DiffHunk[] {
   const [left, right] = LIMBS_BY_KIND[limbKind];
   const [stepsA, stepsB] = [allSteps.A, allSteps.B].map((steps) =>
     steps.filter(({ changedLimbs }) => changedLimbs.includes(left) || changedLimbs.includes(right)),
   );
-  const [stancesA, stancesB] = [stepsA, stepsB].map((steps) =>
-    steps.map(({ pose }) => ({ left: pose[left], right: pose[right] })),
+  const [leftA, leftB] = [stepsA, stepsB].map((steps) => steps.map(({ pose }) => pose[left]));
+  const matches = matchTargets(leftA, leftB).map((indices, A) =>
+    indices.filter((B) => isSameTarget(stepsA[A].pose[right], stepsB[B].pose[right])),
   );
-  const sharedStances = findCommonSubsequence(
-    stancesA,
-    stancesB,
-    (a, b) => isSameTarget(a.left, b.left) && isSameTarget(a.right, b.right),
-  );
+  const sharedStances = findCommonSubsequence(matches, stepsB.length);
 
   const ends = [
     ...sharedStances.map(({ A, B }) => ({ A: A + 1, B: B + 1 })),

@@ -3,7 +3,7 @@ import type { MoveStep } from '@/domain/moveSteps';
 import type { Hold, LimbPosition } from '@/domain/types';
 
 /** A free point this close to another target is that target. In body heights. */
-const SAME_POINT_DISTANCE = 0.1;
+export const SAME_POINT_DISTANCE = 0.1;
 
 export type TargetTest = (first?: LimbPosition, second?: LimbPosition) => boolean;
 
@@ -14,7 +14,6 @@ export function createTargetTest(
 ): TargetTest {
   const holdsById = new Map(holds.map((hold) => [hold.id, hold]));
   const maxSquaredDistance = (SAME_POINT_DISTANCE * bodyHeight) ** 2;
-  // It calls no helper, as it runs for up to 80,000 pairs when a comparison opens.
   return (first, second) => {
     if (!first || !second || first.state === 'released' || second.state === 'released') {
       return first?.state === second?.state;
