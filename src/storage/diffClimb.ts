@@ -1,5 +1,5 @@
 import type { Identified } from '@/domain/collections';
-import { type Beta, type Climb, LIMBS, type Move } from '@/domain/types';
+import { type Climb, LIMBS, type Move } from '@/domain/types';
 
 import {
   ALIGNMENT_TABLE,

@@ -1,7 +1,8 @@
-import { getSymbolBounds } from '@/canvas/shapes/symbols';
 import type { Shape } from '@/canvas/shapes/types';
 import { getBounds, getDistance, getRectBetween, interpolatePoint } from '@/domain/geometry';
 import type { Point, Rect } from '@/domain/types';
+
+import { getSymbolRects } from './symbolRects';
 
 /** Short segments cover a diagonal line with far less area than its bounding box does. */
 function getLineRects(line: Point[], padding: number, maxSegmentLength: number): Rect[] {
@@ -28,8 +29,10 @@ const MAX_SEGMENT_LENGTH = 48;
  * length of one frame pixel on the canvas.
  */
 export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Rect[] {
-  if (shape.kind === 'layer') return [shape.bounds];
-  if (shape.kind === 'symbol') return [getSymbolBounds(shape, ANTIALIASING_MARGIN * pixelSize)];
+  if (shape.kind === 'layer') {
+    return shape.shapes.flatMap((part) => getCoveredRects(part, shape.bounds, pixelSize));
+  }
+  if (shape.kind === 'symbol') return getSymbolRects(shape, ANTIALIASING_MARGIN * pixelSize);
   const padding = (shape.strokeWidth ?? 1) / 2 + ANTIALIASING_MARGIN * pixelSize;
   switch (shape.kind) {
     case 'circle':
