@@ -61,8 +61,10 @@ export function findSnapIndex(
 }
 
 /** `size` is a hold's radius; other items are points. */
-export function toTouchTarget(canvas: ClimbCanvas, item: Point & { size?: number }): TouchTarget {
-  const { photoWidth, photoHeight } = canvas;
+export function toTouchTarget(
+  { photoWidth, photoHeight }: Pick<ClimbCanvas, 'photoWidth' | 'photoHeight'>,
+  item: Point & { size?: number },
+): TouchTarget {
   return { x: item.x * photoWidth, y: item.y * photoHeight, radius: (item.size ?? 0) * photoWidth };
 }
 

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ScreenLayout } from '@/components/ui';
 import { AttemptsScreen, LogAttemptScreen } from '@/features/attempts';
 import { BetaEditorScreen } from '@/features/beta-editor';
 import { ImportScreen, IncomingFileListener } from '@/features/beta-file';
@@ -58,15 +59,18 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} onStateChange={() => void flushEdits()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      >
         <Stack.Screen
           name="ClimbList"
           component={ClimbListScreen}
           layout={({ children }) => (
-            <>
+            <ScreenLayout>
               {children}
               <InterruptedPickListener />
-            </>
+            </ScreenLayout>
           )}
         />
         <Stack.Screen name="NewClimb" component={NewClimbScreen} />

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './colors';
@@ -22,7 +22,16 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+const lightStyles = new WeakMap();
+const darkStyles = new WeakMap();
+
+function getStyles<Styles>(createStyles: (theme: Theme) => Styles, theme: Theme): Styles {
+  const stylesByFactory = theme.isDark ? darkStyles : lightStyles;
+  if (!stylesByFactory.has(createStyles)) stylesByFactory.set(createStyles, createStyles(theme));
+  return stylesByFactory.get(createStyles);
+}
+
+/** `createStyles` runs once for each theme, and all instances of a component share its result. */
 export function useStyles<Styles>(createStyles: (theme: Theme) => Styles): Styles {
-  const theme = useTheme();
-  return useMemo(() => createStyles(theme), [createStyles, theme]);
+  return getStyles(createStyles, useTheme());
 }

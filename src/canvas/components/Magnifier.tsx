@@ -1,14 +1,13 @@
 import { Circle, Fill, Group, Path } from '@shopify/react-native-skia';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { type DerivedValue, type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/domain/geometry';
 import type { Point, Size } from '@/domain/types';
-import { toScreenPoint } from '@/domain/viewport';
+import { toScreenPoint, type ViewTransform } from '@/domain/viewport';
 import { wallColors } from '@/theme';
 
 import type { ActiveDrag } from '../hooks/useDrag';
-import type { ViewportController } from '../hooks/useViewport';
 
 const RADIUS = 48;
 const FINGER_DISTANCE = 96;
@@ -32,18 +31,22 @@ function getMagnifierCenter(finger: Point, viewSize: Size): Point {
 
 interface MagnifierProps extends PropsWithChildren {
   activeDrag: SharedValue<ActiveDrag | null>;
-  viewport: ViewportController;
+  liveTransform: DerivedValue<ViewTransform>;
+  viewSize: Size;
 }
 
 /** Shows what the dragging finger hides. The children are Skia nodes in canvas pixels. */
-export function Magnifier({ activeDrag, viewport, children }: MagnifierProps): ReactElement {
-  const { liveTransform, layout } = viewport;
-
+export function Magnifier({
+  activeDrag,
+  liveTransform,
+  viewSize,
+  children,
+}: MagnifierProps): ReactElement {
   const positionTransform = useDerivedValue(() => {
     const drag = activeDrag.get();
     const center =
       drag && !drag.isDropped
-        ? getMagnifierCenter(toScreenPoint(drag.pixelPoint, liveTransform.get()), layout.viewSize)
+        ? getMagnifierCenter(toScreenPoint(drag.pixelPoint, liveTransform.get()), viewSize)
         : HIDDEN_CENTER;
     return [{ translateX: center.x }, { translateY: center.y }];
   });

@@ -1,35 +1,19 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { type ComposedGesture, GestureDetector } from 'react-native-gesture-handler';
-import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
-import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 import { radii, spacing, wallColors } from '@/theme';
 
-import { recordStaticLayer } from '../staticLayer';
-import { Magnifier } from './Magnifier';
 import { getAccessibilityProps, type WallAccessibility } from './wallAccessibility';
-import { WallBackground } from './WallBackground';
-import { DetailPhotoPicture } from '../detail-photos/DetailPhotoPicture';
-import { useDecodingPlan } from '../detail-photos/useDecodingPlan';
+import { type WallLayers, WallScene } from './WallScene';
 import { usePhoto } from '../hooks/usePhoto';
 import { useWallGesture, type WallGestureOptions } from '../hooks/useWallGesture';
-import { recordShapes } from '../renderers/recordShapes';
-import type { Shape } from '../shapes/types';
 
-export interface WallCanvasProps extends WallGestureOptions, PropsWithChildren {
+export interface WallCanvasProps extends WallGestureOptions, WallLayers, PropsWithChildren {
   /** A FileStore path; null for a blank canvas. */
   photoUri: string | null;
-  /** Recorded once for each array, so memoise it. */
-  staticShapes: Shape[];
-  /** Recorded on the UI thread whenever it changes. */
-  movingShapes?: DerivedValue<Shape[]>;
-  areShapesHidden?: boolean;
-  /** Skia nodes in canvas pixels, drawn between the photos and the shapes. */
-  imageLayer?: ReactNode;
   /** Replaces the standard tap, drag, pan and zoom. */
   gesture?: ComposedGesture;
   accessibility?: WallAccessibility;
@@ -48,53 +32,14 @@ export function WallCanvas({
   ...gestureOptions
 }: WallCanvasProps): ReactElement {
   const { viewport, drag } = gestureOptions;
-  const { layout, liveTransform, canvasPixelsPerScreenPoint } = viewport;
-  const runtime = useRuntime();
-  const { drawing } = runtime;
   const photo = usePhoto(photoUri);
-  const decodingPlan = useDecodingPlan(viewport);
   const standardGesture = useWallGesture(gestureOptions);
-
-  const staticPicture = useMemo(
-    () => recordStaticLayer(drawing, staticShapes),
-    [drawing, staticShapes],
-  );
-  const movingPicture = useDerivedValue(() => recordShapes(drawing, movingShapes?.get() ?? []));
-  const transform = useDerivedValue(() => {
-    const { x, y, scale } = liveTransform.get();
-    return [{ translateX: x }, { translateY: y }, { scale }];
-  });
 
   // On a phone, Canvas does not support onLayout itself.
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
     if (width > 0 && height > 0) viewport.setViewSize({ width, height });
   }
-
-  const staticLayer = (
-    <>
-      {photo !== undefined && (
-        <WallBackground
-          drawing={drawing}
-          photo={photo}
-          canvasSize={layout.canvasSize}
-          canvasPixelsPerScreenPoint={canvasPixelsPerScreenPoint}
-        />
-      )}
-      {decodingPlan.map(({ photo: detailPhoto, maxSide }) => (
-        <DetailPhotoPicture
-          key={detailPhoto.id}
-          runtime={runtime}
-          photo={detailPhoto}
-          maxSide={maxSide}
-          canvasSize={layout.canvasSize}
-          canvasPixelsPerScreenPoint={canvasPixelsPerScreenPoint}
-        />
-      ))}
-      {imageLayer}
-      {!areShapesHidden && <Picture picture={staticPicture} />}
-    </>
-  );
 
   return (
     <View style={styles.container}>
@@ -106,18 +51,16 @@ export function WallCanvas({
           style={StyleSheet.absoluteFill}
           {...getAccessibilityProps(accessibility)}
         >
-          {viewport.isReady && (
-            <Canvas style={styles.canvas}>
-              <Group transform={transform}>
-                {staticLayer}
-                {!areShapesHidden && <Picture picture={movingPicture} />}
-              </Group>
-              {drag && !drag.pixelBox && (
-                <Magnifier activeDrag={drag.activeDrag} viewport={viewport}>
-                  {staticLayer}
-                </Magnifier>
-              )}
-            </Canvas>
+          {viewport.isMeasured && (
+            <WallScene
+              viewport={viewport}
+              photo={photo}
+              staticShapes={staticShapes}
+              movingShapes={movingShapes}
+              areShapesHidden={areShapesHidden}
+              imageLayer={imageLayer}
+              magnifiedDrag={drag?.pixelBox ? undefined : drag?.activeDrag}
+            />
           )}
         </View>
       </GestureDetector>

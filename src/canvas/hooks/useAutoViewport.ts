@@ -1,9 +1,16 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
+import { useStableCallback } from '@/components/ui';
 import { getMaxZoom, isOnDetailPhoto } from '@/domain/detailPhotos';
-import type { ViewLayout } from '@/domain/viewport';
+import type { DetailPhoto } from '@/domain/types';
+import { getViewTransform, type ViewLayout } from '@/domain/viewport';
 
-import { useViewport, type ViewedCanvas, type ViewportController } from './useViewport';
+import {
+  createViewportAnimation,
+  useViewport,
+  type ViewedCanvas,
+  type ViewportController,
+} from './useViewport';
 import type { AutoViewport } from '../autoViewport';
 
 export interface AutoViewportController {
@@ -15,29 +22,54 @@ export interface AutoViewportController {
   setIsManual: (isManual: boolean) => void;
 }
 
+/** Beside a detail photo, its higher zoom limit would only enlarge the blur. */
+function limitZoom(
+  viewport: AutoViewport,
+  detailPhotos: DetailPhoto[],
+  { canvasSize }: ViewLayout,
+): AutoViewport {
+  const centeredPhotos = detailPhotos.filter((photo) => isOnDetailPhoto(photo, viewport));
+  return { ...viewport, zoom: Math.min(viewport.zoom, getMaxZoom(centeredPhotos, canvasSize)) };
+}
+
 /** A viewport that moves to `getTargetViewport`'s result until the user pans or zooms. */
 export function useAutoViewport(
   canvas: ViewedCanvas,
   getTargetViewport: (layout: ViewLayout) => AutoViewport,
   motionDurationMs?: number,
 ): AutoViewportController {
-  const viewport = useViewport(canvas);
-  const { layout, detailPhotos, isMeasured, animateViewport } = viewport;
+  const manualViewport = useViewport(canvas);
+  const { layout, detailPhotos, isMeasured, liveViewport, setSettledViewport } = manualViewport;
   const [isManual, setIsManual] = useState(false);
   const appliedLayoutRef = useRef<ViewLayout>(null);
-  const { x, y, zoom: targetZoom, isFollowing } = getTargetViewport(layout);
-  // Beside a detail photo, its higher zoom limit would only enlarge the blur.
-  const centeredPhotos = detailPhotos.filter((photo) => isOnDetailPhoto(photo, { x, y }));
-  const zoom = Math.min(targetZoom, getMaxZoom(centeredPhotos, layout.canvasSize));
+  const { x, y, zoom, isFollowing } = limitZoom(getTargetViewport(layout), detailPhotos, layout);
+  const target = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
 
-  const applyViewport = useEffectEvent(() => {
+  const animateToTarget = useEffectEvent(() => {
     // The first layout and a rotation are not animated.
-    animateViewport({ x, y, zoom }, appliedLayoutRef.current === layout ? motionDurationMs : 0);
+    const durationMs = appliedLayoutRef.current === layout ? motionDurationMs : 0;
+    liveViewport.set(createViewportAnimation({ ...target }, durationMs));
     appliedLayoutRef.current = layout;
   });
   useLayoutEffect(() => {
-    if (isMeasured && !isManual) applyViewport();
-  }, [isMeasured, isManual, layout, x, y, zoom]);
+    if (isMeasured && !isManual) animateToTarget();
+  }, [isMeasured, isManual, layout, target]);
 
-  return { viewport, isFollowing, isManual, setIsManual };
+  const switchMode = useStableCallback((nextIsManual: boolean) => {
+    if (nextIsManual && !isManual) setSettledViewport(target);
+    setIsManual(nextIsManual);
+  });
+
+  // Derived and not stored, so that following a move takes no second render.
+  const targetViewport = {
+    ...manualViewport,
+    settledViewport: target,
+    canvasPixelsPerScreenPoint: 1 / getViewTransform(target, layout).scale,
+  };
+  return {
+    viewport: isManual ? manualViewport : targetViewport,
+    isFollowing,
+    isManual,
+    setIsManual: switchMode,
+  };
 }

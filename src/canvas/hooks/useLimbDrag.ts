@@ -53,7 +53,7 @@ function listHandles(frame: PoseFrame, canvasPixelsPerScreenPoint: number): Touc
 
 /** Shows the pose after a move with draggable limbs. The skeleton follows the dragged one. */
 export function useLimbDrag({
-  wall,
+  wall: { holds, photoWidth, photoHeight },
   sequence,
   moveIndex,
   viewport,
@@ -63,7 +63,10 @@ export function useLimbDrag({
   const { liveTransform } = viewport;
   const [isSkeletonVisible] = useSetting('isSkeletonVisible');
   const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
-  const snapTargets = useMemo(() => wall.holds.map((hold) => toTouchTarget(wall, hold)), [wall]);
+  const snapTargets = useMemo(
+    () => holds.map((hold) => toTouchTarget({ photoWidth, photoHeight }, hold)),
+    [holds, photoWidth, photoHeight],
+  );
   const frame = transition.to;
   const { setLimbs } = frame;
 

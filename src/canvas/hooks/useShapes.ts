@@ -21,15 +21,15 @@ import type { Shape } from '../shapes/types';
 /** The static layer's shapes. With a `sequence`, the holds that it does not use fade. */
 export function useAnnotationShapes(
   annotations: Annotations,
-  { isReady, canvasPixelsPerScreenPoint }: ViewportController,
+  { isMeasured, canvasPixelsPerScreenPoint }: ViewportController,
   sequence?: PoseSequence,
 ): Shape[] {
   const scale = useStableScale(canvasPixelsPerScreenPoint);
   return useMemo(() => {
-    if (!isReady) return [];
+    if (!isMeasured) return [];
     const usedHoldIds = getUsedHoldIds(sequence?.steps.map(({ move }) => move) ?? []);
     return buildAnnotationShapes(annotations, scale, usedHoldIds);
-  }, [annotations, isReady, scale, sequence]);
+  }, [annotations, isMeasured, scale, sequence]);
 }
 
 export function usePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {

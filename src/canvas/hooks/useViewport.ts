@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   type DerivedValue,
   type SharedValue,
@@ -29,8 +29,6 @@ export interface ViewportController {
   /** They set the zoom limit, and a WallCanvas draws them at the size that the view needs. */
   detailPhotos: DetailPhoto[];
   isMeasured: boolean;
-  /** True one render after `isMeasured`, when layout effects have set the opening viewport. */
-  isReady: boolean;
   /** Changes on every frame of a gesture, without a React render. */
   liveViewport: SharedValue<Viewport>;
   liveTransform: DerivedValue<ViewTransform>;
@@ -41,6 +39,13 @@ export interface ViewportController {
   setViewSize: (viewSize: Size) => void;
   setSettledViewport: (viewport: Viewport) => void;
   animateViewport: (viewport: Viewport, durationMs?: number) => void;
+}
+
+export function createViewportAnimation(
+  viewport: Viewport,
+  durationMs = DEFAULT_DURATION_MS,
+): Viewport {
+  return durationMs > 0 ? withTiming(viewport, { duration: durationMs }) : viewport;
 }
 
 export function useViewport(
@@ -63,21 +68,17 @@ export function useViewport(
   const liveTransform = useDerivedValue(() => getViewTransform(liveViewport.get(), layout));
 
   const animateViewport = useCallback(
-    (viewport: Viewport, durationMs = DEFAULT_DURATION_MS) => {
-      liveViewport.set(durationMs > 0 ? withTiming(viewport, { duration: durationMs }) : viewport);
+    (viewport: Viewport, durationMs?: number) => {
+      liveViewport.set(createViewportAnimation(viewport, durationMs));
       setSettledViewport(viewport);
     },
     [liveViewport],
   );
 
-  const isMeasured = viewSize !== UNMEASURED_SIZE;
-  const isReady = useDeferredValue(isMeasured);
-
   return {
     layout,
     detailPhotos,
-    isMeasured,
-    isReady,
+    isMeasured: viewSize !== UNMEASURED_SIZE,
     liveViewport,
     liveTransform,
     settledViewport,

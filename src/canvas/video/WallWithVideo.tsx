@@ -37,8 +37,7 @@ function scaleSize({ width, height }: Size, scale: number): Size {
   return { width: width * scale, height: height * scale };
 }
 
-/** Fills its parent. A tap on the inset swaps the two. The children are laid over both. */
-export function WallWithVideo({
+function WallAndVideoPanes({
   wall,
   video,
   moves,
@@ -93,18 +92,28 @@ export function WallWithVideo({
             </View>
           </InsetPane>
         )}
-        {layout !== 'wall' && (
-          <InsetPane
-            insetSize={isVideoInset ? videoInsetSize : null}
-            parentSize={size}
-            position={insetPosition}
-            label={strings.video.enlargeVideo}
-            onPress={() => onLayoutChange('videoWithWall')}
-          >
-            <VideoSurface video={video} focusRect={focusRect} isInset={isVideoInset} />
-          </InsetPane>
-        )}
+        <InsetPane
+          insetSize={isVideoInset ? videoInsetSize : null}
+          parentSize={size}
+          position={insetPosition}
+          label={strings.video.enlargeVideo}
+          onPress={() => onLayoutChange('videoWithWall')}
+        >
+          <VideoSurface video={video} focusRect={focusRect} isInset={isVideoInset} />
+        </InsetPane>
       </View>
+      {children}
+    </View>
+  );
+}
+
+/** Fills its parent. A tap on the inset swaps the two. The children are laid over both. */
+export function WallWithVideo(props: WallWithVideoProps): ReactElement {
+  const { layout, wall, children } = props;
+  if (layout !== 'wall') return <WallAndVideoPanes {...props} />;
+  return (
+    <View style={styles.fill}>
+      {wall}
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
 import { radii, type Theme, useStyles } from '@/theme';
 
@@ -18,6 +18,7 @@ interface ChipProps {
   icon?: IconName;
   /** Follows the label, unless it is 0. */
   badgeCount?: number;
+  ref?: Ref<View>;
 }
 
 export function Chip({
@@ -28,11 +29,13 @@ export function Chip({
   accessibilityLabel = label,
   icon,
   badgeCount = 0,
+  ref,
 }: ChipProps): ReactElement {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onSelected' : 'text';
   return (
     <Touchable
+      ref={ref}
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}

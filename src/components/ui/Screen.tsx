@@ -2,12 +2,23 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/theme';
+import { type Theme, useStyles } from '@/theme';
 
 import { Header, type HeaderProps } from './Header';
 import { OverlayHost } from './Overlay';
 
 const CONTENT_EDGES: Edge[] = ['left', 'right', 'bottom'];
+
+/** The navigator puts this around every route, where a screen's own state does not render it. */
+export function ScreenLayout({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles(createStyles);
+  // Android is edge-to-edge and does not resize the window, so both platforms need the padding.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <OverlayHost>{children}</OverlayHost>
+    </KeyboardAvoidingView>
+  );
+}
 
 interface ScreenProps extends HeaderProps, PropsWithChildren {
   background?: 'page' | 'surface';
@@ -16,26 +27,27 @@ interface ScreenProps extends HeaderProps, PropsWithChildren {
 }
 
 export function Screen({
+  title,
+  subtitle,
+  headerLeft,
+  headerRight,
   background = 'page',
   edges = CONTENT_EDGES,
   children,
-  ...headerProps
 }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
-  // Android is edge-to-edge and does not resize the window, so both platforms need the padding.
+  const styles = useStyles(createStyles);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors[background] }]}
-    >
-      <OverlayHost>
-        <Header {...headerProps} />
-        <SafeAreaView edges={edges} style={styles.fill}>
-          {children}
-        </SafeAreaView>
-      </OverlayHost>
-    </KeyboardAvoidingView>
+    <>
+      <Header title={title} subtitle={subtitle} headerLeft={headerLeft} headerRight={headerRight} />
+      <SafeAreaView edges={edges} style={styles[background]}>
+        {children}
+      </SafeAreaView>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    surface: { flex: 1, backgroundColor: colors.surface },
+  });

@@ -1,34 +1,20 @@
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useRef,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
+const INITIAL_ROW_COUNT = 5;
+
 interface ScrollPageProps extends PropsWithChildren {
   /** Pinned below the scrolling content, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
-  onContentSizeChange?: () => void;
 }
 
 /** A centred, scrolling column for a form or a short list. */
-export function ScrollPage({
-  footer,
-  scrollRef,
-  onContentSizeChange,
-  children,
-}: ScrollPageProps): ReactElement {
+export function ScrollPage({ footer, children }: ScrollPageProps): ReactElement {
   return (
     <>
       <ScrollView
-        ref={scrollRef}
-        onContentSizeChange={onContentSizeChange}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content]}
       >
@@ -42,24 +28,29 @@ export function ScrollPage({
 interface ListPageProps<Item> {
   items: Item[];
   renderItem: (item: Item) => ReactElement;
+  /** The end at which items are added. The list scrolls there when it grows. */
+  newestItem: 'first' | 'last';
+  header?: ReactElement;
   footer: ReactNode;
 }
 
-/**
- * A ScrollPage for a long list with its newest item first, to which it scrolls when it grows. Rows
- * are virtualised but not recycled, so they can have state.
- */
+/** A ScrollPage for a long list. Rows are virtualised but not recycled, so they can have state. */
 export function ListPage<Item extends { id: string }>({
   items,
   renderItem,
+  newestItem,
+  header,
   footer,
 }: ListPageProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
-  const itemCountRef = useRef(items.length);
-  useEffect(() => {
-    if (items.length > itemCountRef.current) listRef.current?.scrollToOffset({ offset: 0 });
-    itemCountRef.current = items.length;
-  }, [items.length]);
+  const [laidOutCount, setLaidOutCount] = useState(items.length);
+  const hasGrown = items.length > laidOutCount;
+
+  function revealNewestItem(_width: number, contentHeight: number): void {
+    const offset = newestItem === 'first' ? 0 : contentHeight;
+    if (hasGrown) listRef.current?.scrollToOffset({ offset });
+    setLaidOutCount(items.length);
+  }
 
   return (
     <>
@@ -67,7 +58,11 @@ export function ListPage<Item extends { id: string }>({
         ref={listRef}
         data={items}
         renderItem={({ item }) => renderItem(item)}
-        windowSize={7}
+        ListHeaderComponent={header}
+        // A FlatList cannot scroll past the rows that it has measured.
+        initialNumToRender={hasGrown && newestItem === 'last' ? items.length : INITIAL_ROW_COUNT}
+        windowSize={3}
+        onContentSizeChange={revealNewestItem}
         contentContainerStyle={[styles.column, styles.content]}
       />
       <View style={[styles.column, styles.footer]}>{footer}</View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ThemeColors, typography, useTheme } from '@/theme';
+import { type Theme, type ThemeColors, typography, useStyles } from '@/theme';
 
 /** Text in bars of a fixed size grows only this much with the system's text size. */
 const COMPACT_FONT_SCALE = 1.3;
@@ -20,13 +20,20 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useStyles(createStyles);
   return (
     <NativeText
       numberOfLines={isCompact ? 1 : undefined}
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
       {...props}
-      style={[typography[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  );

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -15,6 +16,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Set it for a control that replaces itself, such as Undo, so that a quick second tap counts. */
   controlKey?: string;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** The base of every control: a thumb-sized button that shows its pressed and disabled states. */

@@ -84,9 +84,9 @@ test('dragging a strip item by one width moves it by one index', async () => {
   await openEditor();
 
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('move-drag-1'), [
+    fireGestureHandler(getByGestureTestId('move-drag'), [
       { state: State.BEGAN },
-      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, x: 80, translationX: 0 },
       { translationX: 60 },
       { state: State.END, translationX: 60 },
     ]),

@@ -106,7 +106,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
       tools={
         <BetaTools
           betaId={beta.id}
-          move={move}
+          hasNote={move.note !== ''}
           canClip={canClip}
           canPlay={beta !== draft}
           activeTool={activeTool}
@@ -129,9 +129,9 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
         <View style={styles.controls}>
           <LimbPicker holds={climb.holds} state={state} step={step} actions={actions} />
           <MoveStrip
-            climb={climb}
-            beta={beta}
+            moves={beta.moves}
             steps={sequence.steps}
+            attempts={climb.attempts}
             selectedIndex={moveIndex}
             actions={actions}
           />
@@ -140,6 +140,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
           ) : (
             <DraftReviewRow moves={beta.moves} moveIndex={moveIndex} actions={actions}>
               <TechniqueChips
+                moveId={move.id}
                 selectedTechnique={move.technique}
                 limbKind={findMovedLimbKind(step)}
                 actions={actions}

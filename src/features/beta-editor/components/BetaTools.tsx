@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { Move } from '@/domain/types';
 import { ToolButton } from '@/features/editor-shell';
 import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
@@ -11,7 +10,7 @@ export type BetaTool = 'menu' | 'section' | 'note' | 'clip' | 'skeleton';
 
 interface BetaToolsProps {
   betaId: string;
-  move: Move;
+  hasNote: boolean;
   canClip: boolean;
   canPlay: boolean;
   activeTool: BetaTool | null;
@@ -20,7 +19,7 @@ interface BetaToolsProps {
 
 export function BetaTools({
   betaId,
-  move,
+  hasNote,
   canClip,
   canPlay,
   activeTool,
@@ -38,7 +37,7 @@ export function BetaTools({
         onPress={() => toggleTool('menu')}
       />
       <ToolButton
-        icon={move.note ? 'document-text' : 'document-text-outline'}
+        icon={hasNote ? 'document-text' : 'document-text-outline'}
         label={tools.note}
         onPress={() => toggleTool('note')}
       />

@@ -24,6 +24,7 @@ export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactE
   const { move, moveIndex, pose, changedLimbs, clip } = step;
   const isStart = moveIndex === 0;
   const caption = describeTechnique(step) || (isStart ? strings.climbing.start : '');
+  const hasDetails = fallCount > 0 || move.needsReview || clip !== null || caption !== '';
   return (
     <View style={[styles.card, isSelected && styles.selected]}>
       <View style={styles.row}>
@@ -40,22 +41,24 @@ export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactE
             />
           ))}
       </View>
-      <View style={styles.row}>
-        <FallBadge fallCount={fallCount} />
-        {move.needsReview && <Icon name="help-circle" size={15} color="warningText" />}
-        {clip && <Icon name="link" size={13} color="warningText" />}
-        {caption !== '' && (
-          <Text
-            variant="badge"
-            color={move.technique ? 'accentText' : 'mutedText'}
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.caption}
-          >
-            {caption}
-          </Text>
-        )}
-      </View>
+      {hasDetails && (
+        <View style={styles.row}>
+          <FallBadge fallCount={fallCount} />
+          {move.needsReview && <Icon name="help-circle" size={15} color="warningText" />}
+          {clip && <Icon name="link" size={13} color="warningText" />}
+          {caption !== '' && (
+            <Text
+              variant="badge"
+              color={move.technique ? 'accentText' : 'mutedText'}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.caption}
+            >
+              {caption}
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }

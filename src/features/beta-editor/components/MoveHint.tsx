@@ -5,7 +5,7 @@ import { LimbBadge } from '@/canvas';
 import { Text, Touchable } from '@/components/ui';
 import type { MoveStep } from '@/domain/moveSteps';
 import { listPlacedLimbs } from '@/domain/pose';
-import { LIMBS } from '@/domain/types';
+import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
 import { MIN_TOUCH_SIZE, radii, spacing, wallColors } from '@/theme';
@@ -37,10 +37,22 @@ function getHint({ state, step, activeTool }: MoveHintProps): string {
   return isMoveEmpty(step.move) ? hints.fillMove : hints.addMove;
 }
 
+function OtherLimbButton({ limb, onPress }: { limb: Limb; onPress: () => void }): ReactElement {
+  return (
+    <Touchable
+      aria-label={strings.betaEditor.reassignLimb(limb, strings.climbing.limbs[limb])}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <LimbBadge limb={limb} size={28} />
+    </Touchable>
+  );
+}
+
 /** Describes the selected move and the current tap action, and offers the move's other limbs. */
 export function MoveHint(props: MoveHintProps): ReactElement {
   const { state, step, activeTool, actions, isOverlay } = props;
-  const { betaEditor, climbing } = strings;
+  const { betaEditor } = strings;
   const isIdle = !activeTool && !state.selection.pickedLimb;
   const canOmitFeet = isIdle && findStartLimb(state) === 'LF' && !step.pose.RF;
   const placedLimbs = listPlacedLimbs(step.move);
@@ -88,14 +100,11 @@ export function MoveHint(props: MoveHintProps): ReactElement {
             {betaEditor.otherLimbs}
           </Text>
           {LIMBS.filter((limb) => limb !== placedLimbs[0]).map((limb) => (
-            <Touchable
+            <OtherLimbButton
               key={limb}
-              aria-label={betaEditor.reassignLimb(limb, climbing.limbs[limb])}
+              limb={limb}
               onPress={() => actions.reassignLimb(placedLimbs[0], limb)}
-              style={styles.button}
-            >
-              <LimbBadge limb={limb} size={28} />
-            </Touchable>
+            />
           ))}
         </>
       )}

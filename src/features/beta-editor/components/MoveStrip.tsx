@@ -1,135 +1,119 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-import { IconButton } from '@/components/ui';
+import { IconButton, useStripScroll } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
 import type { MoveStep } from '@/domain/moveSteps';
 import { getSections } from '@/domain/sections';
-import type { Beta, Climb, Move } from '@/domain/types';
+import type { Attempt, Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
+import { DraggedMove } from './DraggedMove';
 import { MoveCard } from './MoveCard';
-import { MoveStripItem } from './MoveStripItem';
+import { MoveStripContext, MoveStripItem, useMoveStrip } from './MoveStripItem';
 import type { MoveActions } from '../hooks/useMoveEditor';
-import { useStripReorder } from '../hooks/useStripReorder';
-import { getMoveLabel } from '../rules/getMoveLabel';
-import {
-  clampScrollOffset,
-  getDropIndex,
-  SECTION_HEADING_HEIGHT,
-  STRIP_HEIGHT,
-  STRIP_ITEM_WIDTH,
-} from '../rules/stripLayout';
+import { useStripDrag } from '../hooks/useStripDrag';
+import { SECTION_HEADING_HEIGHT, STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
 
 /** How many moves are rendered before the selected one when the strip opens. */
 const LEADING_MOVE_COUNT = 3;
 
 interface MoveStripProps {
-  climb: Climb;
-  beta: Beta;
+  moves: Move[];
   steps: MoveStep[];
+  attempts: Attempt[];
   selectedIndex: number;
   actions: MoveActions;
 }
 
+/** FlashList does not call this again when only an item's index changes. */
+function renderMove({ item }: ListRenderItemInfo<Move>): ReactElement {
+  return <MoveStripItem move={item} />;
+}
+
+/** One gesture around the content serves all moves. */
+function StripScrollView({ children, ...props }: ScrollViewProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { dragGesture } = useMoveStrip();
+  return (
+    <ScrollView {...props}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </GestureDetector>
+    </ScrollView>
+  );
+}
+
 export function MoveStrip({
-  climb,
-  beta,
+  moves,
   steps,
+  attempts,
   selectedIndex,
   actions,
 }: MoveStripProps): ReactElement {
   const styles = useStyles(createStyles);
-  const listRef = useRef<FlashListRef<Move>>(null);
-  const scrollOffset = useSharedValue(0);
-  const [stripWidth, setStripWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const moveCount = moves.length;
   const [initialScrollIndex] = useState(Math.max(0, selectedIndex - LEADING_MOVE_COUNT));
-  const moveCount = beta.moves.length;
-  const sectionMoveCounts = new Map(
-    getSections(beta.moves).map(({ firstMoveIndex, lastMoveIndex }) => [
-      firstMoveIndex,
-      lastMoveIndex - firstMoveIndex + 1,
-    ]),
-  );
-  const hasSections = sectionMoveCounts.size > 0;
-  const countFalls = (moveIndex: number): number =>
-    countFallsAtMove(climb.attempts, beta.moves[moveIndex].id);
-
-  const scrollTo = useCallback(
-    (offset: number, animated: boolean) =>
-      listRef.current?.scrollToOffset({
-        offset: clampScrollOffset(offset, moveCount, stripWidth),
-        animated,
-      }),
-    [moveCount, stripWidth],
-  );
-  // A new last move can only be scrolled to once the content has grown, hence `contentWidth`.
-  useEffect(() => {
-    const offset = (selectedIndex + 0.5) * STRIP_ITEM_WIDTH - stripWidth / 2;
-    // Animating a long scroll would render every move on the way.
-    scrollTo(offset, Math.abs(offset - scrollOffset.get()) <= stripWidth);
-  }, [scrollTo, scrollOffset, selectedIndex, stripWidth, contentWidth]);
-
-  const { draggedIndex, dragDistance, draggedX, startDrag, endDrag } = useStripReorder({
+  const stripScroll = useStripScroll<Move>(STRIP_ITEM_WIDTH, moveCount, selectedIndex);
+  const { listRef, scrollOffset, onLayout, onScroll, onContentSizeChange } = stripScroll;
+  const { gesture, dragStart, dragDistance } = useStripDrag(
     moveCount,
-    stripWidth,
     scrollOffset,
-    scrollTo,
-    onReorder: actions.reorderMove,
-  });
-  const draggedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: draggedX.get() }] }));
-  const dropSlotStyle = useAnimatedStyle(() => {
-    const dropIndex = getDropIndex(draggedX.get() + scrollOffset.get(), moveCount);
-    return { transform: [{ translateX: dropIndex * STRIP_ITEM_WIDTH - scrollOffset.get() }] };
-  });
+    actions.reorderMove,
+  );
+  const sections = getSections(moves);
+  const draggedStep = dragStart && steps.at(dragStart.moveIndex);
 
   return (
     <View style={styles.row}>
       <View
-        style={[styles.strip, hasSections && styles.stripWithSections]}
-        onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+        style={[styles.strip, sections.length > 0 && styles.stripWithSections]}
+        onLayout={onLayout}
       >
-        <FlashList
-          ref={listRef}
-          horizontal
-          data={beta.moves}
-          initialScrollIndex={initialScrollIndex}
-          drawDistance={STRIP_ITEM_WIDTH}
-          keyExtractor={({ id }) => id}
-          renderItem={({ index }) => (
-            <MoveStripItem
-              step={steps[index]}
-              fallCount={countFalls(index)}
-              label={getMoveLabel(steps[index], countFalls(index))}
-              isSelected={index === selectedIndex}
-              hasSectionHeading={hasSections}
-              sectionMoveCount={sectionMoveCounts.get(index) ?? 0}
-              dragDistance={dragDistance}
-              onSelect={actions.selectMove}
-              onDragStart={startDrag}
-              onDragEnd={endDrag}
+        <MoveStripContext
+          value={{
+            moves,
+            steps,
+            sections,
+            attempts,
+            selectedIndex,
+            dragGesture: gesture,
+            onSelect: actions.selectMove,
+          }}
+        >
+          <FlashList
+            ref={listRef}
+            horizontal
+            data={moves}
+            initialScrollIndex={initialScrollIndex}
+            drawDistance={STRIP_ITEM_WIDTH}
+            keyExtractor={({ id }) => id}
+            renderItem={renderMove}
+            renderScrollComponent={StripScrollView}
+            maintainVisibleContentPosition={{ disabled: true }}
+            showsHorizontalScrollIndicator={false}
+            onScroll={onScroll}
+            onContentSizeChange={onContentSizeChange}
+          />
+        </MoveStripContext>
+        {draggedStep && (
+          <DraggedMove
+            startX={dragStart.x}
+            dragDistance={dragDistance}
+            moveCount={moveCount}
+            stripScroll={stripScroll}
+          >
+            <MoveCard
+              step={draggedStep}
+              fallCount={countFallsAtMove(attempts, draggedStep.move.id)}
+              isSelected
             />
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          showsHorizontalScrollIndicator={false}
-          onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.x)}
-          onContentSizeChange={(width) => setContentWidth(width)}
-        />
-        {draggedIndex !== null && draggedIndex < moveCount && (
-          <>
-            <Animated.View style={[styles.dropSlot, dropSlotStyle]} />
-            <Animated.View style={[styles.draggedCard, draggedStyle]}>
-              <MoveCard
-                step={steps[draggedIndex]}
-                fallCount={countFalls(draggedIndex)}
-                isSelected
-              />
-            </Animated.View>
-          </>
+          </DraggedMove>
         )}
       </View>
       <IconButton
@@ -147,17 +131,7 @@ const createStyles = ({ colors }: Theme) =>
     row: { flexDirection: 'row', gap: spacing.xs, paddingLeft: 6, paddingRight: spacing.sm },
     strip: { flex: 1, height: STRIP_HEIGHT },
     stripWithSections: { height: STRIP_HEIGHT + SECTION_HEADING_HEIGHT },
-    dropSlot: {
-      position: 'absolute',
-      bottom: 0,
-      width: STRIP_ITEM_WIDTH,
-      height: STRIP_HEIGHT,
-      borderRadius: radii.md,
-      backgroundColor: colors.accent,
-      opacity: 0.35,
-      pointerEvents: 'none',
-    },
-    draggedCard: { position: 'absolute', top: -STRIP_HEIGHT * 0.7, pointerEvents: 'none' },
+    content: { flexDirection: 'row' },
     addButton: {
       alignSelf: 'flex-end',
       height: STRIP_HEIGHT,

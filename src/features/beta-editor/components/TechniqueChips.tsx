@@ -1,5 +1,5 @@
-import { type ReactElement, type Ref, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, type Ref, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, type View } from 'react-native';
 
 import { Chip, useIsLandscape } from '@/components/ui';
 import type { LimbKind } from '@/domain/moveSteps';
@@ -13,6 +13,7 @@ import { listTechniques } from '../rules/techniqueOrder';
 const SELECTED_CHIP_INSET = 120;
 
 interface TechniqueChipsProps {
+  moveId: string;
   selectedTechnique: Technique | null;
   limbKind: LimbKind | null;
   actions: MoveActions;
@@ -25,20 +26,25 @@ interface TechniqueChipProps {
   ref?: Ref<View>;
 }
 
-function TechniqueChip({ technique, isSelected, actions, ref }: TechniqueChipProps): ReactElement {
+const TechniqueChip = memo(function TechniqueChip({
+  technique,
+  isSelected,
+  actions,
+  ref,
+}: TechniqueChipProps): ReactElement {
   return (
-    <View ref={ref}>
-      <Chip
-        role="checkbox"
-        label={strings.climbing.techniques[technique]}
-        isSelected={isSelected}
-        onPress={() => actions.updateMove({ technique: isSelected ? null : technique })}
-      />
-    </View>
+    <Chip
+      ref={ref}
+      role="checkbox"
+      label={strings.climbing.techniques[technique]}
+      isSelected={isSelected}
+      onPress={() => actions.updateMove({ technique: isSelected ? null : technique })}
+    />
   );
-}
+});
 
 export function TechniqueChips({
+  moveId,
   selectedTechnique,
   limbKind,
   actions,
@@ -47,14 +53,16 @@ export function TechniqueChips({
   const scrollRef = useRef<ScrollView>(null);
   const selectedChipRef = useRef<View>(null);
 
+  // Only for another move, since a chip that was just pressed must stay under the finger.
   useEffect(() => {
-    if (!selectedTechnique) scrollRef.current?.scrollTo({ x: 0, y: 0 });
-    selectedChipRef.current?.measure((x, y) =>
-      scrollRef.current?.scrollTo(
-        isLandscape ? { y } : { x: Math.max(0, x - SELECTED_CHIP_INSET) },
-      ),
-    );
-  }, [selectedTechnique, limbKind, isLandscape]);
+    const scrollTo = (x: number, y: number): void =>
+      scrollRef.current?.scrollTo({
+        ...(isLandscape ? { y } : { x: Math.max(0, x - SELECTED_CHIP_INSET) }),
+        animated: false,
+      });
+    if (selectedChipRef.current) selectedChipRef.current.measure(scrollTo);
+    else scrollTo(0, 0);
+  }, [moveId, limbKind, isLandscape]);
 
   return (
     <ScrollView

@@ -14,7 +14,3 @@ export function getDropIndex(contentX: number, moveCount: number): number {
 export function getOverflow(itemX: number, stripWidth: number): number {
   return itemX - clamp(itemX, 0, stripWidth - STRIP_ITEM_WIDTH);
 }
-
-export function clampScrollOffset(offset: number, moveCount: number, stripWidth: number): number {
-  return clamp(offset, 0, Math.max(0, moveCount * STRIP_ITEM_WIDTH - stripWidth));
-}

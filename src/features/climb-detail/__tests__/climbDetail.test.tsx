@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { changeAppState } from '@test/support/appState';
 import { buildBeta, buildClimb, buildMoves, onFreePoint, RELEASED } from '@test/support/builders';
@@ -82,11 +82,11 @@ describe('a climb with one beta', () => {
 
   test('Duplicate scrolls to the copy', async () => {
     await chooseBetaAction('Duplicate');
-    const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
 
     fireEvent(await screen.findByText('Static copy'), 'contentSizeChange', 390, 900);
 
-    expect(scrollToEnd).toHaveBeenCalledTimes(1);
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 900 });
   });
 
   test('New Beta then Back stores no beta', async () => {

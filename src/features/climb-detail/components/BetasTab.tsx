@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow, EmptyState, ScrollPage } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, ListPage } from '@/components/ui';
 import { ClimbStatusRow } from '@/features/attempts';
 import type { AppNavigation } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
@@ -17,14 +17,7 @@ export function BetasTab(): ReactElement {
   const climb = useOpenClimb();
   const { betas } = climb;
   const createDraft = useDraftBeta();
-  const scrollRef = useRef<ScrollView>(null);
-  const laidOutCountRef = useRef(betas.length);
   const { climbDetail } = strings;
-
-  function revealAddedBeta(): void {
-    if (betas.length > laidOutCountRef.current) scrollRef.current?.scrollToEnd();
-    laidOutCountRef.current = betas.length;
-  }
 
   function startNewBeta(): void {
     const parameters = createDraft();
@@ -48,9 +41,11 @@ export function BetasTab(): ReactElement {
     );
   }
   return (
-    <ScrollPage
-      scrollRef={scrollRef}
-      onContentSizeChange={revealAddedBeta}
+    <ListPage
+      items={betas}
+      renderItem={(beta) => <BetaRow beta={beta} />}
+      newestItem="last"
+      header={<ClimbStatusRow climb={climb} />}
       footer={
         <ButtonRow>
           <Button
@@ -63,12 +58,7 @@ export function BetasTab(): ReactElement {
           <Button icon="add" label={climbDetail.newBeta} onPress={startNewBeta} />
         </ButtonRow>
       }
-    >
-      <ClimbStatusRow climb={climb} />
-      {betas.map((beta) => (
-        <BetaRow key={beta.id} beta={beta} />
-      ))}
-    </ScrollPage>
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Text, Touchable, useIsLandscape } from '@/components/ui';
+import { Button, Icon, Text, Touchable, useIsLandscape, useScrollReset } from '@/components/ui';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -18,6 +18,7 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { sides, steps, playback, hunks, activeHunk, isSameTarget } = comparison;
   const stepIndex = playback.moveIndex;
+  const scrollRef = useScrollReset(stepIndex);
   const step = steps[stepIndex];
   const nextDifferenceIndex = findNextDifference(steps, stepIndex);
   const { compare } = strings;
@@ -63,7 +64,7 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
         />
       </View>
       <View style={isLandscape ? styles.fill : styles.twoLines}>
-        <ScrollView key={stepIndex} tabIndex={0} contentContainerStyle={styles.description}>
+        <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.description}>
           <Text variant="strong" color={activeHunk || step.isDifferent ? 'text' : 'mutedText'}>
             {activeHunk
               ? describeHunk(activeHunk, isSameTarget)

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FallBadge, Text, Touchable } from '@/components/ui';
@@ -14,24 +14,26 @@ export const STEP_COLUMN_SIZE = { width: 68, height: 88 };
 export const BADGE_MARGIN = 8;
 const COLUMN_MARGIN = 2;
 
+/** The selected step's index. As a prop of the columns, it would render the list on every step. */
+export const SelectedStepContext = createContext(0);
+
 interface StepColumnProps {
   sideA: ComparedBeta;
   sideB: ComparedBeta;
   step: ComparisonStep;
   stepIndex: number;
-  isSelected: boolean;
   onSelect: (stepIndex: number) => void;
 }
 
-export const StepColumn = memo(function StepColumn({
+export function StepColumn({
   sideA,
   sideB,
   step,
   stepIndex,
-  isSelected,
   onSelect,
 }: StepColumnProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isSelected = use(SelectedStepContext) === stepIndex;
   const { isDifferent } = step;
   const fallCounts = { A: countFalls(sideA, step.A), B: countFalls(sideB, step.B) };
   const fallLabels = SIDES.filter((side) => fallCounts[side] > 0).map((side) =>
@@ -54,7 +56,7 @@ export const StepColumn = memo(function StepColumn({
       <FallBadge fallCount={fallCounts.B} style={styles.fallsB} />
     </Touchable>
   );
-});
+}
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

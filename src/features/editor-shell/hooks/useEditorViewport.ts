@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { useViewport, type ViewportController } from '@/canvas';
-import type { Climb } from '@/domain/types';
+import { useStableCallback } from '@/components/ui';
+import type { Climb, Size } from '@/domain/types';
 import type { ViewLayout, Viewport } from '@/domain/viewport';
 import { useRuntime } from '@/store/hooks';
 
@@ -21,16 +22,24 @@ export function useEditorViewport(
   const [inheritedViewport] = useState(editorStore.getState().viewport);
   const viewport = useViewport(climb, inheritedViewport);
   const { layout, isMeasured, settledViewport, animateViewport } = viewport;
-
-  const applyOpeningViewport = useEffectEvent(() =>
-    animateViewport(getOpeningViewport?.(layout) ?? getAnnotationViewport(climb, layout), 0),
-  );
   const fittedPhotoUriRef = useRef(inheritedViewport && climb.photoUri);
-  useLayoutEffect(() => {
-    if (!isMeasured || fittedPhotoUriRef.current === climb.photoUri) return;
+
+  function fitToNewPhoto(measuredLayout: ViewLayout): void {
+    if (fittedPhotoUriRef.current === climb.photoUri) return;
     fittedPhotoUriRef.current = climb.photoUri;
-    applyOpeningViewport();
-  }, [isMeasured, climb.photoUri]);
+    const openingViewport = getOpeningViewport?.(measuredLayout);
+    animateViewport(openingViewport ?? getAnnotationViewport(climb, measuredLayout), 0);
+  }
+
+  // In the same update as the size, so that the annotations are first drawn at the opening zoom.
+  const setViewSize = useStableCallback((viewSize: Size) => {
+    viewport.setViewSize(viewSize);
+    fitToNewPhoto({ ...layout, viewSize });
+  });
+  const handlePhotoChange = useEffectEvent(() => {
+    if (isMeasured) fitToNewPhoto(layout);
+  });
+  useLayoutEffect(() => handlePhotoChange(), [climb.photoUri]);
 
   useEffect(
     () =>
@@ -40,5 +49,5 @@ export function useEditorViewport(
       }),
     [navigation, editorStore, settledViewport],
   );
-  return viewport;
+  return { ...viewport, setViewSize };
 }

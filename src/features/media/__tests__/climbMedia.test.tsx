@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { buildClimb, buildMediaItem } from '@test/support/builders';
@@ -175,8 +175,9 @@ describe('a link', () => {
     await addLink('example.com');
 
     await addLink('example.org');
+    fireEvent(await screen.findByText('example.org'), 'contentSizeChange', 390, 900);
 
-    await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0 }));
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0 });
   });
 
   test('can be renamed', async () => {

@@ -57,6 +57,7 @@ export function ClimbMediaTab(): ReactElement {
         </EmptyState>
       ) : (
         <ListPage
+          newestItem="first"
           items={items.toReversed()}
           renderItem={(item) => (
             <MediaCard

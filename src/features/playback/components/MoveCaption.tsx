@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Text, useIsLandscape } from '@/components/ui';
+import { Text, useIsLandscape, useScrollReset } from '@/components/ui';
 import { clamp } from '@/domain/geometry';
 import type { MoveStep } from '@/domain/moveSteps';
 import { strings } from '@/strings';
@@ -23,6 +23,7 @@ interface MoveCaptionProps {
 export function MoveCaption({ steps, moveIndex }: MoveCaptionProps): ReactElement {
   const styles = useStyles(createStyles);
   const isLandscape = useIsLandscape();
+  const scrollRef = useScrollReset(moveIndex);
   const window = useWindowDimensions();
   // In landscape, the column beside the wall is about as wide as the window's shorter side.
   const textWidth = (Math.min(window.width, window.height) - 2 * spacing.lg) / window.fontScale;
@@ -45,7 +46,7 @@ export function MoveCaption({ steps, moveIndex }: MoveCaptionProps): ReactElemen
   return (
     <View style={isLandscape ? styles.fill : { height }}>
       <ScrollView
-        key={moveIndex}
+        ref={scrollRef}
         tabIndex={0}
         persistentScrollbar
         contentContainerStyle={styles.content}

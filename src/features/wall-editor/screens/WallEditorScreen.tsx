@@ -1,23 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
-import { HintStrip, useAnnotationShapes, useRevealPoint, type WallAccessibility } from '@/canvas';
-import { getVisibleArea } from '@/domain/viewport';
-import { EditorCanvas, EditorScreen, ToolButton, useEditorViewport } from '@/features/editor-shell';
+import { HintStrip } from '@/canvas';
+import { EditorScreen, ToolButton } from '@/features/editor-shell';
 import type { ScreenProps } from '@/routeTypes';
 import { useOpenClimb } from '@/store/hooks';
 import { strings } from '@/strings';
 
-import { PhotoSheet } from '../components/PhotoSheet';
-import { useAnnotationDrag } from '../hooks/useAnnotationDrag';
-import { useFrameDetailPhoto } from '../hooks/useFrameDetailPhoto';
-import { useRevealChange } from '../hooks/useRevealChange';
+import { AnnotationCanvas } from '../components/AnnotationCanvas';
 import { useToolContext } from '../hooks/useToolContext';
-import { describeAnnotation, getAnnotationKey } from '../rules/annotations';
 import { createSelectTool } from '../tools/createSelectTool';
 import { useHoldTool } from '../tools/useHoldTool';
 import { useProtectionTool } from '../tools/useProtectionTool';
 import { useTextTool } from '../tools/useTextTool';
-import type { ToolContext } from '../tools/WallTool';
 
 const TOOL_BUTTONS = [
   { name: 'hold', icon: 'add-circle' },
@@ -27,23 +21,6 @@ const TOOL_BUTTONS = [
 ] as const;
 
 type ToolName = (typeof TOOL_BUTTONS)[number]['name'];
-
-function getAccessibility({
-  climb,
-  annotations,
-  selected,
-  selectAnnotation,
-}: ToolContext): WallAccessibility {
-  const { annotationOfTotal, nothingSelected } = strings.wallEditor;
-  const count = annotations.length;
-  const index = selected ? annotations.indexOf(selected) : -1;
-  const description = selected
-    ? annotationOfTotal(describeAnnotation(climb, selected), index + 1, count)
-    : nothingSelected;
-  const onStep = (nextIndex: number): void =>
-    selectAnnotation(getAnnotationKey(annotations[nextIndex]));
-  return { stepper: { index, count, description, onStep } };
-}
 
 export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactElement {
   const climb = useOpenClimb();
@@ -57,18 +34,6 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
     select: createSelectTool(context),
   };
   const tool = tools[toolName];
-
-  const viewport = useEditorViewport(climb);
-  const staticShapes = useAnnotationShapes(climb, viewport);
-  const annotationDrag = useAnnotationDrag(
-    climb,
-    tool.draggableAnnotations,
-    context.selected,
-    viewport,
-  );
-  useRevealPoint(viewport, context.selected?.item);
-  useRevealChange(viewport, route.params?.changedPoint);
-  useFrameDetailPhoto(viewport, route.params);
 
   function selectTool(name: ToolName): void {
     setToolName(name);
@@ -87,22 +52,13 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
       title={climb.name}
       subtitle={strings.climbing.holdCount(climb.holds.length)}
       canvas={
-        <EditorCanvas
-          photoUri={climb.photoUri}
-          viewport={viewport}
-          staticShapes={staticShapes}
-          {...annotationDrag}
-          onTap={tool.onTap}
-          accessibility={getAccessibility(context)}
-        >
-          {tool.overlay}
-          {isPhotoSheetOpen && (
-            <PhotoSheet
-              visibleArea={getVisibleArea(viewport.settledViewport, viewport.layout)}
-              onClose={() => setIsPhotoSheetOpen(false)}
-            />
-          )}
-        </EditorCanvas>
+        <AnnotationCanvas
+          context={context}
+          tool={tool}
+          parameters={route.params}
+          isPhotoSheetOpen={isPhotoSheetOpen}
+          onClosePhotoSheet={() => setIsPhotoSheetOpen(false)}
+        />
       }
       hint={<HintStrip hint={tool.hint} />}
       tools={
