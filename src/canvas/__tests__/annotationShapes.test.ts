@@ -1,3 +1,4 @@
+import { doRectsOverlap } from '@/domain/geometry';
 import { buildClimb, buildDetailPhoto, buildHold } from '@test/support/builders';
 
 import { buildAnnotationShapes } from '../shapes/annotationShapes';
@@ -44,6 +45,15 @@ test('a start hold carries a tag', () => {
   const shapes = buildAnnotationShapes(buildClimb({ holds: [buildHold({ role: 'start' })] }), 1);
 
   expect(shapes).toContainEqual(expect.objectContaining({ text: 'START' }));
+});
+
+test('the tags of two close start holds do not overlap', () => {
+  const holds = [0.5, 0.52].map((x) => buildHold({ id: `hold${x}`, role: 'start', x, size: 0.01 }));
+
+  const shapes = buildAnnotationShapes(buildClimb({ holds, photoWidth: 1000 }), 1);
+
+  const [firstTag, secondTag] = shapes.filter(({ kind }) => kind === 'rect');
+  expect(doRectsOverlap(firstTag, secondTag)).toBe(false);
 });
 
 test('a ring that the beta does not use fades', () => {

@@ -1,14 +1,74 @@
 import { estimateBodySizes } from '../skeleton/estimateBodySizes';
 
+const PORTRAIT = { width: 1000, height: 1600 };
+
+function listHeights(contactsByMove, context) {
+  const moves = contactsByMove.map((contacts) => ({ contacts, jointHints: {}, isDyno: false }));
+  return estimateBodySizes(moves, { canvasSize: PORTRAIT, isPhoto: true, ...context }).map(
+    ({ bodyHeight }) => bodyHeight,
+  );
+}
+
+function buildContacts(handY, span) {
+  return { LH: { x: 500, y: handY }, LF: { x: 500, y: handY + span } };
+}
+
+/** Twenty moves up the photo, whose spans change steadily from 300 pixels to `topSpan`. */
+function buildRoute(topSpan) {
+  return Array.from({ length: 20 }, (_, index) =>
+    buildContacts(1100 - 50 * index, 300 * (topSpan / 300) ** (index / 19)),
+  );
+}
+
+function getTopRatio(heights) {
+  return heights.at(-1) / heights[0];
+}
+
+const SIT_START_PROBLEM = [
+  [1150, 350],
+  [950, 550],
+  [750, 750],
+  [750, 560],
+  [500, 810],
+  [300, 700],
+].map(([handY, span]) => buildContacts(handY, span));
+
+test('a sit start keeps its size as it gains moves', () => {
+  const startHeights = SIT_START_PROBLEM.map(
+    (_, index) => listHeights(SIT_START_PROBLEM.slice(0, index + 1))[0],
+  );
+
+  expect(new Set(startHeights).size).toBe(1);
+});
+
+test('the climber grows to reach a span that is too long for its size at the start', () => {
+  const [height] = listHeights([buildContacts(1350, 150), buildContacts(700, 800)]);
+
+  expect(height).toBeGreaterThanOrEqual(800 / 1.25);
+});
+
+test('the climber does not shrink on a boulder', () => {
+  expect(getTopRatio(listHeights(SIT_START_PROBLEM))).toBe(1);
+});
+
+test('the climber halves on a route whose spans halve', () => {
+  expect(getTopRatio(listHeights(buildRoute(150)))).toBeCloseTo(0.5, 1);
+});
+
+test('the climber shrinks less on a route whose spans are constant', () => {
+  expect(getTopRatio(listHeights(buildRoute(300)))).toBeGreaterThan(0.65);
+});
+
+test('a blank canvas has no perspective', () => {
+  expect(getTopRatio(listHeights(buildRoute(150), { isPhoto: false }))).toBe(1);
+});
+
 test('one high foot does not shrink the climber of a hands-only route', () => {
-  const moves = Array.from({ length: 35 }, (_, moveIndex) => {
+  const contactsByMove = Array.from({ length: 35 }, (_, moveIndex) => {
     const y = 1500 - 40 * moveIndex;
     const hands = { LH: { x: 500, y }, RH: { x: 530, y: y + 40 } };
-    const contacts = moveIndex === 20 ? { ...hands, RF: { x: 540, y: y + 30 } } : hands;
-    return { contacts, jointHints: {}, isDyno: false };
+    return moveIndex === 20 ? { ...hands, RF: { x: 540, y: y + 30 } } : hands;
   });
 
-  const [{ bodyHeight }] = estimateBodySizes(moves, { width: 1000, height: 1600 }, false);
-
-  expect(bodyHeight).toBe(100);
+  expect(listHeights(contactsByMove, { isPhoto: false })[0]).toBeCloseTo(100, -1);
 });

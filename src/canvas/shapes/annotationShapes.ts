@@ -1,14 +1,15 @@
 import { getClipNumbers, type ProtectionWall } from '@/domain/clips';
 import { isOnDetailPhoto } from '@/domain/detailPhotos';
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
-import type { Climb, ClimbCanvas, Hold, Point, Protection } from '@/domain/types';
+import type { Climb, ClimbCanvas, Hold, Point, Protection, Rect } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
 import { buildGlyphBadge, buildGlyphShapes } from './glyphs';
 import { createItemCache } from './itemCache';
 import { strokeWithOutline } from './outline';
+import { buildRoleTag, layOutRoleTags } from './roleTags';
 import { layOutLabel } from './textLayout';
-import { buildHoldCaptions, buildUserText } from './textShapes';
+import { buildHoldLabel, buildUserText } from './textShapes';
 import type { Shape } from './types';
 
 // In screen points.
@@ -39,7 +40,7 @@ function buildHoldShapes(
   canvas: ClimbCanvas,
   hold: Hold,
   canvasPixelsPerScreenPoint: number,
-  { hasMedia, isOnPhoto }: { hasMedia: boolean; isOnPhoto: boolean },
+  { hasMedia, isOnPhoto, tagRect }: { hasMedia: boolean; isOnPhoto: boolean; tagRect?: Rect },
 ): Shape[] {
   const center = toPixelPoint(hold, getCanvasSize(canvas));
   const radius = hold.size * canvas.photoWidth;
@@ -63,7 +64,7 @@ function buildHoldShapes(
         );
   if (isOnPhoto && hold.type) {
     const badgeCenter = getRimPoint(center, radius + badgeRadius / 3, badgeDegrees);
-    shapes.push(buildGlyphBadge(hold.type, { ...badgeCenter, ...glyphStyle, radius: badgeRadius }));
+    shapes.push(buildGlyphBadge(hold.type, badgeCenter, badgeRadius, glyphStyle));
   }
   if (hasMedia) {
     const badgeCenter = getRimPoint(center, radius, badgeDegrees + 180);
@@ -86,7 +87,8 @@ function buildHoldShapes(
       },
     );
   }
-  return [...shapes, ...buildHoldCaptions(canvas, hold, canvasPixelsPerScreenPoint)];
+  if (hold.role && tagRect) shapes.push(...buildRoleTag(hold.role, tagRect));
+  return shapes.concat(buildHoldLabel(canvas, hold, canvasPixelsPerScreenPoint, tagRect));
 }
 
 /** The badge of one item of `wall.protection`, with its clip number beside it. */
@@ -101,9 +103,7 @@ export function buildProtectionShapes(
     MIN_PROTECTION_RADIUS * canvasPixelsPerScreenPoint,
     PROTECTION_RADIUS * canvasPixelsPerScreenPoint,
   );
-  const badge = buildGlyphBadge(protection.kind, {
-    ...center,
-    radius,
+  const badge = buildGlyphBadge(protection.kind, center, radius, {
     foreground: wallColors.protection,
   });
   const text = getClipNumbers(wall).get(protection.id)?.toString();
@@ -140,16 +140,20 @@ export function buildAnnotationShapes(
   const detailPhotos = annotations.detailPhotos ?? [];
   const mediaOwnerIds = new Set(media.map(({ ownerId }) => ownerId));
   const sharedInputs = [canvasType, photoWidth, photoHeight, canvasPixelsPerScreenPoint].join();
+  const tagRects = layOutRoleTags(holds, getCanvasSize(annotations), canvasPixelsPerScreenPoint);
 
   function getHoldShapes(hold: Hold): Shape[] {
     const hasMedia = mediaOwnerIds.has(hold.id);
     const isFaded = Boolean(usedHoldIds?.size && !usedHoldIds.has(hold.id) && !hold.role);
     const isOnPhoto =
       canvasType === 'photo' || detailPhotos.some((photo) => isOnDetailPhoto(photo, hold));
-    return getCachedShapes(hold, sharedInputs + hasMedia + isFaded + isOnPhoto, () => {
+    const tagRect = tagRects.get(hold.id);
+    const inputs = [sharedInputs, hasMedia, isFaded, isOnPhoto, tagRect?.x, tagRect?.y].join();
+    return getCachedShapes(hold, inputs, () => {
       const shapes = buildHoldShapes(annotations, hold, canvasPixelsPerScreenPoint, {
         hasMedia,
         isOnPhoto,
+        tagRect,
       });
       return isFaded ? shapes.map(fadeShape) : shapes;
     });

@@ -85,12 +85,19 @@ export const HANDS: Record<Grip, BodyPart> = {
   ]),
   cupped: definePart('cuppedHand', 90, [
     [
-      'M0 -15Q44 -30 80 -24Q110 -18 110 16L106 52Q94 64 83 52L82 20Q72 10 58 15L54 42Q42 52 33 40Q24 20 0 15',
+      'M0 -15Q50 -34 96 -24Q132 -10 134 30L128 70Q116 82 105 68L104 32Q80 6 48 20L38 54Q24 62 17 48Q20 24 0 15',
       TINTED,
     ],
   ]),
   flat: definePart('flatHand', 90, [
     ['M-17 -10Q-28 22 -4 24L102 24Q114 14 100 5Q56 -4 16 -16', TINTED],
+  ]),
+  thumbDown: definePart('thumbDownHand', 90, [
+    [
+      'M0 -15Q24 -34 56 -34L88 -30Q102 -22 99 -4Q102 14 88 20L56 24Q66 56 60 76Q46 86 37 72Q26 36 0 15',
+      TINTED,
+    ],
+    ['M62 -16L96 -14M62 2L96 3', CREASE],
   ]),
   open: definePart('openHand', 90, [
     [
@@ -103,25 +110,19 @@ export const HANDS: Record<Grip, BodyPart> = {
 // From the neck to the pelvis.
 export const SHIRT = defineUprightPart('shirt', 300, [
   [
-    'M-33 -39Q0 -24 33 -39Q60 -34 84 -26Q76 50 100 84Q78 150 73 201Q73 231 84 258Q0 280 -84 258Q-73 231 -73 201Q-78 150 -100 84Q-76 50 -84 -26Q-60 -34 -33 -39Z',
+    'M-33 -41Q0 -22 33 -41L72 -33Q68 24 103 40Q98 110 73 201Q73 231 84 258Q0 280 -84 258Q-73 231 -73 201Q-98 110 -103 40Q-68 24 -72 -33Z',
     { fill: shirt, stroke },
-  ],
-]);
-export const SHOULDERS = defineUprightPart('shoulders', 300, [
-  [
-    'M-96 90Q-134 20 -126 -10Q-116 -36 -70 -31L70 -31Q116 -36 126 -10Q134 20 96 90',
-    { fill: skin, stroke },
   ],
 ]);
 export const HIPS = defineUprightPart('hips', 300, [
   [
-    'M-81 240L81 240Q100 291 90 321Q60 360 0 348Q-60 360 -90 321Q-100 291 -81 240Z',
+    'M-84 256L84 256Q100 291 90 321Q60 360 0 348Q-60 360 -90 321Q-100 291 -84 256Z',
     { fill: trousers },
   ],
 ]);
 export const CHALK_BAG = defineUprightPart('chalkBag', 300, [
-  ['M-26 262L26 262L22 314Q0 328 -22 314Z', { fill: hair }],
-  ['M-22 262H22', { stroke: skin, strokeWidth: 12 }],
+  ['M-26 272L26 272L22 320Q0 334 -22 320Z', { fill: hair }],
+  ['M-20 272H20', { stroke: skin, strokeWidth: 12 }],
 ]);
 
 // From the head's centre to the neck.

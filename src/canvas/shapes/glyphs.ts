@@ -129,17 +129,18 @@ function defineBadge(name: GlyphName): SymbolDefinition {
 
 const badgeDefinitions: Partial<Record<GlyphName, SymbolDefinition>> = {};
 
-/** The glyph on a dark disc of `placement.radius`. */
+/** The glyph on a dark disc of `radius`. */
 export function buildGlyphBadge(
   name: GlyphName,
-  placement: Omit<GlyphPlacement, 'background'>,
+  center: Point,
+  radius: number,
+  { rotation = 0, foreground }: Pick<GlyphPlacement, 'rotation' | 'foreground'>,
 ): SymbolShape {
-  const { radius, rotation = 0, foreground } = placement;
   badgeDefinitions[name] ??= defineBadge(name);
   return {
     kind: 'symbol',
     definition: badgeDefinitions[name],
-    matrix: getPlacementMatrix(placement, radius / BADGE_RADIUS, rotation),
+    matrix: getPlacementMatrix(center, radius / BADGE_RADIUS, rotation),
     color: foreground,
   };
 }

@@ -15,6 +15,10 @@ const RING_SPACING = 3.5;
 /** In a larger ring, the tag stays near the hand or foot. */
 const MAX_TAG_DISTANCE = 56;
 
+// Outwards from a limb's end. A hand's tag passes under a finish tag.
+const HAND_TAG_DIRECTION = { x: 0.96, y: -0.28 };
+const LOW_TAG_DIRECTION = { x: 0.8, y: 0.6 };
+
 const ITERATION_COUNT = 4;
 
 export type MarkerPoints = Partial<Record<Limb, Point>>;
@@ -41,7 +45,7 @@ export function getRingRadius(
 function getTagDirection({ contacts, limbTechniques }: PoseFrame, limb: Limb): Point {
   'worklet';
   const technique = limbTechniques[limb];
-  const usualDirection = { x: 0.8, y: isHand(limb) && contacts[limb] ? -0.6 : 0.6 };
+  const usualDirection = isHand(limb) && contacts[limb] ? HAND_TAG_DIRECTION : LOW_TAG_DIRECTION;
   const { x, y } = (technique && TECHNIQUE_STYLES[technique]?.tagDirection) ?? usualDirection;
   return { x: getLimbSide(limb) * x, y };
 }

@@ -20,6 +20,8 @@ import type { Skeleton, Stance, Torso } from '../skeleton/types';
 
 /** A foot further than this from a hand is out of reach. In body heights. */
 const MAX_HAND_TO_FOOT_SPAN = 1.4;
+/** How many moves of one beta give the size for the others. More would only slow each edit. */
+const SIZING_MOVE_COUNTS = { min: 5, max: 16 };
 
 export interface Contact extends Point {
   /** Zero on bare rock. */
@@ -58,7 +60,9 @@ export interface PoseSequence {
   perspectives: { scale: number; parallax: number }[];
 }
 
-export type PoseWall = ClimbCanvas & Pick<Climb, 'holds' | 'protection' | 'skeletonScale'>;
+export type PoseWall = ClimbCanvas &
+  Pick<Climb, 'holds' | 'protection' | 'skeletonScale'> &
+  Partial<Pick<Climb, 'betas'>>;
 
 function getContacts(pose: Pose, holdsById: Map<string, Hold>, canvasSize: Size): Contacts {
   const contacts: Contacts = {};
@@ -77,7 +81,11 @@ function getJointHints({ joints }: Move, canvasSize: Size): Stance['jointHints']
   return joints ? mapJoints(joints, (point) => toPixelPoint(point, canvasSize)) : {};
 }
 
-function derivePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
+function derivePoseSequence(
+  wall: PoseWall,
+  moves: Move[],
+  knownStartHeight?: number,
+): PoseSequence {
   const canvasSize = getCanvasSize(wall);
   const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
   const steps = getMoveSteps(wall, { moves });
@@ -90,7 +98,11 @@ function derivePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
     jointHints: getJointHints(move, canvasSize),
     isDyno: move.technique === 'dyno',
   }));
-  const sizes = estimateBodySizes(sizeInputs, canvasSize, wall.canvasType === 'photo');
+  const sizes = estimateBodySizes(sizeInputs, {
+    canvasSize,
+    isPhoto: wall.canvasType === 'photo',
+    knownStartHeight,
+  });
   const middleHeight = sizes.at(Math.floor(sizes.length / 2))?.bodyHeight ?? 0;
   return {
     canvasSize,
@@ -105,13 +117,24 @@ function derivePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   };
 }
 
+/** From the climb's first beta that is long enough, unless that is the beta of `moves`. */
+function findKnownStartHeight(wall: PoseWall, moves: Move[]): number | undefined {
+  const beta = wall.betas?.find((other) => other.moves.length >= SIZING_MOVE_COUNTS.min);
+  if (!beta || beta.moves[0].id === moves[0]?.id) return undefined;
+  const { bodyHeight, perspectives } = derivePoseSequence(
+    wall,
+    beta.moves.slice(0, SIZING_MOVE_COUNTS.max),
+  );
+  return (bodyHeight * perspectives[0].scale) / wall.skeletonScale;
+}
+
 const sequencesByMoves = new WeakMap<Move[], { wall: PoseWall; sequence: PoseSequence }>();
 
 /** The latest result for `moves` is reused, so that a tap and a render derive it once. */
 export function buildPoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   const cached = sequencesByMoves.get(moves);
   if (cached?.wall === wall) return cached.sequence;
-  const sequence = derivePoseSequence(wall, moves);
+  const sequence = derivePoseSequence(wall, moves, findKnownStartHeight(wall, moves));
   sequencesByMoves.set(moves, { wall, sequence });
   return sequence;
 }

@@ -15,7 +15,6 @@ import {
   SHIN,
   SHIRT,
   SHOE,
-  SHOULDERS,
   THIGH,
   UNITS_PER_BODY_HEIGHT,
   UPPER_ARM,
@@ -24,7 +23,7 @@ import type { Shape, SymbolShape } from './types';
 import { getTorsoWidthScale } from '../skeleton/proportions';
 import type { Skeleton } from '../skeleton/types';
 
-const OPACITY = 0.78;
+const OPACITY = 0.7;
 /** In screen points. Half of it is under the fill. */
 const OUTLINE_WIDTH = 2.8;
 /** In a part's units. The limbs of a skeleton that is small on screen would otherwise merge. */
@@ -81,7 +80,14 @@ function addArm(parts: PartList, skeleton: Skeleton, limb: Limb): void {
   const color = technique ? limbTints[limb] : skeletonColors.skin;
   addPart(parts, FOREARM, joint, base, 1, color);
   addPart(parts, UPPER_ARM, root, joint, 1, color);
-  addPart(parts, HANDS[grip], base, tip, getSignedArea(base, tip, corner) < 0 ? -1 : 1, color);
+  addPart(
+    parts,
+    HANDS[grip],
+    base,
+    tip,
+    getSignedArea(base, tip, corner) < 0 ? -1 : 1,
+    skeletonColors.skin,
+  );
 }
 
 function addTorsoAndHead(parts: PartList, { head, neck, pelvis, turn, gaze }: Skeleton): void {
@@ -134,7 +140,6 @@ export function buildSkeletonShape(skeleton: Skeleton, canvasPixelsPerScreenPoin
   addLeg(parts, skeleton, 'LF');
   addLeg(parts, skeleton, 'RF');
   addPart(parts, HIPS, neck, pelvis, getTorsoWidthScale(turn));
-  addPart(parts, SHOULDERS, neck, pelvis, getTorsoWidthScale(turn));
   // The torso and the head never hide an arm that shows a technique.
   if (!LH.technique) addArm(parts, skeleton, 'LH');
   if (!RH.technique) addArm(parts, skeleton, 'RH');

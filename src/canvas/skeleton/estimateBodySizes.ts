@@ -1,37 +1,42 @@
-import { clamp, getDistance } from '@/domain/geometry';
-import { JOINT_NAMES, type Joints, type Point, type Size } from '@/domain/types';
+import { clamp } from '@/domain/geometry';
+import { JOINT_NAMES, type Size } from '@/domain/types';
 
+import { fitPerspectiveSlope, getParallax, type SpanSample } from './perspective';
 import { BODY } from './proportions';
-import type { ContactPoints } from './types';
+import { getSpan, listHandSpans, listHandToFootSpans, type SizeInput } from './spans';
 
-// Spans in body heights. A start is more compact than the long poses that follow it.
-const HAND_TO_FOOT_SPANS = { start: 0.6, long: 1.05 };
-const HAND_TO_HAND_SPANS = { start: 0.35, long: 0.5 };
+/** In body heights: a crouched start, a beta's usual long pose, and the most that a body spans. */
+interface TypicalSpans {
+  start: number;
+  long: number;
+  max: number;
+}
+
+const HAND_TO_FOOT_SPANS: TypicalSpans = { start: 0.48, long: 1, max: 1.25 };
+/** Hands on separate holds suggest a more upright start than matched ones do. */
+const SPLIT_START_SPAN = 0.6;
+/** Hands are fully separate at this fraction of the hand-to-foot span. */
+const SPLIT_START_HAND_RATIO = 0.3;
+const HAND_SPANS: TypicalSpans = { start: 0.25, long: 0.5, max: 0.9 };
 /** Omits the longest poses, which are jumps or misplaced limbs. */
 const LONG_POSE_PERCENTILE = 0.85;
-/** After more hand moves than this, a foot may only have been left unmapped. */
-const MAX_FOOT_AGE = 2;
-/** Of the number of poses with both hands. With fewer poses that have feet, the hands count too. */
+/** Each further pose leaves this fraction of the gap between a start's span and a long one. */
+const CROUCH_DECAY = 0.5;
+/** The relative error of a size from one pose. It falls in proportion to the number of poses. */
+const SINGLE_POSE_ERROR = 1;
+/** Of the number of poses with hands. With fewer poses that have feet, the hands count too. */
 const MIN_FOOT_SAMPLE_FRACTION = 0.3;
-/** Each further pose multiplies the weight of the start's estimate by this. */
-const START_WEIGHT_DECAY = 0.7;
 
 // As fractions of the canvas's height.
 const DEFAULT_BODY_HEIGHT = 0.3;
 const MAX_START_BODY_HEIGHT = 0.65;
 const MIN_SPAN = 0.01;
 
-// A perspective slope is the change of log(bodyHeight) from the top of a photo to its bottom.
-/** For a phone that is tilted up from the ground. */
-const TYPICAL_SLOPE = 0.6;
-const MAX_SLOPE = 1.5;
-/** The weight of TYPICAL_SLOPE: the variance of log(span) over that of the slope. */
-const SLOPE_PRIOR_WEIGHT = 0.2;
-
-export interface SizeInput {
-  contacts: ContactPoints;
-  jointHints: Joints;
-  isDyno: boolean;
+export interface SizeContext {
+  canvasSize: Size;
+  isPhoto: boolean;
+  /** The height at the start, if another beta of the climb gives it. */
+  knownStartHeight?: number;
 }
 
 export interface BodySize {
@@ -39,39 +44,8 @@ export interface BodySize {
   parallax: number;
 }
 
-interface SpanSample {
-  moveIndex: number;
-  span: number;
-}
-
-function getSpan(first?: Point, second?: Point): number {
-  return first && second ? getDistance(first, second) : 0;
-}
-
-function isPlaced(previous?: Point, current?: Point): boolean {
-  return current !== undefined && (current.x !== previous?.x || current.y !== previous.y);
-}
-
 function getPercentile(values: number[], fraction: number): number {
   return [...values].sort((a, b) => a - b)[Math.round((values.length - 1) * fraction)];
-}
-
-/** For each move, the longest span from a hand to a recently placed foot; 0 if there is none. */
-function listHandToFootSpans(moves: SizeInput[]): number[] {
-  const footAges = { LF: 0, RF: 0 };
-  return moves.map(({ contacts, isDyno }, moveIndex) => {
-    const previous = moveIndex > 0 ? moves[moveIndex - 1].contacts : {};
-    const isHandMove = isPlaced(previous.LH, contacts.LH) || isPlaced(previous.RH, contacts.RH);
-    let span = 0;
-    for (const limb of ['LF', 'RF'] as const) {
-      const foot = contacts[limb];
-      if (isPlaced(previous[limb], foot)) footAges[limb] = 0;
-      else if (isHandMove) footAges[limb] += isDyno ? Infinity : 1;
-      if (footAges[limb] > MAX_FOOT_AGE) continue;
-      span = Math.max(span, getSpan(contacts.LH, foot), getSpan(contacts.RH, foot));
-    }
-    return span;
-  });
 }
 
 /** For each move, the normalised y of the hands, or of the latest move that had one on the wall. */
@@ -84,70 +58,69 @@ function listHandYs(moves: SizeInput[], { height }: Size): number[] {
   });
 }
 
-/** A ridge regression of log(span) on y. Never negative, as low poses are compact at any angle. */
-function fitPerspectiveSlope(samples: SpanSample[], handYs: number[]): number {
-  const meanY = samples.reduce((sum, { moveIndex }) => sum + handYs[moveIndex], 0) / samples.length;
-  let covariance = SLOPE_PRIOR_WEIGHT * TYPICAL_SLOPE;
-  let variance = SLOPE_PRIOR_WEIGHT;
-  for (const { moveIndex, span } of samples) {
-    covariance += (handYs[moveIndex] - meanY) * Math.log(span);
-    variance += (handYs[moveIndex] - meanY) ** 2;
-  }
-  return clamp(covariance / variance, 0, MAX_SLOPE);
+function getHandToFootSpans({ contacts }: SizeInput, startSpan: number): TypicalSpans {
+  const { start } = HAND_TO_FOOT_SPANS;
+  const handRatio = getSpan(contacts.LH, contacts.RH) / startSpan;
+  const separation = Math.min(1, handRatio / SPLIT_START_HAND_RATIO);
+  return { ...HAND_TO_FOOT_SPANS, start: start + (SPLIT_START_SPAN - start) * separation };
 }
 
-/** The longest of each three adjacent samples. Long poses vary with size, and the others with style. */
-function listLongSamples(samples: SpanSample[]): SpanSample[] {
-  return samples
-    .slice(2)
-    .map(
-      (sample, index) =>
-        [sample, samples[index], samples[index + 1]].sort((a, b) => b.span - a.span)[0],
-    );
+/**
+ * The first estimate, changed only as far as the later `spans` rule it out. So the size holds still
+ * while a beta gains moves.
+ */
+function fitHeight(
+  spans: number[],
+  typicalSpans: TypicalSpans,
+  { canvasSize, knownStartHeight }: SizeContext,
+): number {
+  const { start, long, max } = typicalSpans;
+  const maxStartHeight = MAX_START_BODY_HEIGHT * canvasSize.height;
+  const firstEstimate = knownStartHeight ?? Math.min(spans[0] / start, maxStartHeight);
+  const longSpan = getPercentile(spans, LONG_POSE_PERCENTILE);
+  const estimate = longSpan / (long - (long - start) * CROUCH_DECAY ** (spans.length - 1));
+  const errorFactor = 1 + SINGLE_POSE_ERROR / spans.length;
+  const minHeight = Math.max(Math.min(estimate / errorFactor, maxStartHeight), longSpan / max);
+  return clamp(firstEstimate, minHeight, estimate * errorFactor);
 }
 
-function estimateFromContacts(moves: SizeInput[], canvasSize: Size, isPhoto: boolean): BodySize[] {
+function estimateFromContacts(moves: SizeInput[], context: SizeContext): BodySize[] {
+  const { canvasSize, isPhoto, knownStartHeight } = context;
+  const handYs = listHandYs(moves, canvasSize);
   const toSamples = (spans: number[]): SpanSample[] =>
     spans
-      .map((span, moveIndex) => ({ span, moveIndex }))
+      .map((span, moveIndex) => ({ span, y: handYs[moveIndex] }))
       .filter(({ span }) => span > MIN_SPAN * canvasSize.height);
   const footSamples = toSamples(listHandToFootSpans(moves));
-  const hasFeet = footSamples.length > 0;
-  const handSamples = toSamples(moves.map(({ contacts }) => getSpan(contacts.LH, contacts.RH)));
-  const samples = hasFeet ? footSamples : handSamples;
-  if (samples.length === 0) {
-    return moves.map(() => ({ bodyHeight: DEFAULT_BODY_HEIGHT * canvasSize.height, parallax: 0 }));
+  const handSamples = toSamples(listHandSpans(moves));
+  if (footSamples.length + handSamples.length === 0) {
+    const bodyHeight = knownStartHeight ?? DEFAULT_BODY_HEIGHT * canvasSize.height;
+    return moves.map(() => ({ bodyHeight, parallax: 0 }));
   }
 
-  const [firstSample, ...laterSamples] = samples;
-  const handYs = listHandYs(moves, canvasSize);
-  const slope = isPhoto ? fitPerspectiveSlope(listLongSamples(laterSamples), handYs) : 0;
-  const scales = handYs.map((y) => Math.exp(slope * (y - handYs[0])));
-
-  const typicalSpans = hasFeet ? HAND_TO_FOOT_SPANS : HAND_TO_HAND_SPANS;
-  const getLongSpan = (spanSamples: SpanSample[]): number =>
-    getPercentile(
-      spanSamples.map(({ span, moveIndex }) => span / scales[moveIndex]),
-      LONG_POSE_PERCENTILE,
-    );
   // Feet that are mapped only in a crux are often high, and would shrink the whole route's climber.
   const hasSparseFeet = footSamples.length < MIN_FOOT_SAMPLE_FRACTION * handSamples.length;
-  const longPoseEstimate = Math.max(
-    getLongSpan(samples) / typicalSpans.long,
-    hasSparseFeet ? getLongSpan(handSamples) / HAND_TO_HAND_SPANS.long : 0,
-  );
-  const startEstimate = Math.min(
-    firstSample.span / typicalSpans.start,
-    MAX_START_BODY_HEIGHT * canvasSize.height,
-  );
-  const heightAtStart =
-    longPoseEstimate +
-    Math.max(0, startEstimate - longPoseEstimate) * START_WEIGHT_DECAY ** laterSamples.length;
+  const getScale = (y: number, slope: number): number => Math.exp(slope * (y - handYs[0]));
+  function fitStartHeight(slope: number): number {
+    const toStartSpan = ({ span, y }: SpanSample): number => span / getScale(y, slope);
+    return Math.max(
+      footSamples.length > 0
+        ? fitHeight(
+            footSamples.map(toStartSpan),
+            getHandToFootSpans(moves[0], footSamples[0].span),
+            context,
+          )
+        : 0,
+      hasSparseFeet ? fitHeight(handSamples.map(toStartSpan), HAND_SPANS, context) : 0,
+    );
+  }
 
-  // The camera's elevation angle grows as the climber shrinks, and is 45° at about half the size.
-  return scales.map((scale) => ({
-    bodyHeight: heightAtStart * scale,
-    parallax: BODY.wallDistance * clamp(2 * (1 - scale), 0, 1),
+  const samples = hasSparseFeet ? handSamples : footSamples;
+  const slope = isPhoto ? fitPerspectiveSlope(samples, fitStartHeight(0), canvasSize) : 0;
+  const startHeight = fitStartHeight(slope);
+  return handYs.map((y) => ({
+    bodyHeight: startHeight * getScale(y, slope),
+    parallax: getParallax(y, slope),
   }));
 }
 
@@ -158,12 +131,9 @@ function measureBodyHeight({ jointHints }: SizeInput): number {
 }
 
 /** The climber's size at each move: from measured joints nearby, or else from the contacts. */
-export function estimateBodySizes(
-  moves: SizeInput[],
-  canvasSize: Size,
-  isPhoto: boolean,
-): BodySize[] {
-  const sizes = estimateFromContacts(moves, canvasSize, isPhoto);
+export function estimateBodySizes(moves: SizeInput[], context: SizeContext): BodySize[] {
+  const { canvasSize } = context;
+  const sizes = estimateFromContacts(moves, context);
   const measuredHeights = moves.map(measureBodyHeight);
   return sizes.map((size, moveIndex) => {
     // The median of the adjacent moves discards a torso that is foreshortened in one frame.

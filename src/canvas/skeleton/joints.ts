@@ -1,8 +1,9 @@
 import { clampToCircle, getDirection, getDistance, translatePoint } from '@/domain/geometry';
 import { type JointName, type Joints, LIMBS, type Point } from '@/domain/types';
 
-import { getBoneLengths, LIMB_JOINT_NAMES } from './solveLimb';
-import { constrainTorso } from './solveTorso';
+import { constrainTorso } from './constrainTorso';
+import { getBoneLengths } from './proportions';
+import { LIMB_JOINT_NAMES } from './solveLimb';
 import type { Skeleton, Stance } from './types';
 
 const ITERATION_COUNT = 6;

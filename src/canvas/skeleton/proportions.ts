@@ -1,7 +1,10 @@
+import { isHand } from '@/domain/pose';
+import type { Limb } from '@/domain/types';
+
 /** Lengths as fractions of the body's height. Arms end at the grip and legs at the toe. */
 export const BODY = {
   torsoLength: 0.3,
-  armLength: 0.39,
+  armLength: 0.405,
   upperArmLength: 0.165,
   forearmLength: 0.145,
   legLength: 0.53,
@@ -21,4 +24,12 @@ const SIDE_ON_WIDTH = 0.72;
 export function getTorsoWidthScale(turn: number): number {
   'worklet';
   return 1 - (1 - SIDE_ON_WIDTH) * Math.abs(turn);
+}
+
+/** The lengths of the bones above and below the limb's elbow or knee. */
+export function getBoneLengths(limb: Limb, bodyHeight: number): { upper: number; lower: number } {
+  'worklet';
+  return isHand(limb)
+    ? { upper: BODY.upperArmLength * bodyHeight, lower: BODY.forearmLength * bodyHeight }
+    : { upper: BODY.thighLength * bodyHeight, lower: BODY.shinLength * bodyHeight };
 }

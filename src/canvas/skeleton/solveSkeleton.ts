@@ -1,13 +1,34 @@
 import { getDirection, interpolatePoint, translatePoint } from '@/domain/geometry';
+import { getLimbSide } from '@/domain/pose';
+import { LIMBS } from '@/domain/types';
 
 import { BODY } from './proportions';
 import { solveLimb } from './solveLimb';
 import { solveTorso } from './solveTorso';
+import { findTechniqueStyle, getLeadingSide } from './techniqueStyles';
 import type { LimbChain, Skeleton, Stance, Torso } from './types';
 
-/** Added to the spine for the head's direction, which is more upright. In body heights. */
-const HEAD_BIAS = { x: 0, y: -0.15 };
-const RESTING_HEAD_BIAS = { x: 0.12, y: 0 };
+/** Added upwards to the spine for the head's direction, which is more upright. In body heights. */
+const HEAD_RISE = 0.15;
+/** In a rest, the head falls this far towards the lower arm instead. */
+const RESTING_HEAD_SHIFT = 0.1;
+
+/** The move's own technique prevails over earlier ones. */
+function getFacing(stance: Stance): Pick<Skeleton, 'turn' | 'gaze'> {
+  'worklet';
+  const { contacts, technique, limbTechniques } = stance;
+  const facing = { turn: 0, gaze: 0 };
+  for (const limb of LIMBS) {
+    const style = findTechniqueStyle(limb, stance);
+    if (!style) continue;
+    facing.turn = getLimbSide(limb) * (style.turn ?? 0);
+    facing.gaze = getLimbSide(limb) * (style.gaze ?? 0);
+    if (limbTechniques[limb] === technique) break;
+  }
+  if (technique === 'dyno') facing.gaze = getLeadingSide(contacts);
+  if (technique === 'rest') facing.gaze = -getLeadingSide(contacts);
+  return facing;
+}
 
 /** With no contact, the torso stays at `previousTorso`. */
 export function solveSkeleton(stance: Stance, previousTorso: Torso): Skeleton {
@@ -15,19 +36,21 @@ export function solveSkeleton(stance: Stance, previousTorso: Torso): Skeleton {
   const { bodyHeight, technique } = stance;
   const torso = solveTorso(stance, previousTorso);
   const { neck, pelvis } = torso;
-  const headBias = technique === 'rest' ? RESTING_HEAD_BIAS : HEAD_BIAS;
+  const { turn, gaze } = getFacing(stance);
+  const headBias =
+    technique === 'rest' ? { x: gaze * RESTING_HEAD_SHIFT, y: 0 } : { x: 0, y: -HEAD_RISE };
   const headDirection = getDirection(pelvis, translatePoint(neck, headBias, bodyHeight));
   return {
     bodyHeight,
     neck,
     pelvis,
     head: translatePoint(neck, headDirection, BODY.neckToHeadCenter * bodyHeight),
-    turn: 0,
-    gaze: 0,
-    LH: solveLimb('LH', torso, stance),
-    RH: solveLimb('RH', torso, stance),
-    LF: solveLimb('LF', torso, stance),
-    RF: solveLimb('RF', torso, stance),
+    turn,
+    gaze,
+    LH: solveLimb('LH', torso, turn, stance),
+    RH: solveLimb('RH', torso, turn, stance),
+    LF: solveLimb('LF', torso, turn, stance),
+    RF: solveLimb('RF', torso, turn, stance),
   };
 }
 

@@ -9,11 +9,12 @@ import {
 import { getLimbSide, isHand } from '@/domain/pose';
 import { type Limb, LIMBS, type Point } from '@/domain/types';
 
+import { constrainTorso, getLimbLength, getLimbRoot } from './constrainTorso';
+import { getGroundY } from './freeLimbs';
 import { BODY } from './proportions';
 import { TECHNIQUE_STYLES } from './techniqueStyles';
 import type { Stance, Torso } from './types';
 
-const ITERATION_COUNT = 12;
 /** A hint may stretch a limb by this factor, since real proportions differ and tracking is noisy. */
 export const MAX_HINT_STRETCH = 1.35;
 
@@ -30,30 +31,11 @@ const MIN_SUPPORT_DROP = 0.55;
 const MIN_HAND_SEPARATION = 0.2;
 /** How far a foot's technique can move the shoulders from their usual position. */
 const MAX_NECK_SHIFT = 0.17;
-/** The hips stay this far above the canvas's bottom edge. */
-const MIN_HIP_HEIGHT = 0.12;
-/** How far the hips sink below the lower foot. */
-const MAX_HIP_DROP = 0.1;
+/** The hips stay this far above the ground, as when sitting on it. */
+const MIN_HIP_HEIGHT = 0.07;
 
 /** How far the hips shift from under the hands towards over the feet. */
 const WEIGHT_SHIFT = 0.25;
-
-function getLimbLength(limb: Limb, bodyHeight: number): number {
-  'worklet';
-  return (isHand(limb) ? BODY.armLength : BODY.legLength) * bodyHeight;
-}
-
-/** The limb's shoulder or hip. */
-export function getLimbRoot({ neck, pelvis }: Torso, limb: Limb, bodyHeight: number): Point {
-  'worklet';
-  const spine = getDirection(pelvis, neck);
-  const halfWidth = isHand(limb) ? BODY.shoulderHalfWidth : BODY.hipHalfWidth;
-  return translatePoint(
-    isHand(limb) ? neck : pelvis,
-    { x: -spine.y, y: spine.x },
-    getLimbSide(limb) * halfWidth * bodyHeight,
-  );
-}
 
 function getCenter(first?: Point, second?: Point): Point | undefined {
   'worklet';
@@ -62,7 +44,7 @@ function getCenter(first?: Point, second?: Point): Point | undefined {
 
 function estimateTorso(stance: Stance): Torso | undefined {
   'worklet';
-  const { contacts, technique, bodyHeight, parallax, canvasSize } = stance;
+  const { contacts, technique, bodyHeight, parallax } = stance;
   const footCenter = getCenter(contacts.LF, contacts.RF);
   // With no hands on the wall the climber stands; with no feet, hangs.
   const hands =
@@ -91,11 +73,8 @@ function estimateTorso(stance: Stance): Torso | undefined {
   const neck = translatePoint(hands, downward, armDrop * bodyHeight);
   const pelvis = translatePoint(neck, downward, BODY.torsoLength * bodyHeight);
   const lowerFootY = Math.max(contacts.LF?.y ?? feet.y, contacts.RF?.y ?? feet.y);
-  const maxPelvisY = Math.min(
-    canvasSize.height - MIN_HIP_HEIGHT * bodyHeight,
-    lowerFootY + MAX_HIP_DROP * bodyHeight,
-  );
-  const lift = clamp(pelvis.y - maxPelvisY, 0, ARM_DROP * bodyHeight);
+  // The arms bend before the hips sink below both feet.
+  const lift = clamp(pelvis.y - lowerFootY, 0, ARM_DROP * bodyHeight);
   return {
     neck: { x: neck.x, y: neck.y - lift },
     pelvis: { x: pelvis.x + (feet.x - pelvis.x) * WEIGHT_SHIFT, y: pelvis.y - lift },
@@ -132,6 +111,12 @@ function applyTechnique(torso: Torso, usualNeck: Point, limb: Limb, stance: Stan
   }
 
   const { torsoOffset, torsoDistance, lean } = style;
+  const hands = getCenter(contacts.LH, contacts.RH);
+  if (isHand(limb) && limbTechniques.LH === limbTechniques.RH && hands && torsoOffset) {
+    const neck = { x: hands.x, y: hands.y + torsoOffset.y * bodyHeight };
+    return placeTorso('neck', neck, { x: 0, y: -1 }, bodyHeight);
+  }
+
   const contact = contacts[limb];
   let side = getLimbSide(limb);
   const torsoEnd = isHand(limb) ? 'neck' : 'pelvis';
@@ -151,33 +136,10 @@ function applyTechnique(torso: Torso, usualNeck: Point, limb: Limb, stance: Stan
   return placeTorso('neck', neck, getDirection(placed.pelvis, neck), bodyHeight);
 }
 
-/** Moves the torso, keeping `length`, until each limb reaches its contact as nearly as it can. */
-export function constrainTorso(
-  torso: Torso,
-  length: number,
-  { contacts, bodyHeight }: Stance,
-): Torso {
+function raiseAboveGround({ neck, pelvis }: Torso, stance: Stance): Torso {
   'worklet';
-  let { neck, pelvis } = torso;
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
-    let isInReach = iteration > 0;
-    for (const limb of LIMBS) {
-      const contact = contacts[limb];
-      if (!contact) continue;
-      const root = getLimbRoot({ neck, pelvis }, limb, bodyHeight);
-      const correction = (getDistance(root, contact) - getLimbLength(limb, bodyHeight)) / 2;
-      if (correction <= 0) continue;
-      isInReach = false;
-      if (isHand(limb)) neck = translatePoint(neck, getDirection(root, contact), correction);
-      else pelvis = translatePoint(pelvis, getDirection(root, contact), correction);
-    }
-    const spine = getDirection(pelvis, neck);
-    const excessLength = getDistance(pelvis, neck) - length;
-    neck = translatePoint(neck, spine, -excessLength / 2);
-    pelvis = translatePoint(pelvis, spine, excessLength / 2);
-    if (isInReach) break;
-  }
-  return { neck, pelvis };
+  const lift = Math.max(0, pelvis.y - getGroundY(stance) + MIN_HIP_HEIGHT * stance.bodyHeight);
+  return { neck: { x: neck.x, y: neck.y - lift }, pelvis: { x: pelvis.x, y: pelvis.y - lift } };
 }
 
 /** The stored torso, completed from `solved`; undefined if a limb cannot reach from it. */
@@ -217,6 +179,10 @@ export function solveTorso(stance: Stance, previousTorso: Torso): Torso {
       }
     }
   }
-  const solved = constrainTorso(torso, BODY.torsoLength * bodyHeight, stance);
+  const solved = constrainTorso(
+    raiseAboveGround(torso, stance),
+    BODY.torsoLength * bodyHeight,
+    stance,
+  );
   return findHintedTorso(solved, stance) ?? solved;
 }

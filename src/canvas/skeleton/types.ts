@@ -27,7 +27,7 @@ export interface Torso {
 }
 
 /** The shape of a hand. */
-export type Grip = 'closed' | 'cupped' | 'flat' | 'open';
+export type Grip = 'closed' | 'cupped' | 'flat' | 'open' | 'thumbDown';
 
 export interface LimbChain {
   /** Shoulder or hip. */

@@ -5,15 +5,18 @@ import { buildClimb, buildMoves, onFreePoint } from '@test/support/builders';
 import { followClimber, getOpeningViewport } from '../rules/editorViewport';
 
 const LAYOUT = { canvasSize: { width: 4000, height: 3000 }, viewSize: { width: 400, height: 500 } };
-const SEQUENCE = buildPoseSequence(
-  buildClimb({ photoWidth: 4000, photoHeight: 3000 }),
-  buildMoves({
-    LH: onFreePoint(0.69, 0.4),
-    RH: onFreePoint(0.71, 0.4),
-    LF: onFreePoint(0.69, 0.5),
-    RF: onFreePoint(0.71, 0.5),
-  }),
-);
+const SEQUENCE = {
+  ...buildPoseSequence(
+    buildClimb({ photoWidth: 4000, photoHeight: 3000 }),
+    buildMoves({
+      LH: onFreePoint(0.69, 0.4),
+      RH: onFreePoint(0.71, 0.4),
+      LF: onFreePoint(0.69, 0.5),
+      RF: onFreePoint(0.71, 0.5),
+    }),
+  ),
+  bodyHeight: 520,
+};
 const FRAME = getPoseFrame(SEQUENCE, 0);
 
 test('the editor opens zoomed in on a route in a landscape photo', () => {

@@ -20,7 +20,7 @@ import { cutToDetailPhotos } from '../rules/videoCrops';
 const detailPhoto = buildDetailPhoto({ x: 0.425, y: 0.45, width: 0.15, height: 0.1 });
 const moves = buildMoves(...[0.6, 0.501, 0.499, 0.4].map((y) => ({ LH: onFreePoint(0.5, y) })));
 const source = toExportSource(
-  buildClimb({ detailPhotos: [detailPhoto], betas: [buildBeta({ moves })] }),
+  buildClimb({ detailPhotos: [detailPhoto], skeletonScale: 0.5, betas: [buildBeta({ moves })] }),
 );
 
 async function createRuntime(photoBytes = createJpeg({ width: 60, height: 60 }, 'magenta')) {

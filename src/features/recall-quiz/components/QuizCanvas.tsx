@@ -35,8 +35,9 @@ export function QuizCanvas({ quiz, input }: { quiz: Quiz; input: QuizInput }): R
     () => ({
       ...buildPoseSequence(climb, getVisibleMoves(beta.moves, moveIndex, state.visibleParts)),
       bodyHeight: sequence.bodyHeight,
+      perspectives: sequence.perspectives,
     }),
-    [climb, beta.moves, moveIndex, state.visibleParts, sequence.bodyHeight],
+    [climb, beta.moves, moveIndex, state.visibleParts, sequence],
   );
   const staticShapes = useAnnotationShapes(climb, viewport);
   const { drag, movingShapes } = useLimbDrag({

@@ -1,0 +1,49 @@
+import { getDistance } from '@/domain/geometry';
+import type { Joints, Point } from '@/domain/types';
+
+import type { ContactPoints } from './types';
+
+/** After more hand moves than this, a foot may only have been left unmapped. */
+const MAX_FOOT_AGE = 2;
+
+/** What one move says about the climber's size. */
+export interface SizeInput {
+  contacts: ContactPoints;
+  jointHints: Joints;
+  isDyno: boolean;
+}
+
+/** 0 if either point is missing. */
+export function getSpan(first?: Point, second?: Point): number {
+  return first && second ? getDistance(first, second) : 0;
+}
+
+function isPlaced(previous?: Point, current?: Point): boolean {
+  return current !== undefined && (current.x !== previous?.x || current.y !== previous.y);
+}
+
+/** For each move, the longest span from a hand to a recently placed foot; 0 if there is none. */
+export function listHandToFootSpans(moves: SizeInput[]): number[] {
+  const footAges = { LF: 0, RF: 0 };
+  return moves.map(({ contacts, isDyno }, moveIndex) => {
+    const previous = moveIndex > 0 ? moves[moveIndex - 1].contacts : {};
+    const isHandMove = isPlaced(previous.LH, contacts.LH) || isPlaced(previous.RH, contacts.RH);
+    let span = 0;
+    for (const limb of ['LF', 'RF'] as const) {
+      const foot = contacts[limb];
+      if (isPlaced(previous[limb], foot)) footAges[limb] = 0;
+      else if (isHandMove) footAges[limb] += isDyno ? Infinity : 1;
+      if (footAges[limb] > MAX_FOOT_AGE) continue;
+      span = Math.max(span, getSpan(contacts.LH, foot), getSpan(contacts.RH, foot));
+    }
+    return span;
+  });
+}
+
+/** For each move, the span between the hands, or the distance that one moves if that is longer. */
+export function listHandSpans(moves: SizeInput[]): number[] {
+  return moves.map(({ contacts: { LH, RH } }, moveIndex) => {
+    const previous = moveIndex > 0 ? moves[moveIndex - 1].contacts : {};
+    return Math.max(getSpan(LH, RH), getSpan(previous.LH, LH), getSpan(previous.RH, RH));
+  });
+}
