@@ -54,7 +54,7 @@ export function WallCanvas({
           {viewport.isMeasured && (
             <WallScene
               viewport={viewport}
-              photo={photo}
+              getPhoto={() => photo}
               staticShapes={staticShapes}
               movingShapes={movingShapes}
               areShapesHidden={areShapesHidden}

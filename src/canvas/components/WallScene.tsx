@@ -27,15 +27,18 @@ export interface WallLayers {
 
 interface WallSceneProps extends WallLayers {
   viewport: ViewportController;
-  /** Undefined while it loads, and null if there is none. */
-  photo: SkImage | null | undefined;
+  /**
+   * Returns undefined while the photo loads, and null if there is none. A function, since React's
+   * development build enumerates a changed prop, and a CanvasKit image refers to its whole heap.
+   */
+  getPhoto: () => SkImage | null | undefined;
   magnifiedDrag: SharedValue<ActiveDrag | null> | undefined;
 }
 
 /** What a WallCanvas draws. Shapes reach Skia as shared values, so an edit renders no Skia node. */
 export function WallScene({
   viewport,
-  photo,
+  getPhoto,
   staticShapes,
   movingShapes,
   areShapesHidden,
@@ -47,7 +50,11 @@ export function WallScene({
   const runtime = useRuntime();
   const { drawing } = runtime;
   const decodingPlan = useDecodingPlan(viewport);
-  const backgroundPicture = useBackgroundPicture(photo, canvasSize, canvasPixelsPerScreenPoint);
+  const backgroundPicture = useBackgroundPicture(
+    getPhoto(),
+    canvasSize,
+    canvasPixelsPerScreenPoint,
+  );
   const recording = useMemo(
     () => recordStaticLayer(drawing, staticShapes),
     [drawing, staticShapes],
