@@ -13,7 +13,7 @@ import type { Checkpoint } from '@/services/longTask';
 
 import { estimateHomography, type HomographyEstimate } from './estimateHomography';
 import { describeKeypoints, type Feature } from './features';
-import { readGrayImage } from './grayImage';
+import { type GrayImage, readGrayImage } from './grayImage';
 import { detectKeypoints } from './keypoints';
 import { matchFeature, rankMatches } from './matchFeatures';
 
@@ -38,17 +38,16 @@ interface RegisteredFrame {
   projection: Projection;
 }
 
+function detectFeatures(image: GrayImage): Feature[] {
+  return describeKeypoints(image, detectKeypoints(image));
+}
+
 export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabilizer {
   const scale = Math.max(referenceFrame.width(), referenceFrame.height()) / ANALYSIS_SIDE;
   const searchRadius = SEARCH_RADIUS_PIXELS * scale;
 
-  function detectFeatures(frame: SkImage): Feature[] {
-    const image = readGrayImage(skia, frame, ANALYSIS_SIDE);
-    return describeKeypoints(image, detectKeypoints(image));
-  }
-
   let previous: RegisteredFrame = {
-    features: detectFeatures(referenceFrame),
+    features: detectFeatures(readGrayImage(skia, referenceFrame, ANALYSIS_SIDE)),
     projection: createScaling(1),
   };
   // Registering each frame with the previous one would accumulate drift.
@@ -71,7 +70,9 @@ export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabil
   }
 
   return async (frame, checkpoint) => {
-    const features = detectFeatures(frame);
+    const image = readGrayImage(skia, frame, ANALYSIS_SIDE);
+    await checkpoint();
+    const features = detectFeatures(image);
     await checkpoint();
     let estimate = registerWithKeyframe(features);
     const requiredCount = Math.max(MIN_KEYFRAME_INLIER_COUNT, (firstInlierCount ?? 0) / 2);

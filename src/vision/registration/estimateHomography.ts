@@ -37,11 +37,14 @@ function fitHomography(pairs: PointPair[]): Projection {
     new Array<number>(UNKNOWN_COUNT + 1).fill(0),
   );
 
+  /** The matrix is symmetric, so this sums only its upper triangle. */
   function addEquation(terms: number[]): void {
     for (let row = 0; row < UNKNOWN_COUNT; row += 1) {
-      if (terms[row] === 0) continue;
-      for (let column = 0; column <= UNKNOWN_COUNT; column += 1) {
-        normalRows[row][column] += terms[row] * terms[column];
+      const term = terms[row];
+      if (term === 0) continue;
+      const sums = normalRows[row];
+      for (let column = row; column <= UNKNOWN_COUNT; column += 1) {
+        sums[column] += term * terms[column];
       }
     }
   }
@@ -52,6 +55,9 @@ function fitHomography(pairs: PointPair[]): Projection {
     addEquation([x, y, 1, 0, 0, 0, -to.x * x, -to.x * y, to.x]);
     addEquation([0, 0, 0, x, y, 1, -to.y * x, -to.y * y, to.y]);
   }
+  normalRows.forEach((sums, row) => {
+    for (let column = 0; column < row; column += 1) sums[column] = normalRows[column][row];
+  });
   return composeProjections(
     fromNormalization,
     [...solveLinearSystem(normalRows), 1],

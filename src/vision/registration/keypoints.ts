@@ -7,9 +7,9 @@ const CELL_SIDE = 20;
 /** A rotated descriptor patch must fit inside the image. */
 const BORDER = 18;
 
-const MIN_RESPONSE = 4;
+const MIN_RESPONSE = 64;
 
-/** The determinant of the Hessian at the byte `offset`, from neighbours 2 pixels away. */
+/** 16 times the determinant of the Hessian at the byte `offset`, from neighbours 2 pixels away. */
 function getResponse(bytes: Uint8Array, offset: number, rowBytes: number): number {
   const above = offset - 2 * rowBytes;
   const below = offset + 2 * rowBytes;
@@ -17,8 +17,9 @@ function getResponse(bytes: Uint8Array, offset: number, rowBytes: number): numbe
   const xy = bytes[above - 8] + bytes[below + 8] - bytes[above + 8] - bytes[below - 8];
   return (
     (bytes[offset - 8] + bytes[offset + 8] - doubleCenter) *
-      (bytes[above] + bytes[below] - doubleCenter) -
-    (xy * xy) / 16
+      (bytes[above] + bytes[below] - doubleCenter) *
+      16 -
+    xy * xy
   );
 }
 

@@ -31,28 +31,37 @@ function createBitCountTable(): Uint8Array {
 export function matchFeature(feature: Feature, candidates: Feature[]): Match | null {
   bitCountTable ??= createBitCountTable();
   const bitCounts = bitCountTable;
-  const words = feature.descriptor;
-  const wordCount = words.length;
-  const [word0, word1, word2, word3] = words;
+  const { descriptor } = feature;
+  const { a, b, c, d } = descriptor[0];
+  const candidateCount = candidates.length;
   let bestIndex = -1;
-  let bestDistance = Infinity;
-  let secondDistance = MAX_DISTANCE / MAX_DISTANCE_RATIO;
+  let secondDistance = Math.round(MAX_DISTANCE / MAX_DISTANCE_RATIO);
+  let bestDistance = secondDistance;
 
-  for (let index = 0; index < candidates.length; index += 1) {
+  for (let index = 0; index < candidateCount; index += 1) {
     const other = candidates[index].descriptor;
+    const prefix = other[0];
     let distance =
-      bitCounts[word0 ^ other[0]] +
-      bitCounts[word1 ^ other[1]] +
-      bitCounts[word2 ^ other[2]] +
-      bitCounts[word3 ^ other[3]];
+      bitCounts[a ^ prefix.a] +
+      bitCounts[b ^ prefix.b] +
+      bitCounts[c ^ prefix.c] +
+      bitCounts[d ^ prefix.d];
     if (distance > MAX_PREFIX_DISTANCE) continue;
-    for (let wordIndex = 4; wordIndex < wordCount && distance <= secondDistance; wordIndex += 1) {
-      distance += bitCounts[words[wordIndex] ^ other[wordIndex]];
+    for (let partIndex = 1; distance < secondDistance && partIndex < other.length; partIndex += 1) {
+      const part = descriptor[partIndex];
+      const otherPart = other[partIndex];
+      distance +=
+        bitCounts[part.a ^ otherPart.a] +
+        bitCounts[part.b ^ otherPart.b] +
+        bitCounts[part.c ^ otherPart.c] +
+        bitCounts[part.d ^ otherPart.d];
     }
-    secondDistance = Math.min(secondDistance, Math.max(distance, bestDistance));
     if (distance < bestDistance) {
+      secondDistance = bestDistance;
       bestDistance = distance;
       bestIndex = index;
+    } else if (distance < secondDistance) {
+      secondDistance = distance;
     }
   }
   const distanceRatio = bestDistance / secondDistance;

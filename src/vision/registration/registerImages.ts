@@ -12,13 +12,16 @@ import { type Match, matchFeature, rankMatches } from './matchFeatures';
 
 /** A larger image gives no better result. */
 export const REGISTRATION_SIDE = 640;
-const LEVEL_SIDES = [REGISTRATION_SIDE, 453, 320, 226, 160];
+const REDUCED_SIDES = [453, 320, 226, 160];
 /** In pixels at REGISTRATION_SIDE. */
 const TOLERANCE_PIXELS = 4;
 const ROTATIONS_DEGREES = [0, 18, -18];
 const MIN_INLIER_COUNT = 15;
 /** Two walls of one make, such as the lanes of a speed wall, can have more than the minimum. */
 const CERTAIN_INLIER_COUNT = 30;
+/** With this many from the reduced sizes, the full size adds no accuracy. */
+const SUFFICIENT_INLIER_COUNT = 50;
+const MAX_PASS_COUNT = 1 + ROTATIONS_DEGREES.length;
 
 export interface Registration extends HomographyEstimate {
   /** If false, the user should confirm the result. */
@@ -40,9 +43,9 @@ export async function registerImages(
   const checkpoint = createCheckpoint(task);
   let progress = 0;
 
-  async function buildPyramid(source: SkImage): Promise<Level[]> {
+  async function buildLevels(source: SkImage, sides: number[]): Promise<Level[]> {
     const levels: Level[] = [];
-    for (const side of LEVEL_SIDES) {
+    for (const side of sides) {
       const image = readGrayImage(skia, source, side);
       await checkpoint(progress);
       levels.push({ image, keypoints: detectKeypoints(image) });
@@ -60,22 +63,35 @@ export async function registerImages(
     return features;
   }
 
-  const firstLevels = await buildPyramid(first);
-  const candidates = await describeLevels(await buildPyramid(second), 0);
-  const tolerance =
-    (TOLERANCE_PIXELS * Math.max(second.width(), second.height())) / REGISTRATION_SIDE;
-
-  let best: HomographyEstimate | null = null;
-  for (const degrees of ROTATIONS_DEGREES) {
-    const features = await describeLevels(firstLevels, degrees);
+  async function matchLevels(
+    levels: Level[],
+    degrees: number,
+    candidates: Feature[],
+    minInlierCount: number,
+  ): Promise<HomographyEstimate | null> {
+    const features = await describeLevels(levels, degrees);
     const matches: (Match | null)[] = [];
     for (const feature of features) {
       matches.push(matchFeature(feature, candidates));
-      progress += 1 / (features.length * ROTATIONS_DEGREES.length);
+      progress += 1 / (features.length * MAX_PASS_COUNT);
       await checkpoint(progress);
     }
+    const tolerance =
+      (TOLERANCE_PIXELS * Math.max(second.width(), second.height())) / REGISTRATION_SIDE;
+    return estimateHomography(rankMatches(matches), tolerance, minInlierCount);
+  }
+
+  // The reduced sizes have half of the pixels, and a quarter of the pairs of features.
+  const levels = await buildLevels(first, REDUCED_SIDES);
+  const candidates = await describeLevels(await buildLevels(second, REDUCED_SIDES), 0);
+  let best = await matchLevels(levels, 0, candidates, SUFFICIENT_INLIER_COUNT);
+  if (best) return { ...best, isCertain: true };
+
+  levels.unshift(...(await buildLevels(first, [REGISTRATION_SIDE])));
+  candidates.unshift(...(await describeLevels(await buildLevels(second, [REGISTRATION_SIDE]), 0)));
+  for (const degrees of ROTATIONS_DEGREES) {
     const minInlierCount: number = best ? best.inliers.length + 1 : MIN_INLIER_COUNT;
-    best = estimateHomography(rankMatches(matches), tolerance, minInlierCount) ?? best;
+    best = (await matchLevels(levels, degrees, candidates, minInlierCount)) ?? best;
     if (best && best.inliers.length >= CERTAIN_INLIER_COUNT) return { ...best, isCertain: true };
   }
   return best && { ...best, isCertain: false };

@@ -4,8 +4,8 @@ import { drawInBands } from '@/services/drawInBands';
 import type { SkiaApi } from '@/services/DrawingContext';
 import { createCheckpoint, createTaskContext } from '@/services/longTask';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
-import { drawImage } from '@/storage/loadImage';
 
+import { drawProjectedImage } from '../drawProjectedImage';
 import { createImageIndexer, type IndexedImage } from './indexedImage';
 
 /** The rules' lengths in pixels assume an image of this area. */
@@ -25,8 +25,9 @@ export async function readIndexedImage(
   const surface = createSurface(skia, size);
   try {
     const bounds = { x: 0, y: 0, ...size };
+    const scaling = [size.width / photo.width(), 0, 0, 0, size.height / photo.height(), 0, 0, 0, 1];
     const canvas = surface.getCanvas();
-    await drawInBands(canvas, bounds, () => drawImage(canvas, photo, bounds), checkpoint);
+    await drawInBands(canvas, bounds, () => drawProjectedImage(canvas, photo, scaling), checkpoint);
     const { image, addRows } = createImageIndexer(size);
     for (let y = 0; y < size.height; y += BAND_HEIGHT) {
       const height = Math.min(BAND_HEIGHT, size.height - y);

@@ -51,14 +51,23 @@ function readCrop(skia: SkiaApi, frame: SkImage, cropToFrame: Projection): Uint8
   }
 }
 
-function toInputTensor(rgbaBytes: Uint8Array): Float32Array<ArrayBuffer> {
-  const tensor = new Float32Array(INPUT_SIDE * INPUT_SIDE * 3);
-  for (let index = 0, offset = 0; index < tensor.length; index += 3, offset += 4) {
-    tensor[index] = rgbaBytes[offset] / 255;
-    tensor[index + 1] = rgbaBytes[offset + 1] / 255;
-    tensor[index + 2] = rgbaBytes[offset + 2] / 255;
+/** The bits of the float byte / 255. Without a JIT, copying them is faster than dividing. */
+const FLOAT_BITS_BY_BYTE = new Int32Array(
+  new Float32Array(256).map((_, byte) => byte / 255).buffer,
+);
+
+function toInputTensor({ buffer, byteOffset }: Uint8Array): Float32Array<ArrayBuffer> {
+  const pixelCount = INPUT_SIDE * INPUT_SIDE;
+  const pixels = new Int32Array(buffer, byteOffset, pixelCount);
+  const tensorBits = new Int32Array(pixelCount * 3);
+  const floatBits = FLOAT_BITS_BY_BYTE;
+  for (let index = 0, offset = 0; index < pixelCount; index += 1, offset += 3) {
+    const pixel = pixels[index];
+    tensorBits[offset] = floatBits[pixel & 0xff];
+    tensorBits[offset + 1] = floatBits[(pixel >> 8) & 0xff];
+    tensorBits[offset + 2] = floatBits[(pixel >> 16) & 0xff];
   }
-  return tensor;
+  return new Float32Array(tensorBits.buffer);
 }
 
 function sampleTorsoColor(crop: Uint8Array, { neck, pelvis }: Landmarks): Oklab {
