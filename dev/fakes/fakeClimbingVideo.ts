@@ -1,5 +1,7 @@
 // A video in which coloured discs mark a climber's pelvis and limbs, and a model that locates them.
 
+import type { SkImage } from '@shopify/react-native-skia';
+
 import { interpolatePoint } from '@/domain/geometry';
 import type { Limb, Point } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
@@ -31,24 +33,33 @@ export function createFakeVideoFrames(
 ): VideoFrames {
   const size = { width: FAKE_FRAME_SIZE.width * scale, height: FAKE_FRAME_SIZE.height * scale };
   const paint = skia.Paint();
+
+  function renderFrame(wall: SkImage, markers: Markers | null): SkImage {
+    return renderImage(skia, size, (canvas) => {
+      canvas.drawImage(wall, 0, 0);
+      if (!markers) return;
+      canvas.scale(scale, scale);
+      MARKER_NAMES.forEach((name, index) => {
+        const [red, green, blue] = [0, 1, 2].map((bit) => ((index + 1) >> bit) & 1);
+        paint.setColor(Float32Array.of(red, green, blue, 1));
+        canvas.drawCircle(markers[name].x, markers[name].y, MARKER_RADIUS, paint);
+      });
+    });
+  }
+
   return {
-    openVideo: async () => ({
-      durationMs,
-      close: async () => undefined,
-      readFrames: async (timesMs) =>
-        timesMs.map(getMarkers).map((markers) =>
-          renderImage(skia, size, (canvas) => {
-            canvas.scale(scale, scale);
-            drawTexturedWall(skia, canvas, FAKE_FRAME_SIZE, 1);
-            if (!markers) return;
-            MARKER_NAMES.forEach((name, index) => {
-              const [red, green, blue] = [0, 1, 2].map((bit) => ((index + 1) >> bit) & 1);
-              paint.setColor(Float32Array.of(red, green, blue, 1));
-              canvas.drawCircle(markers[name].x, markers[name].y, MARKER_RADIUS, paint);
-            });
-          }),
-        ),
-    }),
+    async openVideo() {
+      const wall = renderImage(skia, size, (canvas) => {
+        canvas.scale(scale, scale);
+        drawTexturedWall(skia, canvas, FAKE_FRAME_SIZE, 1);
+      });
+      return {
+        durationMs,
+        close: async () => wall.dispose(),
+        readFrames: async (timesMs) =>
+          timesMs.map((timeMs) => renderFrame(wall, getMarkers(timeMs))),
+      };
+    },
   };
 }
 
