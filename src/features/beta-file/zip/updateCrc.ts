@@ -1,5 +1,5 @@
 const POLYNOMIAL = 0xedb88320;
-const BLOCK_BYTES = 16;
+const BLOCK_BYTES = 32;
 
 /** What the low 8 bits of the register become after 8 shifts. */
 const BYTE_TABLE = new Int32Array(2 ** 8).map((_, value) => {
@@ -44,11 +44,15 @@ export function updateCrc(bytes: Uint8Array, crc: number): number {
   const words = new Int32Array(bytes.buffer, bytes.byteOffset, wordCount);
 
   let register = ~crc;
-  for (let index = 0; index < wordCount; index += 4) {
+  for (let index = 0; index < wordCount; index += 8) {
     register ^= words[index];
     register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 1];
     register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 2];
     register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 3];
+    register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 4];
+    register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 5];
+    register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 6];
+    register = low[register & 0xffff] ^ high[register >>> 16] ^ words[index + 7];
     register = low[register & 0xffff] ^ high[register >>> 16];
   }
   return updateCrcByBytes(bytes.subarray(tailOffset), ~register);

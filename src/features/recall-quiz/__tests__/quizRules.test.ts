@@ -5,15 +5,17 @@ import {
   buildHold,
   buildMove,
   buildMoves,
+  buildProtection,
   onFreePoint,
   onHold,
   RELEASED,
 } from '@test/support/builders';
 
-import { getVisibleMoves, listQuestions } from '../rules/questions';
+import { listQuestions } from '../rules/questions';
 import { getQuestionBounds } from '../rules/quizBounds';
 import { createQuizState, reduceQuizState } from '../rules/quizState';
 import { isTouchOnTarget } from '../rules/quizTouches';
+import { getVisibleSequence } from '../rules/visibleSequence';
 
 const START = { LH: onFreePoint(0.4, 0.6), RH: onFreePoint(0.6, 0.6) };
 
@@ -30,15 +32,27 @@ describe('listQuestions', () => {
   });
 });
 
-test('getVisibleMoves hides the parts that are not answered yet', () => {
-  const move = buildMove({
-    limbs: { LH: RELEASED, RH: onFreePoint(0.6, 0.4) },
-    protectionId: 'bolt',
+describe('getVisibleSequence', () => {
+  const climb = buildClimb({ protection: [buildProtection({ id: 'bolt' })] });
+  const limbs = { LH: RELEASED, RH: onFreePoint(0.6, 0.4) };
+  const moves = [buildMove({ limbs: START }), buildMove({ limbs, protectionId: 'bolt' })];
+  const sequence = buildPoseSequence(climb, moves);
+
+  test('ends before a move of which nothing is answered', () => {
+    expect(getVisibleSequence(sequence, 1, []).steps).toEqual([sequence.steps[0]]);
   });
 
-  const [, visibleMove] = getVisibleMoves([buildMove(), move], 1, ['LH']);
+  test('hides the parts that are not answered yet', () => {
+    const { steps, contactsByMove, clipPointsByMove } = getVisibleSequence(sequence, 1, ['LH']);
 
-  expect(visibleMove).toEqual({ ...move, limbs: { LH: RELEASED }, protectionId: null });
+    expect(steps[1].pose).toEqual({ LH: RELEASED, RH: START.RH });
+    expect(contactsByMove[1]).toEqual({ RH: contactsByMove[0].RH });
+    expect(clipPointsByMove[1]).toBeUndefined();
+  });
+
+  test('shows the whole move once every part is answered', () => {
+    expect(getVisibleSequence(sequence, 1, ['clip', 'RH', 'LH'])).toEqual(sequence);
+  });
 });
 
 test('a revealed move counts as one miss, whatever follows', () => {

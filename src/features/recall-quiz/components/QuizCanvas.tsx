@@ -7,16 +7,16 @@ import {
   useLimbDrag,
   WallCanvas,
 } from '@/canvas';
-import { buildPoseSequence } from '@/canvas/shapes/poseFrames';
 import { FIT_VIEWPORT, fitViewportToBounds } from '@/domain/viewport';
 
 import type { Quiz, QuizInput } from '../hooks/useQuizInput';
-import { getVisibleMoves, listQuestions } from '../rules/questions';
+import { listQuestions } from '../rules/questions';
 import { getQuestionBounds } from '../rules/quizBounds';
+import { getVisibleSequence } from '../rules/visibleSequence';
 
 /** The wall with draggable limbs. It draws only what has been answered or revealed. */
 export function QuizCanvas({ quiz, input }: { quiz: Quiz; input: QuizInput }): ReactElement {
-  const { climb, beta, sequence, state } = quiz;
+  const { climb, sequence, state } = quiz;
   const { moveIndex } = state.questions[state.questionIndex];
 
   const boundsByMove = useMemo(
@@ -32,12 +32,8 @@ export function QuizCanvas({ quiz, input }: { quiz: Quiz; input: QuizInput }): R
   useEffect(() => setIsManual(false), [setIsManual, moveIndex, state.missReason]);
 
   const visibleSequence = useMemo(
-    () => ({
-      ...buildPoseSequence(climb, getVisibleMoves(beta.moves, moveIndex, state.visibleParts)),
-      bodyHeight: sequence.bodyHeight,
-      perspectives: sequence.perspectives,
-    }),
-    [climb, beta.moves, moveIndex, state.visibleParts, sequence],
+    () => getVisibleSequence(sequence, moveIndex, state.visibleParts),
+    [sequence, moveIndex, state.visibleParts],
   );
   const staticShapes = useAnnotationShapes(climb, viewport);
   const { drag, movingShapes } = useLimbDrag({

@@ -1,6 +1,6 @@
 import type { MoveStep } from '@/domain/moveSteps';
 import { isInRange, type MoveRange } from '@/domain/sections';
-import type { Limb, Move } from '@/domain/types';
+import type { Limb } from '@/domain/types';
 
 /** A limb that a move changes, or its clip. */
 export type MovePart = Limb | 'clip';
@@ -17,22 +17,4 @@ export function listQuestions(steps: MoveStep[], range: MoveRange | null): MoveS
     .filter(
       (step) => listMoveParts(step).length > 0 && (!range || isInRange(step.moveIndex, range)),
     );
-}
-
-/** The moves before `moveIndex`, followed by `visibleParts` of that move if there are any. */
-export function getVisibleMoves(
-  moves: Move[],
-  moveIndex: number,
-  visibleParts: MovePart[],
-): Move[] {
-  const earlierMoves = moves.slice(0, moveIndex);
-  if (visibleParts.length === 0) return earlierMoves;
-
-  const move = moves[moveIndex];
-  const partialMove: Move = { ...move, limbs: {}, protectionId: null };
-  for (const part of visibleParts) {
-    if (part === 'clip') partialMove.protectionId = move.protectionId;
-    else partialMove.limbs[part] = move.limbs[part];
-  }
-  return [...earlierMoves, partialMove];
 }

@@ -59,7 +59,8 @@ const FLOAT_BITS_BY_BYTE = new Int32Array(
 function toInputTensor({ buffer, byteOffset }: Uint8Array): Float32Array<ArrayBuffer> {
   const pixelCount = INPUT_SIDE * INPUT_SIDE;
   const pixels = new Int32Array(buffer, byteOffset, pixelCount);
-  const tensorBits = new Int32Array(pixelCount * 3);
+  const tensor = new Float32Array(pixelCount * 3);
+  const tensorBits = new Int32Array(tensor.buffer);
   const floatBits = FLOAT_BITS_BY_BYTE;
   for (let index = 0, offset = 0; index < pixelCount; index += 1, offset += 3) {
     const pixel = pixels[index];
@@ -67,7 +68,7 @@ function toInputTensor({ buffer, byteOffset }: Uint8Array): Float32Array<ArrayBu
     tensorBits[offset + 1] = floatBits[(pixel >> 8) & 0xff];
     tensorBits[offset + 2] = floatBits[(pixel >> 16) & 0xff];
   }
-  return new Float32Array(tensorBits.buffer);
+  return tensor;
 }
 
 function sampleTorsoColor(crop: Uint8Array, { neck, pelvis }: Landmarks): Oklab {
