@@ -12,10 +12,10 @@ export const START = {
 export const FOOT_MOVE = { RF: onFreePoint(0.64, 0.54) };
 export const HAND_MOVE = { RH: onFreePoint(0.58, 0.34) };
 
-/** The second move of a climber who is 400 pixels tall. */
-export function solveMove(fields) {
-  const moves = [buildMove({ limbs: START }), buildMove(fields)];
-  return getPoseFrame({ ...buildPoseSequence(WALL, moves), bodyHeight: 400 }, 1);
+/** The last of the moves after START, for a climber who is 400 pixels tall. */
+export function solveMove(...fieldsByMove) {
+  const moves = [buildMove({ limbs: START }), ...fieldsByMove.map((fields) => buildMove(fields))];
+  return getPoseFrame({ ...buildPoseSequence(WALL, moves), bodyHeight: 400 }, moves.length - 1);
 }
 
 export function listPoints({ root, joint, base, corner, tip, end }) {

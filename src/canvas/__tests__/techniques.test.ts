@@ -116,3 +116,12 @@ test('the feet leave the wall in a dyno', () => {
     'RH',
   ]);
 });
+
+test('the later of two lasting techniques keeps the torso in position', () => {
+  const moves = [
+    { limbs: HAND_MOVE, technique: 'gaston' },
+    { limbs: { LH: onFreePoint(0.44, 0.32) }, technique: 'lockOff' },
+  ];
+
+  expect(solveMove(...moves, {}).skeleton.neck).toEqual(solveMove(...moves).skeleton.neck);
+});

@@ -1,11 +1,10 @@
 import { getDirection, interpolatePoint, translatePoint } from '@/domain/geometry';
 import { getLimbSide } from '@/domain/pose';
-import { LIMBS } from '@/domain/types';
 
 import { BODY } from './proportions';
 import { solveLimb } from './solveLimb';
 import { solveTorso } from './solveTorso';
-import { findTechniqueStyle, getLeadingSide } from './techniqueStyles';
+import { findTechniqueStyle, getLeadingSide, listTechniqueLimbs } from './techniqueStyles';
 import type { LimbChain, Skeleton, Stance, Torso } from './types';
 
 /** Added upwards to the spine for the head's direction, which is more upright. In body heights. */
@@ -13,17 +12,14 @@ const HEAD_RISE = 0.15;
 /** In a rest, the head falls this far towards the lower arm instead. */
 const RESTING_HEAD_SHIFT = 0.1;
 
-/** The move's own technique prevails over earlier ones. */
 function getFacing(stance: Stance): Pick<Skeleton, 'turn' | 'gaze'> {
   'worklet';
-  const { contacts, technique, limbTechniques } = stance;
+  const { contacts, technique } = stance;
   const facing = { turn: 0, gaze: 0 };
-  for (const limb of LIMBS) {
+  for (const limb of listTechniqueLimbs(stance)) {
     const style = findTechniqueStyle(limb, stance);
-    if (!style) continue;
-    facing.turn = getLimbSide(limb) * (style.turn ?? 0);
-    facing.gaze = getLimbSide(limb) * (style.gaze ?? 0);
-    if (limbTechniques[limb] === technique) break;
+    if (style?.turn) facing.turn = getLimbSide(limb) * style.turn;
+    if (style?.gaze) facing.gaze = getLimbSide(limb) * style.gaze;
   }
   if (technique === 'dyno') facing.gaze = getLeadingSide(contacts);
   if (technique === 'rest') facing.gaze = -getLeadingSide(contacts);

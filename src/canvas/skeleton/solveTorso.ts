@@ -12,7 +12,7 @@ import { type Limb, LIMBS, type Point } from '@/domain/types';
 import { constrainTorso, getLimbLength, getLimbRoot } from './constrainTorso';
 import { getGroundY } from './freeLimbs';
 import { BODY } from './proportions';
-import { TECHNIQUE_STYLES } from './techniqueStyles';
+import { listTechniqueLimbs, TECHNIQUE_STYLES } from './techniqueStyles';
 import type { Stance, Torso } from './types';
 
 /** A hint may stretch a limb by this factor, since real proportions differ and tracking is noisy. */
@@ -168,16 +168,11 @@ function findHintedTorso(
 /** Positions the torso between the contacts. With no contact, it stays at `previousTorso`. */
 export function solveTorso(stance: Stance, previousTorso: Torso): Torso {
   'worklet';
-  const { limbTechniques, technique, bodyHeight } = stance;
+  const { bodyHeight } = stance;
   let torso = estimateTorso(stance) ?? previousTorso;
   const usualNeck = torso.neck;
-  // The move's own technique is applied last, so that it prevails over earlier ones.
-  for (const isOwnTechnique of [false, true]) {
-    for (const limb of LIMBS) {
-      if ((limbTechniques[limb] === technique) === isOwnTechnique) {
-        torso = applyTechnique(torso, usualNeck, limb, stance);
-      }
-    }
+  for (const limb of listTechniqueLimbs(stance)) {
+    torso = applyTechnique(torso, usualNeck, limb, stance);
   }
   const solved = constrainTorso(
     raiseAboveGround(torso, stance),

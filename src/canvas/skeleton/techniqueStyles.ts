@@ -169,6 +169,14 @@ export function findTechniqueStyle(limb: Limb, stance: Stance): TechniqueStyle |
   return technique ? TECHNIQUE_STYLES[technique] : undefined;
 }
 
+/** The limbs that have a technique. The last one prevails: the move's own, or else the latest. */
+export function listTechniqueLimbs({ technique, limbTechniques }: Stance): Limb[] {
+  'worklet';
+  return (Object.keys(limbTechniques) as Limb[]).sort(
+    (a, b) => Number(limbTechniques[a] === technique) - Number(limbTechniques[b] === technique),
+  );
+}
+
 /** The side of the higher hand, which leads a dyno and holds a rest: -1 is left and 1 right. */
 export function getLeadingSide({ LH, RH }: ContactPoints): number {
   'worklet';

@@ -5,6 +5,7 @@ import type { Joints, Limb, Point, Size, Technique } from '@/domain/types';
 /** The points of the limbs that touch the wall. */
 export type ContactPoints = Partial<Record<Limb, Point>>;
 
+/** The keys are in the order in which the techniques began. */
 export type LimbTechniques = Partial<Record<Limb, Technique>>;
 
 /** The solver's input for one move. */
