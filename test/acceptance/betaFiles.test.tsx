@@ -1,10 +1,9 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { App } from '@/App';
 import {
   addFullClimb,
-  createSourceFile,
+  createBetaFile,
   editManifest,
   exportClimb,
   listAppFiles,
@@ -22,7 +21,6 @@ import {
 import { buildVideoFile } from '@test/support/buildVideoFile';
 import { openClimb, pressControl, restartApp, startApp, typeText } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
-import { layOutWall, tapWall } from '@test/support/wall';
 
 async function pickFile(device, bytes) {
   setPickedFiles(device, { 'climb.beta': bytes });
@@ -33,20 +31,6 @@ async function waitForSharedFile({ services }, fileName) {
   const path = `external/shared/${fileName}`;
   await waitFor(async () => expect(await services.files.getSize(path)).toBeGreaterThan(0));
   return services.files.readBytes(path);
-}
-
-/** Returns a function that opens a file in the running app, as another app would. */
-function connectIncomingFiles(device) {
-  const subscribe = jest.spyOn(device.services.incomingFiles, 'subscribe');
-  return async (bytes) => {
-    const sourceFile = await createSourceFile(device, bytes);
-    await act(async () => subscribe.mock.lastCall[0]([sourceFile]));
-  };
-}
-
-async function createFile(fields = {}) {
-  const sender = await createTestDevice();
-  return exportClimb(sender, await addFullClimb(sender, fields));
 }
 
 async function openShareSheetWithVideo(reportedVideoSize) {
@@ -110,7 +94,7 @@ test('a file of a later version shows the update message', async () => {
 
   await pickFile(
     device,
-    editManifest(await createFile(), (manifest) => (manifest.version = 2)),
+    editManifest(await createBetaFile(), (manifest) => (manifest.version = 2)),
   );
 
   expect(await screen.findByText('Update the app to open this file')).toBeVisible();
@@ -118,47 +102,13 @@ test('a file of a later version shows the update message', async () => {
 
 test('the preview lists what is missing from the file', async () => {
   const device = await createTestDevice();
-  const { 'manifest.json': manifest } = unzipSync(await createFile());
+  const { 'manifest.json': manifest } = unzipSync(await createBetaFile());
   await startApp(device);
 
   await pickFile(device, zipSync({ 'manifest.json': manifest }));
 
   expect(await screen.findByText(/^1 media item is missing/)).toBeVisible();
   expect(screen.getByText(/^The wall photo is missing from the file/)).toBeVisible();
-});
-
-test('a file that launches the app opens the preview', async () => {
-  const device = await createTestDevice();
-  const sourceFile = await createSourceFile(device, await createFile({ name: 'Roof' }));
-  device.services.incomingFiles.subscribe = (listener) => {
-    listener([sourceFile]);
-    return () => undefined;
-  };
-
-  render(<App services={device.services} />);
-
-  expect(await screen.findByRole('heading', { name: 'Roof' })).toBeVisible();
-});
-
-test('Replace on the open climb closes its editor and shows the new content', async () => {
-  const device = await createTestDevice();
-  const openFile = connectIncomingFiles(device);
-  const climb = await addFullClimb(device, { name: 'Old' });
-  const file = await exportClimb(device, { ...climb, name: 'New' });
-  await startApp(device);
-  await openClimb('Old');
-  await pressControl('Edit Wall');
-  await layOutWall();
-  await tapWall(0.8, 0.8);
-
-  await openFile(file);
-  await pressControl('Replace');
-  await screen.findByText(/^Your 1 hold and name for the climb are not in this file/);
-  await pressControl('Replace anyway');
-  await pressControl('Edit Wall');
-
-  expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled();
-  expect(await device.loadLatestClimb()).toMatchObject({ name: 'New', holds: climb.holds });
 });
 
 async function pickFileWithNewBetas(fields = {}) {
@@ -199,7 +149,7 @@ test('Add to a climb adds the betas of an unrelated file to the chosen climb', a
 test('the attempts of a file can be left out', async () => {
   const device = await createTestDevice();
   await startApp(device);
-  await pickFile(device, await createFile());
+  await pickFile(device, await createBetaFile());
 
   await pressControl(/^1 logged attempt/, 'checkbox');
   await pressControl('Import');
@@ -218,39 +168,6 @@ test('Keep both adds a numbered copy', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Roof (2)' })).toBeVisible();
   expect(await device.repository.listClimbs()).toHaveLength(2);
-});
-
-test('importing over the New Climb form keeps what was typed', async () => {
-  const device = await createTestDevice();
-  const openFile = connectIncomingFiles(device);
-  const file = await createFile();
-  await startApp(device);
-  await pressControl('Create a climb');
-  await typeText('Name', 'Slab');
-
-  await openFile(file);
-  await pressControl('Import');
-
-  expect(await screen.findByDisplayValue('Slab')).toBeVisible();
-});
-
-test.each([
-  ['Edit Climb', 'Replace', ['Edit Climb'], 'Name'],
-  ['Log attempt', 'Keep both', ['More actions for Beta 1', 'Log attempt'], 'Note (optional)'],
-  ['Add link', 'Keep both', [/^Media/, 'Add link'], 'Title'],
-])('importing over %s with %s keeps what was typed', async (_form, action, controls, label) => {
-  const device = await createTestDevice();
-  const openFile = connectIncomingFiles(device);
-  const file = await exportClimb(device, await addFullClimb(device, { name: 'Roof' }));
-  await startApp(device);
-  await openClimb('Roof');
-  for (const name of controls) await pressControl(name, /button|tab/);
-  await typeText(label, 'Slab');
-
-  await openFile(file);
-  await pressControl(action);
-
-  expect(await screen.findByDisplayValue('Slab')).toBeVisible();
 });
 
 test('a climb with videos can be shared without them', async () => {

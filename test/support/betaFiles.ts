@@ -40,6 +40,12 @@ export async function exportClimb({ services }: TestDevice, climb: Climb) {
   return bytes;
 }
 
+/** The `.beta` file of a full climb from another device. */
+export async function createBetaFile(fields = {}) {
+  const sender = await createTestDevice();
+  return exportClimb(sender, await addFullClimb(sender, fields));
+}
+
 export async function createSourceFile(
   { services }: TestDevice,
   bytes: Uint8Array,
