@@ -2,11 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openClimb, pressControl, typeText } from '@test/support/renderApp';
 
-import { seedClimb } from './seedClimb';
+import { seedClimb, stubPhotoPicker } from './seedClimb';
 import { testFaults } from './testFaults';
 
 testFaults('creating a climb', {
   seed: seedClimb,
+  stubServices: stubPhotoPicker,
   async navigate() {
     await pressControl('New climb');
     await typeText('Name', 'Slab');

@@ -1,8 +1,20 @@
 import { openClimb, pressControl } from '@test/support/renderApp';
+import { createJpeg } from '@test/support/testDevice';
 import { layOutWall, tapWall } from '@test/support/wall';
 
 import { seedClimb } from './seedClimb';
 import { testFaults } from './testFaults';
+
+// Each run registers the two photos at a fixed height, so narrow ones take less time.
+const NARROW_SIZE = { width: 8, height: 40 };
+
+async function seedNarrowClimb(device) {
+  await device.addPhotoClimb(await seedClimb(device), NARROW_SIZE);
+}
+
+function stubNarrowPhoto(device) {
+  device.setPickedMedia(createJpeg(NARROW_SIZE));
+}
 
 async function openWallEditor() {
   await openClimb('Roof');
@@ -22,13 +34,15 @@ testFaults('deleting a hold', {
 });
 
 testFaults('replacing the photo', {
-  seed: seedClimb,
+  seed: seedNarrowClimb,
+  stubServices: stubNarrowPhoto,
   navigate: openWallEditor,
   buttons: ['Add/Replace Photo', 'Replace Photo', 'Library', 'Apply'],
 });
 
 testFaults('adding a detail photo', {
-  seed: seedClimb,
+  seed: seedNarrowClimb,
+  stubServices: stubNarrowPhoto,
   navigate: openWallEditor,
   buttons: ['Add/Replace Photo', 'Add photo', 'Library', 'Place photo'],
 });

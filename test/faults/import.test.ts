@@ -1,12 +1,21 @@
-import { addFullClimb, exportClimb, setPickedFiles } from '@test/support/betaFiles';
+import { addFullClimb, exportClimb } from '@test/support/betaFiles';
 
 import { testFaults } from './testFaults';
+
+const PICKED_PATH = 'external/received/climb.beta';
+
+function stubServices({ services }) {
+  const uri = services.files.getUri(PICKED_PATH);
+  services.documentPicker.pickFiles = async () => [{ uri, name: 'climb.beta' }];
+}
 
 testFaults('importing over an existing climb', {
   async seed(device) {
     const climb = await addFullClimb(device, { name: 'Old' });
-    setPickedFiles(device, { 'climb.beta': await exportClimb(device, { ...climb, name: 'New' }) });
+    const file = await exportClimb(device, { ...climb, name: 'New' });
+    await device.services.files.writeBytes(PICKED_PATH, file);
   },
+  stubServices,
   buttons: ['Import a .beta file', 'Replace', 'Replace anyway'],
 });
 
@@ -15,7 +24,8 @@ testFaults('adding a file to an existing climb', {
     const climb = await addFullClimb(device);
     const media = [...climb.media, { ...climb.media[0], id: 'second close-up' }];
     const file = await exportClimb(device, { ...climb, media, approachNotes: 'By the gate' });
-    setPickedFiles(device, { 'climb.beta': file });
+    await device.services.files.writeBytes(PICKED_PATH, file);
   },
+  stubServices,
   buttons: ['Import a .beta file', 'Add to mine'],
 });

@@ -5,9 +5,12 @@ import { openClimb, pressControl } from '@test/support/renderApp';
 
 import { testFaults } from './testFaults';
 
-async function seed(device) {
+function stubServices(device) {
   device.services.printer = createFakePrinter(device.services);
   device.services.videoEncoder = createFakeVideoEncoder(device.services.files);
+}
+
+async function seed(device) {
   await device.addPhotoClimb(
     buildClimb({
       name: 'Roof',
@@ -29,6 +32,7 @@ testFaults('backing up', {
 for (const formatName of ['PDF', 'Video', 'Picture']) {
   testFaults(`exporting a ${formatName}`, {
     seed,
+    stubServices,
     async navigate() {
       await openClimb('Roof');
       await pressControl('More actions for Beta 1');

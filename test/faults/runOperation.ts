@@ -1,31 +1,34 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ActivityIndicator } from 'react-native';
 
-import { TaskProgress } from '@/components/ui';
 import { createTaskQueue } from '@/domain/taskQueue';
 import { interceptCalls } from '@test/support/interceptCalls';
 import { startApp } from '@test/support/renderApp';
-import { createTestDevice, type TestDevice } from '@test/support/testDevice';
+import type { TestDevice } from '@test/support/testDevice';
 
 const FAILURE_TEXT_PATTERN = /could not|didn’t work|not finished/;
 
 export interface Operation {
-  /** Stores what the operation works on. */
+  /** Stores what the operation works on. Each run starts from a copy of that storage. */
   seed: (device: TestDevice) => Promise<unknown>;
+  /** Sets what the pickers return, and replaces the services that Node lacks. */
+  stubServices?: (device: TestDevice) => void;
   /** From the list to the point where the faults begin. */
   navigate?: () => Promise<unknown>;
   /** Pressed in order, until a failure message shows. */
   buttons: (string | RegExp)[];
 }
 
+/** Searches the host tree, which is far quicker than a query. */
+function hasProgressIndicator({ type, props, children }) {
+  if (type === 'ActivityIndicator' || props?.role === 'progressbar') return true;
+  return children?.some(hasProgressIndicator) ?? false;
+}
+
 function isBusy() {
   const hasFileRequest = process
     .getActiveResourcesInfo()
     .some((name) => /FSReq|CloseReq/.test(name));
-  return (
-    hasFileRequest ||
-    [ActivityIndicator, TaskProgress].some((type) => screen.UNSAFE_queryAllByType(type).length > 0)
-  );
+  return hasFileRequest || hasProgressIndicator(screen.toJSON());
 }
 
 export async function waitUntilIdle() {
@@ -36,13 +39,13 @@ export async function waitUntilIdle() {
 
 const hasFailureMessage = () => screen.queryAllByText(FAILURE_TEXT_PATTERN).length > 0;
 
-/** Runs the operation on a new device. `beforeCall` precedes each of its database and file calls. */
+/** `beforeCall` precedes each of the operation's database and file calls. */
 export async function runOperation(
-  { seed, navigate, buttons }: Operation,
-  beforeCall: (callIndex: number, device: TestDevice) => unknown,
+  { stubServices, navigate, buttons }: Operation,
+  device: TestDevice,
+  beforeCall: (callIndex: number) => unknown,
 ) {
-  const device = await createTestDevice();
-  await seed(device);
+  stubServices?.(device);
   const callNames = [];
   // One call at a time, so that `beforeCall` never sees another one half done.
   const enqueueCall = createTaskQueue();
@@ -52,7 +55,7 @@ export async function runOperation(
   for (const target of [files, sql]) {
     interceptCalls(target, (invoke, name) =>
       enqueueCall(async () => {
-        if (isObserving) await beforeCall(callNames.push(name) - 1, device);
+        if (isObserving) await beforeCall(callNames.push(name) - 1);
         return invoke();
       }),
     );
@@ -76,5 +79,7 @@ export async function runOperation(
 
   const hasMessage = hasFailureMessage();
   await screen.unmountAsync();
-  return { device, callNames, hasMessage };
+  // The preset's mocks record their listeners, which would keep each run's component tree in memory.
+  jest.clearAllMocks();
+  return { callNames, hasMessage };
 }

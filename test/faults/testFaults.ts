@@ -30,28 +30,45 @@ async function restartAndInspect(device: TestDevice) {
   };
 }
 
+async function readStorage({ rootDirectory, services, listFiles }: TestDevice) {
+  return {
+    databaseBytes: (await services.openDatabase()).exportUnlessInTransaction(),
+    files: listFiles().map((path) => [path, readFileSync(`${rootDirectory}/${path}`)]),
+  };
+}
+
+/** Returns a function that creates a device with the operation's initial storage. */
+async function createDeviceFactory({ seed }: Operation) {
+  const device = await createTestDevice();
+  await seed(device);
+  const { databaseBytes } = await readStorage(device);
+  return () => createTestDevice({ rootDirectory: device.rootDirectory, databaseBytes });
+}
+
+/** `restartAndInspect`, run once for all devices whose storage is equal byte for byte. */
+function createCachedInspector() {
+  const inspections = [];
+  return async (device: TestDevice) => {
+    const storage = await readStorage(device);
+    const cached = inspections.find((other) => isDeepStrictEqual(other.storage, storage));
+    if (cached) return cached.result;
+    const result = await restartAndInspect(device);
+    if (storage.databaseBytes) inspections.push({ storage, result });
+    return result;
+  };
+}
+
 /** Runs the operation with no fault, and copies each distinct state that a crash would leave. */
-async function recordCrashes(operation: Operation) {
+async function recordCrashes(operation: Operation, device: TestDevice) {
+  const { rootDirectory } = device;
   const crashedDevices = new Map();
-  let committedBytes;
-  let previousContent;
-  const { device, callNames } = await runOperation(
-    operation,
-    async (callIndex, { rootDirectory, services, listFiles }) => {
-      const sql = await services.openDatabase();
-      committedBytes = sql.exportUnlessInTransaction() ?? committedBytes;
-      const content = [
-        committedBytes,
-        listFiles().map((path) => [path, readFileSync(`${rootDirectory}/${path}`)]),
-      ];
-      if (isDeepStrictEqual(content, previousContent)) return;
-      previousContent = content;
-      crashedDevices.set(
-        callIndex,
-        await createTestDevice({ rootDirectory, databaseBytes: committedBytes }),
-      );
-    },
-  );
+  let previousStorage;
+  const { callNames } = await runOperation(operation, device, async (callIndex) => {
+    const { databaseBytes = previousStorage.databaseBytes, files } = await readStorage(device);
+    if (isDeepStrictEqual({ databaseBytes, files }, previousStorage)) return;
+    previousStorage = { databaseBytes, files };
+    crashedDevices.set(callIndex, await createTestDevice({ rootDirectory, databaseBytes }));
+  });
   const before = await restartAndInspect(crashedDevices.get(0));
   const after = await restartAndInspect(device);
   expect(after).not.toEqual(before);
@@ -69,10 +86,12 @@ function listProblems({ state, orphanedFiles }, { before, after }) {
 /** Defines the two fault tests of an operation that writes. */
 export function testFaults(operationName: string, operation: Operation) {
   describe(operationName, () => {
+    let createDevice;
     let recording;
 
     beforeAll(async () => {
-      recording = await recordCrashes(operation);
+      createDevice = await createDeviceFactory(operation);
+      recording = await recordCrashes(operation, await createDevice());
     }, TIMEOUT_MS);
 
     test(
@@ -92,12 +111,14 @@ export function testFaults(operationName: string, operation: Operation) {
     test(
       'loses nothing to a failure of any database or file call, and reports it',
       async () => {
+        const inspectDevice = createCachedInspector();
         for (const [callIndex, callName] of recording.callNames.entries()) {
-          const { device, hasMessage } = await runOperation(operation, (index) => {
+          const device = await createDevice();
+          const { hasMessage } = await runOperation(operation, device, (index) => {
             if (index === callIndex) throw new Error('Injected failure');
           });
 
-          const result = await restartAndInspect(device);
+          const result = await inspectDevice(device);
           const problems = listProblems(result, recording);
           if (!hasMessage && !isDeepStrictEqual(result, recording.after)) {
             problems.push('no message');

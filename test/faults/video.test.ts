@@ -5,7 +5,7 @@ import { createFakeVideoFrames } from '@dev/fakes/fakeClimbingVideo';
 import { buildClimb } from '@test/support/builders';
 import { buildVideoFile } from '@test/support/buildVideoFile';
 import { openClimb, pressControl, typeText } from '@test/support/renderApp';
-import { addVideoClimb, buildVideoBeta } from '@test/support/videoClimb';
+import { addVideoClimb, buildVideoBeta, stubVideoFrames } from '@test/support/videoClimb';
 
 import { testFaults } from './testFaults';
 
@@ -13,6 +13,7 @@ const seed = (device) => addVideoClimb(device, [buildVideoBeta([null, null], { v
 
 testFaults('linking a video', {
   seed,
+  stubServices: stubVideoFrames,
   async navigate() {
     await openClimb('Roof');
     await pressControl('More actions for Beta 1');
@@ -23,6 +24,7 @@ testFaults('linking a video', {
 
 testFaults('creating a climb from a frame', {
   seed,
+  stubServices: stubVideoFrames,
   async navigate() {
     await openClimb('Roof');
     await pressControl(/^Media/);
@@ -34,14 +36,16 @@ testFaults('creating a climb from a frame', {
   buttons: ['Save'],
 });
 
-async function seedPickedVideo(device) {
-  await device.repository.putClimb(buildClimb({ name: 'Roof' }));
+const seedEmptyClimb = (device) => device.repository.putClimb(buildClimb({ name: 'Roof' }));
+
+function stubPickedVideo(device) {
   device.setPickedMedia(buildVideoFile(), 'mp4');
   device.services.videoFrames = createFakeVideoFrames(Skia, 1000, () => null, 0.1);
 }
 
 testFaults('saving a new climb with a beta and its video', {
-  seed: seedPickedVideo,
+  seed: seedEmptyClimb,
+  stubServices: stubPickedVideo,
   async navigate() {
     await pressControl('New climb');
     await pressControl('Video', 'radio');
@@ -51,7 +55,8 @@ testFaults('saving a new climb with a beta and its video', {
 });
 
 testFaults('adding a beta and its video to a climb', {
-  seed: seedPickedVideo,
+  seed: seedEmptyClimb,
+  stubServices: stubPickedVideo,
   async navigate() {
     await openClimb('Roof');
     await pressControl('New Beta');

@@ -21,11 +21,7 @@ export function buildVideoBeta(timesMs: (number | null)[], fields = {}) {
   return buildBeta({ videoId: 'send', moves, ...fields });
 }
 
-/** Stores the climb "Roof", which has the video "Send". */
-export async function addVideoClimb(device: TestDevice, betas) {
-  const video = { id: 'send', kind: 'video', title: 'Send', uri: VIDEO_PATH };
-  const media = [buildMediaItem({ ownerType: 'climb', ownerId: 'roof', ...video })];
-  await device.services.files.writeBytes(VIDEO_PATH, buildVideoFile());
+export function stubVideoFrames(device: TestDevice) {
   device.services.videoFrames.openVideo = async () => ({
     durationMs: 60_000,
     // The height of a frame tells its time.
@@ -34,6 +30,14 @@ export async function addVideoClimb(device: TestDevice, betas) {
     ],
     close: async () => undefined,
   });
+}
+
+/** Stores the climb "Roof", which has the video "Send". */
+export async function addVideoClimb(device: TestDevice, betas) {
+  const video = { id: 'send', kind: 'video', title: 'Send', uri: VIDEO_PATH };
+  const media = [buildMediaItem({ ownerType: 'climb', ownerId: 'roof', ...video })];
+  await device.services.files.writeBytes(VIDEO_PATH, buildVideoFile());
+  stubVideoFrames(device);
   await device.repository.putClimb(
     buildClimb({ id: 'roof', name: 'Roof', mediaDirectory: 'climbs/roof', betas, media }),
   );
