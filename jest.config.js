@@ -11,13 +11,22 @@ const sharedConfig = {
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    // Large bundles that are already CommonJS.
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
+    '/node_modules/expo/virtual/streams',
   ],
 };
 
-/** The presets' own transform, with the React Compiler on as it is in the app. */
+/** The presets' own transform, for Hermes and with the React Compiler, as in the app. */
 function createTransform(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
-  return { '^(?!.*/node_modules/).*/src/(?!.*__tests__).*\\.tsx?$': ['babel-jest', { caller }] };
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return {
+    '^(?!.*/node_modules/).*/src/(?!.*__tests__).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { ...caller, supportsReactCompiler: true } },
+    ],
+    '\\.[jt]sx?$': ['babel-jest', { caller }],
+  };
 }
 
 /** @type {import('jest').Config} */
@@ -25,6 +34,7 @@ module.exports = {
   // On a cold cache, the first render of a test file compiles much of React Native.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/testSequencer.js',
   projects: [
     {
       ...sharedConfig,

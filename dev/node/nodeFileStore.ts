@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, fstatSync, mkdirSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import nodePath from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -9,8 +9,8 @@ import type { FileStore } from '@/services/FileStore';
 export function createNodeFileStore(rootDirectory: string): FileStore {
   const resolvePath = (path: string): string => nodePath.join(rootDirectory, path);
 
-  async function prepareOutputPath(path: string): Promise<string> {
-    await fs.mkdir(nodePath.dirname(resolvePath(path)), { recursive: true });
+  function prepareOutputPath(path: string): string {
+    mkdirSync(nodePath.dirname(resolvePath(path)), { recursive: true });
     return resolvePath(path);
   }
 
@@ -18,21 +18,17 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
     getSize: async (path) => statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null,
     readBytes: async (path) => new Uint8Array(await fs.readFile(resolvePath(path))),
-    writeBytes: async (path, bytes) => fs.writeFile(await prepareOutputPath(path), bytes),
+    writeBytes: async (path, bytes) => fs.writeFile(prepareOutputPath(path), bytes),
     moveFromUri: async (sourceUri, path) =>
-      fs.rename(fileURLToPath(sourceUri), await prepareOutputPath(path)),
+      fs.rename(fileURLToPath(sourceUri), prepareOutputPath(path)),
     copyFile: async (sourcePath, path) =>
-      fs.copyFile(
-        resolvePath(sourcePath),
-        await prepareOutputPath(path),
-        fs.constants.COPYFILE_EXCL,
-      ),
+      fs.copyFile(resolvePath(sourcePath), prepareOutputPath(path), fs.constants.COPYFILE_EXCL),
     removePath: (path) => fs.rm(resolvePath(path), { recursive: true, force: true }),
 
     async openForReading(path) {
       const handle = await fs.open(resolvePath(path));
       return {
-        size: (await handle.stat()).size,
+        size: fstatSync(handle.fd).size,
         async read(offset, length) {
           const { buffer, bytesRead } = await handle.read(
             new Uint8Array(length),
@@ -48,7 +44,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
 
     async openForWriting(path) {
       const handle = await fs.open(
-        await prepareOutputPath(path),
+        prepareOutputPath(path),
         fs.constants.O_RDWR | fs.constants.O_CREAT,
       );
       return {

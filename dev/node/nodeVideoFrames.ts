@@ -13,18 +13,6 @@ import { limitSize } from '@/services/ImageProcessor';
 import { createOpaqueImage } from '@/services/offscreen';
 import type { VideoFrames } from '@/services/VideoFrames';
 
-const probeSchema = z.object({
-  format: z.object({ start_time: z.coerce.number(), duration: z.coerce.number() }),
-  packets: z.array(z.object({ pts_time: z.coerce.number(), flags: z.string() })),
-  streams: z.tuple([
-    z.object({
-      width: z.int().positive(),
-      height: z.int().positive(),
-      side_data_list: z.array(z.object({ rotation: z.number().default(0) })).default([]),
-    }),
-  ]),
-});
-
 interface VideoInfo {
   filePath: string;
   durationMs: number;
@@ -47,6 +35,17 @@ async function probeVideo(filePath: string): Promise<VideoInfo> {
     ['-show_entries', entries],
     ['-of', 'json', filePath],
   ]);
+  const probeSchema = z.object({
+    format: z.object({ start_time: z.coerce.number(), duration: z.coerce.number() }),
+    packets: z.array(z.object({ pts_time: z.coerce.number(), flags: z.string() })),
+    streams: z.tuple([
+      z.object({
+        width: z.int().positive(),
+        height: z.int().positive(),
+        side_data_list: z.array(z.object({ rotation: z.number().default(0) })).default([]),
+      }),
+    ]),
+  });
   const { format, packets, streams } = probeSchema.parse(JSON.parse(output.toString()));
   const [{ width, height, side_data_list: sideData }] = streams;
   const isSideways = sideData.some(({ rotation }) => rotation % 180 !== 0);

@@ -3,6 +3,7 @@ import { configure, fireEventAsync, render, screen, waitFor } from '@testing-lib
 import { App } from '@/App';
 import type { Climb } from '@/domain/types';
 
+import { SHORT_WAIT } from './shortWait';
 import { createTestDevice, type TestDevice } from './testDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -14,7 +15,7 @@ beforeAll(() => {
 
 export async function startApp(device: TestDevice) {
   render(<App services={device.services} />);
-  await screen.findByRole('heading', { name: 'Chalkline' });
+  await screen.findByRole('heading', { name: 'Chalkline' }, SHORT_WAIT);
 }
 
 export async function restartApp(device: TestDevice) {
@@ -34,8 +35,8 @@ export async function typeText(label: string, text: string) {
 /** From the list to Climb Detail. */
 export async function openClimb(name: string) {
   await pressControl(name);
-  await screen.findByRole('button', { name: 'Edit Wall' });
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await screen.findByRole('button', { name: 'Edit Wall' }, SHORT_WAIT);
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull(), SHORT_WAIT);
 }
 
 /** Starts the app on a new device that has only `climb`, and opens its Climb Detail. */

@@ -10,6 +10,8 @@ import type { Point } from '@/domain/types';
 import { getViewTransform, toScreenPoint } from '@/domain/viewport';
 import { renderImage } from '@/services/offscreen';
 
+import { SHORT_WAIT } from './shortWait';
+
 // These act on the wall of the top screen. Points are normalised, as stored coordinates are.
 
 function getWallCanvas() {
@@ -30,7 +32,7 @@ async function waitForTransform() {
   await waitFor(() => {
     const { layout, liveViewport, liveTransform } = getWallCanvas().props.viewport;
     expect(liveTransform.get()).toEqual(getViewTransform(liveViewport.get(), layout));
-  });
+  }, SHORT_WAIT);
 }
 
 /** Jest lays nothing out, so this gives each visible wall its size and waits for its photo. */
@@ -39,12 +41,12 @@ export async function layOutWall(size = { width: 390, height: 520 }) {
     fireEvent(wall, 'layout', { nativeEvent: { layout: size } });
   }
   await waitForTransform();
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0), SHORT_WAIT);
 }
 
 export async function fireWallGesture(name: 'tap' | 'pan' | 'pinch', events: object[]) {
   // A gesture gets its tag in an effect of the render that created it.
-  await waitFor(() => expect(getWallGesture(name).handlerTag).toBeGreaterThan(0));
+  await waitFor(() => expect(getWallGesture(name).handlerTag).toBeGreaterThan(0), SHORT_WAIT);
   await act(async () => fireGestureHandler(getWallGesture(name), events));
   await waitForTransform();
 }

@@ -29,21 +29,31 @@ const MOVES = [
   buildMove({ limbs: { RF: RELEASED }, sectionName: 'Finish' }),
 ];
 
-let device;
+const MOVE_DURATION_MS = 1000;
+
+let clock;
 let speech;
 let utterances;
 
 beforeEach(async () => {
-  device = await startAppWithClimb(
+  const { services } = await startAppWithClimb(
     buildClimb({ holds: [HOLD], protection: [CAM], betas: [buildBeta({ moves: MOVES })] }),
   );
   utterances = [];
-  speech = device.services.speech;
+  clock = createFakeClock();
+  services.clock = clock;
+  speech = services.speech;
   speech.speakText = (text, _language, signal) =>
     new Promise((resolve, reject) => utterances.push({ text, signal, resolve, reject }));
   await pressControl('Play Beta 1');
   await screen.findByText('Move 1 of 4');
 });
+
+/** Lets pending promises and effects start their timers first. */
+async function advanceTime(durationMs) {
+  await act(async () => undefined);
+  await act(async () => clock.advanceTime(durationMs));
+}
 
 describe('sections', () => {
   test('the caption joins the scrubber in naming the current section', async () => {
@@ -55,8 +65,10 @@ describe('sections', () => {
   test('a looped section returns to its first move', async () => {
     await pressControl('Loop', 'checkbox');
     await pressControl('Crux (moves 2–3)');
+    await advanceTime(MOVE_DURATION_MS);
     await screen.findByText('Move 3 of 4');
 
+    await advanceTime(MOVE_DURATION_MS);
     expect(await screen.findByText('Move 2 of 4')).toBeVisible();
   });
 
@@ -66,6 +78,7 @@ describe('sections', () => {
     await pressControl('Listen');
 
     utterances[0].resolve();
+    await advanceTime(MOVE_DURATION_MS);
 
     await waitFor(() => expect(utterances[1]?.text).toBe('Right foot lets go'));
   });
@@ -83,6 +96,7 @@ describe('narration', () => {
   test('advances once the utterance ends', async () => {
     utterances[0].resolve();
 
+    await advanceTime(MOVE_DURATION_MS);
     expect(await screen.findByText('Move 2 of 4')).toBeVisible();
   });
 
@@ -113,11 +127,15 @@ describe('narration', () => {
     utterances[0].reject(new Error('synthesis failed'));
 
     expect(await screen.findByText(/voice isn’t working/)).toBeVisible();
+    await advanceTime(MOVE_DURATION_MS);
     expect(await screen.findByText('Move 2 of 4')).toBeVisible();
   });
 
   test('reports an utterance that never ends, and playback continues', async () => {
+    await advanceTime(10_000);
+
     expect(await screen.findByText(/voice isn’t working/)).toBeVisible();
+    await advanceTime(MOVE_DURATION_MS);
     expect(await screen.findByText('Move 2 of 4')).toBeVisible();
   });
 });
@@ -137,15 +155,14 @@ test('with no voice, narration shows a warning and playback continues', async ()
   await pressControl('Listen');
 
   expect(await screen.findByText(/has no English voice/)).toBeVisible();
+  await advanceTime(MOVE_DURATION_MS);
   expect(await screen.findByText('Move 2 of 4')).toBeVisible();
 });
 
 test('the next move is not scheduled while one is spoken', async () => {
-  const clock = createFakeClock();
-  device.services.clock = clock;
   await pressControl('Listen');
 
-  await act(async () => clock.advanceTime(5000));
+  await advanceTime(5000);
 
   expect(screen.getByText('Move 1 of 4')).toBeVisible();
 });
