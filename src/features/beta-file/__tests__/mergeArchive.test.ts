@@ -1,20 +1,26 @@
+import { Skia } from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 
 import { remapIds } from '@/domain/edits/remapIds';
 import { createTaskContext } from '@/services/longTask';
+import { readImageSize } from '@/storage/loadImage';
 import {
   addFullClimb,
   createRunningDevice,
+  createSourceFile,
   exportClimb,
   loadClimbContent,
   readArchiveBytes,
   stageBytes,
 } from '@test/support/betaFiles';
+import { buildDetailPhoto } from '@test/support/builders';
 import { climbArbitrary } from '@test/support/climbArbitrary';
+import { createJpeg } from '@test/support/testDevice';
 
 import { IDENTITY_ALIGNMENT } from '../merge/canvasAlignment';
 import { getDefaultMergeOptions } from '../merge/mergeClimbs';
 import { mergeArchive, mergeWithDefaults, planMerge } from '../services/mergeArchive';
+import { previewImport, previewMergedWall } from '../services/previewImport';
 
 async function mergeBytes(device, climbId, bytes) {
   const archive = await stageBytes(device, bytes);
@@ -61,6 +67,31 @@ test('my blank canvas gets their wall photo as a detail photo', async () => {
   const addedPhotos = merged.detailPhotos.slice(climb.detailPhotos.length);
   expect(addedPhotos).toMatchObject([{ width: 30, height: 40 }]);
   expect(await device.services.files.getSize(addedPhotos[0].uri)).toBeGreaterThan(0);
+});
+
+test('the preview of a merge has each added photo as a staged file', async () => {
+  const { device, climb } = await createBackedUpClimb();
+  const { files, createId } = device.services;
+  const area = { x: 0.2, y: 0.2, width: 0.4, height: 0.2 };
+  const detailPhoto = buildDetailPhoto(area, { uri: `${climb.mediaDirectory}/crux.jpg` });
+  await files.writeBytes(detailPhoto.uri, createJpeg({ width: 20, height: 10 }));
+  const file = await exportClimb(device, { ...climb, detailPhotos: [detailPhoto] });
+  await device.repository.putClimb({
+    ...climb,
+    canvasType: 'blank',
+    photoUri: null,
+    detailPhotos: [],
+  });
+  const sourceFile = await createSourceFile(device, file);
+  const preview = await previewImport(device.runtime, sourceFile, 'staged', createTaskContext());
+
+  const { detailPhotos } = previewMergedWall(preview, preview.merge.plan.diff, createId);
+
+  const readSize = async ({ uri }) => readImageSize(Skia, await files.readBytes(uri));
+  expect(await Promise.all(detailPhotos.map(readSize))).toEqual([
+    { width: 30, height: 40 },
+    { width: 20, height: 10 },
+  ]);
 });
 
 test('my wall photo does not come back as a detail photo', async () => {

@@ -17,9 +17,9 @@ import { WallAligner } from './WallAligner';
 import type { ImportCommands } from '../hooks/useFileImport';
 import { useMergeOptions } from '../hooks/useMergeOptions';
 import { IDENTITY_ALIGNMENT } from '../merge/canvasAlignment';
-import { getDefaultMergeOptions, listExceededLimits, mergeClimbs } from '../merge/mergeClimbs';
+import { listExceededLimits } from '../merge/mergeClimbs';
 import { isMergeEmpty } from '../services/mergeArchive';
-import type { ImportPreview } from '../services/previewImport';
+import { type ImportPreview, previewMergedWall } from '../services/previewImport';
 
 interface ImportFormProps {
   preview: ImportPreview;
@@ -38,12 +38,10 @@ export function ImportForm({ preview, commands, progress }: ImportFormProps): Re
   const [options, changeOptions] = useMergeOptions(plan?.diff);
   const closePanel = (): void => setOpenPanel(null);
   usePreventRemove(openPanel === 'alignment', closePanel);
-  const wallClimb = useMemo(() => {
-    if (!plan) return climb;
-    const merged = mergeClimbs(plan.diff, getDefaultMergeOptions(plan.diff), services.createId);
-    // The added detail photos still have the archive's paths, which must not reach the FileStore.
-    return { ...merged, detailPhotos: plan.diff.local.detailPhotos };
-  }, [plan, climb, services]);
+  const wallClimb = useMemo(
+    () => (plan ? previewMergedWall(preview, plan.diff, services.createId) : preview.climb),
+    [plan, preview, services],
+  );
 
   const photoPath = merge?.local.photoUri ?? climb.photoUri;
   if (merge && photoPath && openPanel === 'alignment') {

@@ -1,3 +1,4 @@
+import { listFilePaths } from '@/domain/climbFiles';
 import type { Climb, PhotoAlignment } from '@/domain/types';
 import type { TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
@@ -10,6 +11,7 @@ import { type MergePlan, planMerge } from './mergeArchive';
 import { stageArchive } from './stageArchive';
 import { IDENTITY_ALIGNMENT, invertAlignment } from '../merge/canvasAlignment';
 import { type ClimbDiff, diffClimbs } from '../merge/diffClimbs';
+import { getDefaultMergeOptions, mergeClimbs } from '../merge/mergeClimbs';
 import { omitMediaFiles } from '../rules/outgoingClimb';
 
 export interface MergePreview {
@@ -46,6 +48,22 @@ export async function previewMerge(
   const plan =
     result && (await planMerge(runtime.services.files, archive, local, result.alignment));
   return { local, plan, isAlignmentCertain: result?.isCertain ?? false };
+}
+
+/** The result of a merge for display, in which the added detail photos are the staged ones. */
+export function previewMergedWall(
+  { archive, climb }: Pick<ImportPreview, 'archive' | 'climb'>,
+  diff: ClimbDiff,
+  createId: () => string,
+): Climb {
+  // The diff has the archive's paths, which must not reach the FileStore.
+  const [archivePaths, stagedPaths] = [archive.climb, climb].map(listFilePaths);
+  const detailPhotos = diff.additions.detailPhotos.map((photo) => ({
+    ...photo,
+    uri: stagedPaths[archivePaths.indexOf(photo.uri)],
+  }));
+  const additions = { ...diff.additions, detailPhotos, media: [] };
+  return mergeClimbs({ ...diff, additions }, getDefaultMergeOptions(diff), createId);
 }
 
 /** Writes only to `stagingDirectory`, which the caller removes. */
