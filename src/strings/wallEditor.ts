@@ -4,9 +4,11 @@ export const wallEditor = {
   tools: { hold: 'Hold', protection: 'Protection', text: 'Text', select: 'Select' },
   hints: {
     firstHold: 'Tap the wall to mark a hold. Pinch to zoom.',
-    nextHold: 'Pick its type, or tap the next hold.',
+    nextHold: 'Pick this hold’s type, or tap the next hold.',
     firstProtection: 'Tap the wall to mark a bolt or a placement.',
-    nextProtection: 'Pick its kind, or tap the next piece.',
+    nextProtection: (name: string): string => `Tap the next piece, or pick to change ${name}.`,
+    changedProtection: (oldName: string, newName: string): string =>
+      `Changed ${oldName} to ${newName}. Not meant? Undo.`,
     text: 'Tap the wall where the text should go.',
     select: 'Tap a mark to edit it, or drag it to move it.',
   },
