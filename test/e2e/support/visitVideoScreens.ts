@@ -15,6 +15,8 @@ const STEPS: [control: string | RegExp, screenName?: string][] = [
   ['Close'],
   ['More actions for Static'],
   ['Linked video', 'Linked video'],
+  ['Unlink', 'Unlink video'],
+  ['Cancel'],
   ['Time the moves', 'Time the moves'],
   ['Back'],
   ['Back'],
@@ -30,6 +32,7 @@ export async function visitVideoScreens(page: Page, inspect: (name: string) => P
   await tapControl(page, /^Play Static send/);
   await inspect('Video player');
   await tapControl(page, 'More actions for Static send');
+  await inspect('Video menu');
   await tapControl(page, 'Link to a beta');
   await inspect('Link to a beta');
   for (let depth = 0; depth < 3; depth += 1) await tapControl(page, 'Back');

@@ -1,0 +1,54 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import type { Page } from 'playwright-core';
+
+import { type Inspect, inspectBehind } from './inspectBehind';
+import { chooseFile, tapControl } from './preview';
+import { readDownload } from './shareClimbFile';
+
+/** The file with another climb id, which no stored climb has. */
+function toUnrelatedFile(file) {
+  const entries = unzipSync(file.buffer);
+  const manifest = strFromU8(entries['manifest.json']);
+  entries['manifest.json'] = strToU8(
+    manifest.replaceAll(`"${JSON.parse(manifest).climb.id}"`, '"other"'),
+  );
+  return { ...file, name: 'other.beta', buffer: Buffer.from(zipSync(entries)) };
+}
+
+async function importFiles(page: Page, files, expectedButtonName: string) {
+  await chooseFile(page, 'Import a .beta file', 'button', files);
+  await page.getByRole('button', { name: expectedButtonName }).waitFor();
+}
+
+/** From the sample route's Climb Detail to the list. */
+export async function visitImportScreens(page: Page, inspect: Inspect) {
+  const download = page.waitForEvent('download');
+  await inspectBehind(page, inspect, 'Share', /^Share (file|with videos)/);
+  const file = await readDownload(await download);
+  // Replace asks for confirmation only if the climb has changed since.
+  await tapControl(page, 'Edit Climb');
+  await page.getByRole('textbox', { name: 'Grade' }).fill('7a');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Back');
+
+  await importFiles(page, file, 'Keep both');
+  await inspect('Import of a stored climb');
+  await inspectBehind(page, inspect, 'Replace', 'Cancel');
+  await tapControl(page, 'Back');
+
+  await importFiles(page, toUnrelatedFile(file), 'Add to a climb…');
+  await inspect('Import of a new climb');
+  await inspectBehind(page, inspect, 'Add to a climb…', /^Pink Tooth/);
+  await page.getByRole('button', { name: 'Line up by hand' }).waitFor();
+  await inspect('Import onto another wall');
+  await inspectBehind(page, inspect, 'Line up by hand', 'Back');
+  await tapControl(page, 'Back');
+
+  const damagedFile = { ...file, name: 'damaged.beta', buffer: Buffer.from('text') };
+  await importFiles(page, [file, { ...file, name: 'copy.beta' }, damagedFile], 'Skip');
+  await inspect('Batch merge');
+  await tapControl(page, 'Add to mine');
+  await page.getByRole('button', { name: 'Done' }).waitFor();
+  await inspect('Batch result');
+  await tapControl(page, 'Done');
+}
