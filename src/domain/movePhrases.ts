@@ -20,8 +20,15 @@ export type MovePhrase =
 export interface PhraseContext {
   canvasSize: Size;
   holdsById: Map<string, Hold>;
-  /** Each limb's latest contact before the move. */
-  lastPoints: Partial<Record<Limb, Point>>;
+}
+
+interface LimbChange {
+  limb: Limb;
+  previousPose: Pose;
+  pose: Pose;
+  /** The limb's latest contact before the move. */
+  lastContact: Point | undefined;
+  isBump: boolean;
 }
 
 function listDirections(from: Point, to: Point, canvasSize: Size): Direction[] {
@@ -44,10 +51,7 @@ export function findPoint(
 /** The phrase for a limb whose position differs between the two poses. */
 export function getLimbPhrase(
   context: PhraseContext,
-  limb: Limb,
-  previousPose: Pose,
-  pose: Pose,
-  isBump: boolean,
+  { limb, previousPose, pose, lastContact, isBump }: LimbChange,
 ): MovePhrase {
   const position = pose[limb];
   if (!position || position.state === 'released') return { kind: 'release', limb };
@@ -58,12 +62,12 @@ export function getLimbPhrase(
     isSamePosition(position, previousPose[oppositeLimb]);
   if (isMatch) return { kind: 'match', limb };
 
-  const from = context.lastPoints[limb];
-  const to = findPoint(context, position);
+  const contact = findPoint(context, position);
   return {
     kind: isBump ? 'bump' : 'reach',
     limb,
     hold: position.state === 'onHold' ? context.holdsById.get(position.holdId) : undefined,
-    directions: from && to ? listDirections(from, to, context.canvasSize) : [],
+    directions:
+      lastContact && contact ? listDirections(lastContact, contact, context.canvasSize) : [],
   };
 }

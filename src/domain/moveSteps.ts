@@ -10,6 +10,7 @@ import {
   type Limb,
   LIMBS,
   type Move,
+  type Point,
   type Technique,
 } from './types';
 
@@ -46,78 +47,85 @@ export interface MoveStep {
   clip: Clip | null;
   /** A limb's technique lasts until that limb moves again. */
   activeTechniques: Partial<Record<Limb, Technique>>;
-  /** Empty if the move changes no limb and has no clip. */
-  phrases: MovePhrase[];
+  /** Empty if the move changes no limb and has no clip. A function, since few moves are shown. */
+  listPhrases: () => MovePhrase[];
 }
 
-/** Sorts the likeliest owner of `technique` last: the highest limb, or for a flag the lowest. */
-function rankLimbs(
-  context: PhraseContext,
-  limbs: Limb[],
-  pose: Pose,
-  technique: Technique | null,
-): Limb[] {
+/** The likeliest of `limbs` to own the step's technique: the highest, or for a flag the lowest. */
+function findMainLimb(context: PhraseContext, step: MoveStep, limbs: Limb[]): Limb | undefined {
   // A released limb counts as below the canvas.
-  const getY = (limb: Limb): number => findPoint(context, pose[limb])?.y ?? 2;
-  const order = technique === 'flag' ? 1 : -1;
-  return [...limbs].sort((a, b) => order * (getY(a) - getY(b)));
+  const getY = (limb: Limb): number => findPoint(context, step.pose[limb])?.y ?? 2;
+  const order = step.move.technique === 'flag' ? 1 : -1;
+  return [...limbs].sort((a, b) => order * (getY(a) - getY(b))).at(-1);
+}
+
+function findLastMovedLimb(
+  context: PhraseContext,
+  steps: MoveStep[],
+  limbKind: LimbKind,
+): Limb | undefined {
+  const isOfKind = (limb: Limb): boolean => isHand(limb) === (limbKind === 'hand');
+  const step = steps.findLast(({ changedLimbs }) => changedLimbs.some(isOfKind));
+  return step && findMainLimb(context, step, step.changedLimbs.filter(isOfKind));
+}
+
+function listPhrases(context: PhraseContext, steps: MoveStep[], moveIndex: number): MovePhrase[] {
+  const step = steps[moveIndex];
+  const { move, pose, changedLimbs, clip } = step;
+  const clipPhrases: MovePhrase[] = clip ? [{ kind: 'clip', clip }] : [];
+  if (moveIndex === 0) return [{ kind: 'start' }, ...clipPhrases];
+
+  function findLastContact(limb: Limb, index: number): Point | undefined {
+    if (index < 0) return undefined;
+    return findPoint(context, steps[index].pose[limb]) ?? findLastContact(limb, index - 1);
+  }
+
+  const bumpedLimb = move.technique === 'bump' && findMainLimb(context, step, changedLimbs);
+  const limbPhrases = changedLimbs.map((limb) =>
+    getLimbPhrase(context, {
+      limb,
+      pose,
+      previousPose: steps[moveIndex - 1].pose,
+      lastContact: findLastContact(limb, moveIndex - 1),
+      isBump: limb === bumpedLimb,
+    }),
+  );
+  return [...limbPhrases, ...clipPhrases];
 }
 
 export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): MoveStep[] {
   const context: PhraseContext = {
-    lastPoints: {},
     canvasSize: getCanvasSize(wall),
     holdsById: new Map(wall.holds.map((hold) => [hold.id, hold])),
   };
-  const lastMovedLimbs: { hand?: Limb; foot?: Limb } = {};
-  let previousStep: MoveStep | undefined;
+  const steps: MoveStep[] = [];
 
-  return moves.map((move, moveIndex) => {
+  moves.forEach((move, moveIndex) => {
     const { technique, protectionId } = move;
+    const previousStep = steps.at(-1);
     const previousPose = previousStep?.pose ?? {};
     const pose = { ...previousPose, ...move.limbs };
     const changedLimbs = LIMBS.filter((limb) => !isSamePosition(previousPose[limb], pose[limb]));
-
-    const activeTechniques = { ...previousStep?.activeTechniques };
-    const rankedLimbs = rankLimbs(context, changedLimbs, pose, technique);
-    const movedLimb = rankedLimbs.at(-1);
-    for (const limb of rankedLimbs) {
-      delete activeTechniques[limb];
-      lastMovedLimbs[isHand(limb) ? 'hand' : 'foot'] = limb;
-    }
-    const limbKind = technique && TECHNIQUE_LIMB_KINDS[technique];
-    const techniqueLimb = limbKind && lastMovedLimbs[limbKind];
-    if (techniqueLimb) activeTechniques[techniqueLimb] = technique;
-
-    const clip = protectionId ? getClip(wall, getById(wall.protection, protectionId)) : null;
-    const phrases: MovePhrase[] =
-      moveIndex === 0
-        ? [{ kind: 'start' }]
-        : changedLimbs.map((limb) =>
-            getLimbPhrase(
-              context,
-              limb,
-              previousPose,
-              pose,
-              technique === 'bump' && limb === movedLimb,
-            ),
-          );
-    if (clip) phrases.push({ kind: 'clip', clip });
-    for (const limb of changedLimbs) {
-      context.lastPoints[limb] = findPoint(context, pose[limb]) ?? context.lastPoints[limb];
+    const activeTechniques: MoveStep['activeTechniques'] = {};
+    for (const limb of LIMBS) {
+      const activeTechnique = previousStep?.activeTechniques[limb];
+      if (activeTechnique && !changedLimbs.includes(limb)) activeTechniques[limb] = activeTechnique;
     }
 
-    const sectionName = move.sectionName ?? previousStep?.sectionName ?? null;
-    previousStep = {
+    steps.push({
       move,
       moveIndex,
       pose,
       changedLimbs,
-      sectionName,
-      clip,
+      sectionName: move.sectionName ?? previousStep?.sectionName ?? null,
+      clip: protectionId ? getClip(wall, getById(wall.protection, protectionId)) : null,
       activeTechniques,
-      phrases,
-    };
-    return previousStep;
+      listPhrases: () => listPhrases(context, steps, moveIndex),
+    });
+
+    const limbKind = technique && TECHNIQUE_LIMB_KINDS[technique];
+    const techniqueLimb = limbKind && findLastMovedLimb(context, steps, limbKind);
+    if (techniqueLimb) activeTechniques[techniqueLimb] = technique;
   });
+  return steps;
 }

@@ -56,8 +56,8 @@ function describePhrase(phrase: MovePhrase, options: DescriptionOptions): string
 }
 
 /** The one description of a move. */
-export function describeMove({ phrases }: MoveStep, options: DescriptionOptions = {}): string {
-  const clauses = phrases.map((phrase) => describePhrase(phrase, options));
+export function describeMove(step: MoveStep, options: DescriptionOptions = {}): string {
+  const clauses = step.listPhrases().map((phrase) => describePhrase(phrase, options));
   return capitalizeFirstLetter(clauses.join(', ') || 'stay in position');
 }
 

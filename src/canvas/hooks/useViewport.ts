@@ -6,7 +6,9 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
 
+import { useStableCallback } from '@/components/ui';
 import { getMaxZoom } from '@/domain/detailPhotos';
 import type { ClimbCanvas, DetailPhoto, Size } from '@/domain/types';
 import {
@@ -54,7 +56,11 @@ export function useViewport(
   margin = 0,
 ): ViewportController {
   const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
-  const [settledViewport, setSettledViewport] = useState(initialViewport);
+  const [settledViewport, storeSettledViewport] = useState(initialViewport);
+  // The end of a pinch also ends its pan, and both report the viewport.
+  const setSettledViewport = useStableCallback((viewport: Viewport) =>
+    storeSettledViewport((previous) => (shallow(previous, viewport) ? previous : viewport)),
+  );
   const canvasSize = useMemo(
     () => ({ width: photoWidth, height: photoHeight }),
     [photoWidth, photoHeight],
@@ -72,7 +78,7 @@ export function useViewport(
       liveViewport.set(createViewportAnimation(viewport, durationMs));
       setSettledViewport(viewport);
     },
-    [liveViewport],
+    [liveViewport, setSettledViewport],
   );
 
   return {

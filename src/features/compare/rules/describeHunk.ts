@@ -20,14 +20,18 @@ function listActions(hunk: DiffHunk, side: Side): string[] {
     const technique = getTechnique(step, hunk.limbKind);
     if (technique) return compare.techniqueVerbs[technique];
     const [limb] = listMovedLimbs(step, hunk);
-    const phrase = step.phrases.find((candidate) => 'limb' in candidate && candidate.limb === limb);
+    const phrase = step
+      .listPhrases()
+      .find((candidate) => 'limb' in candidate && candidate.limb === limb);
     if (phrase?.kind === 'match') return compare.techniqueVerbs.match;
     if (phrase?.kind === 'release') return sentences.releases(climbing.limbs[limb].toLowerCase());
 
     const previousStep = index > 0 ? steps[index - 1] : hunk.precedingSteps[side];
     const isBump =
       hunk.limbKind === 'hand' &&
-      previousStep?.phrases.some((previous) => previous.kind === 'reach' && previous.limb === limb);
+      previousStep
+        ?.listPhrases()
+        .some((previous) => previous.kind === 'reach' && previous.limb === limb);
     return isBump ? compare.techniqueVerbs.bump : [];
   });
 }

@@ -20,6 +20,37 @@ interface HoldCatalogueProps {
   isInSheet?: boolean;
 }
 
+interface RoleButtonProps {
+  role: HoldRole;
+  holdId: string | undefined;
+  isSelected: boolean;
+}
+
+function RoleButton({ role, holdId, isSelected }: RoleButtonProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { applyEdit } = useClimbActions();
+
+  function toggleRole(): void {
+    if (holdId) applyEdit((climb) => updateHold(climb, holdId, { role: isSelected ? null : role }));
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={strings.wallEditor.holdRoles[role]}
+      aria-checked={isSelected}
+      disabled={!holdId}
+      onPress={toggleRole}
+      style={[styles.role, isSelected && styles.selected]}
+    >
+      <View style={[styles.tape, { backgroundColor: holdRoleColors[role] }]} />
+      <Text variant="badge" color={isSelected ? 'onSelected' : 'text'} maxFontSizeMultiplier={1.1}>
+        {strings.wallEditor.holdRoles[role]}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** The hold types, and beside them the roles of `hold`. */
 export function HoldCatalogue({
   hold,
@@ -28,13 +59,8 @@ export function HoldCatalogue({
   isInSheet,
 }: HoldCatalogueProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { applyEdit } = useClimbActions();
-
-  function toggleRole(role: HoldRole): void {
-    if (hold) {
-      applyEdit((climb) => updateHold(climb, hold.id, { role: role === hold.role ? null : role }));
-    }
-  }
+  const holdId = hold?.id;
+  const selectedRole = hold?.role;
 
   return (
     <View style={[styles.row, isInSheet && styles.rowInSheet]}>
@@ -45,29 +71,9 @@ export function HoldCatalogue({
         />
       </View>
       <View style={styles.roles}>
-        {HOLD_ROLES.map((role) => {
-          const isSelected = role === hold?.role;
-          return (
-            <Touchable
-              key={role}
-              role="checkbox"
-              aria-label={strings.wallEditor.holdRoles[role]}
-              aria-checked={isSelected}
-              disabled={!hold}
-              onPress={() => toggleRole(role)}
-              style={[styles.role, isSelected && styles.selected]}
-            >
-              <View style={[styles.tape, { backgroundColor: holdRoleColors[role] }]} />
-              <Text
-                variant="badge"
-                color={isSelected ? 'onSelected' : 'text'}
-                maxFontSizeMultiplier={1.1}
-              >
-                {strings.wallEditor.holdRoles[role]}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {HOLD_ROLES.map((role) => (
+          <RoleButton key={role} role={role} holdId={holdId} isSelected={role === selectedRole} />
+        ))}
       </View>
     </View>
   );

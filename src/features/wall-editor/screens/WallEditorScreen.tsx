@@ -27,6 +27,7 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
   const [toolName, setToolName] = useState<ToolName>('hold');
   const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
   const context = useToolContext(climb);
+  const { selectAnnotation } = context;
   const tools = {
     hold: useHoldTool(context),
     protection: useProtectionTool(context),
@@ -37,12 +38,12 @@ export function WallEditorScreen({ route }: ScreenProps<'WallEditor'>): ReactEle
 
   function selectTool(name: ToolName): void {
     setToolName(name);
-    context.selectAnnotation(null);
+    selectAnnotation(null);
   }
 
   function openPhotoSheet(): void {
     // The view follows a selected annotation, which would pull it away from a placed photo.
-    context.selectAnnotation(null);
+    selectAnnotation(null);
     setIsPhotoSheetOpen(true);
   }
 
