@@ -18,6 +18,8 @@ const MIN_CLIMBER_SCREEN_HEIGHT = 170;
 const FOLLOW_AREA = { width: 1.1, height: 1.8 };
 /** Following must enlarge the climber by at least this factor; otherwise the viewport is static. */
 const MIN_FOLLOW_GAIN = 1.25;
+/** When a wide move zooms out, the annotations shrink to this scale before they are drawn again. */
+const MIN_ANNOTATION_SCALE = 0.5;
 /** Of the view's width. It centres a followed climber in the area to the right of an inset. */
 const INSET_OFFSET_FRACTION = 0.17;
 
@@ -28,6 +30,8 @@ export interface ClimberPosition {
 
 export interface AutoViewport extends Viewport {
   isFollowing: boolean;
+  /** The zoom for which the annotations are drawn, if it is not `zoom`. */
+  annotationZoom?: number;
 }
 
 /** Pans `pixelBounds` to the right, but not out of view. */
@@ -64,5 +68,9 @@ export function getAutoViewport(
   if (!moveBounds) return { ...routeViewport, isFollowing };
   const { x, y, zoom } = fitViewportToBounds(moveBounds, layout);
   const viewport = { x, y, zoom: Math.min(zoom, followZoom) };
-  return { ...(hasInset ? offsetForInset(viewport, moveBounds, layout) : viewport), isFollowing };
+  return {
+    ...(hasInset ? offsetForInset(viewport, moveBounds, layout) : viewport),
+    isFollowing,
+    annotationZoom: Math.min(followZoom, zoom / MIN_ANNOTATION_SCALE),
+  };
 }

@@ -78,8 +78,11 @@ export function mapJoints(joints: Joints, transform: (point: Point) => Point): J
 }
 
 export function getUsedHoldIds(moves: Pick<Move, 'limbs'>[]): Set<string> {
-  const positions = moves.flatMap(({ limbs }) => Object.values(limbs));
-  return new Set(
-    positions.flatMap((position) => (position.state === 'onHold' ? position.holdId : [])),
-  );
+  const holdIds = new Set<string>();
+  for (const { limbs } of moves) {
+    for (const position of Object.values(limbs)) {
+      if (position.state === 'onHold') holdIds.add(position.holdId);
+    }
+  }
+  return holdIds;
 }

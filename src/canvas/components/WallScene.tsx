@@ -1,4 +1,4 @@
-import { Canvas, Group, Picture, type SkImage } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { type DerivedValue, type SharedValue, useDerivedValue } from 'react-native-reanimated';
@@ -35,6 +35,12 @@ interface WallSceneProps extends WallLayers {
   magnifiedDrag: SharedValue<ActiveDrag | null> | undefined;
 }
 
+/** A hook, because the React Compiler drops a `useMemo` whose result a worklet beside it captures. */
+function useRecording(shapes: Shape[]): SkPicture {
+  const { drawing } = useRuntime();
+  return useMemo(() => recordStaticLayer(drawing, shapes), [drawing, shapes]);
+}
+
 /** What a WallCanvas draws. Shapes reach Skia as shared values, so an edit renders no Skia node. */
 export function WallScene({
   viewport,
@@ -55,10 +61,7 @@ export function WallScene({
     canvasSize,
     canvasPixelsPerScreenPoint,
   );
-  const recording = useMemo(
-    () => recordStaticLayer(drawing, staticShapes),
-    [drawing, staticShapes],
-  );
+  const recording = useRecording(staticShapes);
   const staticPicture = useDerivedValue(() => recording);
   const movingPicture = useDerivedValue(() => recordShapes(drawing, movingShapes?.get() ?? []));
   const transform = useDerivedValue(() => {

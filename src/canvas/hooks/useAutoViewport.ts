@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'reac
 
 import { useStableCallback } from '@/components/ui';
 import { getMaxZoom, isOnDetailPhoto } from '@/domain/detailPhotos';
-import type { DetailPhoto } from '@/domain/types';
+import type { DetailPhoto, Point, Size } from '@/domain/types';
 import { getViewTransform, type ViewLayout } from '@/domain/viewport';
 
 import {
@@ -23,13 +23,11 @@ export interface AutoViewportController {
 }
 
 /** Beside a detail photo, its higher zoom limit would only enlarge the blur. */
-function limitZoom(
-  viewport: AutoViewport,
-  detailPhotos: DetailPhoto[],
-  { canvasSize }: ViewLayout,
-): AutoViewport {
-  const centeredPhotos = detailPhotos.filter((photo) => isOnDetailPhoto(photo, viewport));
-  return { ...viewport, zoom: Math.min(viewport.zoom, getMaxZoom(centeredPhotos, canvasSize)) };
+function getZoomLimit(center: Point, detailPhotos: DetailPhoto[], canvasSize: Size): number {
+  return getMaxZoom(
+    detailPhotos.filter((photo) => isOnDetailPhoto(photo, center)),
+    canvasSize,
+  );
 }
 
 /** A viewport that moves to `getTargetViewport`'s result until the user pans or zooms. */
@@ -42,7 +40,11 @@ export function useAutoViewport(
   const { layout, detailPhotos, isMeasured, liveViewport, setSettledViewport } = manualViewport;
   const [isManual, setIsManual] = useState(false);
   const appliedLayoutRef = useRef<ViewLayout>(null);
-  const { x, y, zoom, isFollowing } = limitZoom(getTargetViewport(layout), detailPhotos, layout);
+  const autoViewport = getTargetViewport(layout);
+  const { x, y, isFollowing } = autoViewport;
+  const zoomLimit = getZoomLimit({ x, y }, detailPhotos, layout.canvasSize);
+  const zoom = Math.min(autoViewport.zoom, zoomLimit);
+  const annotationZoom = Math.min(autoViewport.annotationZoom ?? zoom, zoomLimit);
   const target = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
 
   const animateToTarget = useEffectEvent(() => {
@@ -64,7 +66,7 @@ export function useAutoViewport(
   const targetViewport = {
     ...manualViewport,
     settledViewport: target,
-    canvasPixelsPerScreenPoint: 1 / getViewTransform(target, layout).scale,
+    canvasPixelsPerScreenPoint: 1 / getViewTransform({ x, y, zoom: annotationZoom }, layout).scale,
   };
   return {
     viewport: isManual ? manualViewport : targetViewport,

@@ -7,11 +7,11 @@ import type { Limb } from '@/domain/types';
 import { useSetting } from '@/store/hooks';
 
 import { type DragController, useDrag } from './useDrag';
+import { usePoseTransition } from './useShapes';
 import type { ViewportController } from './useViewport';
 import { offsetOverlappingMarkers } from '../shapes/markerLayout';
 import {
   type Contact,
-  getPoseTransition,
   type PoseFrame,
   type PoseSequence,
   type PoseWall,
@@ -62,7 +62,7 @@ export function useLimbDrag({
 }: LimbDragOptions): { drag: DragController; movingShapes: DerivedValue<Shape[]> } {
   const { liveTransform } = viewport;
   const [isSkeletonVisible] = useSetting('isSkeletonVisible');
-  const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
+  const transition = usePoseTransition(sequence, moveIndex);
   const snapTargets = useMemo(
     () => holds.map((hold) => toTouchTarget({ photoWidth, photoHeight }, hold)),
     [holds, photoWidth, photoHeight],

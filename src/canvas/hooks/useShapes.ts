@@ -13,6 +13,7 @@ import {
   buildPoseSequence,
   getPoseTransition,
   type PoseSequence,
+  type PoseTransition,
   type PoseWall,
 } from '../shapes/poseFrames';
 import { buildPoseShapes } from '../shapes/poseShapes';
@@ -36,6 +37,10 @@ export function usePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {
   return useMemo(() => buildPoseSequence(wall, moves), [wall, moves]);
 }
 
+export function usePoseTransition(sequence: PoseSequence, moveIndex: number): PoseTransition {
+  return useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
+}
+
 /** The moving layer's shapes. `moveProgress` runs from `moveIndex - 1` to `moveIndex`. */
 export function usePoseShapes(
   sequence: PoseSequence,
@@ -44,7 +49,7 @@ export function usePoseShapes(
   { liveTransform }: ViewportController,
 ): DerivedValue<Shape[]> {
   const [isSkeletonVisible] = useSetting('isSkeletonVisible');
-  const transition = useMemo(() => getPoseTransition(sequence, moveIndex), [sequence, moveIndex]);
+  const transition = usePoseTransition(sequence, moveIndex);
   return useDerivedValue(() => {
     const progress = clamp(moveProgress.get() - (moveIndex - 1), 0, 1);
     return buildPoseShapes(transition, progress, {

@@ -36,7 +36,7 @@ export interface ViewportController {
   liveTransform: DerivedValue<ViewTransform>;
   /** Changes when a gesture ends. */
   settledViewport: Viewport;
-  /** Canvas pixels per screen point in `settledViewport`. */
+  /** The scale for static shapes: canvas pixels per screen point, in or near `settledViewport`. */
   canvasPixelsPerScreenPoint: number;
   setViewSize: (viewSize: Size) => void;
   setSettledViewport: (viewport: Viewport) => void;

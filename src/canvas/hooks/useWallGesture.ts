@@ -43,6 +43,8 @@ export function useWallGesture({
   drag,
   onViewportGesture,
 }: WallGestureOptions): ComposedGesture {
+  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const isMultiTouch = useSharedValue(false);
   const { layout, liveViewport, liveTransform, setSettledViewport } = viewport;
   const {
     activeDrag,
@@ -52,8 +54,6 @@ export function useWallGesture({
     snapTargets = NO_TARGETS,
     isCenteredOnFinger = false,
   } = drag ?? {};
-  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
-  const isMultiTouch = useSharedValue(false);
 
   const toWallTouch = (pixelPoint: Point): WallTouch => {
     'worklet';

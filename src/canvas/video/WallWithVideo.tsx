@@ -23,7 +23,7 @@ const DEFAULT_INSET_SHAPE: Size = { width: 3, height: 4 };
 /** The first named fills the stage, and the second is an inset. */
 export type VideoLayout = 'wall' | 'wallWithVideo' | 'videoWithWall' | 'video';
 
-interface WallWithVideoProps extends PropsWithChildren {
+export interface WallWithVideoProps extends PropsWithChildren {
   wall: ReactNode;
   /** Its path must be null in the layout `wall`, which has no surface. */
   video: Video;

@@ -4,4 +4,4 @@ export { useVideo, type Video } from './useVideo';
 export { type StudyRate, VideoRateButton } from './VideoRateButton';
 export { VideoScrubber } from './VideoScrubber';
 export { VideoSurface } from './VideoSurface';
-export { type VideoLayout, WallWithVideo } from './WallWithVideo';
+export { type VideoLayout, WallWithVideo, type WallWithVideoProps } from './WallWithVideo';

@@ -1,44 +1,34 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { useAnnotationShapes, useJointDrag, useLimbDrag } from '@/canvas';
-import { getPoseFrame, type PoseSequence } from '@/canvas/shapes/poseFrames';
+import { getPoseFrame } from '@/canvas/shapes/poseFrames';
 import { hasSkeleton } from '@/canvas/shapes/poseShapes';
 import { useUncoveredLimbs, type VideoLayout } from '@/canvas/video';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
-import type { Climb, Limb } from '@/domain/types';
 import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
 import { useSetting } from '@/store/hooks';
 import { describeMove } from '@/strings/describeMove';
 
 import type { BetaTool } from './BetaTools';
-import type { MoveActions } from '../hooks/useMoveEditor';
+import { useEditedBeta } from '../hooks/useEditedBeta';
 import { followClimber, getOpeningViewport } from '../rules/editorViewport';
+import { findActiveLimb } from '../rules/moveSelection';
 
-interface BetaCanvasProps extends PropsWithChildren {
-  climb: Climb;
-  sequence: PoseSequence;
-  moveIndex: number;
-  activeLimb: Limb | undefined;
+interface BetaCanvasProps {
   activeTool: BetaTool | null;
-  actions: MoveActions;
   videoLayout: VideoLayout;
   onCloseTool: () => void;
 }
 
-/** The wall with the selected move's pose. The children are laid over it. */
+/** The wall with the selected move's pose. */
 export function BetaCanvas({
-  climb,
-  sequence,
-  moveIndex,
-  activeLimb,
   activeTool,
-  actions,
   videoLayout,
   onCloseTool,
-  children,
 }: BetaCanvasProps): ReactElement {
-  const { steps } = sequence;
-  const { move } = steps[moveIndex];
+  const editedBeta = useEditedBeta();
+  const { climb, sequence, step, actions } = editedBeta;
+  const { move, moveIndex } = step;
   const hasInset = videoLayout === 'wallWithVideo';
   const viewport = useEditorViewport(climb, (layout) =>
     getOpeningViewport(sequence, moveIndex, layout, hasInset),
@@ -49,7 +39,7 @@ export function BetaCanvas({
     sequence,
     moveIndex,
     viewport,
-    selectedLimb: activeLimb,
+    selectedLimb: findActiveLimb(editedBeta),
     onDropLimb: actions.dropLimb,
   });
   const [isSkeletonVisible] = useSetting('isSkeletonVisible');
@@ -81,8 +71,8 @@ export function BetaCanvas({
 
   const stepper = {
     index: moveIndex,
-    count: steps.length,
-    description: describeMove(steps[moveIndex]),
+    count: sequence.steps.length,
+    description: describeMove(step),
     onStep: actions.selectMove,
   };
   return (
@@ -96,8 +86,6 @@ export function BetaCanvas({
       isInset={videoLayout === 'videoWithWall'}
       onTap={handleTap}
       accessibility={{ stepper }}
-    >
-      {children}
-    </EditorCanvas>
+    />
   );
 }

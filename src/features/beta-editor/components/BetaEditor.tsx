@@ -2,9 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePoseSequence } from '@/canvas';
-import { type StudyRate, useVideo, type VideoLayout, WallWithVideo } from '@/canvas/video';
+import {
+  type StudyRate,
+  useVideo,
+  type VideoLayout,
+  WallWithVideo,
+  type WallWithVideoProps,
+} from '@/canvas/video';
 import { PromptDialog } from '@/components/ui';
 import { TEXT_LIMITS } from '@/domain/limits';
+import { getSections } from '@/domain/sections';
 import type { Beta, Climb } from '@/domain/types';
 import { EditorScreen } from '@/features/editor-shell';
 import { useBetaVideoPath } from '@/store/useBetaVideoPath';
@@ -22,15 +29,18 @@ import { MoveStrip } from './MoveStrip';
 import { MoveVideoScrubber } from './MoveVideoScrubber';
 import { SkeletonPanel } from './SkeletonPanel';
 import { TechniqueChips } from './TechniqueChips';
+import { EditedBetaContext, useEditedBeta } from '../hooks/useEditedBeta';
 import { useVideoMoveEditor } from '../hooks/useVideoMoveEditor';
-import { findActiveLimb } from '../rules/moveSelection';
-import { findMovedLimbKind } from '../rules/techniqueOrder';
 
 interface BetaEditorProps {
   climb: Climb;
   beta: Beta;
   /** The beta before its first edit, if it is new. */
   draft?: Beta;
+}
+
+function BetaWallWithVideo(props: Omit<WallWithVideoProps, 'moves'>): ReactElement {
+  return <WallWithVideo {...props} moves={useEditedBeta().beta.moves} />;
 }
 
 export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElement {
@@ -45,7 +55,9 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
   const sequence = usePoseSequence(climb, beta.moves);
   const step = sequence.steps[moveIndex];
   const { move } = step;
-  const state = { beta, selection };
+  const sections = getSections(beta.moves);
+  const hasNote = move.note !== '';
+  const isDraft = beta === draft;
   const canClip = climb.protection.length > 0;
   const [selectedTool, setSelectedTool] = useState<BetaTool | null>(null);
   const activeTool = selectedTool === 'clip' && !canClip ? null : selectedTool;
@@ -53,123 +65,84 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
   const isPanelOpen = activeTool === 'note' || activeTool === 'skeleton';
   const { betaEditor } = strings;
 
-  const wall = (
-    <BetaCanvas
-      climb={climb}
-      sequence={sequence}
-      moveIndex={moveIndex}
-      activeLimb={findActiveLimb(state)}
-      activeTool={activeTool}
-      actions={actions}
-      videoLayout={layout}
-      onCloseTool={closeTool}
-    />
-  );
-  const hint = (
-    <MoveHint
-      state={state}
-      step={step}
-      activeTool={activeTool}
-      actions={actions}
-      isOverlay={hasScrubber}
-    />
-  );
+  const wall = <BetaCanvas activeTool={activeTool} videoLayout={layout} onCloseTool={closeTool} />;
+  const hint = <MoveHint activeTool={activeTool} isOverlay={hasScrubber} />;
   return (
-    <EditorScreen
-      mode="moves"
-      title={beta.name}
-      subtitle={climb.name}
-      canvas={
-        <WallWithVideo
-          wall={wall}
-          video={video}
-          moves={beta.moves}
-          layout={layout}
-          onLayoutChange={setLayout}
-        >
-          {hasScrubber && layout === 'wallWithVideo' && hint}
-        </WallWithVideo>
-      }
-      hint={
-        hasScrubber ? (
-          <MoveVideoScrubber
-            video={video}
+    <EditedBetaContext value={{ climb, beta, selection, sequence, sections, step, actions }}>
+      {' '}
+      <EditorScreen
+        mode="moves"
+        title={beta.name}
+        subtitle={climb.name}
+        canvas={
+          <BetaWallWithVideo wall={wall} video={video} layout={layout} onLayoutChange={setLayout}>
+            {hasScrubber && layout === 'wallWithVideo' && hint}
+          </BetaWallWithVideo>
+        }
+        hint={
+          hasScrubber ? (
+            <MoveVideoScrubber video={video} rate={rate} onRateChange={setRate} />
+          ) : (
+            hint
+          )
+        }
+        tools={
+          <BetaTools
+            betaId={beta.id}
+            hasNote={hasNote}
+            canClip={canClip}
+            canPlay={!isDraft}
+            activeTool={activeTool}
+            onSelectTool={setSelectedTool}
+          />
+        }
+      >
+        {activeTool === 'note' && (
+          <MoveNotePanel move={move} moveIndex={moveIndex} actions={actions} onClose={closeTool} />
+        )}
+        {activeTool === 'skeleton' && (
+          <SkeletonPanel
+            scale={climb.skeletonScale}
+            move={move}
+            actions={actions}
+            onClose={closeTool}
+          />
+        )}
+        {!isPanelOpen && (
+          <View style={styles.controls}>
+            <LimbPicker />
+            <MoveStrip />
+            {isDraft && videoPath === null ? (
+              <FromVideoButton climbId={climb.id} />
+            ) : (
+              <DraftReviewRow>
+                <TechniqueChips />
+              </DraftReviewRow>
+            )}
+          </View>
+        )}
+        {activeTool === 'menu' && (
+          <MoveMenu
             beta={beta}
             moveIndex={moveIndex}
-            rate={rate}
-            onRateChange={setRate}
-          />
-        ) : (
-          hint
-        )
-      }
-      tools={
-        <BetaTools
-          betaId={beta.id}
-          hasNote={move.note !== ''}
-          canClip={canClip}
-          canPlay={beta !== draft}
-          activeTool={activeTool}
-          onSelectTool={setSelectedTool}
-        />
-      }
-    >
-      {activeTool === 'note' && (
-        <MoveNotePanel move={move} moveIndex={moveIndex} actions={actions} onClose={closeTool} />
-      )}
-      {activeTool === 'skeleton' && (
-        <SkeletonPanel
-          scale={climb.skeletonScale}
-          move={move}
-          actions={actions}
-          onClose={closeTool}
-        />
-      )}
-      {!isPanelOpen && (
-        <View style={styles.controls}>
-          <LimbPicker holds={climb.holds} state={state} step={step} actions={actions} />
-          <MoveStrip
-            moves={beta.moves}
-            steps={sequence.steps}
-            attempts={climb.attempts}
-            selectedIndex={moveIndex}
             actions={actions}
+            onNameSection={() => setSelectedTool('section')}
+            onClose={closeTool}
           />
-          {beta === draft && videoPath === null ? (
-            <FromVideoButton climbId={climb.id} />
-          ) : (
-            <DraftReviewRow moves={beta.moves} moveIndex={moveIndex} actions={actions}>
-              <TechniqueChips
-                moveId={move.id}
-                selectedTechnique={move.technique}
-                limbKind={findMovedLimbKind(step)}
-                actions={actions}
-              />
-            </DraftReviewRow>
-          )}
-        </View>
-      )}
-      {activeTool === 'menu' && (
-        <MoveMenu
-          beta={beta}
-          moveIndex={moveIndex}
-          actions={actions}
-          onNameSection={() => setSelectedTool('section')}
-          onClose={closeTool}
-        />
-      )}
-      {activeTool === 'section' && (
-        <PromptDialog
-          title={betaEditor.sectionTitle(moveIndex + 1)}
-          label={betaEditor.sectionName}
-          placeholder={betaEditor.sectionNamePlaceholder}
-          initialValue={move.sectionName ?? ''}
-          maxLength={TEXT_LIMITS.sectionName}
-          onSubmit={(sectionName) => actions.updateMove({ sectionName })}
-          onClose={closeTool}
-        />
-      )}
-    </EditorScreen>
+        )}
+        {activeTool === 'section' && (
+          <PromptDialog
+            title={betaEditor.sectionTitle(moveIndex + 1)}
+            label={betaEditor.sectionName}
+            placeholder={betaEditor.sectionNamePlaceholder}
+            initialValue={move.sectionName ?? ''}
+            maxLength={TEXT_LIMITS.sectionName}
+            onSubmit={(sectionName) => actions.updateMove({ sectionName })}
+            onClose={closeTool}
+          />
+        )}
+      </EditorScreen>
+    </EditedBetaContext>
   );
 }
 

@@ -2,26 +2,19 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, IconButton, Text, Touchable } from '@/components/ui';
-import type { Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { MIN_TOUCH_SIZE, radii, spacing, wallColors } from '@/theme';
 
-import type { MoveActions } from '../hooks/useMoveEditor';
+import { useEditedBeta } from '../hooks/useEditedBeta';
 import { findNextReviewIndex } from '../rules/draftReview';
 
-interface DraftReviewRowProps extends PropsWithChildren {
-  moves: Move[];
-  moveIndex: number;
-  actions: MoveActions;
-}
-
 /** Selects the next move that needs review. For such a move, two buttons replace the children. */
-export function DraftReviewRow({
-  moves,
-  moveIndex,
-  actions,
-  children,
-}: DraftReviewRowProps): ReactElement {
+export function DraftReviewRow({ children }: PropsWithChildren): ReactElement {
+  const {
+    beta: { moves },
+    step: { move, moveIndex },
+    actions,
+  } = useEditedBeta();
   const { review } = strings.videoAnalysis;
   const reviewCount = moves.filter(({ needsReview }) => needsReview).length;
   return (
@@ -38,11 +31,11 @@ export function DraftReviewRow({
           <Icon name="chevron-forward" size={16} color="onHeader" />
         </Touchable>
       )}
-      {moves[moveIndex].needsReview ? (
+      {move.needsReview ? (
         <>
           <IconButton
             // A new key for each move keeps a double tap from deleting two moves.
-            key={moves[moveIndex].id}
+            key={move.id}
             icon="trash-outline"
             label={review.delete}
             disabled={moveIndex === 0}

@@ -2,22 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Text, Touchable, useStableCallback } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { getById } from '@/domain/collections';
-import type { MoveStep } from '@/domain/moveSteps';
 import { type Hold, type Limb, type LimbPosition, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
-import type { MoveActions } from '../hooks/useMoveEditor';
-import { findActiveLimb, type MoveEditingState } from '../rules/moveSelection';
-
-interface LimbPickerProps {
-  holds: Hold[];
-  state: MoveEditingState;
-  step: MoveStep;
-  actions: MoveActions;
-}
+import { useEditedBeta } from '../hooks/useEditedBeta';
+import { findActiveLimb } from '../rules/moveSelection';
 
 function describePosition(holds: Hold[], position: LimbPosition | undefined): string {
   if (position?.state === 'onHold') {
@@ -27,22 +19,19 @@ function describePosition(holds: Hold[], position: LimbPosition | undefined): st
   return strings.betaEditor.limbStates[position?.state ?? 'unset'];
 }
 
-interface LimbButtonProps {
-  limb: Limb;
-  status: string;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function LimbButton({ limb, status, isSelected, onPress }: LimbButtonProps): ReactElement {
+function LimbButton({ limb }: { limb: Limb }): ReactElement {
   const styles = useStyles(createStyles);
-  const handlePress = useStableCallback(onPress);
+  const editedBeta = useEditedBeta();
+  const { climb, selection, step, actions } = editedBeta;
+  const status = describePosition(climb.holds, step.pose[limb]);
+  const isSelected = limb === findActiveLimb(editedBeta);
+  const isPicked = limb === selection.pickedLimb;
   return (
     <Touchable
       role="radio"
       aria-label={`${strings.climbing.limbs[limb]}: ${status}`}
       aria-checked={isSelected}
-      onPress={() => handlePress()}
+      onPress={() => actions.pickLimb(isPicked ? null : limb)}
       style={[styles.button, isSelected && styles.selected]}
     >
       <LimbBadge limb={limb} />
@@ -80,36 +69,43 @@ function ActionButton({ label, disabled, onPress }: ActionButtonProps): ReactEle
   );
 }
 
-export function LimbPicker({ holds, state, step, actions }: LimbPickerProps): ReactElement {
-  const styles = useStyles(createStyles);
-  const { move, pose, changedLimbs } = step;
-  const { pickedLimb } = state.selection;
-  const activeLimb = findActiveLimb(state);
-  const limbToReset = pickedLimb ?? (changedLimbs.length === 1 ? changedLimbs[0] : null);
+function ReleaseButton(): ReactElement {
+  const editedBeta = useEditedBeta();
+  const { step, actions } = editedBeta;
+  const activeLimb = findActiveLimb(editedBeta);
+  return (
+    <ActionButton
+      label={strings.betaEditor.releaseLimb}
+      disabled={!activeLimb || step.pose[activeLimb]?.state === 'released'}
+      onPress={actions.releaseLimb}
+    />
+  );
+}
 
+function ResetButton(): ReactElement {
+  const { selection, step, actions } = useEditedBeta();
+  const { move, changedLimbs } = step;
+  const limb = selection.pickedLimb ?? (changedLimbs.length === 1 ? changedLimbs[0] : null);
+  return (
+    <ActionButton
+      label={strings.betaEditor.resetLimb}
+      disabled={!limb || !move.limbs[limb]}
+      onPress={() => limb && actions.resetLimb(limb)}
+    />
+  );
+}
+
+export function LimbPicker(): ReactElement {
+  const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
       <View role="radiogroup" aria-label={strings.betaEditor.limb} style={styles.limbs}>
         {LIMBS.map((limb) => (
-          <LimbButton
-            key={limb}
-            limb={limb}
-            status={describePosition(holds, pose[limb])}
-            isSelected={limb === activeLimb}
-            onPress={() => actions.pickLimb(limb === pickedLimb ? null : limb)}
-          />
+          <LimbButton key={limb} limb={limb} />
         ))}
       </View>
-      <ActionButton
-        label={strings.betaEditor.releaseLimb}
-        disabled={!activeLimb || pose[activeLimb]?.state === 'released'}
-        onPress={actions.releaseLimb}
-      />
-      <ActionButton
-        label={strings.betaEditor.resetLimb}
-        disabled={!limbToReset || !move.limbs[limbToReset]}
-        onPress={() => limbToReset && actions.resetLimb(limbToReset)}
-      />
+      <ReleaseButton />
+      <ResetButton />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
 import { Text, Touchable } from '@/components/ui';
-import type { MoveStep } from '@/domain/moveSteps';
 import { listPlacedLimbs } from '@/domain/pose';
 import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
@@ -11,20 +10,18 @@ import { describeMove } from '@/strings/describeMove';
 import { MIN_TOUCH_SIZE, radii, spacing, wallColors } from '@/theme';
 
 import type { BetaTool } from './BetaTools';
-import type { MoveActions } from '../hooks/useMoveEditor';
+import { type EditedBeta, useEditedBeta } from '../hooks/useEditedBeta';
 import { isMoveEmpty } from '../rules/moveEditing';
-import { findStartLimb, type MoveEditingState } from '../rules/moveSelection';
+import { findStartLimb } from '../rules/moveSelection';
 
 interface MoveHintProps {
-  state: MoveEditingState;
-  step: MoveStep;
   activeTool: BetaTool | null;
-  actions: MoveActions;
   /** Over the wall, it takes only the room that it needs, and omits the default hint. */
   isOverlay: boolean;
 }
 
-function getHint({ state, step, activeTool }: MoveHintProps): string {
+function getHint(state: EditedBeta, activeTool: BetaTool | null): string {
+  const { step } = state;
   const { hints } = strings.betaEditor;
   const { limbs } = strings.climbing;
   const { pickedLimb } = state.selection;
@@ -49,15 +46,40 @@ function OtherLimbButton({ limb, onPress }: { limb: Limb; onPress: () => void })
   );
 }
 
+interface OtherLimbsProps {
+  placedLimb: Limb;
+  isOverlay: boolean;
+  onReassign: (fromLimb: Limb, toLimb: Limb) => void;
+}
+
+function OtherLimbs({ placedLimb, isOverlay, onReassign }: OtherLimbsProps): ReactElement {
+  return (
+    <>
+      <Text
+        variant="caption"
+        color="onHeader"
+        isCompact
+        style={isOverlay ? styles.overlayHint : styles.hint}
+      >
+        {strings.betaEditor.otherLimbs}
+      </Text>
+      {LIMBS.filter((limb) => limb !== placedLimb).map((limb) => (
+        <OtherLimbButton key={limb} limb={limb} onPress={() => onReassign(placedLimb, limb)} />
+      ))}
+    </>
+  );
+}
+
 /** Describes the selected move and the current tap action, and offers the move's other limbs. */
-export function MoveHint(props: MoveHintProps): ReactElement {
-  const { state, step, activeTool, actions, isOverlay } = props;
+export function MoveHint({ activeTool, isOverlay }: MoveHintProps): ReactElement {
+  const state = useEditedBeta();
+  const { step, actions } = state;
   const { betaEditor } = strings;
   const isIdle = !activeTool && !state.selection.pickedLimb;
   const canOmitFeet = isIdle && findStartLimb(state) === 'LF' && !step.pose.RF;
   const placedLimbs = listPlacedLimbs(step.move);
   const canReassignLimb = isIdle && step.moveIndex > 0 && placedLimbs.length === 1;
-  const hint = getHint(props);
+  const hint = getHint(state, activeTool);
 
   return (
     <View style={[styles.row, isOverlay && styles.overlay]}>
@@ -90,23 +112,11 @@ export function MoveHint(props: MoveHintProps): ReactElement {
         </Touchable>
       )}
       {canReassignLimb && (
-        <>
-          <Text
-            variant="caption"
-            color="onHeader"
-            isCompact
-            style={isOverlay ? styles.overlayHint : styles.hint}
-          >
-            {betaEditor.otherLimbs}
-          </Text>
-          {LIMBS.filter((limb) => limb !== placedLimbs[0]).map((limb) => (
-            <OtherLimbButton
-              key={limb}
-              limb={limb}
-              onPress={() => actions.reassignLimb(placedLimbs[0], limb)}
-            />
-          ))}
-        </>
+        <OtherLimbs
+          placedLimb={placedLimbs[0]}
+          isOverlay={isOverlay}
+          onReassign={actions.reassignLimb}
+        />
       )}
     </View>
   );

@@ -1,33 +1,26 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { createContext, type ReactElement, use, useState } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton, useStripScroll } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
-import type { MoveStep } from '@/domain/moveSteps';
-import { getSections } from '@/domain/sections';
-import type { Attempt, Move } from '@/domain/types';
+import type { Move } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
 import { DraggedMove } from './DraggedMove';
 import { MoveCard } from './MoveCard';
-import { MoveStripContext, MoveStripItem, useMoveStrip } from './MoveStripItem';
-import type { MoveActions } from '../hooks/useMoveEditor';
+import { MoveStripItem } from './MoveStripItem';
+import { useEditedBeta } from '../hooks/useEditedBeta';
 import { useStripDrag } from '../hooks/useStripDrag';
 import { SECTION_HEADING_HEIGHT, STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
 
 /** How many moves are rendered before the selected one when the strip opens. */
 const LEADING_MOVE_COUNT = 3;
 
-interface MoveStripProps {
-  moves: Move[];
-  steps: MoveStep[];
-  attempts: Attempt[];
-  selectedIndex: number;
-  actions: MoveActions;
-}
+/** FlashList passes no props of ours to its scroll component. */
+const DragGestureContext = createContext(Gesture.Pan());
 
 /** FlashList does not call this again when only an item's index changes. */
 function renderMove({ item }: ListRenderItemInfo<Move>): ReactElement {
@@ -37,7 +30,7 @@ function renderMove({ item }: ListRenderItemInfo<Move>): ReactElement {
 /** One gesture around the content serves all moves. */
 function StripScrollView({ children, ...props }: ScrollViewProps): ReactElement {
   const styles = useStyles(createStyles);
-  const { dragGesture } = useMoveStrip();
+  const dragGesture = use(DragGestureContext);
   return (
     <ScrollView {...props}>
       <GestureDetector gesture={dragGesture}>
@@ -49,13 +42,15 @@ function StripScrollView({ children, ...props }: ScrollViewProps): ReactElement 
   );
 }
 
-export function MoveStrip({
-  moves,
-  steps,
-  attempts,
-  selectedIndex,
-  actions,
-}: MoveStripProps): ReactElement {
+export function MoveStrip(): ReactElement {
+  const {
+    climb,
+    beta: { moves },
+    selection: { moveIndex: selectedIndex },
+    sequence,
+    sections,
+    actions,
+  } = useEditedBeta();
   const styles = useStyles(createStyles);
   const moveCount = moves.length;
   const [initialScrollIndex] = useState(Math.max(0, selectedIndex - LEADING_MOVE_COUNT));
@@ -66,8 +61,7 @@ export function MoveStrip({
     scrollOffset,
     actions.reorderMove,
   );
-  const sections = getSections(moves);
-  const draggedStep = dragStart && steps.at(dragStart.moveIndex);
+  const draggedStep = dragStart && sequence.steps.at(dragStart.moveIndex);
 
   return (
     <View style={styles.row}>
@@ -75,17 +69,7 @@ export function MoveStrip({
         style={[styles.strip, sections.length > 0 && styles.stripWithSections]}
         onLayout={onLayout}
       >
-        <MoveStripContext
-          value={{
-            moves,
-            steps,
-            sections,
-            attempts,
-            selectedIndex,
-            dragGesture: gesture,
-            onSelect: actions.selectMove,
-          }}
-        >
+        <DragGestureContext value={gesture}>
           <FlashList
             ref={listRef}
             horizontal
@@ -100,7 +84,7 @@ export function MoveStrip({
             onScroll={onScroll}
             onContentSizeChange={onContentSizeChange}
           />
-        </MoveStripContext>
+        </DragGestureContext>
         {draggedStep && (
           <DraggedMove
             startX={dragStart.x}
@@ -110,7 +94,7 @@ export function MoveStrip({
           >
             <MoveCard
               step={draggedStep}
-              fallCount={countFallsAtMove(attempts, draggedStep.move.id)}
+              fallCount={countFallsAtMove(climb.attempts, draggedStep.move.id)}
               isSelected
             />
           </DraggedMove>

@@ -1,34 +1,13 @@
-import { createContext, memo, type ReactElement, use } from 'react';
-import type { PanGesture } from 'react-native-gesture-handler';
+import { memo, type ReactElement } from 'react';
 
 import { Touchable } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
-import type { MoveStep } from '@/domain/moveSteps';
-import type { Section } from '@/domain/sections';
-import type { Attempt, Move } from '@/domain/types';
+import type { Move } from '@/domain/types';
 
 import { MoveCard, type MoveCardProps } from './MoveCard';
 import { SectionHeading } from './SectionHeading';
+import { useEditedBeta } from '../hooks/useEditedBeta';
 import { getMoveLabel } from '../rules/getMoveLabel';
-
-interface MoveStripState {
-  moves: Move[];
-  steps: MoveStep[];
-  sections: Section[];
-  attempts: Attempt[];
-  selectedIndex: number;
-  dragGesture: PanGesture;
-  onSelect: (moveIndex: number) => void;
-}
-
-/** Not passed through `renderItem`, whose every change renders all of the list's cells. */
-export const MoveStripContext = createContext<MoveStripState | null>(null);
-
-export function useMoveStrip(): MoveStripState {
-  const state = use(MoveStripContext);
-  if (!state) throw new Error('useMoveStrip was called outside MoveStripContext');
-  return state;
-}
 
 interface MoveButtonProps extends MoveCardProps {
   label: string;
@@ -72,10 +51,10 @@ const MoveButton = memo(function MoveButton({
 }, arePropsEqual);
 
 export function MoveStripItem({ move }: { move: Move }): ReactElement {
-  const { moves, steps, sections, attempts, selectedIndex, onSelect } = useMoveStrip();
-  const moveIndex = moves.indexOf(move);
-  const step = steps[moveIndex];
-  const fallCount = countFallsAtMove(attempts, move.id);
+  const { climb, beta, sequence, sections, selection, actions } = useEditedBeta();
+  const moveIndex = beta.moves.indexOf(move);
+  const step = sequence.steps[moveIndex];
+  const fallCount = countFallsAtMove(climb.attempts, move.id);
   const section = sections.find(({ firstMoveIndex }) => firstMoveIndex === moveIndex);
   const sectionMoveCount = section ? section.lastMoveIndex - moveIndex + 1 : 0;
   return (
@@ -83,9 +62,9 @@ export function MoveStripItem({ move }: { move: Move }): ReactElement {
       step={step}
       fallCount={fallCount}
       label={getMoveLabel(step, fallCount)}
-      isSelected={moveIndex === selectedIndex}
+      isSelected={moveIndex === selection.moveIndex}
       sectionMoveCount={sections.length > 0 ? sectionMoveCount : null}
-      onSelect={onSelect}
+      onSelect={actions.selectMove}
     />
   );
 }

@@ -5,15 +5,14 @@ import { IconButton } from '@/components/ui';
 import { putBeta } from '@/domain/edits/betas';
 import { setMoveTime } from '@/domain/edits/video';
 import { listTimedMoves } from '@/domain/moveTimes';
-import type { Beta } from '@/domain/types';
 import { useClimbActions, useToast } from '@/store/hooks';
 import { strings } from '@/strings';
 import { formatVideoTime } from '@/strings/formatVideoTime';
 
+import { useEditedBeta } from '../hooks/useEditedBeta';
+
 interface MoveVideoScrubberProps {
   video: Video;
-  beta: Beta;
-  moveIndex: number;
   rate: StudyRate;
   onRateChange: (rate: StudyRate) => void;
 }
@@ -21,11 +20,13 @@ interface MoveVideoScrubberProps {
 /** The video's controls, with a button that gives the selected move the displayed frame. */
 export function MoveVideoScrubber({
   video,
-  beta,
-  moveIndex,
   rate,
   onRateChange,
 }: MoveVideoScrubberProps): ReactElement {
+  const {
+    beta,
+    selection: { moveIndex },
+  } = useEditedBeta();
   const { applyEdit } = useClimbActions();
   const { showToast } = useToast();
   const markerTimesMs = useMemo(

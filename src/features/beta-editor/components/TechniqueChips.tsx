@@ -7,17 +7,11 @@ import type { Technique } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
+import { useEditedBeta } from '../hooks/useEditedBeta';
 import type { MoveActions } from '../hooks/useMoveEditor';
-import { listTechniques } from '../rules/techniqueOrder';
+import { findMovedLimbKind, listTechniques } from '../rules/techniqueOrder';
 
 const SELECTED_CHIP_INSET = 120;
-
-interface TechniqueChipsProps {
-  moveId: string;
-  selectedTechnique: Technique | null;
-  limbKind: LimbKind | null;
-  actions: MoveActions;
-}
 
 interface TechniqueChipProps {
   technique: Technique;
@@ -43,12 +37,19 @@ const TechniqueChip = memo(function TechniqueChip({
   );
 });
 
-export function TechniqueChips({
+interface TechniqueRowProps {
+  moveId: string;
+  selectedTechnique: Technique | null;
+  limbKind: LimbKind | null;
+  actions: MoveActions;
+}
+
+function TechniqueRow({
   moveId,
   selectedTechnique,
   limbKind,
   actions,
-}: TechniqueChipsProps): ReactElement {
+}: TechniqueRowProps): ReactElement {
   const isLandscape = useIsLandscape();
   const scrollRef = useRef<ScrollView>(null);
   const selectedChipRef = useRef<View>(null);
@@ -84,6 +85,18 @@ export function TechniqueChips({
         />
       ))}
     </ScrollView>
+  );
+}
+
+export function TechniqueChips(): ReactElement {
+  const { step, actions } = useEditedBeta();
+  return (
+    <TechniqueRow
+      moveId={step.move.id}
+      selectedTechnique={step.move.technique}
+      limbKind={findMovedLimbKind(step)}
+      actions={actions}
+    />
   );
 }
 

@@ -12,6 +12,23 @@ import { describeDifference } from '../rules/describeDifference';
 import { describeHunk } from '../rules/describeHunk';
 import { findNextDifference } from '../rules/stepNavigation';
 
+function HunkCounts({ hunks }: Pick<Comparison, 'hunks'>): ReactElement {
+  return (
+    <View style={styles.summaryLine}>
+      <Text
+        variant="chip"
+        color="accentText"
+        isCompact
+        numberOfLines={2}
+        style={styles.summaryText}
+      >
+        {strings.compare.hunkCounts(hunks.hand.length, hunks.foot.length)}
+      </Text>
+      <Icon name="chevron-down" size={16} color="accentText" />
+    </View>
+  );
+}
+
 /** Counts the hunks, describes the current difference, and navigates to the next one. */
 export function DifferenceSummary({ comparison }: { comparison: Comparison }): ReactElement {
   const isLandscape = useIsLandscape();
@@ -34,18 +51,7 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
       <View style={styles.heading}>
         {hasHunks ? (
           <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
-            <View style={styles.summaryLine}>
-              <Text
-                variant="chip"
-                color="accentText"
-                isCompact
-                numberOfLines={2}
-                style={styles.summaryText}
-              >
-                {compare.hunkCounts(hunks.hand.length, hunks.foot.length)}
-              </Text>
-              <Icon name="chevron-down" size={16} color="accentText" />
-            </View>
+            <HunkCounts hunks={hunks} />
             {stepCounter}
           </Touchable>
         ) : (

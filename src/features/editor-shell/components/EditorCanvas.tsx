@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 
 /** A WallCanvas with the buttons that hide the annotations and reset the view. An inset has none. */
 export function EditorCanvas({
+  viewport,
   onTap,
   drag,
   isInset,
@@ -26,6 +27,7 @@ export function EditorCanvas({
   return (
     <WallCanvas
       {...canvasProps}
+      viewport={viewport}
       areShapesHidden={areShapesHidden}
       onTap={handleTap}
       drag={areShapesHidden ? undefined : drag}
@@ -38,7 +40,7 @@ export function EditorCanvas({
             label={areShapesHidden ? strings.wall.showAnnotations : strings.wall.hideAnnotations}
             onPress={() => setAreShapesHidden(!areShapesHidden)}
           />
-          <ResetViewButton viewport={canvasProps.viewport} />
+          <ResetViewButton viewport={viewport} />
         </View>
       )}
       {children}

@@ -1,7 +1,13 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SheetHeader, type SheetHeaderProps, useBackButton, useIsLandscape } from '@/components/ui';
+import {
+  SheetHeader,
+  type SheetHeaderProps,
+  useBackButton,
+  useIsLandscape,
+  useStableCallback,
+} from '@/components/ui';
 import { useClimbActions } from '@/store/hooks';
 import { spacing } from '@/theme';
 
@@ -10,24 +16,27 @@ const MAX_PORTRAIT_HEIGHT = 224;
 
 /** A sheet docked beside the wall, which stays in view and still receives touches. */
 export function EditorPanel({
+  title,
+  heading,
+  actions,
   onClose,
   children,
-  ...headerProps
 }: PropsWithChildren<SheetHeaderProps>): ReactElement {
   const isLandscape = useIsLandscape();
   const { flushEdits } = useClimbActions();
 
-  useBackButton(onClose);
+  const handleClose = useStableCallback(onClose);
+  useBackButton(handleClose);
   // A text field that unmounts while it has the focus gets no blur event.
   useEffect(() => () => void flushEdits(), [flushEdits]);
 
   return (
     <View
       role="region"
-      aria-label={headerProps.title}
+      aria-label={title}
       style={[styles.panel, !isLandscape && { maxHeight: MAX_PORTRAIT_HEIGHT }]}
     >
-      <SheetHeader {...headerProps} onClose={onClose} />
+      <SheetHeader title={title} heading={heading} actions={actions} onClose={handleClose} />
       <ScrollView
         persistentScrollbar
         keyboardShouldPersistTaps="handled"

@@ -30,7 +30,7 @@ function SheetContent({ climb, annotation, onClose }: AnnotationSheetProps): Rea
   }
   const { kind, item } = annotation;
   if (kind === 'hold') {
-    return <HoldSheet key={item.id} climb={climb} hold={item} onClose={onClose} />;
+    return <HoldSheet key={item.id} hold={item} onClose={onClose} />;
   }
   if (kind === 'label') return <LabelSheet key={item.id} label={item} onClose={onClose} />;
   return <ProtectionSheet key={item.id} climb={climb} protection={item} onClose={onClose} />;

@@ -15,7 +15,6 @@ import { type HoldSheetTab, HoldSheetTabs } from './HoldSheetTabs';
 import { SizeSlider } from './SizeSlider';
 
 interface HoldSheetProps {
-  climb: Climb;
   hold: Hold;
   onClose: () => void;
 }
@@ -29,8 +28,8 @@ function listDeletionWarnings(climb: Climb, holdId: string): string[] {
   return warnings;
 }
 
-export function HoldSheet({ climb, hold, onClose }: HoldSheetProps): ReactElement {
-  const { applyEdit, flushEdits } = useClimbActions();
+export function HoldSheet({ hold, onClose }: HoldSheetProps): ReactElement {
+  const { applyEdit, flushEdits, getClimb } = useClimbActions();
   const [activeTab, setActiveTab] = useState<HoldSheetTab>('type');
   const { wallEditor } = strings;
 
@@ -48,7 +47,7 @@ export function HoldSheet({ climb, hold, onClose }: HoldSheetProps): ReactElemen
         <DeleteButton
           label={wallEditor.deleteHold}
           confirmationTitle={wallEditor.deleteHoldTitle}
-          listWarnings={() => listDeletionWarnings(climb, hold.id)}
+          listWarnings={() => listDeletionWarnings(getClimb(), hold.id)}
           onDelete={() => applyEdit((current) => deleteHold(current, hold.id))}
         />
       }
