@@ -78,10 +78,7 @@ export function AlignmentCanvases({
         : [],
     [projectedClimb, isDragging, newViewport.canvasPixelsPerScreenPoint],
   );
-  const liveCircles = useMemo(
-    () => (isDragging ? listPreviewCircles(climb) : []),
-    [climb, isDragging],
-  );
+  const liveCircles = isDragging ? listPreviewCircles(climb) : [];
 
   const oldMovingShapes = useDerivedValue(() =>
     buildReferencePointShapes(fromPoints.get(), oldSize, 1 / oldTransform.get().scale),

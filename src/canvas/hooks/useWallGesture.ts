@@ -1,5 +1,6 @@
+import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playLightHaptic } from '@/components/ui';
@@ -36,16 +37,21 @@ function createWindowTap(x: number, y: number): WindowTap {
   return { windowPoint: { x, y }, epochMs: Date.now() };
 }
 
-/** Two fingers pan and zoom. One finger taps, drags a handle, or pans. */
-export function useWallGesture({
-  viewport,
-  onTap,
-  drag,
-  onViewportGesture,
-}: WallGestureOptions): ComposedGesture {
-  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
-  const isMultiTouch = useSharedValue(false);
-  const { layout, liveViewport, liveTransform, setSettledViewport } = viewport;
+interface TouchState {
+  touchDownPoint: SharedValue<Point>;
+  isMultiTouch: SharedValue<boolean>;
+}
+
+type GestureViewport = Pick<
+  ViewportController,
+  'layout' | 'liveViewport' | 'liveTransform' | 'setSettledViewport'
+>;
+
+function createWallGesture(
+  { layout, liveViewport, liveTransform, setSettledViewport }: GestureViewport,
+  { touchDownPoint, isMultiTouch }: TouchState,
+  { onTap, drag, onViewportGesture }: Omit<WallGestureOptions, 'viewport'>,
+): ComposedGesture {
   const {
     activeDrag,
     handles = NO_TARGETS,
@@ -152,4 +158,39 @@ export function useWallGesture({
     .onEnd(settleViewport);
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
+}
+
+function useTouchState(): TouchState {
+  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const isMultiTouch = useSharedValue(false);
+  return { touchDownPoint, isMultiTouch };
+}
+
+/** Two fingers pan and zoom. One finger taps, drags a handle, or pans. */
+export function useWallGesture({
+  viewport: { layout, liveViewport, liveTransform, setSettledViewport },
+  onTap,
+  drag,
+  onViewportGesture,
+}: WallGestureOptions): ComposedGesture {
+  const touchState = useTouchState();
+  // A new gesture sends all of its worklets to the UI thread again.
+  return useMemo(
+    () =>
+      createWallGesture({ layout, liveViewport, liveTransform, setSettledViewport }, touchState, {
+        onTap,
+        drag,
+        onViewportGesture,
+      }),
+    [
+      layout,
+      liveViewport,
+      liveTransform,
+      setSettledViewport,
+      touchState,
+      onTap,
+      drag,
+      onViewportGesture,
+    ],
+  );
 }

@@ -54,7 +54,7 @@ export function getVisibleSequence(
     changedLimbs: limbs,
     clip,
     activeTechniques: mergeLimbs(previous.activeTechniques, step.activeTechniques, limbs),
-    phrases: [],
+    listPhrases: () => [],
   };
   steps[moveIndex] = partialStep;
   contactsByMove[moveIndex] = mergeLimbs(
