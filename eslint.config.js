@@ -92,6 +92,14 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal',
+          message: 'React Native renders a string only inside Text.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: 'Hermes does not have it.' })),

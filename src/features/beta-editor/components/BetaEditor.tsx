@@ -69,7 +69,6 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
   const hint = <MoveHint activeTool={activeTool} isOverlay={hasScrubber} />;
   return (
     <EditedBetaContext value={{ climb, beta, selection, sequence, sections, step, actions }}>
-      {' '}
       <EditorScreen
         mode="moves"
         title={beta.name}
