@@ -2,8 +2,8 @@ const PREVIEW_CSS = `
   /* The app draws its own focus border. */
   input, textarea { outline: none; }
 
-  /* A browser decides at touch down whether a touch scrolls, so only the selected move drags. */
-  div:has(> [role='radio'][aria-label^='Move '][aria-checked='false']) {
+  /* A gesture detector turns off the browser's scrolling, which the move strip needs. */
+  div[style*='touch-action']:has([role='radio'][aria-label^='Move ']) {
     touch-action: pan-x !important;
   }
 

@@ -6,6 +6,7 @@ import { addPreviewStyles } from './addPreviewStyles';
 import { createBrowserServices } from './createBrowserServices';
 import { ignoreInterruptedPlay } from './ignoreInterruptedPlay';
 import { preventClickAfterLongPress } from './preventClickAfterLongPress';
+import { preventScrollAfterLongPress } from './preventScrollAfterLongPress';
 import { addSampleClimbs } from '../samples/addSampleClimbs';
 
 export async function startPreview(): Promise<void> {
@@ -14,5 +15,6 @@ export async function startPreview(): Promise<void> {
   addPreviewStyles();
   ignoreInterruptedPlay();
   preventClickAfterLongPress();
+  preventScrollAfterLongPress();
   registerRootComponent(() => <App services={services} />);
 }

@@ -105,6 +105,22 @@ test('a long press drags a move along the strip', async (testContext) => {
   assert.equal(await getSelectedMove(page).getAttribute('aria-label'), 'Move 2: Left hand up');
 });
 
+test('a swipe scrolls the strip', async (testContext) => {
+  const { page, wall } = await openWallEditor(testContext);
+  await mapMoves(page, wall, MOVES.slice(0, 8));
+  const y = (await getSelectedMove(page).boundingBox()).y + 20;
+
+  await sendStrokes(page, [
+    [
+      { x: 40, y },
+      { x: 320, y },
+    ],
+  ]);
+
+  const startBox = await page.getByRole('radio', { name: 'Move 1: Start' }).boundingBox();
+  assert.ok(startBox.x >= 0);
+});
+
 test('selecting a hold leaves it under the finger', async (testContext) => {
   const { page, wall } = await openWallEditor(testContext);
   await wall.tap(HOLDS[4]);

@@ -5,9 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { playLightHaptic, useStableCallback } from '@/components/ui';
 
-import { getDropIndex, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
-
-const LONG_PRESS_MS = 300;
+import { getDropIndex, STRIP_ITEM_WIDTH, STRIP_LONG_PRESS_MS } from '../rules/stripLayout';
 
 export interface DragStart {
   moveIndex: number;
@@ -50,7 +48,7 @@ export function useStripDrag(
 
   const gesture = Gesture.Pan()
     .withTestId('move-drag')
-    .activateAfterLongPress(LONG_PRESS_MS)
+    .activateAfterLongPress(STRIP_LONG_PRESS_MS)
     .onStart(({ x }) => {
       const moveIndex = Math.floor(x / STRIP_ITEM_WIDTH);
       const start = { moveIndex, x: moveIndex * STRIP_ITEM_WIDTH - scrollOffset.get() };

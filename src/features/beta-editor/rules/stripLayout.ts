@@ -3,6 +3,7 @@ import { clamp } from '@/domain/geometry';
 export const STRIP_ITEM_WIDTH = 54;
 export const STRIP_HEIGHT = 44;
 export const SECTION_HEADING_HEIGHT = 15;
+export const STRIP_LONG_PRESS_MS = 300;
 
 /** The drop index, after the start, of an item whose left edge is at `contentX` in the list. */
 export function getDropIndex(contentX: number, moveCount: number): number {
