@@ -15,34 +15,46 @@ function getRangeMask(leadingMasks: number[], start: number, end: number): numbe
   return leadingMasks[end < 4 ? end : 4] & ~leadingMasks[start > 0 ? start : 0];
 }
 
+/** The macroblocks of one row from `startColumn` to before `endColumn`. */
+export interface Span {
+  startColumn: number;
+  endColumn: number;
+}
+
 interface DirtyBlocks {
   /** A block mask for each macroblock, row by row. */
   dirtyMasks: Uint16Array;
-  /** 1 for each row of macroblocks that has to be read. */
-  dirtyRows: Uint8Array;
+  /** For each row of macroblocks that has a dirty block. */
+  dirtySpans: (Span | undefined)[];
 }
 
 /** Marks the blocks that one of `dirtyRects` touches. */
 export function markDirtyBlocks(dirtyRects: Rect[], size: Size): DirtyBlocks {
   const columnCount = size.width >> 4;
-  const dirtyRows = new Uint8Array(size.height >> 4);
-  const dirtyMasks = new Uint16Array(columnCount * dirtyRows.length);
+  const dirtySpans: Span[] = [];
+  const dirtyMasks = new Uint16Array(columnCount * (size.height >> 4));
   for (const { x, y, width, height } of dirtyRects) {
     // In blocks.
     const left = Math.max(0, x) >> 2;
     const top = Math.max(0, y) >> 2;
     const right = Math.ceil(Math.min(size.width, x + width) / 4);
     const bottom = Math.ceil(Math.min(size.height, y + height) / 4);
+    if (right <= left) continue;
+    const startColumn = left >> 2;
+    const endColumn = (right + 3) >> 2;
     for (let row = top >> 2; row * 4 < bottom; row += 1) {
-      dirtyRows[row] = 1;
+      dirtySpans[row] ??= { startColumn, endColumn };
+      const span = dirtySpans[row];
+      if (startColumn < span.startColumn) span.startColumn = startColumn;
+      if (endColumn > span.endColumn) span.endColumn = endColumn;
       const rowMask = getRangeMask(LEADING_ROW_MASKS, top - row * 4, bottom - row * 4);
-      for (let column = left >> 2; column * 4 < right; column += 1) {
+      for (let column = startColumn; column < endColumn; column += 1) {
         dirtyMasks[row * columnCount + column] |=
           rowMask & getRangeMask(LEADING_COLUMN_MASKS, left - column * 4, right - column * 4);
       }
     }
   }
-  return { dirtyMasks, dirtyRows };
+  return { dirtyMasks, dirtySpans };
 }
 
 /** Compares the macroblock at `x` in two rows, and returns the blocks of `dirtyMask` that differ. */

@@ -1,36 +1,48 @@
 // RGB to limited-range Y'CbCr with the BT.709 matrix (ITU-T H.264, Annex E), in 256ths.
 // `pixelOffset` and `sampleOffset` are the indices of a block's top left corner.
 
-import type { Block, Plane } from './picture';
+import type { Block, Plane, Vector } from './picture';
 
 /** By a pixel's low 16 bits: the terms of red and green, the black level and the rounding. */
 const PARTIAL_LUMAS = new Uint16Array(2 ** 16).map(
   (_, pixel) => (pixel & 0xff) * 47 + (pixel >> 8) * 157 + 16 * 256 + 128,
 );
 
-/** Sets `residual` to the luma of 4 × 4 pixels minus the samples of the plane. */
-export function readLumaResidual(
-  residual: Block,
+function readLumaRow(
+  row: Vector,
+  pixels: Int32Array,
+  pixelOffset: number,
+  samples: Uint8ClampedArray,
+  sampleOffset: number,
+): void {
+  const partialLumas = PARTIAL_LUMAS;
+  let a = pixels[pixelOffset];
+  let b = pixels[pixelOffset + 1];
+  let c = pixels[pixelOffset + 2];
+  let d = pixels[pixelOffset + 3];
+  // The shift and mask give blue times its weight of 16.
+  a = ((partialLumas[a & 0xffff] + ((a >> 12) & 0xff0)) >> 8) - samples[sampleOffset];
+  b = ((partialLumas[b & 0xffff] + ((b >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 1];
+  c = ((partialLumas[c & 0xffff] + ((c >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 2];
+  d = ((partialLumas[d & 0xffff] + ((d >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 3];
+  row.a = a + b + c + d;
+  row.b = (a - d) * 2 + b - c;
+  row.c = a - b - c + d;
+  row.d = (c - b) * 2 + a - d;
+}
+
+/** Sets `rows` to the row transform of the luma of 4 × 4 pixels minus the plane's samples. */
+export function readLumaRows(
+  rows: Block,
   pixels: Int32Array,
   pixelOffset: number,
   { samples, width }: Plane,
   sampleOffset: number,
 ): void {
-  const partialLumas = PARTIAL_LUMAS;
-  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
-    const row = residual[rowIndex];
-    const a = pixels[pixelOffset];
-    const b = pixels[pixelOffset + 1];
-    const c = pixels[pixelOffset + 2];
-    const d = pixels[pixelOffset + 3];
-    // The shift and mask give blue times its weight of 16.
-    row.a = ((partialLumas[a & 0xffff] + ((a >> 12) & 0xff0)) >> 8) - samples[sampleOffset];
-    row.b = ((partialLumas[b & 0xffff] + ((b >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 1];
-    row.c = ((partialLumas[c & 0xffff] + ((c >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 2];
-    row.d = ((partialLumas[d & 0xffff] + ((d >> 12) & 0xff0)) >> 8) - samples[sampleOffset + 3];
-    pixelOffset += width;
-    sampleOffset += width;
-  }
+  readLumaRow(rows.a, pixels, pixelOffset, samples, sampleOffset);
+  readLumaRow(rows.b, pixels, pixelOffset + width, samples, sampleOffset + width);
+  readLumaRow(rows.c, pixels, pixelOffset + width * 2, samples, sampleOffset + width * 2);
+  readLumaRow(rows.d, pixels, pixelOffset + width * 3, samples, sampleOffset + width * 3);
 }
 
 /** The mean chroma of 2 × 2 pixels, as (Cb << 8) | Cr. `top` and `bottom` index the left two. */
@@ -52,8 +64,8 @@ function getChromaPair(pixels: Int32Array, top: number, bottom: number): number 
 
 /** Sets both residuals to the chroma of 8 × 8 pixels minus the samples of their planes. */
 export function readChromaResiduals(
-  blueResidual: Block,
-  redResidual: Block,
+  blueResidual: Vector[],
+  redResidual: Vector[],
   pixels: Int32Array,
   pixelOffset: number,
   { samples: blueSamples, width }: Plane,

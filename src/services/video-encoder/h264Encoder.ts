@@ -1,8 +1,8 @@
 import type { Size } from '@/domain/types';
 
 import type { VideoFrame } from '../VideoEncoder';
-import { createPicture, type Picture } from './picture';
-import { encodeSlice, type ReferenceFrame } from './slice';
+import type { Picture } from './picture';
+import { createReferenceFrame, encodeSlice } from './slice';
 
 const KEYFRAME_QP = 26;
 const PREDICTED_FRAME_QP = 28;
@@ -26,12 +26,7 @@ export interface H264Encoder {
 }
 
 export function createH264Encoder(size: Size): H264Encoder {
-  const reference: ReferenceFrame = {
-    size,
-    picture: createPicture(size),
-    pixelRows: [],
-    codersByQp: new Map(),
-  };
+  const reference = createReferenceFrame(size);
   let frameNumber = 0;
   let keyframeCount = 0;
 

@@ -7,8 +7,8 @@ export const MAX_LEVEL = 255;
 const MAX_SUFFIX_LENGTH = 6;
 
 interface LevelCode extends Code {
-  /** The suffixLength of the level that follows. */
-  nextSuffixLength: number;
+  /** The codes at the suffixLength of the level that follows. */
+  nextCodes: LevelCode[];
 }
 
 /** level_prefix is that many zeros and a one, and level_suffix follows it. */
@@ -30,10 +30,15 @@ function getNextSuffixLength(level: number, suffixLength: number): number {
 }
 
 /** By [suffixLength][level + MAX_LEVEL]. */
-export const LEVEL_CODES = Array.from({ length: MAX_SUFFIX_LENGTH + 1 }, (_, suffixLength) =>
-  Array.from({ length: 2 * MAX_LEVEL + 1 }, (_, index): LevelCode => {
-    const level = index - MAX_LEVEL;
+export const LEVEL_CODES = Array.from({ length: MAX_SUFFIX_LENGTH + 1 }, (): LevelCode[] => []);
+
+LEVEL_CODES.forEach((codes, suffixLength) => {
+  for (let level = -MAX_LEVEL; level <= MAX_LEVEL; level += 1) {
     const { value, bitCount } = encodeLevel(level, suffixLength);
-    return { value, bitCount, nextSuffixLength: getNextSuffixLength(level, suffixLength) };
-  }),
-);
+    codes.push({
+      value,
+      bitCount,
+      nextCodes: LEVEL_CODES[getNextSuffixLength(level, suffixLength)],
+    });
+  }
+});

@@ -1,9 +1,12 @@
 // The syntax of one macroblock: ITU-T H.264, clause 7.3.5.
 
-import { writeChromaDcBlock, writeResidualBlock } from './cavlc';
+import * as cavlc from './cavlc';
 import type { NalUnitWriter } from './NalUnitWriter';
 import type { SourceMacroblock } from './picture';
 import { CHROMA_PATTERNS, type ResidualCoder } from './residual';
+
+// Read once, as each use of an imported name calls a getter.
+const { writeChromaDcBlock, writeResidualBlock } = cavlc;
 
 // Table 9-4 (a): coded_block_pattern by codeNum.
 const INTRA_PATTERNS = [
@@ -20,7 +23,8 @@ function writeChromaAc(
   { plane, blocks }: ResidualCoder['blue'],
   { x, y }: SourceMacroblock,
 ): void {
-  for (const { left, top, levels } of blocks) {
+  for (let index = 0; index < 4; index += 1) {
+    const { left, top, levels } = blocks[index];
     writeResidualBlock(writer, levels, 15, plane, (x >> 1) + left, (y >> 1) + top);
   }
 }

@@ -26,11 +26,15 @@ export interface Vector<Element = number> {
   d: Element;
 }
 
-/** The four rows of a 4 × 4 block. */
-export type Block = Vector[];
+export function createVector<Element>(createElement: (index: number) => Element): Vector<Element> {
+  return { a: createElement(0), b: createElement(1), c: createElement(2), d: createElement(3) };
+}
+
+/** The four rows, or the four columns, of a 4 × 4 block. */
+export type Block = Vector<Vector>;
 
 export function createBlock(): Block {
-  return Array.from({ length: 4 }, () => ({ a: 0, b: 0, c: 0, d: 0 }));
+  return createVector(() => ({ a: 0, b: 0, c: 0, d: 0 }));
 }
 
 export interface Plane {

@@ -1,6 +1,6 @@
 // Quantization, and the scaling that reverses it: ITU-T H.264, clauses 8.5.8 to 8.5.12.1.
 
-import type { Block, Vector } from './picture';
+import { createVector, type Vector } from './picture';
 
 /** Table 8-13: the block index of each position in the zigzag scan. */
 const ZIGZAG_SCAN = [0, 1, 4, 8, 5, 2, 3, 6, 9, 12, 13, 10, 7, 11, 14, 15];
@@ -44,10 +44,11 @@ export interface CoefficientQuantizer {
   scale: number;
   /** In the scan, counted from the block's first coded position. */
   position: number;
+  positionMask: number;
 }
 
 export interface Quantizer {
-  rows: Vector<CoefficientQuantizer>[];
+  columns: Vector<Vector<CoefficientQuantizer>>;
   /** The fixed-point factor from a DC coefficient to its level. */
   dcMultiplier: number;
   /** A residual has no AC level if its squared deviations from its mean sum to less than this. */
@@ -66,8 +67,9 @@ export function createBlockLevels(): BlockLevels {
 }
 
 function roundToLevel(product: number): number {
-  const magnitude = (Math.abs(product) + FIXED_POINT_ROUNDING) >> FRACTION_BIT_COUNT;
-  return product < 0 ? 0 - magnitude : magnitude;
+  return product < 0
+    ? 0 - ((FIXED_POINT_ROUNDING - product) >> FRACTION_BIT_COUNT)
+    : (FIXED_POINT_ROUNDING + product) >> FRACTION_BIT_COUNT;
 }
 
 const levelTablesByMultiplier = new Map<number, Int16Array>();
@@ -91,17 +93,18 @@ function createQuantizer(qp: number, firstPosition: number): Quantizer {
   const coefficients = POSITION_CLASSES.map((positionClass, index) => {
     const position = ZIGZAG_SCAN.indexOf(index) - firstPosition;
     const levelTable = getLevelTable(position < 0 ? 0 : multipliers[positionClass]);
-    return { levelTable, scale: scales[positionClass], position };
+    return { levelTable, scale: scales[positionClass], position, positionMask: 1 << position };
   });
-  const rows = [0, 4, 8, 12].map((index) => {
-    const [a, b, c, d] = coefficients.slice(index);
-    return { a, b, c, d };
-  });
+  const columns = createVector((column) => createVector((row) => coefficients[row * 4 + column]));
   const minProduct = 2 ** FRACTION_BIT_COUNT - FIXED_POINT_ROUNDING;
   const minEnergies = multipliers.map(
     (multiplier, positionClass) => (minProduct / multiplier) ** 2 / SQUARED_NORMS[positionClass],
   );
-  return { rows, dcMultiplier: multipliers[0], minAcEnergy: Math.floor(Math.min(...minEnergies)) };
+  return {
+    columns,
+    dcMultiplier: multipliers[0],
+    minAcEnergy: Math.floor(Math.min(...minEnergies)),
+  };
 }
 
 export function createLumaQuantizer(qp: number): Quantizer {
@@ -111,30 +114,6 @@ export function createLumaQuantizer(qp: number): Quantizer {
 /** It leaves the DC coefficients to `quantizeChromaDc`. */
 export function createChromaQuantizer(lumaQp: number): Quantizer {
   return createQuantizer(lumaQp < 30 ? lumaQp : CHROMA_QPS[lumaQp - 30], 1);
-}
-
-/** The sum of the block, which is its DC coefficient. */
-export function getDcCoefficient(residual: Block): number {
-  let sum = 0;
-  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
-    const row = residual[rowIndex];
-    sum += row.a + row.b + row.c + row.d;
-  }
-  return sum;
-}
-
-/** True if no AC coefficient can reach a level, since the transform preserves energy. */
-export function isFlatResidual(
-  residual: Block,
-  dcCoefficient: number,
-  { minAcEnergy }: Quantizer,
-): boolean {
-  let energy = 0;
-  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
-    const { a, b, c, d } = residual[rowIndex];
-    energy += a * a + b * b + c * c + d * d;
-  }
-  return energy - ((dcCoefficient * dcCoefficient) >> 4) < minAcEnergy;
 }
 
 /** The 2 × 2 transform of clause 8.5.11.1, which serves in both directions. */
@@ -155,7 +134,7 @@ function transformChromaDc(values: Int32Array): void {
  */
 export function quantizeChromaDc(
   coefficients: Int32Array,
-  { dcMultiplier, rows }: Quantizer,
+  { dcMultiplier, columns }: Quantizer,
   levels: BlockLevels,
 ): void {
   transformChromaDc(coefficients);
@@ -169,7 +148,7 @@ export function quantizeChromaDc(
   }
   if (levels.mask === 0) return;
   transformChromaDc(coefficients);
-  const { scale } = rows[0].a;
+  const { scale } = columns.a.a;
   for (let index = 0; index < 4; index += 1) {
     coefficients[index] = (coefficients[index] * scale) >> 1;
   }

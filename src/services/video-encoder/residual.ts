@@ -1,7 +1,7 @@
 // From a macroblock's pixels to its levels and its reconstruction: ITU-T H.264, clause 8.5.
 
-import { readChromaResiduals, readLumaResidual } from './colorConversion';
-import { predictChromaBlocks, predictLumaBlock } from './intraPrediction';
+import * as colorConversion from './colorConversion';
+import * as intraPrediction from './intraPrediction';
 import {
   type Block,
   BLOCK_OFFSETS,
@@ -10,18 +10,22 @@ import {
   type Picture,
   type Plane,
   type SourceMacroblock,
+  type Vector,
 } from './picture';
 import {
   type BlockLevels,
   createBlockLevels,
   createChromaQuantizer,
   createLumaQuantizer,
-  getDcCoefficient,
-  isFlatResidual,
   quantizeChromaDc,
   type Quantizer,
 } from './quantization';
-import { quantizeBlock, reconstructBlock, reconstructFlatBlock } from './transform';
+import * as transform from './transform';
+
+// Read once, as each use of an imported name calls a getter.
+const { readChromaResiduals, readLumaRows } = colorConversion;
+const { predictChromaBlocks, predictLumaBlock } = intraPrediction;
+const { quantizeBlock, quantizeChromaAc, reconstructBlock, reconstructFlatBlock } = transform;
 
 /** CodedBlockPatternChroma (Table 7-15). */
 export const CHROMA_PATTERNS = { none: 0, dcOnly: 1, dcAndAc: 2 };
@@ -29,7 +33,12 @@ export const CHROMA_PATTERNS = { none: 0, dcOnly: 1, dcAndAc: 2 };
 interface BlockState extends BlockOffset {
   /** From the macroblock's first sample in the plane to the block's. */
   sampleOffset: number;
-  residual: Block;
+  /** The mask of the luma blocks in the same area: one for luma, and four for chroma. */
+  coveredBlocks: number;
+  /** The rows of a chroma block. */
+  residual: Vector[];
+  /** The scaled levels after the first pass of the inverse transform. */
+  columns: Block;
   levels: BlockLevels;
 }
 
@@ -52,11 +61,13 @@ export interface ResidualCoder {
 }
 
 function createBlockStates({ width }: Plane, blockCount: number): BlockState[] {
-  return BLOCK_OFFSETS.slice(0, blockCount).map(({ left, top }) => ({
+  return BLOCK_OFFSETS.slice(0, blockCount).map(({ left, top }, index) => ({
     left,
     top,
     sampleOffset: top * width + left,
-    residual: createBlock(),
+    coveredBlocks: blockCount === 16 ? 1 << index : 0xf << (index * 4),
+    residual: Object.values(createBlock()),
+    columns: createBlock(),
     levels: createBlockLevels(),
   }));
 }
@@ -79,6 +90,8 @@ export function createResidualCoder([luma, blue, red]: Picture, qp: number): Res
   };
 }
 
+const lumaRows = createBlock();
+
 /** Returns CodedBlockPatternLuma: a bit for each 8 × 8 quadrant that has a level. */
 function codeLuma(
   { plane, quantizer, blocks }: Component,
@@ -88,25 +101,20 @@ function codeLuma(
   let pattern = 0;
   for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
     const block = blocks[blockIndex];
-    if (((blockMask >> blockIndex) & 1) === 0) {
+    if (!(blockMask & block.coveredBlocks)) {
       block.levels.mask = 0;
       continue;
     }
-    const { sampleOffset, residual, levels } = block;
+    const { sampleOffset, columns, levels } = block;
     const offset = origin + sampleOffset;
     if (isIntra) predictLumaBlock(plane, x + block.left, y + block.top);
-    readLumaResidual(residual, pixels, x + sampleOffset, plane, offset);
-    quantizeBlock(residual, quantizer, levels);
+    readLumaRows(lumaRows, pixels, x + sampleOffset, plane, offset);
+    quantizeBlock(lumaRows, quantizer, levels, columns);
     if (levels.mask === 0) continue;
-    reconstructBlock(residual, 0, plane, offset);
+    reconstructBlock(columns, 0, plane, offset);
     pattern |= 1 << (blockIndex >> 2);
   }
   return pattern;
-}
-
-/** A chroma block covers the four luma blocks of one quadrant. */
-function hasQuadrant(blockMask: number, quadrant: number): boolean {
-  return ((blockMask >> (quadrant * 4)) & 0xf) !== 0;
 }
 
 /** Codes the residuals in the component's blocks, and returns one of CHROMA_PATTERNS. */
@@ -116,21 +124,19 @@ function codeChroma(
   blockMask: number,
 ): number {
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { residual, levels } = blocks[quadrant];
-    const isCoded = hasQuadrant(blockMask, quadrant);
-    const dcCoefficient = isCoded ? getDcCoefficient(residual) : 0;
-    dcCoefficients[quadrant] = dcCoefficient;
-    if (!isCoded || isFlatResidual(residual, dcCoefficient, quantizer)) levels.mask = 0;
-    else quantizeBlock(residual, quantizer, levels);
+    const { coveredBlocks, residual, levels, columns } = blocks[quadrant];
+    levels.mask = 0;
+    dcCoefficients[quadrant] =
+      blockMask & coveredBlocks ? quantizeChromaAc(residual, quantizer, levels, columns) : 0;
   }
   quantizeChromaDc(dcCoefficients, quantizer, dcLevels);
 
   let pattern = dcLevels.mask === 0 ? CHROMA_PATTERNS.none : CHROMA_PATTERNS.dcOnly;
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { sampleOffset, residual, levels } = blocks[quadrant];
+    const { sampleOffset, columns, levels } = blocks[quadrant];
     const dcCoefficient = dcCoefficients[quadrant];
     if (levels.mask !== 0) {
-      reconstructBlock(residual, dcCoefficient, plane, origin + sampleOffset);
+      reconstructBlock(columns, dcCoefficient, plane, origin + sampleOffset);
       pattern = CHROMA_PATTERNS.dcAndAc;
     } else if (dcCoefficient !== 0) {
       reconstructFlatBlock(dcCoefficient, plane, origin + sampleOffset);
@@ -151,8 +157,8 @@ export function codeResidual(
     predictChromaBlocks(red.plane, x >> 1, y >> 1);
   }
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    if (!hasQuadrant(blockMask, quadrant)) continue;
-    const { left, top, sampleOffset, residual } = blue.blocks[quadrant];
+    const { left, top, coveredBlocks, sampleOffset, residual } = blue.blocks[quadrant];
+    if (!(blockMask & coveredBlocks)) continue;
     readChromaResiduals(
       residual,
       red.blocks[quadrant].residual,

@@ -3,10 +3,16 @@
 import type { Size } from '@/domain/types';
 
 import type { VideoFrame } from '../VideoEncoder';
-import { ALL_BLOCKS, findChangedBlocks, isSolidColor, markDirtyBlocks } from './changeDetection';
+import {
+  ALL_BLOCKS,
+  findChangedBlocks,
+  isSolidColor,
+  markDirtyBlocks,
+  type Span,
+} from './changeDetection';
 import { type SliceHeader, startSlice } from './headers';
 import { writeMacroblock } from './macroblockLayer';
-import { MACROBLOCK_SIZE, type Picture } from './picture';
+import { createPicture, MACROBLOCK_SIZE, type Picture } from './picture';
 import { codeResidual, createResidualCoder, type ResidualCoder } from './residual';
 
 /** This many macroblocks of a keyframe take about 8 ms without a JIT. */
@@ -18,17 +24,37 @@ export interface ReferenceFrame {
   picture: Picture;
   /** The source pixels of each row of macroblocks. */
   pixelRows: Int32Array[];
+  /** The source pixels of the row that is being encoded. */
+  rowBuffer: Int32Array;
   codersByQp: Map<number, ResidualCoder>;
 }
 
-function readMacroblockRow(frame: VideoFrame, y: number, width: number): Int32Array {
-  const bytes = frame.readPixels({ x: 0, y, width, height: MACROBLOCK_SIZE });
-  return new Int32Array(bytes.buffer, bytes.byteOffset, width * MACROBLOCK_SIZE);
+export function createReferenceFrame(size: Size): ReferenceFrame {
+  const createRow = (): Int32Array => new Int32Array(size.width * MACROBLOCK_SIZE);
+  return {
+    size,
+    picture: createPicture(size),
+    pixelRows: Array.from({ length: size.height / MACROBLOCK_SIZE }, createRow),
+    rowBuffer: createRow(),
+    codersByQp: new Map(),
+  };
+}
+
+/** Copies the pixels of `span` in the row of macroblocks at `y` into that row's `pixels`. */
+function readSpan(frame: VideoFrame, y: number, span: Span, pixels: Int32Array): void {
+  const height = MACROBLOCK_SIZE;
+  const x = span.startColumn * MACROBLOCK_SIZE;
+  const width = span.endColumn * MACROBLOCK_SIZE - x;
+  const { buffer, byteOffset } = frame.readPixels({ x, y, width, height });
+  const stride = pixels.length / height;
+  for (let line = 0; line < height; line += 1) {
+    pixels.set(new Int32Array(buffer, byteOffset + line * width * 4, width), line * stride + x);
+  }
 }
 
 /** Returns the slice's NAL unit. `onBatchEncoded` is awaited between batches of macroblocks. */
 export async function encodeSlice(
-  { size, picture, pixelRows, codersByQp }: ReferenceFrame,
+  { size, picture, pixelRows, rowBuffer: pixels, codersByQp }: ReferenceFrame,
   frame: VideoFrame,
   header: SliceHeader,
   onBatchEncoded: () => Promise<void>,
@@ -36,7 +62,7 @@ export async function encodeSlice(
   const isKeyframe = header.frameNumber === 0;
   const columnCount = size.width / MACROBLOCK_SIZE;
   const dirtyRects = isKeyframe ? [{ x: 0, y: 0, ...size }] : frame.dirtyRects;
-  const { dirtyMasks, dirtyRows } = markDirtyBlocks(dirtyRects, size);
+  const { dirtyMasks, dirtySpans } = markDirtyBlocks(dirtyRects, size);
   const coder = codersByQp.get(header.qp) ?? createResidualCoder(picture, header.qp);
   codersByQp.set(header.qp, coder);
   const writer = startSlice(header);
@@ -45,7 +71,7 @@ export async function encodeSlice(
   /** The address after the latest macroblock that was written. */
   let nextAddress = 0;
 
-  function encodeMacroblock(row: number, column: number, pixels: Int32Array): void {
+  function encodeMacroblock(row: number, column: number): void {
     const address = row * columnCount + column;
     const x = column * MACROBLOCK_SIZE;
     const y = row * MACROBLOCK_SIZE;
@@ -65,17 +91,20 @@ export async function encodeSlice(
     nextAddress = address + 1;
   }
 
+  const rowCount = size.height / MACROBLOCK_SIZE;
   let dirtyCount = 0;
-  for (let row = 0; row < size.height / MACROBLOCK_SIZE; row += 1) {
-    if (!dirtyRows[row]) continue;
-    const pixels = readMacroblockRow(frame, row * MACROBLOCK_SIZE, size.width);
-    for (let column = 0; column < columnCount; column += 1) {
+  for (let row = 0; row < rowCount; row += 1) {
+    const span = dirtySpans[row];
+    if (!span) continue;
+    pixels.set(pixelRows[row]);
+    readSpan(frame, row * MACROBLOCK_SIZE, span, pixels);
+    for (let column = span.startColumn; column < span.endColumn; column += 1) {
       if (dirtyMasks[row * columnCount + column] === 0) continue;
-      encodeMacroblock(row, column, pixels);
+      encodeMacroblock(row, column);
       dirtyCount += 1;
       if (dirtyCount % BATCH_SIZE === 0) await onBatchEncoded();
     }
-    pixelRows[row] = pixels;
+    pixelRows[row].set(pixels);
   }
   const skippedCount = dirtyMasks.length - nextAddress;
   if (skippedCount > 0) writer.writeUnsignedGolomb(skippedCount); // mb_skip_run

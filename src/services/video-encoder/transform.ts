@@ -1,6 +1,7 @@
 // The 4 × 4 integer transform of ITU-T H.264, clause 8.5.12, and its inverse. Each is a pass over
-// the columns and a pass over the rows. The two row passes share a function with the quantization
-// between them, so that no coefficient is stored.
+// the rows and a pass over the columns. The two column passes share a function with the
+// quantization between them, so that no coefficient is stored. The standard's inverse has the row
+// pass first, which gives the same result from QP 12 upwards, where no shift loses a bit.
 
 import { type Block, createBlock, type Plane, type Vector } from './picture';
 import {
@@ -12,26 +13,13 @@ import {
 
 const ZERO_COEFFICIENT_INDEX = MAX_COEFFICIENT;
 
-/** Holds the result of the first pass. */
-const columns = createBlock();
-
-function transformColumn(output: Vector, a: number, b: number, c: number, d: number): Vector {
-  const outerSum = a + d;
-  const innerSum = b + c;
-  const outerDifference = a - d;
-  const innerDifference = b - c;
-  output.a = outerSum + innerSum;
-  output.b = outerDifference * 2 + innerDifference;
-  output.c = outerSum - innerSum;
-  output.d = outerDifference - innerDifference * 2;
-  return output;
-}
+const chromaRows = createBlock();
 
 /**
- * Transforms and quantizes the row (a, b, c, d), and sets `output` to the inverse transform of the
+ * Transforms and quantizes the column (a, b, c, d), and sets `output` to the inverse transform of the
  * scaled levels. Returns a mask of the positions that it set in `levels`.
  */
-function codeRow(
+function codeColumn(
   output: Vector,
   a: number,
   b: number,
@@ -54,22 +42,22 @@ function codeRow(
   let mask = 0;
   if (a) {
     levels[first.position] = a;
-    mask |= 1 << first.position;
+    mask |= first.positionMask;
     a *= first.scale;
   }
   if (b) {
     levels[second.position] = b;
-    mask |= 1 << second.position;
+    mask |= second.positionMask;
     b *= second.scale;
   }
   if (c) {
     levels[third.position] = c;
-    mask |= 1 << third.position;
+    mask |= third.positionMask;
     c *= third.scale;
   }
   if (d) {
     levels[fourth.position] = d;
-    mask |= 1 << fourth.position;
+    mask |= fourth.positionMask;
     d *= fourth.scale;
   }
   if (!mask) {
@@ -88,26 +76,58 @@ function codeRow(
   return mask;
 }
 
-/** Sets `levels` from the residual in `block`, and leaves `block` ready for `reconstructBlock`. */
-export function quantizeBlock(block: Block, { rows }: Quantizer, levels: BlockLevels): void {
-  const row0 = block[0];
-  const row1 = block[1];
-  const row2 = block[2];
-  const row3 = block[3];
-  const column0 = transformColumn(columns[0], row0.a, row1.a, row2.a, row3.a);
-  const column1 = transformColumn(columns[1], row0.b, row1.b, row2.b, row3.b);
-  const column2 = transformColumn(columns[2], row0.c, row1.c, row2.c, row3.c);
-  const column3 = transformColumn(columns[3], row0.d, row1.d, row2.d, row3.d);
+/** Sets `levels` from the transformed `rows` of a residual, and `columns` for `reconstructBlock`. */
+export function quantizeBlock(
+  rows: Block,
+  quantizer: Quantizer,
+  levels: BlockLevels,
+  columns: Block,
+): void {
+  const { a: row0, b: row1, c: row2, d: row3 } = rows;
+  const quantizers = quantizer.columns;
   const { values } = levels;
   levels.mask =
-    codeRow(row0, column0.a, column1.a, column2.a, column3.a, rows[0], values) |
-    codeRow(row1, column0.b, column1.b, column2.b, column3.b, rows[1], values) |
-    codeRow(row2, column0.c, column1.c, column2.c, column3.c, rows[2], values) |
-    codeRow(row3, column0.d, column1.d, column2.d, column3.d, rows[3], values);
+    codeColumn(columns.a, row0.a, row1.a, row2.a, row3.a, quantizers.a, values) |
+    codeColumn(columns.b, row0.b, row1.b, row2.b, row3.b, quantizers.b, values) |
+    codeColumn(columns.c, row0.c, row1.c, row2.c, row3.c, quantizers.c, values) |
+    codeColumn(columns.d, row0.d, row1.d, row2.d, row3.d, quantizers.d, values);
 }
 
-function addInverseColumn(
-  { samples, width }: Plane,
+function transformRow({ a, b, c, d }: Vector, output: Vector): void {
+  output.a = a + b + c + d;
+  output.b = (a - d) * 2 + b - c;
+  output.c = a - b - c + d;
+  output.d = (c - b) * 2 + a - d;
+}
+
+/**
+ * Transforms and quantizes a chroma residual, and returns its DC coefficient. Most chroma has too
+ * little energy for any AC level, and then `levels` and `columns` stay as they are.
+ */
+export function quantizeChromaAc(
+  residual: Vector[],
+  quantizer: Quantizer,
+  levels: BlockLevels,
+  columns: Block,
+): number {
+  let sum = 0;
+  let energy = 0;
+  for (let rowIndex = 0; rowIndex < 4; rowIndex += 1) {
+    const { a, b, c, d } = residual[rowIndex];
+    sum += a + b + c + d;
+    energy += a * a + b * b + c * c + d * d;
+  }
+  if (energy - ((sum * sum) >> 4) < quantizer.minAcEnergy) return sum;
+  transformRow(residual[0], chromaRows.a);
+  transformRow(residual[1], chromaRows.b);
+  transformRow(residual[2], chromaRows.c);
+  transformRow(residual[3], chromaRows.d);
+  quantizeBlock(chromaRows, quantizer, levels, columns);
+  return sum;
+}
+
+function addInverseRow(
+  samples: Uint8ClampedArray,
   offset: number,
   a: number,
   b: number,
@@ -119,12 +139,9 @@ function addInverseColumn(
   const outer = b + (d >> 1);
   const inner = (b >> 1) - d;
   samples[offset] += (sum + outer) >> 6;
-  offset += width;
-  samples[offset] += (difference + inner) >> 6;
-  offset += width;
-  samples[offset] += (difference - inner) >> 6;
-  offset += width;
-  samples[offset] += (sum - outer) >> 6;
+  samples[offset + 1] += (difference + inner) >> 6;
+  samples[offset + 2] += (difference - inner) >> 6;
+  samples[offset + 3] += (sum - outer) >> 6;
 }
 
 /**
@@ -132,20 +149,16 @@ function addInverseColumn(
  * DC coefficient of a chroma block, and 0 for luma.
  */
 export function reconstructBlock(
-  block: Block,
+  { a: column0, b: column1, c: column2, d: column3 }: Block,
   chromaDc: number,
-  plane: Plane,
+  { samples, width }: Plane,
   offset: number,
 ): void {
-  const row0 = block[0];
-  const row1 = block[1];
-  const row2 = block[2];
-  const row3 = block[3];
   const bias = chromaDc + 32; // Rounds the division by 64.
-  addInverseColumn(plane, offset, row0.a + bias, row1.a, row2.a, row3.a);
-  addInverseColumn(plane, offset + 1, row0.b + bias, row1.b, row2.b, row3.b);
-  addInverseColumn(plane, offset + 2, row0.c + bias, row1.c, row2.c, row3.c);
-  addInverseColumn(plane, offset + 3, row0.d + bias, row1.d, row2.d, row3.d);
+  addInverseRow(samples, offset, column0.a + bias, column1.a, column2.a, column3.a);
+  addInverseRow(samples, offset + width, column0.b + bias, column1.b, column2.b, column3.b);
+  addInverseRow(samples, offset + width * 2, column0.c + bias, column1.c, column2.c, column3.c);
+  addInverseRow(samples, offset + width * 3, column0.d + bias, column1.d, column2.d, column3.d);
 }
 
 /** `reconstructBlock` for a chroma block with no AC level. */
