@@ -45,21 +45,31 @@ export function readLumaRows(
   readLumaRow(rows.d, pixels, pixelOffset + width * 3, samples, sampleOffset + width * 3);
 }
 
-/** The mean chroma of 2 × 2 pixels, as (Cb << 8) | Cr. `top` and `bottom` index the left two. */
+// In 128ths. The high 16 bits are for Cb and the low ones for Cr, so one product serves both.
+const RED_WEIGHTS = (-13 << 16) + 56;
+const GREEN_WEIGHTS = (-43 << 16) - 51;
+const BLUE_WEIGHTS = (56 << 16) - 5;
+/** The rounding of both, and the zero level of Cr. That of Cb would overflow. */
+const CHROMA_OFFSETS = 0x80_8080;
+
+/**
+ * The mean chroma of 2 × 2 pixels: Cb - 128 in the top byte, and Cr in the second lowest. `top` and
+ * `bottom` index the left two pixels.
+ */
 function getChromaPair(pixels: Int32Array, top: number, bottom: number): number {
   const a = pixels[top];
   const b = pixels[top + 1];
   const c = pixels[bottom];
   const d = pixels[bottom + 1];
   // Red and blue are 16 bits apart, so one addition sums both.
-  const redAndBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
-  const red = redAndBlue & 0x3ff;
-  const green = ((a & 0xff00) + (b & 0xff00) + (c & 0xff00) + (d & 0xff00)) >> 8;
-  const blue = redAndBlue >> 16;
-  // 0x20200 is 128.5 in 1024ths: the zero level and the rounding.
-  const blueChroma = (blue * 112 - red * 26 - green * 86 + 0x20200) >> 10;
-  const redChroma = (red * 112 - green * 102 - blue * 10 + 0x20200) >> 10;
-  return (blueChroma << 8) | redChroma;
+  const mask = 0xff00ff;
+  const redAndBlue = (a & mask) + (b & mask) + (c & mask) + (d & mask);
+  return (
+    ((redAndBlue >> 1) & 0x1ff) * RED_WEIGHTS +
+    (((a + b + c + d - redAndBlue) >> 9) & 0x1ff) * GREEN_WEIGHTS +
+    (redAndBlue >> 17) * BLUE_WEIGHTS +
+    CHROMA_OFFSETS
+  );
 }
 
 /** Sets both residuals to the chroma of 8 × 8 pixels minus the samples of their planes. */
@@ -80,15 +90,15 @@ export function readChromaResiduals(
     const c = getChromaPair(pixels, pixelOffset + 4, bottom + 4);
     const d = getChromaPair(pixels, pixelOffset + 6, bottom + 6);
     const blueRow = blueResidual[rowIndex];
-    blueRow.a = (a >> 8) - blueSamples[sampleOffset];
-    blueRow.b = (b >> 8) - blueSamples[sampleOffset + 1];
-    blueRow.c = (c >> 8) - blueSamples[sampleOffset + 2];
-    blueRow.d = (d >> 8) - blueSamples[sampleOffset + 3];
+    blueRow.a = (a >> 24) + 128 - blueSamples[sampleOffset];
+    blueRow.b = (b >> 24) + 128 - blueSamples[sampleOffset + 1];
+    blueRow.c = (c >> 24) + 128 - blueSamples[sampleOffset + 2];
+    blueRow.d = (d >> 24) + 128 - blueSamples[sampleOffset + 3];
     const redRow = redResidual[rowIndex];
-    redRow.a = (a & 0xff) - redSamples[sampleOffset];
-    redRow.b = (b & 0xff) - redSamples[sampleOffset + 1];
-    redRow.c = (c & 0xff) - redSamples[sampleOffset + 2];
-    redRow.d = (d & 0xff) - redSamples[sampleOffset + 3];
+    redRow.a = ((a >> 8) & 0xff) - redSamples[sampleOffset];
+    redRow.b = ((b >> 8) & 0xff) - redSamples[sampleOffset + 1];
+    redRow.c = ((c >> 8) & 0xff) - redSamples[sampleOffset + 2];
+    redRow.d = ((d >> 8) & 0xff) - redSamples[sampleOffset + 3];
     pixelOffset = bottom + stride;
     sampleOffset += width;
   }

@@ -35,12 +35,14 @@ function fillBlock({ samples, width }: Plane, offset: number, value: number): vo
   }
 }
 
-/** Intra_4x4_DC (clause 8.3.1.2.3) for the block at (x, y). */
-export function predictLumaBlock(plane: Plane, x: number, y: number): void {
+/** Intra_4x4_DC (clause 8.3.1.2.3) for the block at (x, y). Returns the predicted value. */
+export function predictLumaBlock(plane: Plane, x: number, y: number): number {
   const offset = y * plane.width + x;
   const topOffset = y > 0 ? offset - plane.width : UNAVAILABLE;
   const leftOffset = x > 0 ? offset - 1 : UNAVAILABLE;
-  fillBlock(plane, offset, getNeighborMean(plane, topOffset, leftOffset));
+  const mean = getNeighborMean(plane, topOffset, leftOffset);
+  fillBlock(plane, offset, mean);
+  return mean;
 }
 
 /** Intra_Chroma_DC (clause 8.3.4) for the 8 × 8 samples at (x, y). */

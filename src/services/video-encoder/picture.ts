@@ -59,6 +59,8 @@ export interface SourceMacroblock {
   blockMask: number;
   /** True to predict it from its neighbours, false to predict it from the previous picture. */
   isIntra: boolean;
+  /** True if all its pixels are the same. */
+  isSolid: boolean;
 }
 
 function createPlane(width: number, height: number): Plane {

@@ -95,24 +95,28 @@ const lumaRows = createBlock();
 /** Returns CodedBlockPatternLuma: a bit for each 8 × 8 quadrant that has a level. */
 function codeLuma(
   { plane, quantizer, blocks }: Component,
-  { x, y, pixels, blockMask, isIntra }: SourceMacroblock,
+  { x, y, pixels, blockMask, isIntra, isSolid }: SourceMacroblock,
 ): number {
   const origin = y * plane.width + x;
   let pattern = 0;
+  // In a solid macroblock, a prediction that needed no level once needs none again.
+  let sufficientPrediction = -1;
   for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
     const block = blocks[blockIndex];
-    if (!(blockMask & block.coveredBlocks)) {
-      block.levels.mask = 0;
-      continue;
-    }
+    block.levels.mask = 0;
+    if (!(blockMask & block.coveredBlocks)) continue;
     const { sampleOffset, columns, levels } = block;
     const offset = origin + sampleOffset;
-    if (isIntra) predictLumaBlock(plane, x + block.left, y + block.top);
+    const prediction = isIntra ? predictLumaBlock(plane, x + block.left, y + block.top) : 0;
+    if (prediction === sufficientPrediction) continue;
     readLumaRows(lumaRows, pixels, x + sampleOffset, plane, offset);
     quantizeBlock(lumaRows, quantizer, levels, columns);
-    if (levels.mask === 0) continue;
-    reconstructBlock(columns, 0, plane, offset);
-    pattern |= 1 << (blockIndex >> 2);
+    if (levels.mask) {
+      reconstructBlock(columns, 0, plane, offset);
+      pattern |= 1 << (blockIndex >> 2);
+    } else if (isSolid) {
+      sufficientPrediction = prediction;
+    }
   }
   return pattern;
 }

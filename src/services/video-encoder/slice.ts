@@ -79,9 +79,11 @@ export async function encodeSlice(
       ? ALL_BLOCKS
       : findChangedBlocks(pixels, pixelRows[row], x, dirtyMasks[address]);
     if (changedBlocks === 0) return;
+    const isSolid = isSolidColor(pixels, x);
     // Predicting a solid area from the previous picture would leave a faint copy of what was there.
-    const isIntra = isKeyframe || isSolidColor(pixels, x);
-    const macroblock = { x, y, pixels, blockMask: isIntra ? ALL_BLOCKS : changedBlocks, isIntra };
+    const isIntra = isKeyframe || isSolid;
+    const blockMask = isIntra ? ALL_BLOCKS : changedBlocks;
+    const macroblock = { pixels, x, y, blockMask, isIntra, isSolid };
     const codedBlockPattern = codeResidual(coder, macroblock);
     if (!isKeyframe) {
       if (codedBlockPattern === 0 && !isIntra) return;

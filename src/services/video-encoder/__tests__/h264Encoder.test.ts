@@ -28,6 +28,31 @@ test.each([
   expect(Math.abs(encoder.picture[planeIndex].samples[0] - expectedSample)).toBeLessThanOrEqual(2);
 });
 
+test.each([
+  ['luma', 0, 1, [16, 63]],
+  ['blue chroma', 1, 2, [128, 102]],
+  ['red chroma', 2, 2, [128, 240]],
+])('the %s of a moving pattern stays close to it', async (_, planeIndex, scale, expected) => {
+  const encoder = createH264Encoder(SIZE);
+  const isRed = (x, y, shift) => ((x >> 1) + 2 * (y >> 1) + shift) % 5 < 2;
+
+  for (const shift of [3, 2, 1, 0]) {
+    const readPixels = ({ y, width, height }) =>
+      new Uint8Array(width * height * 4).map((_, index) => {
+        const [column, line] = [(index >> 2) % width, Math.floor((index >> 2) / width)];
+        return (isRed(column, y + line, shift) ? RED : BLACK)[index % 4];
+      });
+    await encodeSolidFrame(encoder, BLACK, { readPixels });
+  }
+
+  const { samples, width } = encoder.picture[planeIndex];
+  const errors = Array.from(samples, (sample, index) => {
+    const [x, y] = [(index % width) * scale, Math.floor(index / width) * scale];
+    return Math.abs(sample - expected[Number(isRed(x, y, 0))]);
+  });
+  expect(Math.max(...errors)).toBeLessThan(24);
+});
+
 test('an unchanged frame takes 5 bytes', async () => {
   const encoder = createH264Encoder(SIZE);
   await encodeSolidFrame(encoder, RED);
