@@ -9,7 +9,7 @@ import type { ClimberPosition } from '../autoViewport';
 import type { AutoViewportController } from '../hooks/useAutoViewport';
 import { useAnnotationShapes, usePoseShapes } from '../hooks/useShapes';
 import { getPoseFrame } from '../shapes/poseFrames';
-import { useUncoveredLimbs } from '../video/useUncoveredLimbs';
+import { useUncoveredFigure } from '../video/useUncoveredFigure';
 
 interface PlaybackCanvasProps extends ClimberPosition, PropsWithChildren {
   climb: Climb;
@@ -30,7 +30,7 @@ export function PlaybackCanvas({
 }: PlaybackCanvasProps): ReactElement {
   const staticShapes = useAnnotationShapes(climb, viewport, sequence);
   const movingShapes = usePoseShapes(sequence, moveIndex, moveProgress, viewport);
-  useUncoveredLimbs(getPoseFrame(sequence, moveIndex), viewport);
+  useUncoveredFigure(getPoseFrame(sequence, moveIndex), viewport);
   return (
     <WallCanvas
       photoUri={climb.photoUri}

@@ -18,6 +18,8 @@ import { getMaxTranslation, INSET_MARGIN } from './insetCorners';
 interface InsetPaneProps extends PropsWithChildren {
   /** Null makes the pane fill its parent. */
   insetSize: Size | null;
+  /** Shrinks the inset towards its corner. */
+  insetScale?: SharedValue<number>;
   parentSize: Size;
   /** From (0, 0) in the top left corner to (1, 1) in the bottom right. */
   position: SharedValue<Point>;
@@ -28,27 +30,31 @@ interface InsetPaneProps extends PropsWithChildren {
 /** Fills its parent, or is a button that can be dragged to any corner. The children stay mounted. */
 export function InsetPane({
   insetSize,
+  insetScale,
   parentSize,
   position,
   label,
   onPress,
   children,
 }: InsetPaneProps): ReactElement {
-  const { x: rangeX, y: rangeY } = insetSize
-    ? getMaxTranslation(insetSize, parentSize)
-    : { x: 0, y: 0 };
   const wasDragged = useSharedValue(false);
-  const translation = useAnimatedStyle(() => {
+  const placement = useAnimatedStyle(() => {
     const { x, y } = position.get();
-    return { transform: [{ translateX: x * rangeX }, { translateY: y * rangeY }] };
+    const scale = insetScale?.get() ?? 1;
+    const range = insetSize ? getMaxTranslation(insetSize, scale, parentSize) : { x: 0, y: 0 };
+    return {
+      transform: [{ translateX: x * range.x }, { translateY: y * range.y }, { scale }],
+    };
   });
 
   const drag = Gesture.Pan()
     .onBegin(() => wasDragged.set(false))
     .onStart(() => wasDragged.set(true))
     .onChange(({ changeX, changeY }) => {
+      if (!insetSize) return;
       const { x, y } = position.get();
-      position.set(clampToCanvas({ x: x + changeX / rangeX, y: y + changeY / rangeY }));
+      const range = getMaxTranslation(insetSize, insetScale?.get() ?? 1, parentSize);
+      position.set(clampToCanvas({ x: x + changeX / range.x, y: y + changeY / range.y }));
     })
     .onEnd(() => {
       const { x, y } = position.get();
@@ -57,7 +63,7 @@ export function InsetPane({
 
   return (
     <Animated.View
-      style={[insetSize ? [styles.inset, insetSize] : StyleSheet.absoluteFill, translation]}
+      style={[insetSize ? [styles.inset, insetSize] : StyleSheet.absoluteFill, placement]}
     >
       <View collapsable={false} style={[styles.content, insetSize && styles.inert]}>
         {children}
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     left: INSET_MARGIN,
     top: INSET_MARGIN,
     zIndex: 1,
+    transformOrigin: 'top left',
     overflow: 'hidden',
     borderRadius: radii.md,
   },

@@ -8,10 +8,10 @@ import type { Move, Point, Size } from '@/domain/types';
 import { getFitScale } from '@/domain/viewport';
 import { strings } from '@/strings';
 
-import { findClearCorner } from './insetCorners';
+import { findInsetPlacement } from './insetCorners';
 import { InsetPane } from './InsetPane';
 import { useMoveTimes } from './useMoveTimes';
-import { UncoverPointsContext } from './useUncoveredLimbs';
+import { UncoverPointsContext } from './useUncoveredFigure';
 import type { Video } from './useVideo';
 import { VideoSurface } from './VideoSurface';
 
@@ -47,6 +47,7 @@ function WallAndVideoPanes({
 }: WallWithVideoProps): ReactElement {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const insetPosition = useSharedValue<Point>({ x: 0, y: 0 });
+  const videoScale = useSharedValue(1);
   const isWallInset = layout === 'videoWithWall';
   const isVideoInset = layout === 'wallWithVideo';
   const maxInsetSize = scaleSize(size, INSET_FRACTION);
@@ -64,8 +65,9 @@ function WallAndVideoPanes({
   function uncoverPoints(screenPoints: Point[]): void {
     const { x, y } = insetPosition.get();
     const corner = { x: Math.round(x), y: Math.round(y) };
-    const clearCorner = findClearCorner(corner, screenPoints, videoInsetSize, size);
-    insetPosition.set(withTiming({ ...clearCorner }));
+    const placement = findInsetPlacement(corner, screenPoints, videoInsetSize, size);
+    insetPosition.set(withTiming({ ...placement.corner }));
+    videoScale.set(withTiming(placement.scale));
   }
 
   return (
@@ -94,6 +96,7 @@ function WallAndVideoPanes({
         )}
         <InsetPane
           insetSize={isVideoInset ? videoInsetSize : null}
+          insetScale={isVideoInset ? videoScale : undefined}
           parentSize={size}
           position={insetPosition}
           label={strings.video.enlargeVideo}

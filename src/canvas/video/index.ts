@@ -1,5 +1,5 @@
 export { useMoveTimes } from './useMoveTimes';
-export { useUncoveredLimbs } from './useUncoveredLimbs';
+export { useUncoveredFigure } from './useUncoveredFigure';
 export { useVideo, type Video } from './useVideo';
 export { type StudyRate, VideoRateButton } from './VideoRateButton';
 export { VideoScrubber } from './VideoScrubber';

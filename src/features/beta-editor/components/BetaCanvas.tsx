@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useAnnotationShapes, useJointDrag, useLimbDrag } from '@/canvas';
 import { getPoseFrame } from '@/canvas/shapes/poseFrames';
 import { hasSkeleton } from '@/canvas/shapes/poseShapes';
-import { useUncoveredLimbs, type VideoLayout } from '@/canvas/video';
+import { useUncoveredFigure, type VideoLayout } from '@/canvas/video';
 import { findItemAt, type WallTouch } from '@/domain/snapping';
 import { EditorCanvas, useEditorViewport } from '@/features/editor-shell';
 import { useSetting } from '@/store/hooks';
@@ -57,7 +57,7 @@ export function BetaCanvas({
     if (next.x !== settledViewport.x || next.y !== settledViewport.y) animateViewport(next);
   });
   useEffect(() => panToClimber(), [move.id]);
-  useUncoveredLimbs(frame, viewport);
+  useUncoveredFigure(frame, viewport);
 
   function handleTap(touch: WallTouch): void {
     if (!activeTool) return actions.tapWall(touch);

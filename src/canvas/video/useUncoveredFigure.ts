@@ -9,18 +9,21 @@ import type { PoseFrame } from '../shapes/poseFrames';
 /** Moves the video inset off the screen points. Null where the wall has no inset. */
 export const UncoverPointsContext = createContext<((screenPoints: Point[]) => void) | null>(null);
 
-/** Moves the video inset of the enclosing WallWithVideo off the hands and feet of `frame`. */
-export function useUncoveredLimbs(
+/** Moves the video inset of the enclosing WallWithVideo off the figure of `frame`. */
+export function useUncoveredFigure(
   frame: PoseFrame,
   { settledViewport, layout }: ViewportController,
 ): void {
   const uncoverPoints = useContext(UncoverPointsContext);
   const hasInset = uncoverPoints !== null;
-  const uncoverLimbs = useEffectEvent(() => {
+  const uncoverFigure = useEffectEvent(() => {
     const transform = getViewTransform(settledViewport, layout);
-    uncoverPoints?.(LIMBS.map((limb) => toScreenPoint(frame.skeleton[limb].end, transform)));
+    const { skeleton } = frame;
+    const limbPoints = LIMBS.flatMap((limb) => [skeleton[limb].joint, skeleton[limb].end]);
+    const points = [skeleton.head, skeleton.neck, skeleton.pelvis, ...limbPoints];
+    uncoverPoints?.(points.map((point) => toScreenPoint(point, transform)));
   });
   useEffect(() => {
-    if (hasInset) uncoverLimbs();
+    if (hasInset) uncoverFigure();
   }, [hasInset, frame, settledViewport, layout]);
 }
