@@ -8,7 +8,7 @@ export const wallEditor = {
     firstProtection: 'Tap the wall to mark a bolt or a placement.',
     nextProtection: (name: string): string => `Tap the next piece, or pick to change ${name}.`,
     changedProtection: (oldName: string, newName: string): string =>
-      `Changed ${oldName} to ${newName}. Not meant? Undo.`,
+      `Changed ${oldName} to ${newName}. Undo restores it.`,
     text: 'Tap the wall where the text should go.',
     select: 'Tap a mark to edit it, or drag it to move it.',
   },
