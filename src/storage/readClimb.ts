@@ -44,9 +44,12 @@ async function readBetas(sql: SqlExecutor, climbId: string): Promise<Beta[]> {
   }
   const [{ json }] = await sql.queryRows<{ json: string }>(SELECT_HOLD_POSITIONS_SQL, [climbId]);
   const holdPositions: [moveId: string, limb: Limb, holdId: string][] = JSON.parse(json);
+  // Sharing one position for each hold makes a search through every move touch far less memory.
+  const positionsByHoldId = new Map<string, LimbPosition>();
   for (const [moveId, limb, holdId] of holdPositions) {
+    if (!positionsByHoldId.has(holdId)) positionsByHoldId.set(holdId, { state: 'onHold', holdId });
     const move = movesById.get(moveId);
-    if (move) move.limbs[limb] = { state: 'onHold', holdId };
+    if (move) move.limbs[limb] = positionsByHoldId.get(holdId);
   }
   for (const row of await LIMB_TABLE.readRows(sql, climbId, "state != 'onHold'")) {
     const move = movesById.get(row.moveId);
