@@ -45,7 +45,7 @@ export interface MoveStep {
   /** The section that contains the move. */
   sectionName: string | null;
   clip: Clip | null;
-  /** A limb's technique lasts until that limb moves again. */
+  /** Each lasts until its limb moves again. The keys are in the order in which they began. */
   activeTechniques: Partial<Record<Limb, Technique>>;
   /** Empty if the move changes no limb and has no clip. A function, since few moves are shown. */
   listPhrases: () => MovePhrase[];
@@ -107,7 +107,7 @@ export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): Mo
     const pose = { ...previousPose, ...move.limbs };
     const changedLimbs = LIMBS.filter((limb) => !isSamePosition(previousPose[limb], pose[limb]));
     const activeTechniques: MoveStep['activeTechniques'] = {};
-    for (const limb of LIMBS) {
+    for (const limb of Object.keys(previousStep?.activeTechniques ?? {}) as Limb[]) {
       const activeTechnique = previousStep?.activeTechniques[limb];
       if (activeTechnique && !changedLimbs.includes(limb)) activeTechniques[limb] = activeTechnique;
     }
