@@ -3,7 +3,7 @@ import { formatCount } from './formatCount';
 export const holdDetection = {
   title: 'Find by colour',
   hints: {
-    tapHold: 'Tap one hold of your route.',
+    tapHold: 'On a gym wall, tap one hold of your route.',
     searching: 'Looking for holds of that colour…',
     nothingFound: 'Found no holds of that colour. Tap another hold.',
     naturalRock: 'This is for gym holds. On rock, go back and tap each one.',

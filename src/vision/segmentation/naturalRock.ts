@@ -8,6 +8,8 @@ const TEXTURE_DISTANCE = 4;
 const MIN_TEXTURE_CONTRAST = 0.025;
 const MIN_PLASTIC_CHROMA = 0.15;
 const MIN_PLASTIC_FRACTION = 0.002;
+/** A boulder's shadows are smooth, so less texture is enough where no sample looks like plastic. */
+const MIN_TEXTURED_FRACTIONS = { noPlastic: 0.4, littlePlastic: 0.5 };
 
 /** Only foliage is as vivid outdoors, and it is yellowish green. */
 function isPlasticColor(color: Oklab): boolean {
@@ -25,5 +27,7 @@ export function isNaturalRock({ paletteIndices, palette }: IndexedImage): boolea
     if (Math.abs(color.lightness - neighbor.lightness) >= MIN_TEXTURE_CONTRAST) texturedCount += 1;
     if (isPlasticColor(color)) plasticCount += 1;
   }
-  return texturedCount > sampleCount / 2 && plasticCount < MIN_PLASTIC_FRACTION * sampleCount;
+  const { noPlastic, littlePlastic } = MIN_TEXTURED_FRACTIONS;
+  const isTextured = texturedCount / sampleCount > (plasticCount === 0 ? noPlastic : littlePlastic);
+  return isTextured && plasticCount < MIN_PLASTIC_FRACTION * sampleCount;
 }

@@ -29,6 +29,11 @@ function drawRock(canvas) {
   }
 }
 
+function drawShadedRock(canvas) {
+  drawRock(canvas);
+  canvas.drawRect({ x: 0, y: 0.56 * PHOTO_SIZE.height, ...PHOTO_SIZE }, Skia.Paint());
+}
+
 async function findByColorAt(x, y, holds = [], drawWall = drawRedRoute) {
   const device = await createTestDevice();
   const { photoUri } = await device.addPhotoClimb(buildClimb({ name: 'Red', holds }), PHOTO_SIZE);
@@ -121,8 +126,11 @@ test('a drag drops the suggestions inside its box', async () => {
   expect(screen.getByRole('button', { name: 'Add 1 hold' })).toBeEnabled();
 });
 
-test('a tap on rock says that the tool is for gyms', async () => {
-  await findByColorAt(0.5, 0.5, [], drawRock);
+test.each([
+  ['rock', drawRock],
+  ['rock that is partly in shadow', drawShadedRock],
+])('a tap on %s says that the tool is for gyms', async (_name, drawWall) => {
+  await findByColorAt(0.5, 0.3, [], drawWall);
 
   expect(screen.getByText(/^This is for gym holds/)).toBeVisible();
 });
