@@ -23,7 +23,7 @@ function getWallGesture(name: string) {
   return gesture.toGestureArray().find(({ config }) => config.testId === `wall-${name}`);
 }
 
-function getScreenPoint(point: Point) {
+export function getScreenPoint(point: Point) {
   const { layout, liveTransform } = getWallCanvas().props.viewport;
   return toScreenPoint(toPixelPoint(point, layout.canvasSize), liveTransform.get());
 }

@@ -11,7 +11,8 @@ import { getAnnotationViewport } from '../rules/getAnnotationViewport';
 
 /**
  * A viewport that carries over when one editor replaces another. Otherwise it starts at the
- * result of `getOpeningViewport`, or framed on the annotations, as it is again on a new photo.
+ * result of `getOpeningViewport` or framed on the annotations, whichever is closer. It is framed
+ * again on a new photo, and after a rotation unless the user has zoomed.
  */
 export function useEditorViewport(
   climb: Climb,
@@ -22,22 +23,31 @@ export function useEditorViewport(
   const [inheritedViewport] = useState(editorStore.getState().viewport);
   const viewport = useViewport(climb, inheritedViewport);
   const { layout, isMeasured, settledViewport, animateViewport } = viewport;
-  const fittedPhotoUriRef = useRef(inheritedViewport && climb.photoUri);
+  const framedPhotoUriRef = useRef(inheritedViewport && climb.photoUri);
+  const framedZoomRef = useRef<number>(null);
 
-  function fitToNewPhoto(measuredLayout: ViewLayout): void {
-    if (fittedPhotoUriRef.current === climb.photoUri) return;
-    fittedPhotoUriRef.current = climb.photoUri;
+  function frameWall(measuredLayout: ViewLayout): void {
     const openingViewport = getOpeningViewport?.(measuredLayout);
-    animateViewport(openingViewport ?? getAnnotationViewport(climb, measuredLayout), 0);
+    const annotationViewport = getAnnotationViewport(climb, measuredLayout);
+    const closerViewport =
+      openingViewport && openingViewport.zoom >= annotationViewport.zoom
+        ? openingViewport
+        : annotationViewport;
+    framedPhotoUriRef.current = climb.photoUri;
+    framedZoomRef.current = closerViewport.zoom;
+    animateViewport(closerViewport, 0);
   }
 
   // In the same update as the size, so that the annotations are first drawn at the opening zoom.
   const setViewSize = useStableCallback((viewSize: Size) => {
     viewport.setViewSize(viewSize);
-    fitToNewPhoto({ ...layout, viewSize });
+    const isNewPhoto = framedPhotoUriRef.current !== climb.photoUri;
+    const isNewWidth = viewSize.width !== layout.viewSize.width;
+    const hasUserZoom = settledViewport.zoom !== framedZoomRef.current;
+    if (isNewPhoto || (isNewWidth && !hasUserZoom)) frameWall({ ...layout, viewSize });
   });
   const handlePhotoChange = useEffectEvent(() => {
-    if (isMeasured) fitToNewPhoto(layout);
+    if (isMeasured && framedPhotoUriRef.current !== climb.photoUri) frameWall(layout);
   });
   useLayoutEffect(() => handlePhotoChange(), [climb.photoUri]);
 
