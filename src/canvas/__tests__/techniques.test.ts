@@ -3,6 +3,8 @@ import { LIMBS } from '@/domain/types';
 import { onFreePoint, RELEASED } from '@test/support/builders';
 import { FOOT_MOVE, HAND_MOVE, listPoints, solveMove } from '@test/support/skeletonFixtures';
 
+import { buildTechniqueShapes } from '../shapes/techniqueShapes';
+
 test.each([
   [FOOT_MOVE, ['dropKnee', 'heelHook', 'toeHook', 'flag', 'kneebar', 'rockOver', 'stem']],
   [HAND_MOVE, ['mantle', 'lockOff', 'gaston', 'undercling', 'dyno', 'rest']],
@@ -124,4 +126,10 @@ test('the later of two lasting techniques keeps the torso in position', () => {
   ];
 
   expect(solveMove(...moves, {}).skeleton.neck).toEqual(solveMove(...moves).skeleton.neck);
+});
+
+test('a stem shows the rock beside each foot', () => {
+  const frame = solveMove({ limbs: { RF: onFreePoint(0.56, 0.62) }, technique: 'stem' });
+
+  expect(buildTechniqueShapes({ from: frame, to: frame }, frame.skeleton, 1, 1)).toHaveLength(2);
 });

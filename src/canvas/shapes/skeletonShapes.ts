@@ -23,7 +23,7 @@ import type { Shape, SymbolShape } from './types';
 import { getTorsoWidthScale } from '../skeleton/proportions';
 import type { Skeleton } from '../skeleton/types';
 
-const OPACITY = 0.7;
+const OPACITY = 0.6;
 /** In screen points. Half of it is under the fill. */
 const OUTLINE_WIDTH = 2.8;
 /** In a part's units. The limbs of a skeleton that is small on screen would otherwise merge. */

@@ -15,6 +15,7 @@ const SPEED_LINES = 'M-17 4V30M-23 -6V14M22 18V46M28 6V28';
 const SHAKE_LINES = 'M-7 0Q-9 4 -7 8M-11 -2Q-14 4 -11 10M7 0Q9 4 7 8M11 -2Q14 4 11 10';
 const SLEEP_SIGN = 'M-8 0H-3L-8 6H-3M1 -10H8L1 -2H8';
 const ROCK_EDGE = 'M-9 -6H9M-6 -6L-3 -10M0 -6L3 -10M6 -6L9 -10';
+const SIDE_WALL = 'M4 -15V15M4 -11L8 -15M4 -4L8 -8M4 3L8 -1M4 10L8 6';
 
 /** From the vertical, as the legs trail. In degrees. */
 const SPEED_LINE_ANGLE = 25;
@@ -43,6 +44,13 @@ function listCues({ technique, limbTechniques, contacts }: Stance, skeleton: Ske
     if (limbTechniques[limb] === 'kneebar' && contacts[limb]) {
       cues.push({ pathData: ROCK_EDGE, origin: skeleton[limb].joint });
     }
+    if (limbTechniques[limb] === 'stem' && contacts[limb]) {
+      cues.push({
+        pathData: SIDE_WALL,
+        origin: skeleton[limb].end,
+        rotation: limb === 'LF' ? 180 : 0,
+      });
+    }
     if (technique === 'rest' && isHand(limb) && !contacts[limb]) {
       cues.push({ pathData: SHAKE_LINES, origin: skeleton[limb].base });
     }
@@ -50,7 +58,7 @@ function listCues({ technique, limbTechniques, contacts }: Stance, skeleton: Ske
   return cues;
 }
 
-/** Lines for what a still body cannot show: motion or its absence, and the rock behind a kneebar. */
+/** Lines for what a still body cannot show: motion or its absence, and the rock that it presses. */
 export function buildTechniqueShapes(
   { from, to }: PoseTransition,
   skeleton: Skeleton,

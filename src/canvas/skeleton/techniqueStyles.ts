@@ -147,7 +147,7 @@ export const TECHNIQUE_STYLES: Partial<Record<Technique, TechniqueStyle>> = {
     lean: 0.35,
     gaze: 1,
   },
-  stem: { bend: null, tipDirection: { x: 0.87, y: -0.5 } },
+  stem: { bend: null, tipDirection: { x: 0.87, y: -0.5 }, tagDirection: { x: -0.3, y: 0.95 } },
   smear: { bend: { x: 0.3, y: -0.4, z: 0.8 }, tipDirection: { x: 0.65, y: -0.35 } },
 };
 
