@@ -20,6 +20,7 @@ export const SAMPLE_BOULDER: SampleClimb = {
     location: 'The cave',
     approachNotes: 'Back wall, left of the slab.',
     conditionsNotes: 'Brush the sloper first.',
+    skeletonScale: 0.9,
   },
   photoSize: { width: 1200, height: 1600 },
   drawWall: drawGymWall,

@@ -18,14 +18,14 @@ const LOWER_MOVES: SampleMove[] = [
 
 const UPPER_MOVES: SampleMove[] = [
   { LF: 'left6', sectionName: 'Headwall' },
-  { RF: 'right6' },
   { LH: 'left8', clip: 'cam' },
-  { LF: 'left7' },
+  { RF: 'right6' },
   { RH: 'right8' },
-  { RF: 'right7', technique: 'rockOver' },
+  { LF: 'left7' },
   { LH: 'left9' },
-  { LF: 'left8' },
+  { RF: 'right7', technique: 'rockOver' },
   { RH: 'right9' },
+  { LF: 'left8' },
   { RF: 'right8', clip: 'anchor' },
 ];
 
@@ -38,6 +38,7 @@ export const SAMPLE_ROUTE: SampleClimb = {
     location: 'Upper tier',
     approachNotes: '20 minutes up the scree path, then left at the cairn.',
     conditionsNotes: 'In shade from 2 pm. The pocket seeps for two days after rain.',
+    skeletonScale: 0.9,
   },
   photoSize: { width: 1100, height: 2000 },
   drawWall: drawCrag,

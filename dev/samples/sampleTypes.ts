@@ -38,7 +38,7 @@ export interface SampleBeta {
 
 export interface SampleClimb {
   id: string;
-  details: ClimbDetails & { approachNotes: string; conditionsNotes: string };
+  details: ClimbDetails & { approachNotes: string; conditionsNotes: string; skeletonScale: number };
   photoSize: Size;
   drawWall: (painter: Painter, holds: SampleHold[]) => void;
   /** The normalised area of a detail photo. */

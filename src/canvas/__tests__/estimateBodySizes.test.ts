@@ -4,9 +4,12 @@ const PORTRAIT = { width: 1000, height: 1600 };
 
 function listHeights(contactsByMove, context) {
   const moves = contactsByMove.map((contacts) => ({ contacts, jointHints: {}, isDyno: false }));
-  return estimateBodySizes(moves, { canvasSize: PORTRAIT, isPhoto: true, ...context }).map(
-    ({ bodyHeight }) => bodyHeight,
-  );
+  return estimateBodySizes(moves, {
+    canvasSize: PORTRAIT,
+    isPhoto: true,
+    lowestHoldY: 0,
+    ...context,
+  }).map(({ bodyHeight }) => bodyHeight);
 }
 
 function buildContacts(handY, span) {
@@ -41,6 +44,26 @@ test('a sit start keeps its size as it gains moves', () => {
   expect(new Set(startHeights).size).toBe(1);
 });
 
+test('a start with one hand far to the side gives the size of a matched one', () => {
+  const start = buildContacts(1150, 300);
+
+  expect(listHeights([{ ...start, RH: { x: 900, y: 1050 } }])[0]).toBeCloseTo(
+    listHeights([start])[0],
+  );
+});
+
+test('a start with high feet gives the size of one on the lowest marked hold', () => {
+  const [height] = listHeights([buildContacts(1150, 220)], { lowestHoldY: 1450 });
+
+  expect(height).toBeCloseTo(listHeights([buildContacts(1150, 300)])[0]);
+});
+
+test('a start in mid-route ignores the lowest marked hold', () => {
+  const start = buildContacts(600, 220);
+
+  expect(listHeights([start], { lowestHoldY: 1450 })).toEqual(listHeights([start]));
+});
+
 test('the climber grows to reach a span that is too long for its size at the start', () => {
   const [height] = listHeights([buildContacts(1350, 150), buildContacts(700, 800)]);
 
@@ -55,8 +78,10 @@ test('the climber halves on a route whose spans halve', () => {
   expect(getTopRatio(listHeights(buildRoute(150)))).toBeCloseTo(0.5, 1);
 });
 
-test('the climber shrinks less on a route whose spans are constant', () => {
-  expect(getTopRatio(listHeights(buildRoute(300)))).toBeGreaterThan(0.65);
+test('the climber keeps its size on a route whose spans are constant', () => {
+  const route = Array.from({ length: 24 }, (_, index) => buildContacts(1250 - 50 * index, 300));
+
+  expect(getTopRatio(listHeights(route))).toBeCloseTo(1);
 });
 
 test('a blank canvas has no perspective', () => {

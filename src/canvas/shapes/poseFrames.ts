@@ -101,6 +101,7 @@ function derivePoseSequence(
   const sizes = estimateBodySizes(sizeInputs, {
     canvasSize,
     isPhoto: wall.canvasType === 'photo',
+    lowestHoldY: Math.max(0, ...wall.holds.map(({ y }) => y)) * canvasSize.height,
     knownStartHeight,
   });
   const middleHeight = sizes.at(Math.floor(sizes.length / 2))?.bodyHeight ?? 0;

@@ -3,7 +3,13 @@ import { JOINT_NAMES, type Size } from '@/domain/types';
 
 import { fitPerspectiveSlope, getParallax, type SpanSample } from './perspective';
 import { BODY } from './proportions';
-import { getSpan, listHandSpans, listHandToFootSpans, type SizeInput } from './spans';
+import {
+  getCrouchSpan,
+  getSpan,
+  listHandSpans,
+  listHandToFootSpans,
+  type SizeInput,
+} from './spans';
 
 /** In body heights: a crouched start, a beta's usual long pose, and the most that a body spans. */
 interface TypicalSpans {
@@ -13,10 +19,6 @@ interface TypicalSpans {
 }
 
 const HAND_TO_FOOT_SPANS: TypicalSpans = { start: 0.48, long: 1, max: 1.25 };
-/** Hands on separate holds suggest a more upright start than matched ones do. */
-const SPLIT_START_SPAN = 0.6;
-/** Hands are fully separate at this fraction of the hand-to-foot span. */
-const SPLIT_START_HAND_RATIO = 0.3;
 const HAND_SPANS: TypicalSpans = { start: 0.25, long: 0.5, max: 0.9 };
 /** Omits the longest poses, which are jumps or misplaced limbs. */
 const LONG_POSE_PERCENTILE = 0.85;
@@ -35,6 +37,8 @@ const MIN_SPAN = 0.01;
 export interface SizeContext {
   canvasSize: Size;
   isPhoto: boolean;
+  /** The pixel y of the climb's lowest marked hold, or 0 if it has none. */
+  lowestHoldY: number;
   /** The height at the start, if another beta of the climb gives it. */
   knownStartHeight?: number;
 }
@@ -58,11 +62,10 @@ function listHandYs(moves: SizeInput[], { height }: Size): number[] {
   });
 }
 
-function getHandToFootSpans({ contacts }: SizeInput, startSpan: number): TypicalSpans {
-  const { start } = HAND_TO_FOOT_SPANS;
-  const handRatio = getSpan(contacts.LH, contacts.RH) / startSpan;
-  const separation = Math.min(1, handRatio / SPLIT_START_HAND_RATIO);
-  return { ...HAND_TO_FOOT_SPANS, start: start + (SPLIT_START_SPAN - start) * separation };
+/** A start's longest span is any fraction of the body, since only its crouch is typical. */
+function getHandToFootSpans(longestSpan: number, crouchSpan: number): TypicalSpans {
+  const { start, long } = HAND_TO_FOOT_SPANS;
+  return { ...HAND_TO_FOOT_SPANS, start: Math.min((start * longestSpan) / crouchSpan, long) };
 }
 
 /**
@@ -85,11 +88,11 @@ function fitHeight(
 }
 
 function estimateFromContacts(moves: SizeInput[], context: SizeContext): BodySize[] {
-  const { canvasSize, isPhoto, knownStartHeight } = context;
+  const { canvasSize, isPhoto, lowestHoldY, knownStartHeight } = context;
   const handYs = listHandYs(moves, canvasSize);
   const toSamples = (spans: number[]): SpanSample[] =>
     spans
-      .map((span, moveIndex) => ({ span, y: handYs[moveIndex] }))
+      .map((span, moveIndex) => ({ moveIndex, span, y: handYs[moveIndex] }))
       .filter(({ span }) => span > MIN_SPAN * canvasSize.height);
   const footSamples = toSamples(listHandToFootSpans(moves));
   const handSamples = toSamples(listHandSpans(moves));
@@ -100,17 +103,18 @@ function estimateFromContacts(moves: SizeInput[], context: SizeContext): BodySiz
 
   // Feet that are mapped only in a crux are often high, and would shrink the whole route's climber.
   const hasSparseFeet = footSamples.length < MIN_FOOT_SAMPLE_FRACTION * handSamples.length;
+  const firstSample = footSamples.at(0);
+  const handToFootSpans =
+    firstSample &&
+    getHandToFootSpans(
+      firstSample.span,
+      getCrouchSpan(moves[firstSample.moveIndex].contacts, lowestHoldY),
+    );
   const getScale = (y: number, slope: number): number => Math.exp(slope * (y - handYs[0]));
   function fitStartHeight(slope: number): number {
     const toStartSpan = ({ span, y }: SpanSample): number => span / getScale(y, slope);
     return Math.max(
-      footSamples.length > 0
-        ? fitHeight(
-            footSamples.map(toStartSpan),
-            getHandToFootSpans(moves[0], footSamples[0].span),
-            context,
-          )
-        : 0,
+      handToFootSpans ? fitHeight(footSamples.map(toStartSpan), handToFootSpans, context) : 0,
       hasSparseFeet ? fitHeight(handSamples.map(toStartSpan), HAND_SPANS, context) : 0,
     );
   }

@@ -5,6 +5,8 @@ import type { ContactPoints } from './types';
 
 /** After more hand moves than this, a foot may only have been left unmapped. */
 const MAX_FOOT_AGE = 2;
+/** A hold further than this multiple of a start's span below its hands belongs to a lower start. */
+const MAX_LOWEST_HOLD_FACTOR = 1.5;
 
 /** What one move says about the climber's size. */
 export interface SizeInput {
@@ -16,6 +18,19 @@ export interface SizeInput {
 /** 0 if either point is missing. */
 export function getSpan(first?: Point, second?: Point): number {
   return first && second ? getDistance(first, second) : 0;
+}
+
+/**
+ * The longest span from a foot to the nearer hand, which a wide start does not stretch. A climber
+ * can start with high feet, so the drop to the lowest marked hold counts if it is longer.
+ */
+export function getCrouchSpan({ LH, RH, LF, RF }: ContactPoints, lowestHoldY: number): number {
+  const hands = [LH, RH].filter((hand) => hand !== undefined);
+  const getFootSpan = (foot?: Point): number =>
+    Math.min(...hands.map((hand) => getSpan(hand, foot)));
+  const span = Math.max(getFootSpan(LF), getFootSpan(RF));
+  const drop = lowestHoldY - Math.max(...hands.map(({ y }) => y));
+  return drop <= MAX_LOWEST_HOLD_FACTOR * span ? Math.max(span, drop) : span;
 }
 
 function isPlaced(previous?: Point, current?: Point): boolean {
