@@ -6,7 +6,7 @@ export const holdDetection = {
     tapHold: 'On a gym wall, tap one hold of your route.',
     searching: 'Looking for holds of that colour…',
     nothingFound: 'Found no holds of that colour. Tap another hold.',
-    naturalRock: 'This is for gym holds. On rock, go back and tap each one.',
+    naturalRock: 'This is for gym holds. On rock, use the Hold tool.',
     allMarked: 'Nothing to add. Tap any hold that was missed.',
     review: 'Tap a ring or drag a box to drop. Tap a hold to add.',
   },
