@@ -4,6 +4,7 @@ import { App } from '@/App';
 
 import { addPreviewStyles } from './addPreviewStyles';
 import { createBrowserServices } from './createBrowserServices';
+import { ignoreDelayedSecondTap } from './ignoreDelayedSecondTap';
 import { ignoreInterruptedPlay } from './ignoreInterruptedPlay';
 import { preventClickAfterLongPress } from './preventClickAfterLongPress';
 import { preventScrollAfterLongPress } from './preventScrollAfterLongPress';
@@ -16,5 +17,6 @@ export async function startPreview(): Promise<void> {
   ignoreInterruptedPlay();
   preventClickAfterLongPress();
   preventScrollAfterLongPress();
+  ignoreDelayedSecondTap();
   registerRootComponent(() => <App services={services} />);
 }

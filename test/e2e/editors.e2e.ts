@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createPhotoClimb, generatePhoto, openPreview, tapControl } from './support/preview';
+import {
+  createPhotoClimb,
+  doubleTapControl,
+  generatePhoto,
+  openPreview,
+  tapControl,
+} from './support/preview';
 import { createWallDriver, sendStrokes } from './support/touchWall';
 
 const PHOTO_SIZE = { width: 1200, height: 1600 };
@@ -132,4 +138,18 @@ test('selecting a hold leaves it under the finger', async (testContext) => {
   await page.getByRole('button', { name: 'Delete hold' }).waitFor();
 
   assert.deepEqual(await wall.getPagePoint(HOLDS[4]), expectedPoint);
+});
+
+test('a double tap on a sheet that closes slowly places no hold', async (testContext) => {
+  const { page, wall } = await openWallEditor(testContext);
+  await tapControl(page, /Photo$/);
+  await page.evaluate(`addEventListener('click', () => setTimeout(() => {
+    for (const endMs = Date.now() + 600; Date.now() < endMs; );
+  }), { once: true, capture: true })`);
+
+  await doubleTapControl(page, 'Close');
+  await wall.tap(HOLDS[4]);
+  await tapControl(page, 'Undo');
+
+  await page.getByText('0 holds').waitFor();
 });
