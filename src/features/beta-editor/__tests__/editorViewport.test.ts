@@ -1,4 +1,5 @@
 import { buildPoseSequence, getPoseFrame } from '@/canvas/shapes/poseFrames';
+import { getViewTransform, toScreenPoint } from '@/domain/viewport';
 import { buildClimb, buildMoves, onFreePoint } from '@test/support/builders';
 
 import { followClimber, getOpeningViewport } from '../rules/editorViewport';
@@ -45,4 +46,11 @@ test('the viewport centres the pose if the next targets do not fit', () => {
   const layout = { ...LAYOUT, viewSize: { width: 400, height: 360 } };
 
   expect(followClimber({ zoom: 8, x: 0.7, y: 0.4 }, FRAME, layout).y).toBeCloseTo(0.45);
+});
+
+test('beside an inset, the viewport keeps the feet above the hint', () => {
+  const viewport = followClimber({ zoom: 3, x: 0.7, y: 0.25 }, FRAME, LAYOUT, true);
+
+  const footPoint = toScreenPoint(FRAME.skeleton.LF.end, getViewTransform(viewport, LAYOUT));
+  expect(footPoint.y).toBeLessThan(LAYOUT.viewSize.height - 48);
 });

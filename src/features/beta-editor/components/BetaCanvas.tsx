@@ -53,7 +53,7 @@ export function BetaCanvas({
   const panToClimber = useEffectEvent(() => {
     const { isMeasured, settledViewport, layout, animateViewport } = viewport;
     if (!isMeasured) return;
-    const next = followClimber(settledViewport, frame, layout);
+    const next = followClimber(settledViewport, frame, layout, hasInset);
     if (next.x !== settledViewport.x || next.y !== settledViewport.y) animateViewport(next);
   });
   useEffect(() => panToClimber(), [move.id]);

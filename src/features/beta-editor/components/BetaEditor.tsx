@@ -66,6 +66,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
   const { betaEditor } = strings;
 
   const wall = <BetaCanvas activeTool={activeTool} videoLayout={layout} onCloseTool={closeTool} />;
+  const hint = <MoveHint activeTool={activeTool} isOverlay={hasScrubber} />;
   return (
     <EditedBetaContext value={{ climb, beta, selection, sequence, sections, step, actions }}>
       <EditorScreen
@@ -73,13 +74,16 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
         title={beta.name}
         subtitle={climb.name}
         canvas={
-          <BetaWallWithVideo wall={wall} video={video} layout={layout} onLayoutChange={setLayout} />
+          <BetaWallWithVideo wall={wall} video={video} layout={layout} onLayoutChange={setLayout}>
+            {hasScrubber && layout === 'wallWithVideo' && hint}
+          </BetaWallWithVideo>
         }
         hint={
-          <>
-            {hasScrubber && <MoveVideoScrubber video={video} rate={rate} onRateChange={setRate} />}
-            <MoveHint activeTool={activeTool} />
-          </>
+          hasScrubber ? (
+            <MoveVideoScrubber video={video} rate={rate} onRateChange={setRate} />
+          ) : (
+            hint
+          )
         }
         tools={
           <BetaTools

@@ -7,7 +7,7 @@ import { listPlacedLimbs } from '@/domain/pose';
 import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { describeMove } from '@/strings/describeMove';
-import { MIN_TOUCH_SIZE, spacing, wallColors } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing, wallColors } from '@/theme';
 
 import type { BetaTool } from './BetaTools';
 import { type EditedBeta, useEditedBeta } from '../hooks/useEditedBeta';
@@ -16,6 +16,8 @@ import { findStartLimb } from '../rules/moveSelection';
 
 interface MoveHintProps {
   activeTool: BetaTool | null;
+  /** Over the wall, it takes only the room that it needs, and omits the default hint. */
+  isOverlay: boolean;
 }
 
 function getHint(state: EditedBeta, activeTool: BetaTool | null): string {
@@ -46,13 +48,19 @@ function OtherLimbButton({ limb, onPress }: { limb: Limb; onPress: () => void })
 
 interface OtherLimbsProps {
   placedLimb: Limb;
+  isOverlay: boolean;
   onReassign: (fromLimb: Limb, toLimb: Limb) => void;
 }
 
-function OtherLimbs({ placedLimb, onReassign }: OtherLimbsProps): ReactElement {
+function OtherLimbs({ placedLimb, isOverlay, onReassign }: OtherLimbsProps): ReactElement {
   return (
     <>
-      <Text variant="caption" isCompact style={styles.hint}>
+      <Text
+        variant="caption"
+        color="onHeader"
+        isCompact
+        style={isOverlay ? styles.overlayHint : styles.hint}
+      >
         {strings.betaEditor.otherLimbs}
       </Text>
       {LIMBS.filter((limb) => limb !== placedLimb).map((limb) => (
@@ -63,7 +71,7 @@ function OtherLimbs({ placedLimb, onReassign }: OtherLimbsProps): ReactElement {
 }
 
 /** Describes the selected move and the current tap action, and offers the move's other limbs. */
-export function MoveHint({ activeTool }: MoveHintProps): ReactElement {
+export function MoveHint({ activeTool, isOverlay }: MoveHintProps): ReactElement {
   const state = useEditedBeta();
   const { step, actions } = state;
   const { betaEditor } = strings;
@@ -74,15 +82,28 @@ export function MoveHint({ activeTool }: MoveHintProps): ReactElement {
   const hint = getHint(state, activeTool);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {describeMove(step)}
-        </Text>
-        <Text variant="caption" isCompact adjustsFontSizeToFit style={styles.hint}>
+    <View style={[styles.row, isOverlay && styles.overlay]}>
+      {isOverlay && hint !== betaEditor.hints.addMove && (
+        <Text
+          variant="caption"
+          color="onHeader"
+          isCompact
+          numberOfLines={2}
+          style={styles.overlayHint}
+        >
           {hint}
         </Text>
-      </View>
+      )}
+      {!isOverlay && (
+        <View style={styles.text}>
+          <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {describeMove(step)}
+          </Text>
+          <Text variant="caption" isCompact adjustsFontSizeToFit style={styles.hint}>
+            {hint}
+          </Text>
+        </View>
+      )}
       {canOmitFeet && (
         <Touchable onPress={actions.endStart} style={styles.button}>
           <Text variant="chip" isCompact style={styles.buttonLabel}>
@@ -91,7 +112,11 @@ export function MoveHint({ activeTool }: MoveHintProps): ReactElement {
         </Touchable>
       )}
       {canReassignLimb && (
-        <OtherLimbs placedLimb={placedLimbs[0]} onReassign={actions.reassignLimb} />
+        <OtherLimbs
+          placedLimb={placedLimbs[0]}
+          isOverlay={isOverlay}
+          onReassign={actions.reassignLimb}
+        />
       )}
     </View>
   );
@@ -105,6 +130,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: wallColors.hintStrip,
   },
+  overlay: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.xs,
+    maxWidth: '95%',
+    borderRadius: radii.pill,
+    backgroundColor: wallColors.overlay,
+    pointerEvents: 'box-none',
+  },
+  overlayHint: { flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'none' },
   text: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
   hint: { color: wallColors.hintText },
   button: { alignItems: 'center', justifyContent: 'center' },

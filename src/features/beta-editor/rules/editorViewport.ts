@@ -14,6 +14,8 @@ import {
 /** The distance from a hand within which the next handhold usually lies. In body heights. */
 const HAND_MARGIN = 0.5;
 const FOOT_MARGIN = 0.12;
+/** The screen points at the bottom of the wall that MoveHint covers beside a video inset. */
+const HINT_OVERLAY_HEIGHT = 48;
 
 /** The pixel area of the pose and of the next move's likely targets; null with no contact. */
 function getReachBounds(
@@ -31,12 +33,18 @@ function getReachBounds(
  * Pans to the climber if the next move's targets can lie out of view. At a zoom that is too high
  * to show them all, it keeps the pose in view, or else the moved limb. The zoom never changes.
  */
-export function followClimber(viewport: Viewport, frame: PoseFrame, layout: ViewLayout): Viewport {
+export function followClimber(
+  viewport: Viewport,
+  frame: PoseFrame,
+  layout: ViewLayout,
+  hasInset: boolean,
+): Viewport {
   const reachBounds = getReachBounds(frame);
   if (!reachBounds) return viewport;
   const { canvasSize, viewSize } = layout;
   const { scale } = getViewTransform(viewport, layout);
-  const visibleHeight = viewSize.height / scale;
+  const coveredHeight = hasInset ? HINT_OVERLAY_HEIGHT / scale : 0;
+  const visibleHeight = viewSize.height / scale - coveredHeight;
   const bounds = [reachBounds, getReachBounds(frame, FOOT_MARGIN)].find(
     (rect) => rect && rect.height <= visibleHeight,
   );
@@ -53,7 +61,7 @@ export function followClimber(viewport: Viewport, frame: PoseFrame, layout: View
     canvasSize,
   );
   const center = toNormalizedPoint(
-    { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 },
+    { x: bounds.x + bounds.width / 2, y: bounds.y + (bounds.height + coveredHeight) / 2 },
     canvasSize,
   );
   // Centring vertically leaves room for several moves, so the wall shifts less often.
@@ -74,5 +82,5 @@ export function getOpeningViewport(
   if (!reachBounds) return null;
   const routeBounds = combineBounds([getRouteBounds([sequence]), reachBounds]);
   const { zoom, x, y } = getAutoViewport(routeBounds, [{ sequence, moveIndex }], layout, hasInset);
-  return followClimber({ zoom, x, y }, frame, layout);
+  return followClimber({ zoom, x, y }, frame, layout, hasInset);
 }
