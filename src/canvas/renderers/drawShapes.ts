@@ -162,8 +162,11 @@ function drawShape(pass: DrawPass, shape: PlainShape | SymbolShape): void {
 
 function drawLayer(pass: DrawPass, { bounds, opacity, shapes }: LayerShape): void {
   'worklet';
+  // On a phone, saveLayer frees its copy of a plain rectangle before it reads it.
+  const hostBounds = pass.drawing.skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height);
   pass.fillPaint.setAlphaf(opacity);
-  pass.canvas.saveLayer(pass.fillPaint, bounds);
+  pass.canvas.saveLayer(pass.fillPaint, hostBounds);
+  hostBounds.dispose();
   for (const shape of shapes) drawShape(pass, shape);
   pass.canvas.restore();
 }

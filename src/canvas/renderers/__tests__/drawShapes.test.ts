@@ -5,6 +5,7 @@ import { createNodeDrawingContext } from '@dev/node/nodeDrawingContext';
 
 import { getPlacementMatrix } from '../../shapes/symbols';
 import { CURRENT_COLOR } from '../../shapes/types';
+import { drawShapes } from '../drawShapes';
 import { needsShaping } from '../drawText';
 import { recordShapes } from '../recordShapes';
 
@@ -90,6 +91,16 @@ test('each use of a symbol has its own position and colour', () => {
   const readColor = renderShapes(buildDot(20, RED), buildDot(80, BLUE));
 
   expect([readColor(25, 50), readColor(50, 50), readColor(85, 50)]).toEqual([RED, BLACK, BLUE]);
+});
+
+test("a layer's bounds reach Skia as a host object, which a phone requires", () => {
+  const canvas = createSurface(Skia, { width: 100, height: 100 }).getCanvas();
+  const saveLayer = jest.spyOn(canvas, 'saveLayer');
+  const bounds = { x: 10, y: 20, width: 30, height: 40 };
+
+  drawShapes(canvas, drawing, [{ kind: 'layer', bounds, opacity: 0.5, shapes: [] }]);
+
+  expect(saveLayer.mock.lastCall[1]).toMatchObject({ __typename__: 'Rect', ...bounds });
 });
 
 test('the font has a glyph for each character that is drawn without shaping', () => {
