@@ -8,6 +8,7 @@ import { Image } from 'expo-image';
 import { buildClimb } from './support/builders';
 import { openClimb, pressControl, restartApp, startApp, typeText } from './support/renderApp';
 import { createTestDevice } from './support/testDevice';
+import { layOutWall } from './support/wall';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -37,6 +38,20 @@ test('the list decodes no photo once its thumbnail exists', async () => {
   await findListImageUri();
 
   expect(decodeImage).not.toHaveBeenCalled();
+});
+
+// React's development build enumerates a changed prop, and a CanvasKit image refers to its whole heap.
+test('no component has a Skia image as a prop, which would freeze the preview', async () => {
+  const device = await createTestDevice();
+  await device.addPhotoClimb(buildClimb({ name: 'Roof' }), { width: 30, height: 40 });
+  await startApp(device);
+  await openClimb('Roof');
+
+  await layOutWall();
+
+  const hasImageProp = ({ props }) =>
+    Object.values(props).some((value) => value?.__typename__ === 'Image');
+  expect(screen.UNSAFE_root.findAll(hasImageProp).map(({ type }) => type.name)).toEqual([]);
 });
 
 test('opening and closing 50 climbs keeps no Skia image alive', async () => {

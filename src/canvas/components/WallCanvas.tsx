@@ -83,7 +83,6 @@ export function WallCanvas({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: wallColors.background },
-  canvas: { flex: 1 },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   notice: {
     position: 'absolute',
