@@ -1,5 +1,5 @@
 import { doRectsOverlap } from '@/domain/geometry';
-import { buildClimb, buildDetailPhoto, buildHold } from '@test/support/builders';
+import { buildClimb, buildDetailPhoto, buildHold, buildProtection } from '@test/support/builders';
 
 import { buildAnnotationShapes } from '../shapes/annotationShapes';
 import { layOutLabel, layOutText } from '../shapes/textLayout';
@@ -73,4 +73,14 @@ test('on a blank canvas, a hold on a detail photo is drawn as on a wall photo', 
   const shapes = buildAnnotationShapes(buildClimb({ canvasType: 'blank', holds, detailPhotos }), 1);
 
   expect(shapes).toEqual(buildAnnotationShapes(buildClimb({ canvasType: 'photo', holds }), 1));
+});
+
+test('a bolt that is added below another renumbers it on the wall', () => {
+  const climb = buildClimb({ protection: [buildProtection({ kind: 'bolt', y: 0.3 })] });
+  buildAnnotationShapes(climb, 1);
+  const protection = [...climb.protection, buildProtection({ kind: 'bolt', y: 0.6 })];
+
+  const shapes = buildAnnotationShapes({ ...climb, protection }, 1);
+
+  expect(shapes.filter(({ kind }) => kind === 'text').map(({ text }) => text)).toEqual(['2', '1']);
 });

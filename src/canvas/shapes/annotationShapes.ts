@@ -1,7 +1,7 @@
 import { getClipNumbers, type ProtectionWall } from '@/domain/clips';
 import { isOnDetailPhoto } from '@/domain/detailPhotos';
 import { clamp, getCanvasSize, toPixelPoint } from '@/domain/geometry';
-import type { Climb, ClimbCanvas, Hold, Point, Protection, Rect } from '@/domain/types';
+import type { Climb, ClimbCanvas, Hold, Point, Protection, Rect, TextLabel } from '@/domain/types';
 import { wallColors } from '@/theme/colors';
 
 import { buildGlyphBadge, buildGlyphShapes } from './glyphs';
@@ -159,16 +159,20 @@ export function buildAnnotationShapes(
     });
   }
 
-  return [
-    ...holds.flatMap(getHoldShapes),
-    ...protection.flatMap((item) =>
-      getCachedShapes(item, sharedInputs, () =>
-        buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
-      ),
-    ),
-    ...labels.flatMap((label) => {
-      const block = layOutLabel(annotations, label, canvasPixelsPerScreenPoint);
-      return getCachedShapes(block, '', () => buildUserText(block));
-    }),
-  ];
+  function getProtectionShapes(item: Protection): Shape[] {
+    const inputs = [sharedInputs, getClipNumbers(annotations).get(item.id)].join();
+    return getCachedShapes(item, inputs, () =>
+      buildProtectionShapes(annotations, item, canvasPixelsPerScreenPoint),
+    );
+  }
+
+  function getLabelShapes(label: TextLabel): Shape[] {
+    const block = layOutLabel(annotations, label, canvasPixelsPerScreenPoint);
+    return getCachedShapes(block, '', () => buildUserText(block));
+  }
+
+  return holds.flatMap(getHoldShapes).concat(
+    getCachedShapes(protection, sharedInputs, () => protection.flatMap(getProtectionShapes)),
+    getCachedShapes(labels, sharedInputs, () => labels.flatMap(getLabelShapes)),
+  );
 }

@@ -34,7 +34,7 @@ export function StepStrip({ comparison }: { comparison: Comparison }): ReactElem
             ref={listRef}
             horizontal
             data={steps}
-            drawDistance={STEP_COLUMN_SIZE.width}
+            drawDistance={STEP_COLUMN_SIZE.width / 2}
             renderItem={({ item, index }) => (
               <StepColumn
                 sideA={sides.A}
