@@ -22,6 +22,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   /** In code points; TextInput's own limit counts UTF-16 units. */
   maxLength?: number;
   error?: string;
+  /** Puts the label beside the input, for a panel that has no height to spare. */
+  isInline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function TextField({
   onBlur,
   maxLength = Infinity,
   error,
+  isInline = false,
   style,
   ...props
 }: TextFieldProps): ReactElement {
@@ -57,7 +60,7 @@ export function TextField({
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, isInline && styles.inlineField, style]}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>
@@ -71,6 +74,7 @@ export function TextField({
         onBlur={handleBlur}
         style={[
           styles.input,
+          isInline && styles.inlineInput,
           props.multiline && styles.multiline,
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
@@ -98,6 +102,8 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.border,
       backgroundColor: colors.inset,
     },
+    inlineField: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    inlineInput: { flex: 1, minWidth: 0, paddingVertical: 10 },
     multiline: { minHeight: 96, textAlignVertical: 'top' },
     focused: { borderColor: colors.accent },
     invalid: { borderColor: colors.error },

@@ -54,6 +54,7 @@ export function ProtectionSheet({
       onClose={onClose}
     >
       <TextField
+        isInline
         label={wallEditor.protectionNote}
         placeholder={wallEditor.protectionNotePlaceholder}
         autoCapitalize="none"
