@@ -31,7 +31,7 @@ export const compare = {
   sideBySide: 'Side by side',
   overlayWall: 'Wall with both betas',
   onlySide: (side: string): string => `Only ${side}`,
-  overlayLegend: 'Both\nCircles: hands · Squares: feet',
+  overlayLegend: 'Both\n○ Hands\n□ Feet',
 
   hunkCounts: (handCount: number, footCount: number): string =>
     `Stretches: hands ${handCount}, feet ${footCount}`,

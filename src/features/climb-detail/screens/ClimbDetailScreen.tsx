@@ -17,7 +17,7 @@ const SIDE_EDGES: Edge[] = ['left', 'right'];
 /** In a shorter window, the tabs need more than half of the height. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
 /** The height in points that the overview leaves to the tabs, whose two bars take 120. */
-const MIN_TABS_HEIGHT = 340;
+const MIN_TABS_HEIGHT = 300;
 
 export function ClimbDetailScreen({ navigation }: ScreenProps<'ClimbDetail'>): ReactElement {
   const climb = useOpenClimb();

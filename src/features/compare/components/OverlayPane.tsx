@@ -66,7 +66,7 @@ export function OverlayPane({ climb, comparison, autoViewport }: OverlayPaneProp
       onViewportGesture={() => setIsManual(true)}
     >
       <AutoViewportButton autoViewport={autoViewport} />
-      <Text variant="caption" color="onHeader" isCompact numberOfLines={2} style={styles.legend}>
+      <Text variant="caption" color="onHeader" isCompact numberOfLines={0} style={styles.legend}>
         {SIDES.map((side) => (
           <Text
             key={side}
@@ -75,7 +75,7 @@ export function OverlayPane({ climb, comparison, autoViewport }: OverlayPaneProp
             numberOfLines={0}
             style={{ color: sideColors[side] }}
           >
-            {`${compare.onlySide(side)}   `}
+            {`${compare.onlySide(side)}\n`}
           </Text>
         ))}
         {compare.overlayLegend}
@@ -85,6 +85,7 @@ export function OverlayPane({ climb, comparison, autoViewport }: OverlayPaneProp
 }
 
 const styles = StyleSheet.create({
+  // A narrow column at the edge, since the climbers fill the height of a small wall.
   legend: {
     position: 'absolute',
     left: spacing.sm,
