@@ -28,6 +28,7 @@ export const AttemptChart = memo(function AttemptChart({
   const scrollRef = useRef<ScrollView>(null);
   const hasOneBeta = attempts.every(({ betaId }) => betaId === attempts[0].betaId);
   const sharedBeta = hasOneBeta ? findAttemptBeta(climb, attempts[0]) : undefined;
+  const scrollToNewest = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
     <>
@@ -49,7 +50,8 @@ export const AttemptChart = memo(function AttemptChart({
           ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
-          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          onLayout={scrollToNewest}
+          onContentSizeChange={scrollToNewest}
           style={styles.plot}
           contentContainerStyle={styles.days}
         >
