@@ -5,7 +5,7 @@ export const climbList = {
   clearSearch: 'Clear search',
   newClimb: 'New climb',
   emptyTitle: 'No climbs yet',
-  emptyMessage: 'Photograph a wall, mark its holds and map your beta move by move.',
+  emptyMessage: 'Film a try to get its beta, or photograph a wall and map it move by move.',
   createClimb: 'Create a climb',
   noMatchesTitle: 'No climbs found',
   noMatchesMessage: 'Try another name, location, grade or discipline.',
