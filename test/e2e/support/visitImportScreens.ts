@@ -29,6 +29,7 @@ export async function visitImportScreens(page: Page, inspect: Inspect) {
   await tapControl(page, 'Edit Climb');
   await page.getByRole('textbox', { name: 'Grade' }).fill('7a');
   await tapControl(page, 'Save');
+  await page.getByRole('button', { name: 'Edit Wall' }).waitFor();
   await tapControl(page, 'Back');
 
   await importFiles(page, file, 'Keep both');
