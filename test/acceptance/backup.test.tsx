@@ -103,31 +103,34 @@ test('importing several files can add a backup’s attempts to a stored climb', 
   expect((await device.repository.loadClimb(climb.id)).attempts).toHaveLength(1);
 });
 
-test('several files of one climb each take their sender’s name', async () => {
-  const device = await createTestDevice();
-  const climb = buildClimb();
-  await device.repository.putClimb(climb);
-  const exportWithBeta = (note) =>
-    exportClimb(device, {
-      ...climb,
-      betas: [buildBeta({ name: 'Beta 1', moves: [buildMove({ note })] })],
+test.each(['stored', 'new'])(
+  'files of one %s climb each take their sender’s name',
+  async (kind) => {
+    const device = await createTestDevice();
+    const climb = buildClimb();
+    if (kind === 'stored') await device.repository.putClimb(climb);
+    const exportWithBeta = (note) =>
+      exportClimb(device, {
+        ...climb,
+        betas: [buildBeta({ name: 'Beta 1', moves: [buildMove({ note })] })],
+      });
+    setPickedFiles(device, {
+      'a.beta': await exportWithBeta('Slow'),
+      'b.beta': await exportWithBeta('Fast'),
     });
-  setPickedFiles(device, {
-    'a.beta': await exportWithBeta('Slow'),
-    'b.beta': await exportWithBeta('Fast'),
-  });
-  await startApp(device);
+    await startApp(device);
 
-  await pressControl('Import a .beta file');
-  const [firstField, secondField] = await screen.findAllByLabelText('From (optional)');
-  await fireEventAsync.changeText(firstField, 'Ana');
-  await fireEventAsync.changeText(secondField, 'Ben');
-  await pressControl('Add to mine');
-  await screen.findByText('2 added to yours');
+    await pressControl('Import a .beta file');
+    const [firstField, secondField] = await screen.findAllByLabelText('From (optional)');
+    await fireEventAsync.changeText(firstField, 'Ana');
+    await fireEventAsync.changeText(secondField, 'Ben');
+    await pressControl('Add to mine');
+    await screen.findByText(/added to yours$/);
 
-  const { betas } = await device.repository.loadClimb(climb.id);
-  expect(betas.map(({ name }) => name)).toEqual(['Beta 1 (Ana)', 'Beta 1 (Ben)']);
-});
+    const { betas } = await device.repository.loadClimb(climb.id);
+    expect(betas.map(({ name }) => name)).toEqual(['Beta 1 (Ana)', 'Beta 1 (Ben)']);
+  },
+);
 
 test('importing several files names the climb that lacks media', async () => {
   const device = await createTestDevice();

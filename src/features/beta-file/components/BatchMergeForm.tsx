@@ -22,12 +22,28 @@ function findRepeatedClimbIds(results: ImportResult[]): Set<string> {
   return new Set(climbIds.filter((id, index) => climbIds.indexOf(id) !== index));
 }
 
+function listRequests(results: ImportResult[], repeatedClimbIds: Set<string>): MergeRequest[] {
+  return results.flatMap((result) =>
+    result.status === 'skipped' ||
+    (result.status === 'added' && repeatedClimbIds.has(result.climbId))
+      ? { ...result, senderName: '' }
+      : [],
+  );
+}
+
+function describeFile(request: MergeRequest): string {
+  const details =
+    request.status === 'added'
+      ? [strings.betaFile.results.added]
+      : listContentCounts(request.archive.climb);
+  return joinDetails([request.sourceFile.name, ...details]);
+}
+
 /** Lists the files of climbs that are already stored, and asks whether to merge them. */
 export function BatchMergeForm({ results, onMerge, onSkip }: BatchMergeFormProps): ReactElement {
-  const [requests, setRequests] = useState<MergeRequest[]>(() =>
-    results.flatMap((result) => (result.status === 'skipped' ? { ...result, senderName: '' } : [])),
-  );
   const repeatedClimbIds = findRepeatedClimbIds(results);
+  const [requests, setRequests] = useState(() => listRequests(results, repeatedClimbIds));
+  const skippedCount = results.filter(({ status }) => status === 'skipped').length;
   const { betaFile, merge } = strings;
 
   function setSenderName(request: MergeRequest, senderName: string): void {
@@ -43,18 +59,15 @@ export function BatchMergeForm({ results, onMerge, onSkip }: BatchMergeFormProps
   return (
     <ScrollPage footer={buttons}>
       <Text role="heading" variant="title">
-        {betaFile.batchQuestion(requests.length)}
+        {betaFile.batchQuestion(skippedCount)}
       </Text>
       <Text color="mutedText">{`${merge.batchHint} ${merge.keepsMine}`}</Text>
-      {requests.map((request) => (
-        <View key={request.archive.archivePath}>
+      {requests.map((request, index) => (
+        <View key={index}>
           <ListRow
             icon="document-outline"
             title={request.climbName}
-            subtitle={joinDetails([
-              request.sourceFile.name,
-              ...listContentCounts(request.archive.climb),
-            ])}
+            subtitle={describeFile(request)}
           />
           {repeatedClimbIds.has(request.climbId) && (
             <View style={styles.sender}>

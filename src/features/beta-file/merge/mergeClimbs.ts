@@ -77,6 +77,14 @@ function appendBetas(localBetas: Beta[], addedBetas: Beta[], senderName: string)
   }, localBetas);
 }
 
+/** Names the betas of `betaIds` as `mergeClimbs` names added ones, and lists them first. */
+export function addSenderName(climb: Climb, betaIds: string[], senderName: string): Climb {
+  const sentBetas = climb.betas.filter(({ id }) => betaIds.includes(id));
+  const otherBetas = climb.betas.filter(({ id }) => !betaIds.includes(id));
+  const namedBetas = appendBetas(otherBetas, sentBetas, senderName.trim()).slice(otherBetas.length);
+  return { ...climb, betas: [...namedBetas, ...otherBetas] };
+}
+
 function appendNotes(localNotes: string, addedNotes: string): string {
   return [localNotes, addedNotes].filter(Boolean).join('\n\n');
 }

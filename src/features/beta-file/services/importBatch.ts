@@ -1,6 +1,7 @@
 import { listFilePaths } from '@/domain/climbFiles';
 import { TaskCancelledError, type TaskContext } from '@/services/longTask';
 import type { SourceFile } from '@/services/SourceFile';
+import { loadExistingClimb } from '@/storage/ClimbRepository';
 import { createStagingPath } from '@/storage/mediaFiles';
 import type { AppRuntime } from '@/store/appRuntime';
 
@@ -10,6 +11,7 @@ import { loadRelatedClimbs } from './loadRelatedClimbs';
 import { type MergeResult, mergeWithDefaults } from './mergeArchive';
 import { runSteps } from './runSteps';
 import { stageArchive } from './stageArchive';
+import { addSenderName } from '../merge/mergeClimbs';
 
 interface StoredClimbResult {
   sourceFile: SourceFile;
@@ -20,10 +22,18 @@ interface StoredClimbResult {
 /** The file of a climb that is already stored. */
 type SkippedResult = StoredClimbResult & { status: 'skipped'; archive: StagedArchive };
 
-export type MergeRequest = SkippedResult & { senderName: string };
+type AddedResult = StoredClimbResult & {
+  status: 'added';
+  betaIds: string[];
+  missingFileCount: number;
+};
+
+/** An added file is the first of several of one climb, and lacks only its sender's name. */
+export type MergeRequest = (SkippedResult | AddedResult) & { senderName: string };
 
 export type ImportResult =
-  | (StoredClimbResult & ({ status: 'added'; missingFileCount: number } | MergeResult))
+  | AddedResult
+  | (StoredClimbResult & MergeResult)
   | SkippedResult
   | { status: 'refused'; sourceFile: SourceFile; error: unknown };
 
@@ -57,6 +67,7 @@ async function stageAndImport(
       sourceFile,
       climbId: climb.id,
       climbName: climb.name,
+      betaIds: climb.betas.map(({ id }) => id),
       missingFileCount,
     };
   } catch (error) {
@@ -99,6 +110,19 @@ export async function importBatch(
   });
 }
 
+async function saveSenderName(
+  { repository, openClimbStore }: AppRuntime,
+  { climbId, betaIds }: AddedResult,
+  senderName: string,
+): Promise<void> {
+  const { applyEditToClimb } = openClimbStore.getState();
+  await applyEditToClimb(
+    await loadExistingClimb(repository, climbId),
+    (climb) => addSenderName(climb, betaIds, senderName),
+    { isUndoable: false },
+  );
+}
+
 /** Adds each skipped file to its stored climb, in a transaction of its own. */
 export async function mergeBatch(
   runtime: AppRuntime,
@@ -106,19 +130,29 @@ export async function mergeBatch(
   onResult: (result: ImportResult) => void,
   context: TaskContext,
 ): Promise<void> {
-  await runSteps(requests, context, async ({ archive, senderName, ...skipped }, stepContext) => {
-    try {
-      const result = await mergeWithDefaults(
-        runtime,
-        archive,
-        skipped.climbId,
-        stepContext,
-        senderName,
-      );
-      onResult({ ...skipped, ...result });
-    } catch (error) {
-      onResult(toRefusal(skipped.sourceFile, error));
+  const skippedRequests = requests.filter((request) => request.status === 'skipped');
+  await runSteps(
+    skippedRequests,
+    context,
+    async ({ archive, senderName, ...skipped }, stepContext) => {
+      try {
+        const result = await mergeWithDefaults(
+          runtime,
+          archive,
+          skipped.climbId,
+          stepContext,
+          senderName,
+        );
+        onResult({ ...skipped, ...result });
+      } catch (error) {
+        onResult(toRefusal(skipped.sourceFile, error));
+      }
+      await runtime.services.files.removePath(archive.stagingDirectory);
+    },
+  );
+  for (const request of requests) {
+    if (request.status === 'added' && request.senderName.trim() !== '') {
+      await saveSenderName(runtime, request, request.senderName);
     }
-    await runtime.services.files.removePath(archive.stagingDirectory);
-  });
+  }
 }
