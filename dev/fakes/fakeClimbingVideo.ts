@@ -5,7 +5,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { interpolatePoint } from '@/domain/geometry';
 import type { Limb, Point } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
-import { renderImage } from '@/services/offscreen';
+import { copyToOpaqueImage, createSurface, renderImage } from '@/services/offscreen';
 import type { PoseModel } from '@/services/PoseModel';
 import type { VideoFrames } from '@/services/VideoFrames';
 
@@ -34,6 +34,16 @@ export function createFakeVideoFrames(
   const size = { width: FAKE_FRAME_SIZE.width * scale, height: FAKE_FRAME_SIZE.height * scale };
   const paint = skia.Paint();
 
+  function renderWall(): SkImage {
+    const surface = createSurface(skia, size);
+    const canvas = surface.getCanvas();
+    canvas.scale(scale, scale);
+    drawTexturedWall(skia, canvas, FAKE_FRAME_SIZE, 1);
+    const wall = copyToOpaqueImage(skia, canvas, size);
+    surface.dispose();
+    return wall;
+  }
+
   function renderFrame(wall: SkImage, markers: Markers | null): SkImage {
     return renderImage(skia, size, (canvas) => {
       canvas.drawImage(wall, 0, 0);
@@ -49,10 +59,7 @@ export function createFakeVideoFrames(
 
   return {
     async openVideo() {
-      const wall = renderImage(skia, size, (canvas) => {
-        canvas.scale(scale, scale);
-        drawTexturedWall(skia, canvas, FAKE_FRAME_SIZE, 1);
-      });
+      const wall = renderWall();
       return {
         durationMs,
         close: async () => wall.dispose(),
