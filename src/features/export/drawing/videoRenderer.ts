@@ -47,12 +47,18 @@ export function createVideoRenderer(scene: VideoScene): VideoRenderer {
   }
 
   /** Returns the areas that changed: where the climber was, and where it is now. */
-  function redrawClimber(moveIndex: number, progress: number): Rect[] {
+  async function redrawClimber(
+    moveIndex: number,
+    progress: number,
+    checkpoint: Checkpoint,
+  ): Promise<Rect[]> {
     const view = buildMovingLayer(scene, moveIndex, progress);
     const previousRects = climberRects;
     climberRects = getFrameRects(view, layout.wall);
     drawClipped(canvas, layout.wall, () => staticLayer && canvas.drawImage(staticLayer, 0, 0));
+    await checkpoint(1);
     drawViewShapes(canvas, drawing, view, layout.wall);
+    await checkpoint(1);
     return [...previousRects, ...climberRects];
   }
 
@@ -65,9 +71,9 @@ export function createVideoRenderer(scene: VideoScene): VideoRenderer {
     let dirtyRects: Rect[] = [];
     const { isStart } = scene.route.transitions[moveIndex];
     if (isStart && frameInMove === 0) {
-      dirtyRects = redrawClimber(0, 1);
+      dirtyRects = await redrawClimber(0, 1, checkpoint);
     } else if (!isStart && frameInMove < MOTION_FRAME_COUNT) {
-      dirtyRects = redrawClimber(moveIndex, getMotionProgress(frameInMove));
+      dirtyRects = await redrawClimber(moveIndex, getMotionProgress(frameInMove), checkpoint);
     }
     if (frameInMove === 0) {
       drawCaption(canvas, scene, moveIndex);
