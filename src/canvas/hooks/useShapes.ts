@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
 
 import { clamp } from '@/domain/geometry';
 import { getUsedHoldIds } from '@/domain/pose';
@@ -19,18 +20,49 @@ import {
 import { buildPoseShapes } from '../shapes/poseShapes';
 import type { Shape } from '../shapes/types';
 
+/** The previous render's `value`, as long as the two are shallowly equal. */
+function useStableValue<Value>(value: Value): Value {
+  return useShallow((latestValue: Value) => latestValue)(value);
+}
+
 /** The static layer's shapes. With a `sequence`, the holds that it does not use fade. */
 export function useAnnotationShapes(
-  annotations: Annotations,
+  {
+    canvasType,
+    photoUri,
+    photoWidth,
+    photoHeight,
+    holds,
+    protection,
+    labels,
+    media,
+    detailPhotos,
+  }: Annotations,
   { isMeasured, canvasPixelsPerScreenPoint }: ViewportController,
   sequence?: PoseSequence,
 ): Shape[] {
   const scale = useStableScale(canvasPixelsPerScreenPoint);
-  return useMemo(() => {
-    if (!isMeasured) return [];
-    const usedHoldIds = getUsedHoldIds(sequence?.steps.map(({ move }) => move) ?? []);
-    return buildAnnotationShapes(annotations, scale, usedHoldIds);
-  }, [annotations, isMeasured, scale, sequence]);
+  const holdIds = useMemo(
+    () => getUsedHoldIds(sequence?.steps.map(({ move }) => move) ?? []),
+    [sequence],
+  );
+  // An edit of a beta changes neither, unless it changes which holds are used.
+  const usedHoldIds = useStableValue(holdIds);
+  const annotations = useStableValue({
+    canvasType,
+    photoUri,
+    photoWidth,
+    photoHeight,
+    holds,
+    protection,
+    labels,
+    media,
+    detailPhotos,
+  });
+  return useMemo(
+    () => (isMeasured ? buildAnnotationShapes(annotations, scale, usedHoldIds) : []),
+    [annotations, isMeasured, scale, usedHoldIds],
+  );
 }
 
 export function usePoseSequence(wall: PoseWall, moves: Move[]): PoseSequence {

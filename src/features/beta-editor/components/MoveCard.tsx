@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
@@ -13,20 +13,33 @@ import { STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
 /** Indexed by the number of badges, less one. */
 const BADGE_SIZES = [20, 15, 10, 8];
 
-export interface MoveCardProps {
+interface MoveSummaryProps {
   step: MoveStep;
   fallCount: number;
+}
+
+export interface MoveCardProps extends MoveSummaryProps {
   isSelected: boolean;
 }
 
-export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactElement {
+/** Every edit derives new steps, also for the move that it only deselects. */
+function isSameSummary(previous: MoveSummaryProps, next: MoveSummaryProps): boolean {
+  return (
+    previous.fallCount === next.fallCount &&
+    previous.step.move === next.step.move &&
+    previous.step.moveIndex === next.step.moveIndex &&
+    previous.step.changedLimbs.join() === next.step.changedLimbs.join()
+  );
+}
+
+const MoveSummary = memo(function MoveSummary({ step, fallCount }: MoveSummaryProps): ReactElement {
   const styles = useStyles(createStyles);
   const { move, moveIndex, pose, changedLimbs, clip } = step;
   const isStart = moveIndex === 0;
   const caption = describeTechnique(step) || (isStart ? strings.climbing.start : '');
   const hasDetails = fallCount > 0 || move.needsReview || clip !== null || caption !== '';
   return (
-    <View style={[styles.card, isSelected && styles.selected]}>
+    <>
       <View style={styles.row}>
         <Text variant="chip" allowFontScaling={false} style={styles.number}>
           {moveIndex + 1}
@@ -59,6 +72,15 @@ export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactE
           )}
         </View>
       )}
+    </>
+  );
+}, isSameSummary);
+
+export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.card, isSelected && styles.selected]}>
+      <MoveSummary step={step} fallCount={fallCount} />
     </View>
   );
 }

@@ -13,6 +13,9 @@ import {
 } from './moveSelection';
 import { predictLimb } from './predictLimb';
 
+/** An earlier move says nothing about which side moves next. */
+const RECENT_MOVE_COUNT = 16;
+
 export function deleteSelectedMove(state: MoveEditingState): MoveEditingState {
   const beta = deleteMove(state.beta, state.selection.moveId);
   return { beta, selection: resolveSelection(state, beta) };
@@ -96,7 +99,10 @@ export function tapTarget(
   const limb = predictLimb({
     contacts: frame.contacts,
     bodyHeight: frame.bodyHeight,
-    placedLimbs: moves.slice(1, moveIndex + 1).flatMap(listPlacedLimbs),
+    placedLimbs: moves
+      .slice(1, moveIndex + 1)
+      .slice(-RECENT_MOVE_COUNT)
+      .flatMap(listPlacedLimbs),
     target: toPixelPoint(point, frame.canvasSize),
     isFoothold: 'type' in point && point.type === 'foothold',
   });

@@ -11,7 +11,7 @@ const ALTERNATION_OFFSET = 0.2;
 export interface PredictionInput {
   contacts: Partial<Record<Limb, Point>>;
   bodyHeight: number;
-  /** The limbs placed since the start, in order. */
+  /** The limbs that the latest moves after the start placed, in order. */
   placedLimbs: Limb[];
   target: Point;
   isFoothold: boolean;
