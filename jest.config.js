@@ -34,6 +34,8 @@ module.exports = {
   // On a cold cache, the first render of a test file compiles much of React Native.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // Jest kills a worker that takes 500 ms to exit, which is about how long freeing 2 GB takes.
+  workerIdleMemoryLimit: '500MB',
   testSequencer: '<rootDir>/test/support/testSequencer.js',
   projects: [
     {
