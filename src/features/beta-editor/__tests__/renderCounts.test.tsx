@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 
 import { App } from '@/App';
 import { buildBeta, buildClimb, buildMoves, onFreePoint } from '@test/support/builders';
+import { clearSettledRenders } from '@test/support/clearSettledRenders';
 import { openClimb, pressControl } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
 import { emitWallGestureFrames, layOutWall } from '@test/support/wall';
@@ -45,7 +46,7 @@ test.each([
     (frame) => ({ x: 200 - frame * 5, y: 300, translationX: -frame * 5, translationY: 0 }),
   ],
 ])('the frames of %s cause no React render', async (_gesture, gestureName, getEvent) => {
-  onCommit.mockClear();
+  await clearSettledRenders(onCommit);
 
   const endGesture = await emitWallGestureFrames(gestureName, 20, getEvent);
 

@@ -20,6 +20,7 @@ import {
   onFreePoint,
   onHold,
 } from '@test/support/builders';
+import { clearSettledRenders } from '@test/support/clearSettledRenders';
 import { createFakeClock } from '@test/support/fakeClock';
 import { openClimb, pressControl, restartApp } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
@@ -174,6 +175,7 @@ describe('Playback', () => {
   test('the frames of a transition cause no React render', async () => {
     await pressControl('Next move');
     await screen.findByText('Unavailable');
+    await clearSettledRenders(onRender);
     const progressValues = recordProgressValues();
     fireEvent.press(screen.getByRole('button', { name: 'Next move' }));
     onRender.mockClear();

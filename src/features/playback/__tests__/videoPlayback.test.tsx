@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { clearSettledRenders } from '@test/support/clearSettledRenders';
 import { pressControl } from '@test/support/renderApp';
 import { buildVideoBeta, startAppWithVideo } from '@test/support/videoClimb';
 
@@ -76,7 +77,7 @@ test('with Listen, the video waits at a move until it has been spoken', async ()
 
 test('the frames of a move cause no React render', async () => {
   await pressControl('Play');
-  device.onRender.mockClear();
+  await clearSettledRenders(device.onRender);
 
   for (let frame = 0; frame < 10; frame += 1) await device.advanceTime(40);
 

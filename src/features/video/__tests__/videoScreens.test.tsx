@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { clearSettledRenders } from '@test/support/clearSettledRenders';
 import { pressControl, typeText } from '@test/support/renderApp';
 import { buildVideoBeta, startAppWithVideo } from '@test/support/videoClimb';
 
@@ -31,7 +32,7 @@ describe('the player', () => {
 
   test('scrubs and steps with no React render', async () => {
     const dragEvents = [{ x: 0 }, { x: 0 }, { x: 500 }];
-    device.onRender.mockClear();
+    await clearSettledRenders(device.onRender);
 
     await act(async () => fireGestureHandler(getByGestureTestId('video-timeline'), dragEvents));
     await pressControl('Previous frame');
