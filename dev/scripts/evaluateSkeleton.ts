@@ -9,6 +9,7 @@ import { getJoints } from '@/canvas/skeleton/joints';
 import type { ContactPoints } from '@/canvas/skeleton/types';
 import { createMove } from '@/domain/edits/moves';
 import { getDistance, toNormalizedPoint } from '@/domain/geometry';
+import { getMean } from '@/domain/statistics';
 import { JOINT_NAMES, type Joints, type LimbPositions, LIMBS, type Size } from '@/domain/types';
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
@@ -22,10 +23,6 @@ const labelsSchema = z.object({
   height: z.number().positive(),
   stances: z.array(stanceSchema).min(1),
 });
-
-function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 /** Solves the stances as the moves of a beta on a photo with no holds. */
 function solveJoints(size: Size, contactsByStance: ContactPoints[]): Required<Joints>[] {

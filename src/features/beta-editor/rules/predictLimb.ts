@@ -1,4 +1,5 @@
 import { isHand, OPPOSITE_LIMBS } from '@/domain/pose';
+import { getMean } from '@/domain/statistics';
 import type { Limb, Point } from '@/domain/types';
 
 // In body heights.
@@ -15,10 +16,6 @@ export interface PredictionInput {
   placedLimbs: Limb[];
   target: Point;
   isFoothold: boolean;
-}
-
-function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 function isFootTarget({ contacts, bodyHeight, target, isFoothold }: PredictionInput): boolean {
