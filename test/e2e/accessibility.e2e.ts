@@ -6,7 +6,10 @@ import { openPreview } from './support/preview';
 import { visitScreens } from './support/visitScreens';
 
 test('axe finds no serious issue on any screen, in either theme', async (testContext) => {
-  const page = await openPreview(testContext, '/', { reducedMotion: 'reduce' });
+  const page = await openPreview(testContext, '/', {
+    reducedMotion: 'reduce',
+    permissions: ['microphone'],
+  });
   const issues = [];
 
   await visitScreens(page, async (screenName) => {

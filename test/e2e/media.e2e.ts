@@ -12,6 +12,7 @@ import {
   openPreview,
   tapControl,
 } from './support/preview';
+import { readDisplayedVideo } from './support/readDisplayedVideo';
 import { createWallDriver } from './support/touchWall';
 
 const PHOTO_SIZE = { width: 600, height: 800 };
@@ -50,13 +51,10 @@ for (const extension of ['mp4', 'mov']) {
     await tapControl(page, /^Play Video 1/);
     await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
 
-    const storedBytes = await page.evaluate(async () => {
-      const response = await fetch(document.querySelector('video').src);
-      return [...new Uint8Array(await response.arrayBuffer())];
-    });
-    writeFileSync(videoPath, Buffer.from(storedBytes));
+    const storedBytes = await readDisplayedVideo(page);
+    writeFileSync(videoPath, storedBytes);
     assert.doesNotMatch(readTags(videoPath), /48\.4046/);
-    assert.equal(Buffer.from(storedBytes).includes('48.4046'), false);
+    assert.equal(storedBytes.includes('48.4046'), false);
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 import { interpolatePoint } from '@/domain/geometry';
 import type { Point, Size } from '@/domain/types';
@@ -43,21 +43,28 @@ async function waitForDoubleTapTimeout(page: Page, pagePoint: Point) {
   }, pagePoint);
 }
 
+/** The page point of a normalised point of content that is fitted and centred in `view`. */
+async function toPagePoint(view: Locator, contentSize: Size, { x, y }: Point) {
+  await waitForFrames(view.page());
+  const box = await view.boundingBox();
+  const scale = Math.min(box.width / contentSize.width, box.height / contentSize.height);
+  return {
+    x: box.x + box.width / 2 + (x - 0.5) * contentSize.width * scale,
+    y: box.y + box.height / 2 + (y - 0.5) * contentSize.height * scale,
+  };
+}
+
+/** Taps the visible, unzoomed video at a normalised point. */
+export async function tapVideo(page: Page, videoSize: Size, point: Point) {
+  const video = page.getByTestId('video').filter({ visible: true });
+  const { x, y } = await toPagePoint(video, videoSize, point);
+  await page.touchscreen.tap(x, y);
+}
+
 /** Touches a visible, unzoomed wall at normalised points. */
 export function createWallDriver(page: Page, canvasSize: Size, wallIndex = 0) {
-  async function getPagePoint({ x, y }: Point) {
-    await waitForFrames(page);
-    const box = await page
-      .getByTestId('wall')
-      .filter({ visible: true })
-      .nth(wallIndex)
-      .boundingBox();
-    const scale = Math.min(box.width / canvasSize.width, box.height / canvasSize.height);
-    return {
-      x: box.x + box.width / 2 + (x - 0.5) * canvasSize.width * scale,
-      y: box.y + box.height / 2 + (y - 0.5) * canvasSize.height * scale,
-    };
-  }
+  const wall = page.getByTestId('wall').filter({ visible: true }).nth(wallIndex);
+  const getPagePoint = (point: Point) => toPagePoint(wall, canvasSize, point);
 
   return {
     getPagePoint,

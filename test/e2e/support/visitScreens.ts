@@ -3,10 +3,12 @@ import type { Page } from 'playwright-core';
 import { type Inspect, inspectBehind } from './inspectBehind';
 import { chooseFile, generatePhoto, tapControl } from './preview';
 import { createWallDriver } from './touchWall';
+import { visitAnalysisScreens } from './visitAnalysisScreens';
 import { visitImportScreens } from './visitImportScreens';
 import { visitVideoScreens } from './visitVideoScreens';
 
 const SAMPLE_ROUTE_SIZE = { width: 1100, height: 2000 };
+const SAMPLE_BOULDER_SIZE = { width: 1200, height: 1600 };
 const LONGEST_TEXT = 'Where the wild walls wander west of the Wetterhorn '.repeat(6);
 
 async function visitEmptyStates(page: Page, inspect: Inspect) {
@@ -32,6 +34,16 @@ async function visitEmptyStates(page: Page, inspect: Inspect) {
     await inspect(`Empty ${tabName}`);
   }
   await inspectBehind(page, inspect, 'New Beta', 'Back');
+}
+
+async function visitFoundHolds(page: Page, inspect: Inspect) {
+  await tapControl(page, /^Pink Tooth/);
+  await tapControl(page, 'Edit Wall');
+  await inspectBehind(page, inspect, 'Find by colour', 'Reset view');
+  await createWallDriver(page, SAMPLE_BOULDER_SIZE).tap({ x: 0.61, y: 0.87 });
+  await page.getByRole('button', { name: /^Add \d+ holds?$/ }).waitFor();
+  await inspect('Found holds');
+  for (let depth = 0; depth < 3; depth += 1) await tapControl(page, 'Back');
 }
 
 async function visitClimbDetail(page: Page, inspect: Inspect) {
@@ -69,10 +81,7 @@ async function visitClimbDetail(page: Page, inspect: Inspect) {
 
 async function visitWallEditor(page: Page, inspect: Inspect) {
   const wall = createWallDriver(page, SAMPLE_ROUTE_SIZE);
-  await inspectBehind(page, inspect, 'Edit Wall', 'Find by colour');
-  await inspect('Find by colour');
-  await tapControl(page, 'Back');
-  await tapControl(page, 'Reset view');
+  await inspectBehind(page, inspect, 'Edit Wall', 'Reset view');
   await tapControl(page, 'Protection', 'radio');
   await inspect('Protection');
   await tapControl(page, 'Text', 'radio');
@@ -92,6 +101,11 @@ async function visitWallEditor(page: Page, inspect: Inspect) {
   const photo = await generatePhoto(page, { width: 900, height: 1200 });
   await chooseFile(page, 'Library', 'button', photo);
   await inspectBehind(page, inspect, 'Open Close-up 1', 'Back');
+  await tapControl(page, 'Record');
+  await page.getByText(/^Recording 0:0[2-9]/).waitFor();
+  await inspect('Recording');
+  await tapControl(page, 'Stop');
+  await page.getByRole('button', { name: /^Play Voice note 1/ }).waitFor();
   await inspect('Hold media');
   await tapControl(page, 'Close');
   await inspectBehind(page, inspect, 'Add/Replace Photo', 'Crop and rotate');
@@ -105,7 +119,10 @@ async function visitWallEditor(page: Page, inspect: Inspect) {
   await inspect('Place a detail photo');
   await tapControl(page, 'Place photo');
   await tapControl(page, 'Add/Replace Photo');
-  await inspectBehind(page, inspect, 'Detail photo 1', 'Back');
+  await tapControl(page, 'Detail photo 1');
+  await inspect('Move a detail photo');
+  await wall.drag({ x: 0.5, y: 0.5 }, { x: 0.6, y: 0.5 });
+  await inspectBehind(page, inspect, 'Place photo', 'Move only the photo');
   await tapControl(page, 'Add/Replace Photo');
   await tapControl(page, 'Replace Photo');
   await chooseFile(page, 'Library', 'button', photo);
@@ -170,6 +187,10 @@ async function visitProjectScreens(page: Page, inspect: Inspect) {
 
 async function visitClimbList(page: Page, inspect: Inspect) {
   await inspect('List');
+  await page.getByLabel('Search climbs').fill('No such climb');
+  await page.getByText('No climbs found').waitFor();
+  await inspect('No matches');
+  await tapControl(page, 'Clear search');
   await inspectBehind(page, inspect, 'Filter', 'Close');
   await inspectBehind(page, inspect, /^Sort: /, 'Close');
   await tapControl(page, 'Settings');
@@ -190,6 +211,8 @@ export async function visitScreens(page: Page, inspect: Inspect) {
   await visitEmptyStates(page, inspect);
   await page.goto(new URL('/?sample', page.url()).href);
   await visitVideoScreens(page, inspect);
+  await visitAnalysisScreens(page, inspect);
+  await visitFoundHolds(page, inspect);
   await tapControl(page, /^Blue Streak/);
   for (const visit of [
     visitClimbDetail,
