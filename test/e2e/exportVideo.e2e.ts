@@ -43,9 +43,9 @@ function hashDecodedFrames(file) {
 
 async function hashReconstructedFrames(video) {
   const hashes = [];
-  await reconstructVideo(video, (picture) => {
+  await reconstructVideo(video, (planes) => {
     const hash = createHash('md5');
-    for (const { samples } of picture) hash.update(samples);
+    for (const samples of planes) hash.update(samples);
     hashes.push(hash.digest('hex'));
   });
   return hashes;

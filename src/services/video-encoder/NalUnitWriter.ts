@@ -1,23 +1,33 @@
 const LENGTH_PREFIX_BYTE_COUNT = 4;
 const EMULATION_PREVENTION_BYTE = 3;
 
-/** With 7 pending bits, this many more fit in a positive 32-bit integer. */
-const MAX_APPENDED_BIT_COUNT = 24;
+const INITIAL_BYTE_COUNT = 256;
 
 /** Clause 7.4.1: the payload must not contain a start code. */
-function insertEmulationPrevention(bytes: number[]): void {
-  for (let index = bytes.indexOf(0); index !== -1; index = bytes.indexOf(0, index + 1)) {
-    if (bytes[index + 1] === 0 && bytes[index + 2] <= EMULATION_PREVENTION_BYTE) {
-      bytes.splice(index + 2, 0, EMULATION_PREVENTION_BYTE);
+function insertEmulationPrevention(payload: Uint8Array): Uint8Array {
+  // At most one byte is inserted for every two.
+  const unit = new Uint8Array(Math.ceil(payload.length * 1.5));
+  let copiedCount = 0;
+  let insertedCount = 0;
+  for (let index = payload.indexOf(0); index !== -1; index = payload.indexOf(0, index + 2)) {
+    if (payload[index + 1] === 0 && payload[index + 2] <= EMULATION_PREVENTION_BYTE) {
+      unit.set(payload.subarray(copiedCount, index + 2), copiedCount + insertedCount);
+      copiedCount = index + 2;
+      unit[copiedCount + insertedCount] = EMULATION_PREVENTION_BYTE;
+      insertedCount += 1;
     }
   }
+  unit.set(payload.subarray(copiedCount), copiedCount + insertedCount);
+  return unit.subarray(0, payload.length + insertedCount);
 }
 
 /** Writes one NAL unit (ITU-T H.264, clause 7.3.1), most significant bit first. */
 export class NalUnitWriter {
-  private readonly bytes: number[] = [];
-  private pendingBits = 0;
-  private pendingBitCount = 0;
+  private bytes = new Uint8Array(INITIAL_BYTE_COUNT);
+  private byteCount = 0;
+  /** The 32 bits that follow `bytes`, of which the lowest `freeBitCount` are not yet written. */
+  private word = 0;
+  private freeBitCount = 32;
 
   constructor(nalUnitType: number) {
     this.writeBits(3, 3); // forbidden_zero_bit, nal_ref_idc: every picture is a reference
@@ -26,19 +36,30 @@ export class NalUnitWriter {
 
   /** u(n) of clause 7.2, for a `bitCount` of at most 32. */
   writeBits(value: number, bitCount: number): void {
-    if (bitCount > MAX_APPENDED_BIT_COUNT) {
-      this.writeBits(value >>> 16, bitCount - 16);
-      this.writeBits(value & 0xffff, 16);
-      return;
+    const freeBitCount = this.freeBitCount - bitCount;
+    if (freeBitCount > 0) {
+      this.word |= value << freeBitCount;
+      this.freeBitCount = freeBitCount;
+    } else {
+      this.appendWord(this.word | (value >>> (0 - freeBitCount)));
+      this.word = freeBitCount ? value << (freeBitCount + 32) : 0;
+      this.freeBitCount = freeBitCount + 32;
     }
-    const bits = (this.pendingBits << bitCount) | value;
-    let remainingBitCount = this.pendingBitCount + bitCount;
-    while (remainingBitCount >= 8) {
-      remainingBitCount -= 8;
-      this.bytes.push((bits >> remainingBitCount) & 0xff);
+  }
+
+  private appendWord(word: number): void {
+    const { byteCount } = this;
+    if (byteCount === this.bytes.length) {
+      const grownBytes = new Uint8Array(byteCount * 4);
+      grownBytes.set(this.bytes);
+      this.bytes = grownBytes;
     }
-    this.pendingBits = bits & 0x7f;
-    this.pendingBitCount = remainingBitCount;
+    const { bytes } = this;
+    bytes[byteCount] = word >> 24;
+    bytes[byteCount + 1] = word >> 16;
+    bytes[byteCount + 2] = word >> 8;
+    bytes[byteCount + 3] = word;
+    this.byteCount = byteCount + 4;
   }
 
   /** ue(v) of clause 9.1, for a `value` below 65,535. */
@@ -55,9 +76,9 @@ export class NalUnitWriter {
   /** Appends rbsp_trailing_bits (clause 7.3.2.11) and returns the unit. */
   finishUnit(): Uint8Array {
     this.writeBits(1, 1);
-    this.writeBits(0, (8 - this.pendingBitCount) % 8);
-    insertEmulationPrevention(this.bytes);
-    return new Uint8Array(this.bytes);
+    this.appendWord(this.word);
+    const byteCount = this.byteCount - (this.freeBitCount >> 3);
+    return insertEmulationPrevention(this.bytes.subarray(0, byteCount));
   }
 }
 

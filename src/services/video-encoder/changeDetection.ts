@@ -2,7 +2,7 @@
 
 import type { Rect, Size } from '@/domain/types';
 
-import { BLOCK_OFFSETS, MACROBLOCK_SIZE } from './picture';
+import { BLOCK_POSITIONS, MACROBLOCK_SIZE } from './picture';
 
 export const ALL_BLOCKS = 0xffff;
 
@@ -65,19 +65,19 @@ export function findChangedBlocks(
   dirtyMask: number,
 ): number {
   const stride = pixels.length >> 4;
-  const blockOffsets = BLOCK_OFFSETS;
+  const lineGap = stride - 3;
+  const positions = BLOCK_POSITIONS;
   let blockMask = 0;
-  for (let blockIndex = 0; dirtyMask >> blockIndex; blockIndex += 1) {
-    if (((dirtyMask >> blockIndex) & 1) === 0) continue;
-    const { left, top } = blockOffsets[blockIndex];
-    const start = top * stride + x + left;
-    const end = start + stride * 4;
-    for (let line = start; line < end; line += stride) {
+  for (let blockIndex = 0; dirtyMask; blockIndex += 1, dirtyMask >>= 1) {
+    if (!(dirtyMask & 1)) continue;
+    const { column, row } = positions[blockIndex];
+    let index = x + (row * stride + column) * 4;
+    for (let lineCount = 4; lineCount; lineCount -= 1, index += lineGap) {
       if (
-        pixels[line] !== previous[line] ||
-        pixels[line + 1] !== previous[line + 1] ||
-        pixels[line + 2] !== previous[line + 2] ||
-        pixels[line + 3] !== previous[line + 3]
+        pixels[index] !== previous[index] ||
+        pixels[++index] !== previous[index] ||
+        pixels[++index] !== previous[index] ||
+        pixels[++index] !== previous[index]
       ) {
         blockMask |= 1 << blockIndex;
         break;

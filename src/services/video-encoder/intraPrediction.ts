@@ -1,62 +1,68 @@
 // DC intra prediction: ITU-T H.264, clause 8.3. The prediction is written into the plane, over
 // the previous picture, so intra and inter macroblocks code their residual alike.
 
+import * as pairs from './pairs';
 import type { Plane } from './picture';
 
-/** The offset of neighbouring samples that are outside the picture or not used. */
+// Read once, as each use of an imported name calls a getter.
+const { PAIR_OF_ONES } = pairs;
+
+/** For the edge of a block that is outside the picture or not used. */
 const UNAVAILABLE = -1;
 
-function sumFourSamples(samples: Uint8ClampedArray, offset: number, step: number): number {
-  return (
-    samples[offset] +
-    samples[offset + step] +
-    samples[offset + 2 * step] +
-    samples[offset + 3 * step]
-  );
+function sumBottomEdge(decoded: Int32Array, offset: number): number {
+  const sums = decoded[offset + 3] + decoded[offset + 7];
+  return (sums & 0xffff) + (sums >> 16);
 }
 
-/** The mean of a row of four samples from `topOffset` and a column of four from `leftOffset`. */
-function getNeighborMean({ samples, width }: Plane, topOffset: number, leftOffset: number): number {
-  if (topOffset === UNAVAILABLE) {
-    return leftOffset === UNAVAILABLE ? 128 : (sumFourSamples(samples, leftOffset, width) + 2) >> 2;
-  }
-  const topSum = sumFourSamples(samples, topOffset, 1);
-  if (leftOffset === UNAVAILABLE) return (topSum + 2) >> 2;
-  return (topSum + sumFourSamples(samples, leftOffset, width) + 4) >> 3;
+function sumRightEdge(decoded: Int32Array, offset: number): number {
+  const sums =
+    decoded[offset + 4] + decoded[offset + 5] + decoded[offset + 6] + decoded[offset + 7];
+  return sums & 0xffff;
 }
 
-function fillBlock({ samples, width }: Plane, offset: number, value: number): void {
-  const end = offset + 4 * width;
-  for (let line = offset; line < end; line += width) {
-    samples[line] = value;
-    samples[line + 1] = value;
-    samples[line + 2] = value;
-    samples[line + 3] = value;
-  }
-}
-
-/** Intra_4x4_DC (clause 8.3.1.2.3) for the block at (x, y). Returns the predicted value. */
-export function predictLumaBlock(plane: Plane, x: number, y: number): number {
-  const offset = y * plane.width + x;
-  const topOffset = y > 0 ? offset - plane.width : UNAVAILABLE;
-  const leftOffset = x > 0 ? offset - 1 : UNAVAILABLE;
-  const mean = getNeighborMean(plane, topOffset, leftOffset);
-  fillBlock(plane, offset, mean);
+/** Fills the block with the mean of the available edges, and returns that mean. */
+function fillWithMean(
+  decoded: Int32Array,
+  offset: number,
+  topSum: number,
+  leftSum: number,
+): number {
+  if (topSum === UNAVAILABLE) topSum = leftSum === UNAVAILABLE ? 4 * 128 : leftSum;
+  if (leftSum === UNAVAILABLE) leftSum = topSum;
+  const mean = (topSum + leftSum + 4) >> 3;
+  decoded.fill(mean * PAIR_OF_ONES, offset, offset + 8);
   return mean;
 }
 
-/** Intra_Chroma_DC (clause 8.3.4) for the 8 × 8 samples at (x, y). */
-export function predictChromaBlocks(plane: Plane, x: number, y: number): void {
-  const { width } = plane;
-  for (let blockY = 0; blockY < 8; blockY += 4) {
-    for (let blockX = 0; blockX < 8; blockX += 4) {
-      // A block off the diagonal uses only the edge that it touches, if the picture has that edge.
-      const usesTop = y > 0 && (blockX >= blockY || x === 0);
-      const usesLeft = x > 0 && (blockY >= blockX || y === 0);
-      const topOffset = usesTop ? (y - 1) * width + x + blockX : UNAVAILABLE;
-      const leftOffset = usesLeft ? (y + blockY) * width + x - 1 : UNAVAILABLE;
-      const mean = getNeighborMean(plane, topOffset, leftOffset);
-      fillBlock(plane, (y + blockY) * width + x + blockX, mean);
-    }
-  }
+/** Intra_4x4_DC (clause 8.3.1.2.3) for the block at `column` and `row`. Returns the prediction. */
+export function predictLumaBlock(
+  { decoded, columnCount }: Plane,
+  column: number,
+  row: number,
+): number {
+  const offset = (row * columnCount + column) * 8;
+  const topSum = row ? sumBottomEdge(decoded, offset - columnCount * 8) : UNAVAILABLE;
+  const leftSum = column ? sumRightEdge(decoded, offset - 8) : UNAVAILABLE;
+  return fillWithMean(decoded, offset, topSum, leftSum);
+}
+
+/** Intra_Chroma_DC (clause 8.3.4) for the 2 × 2 blocks from `column` and `row`. */
+export function predictChromaBlocks(
+  { decoded, columnCount }: Plane,
+  column: number,
+  row: number,
+): void {
+  const upper = (row * columnCount + column) * 8;
+  const lower = upper + columnCount * 8;
+  const above = upper - columnCount * 8;
+  const topSum0 = row ? sumBottomEdge(decoded, above) : UNAVAILABLE;
+  const topSum1 = row ? sumBottomEdge(decoded, above + 8) : UNAVAILABLE;
+  const leftSum0 = column ? sumRightEdge(decoded, upper - 8) : UNAVAILABLE;
+  const leftSum1 = column ? sumRightEdge(decoded, lower - 8) : UNAVAILABLE;
+  fillWithMean(decoded, upper, topSum0, leftSum0);
+  fillWithMean(decoded, lower + 8, topSum1, leftSum1);
+  // A block off the diagonal uses only the edge that it touches, if the picture has that edge.
+  fillWithMean(decoded, upper + 8, topSum1, row ? UNAVAILABLE : leftSum0);
+  fillWithMean(decoded, lower, column ? UNAVAILABLE : topSum0, leftSum1);
 }

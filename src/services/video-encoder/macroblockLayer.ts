@@ -21,11 +21,13 @@ const INTER_PATTERNS = [
 function writeChromaAc(
   writer: NalUnitWriter,
   { plane, blocks }: ResidualCoder['blue'],
-  { x, y }: SourceMacroblock,
+  macroblock: SourceMacroblock,
 ): void {
+  const firstColumn = macroblock.column * 2;
+  const firstRow = macroblock.row * 2;
   for (let index = 0; index < 4; index += 1) {
-    const { left, top, levels } = blocks[index];
-    writeResidualBlock(writer, levels, 15, plane, (x >> 1) + left, (y >> 1) + top);
+    const { column, row, levels } = blocks[index];
+    writeResidualBlock(writer, levels, 15, plane, firstColumn + column, firstRow + row);
   }
 }
 
@@ -36,12 +38,13 @@ function writeResidual(
   macroblock: SourceMacroblock,
   codedBlockPattern: number,
 ): void {
-  const { x, y } = macroblock;
+  const firstColumn = macroblock.column * 4;
+  const firstRow = macroblock.row * 4;
   const { plane, blocks } = luma;
   for (let index = 0; index < 16; index += 1) {
-    if (((codedBlockPattern >> (index >> 2)) & 1) === 0) continue;
-    const { left, top, levels } = blocks[index];
-    writeResidualBlock(writer, levels, 16, plane, x + left, y + top);
+    if (!((codedBlockPattern >> (index >> 2)) & 1)) continue;
+    const { column, row, levels } = blocks[index];
+    writeResidualBlock(writer, levels, 16, plane, firstColumn + column, firstRow + row);
   }
 
   const chromaPattern = codedBlockPattern >> 4;

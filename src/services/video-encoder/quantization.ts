@@ -1,6 +1,6 @@
 // Quantization, and the scaling that reverses it: ITU-T H.264, clauses 8.5.8 to 8.5.12.1.
 
-import { createVector, type Vector } from './picture';
+import { createPair } from './pairs';
 
 /** Table 8-13: the block index of each position in the zigzag scan. */
 const ZIGZAG_SCAN = [0, 1, 4, 8, 5, 2, 3, 6, 9, 12, 13, 10, 7, 11, 14, 15];
@@ -21,8 +21,13 @@ const SCALES = [
 /** The gain of the forward and the inverse transform together, by position class. */
 const TRANSFORM_GAINS = [16 / 64, 25 / 64, 20 / 64];
 
-/** The sum of the squared weights of the forward transform, by position class. */
-const SQUARED_NORMS = [16, 100, 40];
+/** By column: twice the inverse transform's weights for the first two samples of a row. */
+const DOUBLED_INVERSE_WEIGHTS = [
+  [2, 2],
+  [2, 1],
+  [2, -2],
+  [1, -2],
+];
 
 /** Table 8-15 from qPI = 30. Below that, chroma has the QP of luma. */
 const CHROMA_QPS = [
@@ -37,22 +42,30 @@ const FIXED_POINT_ROUNDING = Math.round(ROUNDING_OFFSET * 2 ** FRACTION_BIT_COUN
 /** The largest magnitude that the transform of 8-bit differences can have. */
 export const MAX_COEFFICIENT = 36 * 255;
 
-export interface CoefficientQuantizer {
-  /** By coefficient + MAX_COEFFICIENT. */
-  levelTable: Int16Array;
-  /** The factor from a level to the decoder's coefficient. */
-  scale: number;
+interface CoefficientQuantizer {
   /** In the scan, counted from the block's first coded position. */
   position: number;
   positionMask: number;
+  /** The pair that a level of 1 adds to the left half of its row in the inverse transform. */
+  basis: number;
+}
+
+/** For the DC of a chroma block. Its level goes after the 15 that are coded, and has no effect. */
+const UNCODED_COEFFICIENT: CoefficientQuantizer = { position: 15, positionMask: 0, basis: 0 };
+
+/** `a` to `d` are its columns. Without a JIT, a field costs half as much as an array element. */
+interface RowQuantizer extends Record<'a' | 'b' | 'c' | 'd', CoefficientQuantizer> {
+  /** For the even and the odd columns: levels by coefficient + MAX_COEFFICIENT. */
+  evenLevelTable: Int16Array;
+  oddLevelTable: Int16Array;
 }
 
 export interface Quantizer {
-  columns: Vector<Vector<CoefficientQuantizer>>;
+  rows: RowQuantizer[];
   /** The fixed-point factor from a DC coefficient to its level. */
   dcMultiplier: number;
-  /** A residual has no AC level if its squared deviations from its mean sum to less than this. */
-  minAcEnergy: number;
+  /** The factor from a DC level to the decoder's coefficient. */
+  dcScale: number;
 }
 
 export interface BlockLevels {
@@ -84,27 +97,24 @@ function getLevelTable(multiplier: number): Int16Array {
   return table;
 }
 
-/** Coefficients before `firstPosition` of the scan get the level zero. */
+/** A coefficient before `firstPosition` of the scan is not coded. */
 function createQuantizer(qp: number, firstPosition: number): Quantizer {
   const scales = SCALES[qp % 6].map((scale) => scale << Math.floor(qp / 6));
   const multipliers = scales.map((scale, positionClass) =>
     Math.round(2 ** FRACTION_BIT_COUNT / (scale * TRANSFORM_GAINS[positionClass])),
   );
-  const coefficients = POSITION_CLASSES.map((positionClass, index) => {
-    const position = ZIGZAG_SCAN.indexOf(index) - firstPosition;
-    const levelTable = getLevelTable(position < 0 ? 0 : multipliers[positionClass]);
-    return { levelTable, scale: scales[positionClass], position, positionMask: 1 << position };
+  const rows = [0, 1, 2, 3].map((row): RowQuantizer => {
+    const classes = POSITION_CLASSES.slice(row * 4);
+    const [a, b, c, d] = DOUBLED_INVERSE_WEIGHTS.map(([outer, inner], column) => {
+      const position = ZIGZAG_SCAN.indexOf(row * 4 + column) - firstPosition;
+      if (position < 0) return UNCODED_COEFFICIENT;
+      const basis = createPair(outer, inner) * (scales[classes[column]] >> 1);
+      return { position, positionMask: 1 << position, basis };
+    });
+    const evenLevelTable = getLevelTable(multipliers[classes[0]]);
+    return { a, b, c, d, evenLevelTable, oddLevelTable: getLevelTable(multipliers[classes[1]]) };
   });
-  const columns = createVector((column) => createVector((row) => coefficients[row * 4 + column]));
-  const minProduct = 2 ** FRACTION_BIT_COUNT - FIXED_POINT_ROUNDING;
-  const minEnergies = multipliers.map(
-    (multiplier, positionClass) => (minProduct / multiplier) ** 2 / SQUARED_NORMS[positionClass],
-  );
-  return {
-    columns,
-    dcMultiplier: multipliers[0],
-    minAcEnergy: Math.floor(Math.min(...minEnergies)),
-  };
+  return { rows, dcMultiplier: multipliers[0], dcScale: scales[0] };
 }
 
 export function createLumaQuantizer(qp: number): Quantizer {
@@ -134,7 +144,7 @@ function transformChromaDc(values: Int32Array): void {
  */
 export function quantizeChromaDc(
   coefficients: Int32Array,
-  { dcMultiplier, columns }: Quantizer,
+  { dcMultiplier, dcScale }: Quantizer,
   levels: BlockLevels,
 ): void {
   transformChromaDc(coefficients);
@@ -148,8 +158,7 @@ export function quantizeChromaDc(
   }
   if (levels.mask === 0) return;
   transformChromaDc(coefficients);
-  const { scale } = columns.a.a;
   for (let index = 0; index < 4; index += 1) {
-    coefficients[index] = (coefficients[index] * scale) >> 1;
+    coefficients[index] = (coefficients[index] * dcScale) >> 1;
   }
 }

@@ -1,56 +1,47 @@
-// From a macroblock's pixels to its levels and its reconstruction: ITU-T H.264, clause 8.5.
+// From a macroblock's samples to its levels and its reconstruction: ITU-T H.264, clause 8.5.
 
-import * as colorConversion from './colorConversion';
 import * as intraPrediction from './intraPrediction';
+import * as pairs from './pairs';
 import {
-  type Block,
-  BLOCK_OFFSETS,
-  type BlockOffset,
-  createBlock,
+  BLOCK_POSITIONS,
+  type BlockPosition,
   type Picture,
   type Plane,
   type SourceMacroblock,
-  type Vector,
 } from './picture';
-import {
-  type BlockLevels,
-  createBlockLevels,
-  createChromaQuantizer,
-  createLumaQuantizer,
-  quantizeChromaDc,
-  type Quantizer,
-} from './quantization';
+import * as quantization from './quantization';
+import * as reconstruction from './reconstruction';
 import * as transform from './transform';
 
 // Read once, as each use of an imported name calls a getter.
-const { readChromaResiduals, readLumaRows } = colorConversion;
 const { predictChromaBlocks, predictLumaBlock } = intraPrediction;
-const { quantizeBlock, quantizeChromaAc, reconstructBlock, reconstructFlatBlock } = transform;
+const { PAIR_OF_ONES, sumPair } = pairs;
+const { quantizeChromaDc } = quantization;
+const { reconstructHalf } = reconstruction;
+const { codeBlock } = transform;
 
 /** CodedBlockPatternChroma (Table 7-15). */
 export const CHROMA_PATTERNS = { none: 0, dcOnly: 1, dcAndAc: 2 };
 
-interface BlockState extends BlockOffset {
-  /** From the macroblock's first sample in the plane to the block's. */
-  sampleOffset: number;
-  /** The mask of the luma blocks in the same area: one for luma, and four for chroma. */
-  coveredBlocks: number;
-  /** The rows of a chroma block. */
-  residual: Vector[];
-  /** The scaled levels after the first pass of the inverse transform. */
-  columns: Block;
-  levels: BlockLevels;
+/** A chroma residual whose samples are within this of their mean gets no AC levels. */
+const FLAT_TOLERANCE = 4;
+const OUT_OF_TOLERANCE_BITS = ~((2 * FLAT_TOLERANCE - 1) * PAIR_OF_ONES);
+
+interface BlockState extends BlockPosition {
+  /** From the offset of the macroblock's first block in the plane to this block's. */
+  relativeOffset: number;
+  levels: quantization.BlockLevels;
 }
 
 interface Component {
   plane: Plane;
-  quantizer: Quantizer;
+  quantizer: quantization.Quantizer;
   blocks: BlockState[];
 }
 
 interface ChromaComponent extends Component {
   dcCoefficients: Int32Array;
-  dcLevels: BlockLevels;
+  dcLevels: quantization.BlockLevels;
 }
 
 /** Its buffers hold the latest macroblock, so coding allocates nothing. */
@@ -60,59 +51,60 @@ export interface ResidualCoder {
   red: ChromaComponent;
 }
 
-function createBlockStates({ width }: Plane, blockCount: number): BlockState[] {
-  return BLOCK_OFFSETS.slice(0, blockCount).map(({ left, top }, index) => ({
-    left,
-    top,
-    sampleOffset: top * width + left,
-    coveredBlocks: blockCount === 16 ? 1 << index : 0xf << (index * 4),
-    residual: Object.values(createBlock()),
-    columns: createBlock(),
-    levels: createBlockLevels(),
+function createBlockStates({ columnCount }: Plane, blockCount: number): BlockState[] {
+  return BLOCK_POSITIONS.slice(0, blockCount).map(({ column, row }) => ({
+    column,
+    row,
+    relativeOffset: (row * columnCount + column) * 8,
+    levels: quantization.createBlockLevels(),
   }));
 }
 
 function createChromaComponent(plane: Plane, qp: number): ChromaComponent {
   return {
     plane,
-    quantizer: createChromaQuantizer(qp),
+    quantizer: quantization.createChromaQuantizer(qp),
     blocks: createBlockStates(plane, 4),
     dcCoefficients: new Int32Array(4),
-    dcLevels: createBlockLevels(),
+    dcLevels: quantization.createBlockLevels(),
   };
 }
 
-export function createResidualCoder([luma, blue, red]: Picture, qp: number): ResidualCoder {
+export function createResidualCoder({ luma, blue, red }: Picture, qp: number): ResidualCoder {
   return {
-    luma: { plane: luma, quantizer: createLumaQuantizer(qp), blocks: createBlockStates(luma, 16) },
+    luma: {
+      plane: luma,
+      quantizer: quantization.createLumaQuantizer(qp),
+      blocks: createBlockStates(luma, 16),
+    },
     blue: createChromaComponent(blue, qp),
     red: createChromaComponent(red, qp),
   };
 }
 
-const lumaRows = createBlock();
-
 /** Returns CodedBlockPatternLuma: a bit for each 8 × 8 quadrant that has a level. */
 function codeLuma(
   { plane, quantizer, blocks }: Component,
-  { x, y, pixels, blockMask, isIntra, isSolid }: SourceMacroblock,
+  { column, row, blockMask, isIntra, isSolid }: SourceMacroblock,
 ): number {
-  const origin = y * plane.width + x;
+  const firstColumn = column * 4;
+  const firstRow = row * 4;
+  const origin = (firstRow * plane.columnCount + firstColumn) * 8;
   let pattern = 0;
   // In a solid macroblock, a prediction that needed no level once needs none again.
   let sufficientPrediction = -1;
   for (let blockIndex = 0; blockIndex < 16; blockIndex += 1) {
     const block = blocks[blockIndex];
-    block.levels.mask = 0;
-    if (!(blockMask & block.coveredBlocks)) continue;
-    const { sampleOffset, columns, levels } = block;
-    const offset = origin + sampleOffset;
-    const prediction = isIntra ? predictLumaBlock(plane, x + block.left, y + block.top) : 0;
-    if (prediction === sufficientPrediction) continue;
-    readLumaRows(lumaRows, pixels, x + sampleOffset, plane, offset);
-    quantizeBlock(lumaRows, quantizer, levels, columns);
+    const { levels } = block;
+    levels.mask = 0;
+    if (!((blockMask >> blockIndex) & 1)) continue;
+    let prediction = 0;
+    if (isIntra) {
+      prediction = predictLumaBlock(plane, firstColumn + block.column, firstRow + block.row);
+      if (prediction === sufficientPrediction) continue;
+    }
+    levels.mask = codeBlock(plane, origin + block.relativeOffset, quantizer, levels.values, 0);
     if (levels.mask) {
-      reconstructBlock(columns, 0, plane, offset);
       pattern |= 1 << (blockIndex >> 2);
     } else if (isSolid) {
       sufficientPrediction = prediction;
@@ -121,29 +113,62 @@ function codeLuma(
   return pattern;
 }
 
-/** Codes the residuals in the component's blocks, and returns one of CHROMA_PATTERNS. */
+/** Sets `sums[index]` to the sum of the residual at `offset`. Returns false if that is flat. */
+function measureResidual(
+  { source, decoded }: Plane,
+  offset: number,
+  sums: Int32Array,
+  index: number,
+): boolean {
+  const a = source[offset] - decoded[offset];
+  const b = source[++offset] - decoded[offset];
+  const c = source[++offset] - decoded[offset];
+  const d = source[++offset] - decoded[offset];
+  const e = source[++offset] - decoded[offset];
+  const f = source[++offset] - decoded[offset];
+  const g = source[++offset] - decoded[offset];
+  const h = source[++offset] - decoded[offset];
+  const sum = sumPair(a + b + c + d + e + f + g + h);
+  sums[index] = sum;
+  const bias = (FLAT_TOLERANCE - 1 - (sum >> 4)) * PAIR_OF_ONES;
+  const leftBits = (a + bias) | (b + bias) | (c + bias) | (d + bias);
+  const rightBits = (e + bias) | (f + bias) | (g + bias) | (h + bias);
+  return ((leftBits | rightBits) & OUT_OF_TOLERANCE_BITS) !== 0;
+}
+
+/** Returns one of CHROMA_PATTERNS. */
 function codeChroma(
   { plane, quantizer, blocks, dcCoefficients, dcLevels }: ChromaComponent,
-  origin: number,
-  blockMask: number,
+  { column, row, blockMask, isIntra }: SourceMacroblock,
 ): number {
+  if (isIntra) predictChromaBlocks(plane, column * 2, row * 2);
+  const origin = (row * plane.columnCount + column) * 16;
+  let unevenQuadrants = 0;
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { coveredBlocks, residual, levels, columns } = blocks[quadrant];
+    const { relativeOffset, levels } = blocks[quadrant];
     levels.mask = 0;
-    dcCoefficients[quadrant] =
-      blockMask & coveredBlocks ? quantizeChromaAc(residual, quantizer, levels, columns) : 0;
+    if (!((blockMask >> (quadrant * 4)) & 0xf)) {
+      dcCoefficients[quadrant] = 0;
+    } else if (measureResidual(plane, origin + relativeOffset, dcCoefficients, quadrant)) {
+      unevenQuadrants |= 1 << quadrant;
+    }
   }
   quantizeChromaDc(dcCoefficients, quantizer, dcLevels);
+  let pattern = dcLevels.mask ? CHROMA_PATTERNS.dcOnly : CHROMA_PATTERNS.none;
+  if (!unevenQuadrants && !dcLevels.mask) return pattern;
 
-  let pattern = dcLevels.mask === 0 ? CHROMA_PATTERNS.none : CHROMA_PATTERNS.dcOnly;
   for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { sampleOffset, columns, levels } = blocks[quadrant];
-    const dcCoefficient = dcCoefficients[quadrant];
-    if (levels.mask !== 0) {
-      reconstructBlock(columns, dcCoefficient, plane, origin + sampleOffset);
+    const { relativeOffset, levels } = blocks[quadrant];
+    const offset = origin + relativeOffset;
+    const dcPair = dcCoefficients[quadrant] * PAIR_OF_ONES;
+    if ((unevenQuadrants >> quadrant) & 1) {
+      levels.mask = codeBlock(plane, offset, quantizer, levels.values, dcPair);
+    }
+    if (levels.mask) {
       pattern = CHROMA_PATTERNS.dcAndAc;
-    } else if (dcCoefficient !== 0) {
-      reconstructFlatBlock(dcCoefficient, plane, origin + sampleOffset);
+    } else if (dcPair) {
+      reconstructHalf(plane.decoded, offset, dcPair, 0, 0, 0);
+      reconstructHalf(plane.decoded, offset + 4, dcPair, 0, 0, 0);
     }
   }
   return pattern;
@@ -154,28 +179,6 @@ export function codeResidual(
   { luma, blue, red }: ResidualCoder,
   macroblock: SourceMacroblock,
 ): number {
-  const { x, y, pixels, blockMask, isIntra } = macroblock;
-  const origin = (y >> 1) * blue.plane.width + (x >> 1);
-  if (isIntra) {
-    predictChromaBlocks(blue.plane, x >> 1, y >> 1);
-    predictChromaBlocks(red.plane, x >> 1, y >> 1);
-  }
-  for (let quadrant = 0; quadrant < 4; quadrant += 1) {
-    const { left, top, coveredBlocks, sampleOffset, residual } = blue.blocks[quadrant];
-    if (!(blockMask & coveredBlocks)) continue;
-    readChromaResiduals(
-      residual,
-      red.blocks[quadrant].residual,
-      pixels,
-      x + (top * luma.plane.width + left) * 2,
-      blue.plane,
-      red.plane,
-      origin + sampleOffset,
-    );
-  }
-  const chromaPattern = Math.max(
-    codeChroma(blue, origin, blockMask),
-    codeChroma(red, origin, blockMask),
-  );
+  const chromaPattern = Math.max(codeChroma(blue, macroblock), codeChroma(red, macroblock));
   return (chromaPattern << 4) | codeLuma(luma, macroblock);
 }

@@ -3,17 +3,18 @@
 import type { Size } from '@/domain/types';
 
 import type { VideoFrame } from '../VideoEncoder';
-import {
-  ALL_BLOCKS,
-  findChangedBlocks,
-  isSolidColor,
-  markDirtyBlocks,
-  type Span,
-} from './changeDetection';
+import * as changeDetection from './changeDetection';
+import * as colorConversion from './colorConversion';
 import { type SliceHeader, startSlice } from './headers';
-import { writeMacroblock } from './macroblockLayer';
+import * as macroblockLayer from './macroblockLayer';
 import { createPicture, MACROBLOCK_SIZE, type Picture } from './picture';
-import { codeResidual, createResidualCoder, type ResidualCoder } from './residual';
+import * as residual from './residual';
+
+// Read once, as each use of an imported name calls a getter.
+const { ALL_BLOCKS, findChangedBlocks, isSolidColor, markDirtyBlocks } = changeDetection;
+const { convertMacroblock } = colorConversion;
+const { writeMacroblock } = macroblockLayer;
+const { codeResidual, createResidualCoder } = residual;
 
 /** This many macroblocks of a keyframe take about 8 ms without a JIT. */
 const BATCH_SIZE = 64;
@@ -26,7 +27,7 @@ export interface ReferenceFrame {
   pixelRows: Int32Array[];
   /** The source pixels of the row that is being encoded. */
   rowBuffer: Int32Array;
-  codersByQp: Map<number, ResidualCoder>;
+  codersByQp: Map<number, residual.ResidualCoder>;
 }
 
 export function createReferenceFrame(size: Size): ReferenceFrame {
@@ -40,16 +41,23 @@ export function createReferenceFrame(size: Size): ReferenceFrame {
   };
 }
 
-/** Copies the pixels of `span` in the row of macroblocks at `y` into that row's `pixels`. */
-function readSpan(frame: VideoFrame, y: number, span: Span, pixels: Int32Array): void {
+/** The lines of pixels of `span` in a row of macroblocks. */
+function readLines(frame: VideoFrame, row: number, span: changeDetection.Span): Int32Array[] {
   const height = MACROBLOCK_SIZE;
   const x = span.startColumn * MACROBLOCK_SIZE;
   const width = span.endColumn * MACROBLOCK_SIZE - x;
-  const { buffer, byteOffset } = frame.readPixels({ x, y, width, height });
-  const stride = pixels.length / height;
+  const { buffer, byteOffset } = frame.readPixels({ x, y: row * height, width, height });
+  const lines: Int32Array[] = [];
   for (let line = 0; line < height; line += 1) {
-    pixels.set(new Int32Array(buffer, byteOffset + line * width * 4, width), line * stride + x);
+    lines.push(new Int32Array(buffer, byteOffset + line * width * 4, width));
   }
+  return lines;
+}
+
+function copyLines(lines: Int32Array[], span: changeDetection.Span, pixelRow: Int32Array): void {
+  const x = span.startColumn * MACROBLOCK_SIZE;
+  const stride = pixelRow.length / lines.length;
+  for (let line = 0; line < lines.length; line += 1) pixelRow.set(lines[line], line * stride + x);
 }
 
 /** Returns the slice's NAL unit. `onBatchEncoded` is awaited between batches of macroblocks. */
@@ -66,15 +74,14 @@ export async function encodeSlice(
   const coder = codersByQp.get(header.qp) ?? createResidualCoder(picture, header.qp);
   codersByQp.set(header.qp, coder);
   const writer = startSlice(header);
-  for (const plane of picture) plane.levelCounts.fill(0);
+  for (const plane of Object.values(picture)) plane.levelCounts.fill(0);
 
   /** The address after the latest macroblock that was written. */
   let nextAddress = 0;
 
   function encodeMacroblock(row: number, column: number): void {
     const address = row * columnCount + column;
-    const x = column * MACROBLOCK_SIZE;
-    const y = row * MACROBLOCK_SIZE;
+    const x = column * 16;
     const changedBlocks = isKeyframe
       ? ALL_BLOCKS
       : findChangedBlocks(pixels, pixelRows[row], x, dirtyMasks[address]);
@@ -83,7 +90,8 @@ export async function encodeSlice(
     // Predicting a solid area from the previous picture would leave a faint copy of what was there.
     const isIntra = isKeyframe || isSolid;
     const blockMask = isIntra ? ALL_BLOCKS : changedBlocks;
-    const macroblock = { pixels, x, y, blockMask, isIntra, isSolid };
+    const macroblock = { column, row, pixels, blockMask, isIntra, isSolid };
+    convertMacroblock(picture, macroblock);
     const codedBlockPattern = codeResidual(coder, macroblock);
     if (!isKeyframe) {
       if (codedBlockPattern === 0 && !isIntra) return;
@@ -98,15 +106,15 @@ export async function encodeSlice(
   for (let row = 0; row < rowCount; row += 1) {
     const span = dirtySpans[row];
     if (!span) continue;
-    pixels.set(pixelRows[row]);
-    readSpan(frame, row * MACROBLOCK_SIZE, span, pixels);
+    const lines = readLines(frame, row, span);
+    copyLines(lines, span, pixels);
     for (let column = span.startColumn; column < span.endColumn; column += 1) {
       if (dirtyMasks[row * columnCount + column] === 0) continue;
       encodeMacroblock(row, column);
       dirtyCount += 1;
       if (dirtyCount % BATCH_SIZE === 0) await onBatchEncoded();
     }
-    pixelRows[row].set(pixels);
+    copyLines(lines, span, pixelRows[row]);
   }
   const skippedCount = dirtyMasks.length - nextAddress;
   if (skippedCount > 0) writer.writeUnsignedGolomb(skippedCount); // mb_skip_run

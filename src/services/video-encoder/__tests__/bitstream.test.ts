@@ -41,7 +41,7 @@ test('a start code in the payload gets an emulation prevention byte', () => {
 
 test('CAVLC writes a block as its token, signs, levels, zero count and zero runs', () => {
   const levels = { mask: 0b10111010, values: [0, 3, 0, 1, -1, -1, 0, 1] };
-  const [plane] = createPicture({ width: 16, height: 16 });
+  const plane = createPicture({ width: 16, height: 16 }).luma;
 
   const bits = getPayloadBits((writer) => writeResidualBlock(writer, levels, 16, plane, 0, 0));
 

@@ -1,5 +1,9 @@
+import { readDecodedPlanes } from '@dev/node/reconstructVideo';
+
 import { markDirtyBlocks } from '../changeDetection';
 import { createH264Encoder } from '../h264Encoder';
+import { createPair } from '../pairs';
+import { reconstructHalf } from '../reconstruction';
 
 const SIZE = { width: 32, height: 32 };
 const BLACK = [0, 0, 0, 255];
@@ -25,7 +29,8 @@ test.each([
 
   await encodeSolidFrame(encoder, RED);
 
-  expect(Math.abs(encoder.picture[planeIndex].samples[0] - expectedSample)).toBeLessThanOrEqual(2);
+  const [sample] = readDecodedPlanes(encoder.picture)[planeIndex];
+  expect(Math.abs(sample - expectedSample)).toBeLessThanOrEqual(2);
 });
 
 test.each([
@@ -45,7 +50,8 @@ test.each([
     await encodeSolidFrame(encoder, BLACK, { readPixels });
   }
 
-  const { samples, width } = encoder.picture[planeIndex];
+  const samples = readDecodedPlanes(encoder.picture)[planeIndex];
+  const width = SIZE.width / scale;
   const errors = Array.from(samples, (sample, index) => {
     const [x, y] = [(index % width) * scale, Math.floor(index / width) * scale];
     return Math.abs(sample - expected[Number(isRed(x, y, 0))]);
@@ -103,4 +109,12 @@ test('a dirty area that reaches past the frame marks only the blocks inside', ()
   const { dirtyMasks } = markDirtyBlocks([{ x: 20, y: -40, width: 90, height: 41 }], SIZE);
 
   expect([...dirtyMasks]).toEqual([0, 0b110010, 0, 0]);
+});
+
+test('a decoded sample outside 0 to 255 is clipped, and leaves the other of its pair alone', () => {
+  const decoded = Int32Array.of(createPair(5, 100), createPair(100, 250), 0, 0);
+
+  reconstructHalf(decoded, 0, createPair(-10 * 64, 10 * 64), 0, 0, 0);
+
+  expect([...decoded.subarray(0, 2)]).toEqual([createPair(0, 110), createPair(90, 255)]);
 });
