@@ -3,15 +3,21 @@ import { Skia } from '@shopify/react-native-skia';
 import { containsPoint } from '@/domain/geometry';
 import { systemClock } from '@/services/Clock';
 import { createTaskContext } from '@/services/longTask';
+import { createSurface, readRgbaPixels } from '@/services/offscreen';
 import { createNodeDrawingContext } from '@dev/node/nodeDrawingContext';
 import { buildFullClimb } from '@test/support/builders';
 import { buildFiveMoveClimb, toExportSource } from '@test/support/exportFixtures';
 
+import { drawCaption } from '../drawing/drawCaption';
+import { drawViewShapes } from '../drawing/drawWall';
 import { createVideoRenderer } from '../drawing/videoRenderer';
-import { buildMovingLayer, loadVideoScene } from '../drawing/videoScene';
+import { buildMovingLayer, drawStaticLayer, loadVideoScene } from '../drawing/videoScene';
+import { createShapeChangeTracker } from '../rules/changedShapes';
 import { getVideoCrops } from '../rules/videoCrops';
 
 const VIEW_SIZE = { width: 100, height: 100 };
+
+async function skipCheckpoint() {}
 
 function loadScene(source) {
   const runtime = { services: { clock: systemClock }, drawing: createNodeDrawingContext(Skia) };
@@ -59,7 +65,7 @@ test('no pixel changes outside the dirty areas of a frame', async () => {
   let previousPixels;
 
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
-    const frame = await renderer.renderFrame(frameIndex, async () => undefined);
+    const frame = await renderer.renderFrame(frameIndex, skipCheckpoint);
     const pixels = new Int32Array(frame.readPixels({ x: 0, y: 0, ...size }).buffer);
     for (let index = 0; index < pixels.length && !frame.isSceneCut; index += 1) {
       if (pixels[index] === previousPixels[index]) continue;
@@ -72,4 +78,43 @@ test('no pixel changes outside the dirty areas of a frame', async () => {
   }
 
   expect(unreportedPoints).toEqual([]);
+});
+
+/** The pixels at the end of the last move, drawn on a new surface. */
+async function drawLastFrame(scene) {
+  const { drawing, layout, cropsByMove } = scene;
+  const moveIndex = cropsByMove.length - 1;
+  const canvas = createSurface(Skia, layout.size).getCanvas();
+  await drawStaticLayer(canvas, scene, moveIndex, skipCheckpoint);
+  drawViewShapes(canvas, drawing, buildMovingLayer(scene, moveIndex, 1), layout.wall);
+  drawCaption(canvas, scene, moveIndex);
+  return readRgbaPixels(canvas, { x: 0, y: 0, ...layout.size });
+}
+
+test('redrawing only the dirty areas leaves no trace of earlier frames', async () => {
+  const scene = await loadScene(toExportSource(buildFullClimb()));
+  const renderer = createVideoRenderer(scene);
+  const expectedBytes = await drawLastFrame(scene);
+  let frame;
+
+  for (let frameIndex = 0; frameIndex < renderer.frameCount; frameIndex += 1) {
+    frame = await renderer.renderFrame(frameIndex, skipCheckpoint);
+  }
+
+  // Skia antialiases an edge a little differently where a clip crosses its path.
+  const wrongBytes = frame
+    .readPixels({ x: 0, y: 0, ...renderer.size })
+    .filter(
+      (value, index) =>
+        value !== expectedBytes[index] && Math.abs(value - expectedBytes[index]) > 96,
+    );
+  expect(wrongBytes).toHaveLength(0);
+});
+
+test('a shape counts as changed only if it differs from the previous frame', () => {
+  const [still, before, after] = [0, 10, 11].map((x) => ({ kind: 'circle', x, y: 0, radius: 5 }));
+  const findChangedShapes = createShapeChangeTracker();
+  findChangedShapes([still, before]);
+
+  expect(findChangedShapes([{ ...still }, after])).toEqual([before, after]);
 });

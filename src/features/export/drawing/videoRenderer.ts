@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Rect } from '@/domain/types';
-import { drawClipped } from '@/services/drawInBands';
+import { drawInRects } from '@/services/drawInBands';
 import type { Checkpoint } from '@/services/longTask';
 import { copyToOpaqueImage, createSurface, readRgbaPixels } from '@/services/offscreen';
 import type { VideoFrame, VideoSource } from '@/services/VideoEncoder';
@@ -9,7 +9,9 @@ import type { VideoFrame, VideoSource } from '@/services/VideoEncoder';
 import { drawCaption } from './drawCaption';
 import { drawViewShapes, getCropTransform } from './drawWall';
 import { buildMovingLayer, drawStaticLayer, type VideoScene } from './videoScene';
+import { createShapeChangeTracker } from '../rules/changedShapes';
 import { getCoveredRects } from '../rules/coveredRects';
+import { intersectPixels } from '../rules/cropGeometry';
 import { FRAME_RATE, getMotionProgress, MOTION_FRAME_COUNT } from '../rules/videoLayout';
 import type { WallView } from '../rules/wallViews';
 
@@ -27,7 +29,8 @@ function getFrameRects({ crop, shapes }: WallView, area: Rect): Rect[] {
       y: rect.y * scale + y,
       width: rect.width * scale,
       height: rect.height * scale,
-    }));
+    }))
+    .map((rect) => intersectPixels(rect, area));
 }
 
 /** Draws every frame on one surface, over a static layer that is drawn once for each cut. */
@@ -36,30 +39,34 @@ export function createVideoRenderer(scene: VideoScene): VideoRenderer {
   const surface = createSurface(drawing.skia, layout.size);
   const canvas = surface.getCanvas();
   let staticLayer: SkImage | undefined;
-  let climberRects: Rect[] = [];
+  let findChangedShapes = createShapeChangeTracker();
 
   async function cutToMove(moveIndex: number, checkpoint: Checkpoint): Promise<void> {
     await drawStaticLayer(canvas, scene, moveIndex, checkpoint);
     const previousLayer = staticLayer;
     staticLayer = copyToOpaqueImage(drawing.skia, canvas, layout.size);
     previousLayer?.dispose();
+    findChangedShapes = createShapeChangeTracker();
     await checkpoint(1);
   }
 
-  /** Returns the areas that changed: where the climber was, and where it is now. */
+  /** Returns the areas that changed: where each shape that moved was, and where it is now. */
   async function redrawClimber(
     moveIndex: number,
     progress: number,
     checkpoint: Checkpoint,
   ): Promise<Rect[]> {
     const view = buildMovingLayer(scene, moveIndex, progress);
-    const previousRects = climberRects;
-    climberRects = getFrameRects(view, layout.wall);
-    drawClipped(canvas, layout.wall, () => staticLayer && canvas.drawImage(staticLayer, 0, 0));
-    await checkpoint(1);
-    drawViewShapes(canvas, drawing, view, layout.wall);
-    await checkpoint(1);
-    return [...previousRects, ...climberRects];
+    const dirtyRects = getFrameRects(
+      { ...view, shapes: findChangedShapes(view.shapes) },
+      layout.wall,
+    );
+    const draw = (): void => {
+      if (staticLayer) canvas.drawImage(staticLayer, 0, 0);
+      drawViewShapes(canvas, drawing, view, layout.wall);
+    };
+    await drawInRects(drawing.skia, canvas, dirtyRects, draw, checkpoint);
+    return dirtyRects;
   }
 
   async function renderFrame(frameIndex: number, checkpoint: Checkpoint): Promise<VideoFrame> {

@@ -2,7 +2,7 @@ import type { Shape } from '@/canvas/shapes/types';
 import { getBounds, getDistance, getRectBetween, interpolatePoint } from '@/domain/geometry';
 import type { Point, Rect } from '@/domain/types';
 
-import { getSymbolRects } from './symbolRects';
+import { findPathBounds, getSymbolRects } from './symbolRects';
 
 /** Short segments cover a diagonal line with far less area than its bounding box does. */
 function getLineRects(line: Point[], padding: number, maxSegmentLength: number): Rect[] {
@@ -32,8 +32,9 @@ export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Re
   if (shape.kind === 'layer') {
     return shape.shapes.flatMap((part) => getCoveredRects(part, shape.bounds, pixelSize));
   }
-  if (shape.kind === 'symbol') return getSymbolRects(shape, ANTIALIASING_MARGIN * pixelSize);
-  const padding = (shape.strokeWidth ?? 1) / 2 + ANTIALIASING_MARGIN * pixelSize;
+  const margin = ANTIALIASING_MARGIN * pixelSize;
+  if (shape.kind === 'symbol') return getSymbolRects(shape, margin);
+  const padding = (shape.strokeWidth ?? 1) / 2 + margin;
   switch (shape.kind) {
     case 'circle':
       return [getRectBetween(shape, shape, shape.radius + padding)];
@@ -50,11 +51,8 @@ export function getCoveredRects(shape: Shape, crop: Rect, pixelSize: number): Re
           ? getBounds(line, padding)
           : getLineRects(line, padding, MAX_SEGMENT_LENGTH * pixelSize),
       );
-    case 'path': {
-      const coordinates = shape.pathData.match(/[\d.]+/g) ?? [];
-      const maxCoordinate = Math.max(...coordinates.map(Number));
-      return [getRectBetween(shape, shape, Math.SQRT2 * maxCoordinate * shape.scale + padding)];
-    }
+    case 'path':
+      return [findPathBounds(shape, margin) ?? crop];
     case 'paragraph':
       // Only a renderer knows its extent.
       return [crop];

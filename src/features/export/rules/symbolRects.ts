@@ -38,12 +38,12 @@ function listControlPoints(pathData: string): Point[] {
 }
 
 /** A curve stays within its control points. Null for a shape that is not such a path. */
-function findPathBounds(shape: PlainShape): Rect | null {
+export function findPathBounds(shape: PlainShape, padding: number): Rect | null {
   if (shape.kind !== 'path' || /[ASTa-z]/.test(shape.pathData)) return null;
   return transformRect(
     getBounds(listControlPoints(shape.pathData), 0),
     getPlacementMatrix(shape, shape.scale, shape.rotation),
-    (shape.strokeWidth ?? 1) / 2,
+    (shape.strokeWidth ?? 1) / 2 + padding,
   );
 }
 
@@ -60,7 +60,7 @@ function splitRect(rect: Rect): Rect[] {
 
 /** In the definition's units. Empty unless `findPathBounds` knows each of its shapes. */
 function measureDefinition(symbol: SymbolShape): Rect[] {
-  const rects = resolveSymbolShapes(symbol).map(findPathBounds);
+  const rects = resolveSymbolShapes(symbol).map((shape) => findPathBounds(shape, 0));
   return rects.every((rect) => rect !== null) ? splitRect(getUnion(rects)) : [];
 }
 
