@@ -58,6 +58,34 @@ test('a start with high feet gives the size of one on the lowest marked hold', (
   expect(height).toBeCloseTo(listHeights([buildContacts(1150, 300)])[0]);
 });
 
+test.each([
+  ['a wide start is a crouch', 200, 625],
+  ['a narrow start is upright', 100, 406],
+])('%s', (_name, width, expectedHeight) => {
+  const start = {
+    ...buildContacts(1150, 300),
+    RH: { x: 500 + width, y: 1150 },
+    RF: { x: 500 + width, y: 1450 },
+  };
+
+  expect(listHeights([start])[0]).toBeCloseTo(expectedHeight, 0);
+});
+
+test('hand moves that leave the feet behind do not shrink the climber', () => {
+  // The foot stays at y 1400 for five moves, and then steps high.
+  const contactsByMove = [
+    [1150, 250],
+    [1120, 280],
+    [1080, 320],
+    [1000, 400],
+    [930, 470],
+    [930, 280],
+    [930, 270],
+  ].map(([handY, span]) => buildContacts(handY, span));
+
+  expect(listHeights(contactsByMove)[0]).toBe(listHeights(contactsByMove.slice(0, 1))[0]);
+});
+
 test('a start in mid-route ignores the lowest marked hold', () => {
   const start = buildContacts(600, 220);
 

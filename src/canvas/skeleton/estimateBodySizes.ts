@@ -68,12 +68,19 @@ function getHandToFootSpans(longestSpan: number, crouchSpan: number): TypicalSpa
   return { ...HAND_TO_FOOT_SPANS, start: Math.min((start * longestSpan) / crouchSpan, long) };
 }
 
+/** The number of moves between the first and the last of `samples` that have no sample. */
+function countSkippedMoves(samples: SpanSample[]): number {
+  return samples[samples.length - 1].moveIndex - samples[0].moveIndex + 1 - samples.length;
+}
+
 /**
  * The first estimate, changed only as far as the later `spans` rule it out. So the size holds still
- * while a beta gains moves.
+ * while a beta gains moves. A skipped move has left its feet behind, and is likely to be among the
+ * longest poses, so `skippedCount` raises the upper bound.
  */
 function fitHeight(
   spans: number[],
+  skippedCount: number,
   typicalSpans: TypicalSpans,
   { canvasSize, knownStartHeight }: SizeContext,
 ): number {
@@ -84,7 +91,8 @@ function fitHeight(
   const estimate = longSpan / (long - (long - start) * CROUCH_DECAY ** (spans.length - 1));
   const errorFactor = 1 + SINGLE_POSE_ERROR / spans.length;
   const minHeight = Math.max(Math.min(estimate / errorFactor, maxStartHeight), longSpan / max);
-  return clamp(firstEstimate, minHeight, estimate * errorFactor);
+  const maxHeight = estimate * (errorFactor + skippedCount / spans.length);
+  return clamp(firstEstimate, minHeight, maxHeight);
 }
 
 function estimateFromContacts(moves: SizeInput[], context: SizeContext): BodySize[] {
@@ -114,8 +122,15 @@ function estimateFromContacts(moves: SizeInput[], context: SizeContext): BodySiz
   function fitStartHeight(slope: number): number {
     const toStartSpan = ({ span, y }: SpanSample): number => span / getScale(y, slope);
     return Math.max(
-      handToFootSpans ? fitHeight(footSamples.map(toStartSpan), handToFootSpans, context) : 0,
-      hasSparseFeet ? fitHeight(handSamples.map(toStartSpan), HAND_SPANS, context) : 0,
+      handToFootSpans
+        ? fitHeight(
+            footSamples.map(toStartSpan),
+            countSkippedMoves(footSamples),
+            handToFootSpans,
+            context,
+          )
+        : 0,
+      hasSparseFeet ? fitHeight(handSamples.map(toStartSpan), 0, HAND_SPANS, context) : 0,
     );
   }
 
@@ -139,6 +154,7 @@ export function estimateBodySizes(moves: SizeInput[], context: SizeContext): Bod
   const { canvasSize } = context;
   const sizes = estimateFromContacts(moves, context);
   const measuredHeights = moves.map(measureBodyHeight);
+  if (measuredHeights.every((height) => height === 0)) return sizes;
   return sizes.map((size, moveIndex) => {
     // The median of the adjacent moves discards a torso that is foreshortened in one frame.
     const heights = measuredHeights
