@@ -98,6 +98,33 @@ describe('markers', () => {
   });
 });
 
+describe('a tag near text', () => {
+  function getTagY(limb, holds) {
+    const moves = buildMoves({ ...START, [limb]: onHold('chip') });
+    const frame = getPoseFrame(buildPoseSequence({ ...WALL, holds }, moves), 0);
+    return offsetOverlappingMarkers(frame, 1)[limb].y;
+  }
+
+  const buildChip = (fields) => buildHold({ id: 'chip', x: 0.5, y: 0.5, size: 0.01, ...fields });
+
+  test('is below a foothold that has none', () => {
+    expect(getTagY('RF', [buildChip()])).toBeGreaterThan(500);
+  });
+
+  test.each([
+    ['label', { label: 'the tooth' }],
+    ['start tag', { role: 'start' }],
+  ])('moves up from the %s of its hold', (_name, fields) => {
+    expect(getTagY('RF', [buildChip(fields)])).toBeLessThan(500);
+  });
+
+  test('moves down from the label of the hold above', () => {
+    const upperHold = buildHold({ x: 0.52, y: 0.465, size: 0.01, label: 'the tooth' });
+
+    expect(getTagY('RH', [buildChip(), upperHold])).toBeGreaterThan(500);
+  });
+});
+
 test('the rope runs through a clipped bolt', () => {
   const rope = buildShapesAfter({ protectionId: 'bolt' }).find(
     ({ stroke }) => stroke === wallColors.protection,

@@ -2,6 +2,7 @@ import { clamp, getDirection, getDistance, translatePoint } from '@/domain/geome
 import { getLimbSide, isHand } from '@/domain/pose';
 import { type Limb, LIMBS, type Point } from '@/domain/types';
 
+import type { HoldCaption } from './holdCaptions';
 import type { PoseFrame } from './poseFrames';
 import { TECHNIQUE_STYLES } from '../skeleton/techniqueStyles';
 
@@ -18,6 +19,7 @@ const MAX_TAG_DISTANCE = 56;
 // Outwards from a limb's end. A hand's tag passes under a finish tag.
 const HAND_TAG_DIRECTION = { x: 0.96, y: -0.28 };
 const LOW_TAG_DIRECTION = { x: 0.8, y: 0.6 };
+const HIGH_TAG_DIRECTION = { x: 0.3, y: -0.95 };
 
 const ITERATION_COUNT = 4;
 
@@ -42,45 +44,82 @@ export function getRingRadius(
   return radius;
 }
 
-function getTagDirection({ contacts, limbTechniques }: PoseFrame, limb: Limb): Point {
+/** In order of preference. The first is also the last, for a tag that has no clear direction. */
+function listTagDirections({ contacts, limbTechniques }: PoseFrame, limb: Limb): Point[] {
   'worklet';
   const technique = limbTechniques[limb];
   const usualDirection = isHand(limb) && contacts[limb] ? HAND_TAG_DIRECTION : LOW_TAG_DIRECTION;
-  const { x, y } = (technique && TECHNIQUE_STYLES[technique]?.tagDirection) ?? usualDirection;
-  return { x: getLimbSide(limb) * x, y };
+  const direction = (technique && TECHNIQUE_STYLES[technique]?.tagDirection) ?? usualDirection;
+  return [direction, HAND_TAG_DIRECTION, LOW_TAG_DIRECTION, HIGH_TAG_DIRECTION, direction];
 }
 
-/** The pixel centre of each set limb's tag: on the outer side of its ring, and clear of the others. */
+function isOverCaption(
+  captions: HoldCaption[],
+  { x, y }: Point,
+  canvasPixelsPerScreenPoint: number,
+): boolean {
+  'worklet';
+  for (let index = 0; index < captions.length; index += 1) {
+    const caption = captions[index];
+    const offsetY = (y - caption.y) / canvasPixelsPerScreenPoint;
+    if (offsetY < caption.top - MARKER_RADIUS || offsetY > caption.bottom + MARKER_RADIUS) continue;
+    const offsetX = (x - caption.x) / canvasPixelsPerScreenPoint;
+    if (Math.abs(offsetX) < caption.width / 2 + MARKER_RADIUS) return true;
+  }
+  return false;
+}
+
+/** The pixel centre in the first direction that covers no caption, or else in the last one. */
+function placeTag(frame: PoseFrame, limb: Limb, canvasPixelsPerScreenPoint: number): Point {
+  'worklet';
+  const { canvasSize, holdCaptions } = frame;
+  const { end } = frame.skeleton[limb];
+  const tagRadius = MARKER_RADIUS * canvasPixelsPerScreenPoint;
+  const ringRadius = getRingRadius(frame, limb, canvasPixelsPerScreenPoint) || tagRadius / 2;
+  const distance = Math.min(ringRadius + tagRadius, MAX_TAG_DISTANCE * canvasPixelsPerScreenPoint);
+  const side = getLimbSide(limb);
+  const directions = listTagDirections(frame, limb);
+  let center = end;
+  for (let index = 0; index < directions.length; index += 1) {
+    const { x, y } = directions[index];
+    center = {
+      x: clamp(end.x + side * x * distance, tagRadius, canvasSize.width - tagRadius),
+      y: clamp(end.y + y * distance, tagRadius, canvasSize.height - tagRadius),
+    };
+    if (!isOverCaption(holdCaptions, center, canvasPixelsPerScreenPoint)) break;
+  }
+  return center;
+}
+
+/**
+ * The pixel centre of each set limb's tag: on the outer side of its ring, and clear of the other
+ * tags and of the holds' captions.
+ */
 export function offsetOverlappingMarkers(
   frame: PoseFrame,
   canvasPixelsPerScreenPoint: number,
 ): MarkerPoints {
   'worklet';
-  const { setLimbs, skeleton, canvasSize } = frame;
-  const tagRadius = MARKER_RADIUS * canvasPixelsPerScreenPoint;
-  const points = setLimbs.map((limb) => {
-    const ringRadius = getRingRadius(frame, limb, canvasPixelsPerScreenPoint) || tagRadius / 2;
-    const { x, y } = translatePoint(
-      skeleton[limb].end,
-      getTagDirection(frame, limb),
-      Math.min(ringRadius + tagRadius, MAX_TAG_DISTANCE * canvasPixelsPerScreenPoint),
-    );
-    return {
-      x: clamp(x, tagRadius, canvasSize.width - tagRadius),
-      y: clamp(y, tagRadius, canvasSize.height - tagRadius),
-    };
-  });
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
+  const { setLimbs } = frame;
+  const points = setLimbs.map((limb) => placeTag(frame, limb, canvasPixelsPerScreenPoint));
+  let hasOverlap = true;
+  for (let iteration = 0; hasOverlap && iteration < ITERATION_COUNT; iteration += 1) {
+    hasOverlap = false;
     for (let first = 0; first < points.length; first += 1) {
       for (let second = first + 1; second < points.length; second += 1) {
         const overlap =
           MARKER_SPACING * canvasPixelsPerScreenPoint - getDistance(points[first], points[second]);
         if (overlap <= 0) continue;
+        hasOverlap = true;
         const direction = getDirection(points[first], points[second]);
         points[first] = translatePoint(points[first], direction, -overlap / 2);
         points[second] = translatePoint(points[second], direction, overlap / 2);
       }
     }
   }
-  return Object.fromEntries(setLimbs.map((limb, index) => [limb, points[index]]));
+  const pointsByLimb: MarkerPoints = {};
+  for (let index = 0; index < points.length; index += 1) {
+    pointsByLimb[setLimbs[index]] = points[index];
+  }
+  return pointsByLimb;
 }

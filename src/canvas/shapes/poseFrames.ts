@@ -12,6 +12,7 @@ import {
   type Size,
 } from '@/domain/types';
 
+import { type HoldCaption, listNearbyCaptions } from './holdCaptions';
 import { estimateBodySizes } from '../skeleton/estimateBodySizes';
 import { BODY } from '../skeleton/proportions';
 import { solveSkeleton } from '../skeleton/solveSkeleton';
@@ -40,6 +41,8 @@ export interface PoseFrame extends Stance {
   skeleton: Skeleton;
   /** The protection clipped so far, in order. */
   ropePoints: Point[];
+  /** The text near the climber, which the limbs' tags avoid. */
+  holdCaptions: HoldCaption[];
 }
 
 export interface PoseTransition {
@@ -51,6 +54,7 @@ export interface PoseTransition {
 /** A beta's poses in canvas pixels. Skeletons are solved on demand, by `getPoseFrame`. */
 export interface PoseSequence {
   canvasSize: Size;
+  holds: Hold[];
   steps: MoveStep[];
   contactsByMove: Contacts[];
   clipPointsByMove: (Point | undefined)[];
@@ -107,6 +111,7 @@ function derivePoseSequence(
   const middleHeight = sizes.at(Math.floor(sizes.length / 2))?.bodyHeight ?? 0;
   return {
     canvasSize,
+    holds: wall.holds,
     steps,
     contactsByMove,
     clipPointsByMove,
@@ -183,15 +188,17 @@ function findPreviousTorso(sequence: PoseSequence, moveIndex: number): Torso {
 }
 
 function buildPoseFrame(sequence: PoseSequence, moveIndex: number): PoseFrame {
-  const { steps, clipPointsByMove } = sequence;
+  const { canvasSize, holds, steps, clipPointsByMove } = sequence;
   const stance = getStance(sequence, moveIndex);
   const isAirborne = Object.keys(stance.contacts).length === 0;
+  const skeleton = solveSkeleton(stance, findPreviousTorso(sequence, isAirborne ? moveIndex : 0));
   return {
     ...stance,
     setLimbs: LIMBS.filter((limb) => steps[moveIndex].pose[limb]),
     changedLimbs: steps[moveIndex].changedLimbs,
-    skeleton: solveSkeleton(stance, findPreviousTorso(sequence, isAirborne ? moveIndex : 0)),
+    skeleton,
     ropePoints: clipPointsByMove.slice(0, moveIndex + 1).filter((point) => point !== undefined),
+    holdCaptions: listNearbyCaptions(holds, canvasSize, skeleton.pelvis, stance.bodyHeight),
   };
 }
 

@@ -66,8 +66,9 @@ function buildLimbShapes(
 ): Shape[] {
   'worklet';
   const startFrame = isStart ? to : from;
-  const startPoints = offsetOverlappingMarkers(startFrame, canvasPixelsPerScreenPoint);
   const endPoints = offsetOverlappingMarkers(to, canvasPixelsPerScreenPoint);
+  const startPoints =
+    progress < 1 ? offsetOverlappingMarkers(startFrame, canvasPixelsPerScreenPoint) : endPoints;
   const previousPositionShapes: Shape[] = [];
   const ringShapes: Shape[] = [];
   const tagShapes: Shape[] = [];

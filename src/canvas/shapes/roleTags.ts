@@ -7,7 +7,7 @@ import { buildTagShapes } from './tagShapes';
 import type { Shape } from './types';
 
 // In screen points.
-const ROLE_TAG_SIZE = { width: 36, height: 12 };
+export const ROLE_TAG_SIZE = { width: 36, height: 12 };
 /** Between a hold's ring and its tag or label. */
 export const RING_GAP = 5;
 

@@ -7,7 +7,7 @@ import { layOutText, LINE_HEIGHT, type TextBlock } from './textLayout';
 import type { ParagraphShape } from './types';
 
 /** In screen points. */
-const HOLD_LABEL_FONT_SIZE = 11;
+export const HOLD_LABEL_FONT_SIZE = 11;
 
 export function buildUserText({ lines, x, y, fontSize }: TextBlock): ParagraphShape[] {
   return lines.map((text, index) => ({
