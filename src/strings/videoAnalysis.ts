@@ -6,6 +6,7 @@ import { formatCount } from './formatCount';
 export const videoAnalysis = {
   title: 'Beta from a video',
   source: 'Video',
+  wall: 'Wall',
   fromVideo: 'From a video',
   mapByHand: 'Map by hand',
   scrubStep: 'Scrub to your start position',

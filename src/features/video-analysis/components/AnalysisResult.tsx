@@ -89,7 +89,14 @@ export function AnalysisResult({
   }
 
   if (isAligning) {
-    return <AlignmentEditor climb={getClimb()} photo={analysis.photo} onApply={applyAlignment} />;
+    return (
+      <AlignmentEditor
+        climb={getClimb()}
+        photo={analysis.photo}
+        titles={[videoAnalysis.wall, videoAnalysis.source]}
+        onApply={applyAlignment}
+      />
+    );
   }
 
   const mapByHandButton = (
