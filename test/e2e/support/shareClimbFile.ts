@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { Download, Page } from 'playwright-core';
 
 import { tapControl } from './preview';
@@ -16,4 +17,14 @@ export async function shareClimbFile(page: Page) {
   const download = page.waitForEvent('download');
   await tapControl(page, /^Share (file|with videos)/);
   return readDownload(await download);
+}
+
+/** The file with another climb id, which no stored climb has. */
+export function toUnrelatedFile(file) {
+  const entries = unzipSync(file.buffer);
+  const manifest = strFromU8(entries['manifest.json']);
+  entries['manifest.json'] = strToU8(
+    manifest.replaceAll(`"${JSON.parse(manifest).climb.id}"`, '"other"'),
+  );
+  return { ...file, name: 'other.beta', buffer: Buffer.from(zipSync(entries)) };
 }

@@ -1,19 +1,8 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { Page } from 'playwright-core';
 
 import { type Inspect, inspectBehind } from './inspectBehind';
 import { chooseFile, tapControl } from './preview';
-import { readDownload } from './shareClimbFile';
-
-/** The file with another climb id, which no stored climb has. */
-function toUnrelatedFile(file) {
-  const entries = unzipSync(file.buffer);
-  const manifest = strFromU8(entries['manifest.json']);
-  entries['manifest.json'] = strToU8(
-    manifest.replaceAll(`"${JSON.parse(manifest).climb.id}"`, '"other"'),
-  );
-  return { ...file, name: 'other.beta', buffer: Buffer.from(zipSync(entries)) };
-}
+import { readDownload, toUnrelatedFile } from './shareClimbFile';
 
 async function importFiles(page: Page, files, expectedButtonName: string) {
   await chooseFile(page, 'Import a .beta file', 'button', files);

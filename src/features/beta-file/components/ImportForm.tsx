@@ -9,6 +9,7 @@ import { strings } from '@/strings';
 
 import { CheckboxRow } from './CheckboxRow';
 import { ImportActions } from './ImportActions';
+import { ImportNotices } from './ImportNotices';
 import { ImportPreviewPanel } from './ImportPreviewPanel';
 import { MergeDetails } from './MergeDetails';
 import { MergeHeading } from './MergeHeading';
@@ -89,10 +90,15 @@ export function ImportForm({ preview, commands, progress }: ImportFormProps): Re
 
   return (
     <>
-      <ImportPreviewPanel preview={preview} wallClimb={wallClimb} footer={progress ?? buttons}>
+      <ImportPreviewPanel
+        preview={preview}
+        wallClimb={wallClimb}
+        notices={<ImportNotices preview={preview} options={options} />}
+        footer={progress ?? buttons}
+      >
         {merge && (
           <MergeHeading
-            mergePreview={merge}
+            targetName={merge.local.name}
             isSameClimb={merge.local.id === climb.id}
             onChangeTarget={showTargets}
           />

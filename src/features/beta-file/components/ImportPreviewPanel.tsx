@@ -9,7 +9,6 @@ import { formatByteCount } from '@/strings/formatByteCount';
 import { joinDetails } from '@/strings/joinDetails';
 import { spacing } from '@/theme';
 
-import { Notice } from './Notice';
 import { listContentCounts } from '../rules/describeClimb';
 import type { ImportPreview } from '../services/previewImport';
 
@@ -20,6 +19,8 @@ interface ImportPreviewPanelProps extends PropsWithChildren {
   preview: ImportPreview;
   /** The climb to draw: the file's, or the result of a merge. */
   wallClimb: Climb;
+  /** They lead the panel, where no long name or list can push them out of view. */
+  notices: ReactNode;
   footer: ReactNode;
 }
 
@@ -27,10 +28,11 @@ interface ImportPreviewPanelProps extends PropsWithChildren {
 export function ImportPreviewPanel({
   preview,
   wallClimb,
+  notices,
   footer,
   children,
 }: ImportPreviewPanelProps): ReactElement {
-  const { archive, climb, isWallPhotoMissing, missingMediaCount } = preview;
+  const { archive, climb } = preview;
   const isLandscape = useIsLandscape();
   const { height } = useWindowDimensions();
   const viewport = useViewport(wallClimb);
@@ -48,7 +50,9 @@ export function ImportPreviewPanel({
           isLandscape ? styles.fill : [styles.panel, { maxHeight: height * MAX_PANEL_FRACTION }]
         }
       >
-        <ScrollPage footer={footer}>
+        {/* The key returns to the notices when the target changes. */}
+        <ScrollPage key={preview.merge?.local.id} footer={footer}>
+          {notices}
           <View style={styles.details}>
             <Text role="heading" variant="title">
               {climb.name}
@@ -65,10 +69,6 @@ export function ImportPreviewPanel({
             </Text>
           </View>
           {children}
-          {isWallPhotoMissing && <Notice message={strings.betaFile.missingWallPhoto} />}
-          {missingMediaCount > 0 && (
-            <Notice message={strings.betaFile.missingMedia(missingMediaCount)} />
-          )}
         </ScrollPage>
       </View>
     </WallLayout>

@@ -5,9 +5,8 @@ import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 
 import { CheckboxRow } from './CheckboxRow';
-import { Notice } from './Notice';
 import { SenderField } from './SenderField';
-import { countClampedPoints, listExceededLimits, type MergeOptions } from '../merge/mergeClimbs';
+import type { MergeOptions } from '../merge/mergeClimbs';
 import { listAdditionNames } from '../rules/describeDiff';
 import type { MergePlan } from '../services/mergeArchive';
 
@@ -17,7 +16,7 @@ interface MergeDetailsProps {
   onChange: (changes: Partial<MergeOptions>) => void;
 }
 
-/** What a merge adds, with a tick on each beta, and any limit that prevents it. */
+/** What a merge adds, with a tick on each beta. */
 export function MergeDetails({ plan, options, onChange }: MergeDetailsProps): ReactElement {
   const { diff, restoredFiles } = plan;
   const { merge } = strings;
@@ -27,7 +26,6 @@ export function MergeDetails({ plan, options, onChange }: MergeDetailsProps): Re
   const hasBetas = equalNames.length < diff.betas.length;
   const additionNames = listAdditionNames(diff);
   if (restoredFiles.length > 0) additionNames.push(merge.missingFileCount(restoredFiles.length));
-  const clampedCount = countClampedPoints(diff, options);
 
   function setBetaChecked(betaId: string, isChecked: boolean): void {
     const otherIds = options.betaIds.filter((id) => id !== betaId);
@@ -40,14 +38,6 @@ export function MergeDetails({ plan, options, onChange }: MergeDetailsProps): Re
 
   return (
     <>
-      {listExceededLimits(diff, options).map(({ limitName, count }) => (
-        <Notice
-          key={limitName}
-          title={strings.errors.byLimit[limitName]}
-          message={`${merge.overLimit(count)} ${limitName === 'betaCount' ? merge.untickBetas : merge.deleteSome}`}
-        />
-      ))}
-      {clampedCount > 0 && <Notice message={merge.outsidePhoto(clampedCount)} />}
       {diff.betas.map(
         ({ beta, status }) =>
           status !== 'equal' && (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlaybackControls, WallLayout } from '@/canvas';
 import { Chip, IconButton, KeepAwakeWhileFocused, Screen } from '@/components/ui';
@@ -14,11 +14,16 @@ import { StepStrip } from '../components/StepStrip';
 import { useComparison } from '../hooks/useComparison';
 import { SIDES } from '../rules/alignMoveSequences';
 
+/** In a smaller window, the captions would leave the walls about 160 points of height. */
+const MIN_WINDOW_SIDE_FOR_CAPTIONS = 360;
+
 export function CompareScreen(): ReactElement {
   // Nothing is edited here, and a snapshot keeps both betas even if a failed write removes one.
   const [climb] = useState(useOpenClimb());
   const comparison = useComparison(climb);
   const { sides, playback, chooseBeta, isAligned, toggleAligned, isOverlaid } = comparison;
+  const { width, height } = useWindowDimensions();
+  const hasCaptions = Math.min(width, height) >= MIN_WINDOW_SIDE_FOR_CAPTIONS;
   const overlayButton = (
     <IconButton
       variant="header"
@@ -51,7 +56,7 @@ export function CompareScreen(): ReactElement {
               ))}
             </View>
             <ComparePanes climb={climb} comparison={comparison} />
-            <CaptionRow comparison={comparison} />
+            {hasCaptions && <CaptionRow comparison={comparison} />}
           </>
         }
       >

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { chooseFile, openPreview, tapControl } from './support/preview';
+import { shareClimbFile, toUnrelatedFile } from './support/shareClimbFile';
+
+const LONGEST_NAME = 'Where the wild walls wander west of the Wetterhorn '.repeat(2);
+
+async function openSample(testContext, name: RegExp) {
+  const viewport = { width: 320, height: 568 };
+  const page = await openPreview(testContext, '/?sample', { viewport, reducedMotion: 'reduce' });
+  await tapControl(page, name);
+  return page;
+}
+
+test('Compare gives its walls over a third of a small phone', async (testContext) => {
+  const page = await openSample(testContext, /^Blue Streak/);
+
+  await tapControl(page, 'Compare');
+
+  const { height } = await page.getByRole('slider', { name: 'Wall of beta A' }).boundingBox();
+  assert.ok(height >= 220, `height is ${height}`);
+});
+
+test('Import shows that the walls differ above its buttons, despite a long name', async (testContext) => {
+  const page = await openSample(testContext, /^Blue Streak/);
+  await tapControl(page, 'Edit Climb');
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
+  await tapControl(page, 'Save');
+  const file = toUnrelatedFile(await shareClimbFile(page));
+  await tapControl(page, 'Back');
+
+  await chooseFile(page, 'Import a .beta file', 'button', file);
+  await tapControl(page, 'Add to a climb…');
+  await tapControl(page, /^Pink Tooth/);
+
+  const button = await page.getByRole('button', { name: 'Line up by hand' }).boundingBox();
+  const notice = await page.getByText('Their wall doesn’t match yours').boundingBox();
+  assert.ok(notice.y + notice.height < button.y, `notice.y is ${notice.y}`);
+});
