@@ -13,7 +13,7 @@ import {
 import * as levelCodes from './levelCodes';
 import { createPatternLookup, type LevelPattern } from './levelPatterns';
 import type { NalUnitWriter } from './NalUnitWriter';
-import type { Plane } from './picture';
+import type { BlockPosition, Plane } from './picture';
 import type { BlockLevels } from './quantization';
 
 // Read once, as each use of an imported name calls a getter.
@@ -23,7 +23,8 @@ const { LEVEL_CODES, MAX_LEVEL } = levelCodes;
 const MAX_JOINED_BIT_COUNT = 31;
 const MAX_TRAILING_ONE_COUNT = 3;
 
-const TOKEN_TABLES_BY_NC = Array.from({ length: 17 }, (_, nC) => {
+const TOKEN_TABLES_BY_DOUBLED_NC = Array.from({ length: 33 }, (_, doubledNc) => {
+  const nC = Math.ceil(doubledNc / 2);
   if (nC < 2) return COEFF_TOKENS_NC_0;
   if (nC < 4) return COEFF_TOKENS_NC_2;
   return nC < 8 ? COEFF_TOKENS_NC_4 : COEFF_TOKENS_NC_8;
@@ -92,28 +93,47 @@ function writeLevels(
   }
 }
 
-/** Writes the block at `column` and `row`. `maxCount` is 16 for luma and 15 for chroma AC. */
-export function writeResidualBlock(
-  writer: NalUnitWriter,
-  levels: BlockLevels,
-  maxCount: number,
-  { levelCounts, columnCount }: Plane,
-  column: number,
-  row: number,
-): void {
-  // Clause 9.2.1: nC is the mean level count of the blocks to the left and above.
-  const index = row * columnCount + column;
-  const sum = (column ? levelCounts[index - 1] : 0) + (row ? levelCounts[index - columnCount] : 0);
-  const tokens = TOKEN_TABLES_BY_NC[column && row ? (sum + 1) >> 1 : sum];
+interface CodedBlocks {
+  plane: Plane;
+  /** In coding order. */
+  blocks: (BlockPosition & { levels: BlockLevels })[];
+}
 
-  const { mask } = levels;
-  if (!mask) {
-    const { value, bitCount } = tokens[0][0];
-    return writer.writeBits(value, bitCount);
+/**
+ * Writes each group of four blocks that has a bit in `groupMask`. The first block is at
+ * `firstColumn` and `firstRow` of the plane. `maxCount` is 16 for luma and 15 for chroma AC.
+ */
+export function writeResidualBlocks(
+  writer: NalUnitWriter,
+  { plane, blocks }: CodedBlocks,
+  groupMask: number,
+  maxCount: number,
+  firstColumn: number,
+  firstRow: number,
+): void {
+  const { levelCounts, columnCount } = plane;
+  for (let groupEnd = 4; groupMask; groupEnd += 4, groupMask >>= 1) {
+    if (!(groupMask & 1)) continue;
+    for (let blockIndex = groupEnd - 4; blockIndex < groupEnd; blockIndex += 1) {
+      const block = blocks[blockIndex];
+      const column = firstColumn + block.column;
+      const row = firstRow + block.row;
+      const index = row * columnCount + column;
+      // Clause 9.2.1: nC is the mean level count of the blocks to the left and above.
+      const sum =
+        (column ? levelCounts[index - 1] : 0) + (row ? levelCounts[index - columnCount] : 0);
+      const tokens = TOKEN_TABLES_BY_DOUBLED_NC[column && row ? sum : sum * 2];
+      const { mask, values } = block.levels;
+      if (mask) {
+        const pattern = getPattern(mask);
+        levelCounts[index] = pattern.count;
+        writeLevels(writer, values, pattern, maxCount, tokens);
+      } else {
+        const { value, bitCount } = tokens[0][0];
+        writer.writeBits(value, bitCount);
+      }
+    }
   }
-  const pattern = getPattern(mask);
-  levelCounts[index] = pattern.count;
-  writeLevels(writer, levels.values, pattern, maxCount, tokens);
 }
 
 export function writeChromaDcBlock(writer: NalUnitWriter, levels: BlockLevels): void {

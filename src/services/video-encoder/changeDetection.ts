@@ -1,10 +1,6 @@
-// In a block mask, bit N stands for luma block N of a macroblock.
-
 import type { Rect, Size } from '@/domain/types';
 
-import { BLOCK_POSITIONS, MACROBLOCK_SIZE } from './picture';
-
-export const ALL_BLOCKS = 0xffff;
+import { ALL_BLOCKS, BLOCK_POSITIONS } from './picture';
 
 /** By N: the mask of the first N columns of blocks, and of the first N rows. */
 const LEADING_COLUMN_MASKS = [0, 0x0505, 0x0f0f, 0x5f5f, ALL_BLOCKS];
@@ -89,11 +85,18 @@ export function findChangedBlocks(
 
 /** True if every pixel of the macroblock at `x` in a row is the same. */
 export function isSolidColor(pixels: Int32Array, x: number): boolean {
-  const size = MACROBLOCK_SIZE;
   const color = pixels[x];
-  for (let line = x; line < pixels.length; line += pixels.length / size) {
-    for (let index = line; index < line + size; index += 1) {
-      if (pixels[index] !== color) return false;
+  const { length } = pixels;
+  for (let line = x; line < length; line += length >> 4) {
+    for (let index = line, groupCount = 4; groupCount; groupCount -= 1, index += 1) {
+      if (
+        pixels[index] !== color ||
+        pixels[++index] !== color ||
+        pixels[++index] !== color ||
+        pixels[++index] !== color
+      ) {
+        return false;
+      }
     }
   }
   return true;

@@ -1,8 +1,10 @@
 import type { Size } from '@/domain/types';
 
 import type { VideoFrame } from '../VideoEncoder';
-import type { Picture } from './picture';
-import { createReferenceFrame, encodeSlice } from './slice';
+import { createFrameReader } from './frameReader';
+import { createPicture, type Picture } from './picture';
+import { createResidualCoder, type ResidualCoder } from './residual';
+import { encodeSlice } from './slice';
 
 const KEYFRAME_QP = 26;
 const PREDICTED_FRAME_QP = 28;
@@ -26,16 +28,23 @@ export interface H264Encoder {
 }
 
 export function createH264Encoder(size: Size): H264Encoder {
-  const reference = createReferenceFrame(size);
+  const picture = createPicture(size);
+  const readFrame = createFrameReader(picture, size);
+  const codersByQp = new Map<number, ResidualCoder>();
   let frameNumber = 0;
   let keyframeCount = 0;
 
   return {
-    picture: reference.picture,
+    picture,
 
     async encodeFrame(frame, onBatchEncoded) {
-      const encodeWithQp = (qp: number): Promise<Uint8Array> =>
-        encodeSlice(reference, frame, { frameNumber, keyframeCount, qp }, onBatchEncoded);
+      const changedMacroblocks = await readFrame(frame, onBatchEncoded);
+      function encodeWithQp(qp: number): Promise<Uint8Array> {
+        const coder = codersByQp.get(qp) ?? createResidualCoder(picture, qp);
+        codersByQp.set(qp, coder);
+        const header = { frameNumber, keyframeCount, qp };
+        return encodeSlice(picture, changedMacroblocks, coder, header, onBatchEncoded);
+      }
 
       if (frame.isSceneCut) frameNumber = 0;
       let qp = frameNumber === 0 ? KEYFRAME_QP : PREDICTED_FRAME_QP;

@@ -2,11 +2,12 @@
 
 import * as cavlc from './cavlc';
 import type { NalUnitWriter } from './NalUnitWriter';
-import type { SourceMacroblock } from './picture';
+import type { Macroblock } from './picture';
 import { CHROMA_PATTERNS, type ResidualCoder } from './residual';
 
 // Read once, as each use of an imported name calls a getter.
-const { writeChromaDcBlock, writeResidualBlock } = cavlc;
+const { writeChromaDcBlock, writeResidualBlocks } = cavlc;
+const { none: NO_CHROMA, dcOnly: CHROMA_DC_ONLY } = CHROMA_PATTERNS;
 
 // Table 9-4 (a): coded_block_pattern by codeNum.
 const INTRA_PATTERNS = [
@@ -18,64 +19,43 @@ const INTER_PATTERNS = [
   40, 39, 43, 45, 46, 17, 18, 20, 24, 19, 21, 26, 28, 23, 27, 29, 30, 22, 25, 38, 41,
 ];
 
-function writeChromaAc(
-  writer: NalUnitWriter,
-  { plane, blocks }: ResidualCoder['blue'],
-  macroblock: SourceMacroblock,
-): void {
-  const firstColumn = macroblock.column * 2;
-  const firstRow = macroblock.row * 2;
-  for (let index = 0; index < 4; index += 1) {
-    const { column, row, levels } = blocks[index];
-    writeResidualBlock(writer, levels, 15, plane, firstColumn + column, firstRow + row);
-  }
-}
-
 /** Clause 7.3.5.3. */
 function writeResidual(
   writer: NalUnitWriter,
   { luma, blue, red }: ResidualCoder,
-  macroblock: SourceMacroblock,
+  { column, row }: Macroblock,
   codedBlockPattern: number,
 ): void {
-  const firstColumn = macroblock.column * 4;
-  const firstRow = macroblock.row * 4;
-  const { plane, blocks } = luma;
-  for (let index = 0; index < 16; index += 1) {
-    if (!((codedBlockPattern >> (index >> 2)) & 1)) continue;
-    const { column, row, levels } = blocks[index];
-    writeResidualBlock(writer, levels, 16, plane, firstColumn + column, firstRow + row);
-  }
-
+  writeResidualBlocks(writer, luma, codedBlockPattern & 0xf, 16, column * 4, row * 4);
   const chromaPattern = codedBlockPattern >> 4;
-  if (chromaPattern === CHROMA_PATTERNS.none) return;
+  if (chromaPattern === NO_CHROMA) return;
   writeChromaDcBlock(writer, blue.dcLevels);
   writeChromaDcBlock(writer, red.dcLevels);
-  if (chromaPattern === CHROMA_PATTERNS.dcOnly) return;
-  writeChromaAc(writer, blue, macroblock);
-  writeChromaAc(writer, red, macroblock);
+  if (chromaPattern === CHROMA_DC_ONLY) return;
+  writeResidualBlocks(writer, blue, 1, 15, column * 2, row * 2);
+  writeResidualBlocks(writer, red, 1, 15, column * 2, row * 2);
 }
 
 /** Writes a macroblock whose levels are in `coder`. */
 export function writeMacroblock(
   writer: NalUnitWriter,
   coder: ResidualCoder,
-  macroblock: SourceMacroblock,
+  macroblock: Macroblock,
   codedBlockPattern: number,
+  isIntra: boolean,
   isKeyframe: boolean,
 ): void {
-  // mb_type: 0 is I_NxN in an I slice. In a P slice, 0 is P_L0_16x16 and 5 is I_NxN.
-  writer.writeUnsignedGolomb(macroblock.isIntra && !isKeyframe ? 5 : 0);
-  if (macroblock.isIntra) {
+  if (isIntra) {
+    writer.writeUnsignedGolomb(isKeyframe ? 0 : 5); // mb_type: I_NxN
     // The predicted mode is DC wherever the neighbours use DC or do not exist (clause 8.3.1.1).
     writer.writeBits(0xffff, 16); // prev_intra4x4_pred_mode_flag of each block
-    writer.writeUnsignedGolomb(0); // intra_chroma_pred_mode: DC
+    writer.writeBits(1, 1); // intra_chroma_pred_mode: ue(0) is DC
   } else {
-    writer.writeBits(0b11, 2); // mvd_l0: se(0) horizontally and vertically
+    writer.writeBits(0b111, 3); // mb_type: ue(0) is P_L0_16x16; mvd_l0: se(0) on each axis
   }
-  const patterns = macroblock.isIntra ? INTRA_PATTERNS : INTER_PATTERNS;
+  const patterns = isIntra ? INTRA_PATTERNS : INTER_PATTERNS;
   writer.writeUnsignedGolomb(patterns.indexOf(codedBlockPattern));
   if (codedBlockPattern === 0) return;
-  writer.writeSignedGolomb(0); // mb_qp_delta
+  writer.writeBits(1, 1); // mb_qp_delta: se(0)
   writeResidual(writer, coder, macroblock, codedBlockPattern);
 }

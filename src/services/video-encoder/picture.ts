@@ -4,6 +4,9 @@ import type { Size } from '@/domain/types';
 
 export const MACROBLOCK_SIZE = 16;
 
+/** In a block mask, bit N stands for luma block N of a macroblock. */
+export const ALL_BLOCKS = 0xffff;
+
 /** Where a 4 × 4 block is in its macroblock, in blocks. */
 export interface BlockPosition {
   column: number;
@@ -33,26 +36,24 @@ export interface Plane {
   levelCounts: Uint8Array;
 }
 
+export interface Macroblock {
+  /** Its index in raster order. */
+  address: number;
+  /** Its position in the picture, in macroblocks. */
+  column: number;
+  row: number;
+  /** The blocks that changed in the latest frame that changed any. */
+  changedMask: number;
+  /** True if all its pixels are the same. */
+  isSolid: boolean;
+}
+
 /** A 4:2:0 picture. Each frame updates it in place, and is predicted from what it held. */
 export interface Picture {
   luma: Plane;
   blue: Plane;
   red: Plane;
-}
-
-/** A macroblock of the frame that is being encoded. */
-export interface SourceMacroblock {
-  /** Its position in the frame, in macroblocks. */
-  column: number;
-  row: number;
-  /** The 16 lines of the frame in that row. A pixel is 0xAABBGGRR. */
-  pixels: Int32Array;
-  /** Bit N is set if luma block N is to be coded. */
-  blockMask: number;
-  /** True to predict it from its neighbours, false to predict it from the previous picture. */
-  isIntra: boolean;
-  /** True if all its pixels are the same. */
-  isSolid: boolean;
+  macroblocks: Macroblock[];
 }
 
 function createPlane(columnCount: number, rowCount: number): Plane {
@@ -69,9 +70,18 @@ export function createPicture({ width, height }: Size): Picture {
   if (width % MACROBLOCK_SIZE !== 0 || height % MACROBLOCK_SIZE !== 0) {
     throw new Error(`size ${width} × ${height} is not a multiple of ${MACROBLOCK_SIZE}`);
   }
+  const columnCount = width / MACROBLOCK_SIZE;
+  const macroblockCount = (columnCount * height) / MACROBLOCK_SIZE;
   return {
     luma: createPlane(width >> 2, height >> 2),
     blue: createPlane(width >> 3, height >> 3),
     red: createPlane(width >> 3, height >> 3),
+    macroblocks: Array.from({ length: macroblockCount }, (_, address) => ({
+      address,
+      column: address % columnCount,
+      row: Math.floor(address / columnCount),
+      changedMask: 0,
+      isSolid: false,
+    })),
   };
 }

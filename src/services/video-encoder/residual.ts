@@ -3,11 +3,12 @@
 import * as intraPrediction from './intraPrediction';
 import * as pairs from './pairs';
 import {
+  ALL_BLOCKS,
   BLOCK_POSITIONS,
   type BlockPosition,
+  type Macroblock,
   type Picture,
   type Plane,
-  type SourceMacroblock,
 } from './picture';
 import * as quantization from './quantization';
 import * as reconstruction from './reconstruction';
@@ -85,7 +86,9 @@ export function createResidualCoder({ luma, blue, red }: Picture, qp: number): R
 /** Returns CodedBlockPatternLuma: a bit for each 8 × 8 quadrant that has a level. */
 function codeLuma(
   { plane, quantizer, blocks }: Component,
-  { column, row, blockMask, isIntra, isSolid }: SourceMacroblock,
+  { column, row, isSolid }: Macroblock,
+  blockMask: number,
+  isIntra: boolean,
 ): number {
   const firstColumn = column * 4;
   const firstRow = row * 4;
@@ -139,7 +142,9 @@ function measureResidual(
 /** Returns one of CHROMA_PATTERNS. */
 function codeChroma(
   { plane, quantizer, blocks, dcCoefficients, dcLevels }: ChromaComponent,
-  { column, row, blockMask, isIntra }: SourceMacroblock,
+  { column, row }: Macroblock,
+  blockMask: number,
+  isIntra: boolean,
 ): number {
   if (isIntra) predictChromaBlocks(plane, column * 2, row * 2);
   const origin = (row * plane.columnCount + column) * 16;
@@ -177,8 +182,13 @@ function codeChroma(
 /** Updates the coder's levels and the picture. Returns coded_block_pattern (clause 7.4.5). */
 export function codeResidual(
   { luma, blue, red }: ResidualCoder,
-  macroblock: SourceMacroblock,
+  macroblock: Macroblock,
+  isIntra: boolean,
 ): number {
-  const chromaPattern = Math.max(codeChroma(blue, macroblock), codeChroma(red, macroblock));
-  return (chromaPattern << 4) | codeLuma(luma, macroblock);
+  const blockMask = isIntra ? ALL_BLOCKS : macroblock.changedMask;
+  const chromaPattern = Math.max(
+    codeChroma(blue, macroblock, blockMask, isIntra),
+    codeChroma(red, macroblock, blockMask, isIntra),
+  );
+  return (chromaPattern << 4) | codeLuma(luma, macroblock, blockMask, isIntra);
 }
