@@ -93,39 +93,60 @@ function listPhrases(context: PhraseContext, steps: MoveStep[], moveIndex: numbe
   return [...limbPhrases, ...clipPhrases];
 }
 
-export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): MoveStep[] {
-  const context: PhraseContext = {
-    canvasSize: getCanvasSize(wall),
-    holdsById: new Map(wall.holds.map((hold) => [hold.id, hold])),
-  };
-  const steps: MoveStep[] = [];
+interface Derivation {
+  wall: StepWall;
+  context: PhraseContext;
+  steps: MoveStep[];
+}
 
-  moves.forEach((move, moveIndex) => {
-    const { technique, protectionId } = move;
-    const previousStep = steps.at(-1);
-    const previousPose = previousStep?.pose ?? {};
-    const pose = { ...previousPose, ...move.limbs };
-    const changedLimbs = LIMBS.filter((limb) => !isSamePosition(previousPose[limb], pose[limb]));
-    const activeTechniques: MoveStep['activeTechniques'] = {};
-    for (const limb of Object.keys(previousStep?.activeTechniques ?? {}) as Limb[]) {
-      const activeTechnique = previousStep?.activeTechniques[limb];
-      if (activeTechnique && !changedLimbs.includes(limb)) activeTechniques[limb] = activeTechnique;
-    }
+function appendStep({ wall, context, steps }: Derivation, move: Move): void {
+  const moveIndex = steps.length;
+  const { technique, protectionId } = move;
+  const previousStep = steps.at(-1);
+  const previousPose = previousStep?.pose ?? {};
+  const pose = { ...previousPose, ...move.limbs };
+  const changedLimbs = LIMBS.filter((limb) => !isSamePosition(previousPose[limb], pose[limb]));
+  const activeTechniques: MoveStep['activeTechniques'] = {};
+  for (const limb of Object.keys(previousStep?.activeTechniques ?? {}) as Limb[]) {
+    const activeTechnique = previousStep?.activeTechniques[limb];
+    if (activeTechnique && !changedLimbs.includes(limb)) activeTechniques[limb] = activeTechnique;
+  }
 
-    steps.push({
-      move,
-      moveIndex,
-      pose,
-      changedLimbs,
-      sectionName: move.sectionName ?? previousStep?.sectionName ?? null,
-      clip: protectionId ? getClip(wall, getById(wall.protection, protectionId)) : null,
-      activeTechniques,
-      listPhrases: () => listPhrases(context, steps, moveIndex),
-    });
-
-    const limbKind = technique && TECHNIQUE_LIMB_KINDS[technique];
-    const techniqueLimb = limbKind && findLastMovedLimb(context, steps, limbKind);
-    if (techniqueLimb) activeTechniques[techniqueLimb] = technique;
+  steps.push({
+    move,
+    moveIndex,
+    pose,
+    changedLimbs,
+    sectionName: move.sectionName ?? previousStep?.sectionName ?? null,
+    clip: protectionId ? getClip(wall, getById(wall.protection, protectionId)) : null,
+    activeTechniques,
+    listPhrases: () => listPhrases(context, steps, moveIndex),
   });
-  return steps;
+
+  const limbKind = technique && TECHNIQUE_LIMB_KINDS[technique];
+  const techniqueLimb = limbKind && findLastMovedLimb(context, steps, limbKind);
+  if (techniqueLimb) activeTechniques[techniqueLimb] = technique;
+}
+
+const WALL_FIELDS = ['holds', 'protection', 'photoWidth', 'photoHeight'] as const;
+
+/** Starts with the steps of `previous` that come before the first changed move. */
+function startDerivation(wall: StepWall, moves: Move[], previous?: Derivation): Derivation {
+  if (previous && WALL_FIELDS.every((field) => wall[field] === previous.wall[field])) {
+    const changedStep = previous.steps.find(({ move, moveIndex }) => move !== moves[moveIndex]);
+    return { ...previous, wall, steps: previous.steps.slice(0, changedStep?.moveIndex) };
+  }
+  const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
+  return { wall, context: { canvasSize: getCanvasSize(wall), holdsById }, steps: [] };
+}
+
+const derivationsByStart = new WeakMap<Move, Derivation>();
+
+/** After an edit of a move, the steps before it are the same objects as in the previous result. */
+export function getMoveSteps(wall: StepWall, { moves }: Pick<Beta, 'moves'>): MoveStep[] {
+  if (moves.length === 0) return [];
+  const derivation = startDerivation(wall, moves, derivationsByStart.get(moves[0]));
+  for (const move of moves.slice(derivation.steps.length)) appendStep(derivation, move);
+  derivationsByStart.set(moves[0], derivation);
+  return derivation.steps;
 }

@@ -18,7 +18,7 @@ function getWallCanvas() {
   return screen.UNSAFE_getAllByType(WallCanvas).at(-1);
 }
 
-function getWallGesture(name: string) {
+export function getWallGesture(name: string) {
   const { gesture } = within(getWallCanvas()).UNSAFE_getAllByType(GestureDetector)[0].props;
   return gesture.toGestureArray().find(({ config }) => config.testId === `wall-${name}`);
 }

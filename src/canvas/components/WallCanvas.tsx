@@ -43,27 +43,28 @@ export function WallCanvas({
 
   return (
     <View style={styles.container}>
-      <GestureDetector gesture={gesture ?? standardGesture}>
-        <View
-          testID="wall"
-          collapsable={false}
-          onLayout={handleLayout}
-          style={StyleSheet.absoluteFill}
-          {...getAccessibilityProps(accessibility)}
-        >
-          {viewport.isMeasured && (
-            <WallScene
-              viewport={viewport}
-              getPhoto={() => photo}
-              staticShapes={staticShapes}
-              movingShapes={movingShapes}
-              areShapesHidden={areShapesHidden}
-              imageLayer={imageLayer}
-              magnifiedDrag={drag?.pixelBox ? undefined : drag?.activeDrag}
-            />
-          )}
-        </View>
-      </GestureDetector>
+      <View
+        testID="wall"
+        onLayout={handleLayout}
+        style={StyleSheet.absoluteFill}
+        {...getAccessibilityProps(accessibility)}
+      >
+        {viewport.isMeasured && (
+          <WallScene
+            viewport={viewport}
+            getPhoto={() => photo}
+            staticShapes={staticShapes}
+            movingShapes={movingShapes}
+            areShapesHidden={areShapesHidden}
+            imageLayer={imageLayer}
+            magnifiedDrag={drag?.targets.pixelBox ? undefined : drag?.activeDrag}
+          />
+        )}
+        {/* Over the scene, not around it: each render of a detector configures its handlers again. */}
+        <GestureDetector gesture={gesture ?? standardGesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+      </View>
       {photo === undefined && (
         <ActivityIndicator
           aria-label={strings.common.loading}

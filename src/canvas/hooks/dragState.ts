@@ -1,18 +1,16 @@
 import { findBoxHandleIndex } from '@/domain/boxHandles';
 import { clamp } from '@/domain/geometry';
 import { findSnapIndex, findTargetIndex, type TouchTarget } from '@/domain/snapping';
-import type { Point, Rect, Size } from '@/domain/types';
+import type { Point, Size } from '@/domain/types';
 import { fromScreenPoint, type ViewTransform } from '@/domain/viewport';
 
-import type { ActiveDrag } from './useDrag';
+import type { ActiveDrag, DragTargets } from './useDrag';
 
 /** Null if no handle is under `screenPoint`. */
 export function startDrag(
-  handles: TouchTarget[],
+  { handles, pixelBox, isCenteredOnFinger }: DragTargets,
   screenPoint: Point,
   transform: ViewTransform,
-  isCenteredOnFinger: boolean,
-  pixelBox?: Rect,
 ): ActiveDrag | null {
   'worklet';
   const finger = fromScreenPoint(screenPoint, transform);

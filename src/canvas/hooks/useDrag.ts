@@ -18,7 +18,8 @@ export interface ActiveDrag {
   isDropped: boolean;
 }
 
-export interface DragOptions {
+/** Plain data, which the UI thread reads. */
+export interface DragTargets {
   /** What can be dragged. */
   handles: TouchTarget[];
   /** Given if `handles` are the BOX_HANDLES of a box. Such a drag shows no magnifier. */
@@ -27,15 +28,19 @@ export interface DragOptions {
   isCenteredOnFinger?: boolean;
   /** Entering one of these gives a light haptic. */
   snapTargets?: TouchTarget[];
+}
+
+interface DragOptions extends DragTargets {
   onDrop: (handleIndex: number, touch: WallTouch, startPixelPoint: Point) => void;
 }
 
-export interface DragController extends DragOptions {
+export interface DragController extends Pick<DragOptions, 'onDrop'> {
+  targets: DragTargets;
   activeDrag: SharedValue<ActiveDrag | null>;
 }
 
 /** One-finger dragging on a WallCanvas. It causes no React render before the drop. */
-export function useDrag(options: DragOptions): DragController {
+export function useDrag({ onDrop, ...targets }: DragOptions): DragController {
   const activeDrag = useSharedValue<ActiveDrag | null>(null);
   const [dropCount, setDropCount] = useState(0);
 
@@ -44,10 +49,10 @@ export function useDrag(options: DragOptions): DragController {
     if (activeDrag.get()?.isDropped) activeDrag.set(null);
   }, [activeDrag, dropCount]);
 
-  function onDrop(handleIndex: number, touch: WallTouch, startPixelPoint: Point): void {
-    options.onDrop(handleIndex, touch, startPixelPoint);
+  function handleDrop(handleIndex: number, touch: WallTouch, startPixelPoint: Point): void {
+    onDrop(handleIndex, touch, startPixelPoint);
     setDropCount((count) => count + 1);
   }
 
-  return { ...options, onDrop, activeDrag };
+  return { targets, onDrop: handleDrop, activeDrag };
 }

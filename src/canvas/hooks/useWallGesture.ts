@@ -1,22 +1,22 @@
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { playLightHaptic } from '@/components/ui';
+import { playLightHaptic, useStableCallback } from '@/components/ui';
 import { isSecondTapOfControl } from '@/components/ui/useDoubleTapGuard';
 import { isOnCanvas, toNormalizedPoint } from '@/domain/geometry';
-import type { TouchTarget, WallTouch } from '@/domain/snapping';
+import type { WallTouch } from '@/domain/snapping';
 import type { Point } from '@/domain/types';
 import { fromScreenPoint, panViewport, zoomViewport } from '@/domain/viewport';
 
 import { moveDrag, startDrag } from './dragState';
-import type { DragController } from './useDrag';
+import type { DragController, DragTargets } from './useDrag';
 import type { ViewportController } from './useViewport';
 
 /** A finger that travels further than this many screen points pans or drags instead of tapping. */
 const TAP_TOLERANCE = 8;
-const NO_TARGETS: TouchTarget[] = [];
+const NO_DRAG_TARGETS: DragTargets = { handles: [] };
 
 export interface WallGestureOptions {
   viewport: ViewportController;
@@ -40,6 +40,14 @@ function createWindowTap(x: number, y: number): WindowTap {
 interface TouchState {
   touchDownPoint: SharedValue<Point>;
   isMultiTouch: SharedValue<boolean>;
+  dragTargets: SharedValue<DragTargets>;
+  activeDrag: DragController['activeDrag'] | undefined;
+}
+
+interface GestureCallbacks {
+  onTap: (touch: WallTouch, windowTap: WindowTap) => void;
+  onDrop: DragController['onDrop'];
+  onViewportGesture: () => void;
 }
 
 type GestureViewport = Pick<
@@ -49,18 +57,9 @@ type GestureViewport = Pick<
 
 function createWallGesture(
   { layout, liveViewport, liveTransform, setSettledViewport }: GestureViewport,
-  { touchDownPoint, isMultiTouch }: TouchState,
-  { onTap, drag, onViewportGesture }: Omit<WallGestureOptions, 'viewport'>,
+  { touchDownPoint, isMultiTouch, dragTargets, activeDrag }: TouchState,
+  { onTap, onDrop, onViewportGesture }: GestureCallbacks,
 ): ComposedGesture {
-  const {
-    activeDrag,
-    handles = NO_TARGETS,
-    pixelBox,
-    onDrop,
-    snapTargets = NO_TARGETS,
-    isCenteredOnFinger = false,
-  } = drag ?? {};
-
   const toWallTouch = (pixelPoint: Point): WallTouch => {
     'worklet';
     return {
@@ -74,17 +73,13 @@ function createWallGesture(
     scheduleOnRN(setSettledViewport, { ...liveViewport.get() });
   };
 
-  function handleTap(touch: WallTouch, { windowPoint, epochMs }: WindowTap): void {
-    if (!isSecondTapOfControl(windowPoint, epochMs)) onTap?.(touch);
-  }
-
   const tap = Gesture.Tap()
     .withTestId('wall-tap')
     .maxDistance(TAP_TOLERANCE)
     .onEnd((event, isSuccessful) => {
       const touch = toWallTouch(fromScreenPoint(event, liveTransform.get()));
       if (isSuccessful && !isMultiTouch.get() && isOnCanvas(touch.point)) {
-        scheduleOnRN(handleTap, touch, createWindowTap(event.absoluteX, event.absoluteY));
+        scheduleOnRN(onTap, touch, createWindowTap(event.absoluteX, event.absoluteY));
       }
     });
 
@@ -100,16 +95,10 @@ function createWallGesture(
     .onStart(() => {
       const startedDrag = isMultiTouch.get()
         ? null
-        : startDrag(
-            handles,
-            touchDownPoint.get(),
-            liveTransform.get(),
-            isCenteredOnFinger,
-            pixelBox,
-          );
+        : startDrag(dragTargets.get(), touchDownPoint.get(), liveTransform.get());
       activeDrag?.set(startedDrag);
       if (startedDrag) scheduleOnRN(playLightHaptic);
-      else if (onViewportGesture) scheduleOnRN(onViewportGesture);
+      else scheduleOnRN(onViewportGesture);
     })
     .onChange((event) => {
       const currentDrag = activeDrag?.get();
@@ -124,7 +113,7 @@ function createWallGesture(
         event,
         liveTransform.get(),
         layout.canvasSize,
-        snapTargets,
+        dragTargets.get().snapTargets ?? [],
       );
       if (movedDrag.snapTarget && movedDrag.snapTarget !== currentDrag.snapTarget) {
         scheduleOnRN(playLightHaptic);
@@ -135,7 +124,7 @@ function createWallGesture(
       const endedDrag = activeDrag?.get();
       if (!endedDrag) return settleViewport();
       activeDrag?.set(isSuccessful ? { ...endedDrag, isDropped: true } : null);
-      if (isSuccessful && onDrop) {
+      if (isSuccessful) {
         scheduleOnRN(
           onDrop,
           endedDrag.handleIndex,
@@ -147,9 +136,7 @@ function createWallGesture(
 
   const pinch = Gesture.Pinch()
     .withTestId('wall-pinch')
-    .onStart(() => {
-      if (onViewportGesture) scheduleOnRN(onViewportGesture);
-    })
+    .onStart(() => scheduleOnRN(onViewportGesture))
     .onChange(({ scaleChange, focalX, focalY }) => {
       liveViewport.set(
         zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY }, layout),
@@ -160,37 +147,41 @@ function createWallGesture(
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }
 
-function useTouchState(): TouchState {
+function useTouchState(drag: DragController | undefined): TouchState {
   const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const isMultiTouch = useSharedValue(false);
-  return { touchDownPoint, isMultiTouch };
+  const targets = drag?.targets ?? NO_DRAG_TARGETS;
+  const dragTargets = useSharedValue(NO_DRAG_TARGETS);
+  useLayoutEffect(() => dragTargets.set(targets), [dragTargets, targets]);
+  return { touchDownPoint, isMultiTouch, dragTargets, activeDrag: drag?.activeDrag };
 }
 
-/** Two fingers pan and zoom. One finger taps, drags a handle, or pans. */
-export function useWallGesture({
-  viewport: { layout, liveViewport, liveTransform, setSettledViewport },
-  onTap,
-  drag,
-  onViewportGesture,
-}: WallGestureOptions): ComposedGesture {
-  const touchState = useTouchState();
-  // A new gesture sends all of its worklets to the UI thread again.
+function useGestureCallbacks(options: WallGestureOptions): GestureCallbacks {
+  const onTap = useStableCallback((touch: WallTouch, { windowPoint, epochMs }: WindowTap) => {
+    if (!isSecondTapOfControl(windowPoint, epochMs)) options.onTap?.(touch);
+  });
+  const onDrop: DragController['onDrop'] = useStableCallback((...drop) =>
+    options.drag?.onDrop(...drop),
+  );
+  const onViewportGesture = useStableCallback(() => options.onViewportGesture?.());
+  return { onTap, onDrop, onViewportGesture };
+}
+
+/**
+ * Two fingers pan and zoom. One finger taps, drags a handle, or pans. An edit keeps the gesture,
+ * since a new one sends all of its worklets to the UI thread again.
+ */
+export function useWallGesture(options: WallGestureOptions): ComposedGesture {
+  const { layout, liveViewport, liveTransform, setSettledViewport } = options.viewport;
+  const touchState = useTouchState(options.drag);
+  const callbacks = useGestureCallbacks(options);
   return useMemo(
     () =>
-      createWallGesture({ layout, liveViewport, liveTransform, setSettledViewport }, touchState, {
-        onTap,
-        drag,
-        onViewportGesture,
-      }),
-    [
-      layout,
-      liveViewport,
-      liveTransform,
-      setSettledViewport,
-      touchState,
-      onTap,
-      drag,
-      onViewportGesture,
-    ],
+      createWallGesture(
+        { layout, liveViewport, liveTransform, setSettledViewport },
+        touchState,
+        callbacks,
+      ),
+    [layout, liveViewport, liveTransform, setSettledViewport, touchState, callbacks],
   );
 }

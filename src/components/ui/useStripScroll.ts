@@ -50,7 +50,7 @@ export function useStripScroll<Item>(
     // A new last item can only be scrolled to once the content has grown.
     if (itemCount === laidOutCountRef.current) revealSelectedItem(true);
   }, [revealSelectedItem, itemCount, selectedIndex]);
-  const onContentSizeChange = useStableCallback<number>(() => {
+  const onContentSizeChange = useStableCallback(() => {
     laidOutCountRef.current = itemCount;
     revealSelectedItem(false);
   });

@@ -1,4 +1,4 @@
-import { buildClimb, buildMove, buildMoves, onHold } from '@test/support/builders';
+import { buildClimb, buildHold, buildMove, buildMoves, onHold } from '@test/support/builders';
 
 import { getMoveSteps } from '../moveSteps';
 
@@ -47,4 +47,37 @@ test('a foot technique on a hand move applies to the foot that moved last', () =
   ]);
 
   expect(steps[2].activeTechniques).toEqual({ LF: 'heelHook' });
+});
+
+describe('after an earlier derivation', () => {
+  const hold = buildHold({ id: 'b', label: 'old' });
+  const climb = buildClimb({ holds: [hold] });
+  const moves = buildMoves({ LH: onHold('a') }, { RH: onHold('b') }, { LF: onHold('c') });
+  const editedMoves = moves.with(1, buildMove({ limbs: { RH: onHold('d') } }));
+
+  test('the step before an edited move is the same object', () => {
+    const [firstStep] = getMoveSteps(climb, { moves });
+
+    expect(getMoveSteps(climb, { moves: editedMoves })[0]).toBe(firstStep);
+  });
+
+  test('an edit flows into the steps of unchanged later moves', () => {
+    getMoveSteps(climb, { moves });
+
+    expect(getMoveSteps(climb, { moves: editedMoves })[2].pose.RH).toEqual(onHold('d'));
+  });
+
+  test('a deleted last move has no step', () => {
+    getMoveSteps(climb, { moves });
+
+    expect(getMoveSteps(climb, { moves: moves.slice(0, 2) })).toHaveLength(2);
+  });
+
+  test('a phrase has the edited version of its hold', () => {
+    getMoveSteps(climb, { moves });
+
+    const steps = getMoveSteps({ ...climb, holds: [{ ...hold, label: 'new' }] }, { moves });
+
+    expect(steps[1].listPhrases()[0].hold.label).toBe('new');
+  });
 });

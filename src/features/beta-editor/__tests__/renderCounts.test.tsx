@@ -7,7 +7,7 @@ import { buildBeta, buildClimb, buildMoves, onFreePoint } from '@test/support/bu
 import { clearSettledRenders } from '@test/support/clearSettledRenders';
 import { openClimb, pressControl } from '@test/support/renderApp';
 import { createTestDevice } from '@test/support/testDevice';
-import { emitWallGestureFrames, layOutWall } from '@test/support/wall';
+import { emitWallGestureFrames, getWallGesture, layOutWall, tapWall } from '@test/support/wall';
 
 import { MoveCard } from '../components/MoveCard';
 
@@ -56,9 +56,19 @@ test.each([
 });
 
 test('an edit re-renders only the strip item that changed', async () => {
+  await pressControl(/^Move 2/, 'radio');
   MoveCard.mockClear();
 
   await pressControl('Dyno', 'checkbox');
 
-  expect(MoveCard.mock.calls.map(([{ step }]) => step.moveIndex)).toEqual([2]);
+  expect(MoveCard.mock.calls.map(([{ step }]) => step.moveIndex)).toEqual([1]);
+});
+
+test('placing a limb keeps the gesture of the wall', async () => {
+  const gesture = getWallGesture('pan');
+
+  await tapWall(0.4, 0.1);
+
+  await screen.findByRole('radio', { name: /^Move 4/ });
+  expect(getWallGesture('pan')).toBe(gesture);
 });

@@ -10,7 +10,8 @@ import { useSetting } from '@/store/hooks';
 import { describeMove } from '@/strings/describeMove';
 
 import type { BetaTool } from './BetaTools';
-import { useEditedBeta } from '../hooks/useEditedBeta';
+import { useEditedBeta, useMoveActions } from '../hooks/useEditedBeta';
+import { getSelectedStep } from '../rules/editedBeta';
 import { followClimber, getOpeningViewport } from '../rules/editorViewport';
 import { findActiveLimb } from '../rules/moveSelection';
 
@@ -26,8 +27,10 @@ export function BetaCanvas({
   videoLayout,
   onCloseTool,
 }: BetaCanvasProps): ReactElement {
-  const editedBeta = useEditedBeta();
-  const { climb, sequence, step, actions } = editedBeta;
+  const editedBeta = useEditedBeta((state) => state);
+  const actions = useMoveActions();
+  const { climb, sequence } = editedBeta;
+  const step = getSelectedStep(editedBeta);
   const { move, moveIndex } = step;
   const hasInset = videoLayout === 'wallWithVideo';
   const viewport = useEditorViewport(climb, (layout) =>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { usePoseSequence } from '@/canvas';
 import {
   type StudyRate,
   useVideo,
@@ -11,10 +11,8 @@ import {
 } from '@/canvas/video';
 import { PromptDialog } from '@/components/ui';
 import { TEXT_LIMITS } from '@/domain/limits';
-import { getSections } from '@/domain/sections';
-import type { Beta, Climb } from '@/domain/types';
+import type { Beta } from '@/domain/types';
 import { EditorScreen } from '@/features/editor-shell';
-import { useBetaVideoPath } from '@/store/useBetaVideoPath';
 import { strings } from '@/strings';
 
 import { BetaCanvas } from './BetaCanvas';
@@ -29,33 +27,34 @@ import { MoveStrip } from './MoveStrip';
 import { MoveVideoScrubber } from './MoveVideoScrubber';
 import { SkeletonPanel } from './SkeletonPanel';
 import { TechniqueChips } from './TechniqueChips';
-import { EditedBetaContext, useEditedBeta } from '../hooks/useEditedBeta';
+import { MoveEditorContext, useEditedBeta } from '../hooks/useEditedBeta';
 import { useVideoMoveEditor } from '../hooks/useVideoMoveEditor';
+import { getSelectedStep } from '../rules/editedBeta';
 
 interface BetaEditorProps {
-  climb: Climb;
-  beta: Beta;
+  /** The editor follows its later versions by itself. */
+  initialBeta: Beta;
   /** The beta before its first edit, if it is new. */
   draft?: Beta;
+  videoPath: string | null;
 }
 
 function BetaWallWithVideo(props: Omit<WallWithVideoProps, 'moves'>): ReactElement {
-  return <WallWithVideo {...props} moves={useEditedBeta().beta.moves} />;
+  const moves = useEditedBeta(({ beta }) => beta.moves);
+  return <WallWithVideo {...props} moves={moves} />;
 }
 
-export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElement {
-  const videoPath = useBetaVideoPath(climb, beta);
+export function BetaEditor({ initialBeta, draft, videoPath }: BetaEditorProps): ReactElement {
   const [rate, setRate] = useState<StudyRate>(1);
   const [chosenLayout, setLayout] = useState<VideoLayout>('wallWithVideo');
   const layout = videoPath === null ? 'wall' : chosenLayout;
   const video = useVideo(videoPath, { rate });
   const hasScrubber = videoPath !== null && video.status !== 'failed';
-  const { selection, actions } = useVideoMoveEditor(beta, draft, video);
-  const { moveIndex } = selection;
-  const sequence = usePoseSequence(climb, beta.moves);
-  const step = sequence.steps[moveIndex];
-  const { move } = step;
-  const sections = getSections(beta.moves);
+  const editor = useVideoMoveEditor(initialBeta, draft, video);
+  const { actions } = editor;
+  const editedBeta = useStore(editor.editingStore);
+  const { climb, beta } = editedBeta;
+  const { move, moveIndex } = getSelectedStep(editedBeta);
   const hasNote = move.note !== '';
   const isDraft = beta === draft;
   const canClip = climb.protection.length > 0;
@@ -68,7 +67,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
   const wall = <BetaCanvas activeTool={activeTool} videoLayout={layout} onCloseTool={closeTool} />;
   const hint = <MoveHint activeTool={activeTool} isOverlay={hasScrubber} />;
   return (
-    <EditedBetaContext value={{ climb, beta, selection, sequence, sections, step, actions }}>
+    <MoveEditorContext value={editor}>
       <EditorScreen
         mode="moves"
         title={beta.name}
@@ -141,7 +140,7 @@ export function BetaEditor({ climb, beta, draft }: BetaEditorProps): ReactElemen
           />
         )}
       </EditorScreen>
-    </EditedBetaContext>
+    </MoveEditorContext>
   );
 }
 

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { StripScroll } from '@/components/ui';
-import type { Move } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
 import { radii, type Theme, useStyles } from '@/theme';
 
 import { getDropIndex, getOverflow, STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
@@ -21,7 +21,7 @@ interface DraggedMoveProps extends PropsWithChildren {
   startX: number;
   dragDistance: SharedValue<number>;
   moveCount: number;
-  stripScroll: StripScroll<Move>;
+  stripScroll: StripScroll<MoveStep>;
 }
 
 /** The children follow the finger above the drop position, and scroll the strip at its ends. */

@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { LimbBadge } from '@/canvas';
 import { Text, Touchable } from '@/components/ui';
 import { getById } from '@/domain/collections';
-import { type Hold, type Limb, type LimbPosition, LIMBS } from '@/domain/types';
+import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
-import { useEditedBeta } from '../hooks/useEditedBeta';
+import { useEditedBeta, useMoveActions } from '../hooks/useEditedBeta';
+import { type EditedBeta, getSelectedStep } from '../rules/editedBeta';
 import { findActiveLimb } from '../rules/moveSelection';
 
-function describePosition(holds: Hold[], position: LimbPosition | undefined): string {
+function describePosition(state: EditedBeta, limb: Limb): string {
+  const position = getSelectedStep(state).pose[limb];
   if (position?.state === 'onHold') {
-    const { type } = getById(holds, position.holdId);
+    const { type } = getById(state.climb.holds, position.holdId);
     return type ? strings.climbing.holdTypes[type] : strings.climbing.untypedHold;
   }
   return strings.betaEditor.limbStates[position?.state ?? 'unset'];
@@ -21,17 +23,15 @@ function describePosition(holds: Hold[], position: LimbPosition | undefined): st
 
 function LimbButton({ limb }: { limb: Limb }): ReactElement {
   const styles = useStyles(createStyles);
-  const editedBeta = useEditedBeta();
-  const { climb, selection, step, actions } = editedBeta;
-  const status = describePosition(climb.holds, step.pose[limb]);
-  const isSelected = limb === findActiveLimb(editedBeta);
-  const isPicked = limb === selection.pickedLimb;
+  const actions = useMoveActions();
+  const status = useEditedBeta((state) => describePosition(state, limb));
+  const isSelected = useEditedBeta((state) => limb === findActiveLimb(state));
   return (
     <Touchable
       role="radio"
       aria-label={`${strings.climbing.limbs[limb]}: ${status}`}
       aria-checked={isSelected}
-      onPress={() => actions.pickLimb(isPicked ? null : limb)}
+      onPress={() => actions.togglePickedLimb(limb)}
       style={[styles.button, isSelected && styles.selected]}
     >
       <LimbBadge limb={limb} />
@@ -69,27 +69,36 @@ function ActionButton({ label, disabled, onPress }: ActionButtonProps): ReactEle
   );
 }
 
+function canReleaseLimb(state: EditedBeta): boolean {
+  const limb = findActiveLimb(state);
+  return limb !== undefined && getSelectedStep(state).pose[limb]?.state !== 'released';
+}
+
 function ReleaseButton(): ReactElement {
-  const editedBeta = useEditedBeta();
-  const { step, actions } = editedBeta;
-  const activeLimb = findActiveLimb(editedBeta);
+  const actions = useMoveActions();
+  const isEnabled = useEditedBeta(canReleaseLimb);
   return (
     <ActionButton
       label={strings.betaEditor.releaseLimb}
-      disabled={!activeLimb || step.pose[activeLimb]?.state === 'released'}
+      disabled={!isEnabled}
       onPress={actions.releaseLimb}
     />
   );
 }
 
+function findResettableLimb(state: EditedBeta): Limb | null {
+  const { move, changedLimbs } = getSelectedStep(state);
+  const limb = state.selection.pickedLimb ?? (changedLimbs.length === 1 ? changedLimbs[0] : null);
+  return limb && move.limbs[limb] ? limb : null;
+}
+
 function ResetButton(): ReactElement {
-  const { selection, step, actions } = useEditedBeta();
-  const { move, changedLimbs } = step;
-  const limb = selection.pickedLimb ?? (changedLimbs.length === 1 ? changedLimbs[0] : null);
+  const actions = useMoveActions();
+  const limb = useEditedBeta(findResettableLimb);
   return (
     <ActionButton
       label={strings.betaEditor.resetLimb}
-      disabled={!limb || !move.limbs[limb]}
+      disabled={!limb}
       onPress={() => limb && actions.resetLimb(limb)}
     />
   );

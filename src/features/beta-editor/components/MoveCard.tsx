@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
@@ -22,17 +22,7 @@ export interface MoveCardProps extends MoveSummaryProps {
   isSelected: boolean;
 }
 
-/** Every edit derives new steps, also for the move that it only deselects. */
-function isSameSummary(previous: MoveSummaryProps, next: MoveSummaryProps): boolean {
-  return (
-    previous.fallCount === next.fallCount &&
-    previous.step.move === next.step.move &&
-    previous.step.moveIndex === next.step.moveIndex &&
-    previous.step.changedLimbs.join() === next.step.changedLimbs.join()
-  );
-}
-
-const MoveSummary = memo(function MoveSummary({ step, fallCount }: MoveSummaryProps): ReactElement {
+function MoveSummary({ step, fallCount }: MoveSummaryProps): ReactElement {
   const styles = useStyles(createStyles);
   const { move, moveIndex, pose, changedLimbs, clip } = step;
   const isStart = moveIndex === 0;
@@ -74,7 +64,7 @@ const MoveSummary = memo(function MoveSummary({ step, fallCount }: MoveSummaryPr
       )}
     </>
   );
-}, isSameSummary);
+}
 
 export function MoveCard({ step, fallCount, isSelected }: MoveCardProps): ReactElement {
   const styles = useStyles(createStyles);

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, useStableCallback } from '@/components/ui';
 import { listPlacedLimbs } from '@/domain/pose';
 import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
@@ -10,7 +10,8 @@ import { describeMove } from '@/strings/describeMove';
 import { MIN_TOUCH_SIZE, radii, spacing, wallColors } from '@/theme';
 
 import type { BetaTool } from './BetaTools';
-import { type EditedBeta, useEditedBeta } from '../hooks/useEditedBeta';
+import { useEditedBeta, useMoveActions } from '../hooks/useEditedBeta';
+import { type EditedBeta, getSelectedStep } from '../rules/editedBeta';
 import { isMoveEmpty } from '../rules/moveEditing';
 import { findStartLimb } from '../rules/moveSelection';
 
@@ -21,7 +22,7 @@ interface MoveHintProps {
 }
 
 function getHint(state: EditedBeta, activeTool: BetaTool | null): string {
-  const { step } = state;
+  const step = getSelectedStep(state);
   const { hints } = strings.betaEditor;
   const { limbs } = strings.climbing;
   const { pickedLimb } = state.selection;
@@ -34,25 +35,43 @@ function getHint(state: EditedBeta, activeTool: BetaTool | null): string {
   return isMoveEmpty(step.move) ? hints.fillMove : hints.addMove;
 }
 
-function OtherLimbButton({ limb, onPress }: { limb: Limb; onPress: () => void }): ReactElement {
+/** The selected move's only placed limb, unless that move is the start. */
+function findReassignableLimb(state: EditedBeta): Limb | null {
+  const { move, moveIndex } = getSelectedStep(state);
+  const placedLimbs = listPlacedLimbs(move);
+  return moveIndex > 0 && placedLimbs.length === 1 ? placedLimbs[0] : null;
+}
+
+function hasOnlyStartHands(state: EditedBeta): boolean {
+  return findStartLimb(state) === 'LF' && !getSelectedStep(state).pose.RF;
+}
+
+interface OtherLimbButtonProps {
+  limb: Limb;
+  onPress: (limb: Limb) => void;
+}
+
+const OtherLimbButton = memo(function OtherLimbButton({
+  limb,
+  onPress,
+}: OtherLimbButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={strings.betaEditor.reassignLimb(limb, strings.climbing.limbs[limb])}
-      onPress={onPress}
+      onPress={() => onPress(limb)}
       style={styles.button}
     >
       <LimbBadge limb={limb} size={28} />
     </Touchable>
   );
-}
+});
 
-interface OtherLimbsProps {
-  placedLimb: Limb;
-  isOverlay: boolean;
-  onReassign: (fromLimb: Limb, toLimb: Limb) => void;
-}
-
-function OtherLimbs({ placedLimb, isOverlay, onReassign }: OtherLimbsProps): ReactElement {
+function OtherLimbs({ isOverlay }: Pick<MoveHintProps, 'isOverlay'>): ReactElement {
+  const actions = useMoveActions();
+  const placedLimb = useEditedBeta(findReassignableLimb);
+  const reassignLimb = useStableCallback(
+    (limb: Limb) => placedLimb && actions.reassignLimb(placedLimb, limb),
+  );
   return (
     <>
       <Text
@@ -64,22 +83,29 @@ function OtherLimbs({ placedLimb, isOverlay, onReassign }: OtherLimbsProps): Rea
         {strings.betaEditor.otherLimbs}
       </Text>
       {LIMBS.filter((limb) => limb !== placedLimb).map((limb) => (
-        <OtherLimbButton key={limb} limb={limb} onPress={() => onReassign(placedLimb, limb)} />
+        <OtherLimbButton key={limb} limb={limb} onPress={reassignLimb} />
       ))}
     </>
   );
 }
 
+function MoveDescription(): ReactElement {
+  const step = useEditedBeta(getSelectedStep);
+  return (
+    <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      {describeMove(step)}
+    </Text>
+  );
+}
+
 /** Describes the selected move and the current tap action, and offers the move's other limbs. */
 export function MoveHint({ activeTool, isOverlay }: MoveHintProps): ReactElement {
-  const state = useEditedBeta();
-  const { step, actions } = state;
+  const actions = useMoveActions();
   const { betaEditor } = strings;
-  const isIdle = !activeTool && !state.selection.pickedLimb;
-  const canOmitFeet = isIdle && findStartLimb(state) === 'LF' && !step.pose.RF;
-  const placedLimbs = listPlacedLimbs(step.move);
-  const canReassignLimb = isIdle && step.moveIndex > 0 && placedLimbs.length === 1;
-  const hint = getHint(state, activeTool);
+  const isIdle = useEditedBeta(({ selection }) => !activeTool && !selection.pickedLimb);
+  const canOmitFeet = useEditedBeta(hasOnlyStartHands);
+  const canReassignLimb = useEditedBeta((state) => findReassignableLimb(state) !== null);
+  const hint = useEditedBeta((state) => getHint(state, activeTool));
 
   return (
     <View style={[styles.row, isOverlay && styles.overlay]}>
@@ -96,28 +122,20 @@ export function MoveHint({ activeTool, isOverlay }: MoveHintProps): ReactElement
       )}
       {!isOverlay && (
         <View style={styles.text}>
-          <Text variant="chip" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {describeMove(step)}
-          </Text>
+          <MoveDescription />
           <Text variant="caption" isCompact adjustsFontSizeToFit style={styles.hint}>
             {hint}
           </Text>
         </View>
       )}
-      {canOmitFeet && (
+      {isIdle && canOmitFeet && (
         <Touchable onPress={actions.endStart} style={styles.button}>
           <Text variant="chip" isCompact style={styles.buttonLabel}>
             {betaEditor.handsOnly}
           </Text>
         </Touchable>
       )}
-      {canReassignLimb && (
-        <OtherLimbs
-          placedLimb={placedLimbs[0]}
-          isOverlay={isOverlay}
-          onReassign={actions.reassignLimb}
-        />
-      )}
+      {isIdle && canReassignLimb && <OtherLimbs isOverlay={isOverlay} />}
     </View>
   );
 }

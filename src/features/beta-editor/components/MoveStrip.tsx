@@ -5,14 +5,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton, useStripScroll } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
-import type { Move } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
 import { strings } from '@/strings';
 import { radii, spacing, type Theme, useStyles } from '@/theme';
 
 import { DraggedMove } from './DraggedMove';
 import { MoveCard } from './MoveCard';
 import { MoveStripItem } from './MoveStripItem';
-import { useEditedBeta } from '../hooks/useEditedBeta';
+import { useEditedBeta, useMoveActions } from '../hooks/useEditedBeta';
 import { useStripDrag } from '../hooks/useStripDrag';
 import { SECTION_HEADING_HEIGHT, STRIP_HEIGHT, STRIP_ITEM_WIDTH } from '../rules/stripLayout';
 
@@ -22,9 +22,8 @@ const LEADING_MOVE_COUNT = 3;
 /** FlashList passes no props of ours to its scroll component. */
 const DragGestureContext = createContext(Gesture.Pan());
 
-/** FlashList does not call this again when only an item's index changes. */
-function renderMove({ item }: ListRenderItemInfo<Move>): ReactElement {
-  return <MoveStripItem move={item} />;
+function renderStep({ item }: ListRenderItemInfo<MoveStep>): ReactElement {
+  return <MoveStripItem step={item} />;
 }
 
 /** One gesture around the content serves all moves. */
@@ -42,68 +41,75 @@ function StripScrollView({ children, ...props }: ScrollViewProps): ReactElement 
   );
 }
 
-export function MoveStrip(): ReactElement {
+function MoveList(): ReactElement {
   const {
     climb,
-    beta: { moves },
     selection: { moveIndex: selectedIndex },
-    sequence,
+    sequence: { steps },
     sections,
-    actions,
-  } = useEditedBeta();
+  } = useEditedBeta((state) => state);
+  const actions = useMoveActions();
   const styles = useStyles(createStyles);
-  const moveCount = moves.length;
+  const moveCount = steps.length;
   const [initialScrollIndex] = useState(Math.max(0, selectedIndex - LEADING_MOVE_COUNT));
-  const stripScroll = useStripScroll<Move>(STRIP_ITEM_WIDTH, moveCount, selectedIndex);
+  const stripScroll = useStripScroll<MoveStep>(STRIP_ITEM_WIDTH, moveCount, selectedIndex);
   const { listRef, scrollOffset, onLayout, onScroll, onContentSizeChange } = stripScroll;
   const { gesture, dragStart, dragDistance } = useStripDrag(
     moveCount,
     scrollOffset,
     actions.reorderMove,
   );
-  const draggedStep = dragStart && sequence.steps.at(dragStart.moveIndex);
+  const draggedStep = dragStart && steps.at(dragStart.moveIndex);
 
   return (
-    <View style={styles.row}>
-      <View
-        style={[styles.strip, sections.length > 0 && styles.stripWithSections]}
-        onLayout={onLayout}
-      >
-        <DragGestureContext value={gesture}>
-          <FlashList
-            ref={listRef}
-            horizontal
-            data={moves}
-            initialScrollIndex={initialScrollIndex}
-            drawDistance={STRIP_ITEM_WIDTH}
-            keyExtractor={({ id }) => id}
-            renderItem={renderMove}
-            renderScrollComponent={StripScrollView}
-            maintainVisibleContentPosition={{ disabled: true }}
-            showsHorizontalScrollIndicator={false}
-            onScroll={onScroll}
-            onContentSizeChange={onContentSizeChange}
+    <View
+      style={[styles.strip, sections.length > 0 && styles.stripWithSections]}
+      onLayout={onLayout}
+    >
+      <DragGestureContext value={gesture}>
+        <FlashList
+          ref={listRef}
+          horizontal
+          data={steps}
+          initialScrollIndex={initialScrollIndex}
+          drawDistance={STRIP_ITEM_WIDTH}
+          keyExtractor={({ move }) => move.id}
+          renderItem={renderStep}
+          renderScrollComponent={StripScrollView}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsHorizontalScrollIndicator={false}
+          onScroll={onScroll}
+          onContentSizeChange={onContentSizeChange}
+        />
+      </DragGestureContext>
+      {draggedStep && (
+        <DraggedMove
+          startX={dragStart.x}
+          dragDistance={dragDistance}
+          moveCount={moveCount}
+          stripScroll={stripScroll}
+        >
+          <MoveCard
+            step={draggedStep}
+            fallCount={countFallsAtMove(climb.attempts, draggedStep.move.id)}
+            isSelected
           />
-        </DragGestureContext>
-        {draggedStep && (
-          <DraggedMove
-            startX={dragStart.x}
-            dragDistance={dragDistance}
-            moveCount={moveCount}
-            stripScroll={stripScroll}
-          >
-            <MoveCard
-              step={draggedStep}
-              fallCount={countFallsAtMove(climb.attempts, draggedStep.move.id)}
-              isSelected
-            />
-          </DraggedMove>
-        )}
-      </View>
+        </DraggedMove>
+      )}
+    </View>
+  );
+}
+
+export function MoveStrip(): ReactElement {
+  const styles = useStyles(createStyles);
+  const actions = useMoveActions();
+  return (
+    <View style={styles.row}>
+      <MoveList />
       <IconButton
         icon="add"
         label={strings.betaEditor.addMove}
-        onPress={() => actions.insertMove(moveCount)}
+        onPress={() => actions.insertMove()}
         style={styles.addButton}
       />
     </View>

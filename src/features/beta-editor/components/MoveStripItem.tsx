@@ -2,69 +2,55 @@ import { memo, type ReactElement } from 'react';
 
 import { Touchable } from '@/components/ui';
 import { countFallsAtMove } from '@/domain/attempts';
-import type { Move } from '@/domain/types';
+import type { MoveStep } from '@/domain/moveSteps';
+import type { Section } from '@/domain/sections';
 
-import { MoveCard, type MoveCardProps } from './MoveCard';
+import { MoveCard } from './MoveCard';
 import { SectionHeading } from './SectionHeading';
-import { useEditedBeta } from '../hooks/useEditedBeta';
+import { useEditedBeta, useMoveActions } from '../hooks/useEditedBeta';
 import { getMoveLabel } from '../rules/getMoveLabel';
 
-interface MoveButtonProps extends MoveCardProps {
-  label: string;
-  /** The length of the section that the move starts, or 0. Null if the beta has no sections. */
-  sectionMoveCount: number | null;
-  onSelect: (moveIndex: number) => void;
+/** The length of the section that starts at `moveIndex`, or 0. Null if there are no sections. */
+function getSectionMoveCount(sections: Section[], moveIndex: number): number | null {
+  if (sections.length === 0) return null;
+  const section = sections.find(({ firstMoveIndex }) => firstMoveIndex === moveIndex);
+  return section ? section.lastMoveIndex - moveIndex + 1 : 0;
 }
 
-/** Every edit derives new steps. `label` changes with `fallCount` and with what a step derives. */
-function arePropsEqual(previous: MoveButtonProps, next: MoveButtonProps): boolean {
-  return (
-    previous.step.move === next.step.move &&
-    previous.label === next.label &&
-    previous.isSelected === next.isSelected &&
-    previous.sectionMoveCount === next.sectionMoveCount &&
-    previous.onSelect === next.onSelect
-  );
+interface MoveStripItemProps {
+  step: MoveStep;
 }
 
-const MoveButton = memo(function MoveButton({
+/** An edit derives every later step again. The label changes with all that a card displays. */
+function arePropsEqual(
+  { step: previous }: MoveStripItemProps,
+  { step }: MoveStripItemProps,
+): boolean {
+  if (step === previous) return true;
+  return step.move === previous.move && getMoveLabel(step, 0) === getMoveLabel(previous, 0);
+}
+
+export const MoveStripItem = memo(function MoveStripItem({
   step,
-  label,
-  fallCount,
-  isSelected,
-  sectionMoveCount,
-  onSelect,
-}: MoveButtonProps): ReactElement {
+}: MoveStripItemProps): ReactElement {
+  const { move, moveIndex } = step;
+  const actions = useMoveActions();
+  const isSelected = useEditedBeta(({ selection }) => selection.moveId === move.id);
+  const fallCount = useEditedBeta(({ climb }) => countFallsAtMove(climb.attempts, move.id));
+  const sectionMoveCount = useEditedBeta(({ sections }) =>
+    getSectionMoveCount(sections, moveIndex),
+  );
   return (
     <Touchable
       role="radio"
-      aria-label={label}
+      aria-label={getMoveLabel(step, fallCount)}
       aria-checked={isSelected}
-      onPress={() => onSelect(step.moveIndex)}
+      onPress={() => actions.selectMove(moveIndex)}
     >
       {sectionMoveCount !== null && (
-        <SectionHeading sectionName={step.move.sectionName} moveCount={sectionMoveCount} />
+        <SectionHeading sectionName={move.sectionName} moveCount={sectionMoveCount} />
       )}
       <MoveCard step={step} fallCount={fallCount} isSelected={isSelected} />
     </Touchable>
   );
 }, arePropsEqual);
-
-export function MoveStripItem({ move }: { move: Move }): ReactElement {
-  const { climb, beta, sequence, sections, selection, actions } = useEditedBeta();
-  const moveIndex = beta.moves.indexOf(move);
-  const step = sequence.steps[moveIndex];
-  const fallCount = countFallsAtMove(climb.attempts, move.id);
-  const section = sections.find(({ firstMoveIndex }) => firstMoveIndex === moveIndex);
-  const sectionMoveCount = section ? section.lastMoveIndex - moveIndex + 1 : 0;
-  return (
-    <MoveButton
-      step={step}
-      fallCount={fallCount}
-      label={getMoveLabel(step, fallCount)}
-      isSelected={moveIndex === selection.moveIndex}
-      sectionMoveCount={sections.length > 0 ? sectionMoveCount : null}
-      onSelect={actions.selectMove}
-    />
-  );
-}

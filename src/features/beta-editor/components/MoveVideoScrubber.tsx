@@ -23,10 +23,8 @@ export function MoveVideoScrubber({
   rate,
   onRateChange,
 }: MoveVideoScrubberProps): ReactElement {
-  const {
-    beta,
-    selection: { moveIndex },
-  } = useEditedBeta();
+  const beta = useEditedBeta((state) => state.beta);
+  const moveIndex = useEditedBeta(({ selection }) => selection.moveIndex);
   const { applyEdit } = useClimbActions();
   const { showToast } = useToast();
   const markerTimesMs = useMemo(

@@ -2,13 +2,12 @@ import { memo, type ReactElement, type Ref, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, type View } from 'react-native';
 
 import { Chip, useIsLandscape } from '@/components/ui';
-import type { LimbKind } from '@/domain/moveSteps';
 import type { Technique } from '@/domain/types';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
-import { useEditedBeta } from '../hooks/useEditedBeta';
-import type { MoveActions } from '../hooks/useMoveEditor';
+import { useEditedBeta, useMoveActions } from '../hooks/useEditedBeta';
+import { getSelectedStep } from '../rules/editedBeta';
 import { findMovedLimbKind, listTechniques } from '../rules/techniqueOrder';
 
 const SELECTED_CHIP_INSET = 120;
@@ -16,16 +15,15 @@ const SELECTED_CHIP_INSET = 120;
 interface TechniqueChipProps {
   technique: Technique;
   isSelected: boolean;
-  actions: MoveActions;
   ref?: Ref<View>;
 }
 
 const TechniqueChip = memo(function TechniqueChip({
   technique,
   isSelected,
-  actions,
   ref,
 }: TechniqueChipProps): ReactElement {
+  const actions = useMoveActions();
   return (
     <Chip
       ref={ref}
@@ -37,19 +35,10 @@ const TechniqueChip = memo(function TechniqueChip({
   );
 });
 
-interface TechniqueRowProps {
-  moveId: string;
-  selectedTechnique: Technique | null;
-  limbKind: LimbKind | null;
-  actions: MoveActions;
-}
-
-function TechniqueRow({
-  moveId,
-  selectedTechnique,
-  limbKind,
-  actions,
-}: TechniqueRowProps): ReactElement {
+export function TechniqueChips(): ReactElement {
+  const moveId = useEditedBeta(({ selection }) => selection.moveId);
+  const selectedTechnique = useEditedBeta((state) => getSelectedStep(state).move.technique);
+  const limbKind = useEditedBeta((state) => findMovedLimbKind(getSelectedStep(state)));
   const isLandscape = useIsLandscape();
   const scrollRef = useRef<ScrollView>(null);
   const selectedChipRef = useRef<View>(null);
@@ -81,22 +70,9 @@ function TechniqueRow({
           ref={technique === selectedTechnique ? selectedChipRef : undefined}
           technique={technique}
           isSelected={technique === selectedTechnique}
-          actions={actions}
         />
       ))}
     </ScrollView>
-  );
-}
-
-export function TechniqueChips(): ReactElement {
-  const { step, actions } = useEditedBeta();
-  return (
-    <TechniqueRow
-      moveId={step.move.id}
-      selectedTechnique={step.move.technique}
-      limbKind={findMovedLimbKind(step)}
-      actions={actions}
-    />
   );
 }
 

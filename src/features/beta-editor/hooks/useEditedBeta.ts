@@ -1,27 +1,22 @@
 import { createContext, use } from 'react';
+import { useStore } from 'zustand';
 
-import type { PoseSequence } from '@/canvas/shapes/poseFrames';
-import type { MoveStep } from '@/domain/moveSteps';
-import type { Section } from '@/domain/sections';
-import type { Climb } from '@/domain/types';
+import type { MoveActions, MoveEditor } from './useMoveEditor';
+import type { EditedBeta } from '../rules/editedBeta';
 
-import type { MoveActions } from './useMoveEditor';
-import type { MoveEditingState } from '../rules/moveSelection';
+export const MoveEditorContext = createContext<MoveEditor | null>(null);
 
-export interface EditedBeta extends MoveEditingState {
-  climb: Climb;
-  sequence: PoseSequence;
-  sections: Section[];
-  /** The selected move's. */
-  step: MoveStep;
-  actions: MoveActions;
+function useMoveEditorContext(): MoveEditor {
+  const editor = use(MoveEditorContext);
+  if (!editor) throw new Error('A Beta Editor control was rendered outside MoveEditorContext');
+  return editor;
 }
 
-/** The controls read this themselves, so that an edit does not render the layout around them. */
-export const EditedBetaContext = createContext<EditedBeta | null>(null);
+/** Each control selects what it displays, so that an edit renders only the controls that change. */
+export function useEditedBeta<Value>(selector: (editedBeta: EditedBeta) => Value): Value {
+  return useStore(useMoveEditorContext().editingStore, selector);
+}
 
-export function useEditedBeta(): EditedBeta {
-  const editedBeta = use(EditedBetaContext);
-  if (!editedBeta) throw new Error('useEditedBeta was called outside EditedBetaContext');
-  return editedBeta;
+export function useMoveActions(): MoveActions {
+  return useMoveEditorContext().actions;
 }

@@ -8,8 +8,9 @@ import { resolveLimbTarget, type WallTouch } from '@/domain/snapping';
 import type { Beta, Climb, Limb, Move } from '@/domain/types';
 import type { AppRuntime } from '@/store/appRuntime';
 import { useRuntime } from '@/store/hooks';
-import type { EditOptions } from '@/store/openClimbStore';
+import type { EditOptions, OpenClimbState } from '@/store/openClimbStore';
 
+import { deriveEditedBeta, type EditedBeta } from '../rules/editedBeta';
 import {
   deleteSelectedMove,
   dropLimb,
@@ -27,8 +28,8 @@ import {
 
 export interface MoveActions {
   selectMove: (moveIndex: number) => void;
-  /** The next tap sets `limb` in the selected move. Null ends the pick. */
-  pickLimb: (limb: Limb | null) => void;
+  /** While `limb` is picked, the next tap sets it in the selected move. */
+  togglePickedLimb: (limb: Limb) => void;
   endStart: () => void;
   tapWall: (touch: WallTouch) => void;
   dropLimb: (limb: Limb, touch: WallTouch) => void;
@@ -36,17 +37,23 @@ export interface MoveActions {
   reassignLimb: (fromLimb: Limb, toLimb: Limb) => void;
   releaseLimb: () => void;
   resetLimb: (limb: Limb) => void;
-  insertMove: (moveIndex: number) => void;
+  /** By default, at the end. */
+  insertMove: (moveIndex?: number) => void;
   reorderMove: (fromIndex: number, toIndex: number) => void;
   updateMove: (changes: Partial<Omit<Move, 'id'>>, options?: EditOptions) => void;
   deleteMove: () => void;
+}
+
+export interface MoveEditor {
+  editingStore: StoreApi<EditedBeta>;
+  actions: MoveActions;
 }
 
 type Transition = (state: MoveEditingState, climb: Climb) => MoveEditingState;
 
 // Actions read the stores, not a render's values, so every tap between two renders is applied.
 function createMoveActions(
-  editingStore: StoreApi<MoveEditingState>,
+  editingStore: StoreApi<EditedBeta>,
   { services: { createId }, openClimbStore, toastStore }: AppRuntime,
   getVideoTimeMs: () => number | null,
 ): MoveActions {
@@ -84,7 +91,10 @@ function createMoveActions(
 
   return {
     selectMove: (moveIndex) => applyTransition(({ beta }) => selectMove(beta, moveIndex)),
-    pickLimb: (pickedLimb) => updateSelection({ pickedLimb }),
+    togglePickedLimb: (limb) => {
+      const isPicked = limb === editingStore.getState().selection.pickedLimb;
+      updateSelection({ pickedLimb: isPicked ? null : limb });
+    },
     endStart: () => updateSelection({ isStartEnded: true, pickedLimb: null }),
     tapWall: (touch) =>
       applyTransition((state, climb) =>
@@ -106,7 +116,9 @@ function createMoveActions(
       updateSelection({ pickedLimb: null });
     },
     insertMove: (moveIndex) =>
-      applyTransition((state) => insertEmptyMove(state, moveIndex, createId())),
+      applyTransition((state) =>
+        insertEmptyMove(state, moveIndex ?? state.beta.moves.length, createId()),
+      ),
     reorderMove: (fromIndex, toIndex) =>
       applyTransition((state) => {
         const move = state.beta.moves[fromIndex];
@@ -120,45 +132,46 @@ function createMoveActions(
 }
 
 /**
- * The Beta Editor's selection and its stable actions. The selection starts at the move that the
- * editor last showed, or else at the last move. `draft` is the beta before its first edit.
+ * The Beta Editor's state and its stable actions. The selection starts at the move that the editor
+ * last showed, or else at the last move. `draft` is the beta before its first edit.
  * `getVideoTimeMs` must be stable, and returns null if no video is displayed.
  */
 export function useMoveEditor(
-  beta: Beta,
+  initialBeta: Beta,
   draft: Beta | undefined,
   getVideoTimeMs: () => number | null,
-): { selection: MoveSelection; actions: MoveActions } {
+): MoveEditor {
   const runtime = useRuntime();
   const { openClimbStore, editorStore } = runtime;
   const [editingStore] = useState(() => {
-    const moveIndex = beta.moves.findIndex(({ id }) => id === editorStore.getState().moveId);
-    return createStore(() => selectMove(beta, moveIndex < 0 ? beta.moves.length - 1 : moveIndex));
+    const { moves } = initialBeta;
+    const moveIndex = moves.findIndex(({ id }) => id === editorStore.getState().moveId);
+    const state = selectMove(initialBeta, moveIndex < 0 ? moves.length - 1 : moveIndex);
+    return createStore(() => deriveEditedBeta(openClimbStore.getState().getClimb(), state));
   });
-  const actions = useMemo(
-    () => createMoveActions(editingStore, runtime, getVideoTimeMs),
-    [editingStore, runtime, getVideoTimeMs],
-  );
 
   // Each undo or redo is compared with the version just before it, not with the last action's.
-  useEffect(
-    () =>
-      openClimbStore.subscribe(({ history }) => {
-        const latestBeta = history?.climb.betas.find(({ id }) => id === beta.id) ?? draft;
-        if (!latestBeta) return;
-        editingStore.setState((state) => ({
-          beta: latestBeta,
-          selection: resolveSelection(state, latestBeta),
-        }));
-      }),
-    [openClimbStore, editingStore, beta.id, draft],
-  );
+  useEffect(() => {
+    function followClimb({ history }: OpenClimbState): void {
+      const state = editingStore.getState();
+      const latestBeta = history?.climb.betas.find(({ id }) => id === state.beta.id) ?? draft;
+      if (!history || !latestBeta || history.climb === state.climb) return;
+      const latestState = { beta: latestBeta, selection: resolveSelection(state, latestBeta) };
+      editingStore.setState(deriveEditedBeta(history.climb, latestState));
+    }
+    followClimb(openClimbStore.getState());
+    return openClimbStore.subscribe(followClimb);
+  }, [openClimbStore, editingStore, draft]);
 
-  const selection = resolveSelection(useStore(editingStore), beta);
+  const { beta, selection } = useStore(editingStore);
   useEffect(
     () =>
       editorStore.setState({ betaId: beta.id, videoId: beta.videoId, moveId: selection.moveId }),
     [editorStore, beta.id, beta.videoId, selection.moveId],
   );
-  return { selection, actions };
+
+  return useMemo(
+    () => ({ editingStore, actions: createMoveActions(editingStore, runtime, getVideoTimeMs) }),
+    [editingStore, runtime, getVideoTimeMs],
+  );
 }

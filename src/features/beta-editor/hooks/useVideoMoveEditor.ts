@@ -1,23 +1,24 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useMoveTimes, type Video } from '@/canvas/video';
 import type { Beta } from '@/domain/types';
 
-import { type MoveActions, useMoveEditor } from './useMoveEditor';
-import type { MoveSelection } from '../rules/moveSelection';
+import { type MoveEditor, useMoveEditor } from './useMoveEditor';
 
 /** `useMoveEditor`, where an added move takes the video's time and a selected one shows its frame. */
 export function useVideoMoveEditor(
-  beta: Beta,
+  initialBeta: Beta,
   draft: Beta | undefined,
   video: Video,
-): { selection: MoveSelection; actions: MoveActions } {
+): MoveEditor {
   const { stateStore, getDisplayedTimeMs } = video;
   const getVideoTimeMs = useCallback(
     () => (stateStore.getState().status === 'ready' ? getDisplayedTimeMs() : null),
     [stateStore, getDisplayedTimeMs],
   );
-  const { selection, actions } = useMoveEditor(beta, draft, getVideoTimeMs);
+  const { editingStore, actions } = useMoveEditor(initialBeta, draft, getVideoTimeMs);
+  const { beta, selection } = useStore(editingStore);
   const moveTimesMs = useMoveTimes(video, beta.moves);
   const hasTrack = video.track !== null;
   // Counts selections, so that a tap on the selected move returns to its frame.
@@ -38,15 +39,9 @@ export function useVideoMoveEditor(
     previousMovesRef.current = beta.moves;
   }, [beta.moves]);
 
-  const videoActions = useMemo(
-    (): MoveActions => ({
-      ...actions,
-      selectMove(moveIndex) {
-        actions.selectMove(moveIndex);
-        setSelectionCount((count) => count + 1);
-      },
-    }),
-    [actions],
-  );
-  return { selection, actions: videoActions };
+  function selectMove(moveIndex: number): void {
+    actions.selectMove(moveIndex);
+    setSelectionCount((count) => count + 1);
+  }
+  return { editingStore, actions: { ...actions, selectMove } };
 }

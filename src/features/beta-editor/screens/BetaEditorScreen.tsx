@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { findLastEditedBeta } from '@/domain/edits/betas';
 import type { ScreenProps } from '@/routeTypes';
 import { useOpenClimb, useRuntime } from '@/store/hooks';
+import { useBetaVideoPath } from '@/store/useBetaVideoPath';
 
 import { BetaEditor } from '../components/BetaEditor';
 
@@ -17,6 +18,7 @@ export function BetaEditorScreen({
   const { editorStore } = useRuntime();
   const { betaId, draft, stagedVideoPath } = route.params;
   const beta = climb.betas.find(({ id }) => id === betaId) ?? draft ?? findLastEditedBeta(climb);
+  const videoPath = useBetaVideoPath(climb, beta);
 
   useEffect(() => {
     if (!beta && isFocused) navigation.replace('WallEditor');
@@ -25,5 +27,7 @@ export function BetaEditorScreen({
     if (stagedVideoPath) editorStore.setState({ stagedVideo: { betaId, path: stagedVideoPath } });
   }, [editorStore, betaId, stagedVideoPath]);
 
-  return beta ? <BetaEditor key={beta.id} climb={climb} beta={beta} draft={draft} /> : null;
+  return beta ? (
+    <BetaEditor key={beta.id} initialBeta={beta} draft={draft} videoPath={videoPath} />
+  ) : null;
 }
