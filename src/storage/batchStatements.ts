@@ -29,10 +29,11 @@ function listValues(row: object, fields: string[]): unknown[] {
   return values;
 }
 
+/** A path is faster than an integer, from which SQLite would build one for each row. */
 function listExpressions(columns: string[], { parentColumn }: Table): string[] {
   const rowColumns = columns.filter((column) => column !== parentColumn);
   return columns.map((column) =>
-    column === parentColumn ? 'list.key' : `row.value ->> ${rowColumns.indexOf(column)}`,
+    column === parentColumn ? 'list.key' : `row.value ->> '$[${rowColumns.indexOf(column)}]'`,
   );
 }
 

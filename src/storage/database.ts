@@ -44,7 +44,10 @@ export async function initializeDatabase(
     );
   }
 
-  await sql.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL;');
+  // Without temp_store, a statement that changes many rows journals them in a temporary file.
+  await sql.executeScript(
+    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA temp_store = MEMORY;',
+  );
   if (version < MIGRATIONS.length) {
     const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
     await runInTransaction(sql, async () => {

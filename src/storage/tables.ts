@@ -162,14 +162,15 @@ export const MOVE_TABLE = defineTable<Omit<Move, 'limbs'> & { betaId: string }>(
   {
     id: 'scalar',
     betaId: 'scalar',
-    technique: 'scalar',
     note: 'scalar',
+    needsReview: 'boolean',
+    // A statement omits a row's trailing nulls, so the optional columns come last.
+    technique: 'scalar',
     sectionName: 'scalar',
     protectionId: 'scalar',
     videoTimeMs: 'scalar',
     videoRect: 'json',
     joints: 'json',
-    needsReview: 'boolean',
   },
   { keyColumns: ['id'], indexColumn: 'index', parentColumn: 'betaId' },
 );

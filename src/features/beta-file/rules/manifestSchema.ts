@@ -21,13 +21,15 @@ export const MAX_MANIFEST_BYTES = 16 * 2 ** 20;
 const MAX_CANVAS_SIDE = 65_535;
 
 const id = z.string().regex(/^[^\0\ud800-\udfff]{1,200}$/u);
+/** assertManifestIntegrity requires it to equal a valid `id`. */
+const reference = z.string();
 const text = z.string().overwrite(replaceUnstorableCharacters);
 const index = z.int().min(0);
 const fraction = z.number().min(0).max(1);
 const point = z.object({ x: fraction, y: fraction });
 const unboundedPoint = z.object({ x: z.number(), y: z.number() });
 const imageSide = z.int().min(1).max(MAX_CANVAS_SIDE);
-const annotation = point.extend({ id, climbId: id });
+const annotation = point.extend({ id, climbId: reference });
 
 const offsetTime = z.iso.datetime({ offset: true });
 const localTime = z.iso.datetime({ local: true });
@@ -92,7 +94,7 @@ const joints = z
   } satisfies Record<JointName, unknown>)
   .partial();
 
-const limbKey = z.object({ moveId: id, limb: z.enum(LIMBS) });
+const limbKey = z.object({ moveId: reference, limb: z.enum(LIMBS) });
 
 export const ROW_SCHEMAS = {
   holds: annotation.extend({
@@ -117,7 +119,7 @@ export const ROW_SCHEMAS = {
   }),
   betas: z.object({
     id,
-    climbId: id,
+    climbId: reference,
     name: limitText(TEXT_LIMITS.betaName).min(1),
     order: index,
     videoId: id.nullable().default(null),
@@ -126,7 +128,7 @@ export const ROW_SCHEMAS = {
   }),
   moves: z.object({
     id,
-    betaId: id,
+    betaId: reference,
     index,
     technique: z.enum(TECHNIQUES).nullable().default(null),
     note: limitText(TEXT_LIMITS.moveNote),
@@ -138,7 +140,7 @@ export const ROW_SCHEMAS = {
     needsReview: z.boolean().default(false),
   }),
   limbs: z.discriminatedUnion('state', [
-    limbKey.extend({ state: z.literal('onHold'), holdId: id }),
+    limbKey.extend({ state: z.literal('onHold'), holdId: reference }),
     limbKey.extend({ state: z.literal('freePoint'), ...point.shape }),
     limbKey.extend({ state: z.literal('released') }),
     limbKey.extend({ state: z.literal('unset') }),
