@@ -37,11 +37,11 @@ function createChromaticMeasure(hold: Oklab): DistanceMeasure {
     // Shade lowers chroma along with lightness.
     const shadeCorrection = Math.sqrt(Math.max(1, hold.lightness / color.lightness));
     const chromaLoss = Math.max(0, 1 - (shadeCorrection * getChroma(color)) / holdChroma);
-    return Math.hypot(
-      Math.min(hueDifference, 360 - hueDifference) / hueTolerance,
-      chromaLoss / CHROMA_LOSS_TOLERANCE,
-      (color.lightness - hold.lightness) / LIGHTNESS_TOLERANCE,
-    );
+    const hueTerm = (hueDifference > 180 ? 360 - hueDifference : hueDifference) / hueTolerance;
+    const chromaTerm = chromaLoss / CHROMA_LOSS_TOLERANCE;
+    const lightnessTerm = (color.lightness - hold.lightness) / LIGHTNESS_TOLERANCE;
+    // Math.hypot is several times slower, and this runs for each colour of the photo.
+    return Math.sqrt(hueTerm * hueTerm + chromaTerm * chromaTerm + lightnessTerm * lightnessTerm);
   };
 }
 

@@ -83,3 +83,22 @@ export function findComponents(mask: Mask, minArea: number): Component[] {
   }
   return components;
 }
+
+export function getCircle({ center, bounds }: Component): Circle {
+  return { ...center, radius: (bounds.width + bounds.height) / 4 };
+}
+
+export function scaleCircle({ x, y, radius }: Circle, scale: number): Circle {
+  return { x: x * scale, y: y * scale, radius: radius * scale };
+}
+
+/** Divides the component's coordinates by the integer `step`. */
+export function subsampleComponent({ runs }: Component, step: number): Component {
+  return createComponent(
+    runs.map(({ y, left, right }) => ({
+      y: Math.floor(y / step),
+      left: Math.floor(left / step),
+      right: Math.ceil(right / step),
+    })),
+  );
+}

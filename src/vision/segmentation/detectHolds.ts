@@ -1,18 +1,16 @@
-import { containsPoint, toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
+import { getDistance, toNormalizedPoint, toPixelPoint } from '@/domain/geometry';
 import type { Hold, Point } from '@/domain/types';
 
 import { createDistanceMeasure } from './colorDistance';
-import { createColorMask } from './colorMask';
-import { findComponents } from './components';
+import type { Circle, Component } from './components';
+import { findTappedVolume } from './findTappedVolume';
 import { type HoldColor, sampleHoldColor } from './holdColor';
-import { contrastsWithWall, hasHoldShape, removeFragmentsAndTags } from './holdFilters';
+import { findHoldComponents, findTappedComponent } from './holdComponents';
+import { contrastsWithWall, removeFragmentsAndTags } from './holdFilters';
 import type { IndexedImage } from './indexedImage';
 import { isNaturalRock } from './naturalRock';
-import { measureRegion, type Region } from './regions';
+import { measureColor, measureWall } from './regions';
 import { splitComponent } from './splitComponent';
-
-/** In pixels: how far the tap may miss its hold. */
-const TAP_MARGIN = 6;
 
 // `edgeAllowance` over a region's diameter is added to `maxDistance`, since the colour of a small
 // hold is mixed with the wall's. Shadows, bolt holes and chalk are black or white too, so those
@@ -22,11 +20,44 @@ const NEUTRAL_LIMITS = { minArea: 45, maxDistance: 0.4, edgeAllowance: 0, maxWal
 
 export type DetectedHold = Pick<Hold, 'x' | 'y' | 'size'>;
 
-function findRegions(image: IndexedImage, color: HoldColor, minArea: number): Region[] {
-  const distances = new Float32Array(image.palette.map(createDistanceMeasure(color)));
-  return findComponents(createColorMask(image, distances), minArea)
-    .filter(hasHoldShape)
-    .map((component) => measureRegion(component, image, color.family));
+function getLimits({ family }: HoldColor): typeof CHROMATIC_LIMITS {
+  return family === 'chromatic' ? CHROMATIC_LIMITS : NEUTRAL_LIMITS;
+}
+
+function findCircles(image: IndexedImage, pixelTap: Point, tolerance: number): Circle[] {
+  function listComponents(color: HoldColor): Component[] {
+    return findHoldComponents(image, color, getLimits(color).minArea);
+  }
+
+  /** `holdColor` is that of a whole hold, which has less variance than the pixels at the tap. */
+  function selectHolds(components: Component[], holdColor: HoldColor): Circle[] {
+    const { maxDistance, edgeAllowance, maxWallVariation } = getLimits(holdColor);
+    const getColorDistance = createDistanceMeasure(holdColor);
+    const matches = components.filter((component) => {
+      const color = measureColor(component, image, holdColor.family);
+      const allowedDistance = tolerance * (maxDistance + edgeAllowance / Math.sqrt(component.area));
+      return (
+        getColorDistance(color) <= allowedDistance &&
+        contrastsWithWall(color, measureWall(component, image), maxWallVariation)
+      );
+    });
+    return removeFragmentsAndTags(matches).flatMap(splitComponent);
+  }
+
+  const tapColor = sampleHoldColor(image, pixelTap);
+  const tapColorComponents = tapColor ? listComponents(tapColor) : [];
+  const tappedComponent = findTappedComponent(tapColorComponents, pixelTap);
+  if (tapColor && tappedComponent) {
+    return selectHolds(tapColorComponents, measureColor(tappedComponent, image, tapColor.family));
+  }
+
+  const volume = findTappedVolume(image, pixelTap);
+  if (!volume) return [];
+  // A second pass over the whole image would double the wait.
+  const otherComponents = (tapColor ? tapColorComponents : listComponents(volume.color)).filter(
+    ({ center }) => getDistance(center, volume) > volume.radius,
+  );
+  return [volume, ...selectHolds(otherComponents, volume.color)];
 }
 
 /**
@@ -34,27 +65,9 @@ function findRegions(image: IndexedImage, color: HoldColor, minArea: number): Re
  * 1 finds more, and one below 1 fewer.
  */
 export function detectHolds(image: IndexedImage, tap: Point, tolerance = 1): DetectedHold[] {
-  const pixelTap = toPixelPoint(tap, image);
-  const tapColor = sampleHoldColor(image, pixelTap);
-  if (!tapColor || isNaturalRock(image)) return [];
-
-  const { minArea, maxDistance, edgeAllowance, maxWallVariation } =
-    tapColor.family === 'chromatic' ? CHROMATIC_LIMITS : NEUTRAL_LIMITS;
-  const regions = findRegions(image, tapColor, minArea);
-  const [tappedRegion] = regions
-    .filter(({ bounds }) => containsPoint(bounds, pixelTap, TAP_MARGIN))
-    .sort((a, b) => b.area - a.area);
-  if (!tappedRegion) return [];
-
-  // The whole tapped hold gives a colour with less variance than the pixels at the tap.
-  const getDistance = createDistanceMeasure({ ...tappedRegion.color, family: tapColor.family });
-  const matches = regions
-    .filter(
-      ({ color, area }) =>
-        getDistance(color) <= tolerance * (maxDistance + edgeAllowance / Math.sqrt(area)),
-    )
-    .filter((region) => contrastsWithWall(region, maxWallVariation));
-  return removeFragmentsAndTags(matches)
-    .flatMap(splitComponent)
-    .map((circle) => ({ ...toNormalizedPoint(circle, image), size: circle.radius / image.width }));
+  if (isNaturalRock(image)) return [];
+  return findCircles(image, toPixelPoint(tap, image), tolerance).map((circle) => ({
+    ...toNormalizedPoint(circle, image),
+    size: circle.radius / image.width,
+  }));
 }

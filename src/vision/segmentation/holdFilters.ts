@@ -1,8 +1,8 @@
 import { containsPoint } from '@/domain/geometry';
 
 import type { Component } from './components';
-import { getColorDifference } from './oklab';
-import type { Region } from './regions';
+import { getColorDifference, type Oklab } from './oklab';
+import type { SurroundingWall } from './regions';
 
 // Lengths and areas are in pixels.
 
@@ -25,11 +25,12 @@ export function hasHoldShape({ area, bounds }: Component): boolean {
 
 /** `maxWallVariation` limits how much the surrounding wall varies, as a fraction of the contrast. */
 export function contrastsWithWall(
-  { color, wallColor, wallVariation }: Region,
+  color: Oklab,
+  wall: SurroundingWall,
   maxWallVariation: number,
 ): boolean {
-  const contrast = getColorDifference(color, wallColor);
-  return contrast >= MIN_CONTRAST && wallVariation <= maxWallVariation * contrast;
+  const contrast = getColorDifference(color, wall.color);
+  return contrast >= MIN_CONTRAST && wall.variation <= maxWallVariation * contrast;
 }
 
 /** Chalk and glare split a hold into several components. */

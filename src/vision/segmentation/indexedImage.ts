@@ -52,6 +52,19 @@ export function createImageIndexer({ width, height }: Size): ImageIndexer {
   };
 }
 
+/** Keeps one pixel in `step` along each axis. */
+export function subsampleImage(image: IndexedImage, step: number): IndexedImage {
+  const width = Math.ceil(image.width / step);
+  const height = Math.ceil(image.height / step);
+  const paletteIndices = new Uint32Array(width * height);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      paletteIndices[y * width + x] = image.paletteIndices[(y * image.width + x) * step];
+    }
+  }
+  return { width, height, paletteIndices, palette: image.palette };
+}
+
 /** A point outside the image reads the nearest pixel. */
 export function getColorAt(
   { width, height, paletteIndices, palette }: IndexedImage,

@@ -1,4 +1,12 @@
-import { type Circle, type Component, findComponents, type Mask } from './components';
+import {
+  type Circle,
+  type Component,
+  findComponents,
+  getCircle,
+  type Mask,
+  scaleCircle,
+  subsampleComponent,
+} from './components';
 
 /** Two holds touch if their junction is narrower than this fraction of the thinner one. */
 const MAX_JUNCTION_RATIO = 0.55;
@@ -6,6 +14,8 @@ const MAX_JUNCTION_RATIO = 0.55;
 const MIN_PART_RADIUS = 3;
 /** As fractions of the radius of the thickest part. */
 const EROSION_LEVELS = [0.3, 0.5, 0.7];
+/** A component with larger bounds is subsampled, since erosion takes time for each pixel. */
+const MAX_MASK_AREA = 128 * 128;
 
 /** The component in its own mask with a one-pixel border, with bolt holes and chalk filled in. */
 function createFilledMask({ runs, bounds }: Component): Mask {
@@ -66,22 +76,25 @@ function findParts({ width, height }: Mask, distances: Uint16Array, erosion: num
   const minThickness = Math.max(erosion / MAX_JUNCTION_RATIO, 3 * MIN_PART_RADIUS);
   return findComponents({ width, height, bits }, 1)
     .filter((core) => getMaxValue(distances, width, core) >= minThickness)
-    .map((core) => ({ ...core.center, radius: getRadius(core) + erosion / 3 }));
+    .map((core) => ({ ...core.center, radius: getCircle(core).radius + erosion / 3 }));
 }
 
-function getRadius({ bounds }: Component): number {
-  return (bounds.width + bounds.height) / 4;
+/** The parts at the level of erosion that gives the most. */
+function separateParts(component: Component): Circle[] {
+  const { bounds } = component;
+  const mask = createFilledMask(component);
+  const distances = getEdgeDistances(mask);
+  const maxDistance = distances.reduce((max, distance) => (distance > max ? distance : max));
+  const [parts] = EROSION_LEVELS.map((level) =>
+    findParts(mask, distances, level * maxDistance),
+  ).sort((a, b) => b.length - a.length);
+  return parts.map((part) => ({ ...part, x: part.x + bounds.x - 1, y: part.y + bounds.y - 1 }));
 }
 
 /** One circle for each hold in the component. Erosion separates adjacent holds. */
 export function splitComponent(component: Component): Circle[] {
-  const { center, bounds } = component;
-  const mask = createFilledMask(component);
-  const distances = getEdgeDistances(mask);
-  const maxDistance = distances.reduce((max, distance) => Math.max(max, distance));
-  const [parts] = EROSION_LEVELS.map((level) =>
-    findParts(mask, distances, level * maxDistance),
-  ).sort((a, b) => b.length - a.length);
-  if (parts.length < 2) return [{ ...center, radius: getRadius(component) }];
-  return parts.map((part) => ({ ...part, x: part.x + bounds.x - 1, y: part.y + bounds.y - 1 }));
+  const { width, height } = component.bounds;
+  const step = Math.ceil(Math.sqrt((width * height) / MAX_MASK_AREA));
+  const parts = separateParts(subsampleComponent(component, step));
+  return parts.length < 2 ? [getCircle(component)] : parts.map((part) => scaleCircle(part, step));
 }

@@ -1,6 +1,6 @@
 import { createRandom } from '@/domain/random';
 
-import { BLUE, createWallImage, RED } from './testImages';
+import { BLUE, createWallImage, PLYWOOD, RED } from './testImages';
 import { detectHolds } from '../detectHolds';
 
 const DISCS = [
@@ -56,4 +56,29 @@ test('a tap on the bolt in the middle of a hold finds the colour of the hold', (
   const image = createWallImage([...DISCS, [100, 150, 9, [20, 20, 20]]]);
 
   expect(detectHolds(image, { x: 0.5, y: 0.75 })).toHaveLength(2);
+});
+
+test('a tap in the middle of a huge volume finds it and the holds of its colour', () => {
+  const image = createWallImage(
+    [
+      [330, 330, 100, RED],
+      [60, 60, 10, RED],
+    ],
+    () => PLYWOOD,
+    { width: 600, height: 600 },
+  );
+
+  expect(detectHolds(image, { x: 0.55, y: 0.55 })).toEqual([
+    { x: expect.closeTo(0.55), y: expect.closeTo(0.55), size: expect.closeTo(100 / 600) },
+    { x: 0.1, y: 0.1, size: 10 / 600 },
+  ]);
+});
+
+test('a tap on a coloured panel that is larger than any volume finds nothing', () => {
+  const image = createWallImage([[300, 300, 165, BLUE]], () => PLYWOOD, {
+    width: 600,
+    height: 600,
+  });
+
+  expect(detectHolds(image, { x: 0.5, y: 0.5 })).toEqual([]);
 });

@@ -6,8 +6,8 @@ export const BLUE = [20, 100, 210];
 export const IMAGE_SIZE = { width: 200, height: 200 };
 
 /** Each disc is [x, y, radius, [red, green, blue]]; later discs cover earlier ones. */
-export function createWallImage(discs, getWallColor = (_x, _y) => PLYWOOD) {
-  const { width, height } = IMAGE_SIZE;
+export function createWallImage(discs, getWallColor = (_x, _y) => PLYWOOD, size = IMAGE_SIZE) {
+  const { width, height } = size;
   const bytes = new Uint8Array(width * height * 4);
   for (let offset = 0; offset < width * height; offset += 1) {
     const [x, y] = [offset % width, Math.floor(offset / width)];
@@ -16,7 +16,7 @@ export function createWallImage(discs, getWallColor = (_x, _y) => PLYWOOD) {
     );
     bytes.set(disc?.[3] ?? getWallColor(x, y), offset * 4);
   }
-  const { image, addRows } = createImageIndexer(IMAGE_SIZE);
+  const { image, addRows } = createImageIndexer(size);
   addRows(bytes, 0);
   return image;
 }

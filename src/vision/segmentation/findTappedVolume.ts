@@ -1,0 +1,38 @@
+import type { Point } from '@/domain/types';
+
+import { type Circle, getCircle, scaleCircle } from './components';
+import { type HoldColor, sampleHoldColor } from './holdColor';
+import { findHoldComponents, findTappedComponent } from './holdComponents';
+import { contrastsWithWall } from './holdFilters';
+import { type IndexedImage, subsampleImage } from './indexedImage';
+import { measureColor, measureWall } from './regions';
+
+const SUBSAMPLING_STEP = 3;
+// In pixels of the full image.
+const MIN_AREA = 5000;
+const MAX_AREA = 70_000;
+/** A panel borders on areas of several colours, and a volume mostly on one. */
+const MAX_WALL_VARIATION = 0.6;
+
+export interface Volume extends Circle {
+  color: HoldColor;
+}
+
+/**
+ * A volume covers the pixels that are sampled as the wall around a hold. In a subsampled image, it
+ * has the size of a hold.
+ */
+export function findTappedVolume(image: IndexedImage, pixelTap: Point): Volume | null {
+  const smallImage = subsampleImage(image, SUBSAMPLING_STEP);
+  const tap = { x: pixelTap.x / SUBSAMPLING_STEP, y: pixelTap.y / SUBSAMPLING_STEP };
+  const tapColor = sampleHoldColor(smallImage, tap);
+  if (!tapColor) return null;
+  const pixelArea = SUBSAMPLING_STEP ** 2;
+  const components = findHoldComponents(smallImage, tapColor, MIN_AREA / pixelArea);
+  const component = findTappedComponent(components, tap);
+  if (!component || component.area > MAX_AREA / pixelArea) return null;
+  const color = measureColor(component, smallImage, tapColor.family);
+  return contrastsWithWall(color, measureWall(component, smallImage), MAX_WALL_VARIATION)
+    ? { ...scaleCircle(getCircle(component), SUBSAMPLING_STEP), color }
+    : null;
+}
