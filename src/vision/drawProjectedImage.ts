@@ -1,4 +1,10 @@
-import type { FilterMode, MipmapMode, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type {
+  FilterMode,
+  MipmapMode,
+  SkCanvas,
+  SkImage,
+  SkPaint,
+} from '@shopify/react-native-skia';
 
 import type { Projection } from '@/domain/projection';
 
@@ -8,9 +14,15 @@ const LINEAR_FILTER: FilterMode.Linear = 1;
 const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
 
 /** `projection` maps the pixels of `image` to those of `canvas`. */
-export function drawProjectedImage(canvas: SkCanvas, image: SkImage, projection: Projection): void {
+export function drawProjectedImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  projection: Projection,
+  paint: SkPaint | null = null,
+): void {
   canvas.save();
   canvas.concat(projection);
-  canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP);
+  // Native Skia accepts a null `paint`, but throws for an undefined one.
+  canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP, paint);
   canvas.restore();
 }

@@ -13,7 +13,7 @@ import type { Checkpoint } from '@/services/longTask';
 
 import { estimateHomography, type HomographyEstimate } from './estimateHomography';
 import { describeKeypoints, type Feature } from './features';
-import { type GrayImage, readGrayImage } from './grayImage';
+import { readGrayImage } from './grayImage';
 import { detectKeypoints } from './keypoints';
 import { matchFeature, rankMatches } from './matchFeatures';
 
@@ -31,23 +31,30 @@ const MIN_KEYFRAME_INLIER_COUNT = 30;
  * Takes a video's frames in order, and returns the projection from each frame's pixels to those of
  * the reference frame. For a frame with too few features, it repeats the previous projection.
  */
-export type Stabilizer = (frame: SkImage, checkpoint: Checkpoint) => Promise<Projection>;
+export type Stabilizer = (frame: SkImage) => Promise<Projection>;
 
 interface RegisteredFrame {
   features: Feature[];
   projection: Projection;
 }
 
-function detectFeatures(image: GrayImage): Feature[] {
-  return describeKeypoints(image, detectKeypoints(image));
-}
-
-export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabilizer {
+export async function createStabilizer(
+  skia: SkiaApi,
+  referenceFrame: SkImage,
+  checkpoint: Checkpoint,
+): Promise<Stabilizer> {
   const scale = Math.max(referenceFrame.width(), referenceFrame.height()) / ANALYSIS_SIDE;
   const searchRadius = SEARCH_RADIUS_PIXELS * scale;
 
+  async function detectFeatures(frame: SkImage): Promise<Feature[]> {
+    const image = await readGrayImage(skia, frame, ANALYSIS_SIDE, checkpoint);
+    const keypoints = detectKeypoints(image);
+    await checkpoint();
+    return describeKeypoints(image, keypoints);
+  }
+
   let previous: RegisteredFrame = {
-    features: detectFeatures(readGrayImage(skia, referenceFrame, ANALYSIS_SIDE)),
+    features: await detectFeatures(referenceFrame),
     projection: createScaling(1),
   };
   // Registering each frame with the previous one would accumulate drift.
@@ -69,16 +76,15 @@ export function createStabilizer(skia: SkiaApi, referenceFrame: SkImage): Stabil
     return estimateHomography(rankMatches(matches), TOLERANCE_PIXELS * scale, MIN_INLIER_COUNT);
   }
 
-  return async (frame, checkpoint) => {
-    const image = readGrayImage(skia, frame, ANALYSIS_SIDE);
-    await checkpoint();
-    const features = detectFeatures(image);
+  return async (frame) => {
+    const features = await detectFeatures(frame);
     await checkpoint();
     let estimate = registerWithKeyframe(features);
     const requiredCount = Math.max(MIN_KEYFRAME_INLIER_COUNT, (firstInlierCount ?? 0) / 2);
     if ((estimate?.inliers.length ?? 0) < requiredCount && keyframe !== previous) {
       keyframe = previous;
       firstInlierCount = undefined;
+      await checkpoint();
       estimate = registerWithKeyframe(features);
     }
     if (estimate) {

@@ -15,8 +15,7 @@ function listKeys({ descriptor }: Feature): number[] {
 }
 
 /** Multi-index hashing: two similar descriptors nearly always share at least one key. */
-export function indexFeatures(features: Feature[]): FeatureIndex {
-  const index: FeatureIndex = new Map();
+export function addToIndex(index: FeatureIndex, features: Feature[]): void {
   for (const feature of features) {
     for (const key of listKeys(feature)) {
       const bucket = index.get(key);
@@ -24,7 +23,6 @@ export function indexFeatures(features: Feature[]): FeatureIndex {
       else index.set(key, [feature]);
     }
   }
-  return index;
 }
 
 /** The indexed features that share a key with `feature`. */

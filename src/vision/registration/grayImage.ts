@@ -1,14 +1,16 @@
-import type { SkImage, TileMode } from '@shopify/react-native-skia';
+import type { BlendMode, SkImage, SkPaint, TileMode } from '@shopify/react-native-skia';
 
 import { createScaling } from '@/domain/projection';
 import type { Size } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
+import type { Checkpoint } from '@/services/longTask';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
 
 import { drawProjectedImage } from '../drawProjectedImage';
 
 const BLUR_SIGMA = 1.2;
-// Skia's enums are values of a module that loads React Native; the compiler checks this copy.
+// Skia's enums are values of a module that loads React Native; the compiler checks these copies.
+const COPY_BLEND_MODE: BlendMode.Src = 1;
 const DECAL_TILE_MODE: TileMode.Decal = 3;
 
 export interface GrayImage extends Size {
@@ -18,24 +20,40 @@ export interface GrayImage extends Size {
   scale: number;
 }
 
+/** On a CPU surface, copying pixels is much faster than blending them with an empty canvas. */
+function createCopyPaint(skia: SkiaApi): SkPaint {
+  const paint = skia.Paint();
+  paint.setAntiAlias(false);
+  paint.setBlendMode(COPY_BLEND_MODE);
+  return paint;
+}
+
 /** Scales `image` so that its longer side is `side` pixels, and blurs it. */
-export function readGrayImage(skia: SkiaApi, image: SkImage, side: number): GrayImage {
+export async function readGrayImage(
+  skia: SkiaApi,
+  image: SkImage,
+  side: number,
+  checkpoint: Checkpoint,
+): Promise<GrayImage> {
   const scale = side / Math.max(image.width(), image.height());
   const width = Math.ceil(image.width() * scale);
   const height = Math.ceil(image.height() * scale);
   const bounds = { x: 0, y: 0, width, height };
   const surface = createSurface(skia, bounds);
   const blur = skia.ImageFilter.MakeBlur(BLUR_SIGMA, BLUR_SIGMA, DECAL_TILE_MODE, null);
-  const paint = skia.Paint();
+  const blurPaint = createCopyPaint(skia);
+  const imagePaint = createCopyPaint(skia);
   try {
-    paint.setImageFilter(blur);
+    blurPaint.setImageFilter(blur);
     const canvas = surface.getCanvas();
-    canvas.saveLayer(paint);
-    drawProjectedImage(canvas, image, createScaling(scale));
+    canvas.saveLayer(blurPaint);
+    drawProjectedImage(canvas, image, createScaling(scale), imagePaint);
+    await checkpoint();
     canvas.restore();
+    await checkpoint();
     const bytes = readRgbaPixels(canvas, bounds).subarray(1);
     return { bytes, width, height, scale };
   } finally {
-    for (const resource of [paint, blur, surface]) resource.dispose();
+    for (const resource of [blurPaint, imagePaint, blur, surface]) resource.dispose();
   }
 }

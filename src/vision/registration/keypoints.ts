@@ -9,18 +9,26 @@ const BORDER = 18;
 
 const MIN_RESPONSE = 64;
 
-/** 16 times the determinant of the Hessian at the byte `offset`, from neighbours 2 pixels away. */
-function getResponse(bytes: Uint8Array, offset: number, rowBytes: number): number {
+/**
+ * 16 times the determinant of the Hessian at the byte `offset`, from neighbours 2 pixels away. A
+ * result of `threshold` or less is only an upper bound, which takes half of the reads.
+ */
+function getResponse(
+  bytes: Uint8Array,
+  offset: number,
+  rowBytes: number,
+  threshold = -Infinity,
+): number {
   const above = offset - 2 * rowBytes;
   const below = offset + 2 * rowBytes;
   const doubleCenter = 2 * bytes[offset];
-  const xy = bytes[above - 8] + bytes[below + 8] - bytes[above + 8] - bytes[below - 8];
-  return (
+  const upperBound =
     (bytes[offset - 8] + bytes[offset + 8] - doubleCenter) *
-      (bytes[above] + bytes[below] - doubleCenter) *
-      16 -
-    xy * xy
-  );
+    (bytes[above] + bytes[below] - doubleCenter) *
+    16;
+  if (upperBound <= threshold) return upperBound;
+  const xy = bytes[above - 8] + bytes[below + 8] - bytes[above + 8] - bytes[below - 8];
+  return upperBound - xy * xy;
 }
 
 /** The pixel with the highest response in a square, sampled every `step` pixels. */
@@ -37,7 +45,7 @@ function findMaximum(
   let maximum: Point | null = null;
   for (let y = top; y < bottom; y += step) {
     for (let x = left; x < right; x += step) {
-      const response = getResponse(bytes, (y * width + x) * 4, width * 4);
+      const response = getResponse(bytes, (y * width + x) * 4, width * 4, maxResponse);
       if (response <= maxResponse) continue;
       maxResponse = response;
       maximum = { x, y };

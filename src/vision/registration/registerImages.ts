@@ -1,24 +1,22 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { getLocalSimilarity } from '@/domain/projection';
-import type { Point } from '@/domain/types';
+import type { Point, Rect } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
 import { createCheckpoint, type TaskContext } from '@/services/longTask';
 
 import { estimateHomography, type HomographyEstimate } from './estimateHomography';
-import { type FeatureIndex, findCandidates, indexFeatures } from './featureIndex';
+import { addToIndex, type FeatureIndex, findCandidates } from './featureIndex';
 import { describeKeypoints, type Feature } from './features';
 import { type GrayImage, readGrayImage } from './grayImage';
 import { detectKeypoints } from './keypoints';
 import { type Match, matchFeature, rankMatches } from './matchFeatures';
+import { type ImagePlan, planSearch, ROTATIONS_DEGREES } from './planSearch';
 
 /** A larger image gives no better result. */
 export const REGISTRATION_SIDE = 640;
 const REDUCED_SIDES = [453, 320, 226, 160];
 /** In pixels at REGISTRATION_SIDE. */
 const TOLERANCE_PIXELS = 4;
-const ROTATIONS_DEGREES = [0, 18, -18];
-const CLOSE_UP_ZOOM = 1.5;
 /** Enough to estimate the zoom and rotation. Unrelated walls have fewer. */
 const COARSE_INLIER_COUNT = 8;
 const MIN_INLIER_COUNT = 15;
@@ -26,7 +24,8 @@ const MIN_INLIER_COUNT = 15;
 const CERTAIN_INLIER_COUNT = 30;
 /** With this many from the reduced sizes, the full size adds no accuracy. */
 const SUFFICIENT_INLIER_COUNT = 50;
-const MAX_PASS_COUNT = 1 + ROTATIONS_DEGREES.length;
+const MAX_PASS_COUNT = 2 * ROTATIONS_DEGREES.length;
+const FEATURES_PER_CHECKPOINT = 50;
 
 export interface Registration extends HomographyEstimate {
   /** If false, the user should confirm the result. */
@@ -38,15 +37,8 @@ interface Level {
   keypoints: Point[];
 }
 
-/** The patch rotation that best undoes `imageDegrees` comes first. */
-function sortRotations(imageDegrees: number): number[] {
-  return [...ROTATIONS_DEGREES].sort(
-    (a, b) => Math.abs(a + imageDegrees) - Math.abs(b + imageDegrees),
-  );
-}
-
-function getLongSide(image: SkImage): number {
-  return Math.max(image.width(), image.height());
+function getImageBounds(image: SkImage): Rect {
+  return { x: 0, y: 0, width: image.width(), height: image.height() };
 }
 
 /** Finds the homography from the pixels of `first` to those of `second`; null if there is none. */
@@ -62,12 +54,21 @@ export async function registerImages(
   async function buildLevels(source: SkImage, sides: number[]): Promise<Level[]> {
     const levels: Level[] = [];
     for (const side of sides) {
-      const image = readGrayImage(skia, source, side);
-      await checkpoint(progress);
+      const image = await readGrayImage(skia, source, side, () => checkpoint(progress));
       levels.push({ image, keypoints: detectKeypoints(image) });
       await checkpoint(progress);
     }
     return levels;
+  }
+
+  async function buildFullLevels(source: SkImage, plan: ImagePlan): Promise<Level[]> {
+    const levels = await buildLevels(source, plan.isCloseUp ? [] : [REGISTRATION_SIDE]);
+    return levels.map(({ image, keypoints }) => ({
+      image,
+      keypoints: keypoints.filter(({ x, y }) =>
+        plan.isInOverlap({ x: x / image.scale, y: y / image.scale }),
+      ),
+    }));
   }
 
   async function describeLevels(levels: Level[], degrees: number): Promise<Feature[]> {
@@ -88,38 +89,44 @@ export async function registerImages(
     for (const feature of features) {
       matches.push(matchFeature(feature, findCandidates(index, feature)));
       progress += 1 / (features.length * MAX_PASS_COUNT);
-      await checkpoint(progress);
+      if (matches.length % FEATURES_PER_CHECKPOINT === 0) await checkpoint(progress);
     }
-    const tolerance = (TOLERANCE_PIXELS * getLongSide(second)) / REGISTRATION_SIDE;
+    const tolerance =
+      (TOLERANCE_PIXELS * Math.max(second.width(), second.height())) / REGISTRATION_SIDE;
     return estimateHomography(rankMatches(matches), tolerance, minInlierCount);
   }
 
   // The reduced sizes have half of the pixels, and a quarter of the pairs of features.
   const levels = await buildLevels(first, REDUCED_SIDES);
-  const features = await describeLevels(levels, 0);
   const candidates = await describeLevels(await buildLevels(second, REDUCED_SIDES), 0);
-  const coarse = await matchFeatures(features, indexFeatures(candidates), COARSE_INLIER_COUNT);
+  const index: FeatureIndex = new Map();
+  addToIndex(index, candidates);
+  const featuresByDegrees = new Map<number, Feature[]>();
+  let coarse: HomographyEstimate | null = null;
+  for (const degrees of ROTATIONS_DEGREES) {
+    const features = await describeLevels(levels, degrees);
+    featuresByDegrees.set(degrees, features);
+    coarse = await matchFeatures(features, index, COARSE_INLIER_COUNT);
+    if (coarse) break;
+  }
   if (coarse && coarse.inliers.length >= SUFFICIENT_INLIER_COUNT) {
     return { ...coarse, isCertain: true };
   }
 
-  // A close-up's full size has details that no size of the other image shows.
-  const { scale, degrees: imageDegrees } = coarse
-    ? getLocalSimilarity(coarse.projection, coarse.inliers[0].from)
-    : { scale: 1, degrees: 0 };
-  const zoom = (scale * getLongSide(first)) / getLongSide(second);
-  const fullLevels = await buildLevels(first, 1 / zoom > CLOSE_UP_ZOOM ? [] : [REGISTRATION_SIDE]);
-  const otherLevels = await buildLevels(second, zoom > CLOSE_UP_ZOOM ? [] : [REGISTRATION_SIDE]);
-  const index = indexFeatures([...(await describeLevels(otherLevels, 0)), ...candidates]);
+  const plan = planSearch(coarse, getImageBounds(first), getImageBounds(second));
+  const fullLevels = await buildFullLevels(first, plan.first);
+  addToIndex(index, await describeLevels(await buildFullLevels(second, plan.second), 0));
 
   let best: HomographyEstimate | null = null;
-  for (const degrees of sortRotations(imageDegrees)) {
-    const rotatedFeatures = [
+  for (const degrees of plan.rotationsDegrees) {
+    const reducedFeatures =
+      featuresByDegrees.get(degrees) ?? (await describeLevels(levels, degrees));
+    const features = [
       ...(await describeLevels(fullLevels, degrees)),
-      ...(degrees === 0 ? features : await describeLevels(levels, degrees)),
+      ...reducedFeatures.filter(plan.first.isInOverlap),
     ];
     const minInlierCount: number = best ? best.inliers.length + 1 : MIN_INLIER_COUNT;
-    best = (await matchFeatures(rotatedFeatures, index, minInlierCount)) ?? best;
+    best = (await matchFeatures(features, index, minInlierCount)) ?? best;
     if (best && best.inliers.length >= CERTAIN_INLIER_COUNT) return { ...best, isCertain: true };
   }
   return best && { ...best, isCertain: false };

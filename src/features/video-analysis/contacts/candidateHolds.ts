@@ -6,7 +6,7 @@ import type { Checkpoint } from '@/services/longTask';
 import type { Circle } from '@/vision/segmentation/components';
 import { type ColorBlob, getMaterialDifference } from '@/vision/segmentation/segmentBlobs';
 
-import { findDwells } from './dwells';
+import { type Dwell, findDwells } from './dwells';
 import { listObservations } from './observations';
 import type { PoseSample } from '../tracking/types';
 
@@ -32,24 +32,33 @@ export function projectCircle<Item extends Circle>(projection: Projection, circl
   return { ...circle, ...projectPixelPoint(projection, circle), radius: circle.radius * scale };
 }
 
-function listUsedBlobs(blobs: ColorBlob[], samples: PoseSample[]): ColorBlob[] {
-  const usedBlobs = LIMBS.flatMap((limb) => findDwells(listObservations(samples, limb))).flatMap(
-    (dwell) => {
-      const { observations } = dwell;
-      if (
-        observations.reduce((total, { visibility }) => total + visibility, 0) < MIN_TOTAL_VISIBILITY
-      ) {
-        return [];
-      }
-      const getEdgeDistance = (blob: Circle): number =>
-        (getDistance(blob, dwell) - blob.radius) / observations[0].sample.torsoLength;
-      const nearestBlob = findMinimum(blobs, getEdgeDistance);
-      return nearestBlob && getEdgeDistance(nearestBlob) <= MAX_EDGE_DISTANCE_TORSOS
-        ? [nearestBlob]
-        : [];
-    },
-  );
-  return [...new Set(usedBlobs)];
+/** The blob that the limb is clearly seen on during `dwell`. */
+function findUsedBlob(blobs: ColorBlob[], dwell: Dwell): ColorBlob | null {
+  const { observations } = dwell;
+  const totalVisibility = observations.reduce((total, { visibility }) => total + visibility, 0);
+  if (totalVisibility < MIN_TOTAL_VISIBILITY) return null;
+  const getEdgeDistance = (blob: Circle): number =>
+    (getDistance(blob, dwell) - blob.radius) / observations[0].sample.torsoLength;
+  const nearestBlob = findMinimum(blobs, getEdgeDistance);
+  return nearestBlob && getEdgeDistance(nearestBlob) <= MAX_EDGE_DISTANCE_TORSOS
+    ? nearestBlob
+    : null;
+}
+
+async function listUsedBlobs(
+  blobs: ColorBlob[],
+  samples: PoseSample[],
+  checkpoint: Checkpoint,
+): Promise<ColorBlob[]> {
+  const usedBlobs = new Set<ColorBlob>();
+  for (const limb of LIMBS) {
+    for (const dwell of findDwells(listObservations(samples, limb))) {
+      await checkpoint();
+      const blob = findUsedBlob(blobs, dwell);
+      if (blob) usedBlobs.add(blob);
+    }
+  }
+  return [...usedBlobs];
 }
 
 /** A kernel density estimate of the colour of `blob` among the other `blobs`. */
@@ -72,7 +81,7 @@ export async function rateBlobsByColor(
   samples: PoseSample[],
   checkpoint: Checkpoint,
 ): Promise<CandidateHold[]> {
-  const usedBlobs = listUsedBlobs(blobs, samples);
+  const usedBlobs = await listUsedBlobs(blobs, samples, checkpoint);
   const candidates: CandidateHold[] = [];
   for (const blob of blobs) {
     const odds =

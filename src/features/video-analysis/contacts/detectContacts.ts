@@ -83,6 +83,7 @@ export async function detectContacts(
   checkpoint: Checkpoint,
 ): Promise<Record<Limb, Contact[]>> {
   async function detectLimbContacts(limb: Limb, limbHolds: CandidateHold[]): Promise<Contact[]> {
+    await checkpoint();
     const observations = listObservations(samples, limb);
     const dwellHolds = findDwells(observations).map(({ x, y }) => ({
       x,

@@ -55,7 +55,7 @@ export async function createDraft(
   checkpoint: Checkpoint,
 ): Promise<DraftResult> {
   const contacts = await detectContacts(samples, addMarkedHolds(candidates, target), checkpoint);
-  const groups = groupEvents(contacts, samples);
+  const groups = await groupEvents(contacts, samples, checkpoint);
   await checkpoint();
   const draft = buildDraft(groups.slice(0, LIMITS.moveCount), samples, target);
 

@@ -1,5 +1,6 @@
 import { isHand } from '@/domain/pose';
 import { type Limb, LIMBS, type Technique } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 import { type LimbEvent, listLimbEvents } from './limbEvents';
 import type { Contact } from '../contacts/decodeContacts';
@@ -57,13 +58,17 @@ function insertRests(groups: EventGroup[], samples: PoseSample[]): EventGroup[] 
 }
 
 /** One group for the start and for each move. Empty if no hand has a contact. */
-export function groupEvents(
+export async function groupEvents(
   contactsByLimb: Record<Limb, Contact[]>,
   samples: PoseSample[],
-): EventGroup[] {
-  const events = LIMBS.flatMap((limb) => listLimbEvents(contactsByLimb[limb], samples)).sort(
-    (a, b) => a.sampleIndex - b.sampleIndex,
-  );
+  checkpoint: Checkpoint,
+): Promise<EventGroup[]> {
+  const events: LimbEvent[] = [];
+  for (const limb of LIMBS) {
+    await checkpoint();
+    events.push(...listLimbEvents(contactsByLimb[limb], samples));
+  }
+  events.sort((a, b) => a.sampleIndex - b.sampleIndex);
   const firstHandIndex = events.find(({ limb }) => isHand(limb))?.sampleIndex;
   if (firstHandIndex === undefined) return [];
   const contacts = Object.values(contactsByLimb).flat();

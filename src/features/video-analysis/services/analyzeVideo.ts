@@ -11,10 +11,12 @@ import { LIMBS } from '@/domain/types';
 import type { SkiaApi } from '@/services/DrawingContext';
 import { withFile } from '@/services/fileHandles';
 import {
+  assertNotCancelled,
   type Checkpoint,
   createCheckpoint,
   rejectOnAbort,
   type TaskContext,
+  yieldToEventLoop,
 } from '@/services/longTask';
 import type { Photo } from '@/storage/photos';
 import { stageImage } from '@/storage/stageVideoFrame';
@@ -104,12 +106,12 @@ export async function analyzeVideo(
       const candidates = await detectCandidateHolds(skia, wall, track, () =>
         checkpoint(WALL_PROGRESS_FRACTION),
       );
-      return {
-        track,
-        candidates,
-        photo: await stageImage(services, wall.image),
-        projection: wall.projection,
-      };
+      // Encoding the JPEG cannot be interrupted, so no other work shares its turn of the event loop.
+      await yieldToEventLoop();
+      assertNotCancelled(task.signal);
+      const photo = await stageImage(services, wall.image);
+      await yieldToEventLoop();
+      return { track, candidates, photo, projection: wall.projection };
     } finally {
       wall.image.dispose();
     }

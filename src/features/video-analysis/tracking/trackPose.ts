@@ -136,7 +136,7 @@ async function trackFromFrame(
   if (!firstPose) return null;
   addSample(seed.timeMs, firstPose.landmarks, createScaling(1));
   await checkpoint();
-  const stabilizeFrame = createStabilizer(skia, referenceFrame);
+  const stabilizeFrame = await createStabilizer(skia, referenceFrame, checkpoint);
   let { region } = firstPose;
   let torsoColors = [firstPose.torsoColor];
 
@@ -146,7 +146,7 @@ async function trackFromFrame(
   ): Promise<PoseTrack['endReason'] | null> {
     if (timeMs - seed.timeMs > MAX_CLIMB_DURATION_MS) return 'durationExceeded';
     await checkpoint();
-    const projection = await stabilizeFrame(frame, checkpoint);
+    const projection = await stabilizeFrame(frame);
     const pose = await findTrackedClimber(
       createEstimator(frame, timeMs),
       region,
@@ -164,6 +164,7 @@ async function trackFromFrame(
   }
 
   const endReason = await visitFrames(video, seed.timeMs + SAMPLE_INTERVAL_MS, trackFrame);
+  await checkpoint();
   return { frameSize, samples: removeDescent(samples), endReason: endReason ?? 'climbEnded' };
 }
 

@@ -78,11 +78,15 @@ export async function selectWallFrames(
   bounds: Rect,
   checkpoint: Checkpoint,
 ): Promise<WallFrame[]> {
-  const gridPoints = Array.from({ length: GRID_STEP_COUNT ** 2 }, (_, index) => ({
-    x: bounds.x + (bounds.width * ((index % GRID_STEP_COUNT) + 0.5)) / GRID_STEP_COUNT,
-    y: bounds.y + (bounds.height * (Math.floor(index / GRID_STEP_COUNT) + 0.5)) / GRID_STEP_COUNT,
-  }));
-  let remainingPoints = listHiddenPoints(samples[0], frameSize, gridPoints);
+  let remainingPoints: Point[] = [];
+  for (let row = 0; row < GRID_STEP_COUNT; row += 1) {
+    await checkpoint();
+    const rowPoints = Array.from({ length: GRID_STEP_COUNT }, (_, column) => ({
+      x: bounds.x + (bounds.width * (column + 0.5)) / GRID_STEP_COUNT,
+      y: bounds.y + (bounds.height * (row + 0.5)) / GRID_STEP_COUNT,
+    }));
+    remainingPoints.push(...listHiddenPoints(samples[0], frameSize, rowPoints));
+  }
 
   const candidates: { sample: PoseSample; hiddenPoints: Set<Point> }[] = [];
   const stride = Math.ceil(samples.length / MAX_CANDIDATE_COUNT);

@@ -51,12 +51,12 @@ test('registerImages rejects when it is cancelled', async () => {
 });
 
 test('a stabilizer follows a pan over half of the frame to 2 pixels', async () => {
-  const stabilizeFrame = createStabilizer(Skia, renderWall());
+  const stabilizeFrame = await createStabilizer(Skia, renderWall(), async () => undefined);
 
   const projections = [];
   for (const step of [1, 2, 3, 4, 5, 6]) {
     const frame = renderWall(createScaling(1, { x: 0, y: 55 * step }));
-    projections.push(await stabilizeFrame(frame, async () => undefined));
+    projections.push(await stabilizeFrame(frame));
   }
 
   expect(
