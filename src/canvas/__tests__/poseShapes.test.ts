@@ -86,6 +86,12 @@ describe('markers', () => {
     expect(RH.x).toBeGreaterThan(520);
   });
 
+  test('the tag of a crossed hand is not between the two holds', () => {
+    const frame = getLastFrame({ LH: onFreePoint(0.52, 0.3), RH: onFreePoint(0.5, 0.3) });
+
+    expect(offsetOverlappingMarkers(frame, 1).LH.x).toBeGreaterThan(520);
+  });
+
   test('four limbs on one hold do not overlap', () => {
     const frame = getLastFrame(Object.fromEntries(LIMBS.map((limb) => [limb, onHold('jug')])));
 

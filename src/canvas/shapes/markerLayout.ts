@@ -1,5 +1,5 @@
 import { clamp, getDirection, getDistance, translatePoint } from '@/domain/geometry';
-import { getLimbSide, isHand } from '@/domain/pose';
+import { getLimbSide, isHand, OPPOSITE_LIMBS } from '@/domain/pose';
 import { type Limb, LIMBS, type Point } from '@/domain/types';
 
 import type { HoldCaption } from './holdCaptions';
@@ -69,6 +69,16 @@ function isOverCaption(
   return false;
 }
 
+/** The limb's own side, unless it is crossed and a tag at `distance` would cover the other's hold. */
+function getTagSide({ contacts }: PoseFrame, limb: Limb, distance: number): number {
+  'worklet';
+  const side = getLimbSide(limb);
+  const contact = contacts[limb];
+  const other = contacts[OPPOSITE_LIMBS[limb]];
+  if (!contact || !other || (other.x - contact.x) * side <= 0) return side;
+  return getDistance(contact, other) < 2 * distance ? -side : side;
+}
+
 /** The pixel centre in the first direction that covers no caption, or else in the last one. */
 function placeTag(frame: PoseFrame, limb: Limb, canvasPixelsPerScreenPoint: number): Point {
   'worklet';
@@ -77,7 +87,7 @@ function placeTag(frame: PoseFrame, limb: Limb, canvasPixelsPerScreenPoint: numb
   const tagRadius = MARKER_RADIUS * canvasPixelsPerScreenPoint;
   const ringRadius = getRingRadius(frame, limb, canvasPixelsPerScreenPoint) || tagRadius / 2;
   const distance = Math.min(ringRadius + tagRadius, MAX_TAG_DISTANCE * canvasPixelsPerScreenPoint);
-  const side = getLimbSide(limb);
+  const side = getTagSide(frame, limb, distance);
   const directions = listTagDirections(frame, limb);
   let center = end;
   for (let index = 0; index < directions.length; index += 1) {
