@@ -35,7 +35,8 @@ export function BetaPicker({ side, climb, chosenBeta, onChoose }: BetaPickerProp
         <Text variant="heading" color="accentText" isCompact style={styles.side}>
           {side}
         </Text>
-        <Text variant="label" isCompact style={styles.chosenName}>
+        {/* Imported betas and copies differ only at the end of their names. */}
+        <Text variant="chip" isCompact numberOfLines={2} style={styles.chosenName}>
           {chosenBeta.name}
         </Text>
         <Icon name="chevron-down" size={16} color="mutedText" />
@@ -80,7 +81,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
   side: { flexShrink: 0 },
   chosenName: { flexShrink: 1 },
