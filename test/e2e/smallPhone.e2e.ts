@@ -22,6 +22,15 @@ test('Compare gives its walls over a third of a small phone', async (testContext
   assert.ok(height >= 220, `height is ${height}`);
 });
 
+test('beside a video, the hint leaves the middle of the wall clear', async (testContext) => {
+  const page = await openSample(testContext, /^Pink Tooth/);
+
+  await tapControl(page, /^Static/);
+
+  const { x } = await page.getByText('or', { exact: true }).locator('..').boundingBox();
+  assert.ok(x >= 260, `x is ${x}`);
+});
+
 test('Import shows that the walls differ above its buttons, despite a long name', async (testContext) => {
   const page = await openSample(testContext, /^Blue Streak/);
   await tapControl(page, 'Edit Climb');

@@ -54,3 +54,11 @@ test('beside an inset, the viewport keeps the feet above the hint', () => {
   const footPoint = toScreenPoint(FRAME.skeleton.LF.end, getViewTransform(viewport, LAYOUT));
   expect(footPoint.y).toBeLessThan(LAYOUT.viewSize.height - 48);
 });
+
+test('beside an inset, the viewport keeps the next handhold clear of the limb buttons', () => {
+  const viewport = followClimber({ zoom: 3, x: 0.3, y: 0.45 }, FRAME, LAYOUT, true);
+
+  const { x, y } = FRAME.skeleton.RH.end;
+  const holdPoint = toScreenPoint({ x: x + 250, y }, getViewTransform(viewport, LAYOUT));
+  expect(holdPoint.x).toBeLessThan(LAYOUT.viewSize.width - 52);
+});

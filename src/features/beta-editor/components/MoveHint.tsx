@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimbBadge } from '@/canvas';
-import { Text, Touchable, useStableCallback } from '@/components/ui';
+import { Text, Touchable, useIsLandscape, useStableCallback } from '@/components/ui';
 import { listPlacedLimbs } from '@/domain/pose';
 import { type Limb, LIMBS } from '@/domain/types';
 import { strings } from '@/strings';
@@ -101,6 +101,10 @@ function MoveDescription(): ReactElement {
 /** Describes the selected move and the current tap action, and offers the move's other limbs. */
 export function MoveHint({ activeTool, isOverlay }: MoveHintProps): ReactElement {
   const actions = useMoveActions();
+  const overlayStyle = [
+    styles.overlay,
+    useIsLandscape() ? styles.overlayRow : styles.overlayColumn,
+  ];
   const { betaEditor } = strings;
   const isIdle = useEditedBeta(({ selection }) => !activeTool && !selection.pickedLimb);
   const canOmitFeet = useEditedBeta(hasOnlyStartHands);
@@ -108,13 +112,13 @@ export function MoveHint({ activeTool, isOverlay }: MoveHintProps): ReactElement
   const hint = useEditedBeta((state) => getHint(state, activeTool));
 
   return (
-    <View style={[styles.row, isOverlay && styles.overlay]}>
+    <View style={isOverlay ? overlayStyle : styles.row}>
       {isOverlay && hint !== betaEditor.hints.addMove && (
         <Text
           variant="caption"
           color="onHeader"
           isCompact
-          numberOfLines={2}
+          numberOfLines={0}
           style={styles.overlayHint}
         >
           {hint}
@@ -152,14 +156,23 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.sm,
     bottom: spacing.xs,
-    maxWidth: '95%',
-    borderRadius: radii.pill,
+    alignItems: 'center',
+    borderRadius: radii.md,
     backgroundColor: wallColors.overlay,
     pointerEvents: 'box-none',
   },
-  overlayHint: { flexShrink: 1, paddingHorizontal: spacing.md, pointerEvents: 'none' },
+  // On a narrow wall, a row would cover the start's footholds. A low wall has no room for a column.
+  overlayColumn: { maxWidth: 108 },
+  overlayRow: { maxWidth: 190, flexDirection: 'row' },
+  overlayHint: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
   text: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
   hint: { color: wallColors.hintText },
   button: { alignItems: 'center', justifyContent: 'center' },
-  buttonLabel: { paddingHorizontal: spacing.md, color: wallColors.highlight },
+  buttonLabel: { paddingHorizontal: spacing.sm, color: wallColors.highlight },
 });

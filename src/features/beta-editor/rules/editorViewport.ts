@@ -14,8 +14,8 @@ import {
 /** The distance from a hand within which the next handhold usually lies. In body heights. */
 const HAND_MARGIN = 0.5;
 const FOOT_MARGIN = 0.12;
-/** The screen points at the bottom of the wall that MoveHint covers beside a video inset. */
-const HINT_OVERLAY_HEIGHT = 48;
+/** Beside a video inset, MoveHint's text and buttons cover these screen points at the wall's edges. */
+const HINT_OVERLAY_MARGINS = { bottom: 48, right: 52 };
 
 /** The pixel area of the pose and of the next move's likely targets; null with no contact. */
 function getReachBounds(
@@ -43,7 +43,8 @@ export function followClimber(
   if (!reachBounds) return viewport;
   const { canvasSize, viewSize } = layout;
   const { scale } = getViewTransform(viewport, layout);
-  const coveredHeight = hasInset ? HINT_OVERLAY_HEIGHT / scale : 0;
+  const coveredWidth = hasInset ? HINT_OVERLAY_MARGINS.right / scale : 0;
+  const coveredHeight = hasInset ? HINT_OVERLAY_MARGINS.bottom / scale : 0;
   const visibleHeight = viewSize.height / scale - coveredHeight;
   const bounds = [reachBounds, getReachBounds(frame, FOOT_MARGIN)].find(
     (rect) => rect && rect.height <= visibleHeight,
@@ -55,13 +56,16 @@ export function followClimber(
 
   const slack = toNormalizedPoint(
     {
-      x: Math.abs(viewSize.width / scale - bounds.width) / 2,
+      x: Math.abs(viewSize.width / scale - coveredWidth - bounds.width) / 2,
       y: (visibleHeight - bounds.height) / 2,
     },
     canvasSize,
   );
   const center = toNormalizedPoint(
-    { x: bounds.x + bounds.width / 2, y: bounds.y + (bounds.height + coveredHeight) / 2 },
+    {
+      x: bounds.x + (bounds.width + coveredWidth) / 2,
+      y: bounds.y + (bounds.height + coveredHeight) / 2,
+    },
     canvasSize,
   );
   // Centring vertically leaves room for several moves, so the wall shifts less often.
