@@ -10,6 +10,7 @@ import type {
 import type { Rect, Size } from '@/domain/types';
 
 import type { SkiaApi } from './DrawingContext';
+import { yieldToEventLoop } from './longTask';
 
 // Skia's enums are values of a module that loads React Native; the compiler checks these copies.
 const JPEG_FORMAT: ImageFormat.JPEG = 3;
@@ -90,6 +91,8 @@ export async function renderJpegAsync(
   const surface = createSurface(skia, size);
   try {
     await draw(surface.getCanvas());
+    // Encoding is one long call, so no drawing adds to the time for which it blocks.
+    await yieldToEventLoop();
     return encodeAndDispose(surface.makeImageSnapshot(), quality);
   } finally {
     surface.dispose();

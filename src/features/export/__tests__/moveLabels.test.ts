@@ -1,6 +1,7 @@
-import { array, assert, integer, property, record } from 'fast-check';
+import { array, assert, asyncProperty, integer, record } from 'fast-check';
 
 import { containsPoint, getRectBetween } from '@/domain/geometry';
+import { TaskCancelledError } from '@/services/longTask';
 import {
   buildBeta,
   buildClimb,
@@ -20,6 +21,8 @@ import { groupMoveNumbers, listTopoTags } from '../topo/moveLabels';
 
 const LIMITS = { width: 540, minHeight: 405, maxHeight: 828 };
 const START = { LH: onFreePoint(0.5, 0.5) };
+
+async function skipCheckpoint() {}
 
 function buildRoute(moves, fields = {}, section = undefined) {
   const climb = buildClimb({ ...fields, betas: [buildBeta({ moves })] });
@@ -83,26 +86,28 @@ test('the topo tags the start, sections, rests, clips and finish', () => {
   ]);
 });
 
-test('every hand move of the longest beta has its number on the topo', () => {
+test('every hand move of the longest beta has its number on the topo', async () => {
   const { climb, route } = buildRoute(buildLadder(200));
 
-  const { shapes } = buildTopo(climb, route, LIMITS);
+  const { shapes } = await buildTopo(climb, route, LIMITS, skipCheckpoint);
 
   expect(shapes.filter(({ kind }) => kind === 'text')).toHaveLength(100);
 });
 
-test('a wall label near the route is inside the topo', () => {
+test('a wall label near the route is inside the topo', async () => {
   const moves = buildMoves({ LH: onFreePoint(0.5, 0.5), LF: onFreePoint(0.5, 0.65) });
   const { climb, route } = buildRoute(moves, { labels: [buildLabel({ x: 0.5, y: 0.38 })] });
 
-  expect(containsPoint(buildTopo(climb, route, LIMITS).crop, { x: 500, y: 550 })).toBe(true);
+  const { crop } = await buildTopo(climb, route, LIMITS, skipCheckpoint);
+
+  expect(containsPoint(crop, { x: 500, y: 550 })).toBe(true);
 });
 
-test('a label covers neither a hold nor another label', () => {
+test('a label covers neither a hold nor another label', async () => {
   const point = record({ x: integer({ min: 0, max: 540 }), y: integer({ min: 0, max: 400 }) });
 
-  assert(
-    property(array(point, { maxLength: 40, size: 'max' }), (points) => {
+  await assert(
+    asyncProperty(array(point, { maxLength: 40, size: 'max' }), async (points) => {
       const holds = points.map((center) => getRectBetween(center, center, 8));
       const requests = points.map((center) => ({
         target: { ...center, radius: 8 },
@@ -116,7 +121,7 @@ test('a label covers neither a hold nor another label', () => {
         gapUnit: 26,
       };
 
-      const rects = placeLabels(requests, space);
+      const rects = await placeLabels(requests, space, skipCheckpoint);
 
       const isCovering = (rect, index) =>
         [...holds, ...rects.slice(0, index)].some((other) => hasOverlap(rect, other));
@@ -124,4 +129,11 @@ test('a label covers neither a hold nor another label', () => {
     }),
     { seed: 20270108 },
   );
+});
+
+test('the topo can be cancelled while its labels are placed', async () => {
+  const { climb, route } = buildRoute(buildLadder(18));
+  const checkpoint = jest.fn().mockResolvedValueOnce().mockRejectedValue(new TaskCancelledError());
+
+  await expect(buildTopo(climb, route, LIMITS, checkpoint)).rejects.toThrow(TaskCancelledError);
 });

@@ -77,10 +77,14 @@ export async function drawWall(
   area: Rect,
   checkpoint: Checkpoint,
 ): Promise<void> {
-  const { crop, canvasPixelsPerScreenPoint, shapes } = view;
+  const { crop, canvasPixelsPerScreenPoint, scrim, shapes } = view;
   const { drawing } = resources;
-  const drawBand = (): void => drawBackground(canvas, resources, canvasPixelsPerScreenPoint);
+  const drawBand = (): void => {
+    drawBackground(canvas, resources, canvasPixelsPerScreenPoint);
+    if (scrim) drawShapes(canvas, drawing, [scrim]);
+  };
 
+  await checkpoint(0);
   fillRect(canvas, drawing, area, wallColors.background);
   await drawInBands(
     canvas,

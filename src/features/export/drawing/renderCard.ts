@@ -66,8 +66,10 @@ export async function renderCard(
 ): Promise<Uint8Array> {
   const { drawing } = runtime;
   const { climb } = source;
+  const checkpoint = createCheckpoint(task);
   const route = buildRouteGeometry(source);
-  const topo = buildTopo(climb, route, TOPO_LIMITS);
+  await checkpoint(0);
+  const topo = await buildTopo(climb, route, TOPO_LIMITS, checkpoint);
   const { crop } = topo;
   const wall = { ...HEADING, y: HEADING.height, height: (CARD_WIDTH * crop.height) / crop.width };
   const legendTop = wall.y + wall.height;
@@ -82,7 +84,7 @@ export async function renderCard(
       canvas.clear(drawing.skia.Color(darkColors.page));
       canvas.scale(scale, scale);
       drawHeading(canvas, drawing, source, HEADING);
-      await drawWall(canvas, { drawing, background }, topo, wall, createCheckpoint(task));
+      await drawWall(canvas, { drawing, background }, topo, wall, checkpoint);
       drawLegend(canvas, drawing, route, legendTop + LEGEND_HEIGHT / 2);
     });
   } finally {

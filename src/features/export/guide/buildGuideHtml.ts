@@ -32,7 +32,7 @@ export async function buildGuideHtml(
   const checkpoint = createCheckpoint(task);
   const route = buildRouteGeometry(source);
   await checkpoint(0);
-  const summary = buildSummary(source, route);
+  const summary = await buildSummary(source, route, checkpoint);
 
   const sections = getSections(beta.moves);
   const crops = [summary.crop];

@@ -1,6 +1,7 @@
 import { buildSvgMarkup, escapeMarkup } from '@/canvas/renderers/svgMarkup';
 import { getGearList } from '@/domain/gearList';
 import type { Rect } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 import { strings } from '@/strings';
 import { joinDetails } from '@/strings/joinDetails';
 import { listGearNotes } from '@/strings/listGearNotes';
@@ -79,10 +80,15 @@ export interface Summary {
 }
 
 /** Page 1, which works alone as a pocket map: the title, the topo, the cues and the rack. */
-export function buildSummary(source: ExportSource, route: RouteGeometry): Summary {
+export async function buildSummary(
+  source: ExportSource,
+  route: RouteGeometry,
+  checkpoint: Checkpoint,
+): Promise<Summary> {
   const { climb } = source;
   const layout = route.aspectRatio > 1 ? WIDE_LAYOUT : TALL_LAYOUT;
-  const topo = buildTopo(climb, route, layout.topoLimits);
+  const topo = await buildTopo(climb, route, layout.topoLimits, checkpoint);
+  await checkpoint();
   const rack = listRackLines(source).join('\n');
   const countBlockLines = (text: string): number =>
     text.trim() ? estimateLineCount(text.trim(), layout.lineLength) + HEADING_LINE_COUNT : 0;

@@ -44,7 +44,7 @@ export function buildBackgroundDefinition(background: SvgBackground): string {
   return `<svg class="definitions"><defs><g id="background">${wall}${buildDetailsMarkup(background)}</g></defs></svg>`;
 }
 
-export function buildWallMarkup({ crop, shapes }: WallView): string {
+export function buildWallMarkup({ crop, scrim, shapes }: WallView): string {
   const viewBox = [crop.x, crop.y, crop.width, crop.height].map((value) => value.toFixed(2));
-  return `<svg class="wall" viewBox="${viewBox.join(' ')}"><use href="#background"/>${buildSvgMarkup(shapes)}</svg>`;
+  return `<svg class="wall" viewBox="${viewBox.join(' ')}"><use href="#background"/>${buildSvgMarkup(scrim ? [scrim, ...shapes] : shapes)}</svg>`;
 }

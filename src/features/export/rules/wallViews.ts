@@ -17,6 +17,8 @@ export interface WallView {
   /** In canvas pixels. */
   crop: Rect;
   canvasPixelsPerScreenPoint: number;
+  /** Covers the whole background, under `shapes`. */
+  scrim?: Shape;
   shapes: Shape[];
 }
 

@@ -8,6 +8,7 @@ import type { Shape } from '@/canvas/shapes/types';
 import { clamp, getBounds, getRectBetween } from '@/domain/geometry';
 import { getUsedHoldIds, isHand } from '@/domain/pose';
 import { type Climb, LIMBS, type Rect, type Size } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 import { wallColors } from '@/theme/colors';
 
 import { placeLabels } from './labelPlacement';
@@ -123,7 +124,11 @@ function getObstacles(shape: Shape, canvasSize: Size, scale: number): Rect[] {
 }
 
 /** The view's shapes, between the labels' leaders and their bodies. */
-function addLabels(route: RouteGeometry, view: WallView): Shape[] {
+async function addLabels(
+  route: RouteGeometry,
+  view: WallView,
+  checkpoint: Checkpoint,
+): Promise<Shape[]> {
   const { crop, canvasPixelsPerScreenPoint: scale } = view;
   const groups = groupMoveNumbers(route);
   const tags = listTopoTags(route);
@@ -142,11 +147,8 @@ function addLabels(route: RouteGeometry, view: WallView): Shape[] {
       ),
       ...tags.map((tag) => createTagLabel(tag, crop, Math.sqrt(labelScale) * scale)),
     ];
-    const rects = placeLabels(labels, {
-      area: crop,
-      obstacles,
-      gapUnit: NUMBER_SIZE * labelScale * scale,
-    });
+    const space = { area: crop, obstacles, gapUnit: NUMBER_SIZE * labelScale * scale };
+    const rects = await placeLabels(labels, space, checkpoint);
     parts = rects.flatMap((rect, index) => (rect ? labels[index].buildShapes(rect) : []));
     if (parts.length === labels.length) break;
   }
@@ -158,11 +160,12 @@ function addLabels(route: RouteGeometry, view: WallView): Shape[] {
 }
 
 /** The route as a guidebook draws it, with the number of each move beside its hold. */
-export function buildTopo(
+export async function buildTopo(
   climb: Climb,
   route: RouteGeometry,
   { width, minHeight, maxHeight }: TopoLimits,
-): WallView {
+  checkpoint: Checkpoint,
+): Promise<WallView> {
   const bounds = getTopoBounds(climb, route);
   // The topo may be shorter than `minHeight` where that avoids bars above and below the canvas.
   const canvasHeight = (width * route.canvasSize.height) / bounds.width;
@@ -186,5 +189,5 @@ export function buildTopo(
     fill: wallColors.outline,
     opacity: SCRIM_OPACITY,
   };
-  return { ...view, shapes: [scrim, ...addLabels(route, view)] };
+  return { ...view, scrim, shapes: await addLabels(route, view, checkpoint) };
 }

@@ -1,4 +1,5 @@
 import type { Point, Rect, Size } from '@/domain/types';
+import type { Checkpoint } from '@/services/longTask';
 
 /** From the preferred direction, in the order in which they are tried. */
 const ANGLES = [0, -20, 20, -42, 42, -65, 65, 180, -155, 155, -90, 90, -125, 125].map(
@@ -102,12 +103,19 @@ function findFreeRect(
 }
 
 /** Puts each label beside its target, clear of the earlier labels. Null for one that has no room. */
-export function placeLabels(requests: LabelRequest[], space: PlacementSpace): (Rect | null)[] {
+export async function placeLabels(
+  requests: LabelRequest[],
+  space: PlacementSpace,
+  checkpoint: Checkpoint,
+): Promise<(Rect | null)[]> {
   const grid = createObstacleGrid(space.area);
   space.obstacles.forEach(grid.addObstacle);
-  return requests.map((request) => {
+  const rects: (Rect | null)[] = [];
+  for (const request of requests) {
+    await checkpoint();
     const rect = findFreeRect(request, space, grid);
     if (rect) grid.addObstacle(rect);
-    return rect;
-  });
+    rects.push(rect);
+  }
+  return rects;
 }
