@@ -2,7 +2,8 @@
 // The JSON has rows as arrays, by the id of their parent: SQLite has to copy and parse all of it.
 
 import type { ListChanges, TableChanges } from './diffClimb';
-import type { Table } from './tables';
+import { UPSERT_LIMBS_SQL } from './limbRows';
+import { LIMB_TABLE, type Table } from './tables';
 
 export interface BatchStatement {
   sql: string;
@@ -14,7 +15,7 @@ const JSON_ROWS = 'json_each(?2) AS list, json_each(list.value) AS row';
 function buildStatement(
   sql: string,
   lists: ListChanges[],
-  listRows: (list: ListChanges) => unknown[][],
+  listRows: (list: ListChanges) => object,
 ): BatchStatement {
   const members = lists.map(
     (list) => `${JSON.stringify(list.parentId)}:${JSON.stringify(listRows(list))}`,
@@ -45,6 +46,13 @@ function listFields(columns: string[], { parentColumn, indexColumn }: Table): st
 
 /** INSERT OR REPLACE would delete the old row first and cascade to its children. */
 function buildUpsert(table: Table, lists: ListChanges[]): BatchStatement {
+  if (table === LIMB_TABLE) {
+    return buildStatement(
+      UPSERT_LIMBS_SQL,
+      lists,
+      ({ upsertedRows: [packedLimbs] }) => packedLimbs,
+    );
+  }
   const { name, keyColumns, valueColumns, indexColumn } = table;
   const updatedColumns = indexColumn ? [indexColumn, ...valueColumns] : valueColumns;
   const columns = [...keyColumns, ...updatedColumns];

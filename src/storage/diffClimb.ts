@@ -1,6 +1,7 @@
 import type { Identified } from '@/domain/collections';
 import { type Climb, LIMBS, type Move } from '@/domain/types';
 
+import { type PackedLimbs, packPosition } from './limbRows';
 import {
   ALIGNMENT_TABLE,
   ATTEMPT_TABLE,
@@ -101,15 +102,18 @@ function diffList<Item extends Identified>(
   return changes;
 }
 
+/** One object has all of the move's upserted limbs. */
 function diffLimbs({ savedItem, item: move }: ItemChange<Move>): ListChanges {
-  const changes: ListChanges = { parentId: move.id, upsertedRows: [], deletedKeys: [], shifts: [] };
+  const packedLimbs: PackedLimbs = {};
+  const deletedKeys: object[] = [];
   for (const limb of LIMBS) {
     const position = move.limbs[limb];
     if (position === savedItem?.limbs[limb]) continue;
-    if (position) changes.upsertedRows.push({ limb, ...position });
-    else changes.deletedKeys.push({ limb });
+    if (position) packedLimbs[limb] = packPosition(position);
+    else deletedKeys.push({ limb });
   }
-  return changes;
+  const upsertedRows = Object.keys(packedLimbs).length > 0 ? [packedLimbs] : [];
+  return { parentId: move.id, upsertedRows, deletedKeys, shifts: [] };
 }
 
 function diffAlignment(savedClimb: Climb | undefined, { id, photoAlignment }: Climb): ListChanges {
