@@ -4,6 +4,8 @@ import { LIMBS, type Point, type Rect } from '@/domain/types';
 import { getPoseFrame, type PoseSequence } from './shapes/poseFrames';
 
 const MARGIN_BODY_HEIGHTS = 0.2;
+/** A step has two poses, so a beta of twice as many moves is still solved whole. */
+const MAX_SOLVED_STEP_COUNT = 20;
 
 function listSkeletonPoints(sequence: PoseSequence, moveIndex: number): Point[] {
   const { setLimbs, skeleton } = getPoseFrame(sequence, moveIndex);
@@ -32,11 +34,22 @@ export function combineBounds(boundsList: (Rect | null)[]): Rect | null {
   return rects.length > 0 ? getUnion(rects) : null;
 }
 
+/** A long beta is solved at evenly spaced steps. The others count by their contacts and clips. */
+function listBetaBounds(sequence: PoseSequence): (Rect | null)[] {
+  const { steps, contactsByMove, clipPointsByMove, bodyHeight, perspectives } = sequence;
+  const stride = Math.ceil(steps.length / MAX_SOLVED_STEP_COUNT);
+  return steps.map(({ moveIndex }) => {
+    const isSolved = moveIndex % stride === 0 || moveIndex === steps.length - 1;
+    if (isSolved) return getStepBounds(sequence, moveIndex);
+    const points: Point[] = Object.values(contactsByMove[moveIndex]);
+    const clipPoint = clipPointsByMove[moveIndex];
+    if (clipPoint) points.push(clipPoint);
+    const margin = MARGIN_BODY_HEIGHTS * bodyHeight * perspectives[moveIndex].scale;
+    return points.length > 0 ? getBounds(points, margin) : null;
+  });
+}
+
 /** The pixel area that the betas cover; null if they set no limb. */
 export function getRouteBounds(sequences: PoseSequence[]): Rect | null {
-  return combineBounds(
-    sequences.flatMap((sequence) =>
-      sequence.steps.map(({ moveIndex }) => getStepBounds(sequence, moveIndex)),
-    ),
-  );
+  return combineBounds(sequences.flatMap(listBetaBounds));
 }

@@ -58,13 +58,24 @@ export function listPlacedLimbs({ limbs }: Move): Limb[] {
   return LIMBS.filter((limb) => limbs[limb] && limbs[limb].state !== 'released');
 }
 
+/** Written out for each limb, as it runs for up to 4,000 moves within one touch. */
+export function visitPositions(
+  moves: Pick<Move, 'limbs'>[],
+  visit: (position: LimbPosition) => void,
+): void {
+  moves.forEach(({ limbs: { LH, RH, LF, RF } }) => {
+    if (LH) visit(LH);
+    if (RH) visit(RH);
+    if (LF) visit(LF);
+    if (RF) visit(RF);
+  });
+}
+
 export function listFreePoints(moves: Move[]): FreePoint[] {
   const freePoints: FreePoint[] = [];
-  for (const { limbs } of moves) {
-    for (const position of Object.values(limbs)) {
-      if (position.state === 'freePoint') freePoints.push(position);
-    }
-  }
+  visitPositions(moves, (position) => {
+    if (position.state === 'freePoint') freePoints.push(position);
+  });
   return freePoints;
 }
 
@@ -79,10 +90,8 @@ export function mapJoints(joints: Joints, transform: (point: Point) => Point): J
 
 export function getUsedHoldIds(moves: Pick<Move, 'limbs'>[]): Set<string> {
   const holdIds = new Set<string>();
-  for (const { limbs } of moves) {
-    for (const position of Object.values(limbs)) {
-      if (position.state === 'onHold') holdIds.add(position.holdId);
-    }
-  }
+  visitPositions(moves, (position) => {
+    if (position.state === 'onHold') holdIds.add(position.holdId);
+  });
   return holdIds;
 }

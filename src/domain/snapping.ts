@@ -1,4 +1,5 @@
 import { getCanvasSize, toPixelPoint } from './geometry';
+import { visitPositions } from './pose';
 import type { Climb, ClimbCanvas, FreePoint, LimbPosition, LimbTarget, Point } from './types';
 
 // In screen points, so zooming in separates close targets.
@@ -86,23 +87,15 @@ function findFreePointAt(
   let nearestPoint: FreePoint | undefined;
   let nearestDistance = FREE_POINT_SNAP_DISTANCE * touch.canvasPixelsPerScreenPoint;
 
-  function visitPosition(position: LimbPosition | undefined): void {
-    if (position?.state !== 'freePoint') return;
+  function visitPosition(position: LimbPosition): void {
+    if (position.state !== 'freePoint') return;
     const distance = Math.hypot((position.x - x) * photoWidth, (position.y - y) * photoHeight);
     if (distance > nearestDistance) return;
     nearestPoint = position;
     nearestDistance = distance;
   }
 
-  // Written out for each limb, as it runs for up to 4,000 moves within one touch.
-  for (const { moves } of betas) {
-    for (const { limbs } of moves) {
-      visitPosition(limbs.LH);
-      visitPosition(limbs.RH);
-      visitPosition(limbs.LF);
-      visitPosition(limbs.RF);
-    }
-  }
+  for (const { moves } of betas) visitPositions(moves, visitPosition);
   return nearestPoint;
 }
 

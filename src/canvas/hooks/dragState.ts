@@ -18,9 +18,11 @@ export function startDrag(
     ? findBoxHandleIndex(pixelBox, finger, 1 / transform.scale)
     : findTargetIndex(handles, finger, 1 / transform.scale);
   if (handleIndex < 0) return null;
-  const { x, y } = isCenteredOnFinger ? finger : handles[handleIndex];
+  const handle = handles[handleIndex];
+  const { x, y } = isCenteredOnFinger ? finger : handle;
   return {
     handleIndex,
+    handle,
     startPixelPoint: finger,
     pixelPoint: { x, y },
     pixelOffset: { x: x - finger.x, y: y - finger.y },

@@ -6,6 +6,7 @@ import type { Point, Rect } from '@/domain/types';
 
 export interface ActiveDrag {
   handleIndex: number;
+  handle: TouchTarget;
   /** Where the finger went down, in canvas pixels. */
   startPixelPoint: Point;
   /** The handle's drop position before snapping, in canvas pixels. */

@@ -1,6 +1,6 @@
 import { getCanvasSize, getDistance, toPixelPoint } from '@/domain/geometry';
 import { getMoveSteps, type MoveStep } from '@/domain/moveSteps';
-import { mapJoints, type Pose } from '@/domain/pose';
+import { mapJoints } from '@/domain/pose';
 import {
   type Climb,
   type ClimbCanvas,
@@ -68,16 +68,22 @@ export type PoseWall = ClimbCanvas &
   Pick<Climb, 'holds' | 'protection' | 'skeletonScale'> &
   Partial<Pick<Climb, 'betas'>>;
 
-function getContacts(pose: Pose, holdsById: Map<string, Hold>, canvasSize: Size): Contacts {
+/** A step is derived again whenever the holds or the canvas's size change. */
+const contactsByStep = new WeakMap<MoveStep, Contacts>();
+
+function getContacts(step: MoveStep, holdsById: Map<string, Hold>, canvasSize: Size): Contacts {
+  const cachedContacts = contactsByStep.get(step);
+  if (cachedContacts) return cachedContacts;
   const contacts: Contacts = {};
   for (const limb of LIMBS) {
-    const position = pose[limb];
+    const position = step.pose[limb];
     const hold = position?.state === 'onHold' ? holdsById.get(position.holdId) : undefined;
     const point = position?.state === 'freePoint' ? position : hold;
     if (!point) continue;
     const { x, y } = toPixelPoint(point, canvasSize);
     contacts[limb] = { x, y, holdRadius: (hold?.size ?? 0) * canvasSize.width };
   }
+  contactsByStep.set(step, contacts);
   return contacts;
 }
 
@@ -93,7 +99,7 @@ function derivePoseSequence(
   const canvasSize = getCanvasSize(wall);
   const holdsById = new Map(wall.holds.map((hold) => [hold.id, hold]));
   const steps = getMoveSteps(wall, { moves });
-  const contactsByMove = steps.map(({ pose }) => getContacts(pose, holdsById, canvasSize));
+  const contactsByMove = steps.map((step) => getContacts(step, holdsById, canvasSize));
   const clipPointsByMove = steps.map(({ clip }) =>
     clip ? toPixelPoint(clip.protection, canvasSize) : undefined,
   );

@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollViewProps } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/domain/geometry';
@@ -10,11 +10,16 @@ import { useStableCallback } from './useStableCallback';
 /** The part of each neighbour of the selected item that stays in view. */
 const NEIGHBOR_FRACTION = 0.5;
 
-export interface StripScroll<Item> extends Pick<
-  ScrollViewProps,
-  'onScroll' | 'onContentSizeChange'
-> {
-  listRef: RefObject<FlashListRef<Item> | null>;
+const CONSTANT_LIST_PROPS = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  maintainVisibleContentPosition: { disabled: true },
+  // The items are small, so the first ones are rendered together instead of in pairs.
+  overrideProps: { initialDrawBatchSize: 8 },
+};
+
+export interface StripScroll<Item> {
+  listProps: Partial<FlashListProps<Item>> & { ref: RefObject<FlashListRef<Item> | null> };
   /** For the view around the list. */
   onLayout: (event: LayoutChangeEvent) => void;
   stripWidth: number;
@@ -59,12 +64,15 @@ export function useStripScroll<Item>(
   );
 
   return {
-    listRef,
+    listProps: {
+      ...CONSTANT_LIST_PROPS,
+      ref: listRef,
+      onContentSizeChange,
+      onScroll: ({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.x),
+    },
     stripWidth,
     scrollOffset,
     scrollBy,
-    onContentSizeChange,
     onLayout: ({ nativeEvent }) => setStripWidth(nativeEvent.layout.width),
-    onScroll: ({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.x),
   };
 }

@@ -10,8 +10,8 @@ function renderStrip(initialProps) {
     { initialProps },
   );
   act(() => result.current.onLayout({ nativeEvent: { layout: { width: 300 } } }));
-  act(() => result.current.onContentSizeChange());
-  result.current.listRef.current = { scrollToOffset };
+  act(() => result.current.listProps.onContentSizeChange());
+  result.current.listProps.ref.current = { scrollToOffset };
   return { result, rerender, scrollToOffset };
 }
 
@@ -43,7 +43,7 @@ test('a new last item is scrolled to once it is laid out', () => {
   const { result, rerender, scrollToOffset } = renderStrip({ itemCount: 6, selectedIndex: 5 });
 
   rerender({ itemCount: 7, selectedIndex: 6 });
-  act(() => result.current.onContentSizeChange());
+  act(() => result.current.listProps.onContentSizeChange());
 
   expect(scrollToOffset.mock.calls).toEqual([[{ offset: 50, animated: false }]]);
 });

@@ -53,7 +53,7 @@ function MoveList(): ReactElement {
   const moveCount = steps.length;
   const [initialScrollIndex] = useState(Math.max(0, selectedIndex - LEADING_MOVE_COUNT));
   const stripScroll = useStripScroll<MoveStep>(STRIP_ITEM_WIDTH, moveCount, selectedIndex);
-  const { listRef, scrollOffset, onLayout, onScroll, onContentSizeChange } = stripScroll;
+  const { listProps, scrollOffset, onLayout } = stripScroll;
   const { gesture, dragStart, dragDistance } = useStripDrag(
     moveCount,
     scrollOffset,
@@ -68,18 +68,13 @@ function MoveList(): ReactElement {
     >
       <DragGestureContext value={gesture}>
         <FlashList
-          ref={listRef}
-          horizontal
+          {...listProps}
           data={steps}
           initialScrollIndex={initialScrollIndex}
           drawDistance={STRIP_ITEM_WIDTH}
           keyExtractor={({ move }) => move.id}
           renderItem={renderStep}
           renderScrollComponent={StripScrollView}
-          maintainVisibleContentPosition={{ disabled: true }}
-          showsHorizontalScrollIndicator={false}
-          onScroll={onScroll}
-          onContentSizeChange={onContentSizeChange}
         />
       </DragGestureContext>
       {draggedStep && (

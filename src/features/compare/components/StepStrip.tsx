@@ -13,7 +13,7 @@ import { type ComparisonStep, SIDES } from '../rules/alignMoveSequences';
 export function StepStrip({ comparison }: { comparison: Comparison }): ReactElement {
   const { sides, steps, playback } = comparison;
   const { moveIndex: stepIndex, playSingleMove } = playback;
-  const { listRef, onLayout, onScroll, onContentSizeChange } = useStripScroll<ComparisonStep>(
+  const { listProps, onLayout } = useStripScroll<ComparisonStep>(
     STEP_COLUMN_SIZE.width,
     steps.length,
     stepIndex,
@@ -31,8 +31,7 @@ export function StepStrip({ comparison }: { comparison: Comparison }): ReactElem
         </View>
         <View style={styles.list} onLayout={onLayout}>
           <FlashList
-            ref={listRef}
-            horizontal
+            {...listProps}
             data={steps}
             drawDistance={STEP_COLUMN_SIZE.width / 2}
             renderItem={({ item, index }) => (
@@ -44,10 +43,6 @@ export function StepStrip({ comparison }: { comparison: Comparison }): ReactElem
                 onSelect={playSingleMove}
               />
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
-            showsHorizontalScrollIndicator={false}
-            onScroll={onScroll}
-            onContentSizeChange={onContentSizeChange}
           />
         </View>
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GlyphIcon } from '@/canvas';
@@ -25,20 +25,26 @@ interface GlyphOptionProps {
   name: GlyphName;
   caption: string;
   isSelected: boolean;
-  onPress: () => void;
+  index: number;
+  onSelect: (index: number) => void;
 }
 
-function GlyphOption({ name, caption, isSelected, onPress }: GlyphOptionProps): ReactElement {
+const GlyphOption = memo(function GlyphOption({
+  name,
+  caption,
+  isSelected,
+  index,
+  onSelect,
+}: GlyphOptionProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const handlePress = useStableCallback(onPress);
   const color = isSelected ? 'onSelected' : 'text';
   return (
     <Touchable
       role="radio"
       aria-label={caption}
       aria-checked={isSelected}
-      onPress={() => handlePress()}
+      onPress={() => onSelect(index)}
       style={[styles.item, isSelected && styles.selected]}
     >
       <GlyphIcon
@@ -58,7 +64,7 @@ function GlyphOption({ name, caption, isSelected, onPress }: GlyphOptionProps): 
       </Text>
     </Touchable>
   );
-}
+});
 
 function GlyphCatalogue<Name extends GlyphName>({
   label,
@@ -69,19 +75,21 @@ function GlyphCatalogue<Name extends GlyphName>({
   isInSheet,
 }: GlyphCatalogueProps<Name>): ReactElement {
   const styles = useStyles(createStyles);
+  const selectOption = useStableCallback((index: number) => onSelect(names[index]));
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.grid, isInSheet && styles.gridInSheet]}
     >
-      {names.map((name) => (
+      {names.map((name, index) => (
         <GlyphOption
           key={name}
           name={name}
           caption={captions[name]}
           isSelected={name === selectedName}
-          onPress={() => onSelect(name)}
+          index={index}
+          onSelect={selectOption}
         />
       ))}
     </View>

@@ -56,7 +56,7 @@ export function useAnnotationDrag(
   const movingShapes = useDerivedValue(() => {
     const currentDrag = activeDrag.get();
     const target = currentDrag
-      ? { ...handles[currentDrag.handleIndex], ...currentDrag.pixelPoint }
+      ? { ...currentDrag.handle, ...currentDrag.pixelPoint }
       : selectedTarget;
     return target ? buildSelectionOutline(target, 1 / liveTransform.get().scale) : [];
   });
