@@ -28,7 +28,7 @@ testFaults('creating a climb from a frame', {
   async navigate() {
     await openClimb('Roof');
     await pressControl(/^Media/);
-    await pressControl('Play Send');
+    await pressControl(/^Play Send/);
     await pressControl('More actions for Send');
     await pressControl('New climb from this frame');
     await typeText('Name', 'Arete');

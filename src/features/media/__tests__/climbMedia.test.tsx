@@ -123,7 +123,7 @@ test('deleting Video 1 leaves Video 2 its title, and the next video is Video 3',
 test('a video with no file opens as a placeholder', async () => {
   await openMediaTab({ kind: 'video', title: 'Send' });
 
-  await pressControl('Play Send');
+  await pressControl('Play Send, Unavailable');
 
   expect(await screen.findByText('This video can’t be played')).toBeVisible();
 });

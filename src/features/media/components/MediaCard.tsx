@@ -2,14 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  type IconName,
-  ItemMenuButton,
-  ListRow,
-  type MenuAction,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { type IconName, ItemMenuButton, ListRow, type MenuAction } from '@/components/ui';
 import { deleteMediaItem, renameMediaItem } from '@/domain/edits/media';
 import type { Hold, MediaItem, MediaKind } from '@/domain/types';
 import type { AppNavigation } from '@/routeTypes';
@@ -17,9 +10,9 @@ import { useClimbActions } from '@/store/hooks';
 import { strings } from '@/strings';
 import { formatDuration } from '@/strings/formatDuration';
 import { joinDetails } from '@/strings/joinDetails';
-import { radii, spacing, type Theme, useStyles, wallColors } from '@/theme';
+import { radii, type Theme, useStyles } from '@/theme';
 
-import { MediaThumbnail } from './MediaThumbnail';
+import { ThumbnailButton } from './ThumbnailButton';
 import { VoiceNoteButton } from './VoiceNoteButton';
 import { useOpenMediaItem } from '../hooks/useOpenMediaItem';
 import type { VoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
@@ -73,17 +66,13 @@ export function MediaCard({ item, title, hold, player }: MediaCardProps): ReactE
   return (
     <View style={styles.card}>
       {(kind === 'video' || kind === 'photo') && (
-        <Touchable
-          aria-label={duration ? `${action}, ${duration}` : action}
+        <ThumbnailButton
+          item={item}
+          label={action}
+          duration={duration}
           onPress={() => openMediaItem(item)}
-        >
-          <MediaThumbnail item={item} style={styles.thumbnail} />
-          {duration !== null && (
-            <Text variant="chip" color="onHeader" isCompact style={styles.duration}>
-              {duration}
-            </Text>
-          )}
-        </Touchable>
+          style={styles.thumbnail}
+        />
       )}
       <ListRow
         icon={KIND_ICONS[kind]}
@@ -112,13 +101,4 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: { overflow: 'hidden', borderRadius: radii.row, backgroundColor: colors.surface },
     thumbnail: { height: 200 },
-    duration: {
-      position: 'absolute',
-      right: spacing.sm,
-      bottom: spacing.sm,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: 2,
-      borderRadius: radii.sm,
-      backgroundColor: wallColors.overlay,
-    },
   });

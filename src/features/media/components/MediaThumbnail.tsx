@@ -9,19 +9,18 @@ import { radii, spacing, wallColors } from '@/theme';
 
 import { useThumbnailUri } from '../hooks/useThumbnailUri';
 
-interface MediaThumbnailProps {
-  /** A photo or a video. */
-  item: MediaItem;
-  hasPlayBadge?: boolean;
+interface ThumbnailImageProps {
+  /** The result of `useThumbnailUri`. */
+  thumbnailUri: string | null | undefined;
+  hasPlayBadge: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function MediaThumbnail({
-  item,
-  hasPlayBadge = item.kind === 'video',
+export function ThumbnailImage({
+  thumbnailUri,
+  hasPlayBadge,
   style,
-}: MediaThumbnailProps): ReactElement {
-  const thumbnailUri = useThumbnailUri(item.uri, item.kind);
+}: ThumbnailImageProps): ReactElement {
   return (
     <View style={[styles.thumbnail, style]}>
       {thumbnailUri === undefined && <ActivityIndicator aria-hidden color={wallColors.hintText} />}
@@ -48,6 +47,17 @@ export function MediaThumbnail({
       ) : null}
     </View>
   );
+}
+
+interface MediaThumbnailProps {
+  /** A photo or a video. */
+  item: MediaItem;
+  style: StyleProp<ViewStyle>;
+}
+
+export function MediaThumbnail({ item, style }: MediaThumbnailProps): ReactElement {
+  const thumbnailUri = useThumbnailUri(item.uri, item.kind);
+  return <ThumbnailImage thumbnailUri={thumbnailUri} hasPlayBadge={false} style={style} />;
 }
 
 const styles = StyleSheet.create({

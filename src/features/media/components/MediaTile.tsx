@@ -6,7 +6,7 @@ import type { MediaItem } from '@/domain/types';
 import { strings } from '@/strings';
 import { radii, type Theme, useStyles } from '@/theme';
 
-import { MediaThumbnail } from './MediaThumbnail';
+import { ThumbnailButton } from './ThumbnailButton';
 import { MEDIA_TILE_SIZE, VoiceNoteButton } from './VoiceNoteButton';
 import { useOpenMediaItem } from '../hooks/useOpenMediaItem';
 import type { VoiceNotePlayer } from '../hooks/useVoiceNotePlayer';
@@ -32,6 +32,7 @@ export function MediaTile({
 }: MediaTileProps): ReactElement {
   const styles = useStyles(createStyles);
   const openMediaItem = useOpenMediaItem();
+  const label = strings.media.open(title);
 
   function openItem(): void {
     onOpen?.();
@@ -40,7 +41,7 @@ export function MediaTile({
 
   return (
     <View style={styles.tile}>
-      {item.kind === 'voice' ? (
+      {item.kind === 'voice' && (
         <VoiceNoteButton
           note={item}
           title={title}
@@ -48,19 +49,20 @@ export function MediaTile({
           disabled={disabled}
           onPlay={onOpen}
         />
-      ) : (
-        <Touchable
-          aria-label={strings.media.open(title)}
+      )}
+      {item.kind === 'link' && (
+        <Touchable aria-label={label} disabled={disabled} onPress={openItem} style={styles.link}>
+          <Icon name="link-outline" color="accentText" />
+        </Touchable>
+      )}
+      {(item.kind === 'photo' || item.kind === 'video') && (
+        <ThumbnailButton
+          item={item}
+          label={label}
           disabled={disabled}
           onPress={openItem}
-          style={styles.preview}
-        >
-          {item.kind === 'link' ? (
-            <Icon name="link-outline" color="accentText" />
-          ) : (
-            <MediaThumbnail item={item} style={MEDIA_TILE_SIZE} />
-          )}
-        </Touchable>
+          style={MEDIA_TILE_SIZE}
+        />
       )}
       {onDelete && (
         <IconButton icon="trash-outline" label={strings.media.delete(title)} onPress={onDelete} />
@@ -79,5 +81,5 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.border,
       backgroundColor: colors.inset,
     },
-    preview: { ...MEDIA_TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
+    link: { ...MEDIA_TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
   });

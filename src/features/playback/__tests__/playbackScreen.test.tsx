@@ -114,17 +114,17 @@ describe('Playback', () => {
 
   test('the close-up of a hold is offered only at the move that reaches it', async () => {
     await pressControl('Next move');
-    expect(screen.getByRole('button', { name: 'Open Close-up 1' })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Open Close-up 1/ })).toBeVisible();
 
     await pressControl('Next move');
-    expect(screen.queryByRole('button', { name: 'Open Close-up 1' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Open Close-up 1/ })).toBeNull();
   });
 
   test('the screen may sleep once another screen covers it', async () => {
     mockReleaseWakeLock.mockClear();
     await pressControl('Next move');
 
-    await pressControl('Open Close-up 1');
+    await pressControl(/^Open Close-up 1/);
 
     await waitFor(() => expect(mockReleaseWakeLock).toHaveBeenCalledTimes(1));
   });

@@ -11,7 +11,7 @@ describe('the player', () => {
   beforeEach(async () => {
     device = await startAppWithVideo([]);
     await pressControl(/^Media/);
-    await pressControl('Play Send');
+    await pressControl(/^Play Send/);
     await pressControl('Pause video');
   });
 

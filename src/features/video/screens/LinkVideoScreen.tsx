@@ -63,7 +63,7 @@ export function LinkVideoScreen({ navigation, route }: ScreenProps<'LinkVideo'>)
             title={getMediaTitle(item, items)}
             subtitle={item.durationMs === null ? undefined : formatDuration(item.durationMs)}
           >
-            <MediaThumbnail item={item} hasPlayBadge={false} style={styles.thumbnail} />
+            <MediaThumbnail item={item} style={styles.thumbnail} />
           </LinkRow>
         ))}
         {deniedSource && (
