@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from 'fflate';
 import type { Page } from 'playwright-core';
 
 import { type Inspect, inspectBehind } from './inspectBehind';
@@ -7,6 +8,18 @@ import { readDownload, toUnrelatedFile } from './shareClimbFile';
 async function importFiles(page: Page, files, expectedButtonName: string) {
   await chooseFile(page, 'Import a .beta file', 'button', files);
   await page.getByRole('button', { name: expectedButtonName }).waitFor();
+}
+
+async function visitMissingMedia(page: Page, inspect: Inspect, file) {
+  const entries = unzipSync(file.buffer, { filter: ({ name }) => name === 'manifest.json' });
+  await importFiles(page, { ...file, buffer: Buffer.from(zipSync(entries)) }, 'Keep both');
+  await inspect('Import with missing files');
+  await tapControl(page, 'Keep both');
+  await tapControl(page, 'Media', 'tab');
+  await page.getByRole('button', { name: 'Open Close-up 1, Unavailable' }).waitFor();
+  await inspect('Missing media');
+  await inspectBehind(page, inspect, 'Open Close-up 1, Unavailable', 'Back');
+  await tapControl(page, 'Back');
 }
 
 /** From the sample route's Climb Detail to the list. */
@@ -41,4 +54,6 @@ export async function visitImportScreens(page: Page, inspect: Inspect) {
   await page.getByRole('button', { name: 'Done' }).waitFor();
   await inspect('Batch result');
   await tapControl(page, 'Done');
+
+  await visitMissingMedia(page, inspect, file);
 }

@@ -71,6 +71,7 @@ async function visitClimbDetail(page: Page, inspect: Inspect) {
     await tapControl(page, tabName, 'tab');
     await inspect(tabName);
   }
+  await inspectBehind(page, inspect, 'Enlarge wall', 'Shrink wall');
   await inspectBehind(page, inspect, /^Line: /, 'Close');
   await inspectBehind(page, inspect, 'Compare', /^Stretches/);
   await inspect('Stretches');
@@ -167,7 +168,9 @@ async function visitPlayback(page: Page, inspect: Inspect) {
 }
 
 async function visitProjectScreens(page: Page, inspect: Inspect) {
-  await inspectBehind(page, inspect, 'Log attempt', 'Back');
+  await inspectBehind(page, inspect, 'Log attempt', 'Fell');
+  await page.getByText('Logged: fell').waitFor();
+  await inspect('Toast');
   await inspectBehind(page, inspect, /^Sent \d+ attempts/, /^Fell at move 9 /);
   await inspect('Edit attempt');
   await inspectBehind(page, inspect, /^Day: /, 'Close');
@@ -206,6 +209,13 @@ async function visitClimbList(page: Page, inspect: Inspect) {
   await inspect('Delete climb');
 }
 
+async function visitFailedStart(page: Page, inspect: Inspect) {
+  await page.route(/sqlite.*\.wasm/, (route) => route.abort());
+  await page.goto(new URL('/', page.url()).href);
+  await page.getByText('Your climbs could not be opened').waitFor();
+  await inspect('Failed start');
+}
+
 /** From an empty preview: every screen when empty, then on the sample route with the longest names. */
 export async function visitScreens(page: Page, inspect: Inspect) {
   await visitEmptyStates(page, inspect);
@@ -222,6 +232,7 @@ export async function visitScreens(page: Page, inspect: Inspect) {
     visitProjectScreens,
     visitImportScreens,
     visitClimbList,
+    visitFailedStart,
   ]) {
     await visit(page, inspect);
   }
