@@ -49,6 +49,7 @@ export const AttemptChart = memo(function AttemptChart({
         <ScrollView
           ref={scrollRef}
           horizontal
+          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           onLayout={scrollToNewest}
           onContentSizeChange={scrollToNewest}
