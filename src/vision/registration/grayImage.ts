@@ -1,4 +1,4 @@
-import type { BlendMode, SkImage, SkPaint, TileMode } from '@shopify/react-native-skia';
+import type { SkImage, TileMode } from '@shopify/react-native-skia';
 
 import { createScaling } from '@/domain/projection';
 import type { Size } from '@/domain/types';
@@ -6,11 +6,10 @@ import type { SkiaApi } from '@/services/DrawingContext';
 import type { Checkpoint } from '@/services/longTask';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
 
-import { drawProjectedImage } from '../drawProjectedImage';
+import { createCopyPaint, drawProjectedImage } from '../drawProjectedImage';
 
 const BLUR_SIGMA = 1.2;
-// Skia's enums are values of a module that loads React Native; the compiler checks these copies.
-const COPY_BLEND_MODE: BlendMode.Src = 1;
+// Skia's enums are values of a module that loads React Native; the compiler checks this copy.
 const DECAL_TILE_MODE: TileMode.Decal = 3;
 
 export interface GrayImage extends Size {
@@ -18,14 +17,6 @@ export interface GrayImage extends Size {
   bytes: Uint8Array;
   /** Pixels of this image for each pixel of its source. */
   scale: number;
-}
-
-/** On a CPU surface, copying pixels is much faster than blending them with an empty canvas. */
-function createCopyPaint(skia: SkiaApi): SkPaint {
-  const paint = skia.Paint();
-  paint.setAntiAlias(false);
-  paint.setBlendMode(COPY_BLEND_MODE);
-  return paint;
 }
 
 /** Scales `image` so that its longer side is `side` pixels, and blurs it. */

@@ -5,7 +5,7 @@ import type { SkiaApi } from '@/services/DrawingContext';
 import { createCheckpoint, createTaskContext } from '@/services/longTask';
 import { createSurface, readRgbaPixels } from '@/services/offscreen';
 
-import { drawProjectedImage } from '../drawProjectedImage';
+import { createCopyPaint, drawProjectedImage } from '../drawProjectedImage';
 import { createImageIndexer, type IndexedImage } from './indexedImage';
 
 /** The rules' lengths in pixels assume an image of this area. */
@@ -23,11 +23,17 @@ export async function readIndexedImage(
     height: Math.round(photo.height() * scale),
   };
   const surface = createSurface(skia, size);
+  const paint = createCopyPaint(skia);
   try {
     const bounds = { x: 0, y: 0, ...size };
     const scaling = [size.width / photo.width(), 0, 0, 0, size.height / photo.height(), 0, 0, 0, 1];
     const canvas = surface.getCanvas();
-    await drawInBands(canvas, bounds, () => drawProjectedImage(canvas, photo, scaling), checkpoint);
+    await drawInBands(
+      canvas,
+      bounds,
+      () => drawProjectedImage(canvas, photo, scaling, paint),
+      checkpoint,
+    );
     const { image, addRows } = createImageIndexer(size);
     for (let y = 0; y < size.height; y += BAND_HEIGHT) {
       const height = Math.min(BAND_HEIGHT, size.height - y);
@@ -36,6 +42,7 @@ export async function readIndexedImage(
     }
     return image;
   } finally {
+    paint.dispose();
     surface.dispose();
   }
 }

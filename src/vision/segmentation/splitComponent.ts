@@ -12,8 +12,8 @@ import {
 const MAX_JUNCTION_RATIO = 0.55;
 /** In pixels. A thinner part is noise in the outline. */
 const MIN_PART_RADIUS = 3;
-/** As fractions of the radius of the thickest part. */
-const EROSION_LEVELS = [0.3, 0.5, 0.7];
+/** As fractions of the radius of the thickest part. Above MAX_JUNCTION_RATIO, no part is left. */
+const EROSION_LEVELS = [0.3, 0.5];
 /** A component with larger bounds is subsampled, since erosion takes time for each pixel. */
 const MAX_MASK_AREA = 128 * 128;
 
@@ -85,6 +85,7 @@ function separateParts(component: Component): Circle[] {
   const mask = createFilledMask(component);
   const distances = getEdgeDistances(mask);
   const maxDistance = distances.reduce((max, distance) => (distance > max ? distance : max));
+  if (maxDistance < 3 * MIN_PART_RADIUS) return [];
   const [parts] = EROSION_LEVELS.map((level) =>
     findParts(mask, distances, level * maxDistance),
   ).sort((a, b) => b.length - a.length);
