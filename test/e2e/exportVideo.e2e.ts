@@ -51,6 +51,12 @@ async function hashReconstructedFrames(video) {
   return hashes;
 }
 
+function createWholeFrame(rgba, size) {
+  const readPixels = ({ y, height }) =>
+    rgba.slice(y * size.width * 4, (y + height) * size.width * 4);
+  return { isSceneCut: false, dirtyRects: [{ x: 0, y: 0, ...size }], readPixels };
+}
+
 /** Random colours, whose contrast in frame N is `contrasts[N]`. */
 function createNoiseVideo(contrasts) {
   const size = { width: 1280, height: 720 };
@@ -59,11 +65,24 @@ function createNoiseVideo(contrasts) {
     const rgba = new Uint8Array(size.width * size.height * 4).map(
       () => Math.round(random()) * contrasts[frameIndex],
     );
-    const readPixels = ({ y, height }) =>
-      rgba.slice(y * size.width * 4, (y + height) * size.width * 4);
-    return { isSceneCut: false, dirtyRects: [{ x: 0, y: 0, ...size }], readPixels };
+    return createWholeFrame(rgba, size);
   }
   return { size, frameRate: 24, frameCount: contrasts.length, renderFrame };
+}
+
+/** Squares of random saturated colours, whose side doubles with each frame. */
+function createMosaicVideo() {
+  const size = { width: 256, height: 256 };
+  async function renderFrame(frameIndex) {
+    const random = createRandom(frameIndex + 1);
+    const colors = new Uint8Array(256 * 256 * 4).map(() => Math.round(random()) * 255);
+    const rgba = colors.map((_, index) => {
+      const [x, y] = [(index >> 2) % 256, index >> 10];
+      return colors[((y >> frameIndex) * 256 + (x >> frameIndex)) * 4 + (index % 4)];
+    });
+    return createWholeFrame(rgba, size);
+  }
+  return { size, frameRate: 24, frameCount: 6, renderFrame };
 }
 
 test('the video of five moves', async (testContext) => {
@@ -138,6 +157,18 @@ test('a video of noise', async (testContext) => {
   await testContext.test('has no frame over the size limit of level 3.1', () => {
     assert.ok(Math.max(...probeVideo(file, 'packet=size').map(Number)) <= 345_600);
   });
+});
+
+test('a video of saturated colours decodes to the reconstruction, bit for bit', async (testContext) => {
+  const { services, resolvePath } = await createExportRuntime(testContext);
+  const video = createMosaicVideo();
+
+  await services.videoEncoder.encodeVideo(video, 'mosaic.mp4', createTaskContext());
+
+  assert.deepEqual(
+    hashDecodedFrames(resolvePath('mosaic.mp4')),
+    await hashReconstructedFrames(video),
+  );
 });
 
 test('a disk that fills during encoding gives "Not enough space" and no file', async (testContext) => {

@@ -22,7 +22,7 @@ const SHAKE_LINES: CuePath = {
   radius: 15,
 };
 const SLEEP_SIGN: CuePath = { pathData: 'M-8 0H-3L-8 6H-3M1 -10H8L1 -2H8', radius: 13 };
-const ROCK_EDGE: CuePath = { pathData: 'M-9 -6H9M-6 -6L-3 -10M0 -6L3 -10M6 -6L9 -10', radius: 12 };
+const ROCK_EDGE: CuePath = { pathData: 'M-9 -6H9M-6 -6L-3 -10M0 -6L3 -10M6 -6L9 -10', radius: 14 };
 const SIDE_WALL: CuePath = {
   pathData: 'M4 -15V15M4 -11L8 -15M4 -4L8 -8M4 3L8 -1M4 10L8 6',
   radius: 17,

@@ -133,6 +133,7 @@ function measureResidual(
   const h = source[++offset] - decoded[offset];
   const sum = sumPair(a + b + c + d + e + f + g + h);
   sums[index] = sum;
+  // With this added, a sample within the tolerance is from 0 to 2 × FLAT_TOLERANCE - 1.
   const bias = (FLAT_TOLERANCE - 1 - (sum >> 4)) * PAIR_OF_ONES;
   const leftBits = (a + bias) | (b + bias) | (c + bias) | (d + bias);
   const rightBits = (e + bias) | (f + bias) | (g + bias) | (h + bias);

@@ -48,7 +48,8 @@ test('CAVLC writes a block as its token, signs, levels, zero count and zero runs
     writeResidualBlocks(writer, { plane, blocks }, 1, 16, 0, 0),
   );
 
-  expect(bits.slice(0, 24)).toBe(['0000100', '011', '10010', '111', '101101'].join(''));
+  const firstBlockBits = ['0000100', '011', '10010', '111', '101101'].join('');
+  expect(bits.slice(0, firstBlockBits.length)).toBe(firstBlockBits);
 });
 
 test.each(Object.entries(tables))('no code in %s is a prefix of another', (name, table) => {
