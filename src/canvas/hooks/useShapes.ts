@@ -27,17 +27,7 @@ function useStableValue<Value>(value: Value): Value {
 
 /** The static layer's shapes. With a `sequence`, the holds that it does not use fade. */
 export function useAnnotationShapes(
-  {
-    canvasType,
-    photoUri,
-    photoWidth,
-    photoHeight,
-    holds,
-    protection,
-    labels,
-    media,
-    detailPhotos,
-  }: Annotations,
+  wall: Annotations,
   { isMeasured, canvasPixelsPerScreenPoint }: ViewportController,
   sequence?: PoseSequence,
 ): Shape[] {
@@ -49,15 +39,15 @@ export function useAnnotationShapes(
   // An edit of a beta changes neither, unless it changes which holds are used.
   const usedHoldIds = useStableValue(holdIds);
   const annotations = useStableValue({
-    canvasType,
-    photoUri,
-    photoWidth,
-    photoHeight,
-    holds,
-    protection,
-    labels,
-    media,
-    detailPhotos,
+    canvasType: wall.canvasType,
+    photoUri: wall.photoUri,
+    photoWidth: wall.photoWidth,
+    photoHeight: wall.photoHeight,
+    holds: wall.holds,
+    protection: wall.protection,
+    labels: wall.labels,
+    media: wall.media,
+    detailPhotos: wall.detailPhotos,
   });
   return useMemo(
     () => (isMeasured ? buildAnnotationShapes(annotations, scale, usedHoldIds) : []),
