@@ -11,7 +11,7 @@ import {
   TOTAL_ZEROS_CHROMA_DC,
 } from './cavlcTables';
 import * as levelCodes from './levelCodes';
-import { createPatternLookup, type LevelPattern } from './levelPatterns';
+import { addPattern, createLevelPatterns, type LevelPatterns } from './levelPatterns';
 import type { NalUnitWriter } from './NalUnitWriter';
 import type { BlockPosition, Plane } from './picture';
 import type { BlockLevels } from './quantization';
@@ -30,34 +30,37 @@ const TOKEN_TABLES_BY_DOUBLED_NC = Array.from({ length: 33 }, (_, doubledNc) => 
   return nC < 8 ? COEFF_TOKENS_NC_4 : COEFF_TOKENS_NC_8;
 });
 
-const getPattern = createPatternLookup(TOTAL_ZEROS, 16);
-const getChromaDcPattern = createPatternLookup(TOTAL_ZEROS_CHROMA_DC, 4);
+const blockPatterns = createLevelPatterns(TOTAL_ZEROS, 16);
+const chromaDcPatterns = createLevelPatterns(TOTAL_ZEROS_CHROMA_DC, 4);
 
 /** Clauses 9.2.1 to 9.2.3: coeff_token, the levels from the last to the first, then the zeros. */
 function writeLevels(
   writer: NalUnitWriter,
-  values: Int32Array,
-  pattern: LevelPattern,
+  { mask, values }: BlockLevels,
+  patterns: LevelPatterns,
+  count: number,
   maxCount: number,
   tokens: CodeTable,
 ): void {
-  const { count } = pattern;
-  let node: LevelPattern | null = pattern;
+  const { lastPositions } = patterns;
+  let restMask = mask;
+  let position: number;
   let trailingOneCount = 0;
   let bits = 0;
   let level: number;
   do {
-    level = values[node.position];
+    position = lastPositions[restMask];
+    level = values[position];
     if (level * level !== 1 || trailingOneCount === MAX_TRAILING_ONE_COUNT) break;
     bits = (bits << 1) | (level >>> 31);
     trailingOneCount += 1;
-    node = node.rest;
-  } while (node);
+    restMask ^= 1 << position;
+  } while (restMask);
   const token = tokens[count][trailingOneCount];
   bits |= token.value << trailingOneCount;
   let bitCount = token.bitCount + trailingOneCount;
 
-  if (node) {
+  if (restMask) {
     const zeroIndex = MAX_LEVEL;
     const maxBitCount = MAX_JOINED_BIT_COUNT;
     const canBeOne = trailingOneCount === MAX_TRAILING_ONE_COUNT;
@@ -75,15 +78,17 @@ function writeLevels(
         bitCount = codeBitCount;
       }
       bits = (bits << codeBitCount) | code.value;
-      node = node.rest;
-      if (!node) break;
-      code = nextCodes[values[node.position] + zeroIndex];
+      restMask ^= 1 << position;
+      if (!restMask) break;
+      position = lastPositions[restMask];
+      code = nextCodes[values[position] + zeroIndex];
       nextCodes = code.nextCodes;
     }
   }
 
   if (count === maxCount) return writer.writeBits(bits, bitCount);
-  const { value: zerosBits, bitCount: zerosBitCount } = pattern.zerosCode;
+  const zerosBits = patterns.zeroCodeValues[mask];
+  const zerosBitCount = patterns.zeroCodeBitCounts[mask];
   const totalBitCount = bitCount + zerosBitCount;
   if (totalBitCount > MAX_JOINED_BIT_COUNT) {
     writer.writeBits(bits, bitCount);
@@ -112,6 +117,7 @@ export function writeResidualBlocks(
   firstRow: number,
 ): void {
   const { levelCounts, columnCount } = plane;
+  const { counts } = blockPatterns;
   for (let groupEnd = 4; groupMask; groupEnd += 4, groupMask >>= 1) {
     if (!(groupMask & 1)) continue;
     for (let blockIndex = groupEnd - 4; blockIndex < groupEnd; blockIndex += 1) {
@@ -123,11 +129,12 @@ export function writeResidualBlocks(
       const sum =
         (column ? levelCounts[index - 1] : 0) + (row ? levelCounts[index - columnCount] : 0);
       const tokens = TOKEN_TABLES_BY_DOUBLED_NC[column && row ? sum : sum * 2];
-      const { mask, values } = block.levels;
+      const { levels } = block;
+      const { mask } = levels;
       if (mask) {
-        const pattern = getPattern(mask);
-        levelCounts[index] = pattern.count;
-        writeLevels(writer, values, pattern, maxCount, tokens);
+        const count = counts[mask] || addPattern(blockPatterns, mask);
+        levelCounts[index] = count;
+        writeLevels(writer, levels, blockPatterns, count, maxCount, tokens);
       } else {
         const { value, bitCount } = tokens[0][0];
         writer.writeBits(value, bitCount);
@@ -141,5 +148,6 @@ export function writeChromaDcBlock(writer: NalUnitWriter, levels: BlockLevels): 
     const { value, bitCount } = COEFF_TOKENS_CHROMA_DC[0][0];
     return writer.writeBits(value, bitCount);
   }
-  writeLevels(writer, levels.values, getChromaDcPattern(levels.mask), 4, COEFF_TOKENS_CHROMA_DC);
+  const count = chromaDcPatterns.counts[levels.mask] || addPattern(chromaDcPatterns, levels.mask);
+  writeLevels(writer, levels, chromaDcPatterns, count, 4, COEFF_TOKENS_CHROMA_DC);
 }

@@ -2,20 +2,33 @@
 
 import { type Code, type CodeTable, RUNS_BEFORE } from './cavlcTables';
 
-/** A linked list of a block's nonzero levels, from the last in the scan to the first. */
-export interface LevelPattern {
-  position: number;
-  /** The levels before `position`. */
-  rest: LevelPattern | null;
-  /** TotalCoeff: the length of the list. */
-  count: number;
-  /** Each level's run_before. */
-  runsCode: Code;
-  /** total_zeros, then `runsCode`. At most 30 bits. */
-  zerosCode: Code;
+/** Each array is by a mask of level positions. `addPattern` fills in a mask at its first use. */
+export interface LevelPatterns {
+  totalZeros: CodeTable;
+  /** TotalCoeff, or 0 for a mask that is not filled in. */
+  counts: Uint8Array;
+  /** The position of the last level in the scan. */
+  lastPositions: Uint8Array;
+  /** total_zeros, then each level's run_before. At most 30 bits. */
+  zeroCodeValues: Int32Array;
+  zeroCodeBitCounts: Uint8Array;
+  /** How many of those bits are for run_before. */
+  runBitCounts: Uint8Array;
 }
 
 const EMPTY_CODE: Code = { value: 0, bitCount: 0 };
+
+export function createLevelPatterns(totalZeros: CodeTable, positionCount: number): LevelPatterns {
+  const maskCount = 2 ** positionCount;
+  return {
+    totalZeros,
+    counts: new Uint8Array(maskCount),
+    lastPositions: new Uint8Array(maskCount),
+    zeroCodeValues: new Int32Array(maskCount),
+    zeroCodeBitCounts: new Uint8Array(maskCount),
+    runBitCounts: new Uint8Array(maskCount),
+  };
+}
 
 function joinCodes(first: Code, second: Code): Code {
   return {
@@ -24,42 +37,33 @@ function joinCodes(first: Code, second: Code): Code {
   };
 }
 
-function createPattern(
-  position: number,
-  rest: LevelPattern | null,
-  totalZeros: CodeTable,
-): LevelPattern {
-  const count = (rest?.count ?? 0) + 1;
-  const zeroCount = position + 1 - count;
-  const runsCode =
-    rest && zeroCount > 0
-      ? joinCodes(
-          RUNS_BEFORE[Math.min(zeroCount, 7) - 1][position - rest.position - 1],
-          rest.runsCode,
-        )
-      : EMPTY_CODE;
-  // The tables have no row for a block that is full.
-  const zerosCode = joinCodes(totalZeros[count - 1]?.[zeroCount] ?? EMPTY_CODE, runsCode);
-  return { position, rest, count, runsCode, zerosCode };
+function getRunsCode({ zeroCodeValues, runBitCounts }: LevelPatterns, mask: number): Code {
+  const bitCount = runBitCounts[mask];
+  return { value: zeroCodeValues[mask] & ((1 << bitCount) - 1), bitCount };
 }
 
-/** Returns a memoised function from a nonzero mask of level positions to its pattern. */
-export function createPatternLookup(
-  totalZeros: CodeTable,
-  positionCount: number,
-): (mask: number) => LevelPattern {
-  const patterns = new Array<LevelPattern | null>(2 ** positionCount).fill(null);
-  return function getPattern(mask) {
-    const knownPattern = patterns[mask];
-    if (knownPattern) return knownPattern;
-    const position = 31 - Math.clz32(mask);
-    const restMask = mask ^ (1 << position);
-    const pattern: LevelPattern = createPattern(
-      position,
-      restMask ? getPattern(restMask) : null,
-      totalZeros,
-    );
-    patterns[mask] = pattern;
-    return pattern;
-  };
+/** Fills in a nonzero `mask`, and what is left of it without its last level. Returns its count. */
+export function addPattern(patterns: LevelPatterns, mask: number): number {
+  const { counts, lastPositions } = patterns;
+  const position = 31 - Math.clz32(mask);
+  const restMask = mask ^ (1 << position);
+  if (restMask && !counts[restMask]) addPattern(patterns, restMask);
+  const count = counts[restMask] + 1;
+  const zeroCount = position + 1 - count;
+
+  let runsCode = EMPTY_CODE;
+  if (restMask && zeroCount > 0) {
+    const run = position - lastPositions[restMask] - 1;
+    const runCode = RUNS_BEFORE[Math.min(zeroCount, 7) - 1][run];
+    runsCode = joinCodes(runCode, getRunsCode(patterns, restMask));
+  }
+  // The tables have no row for a block that is full.
+  const zeroCode = joinCodes(patterns.totalZeros[count - 1]?.[zeroCount] ?? EMPTY_CODE, runsCode);
+
+  counts[mask] = count;
+  lastPositions[mask] = position;
+  patterns.zeroCodeValues[mask] = zeroCode.value;
+  patterns.zeroCodeBitCounts[mask] = zeroCode.bitCount;
+  patterns.runBitCounts[mask] = runsCode.bitCount;
+  return count;
 }
