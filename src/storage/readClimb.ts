@@ -30,6 +30,22 @@ function toPositionOffHold(row: LimbRow): LimbPosition {
   return { state: 'released' };
 }
 
+/** A rest pattern would take several times as long, for up to 4,000 rows. */
+function toMoveWithoutLimbs(row: Omit<Move, 'limbs'>): Move {
+  return {
+    id: row.id,
+    limbs: {},
+    technique: row.technique,
+    note: row.note,
+    sectionName: row.sectionName,
+    protectionId: row.protectionId,
+    videoTimeMs: row.videoTimeMs,
+    videoRect: row.videoRect,
+    joints: row.joints,
+    needsReview: row.needsReview,
+  };
+}
+
 async function readBetas(sql: SqlExecutor, climbId: string): Promise<Beta[]> {
   const betasById = new Map<string, Beta>();
   for (const row of await BETA_TABLE.readRows(sql, climbId)) {
@@ -37,16 +53,17 @@ async function readBetas(sql: SqlExecutor, climbId: string): Promise<Beta[]> {
   }
 
   const movesById = new Map<string, Move>();
-  for (const { betaId, ...fields } of await MOVE_TABLE.readRows(sql, climbId)) {
-    const move = Object.assign(fields, { limbs: {} });
+  for (const row of await MOVE_TABLE.readRows(sql, climbId)) {
+    const move = toMoveWithoutLimbs(row);
     movesById.set(move.id, move);
-    betasById.get(betaId)?.moves.push(move);
+    betasById.get(row.betaId)?.moves.push(move);
   }
   const [{ json }] = await sql.queryRows<{ json: string }>(SELECT_HOLD_POSITIONS_SQL, [climbId]);
   const holdPositions: [moveId: string, limb: Limb, holdId: string][] = JSON.parse(json);
   // Sharing one position for each hold makes a search through every move touch far less memory.
   const positionsByHoldId = new Map<string, LimbPosition>();
-  for (const [moveId, limb, holdId] of holdPositions) {
+  // An array pattern would create an iterator for each row.
+  for (const { 0: moveId, 1: limb, 2: holdId } of holdPositions) {
     if (!positionsByHoldId.has(holdId)) positionsByHoldId.set(holdId, { state: 'onHold', holdId });
     const move = movesById.get(moveId);
     if (move) move.limbs[limb] = positionsByHoldId.get(holdId);
