@@ -16,6 +16,7 @@ export const compare = {
   wall: (side: string): string => `Wall of beta ${side}`,
   showFigure: (side: string): string => `Show the figure of beta ${side}`,
   showVideo: (side: string): string => `Show the video of beta ${side}`,
+  sideMove: (side: string, description: string): string => `${side}: ${description}`,
   noMove: '—',
   differenceSign: '≠',
   lineUp: 'Line up',

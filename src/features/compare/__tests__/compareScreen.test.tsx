@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildBeta, buildClimb, buildMoves, onFreePoint } from '@test/support/builders';
 import { pressControl, startAppWithClimb } from '@test/support/renderApp';
@@ -8,7 +9,12 @@ const LEFT_HAND = { LH: onFreePoint(0.4, 0.4) };
 const RIGHT_HAND = { RH: onFreePoint(0.6, 0.3) };
 const FOOT = { RF: onFreePoint(0.6, 0.8) };
 
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width, height } });
+}
+
 beforeEach(async () => {
+  setWindowSize(390, 844);
   const betas = [
     buildBeta({ name: 'Tall', moves: buildMoves(START, LEFT_HAND, RIGHT_HAND) }),
     buildBeta({ name: 'Short', moves: buildMoves(START, FOOT, LEFT_HAND, RIGHT_HAND) }),
@@ -100,4 +106,13 @@ test('each wall describes its own move to a screen reader', async () => {
   expect(screen.getByRole('slider', { name: 'Wall of beta B' })).toHaveAccessibilityValue({
     text: 'Right foot up',
   });
+});
+
+test('a small window still describes the move of each side', async () => {
+  await act(async () => setWindowSize(320, 568));
+
+  await pressControl('Next move');
+
+  expect(screen.getByText('A: Left hand up')).toBeVisible();
+  expect(screen.getByText('B: Right foot up')).toBeVisible();
 });

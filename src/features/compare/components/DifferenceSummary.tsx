@@ -7,7 +7,8 @@ import { spacing } from '@/theme';
 
 import { HunkSheet } from './HunkSheet';
 import type { Comparison } from '../hooks/useComparison';
-import { findMoveStep } from '../rules/comparedBeta';
+import { SIDES } from '../rules/alignMoveSequences';
+import { describeSideMove, findMoveStep } from '../rules/comparedBeta';
 import { describeDifference } from '../rules/describeDifference';
 import { describeHunk } from '../rules/describeHunk';
 import { findNextDifference } from '../rules/stepNavigation';
@@ -29,14 +30,57 @@ function HunkCounts({ hunks }: Pick<Comparison, 'hunks'>): ReactElement {
   );
 }
 
-/** Counts the hunks, describes the current difference, and navigates to the next one. */
-export function DifferenceSummary({ comparison }: { comparison: Comparison }): ReactElement {
+interface DifferenceSummaryProps {
+  comparison: Comparison;
+  /** Adds a line for each side's move, for a window with no room for a CaptionRow. */
+  hasMoveLines: boolean;
+}
+
+function StepDescription({ comparison, hasMoveLines }: DifferenceSummaryProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const { sides, steps, playback, activeHunk, isSameTarget } = comparison;
+  const scrollRef = useScrollReset(playback.moveIndex);
+  const step = steps[playback.moveIndex];
+  const difference = activeHunk
+    ? describeHunk(activeHunk, isSameTarget)
+    : describeDifference(
+        findMoveStep(sides.A, step.A),
+        findMoveStep(sides.B, step.B),
+        isSameTarget,
+      );
+  return (
+    <View style={isLandscape ? styles.fill : styles.fixedHeight}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        persistentScrollbar
+        contentContainerStyle={styles.description}
+      >
+        <Text
+          variant={hasMoveLines ? 'chip' : 'strong'}
+          color={activeHunk || step.isDifferent ? 'text' : 'mutedText'}
+        >
+          {difference}
+        </Text>
+        {hasMoveLines &&
+          SIDES.map((side) => (
+            <Text key={side} variant="chip" color="mutedText">
+              {strings.compare.sideMove(side, describeSideMove(sides[side], step[side]))}
+            </Text>
+          ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Counts the hunks, describes the current difference, and navigates to the next one. */
+export function DifferenceSummary({
+  comparison,
+  hasMoveLines,
+}: DifferenceSummaryProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { sides, steps, playback, hunks, activeHunk, isSameTarget } = comparison;
+  const { steps, playback, hunks } = comparison;
   const stepIndex = playback.moveIndex;
-  const scrollRef = useScrollReset(stepIndex);
-  const step = steps[stepIndex];
   const nextDifferenceIndex = findNextDifference(steps, stepIndex);
   const { compare } = strings;
   const hasHunks = hunks.hand.length + hunks.foot.length > 0;
@@ -69,19 +113,7 @@ export function DifferenceSummary({ comparison }: { comparison: Comparison }): R
           onPress={() => playback.playSingleMove(nextDifferenceIndex)}
         />
       </View>
-      <View style={isLandscape ? styles.fill : styles.twoLines}>
-        <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.description}>
-          <Text variant="strong" color={activeHunk || step.isDifferent ? 'text' : 'mutedText'}>
-            {activeHunk
-              ? describeHunk(activeHunk, isSameTarget)
-              : describeDifference(
-                  findMoveStep(sides.A, step.A),
-                  findMoveStep(sides.B, step.B),
-                  isSameTarget,
-                )}
-          </Text>
-        </ScrollView>
-      </View>
+      <StepDescription comparison={comparison} hasMoveLines={hasMoveLines} />
       {isSheetOpen && <HunkSheet comparison={comparison} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
@@ -93,6 +125,6 @@ const styles = StyleSheet.create({
   summaryLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   summaryText: { flexShrink: 1 },
   fill: { flex: 1 },
-  twoLines: { height: 50 },
+  fixedHeight: { height: 52 },
   description: { paddingHorizontal: spacing.md },
 });

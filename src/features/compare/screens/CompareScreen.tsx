@@ -14,8 +14,8 @@ import { StepStrip } from '../components/StepStrip';
 import { useComparison } from '../hooks/useComparison';
 import { SIDES } from '../rules/alignMoveSequences';
 
-/** In a smaller window, the captions would leave the walls about 160 points of height. */
-const MIN_WINDOW_SIDE_FOR_CAPTIONS = 360;
+/** In a smaller window, a CaptionRow would leave the walls about 160 points of height. */
+const MIN_WINDOW_SIDE_FOR_CAPTION_ROW = 360;
 
 export function CompareScreen(): ReactElement {
   // Nothing is edited here, and a snapshot keeps both betas even if a failed write removes one.
@@ -23,7 +23,7 @@ export function CompareScreen(): ReactElement {
   const comparison = useComparison(climb);
   const { sides, playback, chooseBeta, isAligned, toggleAligned, isOverlaid } = comparison;
   const { width, height } = useWindowDimensions();
-  const hasCaptions = Math.min(width, height) >= MIN_WINDOW_SIDE_FOR_CAPTIONS;
+  const hasCaptionRow = Math.min(width, height) >= MIN_WINDOW_SIDE_FOR_CAPTION_ROW;
   const overlayButton = (
     <IconButton
       variant="header"
@@ -56,11 +56,11 @@ export function CompareScreen(): ReactElement {
               ))}
             </View>
             <ComparePanes climb={climb} comparison={comparison} />
-            {hasCaptions && <CaptionRow comparison={comparison} />}
+            {hasCaptionRow && <CaptionRow comparison={comparison} />}
           </>
         }
       >
-        <DifferenceSummary comparison={comparison} />
+        <DifferenceSummary comparison={comparison} hasMoveLines={!hasCaptionRow} />
         <StepStrip comparison={comparison} />
         <PlaybackControls
           playback={playback}
