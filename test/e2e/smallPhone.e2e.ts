@@ -6,8 +6,7 @@ import { shareClimbFile, toUnrelatedFile } from './support/shareClimbFile';
 
 const LONGEST_NAME = 'Where the wild walls wander west of the Wetterhorn '.repeat(2);
 
-async function openSample(testContext, name: RegExp) {
-  const viewport = { width: 320, height: 568 };
+async function openSample(testContext, name: RegExp, viewport = { width: 320, height: 568 }) {
   const page = await openPreview(testContext, '/?sample', { viewport, reducedMotion: 'reduce' });
   await tapControl(page, name);
   return page;
@@ -29,6 +28,15 @@ test('beside a video, the hint leaves the middle of the wall clear', async (test
 
   const { x } = await page.getByText('or', { exact: true }).locator('..').boundingBox();
   assert.ok(x >= 260, `x is ${x}`);
+});
+
+test('in landscape, the techniques scroll within the screen', async (testContext) => {
+  const page = await openSample(testContext, /^Blue Streak/, { width: 568, height: 320 });
+
+  await tapControl(page, /^Pocket beta/);
+
+  const { y, height } = await page.getByRole('group', { name: 'Technique' }).boundingBox();
+  assert.ok(y + height <= 320, `y + height is ${y + height}`);
 });
 
 test('Import shows that the walls differ above its buttons, despite a long name', async (testContext) => {

@@ -67,8 +67,9 @@ export function DraftReviewRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
+  // In landscape the children wrap, and scroll only if the row is limited to the remaining height.
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'flex-start' },
+  fill: { flex: 1, alignSelf: 'stretch' },
   nextButton: {
     flexDirection: 'row',
     alignItems: 'center',
