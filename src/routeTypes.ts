@@ -47,8 +47,9 @@ export type RouteParameters = {
   /**
    * `draft` is a new beta with that id, which the climb gains with its first edit.
    * `stagedVideoPath` is an unattached clip of the beta, which is removed when the editors close.
+   * `sourceBetaId` is the beta that it was copied from, to which undoing the copy returns.
    */
-  BetaEditor: { betaId: string; draft?: Beta; stagedVideoPath?: string };
+  BetaEditor: { betaId: string; draft?: Beta; stagedVideoPath?: string; sourceBetaId?: string };
   Playback: { betaId: string; shouldAutoplay?: boolean };
   /** With `details`, it makes a new climb. Otherwise it adds a beta to the open one. */
   VideoAnalysis: { video: StagedVideo; details?: ClimbDetails };

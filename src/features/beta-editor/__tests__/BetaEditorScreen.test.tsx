@@ -128,11 +128,21 @@ test('after Hands only, a tap beside the hands adds a hand move', async () => {
   expect(listStripLabels()).toEqual(['Move 1: Start', 'Move 2: Right hand right']);
 });
 
-test('Holds and then Moves returns to the same beta and move', async () => {
+async function openOlderBeta() {
   const moves = buildMoves(START, { RH: onFreePoint(0.6, 0.3) }, { LF: onFreePoint(0.3, 0.7) });
-  const newerBeta = buildBeta({ name: 'Beta 2', updatedAt: '2030-01-01T00:00:00.000Z' });
+  const newerBeta = buildBeta({ name: 'Beta 2', updatedAt: '2026-06-01T00:00:00.000Z' });
   await startAppWithClimb(buildClimb({ betas: [buildBeta({ moves }), newerBeta] }));
   await pressControl(/^Beta 1/);
+}
+
+async function copyBeta() {
+  await pressControl('Edit move');
+  await pressControl('New beta from here');
+  await screen.findByRole('heading', { name: 'Beta 3' });
+}
+
+test('Holds and then Moves returns to the same beta and move', async () => {
+  await openOlderBeta();
   await pressControl(/^Move 2/, 'radio');
 
   await pressControl('Holds', 'tab');
@@ -143,14 +153,33 @@ test('Holds and then Moves returns to the same beta and move', async () => {
 });
 
 test('undoing "New beta from here" shows the original beta', async () => {
-  await openEditor();
-  await pressControl('Edit move');
-  await pressControl('New beta from here');
-  await screen.findByRole('heading', { name: 'Beta 2' });
+  await openOlderBeta();
+  await copyBeta();
 
   await pressControl('Undo');
 
-  expect(await screen.findByRole('heading', { name: 'Beta 1' })).toBeVisible();
+  expect(screen.getByRole('heading')).toHaveTextContent('Beta 1');
+});
+
+test('after undoing a new beta, the next undo stays on the beta that it changes', async () => {
+  await openOlderBeta();
+  await pressControl('Dyno', 'checkbox');
+  await copyBeta();
+  for (const name of ['Undo', 'Redo', 'Undo']) await pressControl(name);
+
+  await pressControl('Undo');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Beta 1');
+});
+
+test('an undo shows the hidden annotations again', async () => {
+  await openEditor();
+  await pressControl('Dyno', 'checkbox');
+  await pressControl('Hide marks');
+
+  await pressControl('Undo');
+
+  expect(screen.getByRole('button', { name: 'Hide marks' })).toBeVisible();
 });
 
 test('each undo selects the move that it changes', async () => {

@@ -34,7 +34,7 @@ export function MoveMenu({
   function copyBetaUpToMove(): void {
     const betaId = addBeta({ source: { ...beta, moves: beta.moves.slice(0, moveIndex + 1) } });
     if (!betaId) return;
-    navigation.replace('BetaEditor', { betaId });
+    navigation.replace('BetaEditor', { betaId, sourceBetaId: beta.id });
     showToast(betaEditor.betaCopied(moveIndex + 1));
   }
 

@@ -16,13 +16,21 @@ export function BetaEditorScreen({
   const climb = useOpenClimb();
   const isFocused = useIsFocused();
   const { editorStore } = useRuntime();
-  const { betaId, draft, stagedVideoPath } = route.params;
-  const beta = climb.betas.find(({ id }) => id === betaId) ?? draft ?? findLastEditedBeta(climb);
+  const { betaId, draft, stagedVideoPath, sourceBetaId } = route.params;
+  const beta =
+    climb.betas.find(({ id }) => id === betaId) ??
+    draft ??
+    climb.betas.find(({ id }) => id === sourceBetaId) ??
+    findLastEditedBeta(climb);
+  const displayedBetaId = beta?.id;
   const videoPath = useBetaVideoPath(climb, beta);
 
   useEffect(() => {
-    if (!beta && isFocused) navigation.replace('WallEditor');
-  }, [beta, isFocused, navigation]);
+    if (!isFocused || displayedBetaId === betaId) return;
+    // The route must name the substitute, since the next undo can change the last edited beta.
+    if (displayedBetaId) navigation.replaceParams({ betaId: displayedBetaId });
+    else navigation.replace('WallEditor');
+  }, [betaId, displayedBetaId, isFocused, navigation]);
   useEffect(() => {
     if (stagedVideoPath) editorStore.setState({ stagedVideo: { betaId, path: stagedVideoPath } });
   }, [editorStore, betaId, stagedVideoPath]);

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ResetViewButton, WallCanvas, type WallCanvasProps } from '@/canvas';
 import { IconButton } from '@/components/ui';
 import type { WallTouch } from '@/domain/snapping';
+import { useRuntime } from '@/store/hooks';
 import { strings } from '@/strings';
 import { spacing } from '@/theme';
 
@@ -16,9 +17,15 @@ export function EditorCanvas({
   children,
   ...canvasProps
 }: WallCanvasProps & { isInset?: boolean }): ReactElement {
+  const { openClimbStore } = useRuntime();
   const [areShapesHidden, setAreShapesHidden] = useState(false);
 
-  // An edit must be visible, so a tap shows the annotations again.
+  // The result of an edit, an undo or a tap must be visible, so each shows the annotations again.
+  useEffect(() => {
+    if (!areShapesHidden) return undefined;
+    return openClimbStore.subscribe(() => setAreShapesHidden(false));
+  }, [openClimbStore, areShapesHidden]);
+
   function handleTap(touch: WallTouch): void {
     setAreShapesHidden(false);
     onTap?.(touch);
