@@ -57,7 +57,7 @@ function findCircles(image: IndexedImage, pixelTap: Point, tolerance: number): C
   const otherComponents = (tapColor ? tapColorComponents : listComponents(volume.color)).filter(
     ({ center }) => getDistance(center, volume) > volume.radius,
   );
-  return [volume, ...selectHolds(otherComponents, volume.color)];
+  return [...volume.parts, ...selectHolds(otherComponents, volume.color)];
 }
 
 /**

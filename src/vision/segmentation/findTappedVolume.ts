@@ -6,16 +6,20 @@ import { findHoldComponents, findTappedComponent } from './holdComponents';
 import { contrastsWithWall } from './holdFilters';
 import { type IndexedImage, subsampleImage } from './indexedImage';
 import { measureColor, measureWall } from './regions';
+import { splitComponent } from './splitComponent';
 
 const SUBSAMPLING_STEP = 3;
-// In pixels of the full image.
+/** In pixels of the full image. */
 const MIN_AREA = 5000;
-const MAX_AREA = 70_000;
+/** In pixels of the full image. A larger black or white area is a panel. */
+const MAX_AREAS = { chromatic: 70_000, black: 24_000, white: 24_000 };
 /** A panel borders on areas of several colours, and a volume mostly on one. */
-const MAX_WALL_VARIATION = 0.6;
+const MAX_WALL_VARIATION = 0.52;
 
 export interface Volume extends Circle {
   color: HoldColor;
+  /** More than one if it consists of volumes that touch. */
+  parts: Circle[];
 }
 
 /**
@@ -30,9 +34,10 @@ export function findTappedVolume(image: IndexedImage, pixelTap: Point): Volume |
   const pixelArea = SUBSAMPLING_STEP ** 2;
   const components = findHoldComponents(smallImage, tapColor, MIN_AREA / pixelArea);
   const component = findTappedComponent(components, tap);
-  if (!component || component.area > MAX_AREA / pixelArea) return null;
+  if (!component || component.area > MAX_AREAS[tapColor.family] / pixelArea) return null;
   const color = measureColor(component, smallImage, tapColor.family);
-  return contrastsWithWall(color, measureWall(component, smallImage), MAX_WALL_VARIATION)
-    ? { ...scaleCircle(getCircle(component), SUBSAMPLING_STEP), color }
-    : null;
+  const wall = measureWall(component, smallImage);
+  if (!contrastsWithWall(color, wall, MAX_WALL_VARIATION)) return null;
+  const parts = splitComponent(component).map((part) => scaleCircle(part, SUBSAMPLING_STEP));
+  return { ...scaleCircle(getCircle(component), SUBSAMPLING_STEP), color, parts };
 }

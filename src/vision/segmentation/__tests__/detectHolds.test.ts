@@ -58,15 +58,12 @@ test('a tap on the bolt in the middle of a hold finds the colour of the hold', (
   expect(detectHolds(image, { x: 0.5, y: 0.75 })).toHaveLength(2);
 });
 
+function createLargeWallImage(...discs) {
+  return createWallImage(discs, () => PLYWOOD, { width: 600, height: 600 });
+}
+
 test('a tap in the middle of a huge volume finds it and the holds of its colour', () => {
-  const image = createWallImage(
-    [
-      [330, 330, 100, RED],
-      [60, 60, 10, RED],
-    ],
-    () => PLYWOOD,
-    { width: 600, height: 600 },
-  );
+  const image = createLargeWallImage([330, 330, 100, RED], [60, 60, 10, RED]);
 
   expect(detectHolds(image, { x: 0.55, y: 0.55 })).toEqual([
     { x: expect.closeTo(0.55), y: expect.closeTo(0.55), size: expect.closeTo(100 / 600) },
@@ -74,11 +71,20 @@ test('a tap in the middle of a huge volume finds it and the holds of its colour'
   ]);
 });
 
-test('a tap on a coloured panel that is larger than any volume finds nothing', () => {
-  const image = createWallImage([[300, 300, 165, BLUE]], () => PLYWOOD, {
-    width: 600,
-    height: 600,
-  });
+test('two volumes that touch are two holds', () => {
+  const image = createLargeWallImage([210, 300, 95, RED], [390, 300, 95, RED]);
+
+  expect(detectHolds(image, { x: 0.35, y: 0.5 })).toMatchObject([
+    { x: expect.closeTo(0.35, 1) },
+    { x: expect.closeTo(0.65, 1) },
+  ]);
+});
+
+test.each([
+  ['blue', 165, BLUE],
+  ['black', 110, [30, 30, 30]],
+])('a tap on a %s panel with a radius of %i pixels finds nothing', (_name, radius, color) => {
+  const image = createLargeWallImage([300, 300, radius, color]);
 
   expect(detectHolds(image, { x: 0.5, y: 0.5 })).toEqual([]);
 });
