@@ -63,6 +63,17 @@ test.each([
   );
 });
 
+test('an overlong reference is refused before it is compared as part of a key', async () => {
+  function repeatLongReference(manifest) {
+    const row = { moveId: 'x'.repeat(20_000), limb: 'LH', state: 'released' };
+    manifest.limbs = [row, row];
+  }
+
+  await expect(readEditedManifest(repeatLongReference)).rejects.toThrow(
+    new BetaFileError({ code: 'danglingReference', field: 'limbs[0].moveId' }),
+  );
+});
+
 test.each([
   ['holds[1].id', ({ holds }) => (holds[1].id = holds[0].id)],
   ['moves[2].id', ({ moves }) => (moves[2].id = moves[0].id)],

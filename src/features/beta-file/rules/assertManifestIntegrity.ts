@@ -6,37 +6,22 @@ import type { Manifest, TableName } from './manifestSchema';
 type Row<Name extends TableName> = Manifest[Name][number];
 
 const CLIMB_TABLES = ['holds', 'protection', 'labels', 'betas'] as const;
+const TABLES_WITH_IDS = [...CLIMB_TABLES, 'detailPhotos', 'moves', 'media', 'attempts'] as const;
 
-function assertUniqueKeys(manifest: Manifest): void {
-  function assertUnique<Name extends TableName>(
-    tableName: Name,
-    column: string,
-    getKey: (row: Row<Name>) => string,
-  ): void {
-    const keys = new Set<string>();
-    manifest[tableName].forEach((row, index) => {
-      const key = getKey(row);
-      if (keys.has(key)) {
-        throw new BetaFileError({
-          code: 'duplicateKey',
-          field: `${tableName}[${index}].${column}`,
-        });
-      }
-      keys.add(key);
-    });
-  }
-
-  for (const tableName of [
-    ...CLIMB_TABLES,
-    'detailPhotos',
-    'moves',
-    'media',
-    'attempts',
-  ] as const) {
-    assertUnique(tableName, 'id', ({ id }) => id);
-  }
-  assertUnique('moves', 'index', ({ index, betaId }) => `${index} ${betaId}`);
-  assertUnique('limbs', 'limb', ({ limb, moveId }) => `${limb} ${moveId}`);
+function assertUniqueKeys<Name extends TableName>(
+  manifest: Manifest,
+  tableName: Name,
+  column: string,
+  getKey: (row: Row<Name>) => string,
+): void {
+  const keys = new Set<string>();
+  manifest[tableName].forEach((row, index) => {
+    const key = getKey(row);
+    if (keys.has(key)) {
+      throw new BetaFileError({ code: 'duplicateKey', field: `${tableName}[${index}].${column}` });
+    }
+    keys.add(key);
+  });
 }
 
 function assertReferences(manifest: Manifest): void {
@@ -97,7 +82,12 @@ function assertMoveCounts({ betas, moves }: Manifest): void {
 
 /** Checks the rules that span rows. */
 export function assertManifestIntegrity(manifest: Manifest): void {
-  assertUniqueKeys(manifest);
+  for (const tableName of TABLES_WITH_IDS) {
+    assertUniqueKeys(manifest, tableName, 'id', ({ id }) => id);
+  }
   assertReferences(manifest);
+  // These keys contain a reference, whose length has no limit until it is resolved.
+  assertUniqueKeys(manifest, 'moves', 'index', ({ index, betaId }) => `${index} ${betaId}`);
+  assertUniqueKeys(manifest, 'limbs', 'limb', ({ limb, moveId }) => `${limb} ${moveId}`);
   assertMoveCounts(manifest);
 }
