@@ -23,6 +23,8 @@ function isInTransaction(connection: Database): boolean {
 /** Real SQLite in memory, optionally starting from the bytes of a database file. */
 export async function openNodeDatabase(fileBytes?: Uint8Array): Promise<NodeDatabase> {
   const connection = new (await sqlJsPromise).Database(fileBytes);
+  // expo-sqlite is compiled with this default, where sql.js journals a statement in a file.
+  connection.exec('PRAGMA temp_store = MEMORY');
   return {
     isInTransaction: async () => isInTransaction(connection),
 

@@ -44,10 +44,7 @@ export async function initializeDatabase(
     );
   }
 
-  // Without temp_store, a statement that changes many rows journals them in a temporary file.
-  await sql.executeScript(
-    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA temp_store = MEMORY;',
-  );
+  await sql.executeScript('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL;');
   if (version < MIGRATIONS.length) {
     const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
     await runInTransaction(sql, async () => {

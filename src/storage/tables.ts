@@ -195,6 +195,7 @@ export const MEDIA_TABLE = defineTable<MediaItem>('MediaItem', {
   title: 'scalar',
   createdAt: 'scalar',
 });
+/** UPSERT_LIMBS_SQL writes its rows, so a new column goes there too. */
 export const LIMB_TABLE = defineTable<LimbRow>(
   'LimbPosition',
   {

@@ -9,9 +9,11 @@ import {
   buildFullClimb,
   buildHold,
   buildMediaItem,
+  buildMove,
   buildMoves,
   buildProtection,
   onFreePoint,
+  onHold,
 } from '@test/support/builders';
 import { createMemoryClimbRepository } from '@test/support/memoryClimbRepository';
 import { createTestDevice } from '@test/support/testDevice';
@@ -30,6 +32,25 @@ describe.each([
 
   test('loadClimb returns a stored climb with every table', async () => {
     const climb = buildFullClimb();
+    await repository.putClimb(climb);
+
+    expect(await repository.loadClimb(climb.id)).toEqual(climb);
+  });
+
+  test.each(['007', 'null', '[1,2]', `"it's" \\`, '岩🧗'])(
+    'loadClimb returns a limb whose move and hold have the id %s',
+    async (id) => {
+      const moves = [buildMove({ id, limbs: { LH: onHold(id) } })];
+      const climb = buildClimb({ holds: [buildHold({ id })], betas: [buildBeta({ moves })] });
+      await repository.putClimb(climb);
+
+      expect(await repository.loadClimb(climb.id)).toEqual(climb);
+    },
+  );
+
+  test('loadClimb returns the exact coordinates of free points', async () => {
+    const moves = buildMoves({ LH: onFreePoint(0.1 + 0.2, 1e-7), RH: onFreePoint(0, 1) });
+    const climb = buildClimb({ betas: [buildBeta({ moves })] });
     await repository.putClimb(climb);
 
     expect(await repository.loadClimb(climb.id)).toEqual(climb);
