@@ -4,7 +4,7 @@ import type { Climb, ClimbCanvas, FreePoint, LimbPosition, LimbTarget, Point } f
 
 // In screen points, so zooming in separates close targets.
 const SNAP_DISTANCE = 24;
-export const FREE_POINT_SNAP_DISTANCE = 16;
+const FREE_POINT_SNAP_DISTANCE = 16;
 /** A larger ring takes a limb only near its centre, which allows a smear inside it. */
 const MAX_SNAP_RING_RADIUS = 44;
 

@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/strings/getErrorMessage';
 import type { AppRuntime } from './appRuntime';
 
 /** Says why the file is not stored. A capture goes to the photo library, and a copy is removed. */
-export async function rejectPickedFile(
+async function rejectPickedFile(
   { services, toastStore }: AppRuntime,
   { path, source }: PickedFile,
   error: unknown,

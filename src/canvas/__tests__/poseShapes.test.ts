@@ -129,6 +129,12 @@ describe('a tag near text', () => {
 
     expect(getTagY('RH', [buildChip(), upperHold])).toBeGreaterThan(500);
   });
+
+  test('keeps its usual direction where every direction has text', () => {
+    const upperHold = buildHold({ x: 0.52, y: 0.465, size: 0.01, label: 'the tooth' });
+
+    expect(getTagY('RF', [buildChip({ label: 'the chip' }), upperHold])).toBeGreaterThan(500);
+  });
 });
 
 test('the rope runs through a clipped bolt', () => {

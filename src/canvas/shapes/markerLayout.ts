@@ -44,13 +44,13 @@ export function getRingRadius(
   return radius;
 }
 
-/** In order of preference. The first is also the last, for a tag that has no clear direction. */
+/** In order of preference. */
 function listTagDirections({ contacts, limbTechniques }: PoseFrame, limb: Limb): Point[] {
   'worklet';
   const technique = limbTechniques[limb];
   const usualDirection = isHand(limb) && contacts[limb] ? HAND_TAG_DIRECTION : LOW_TAG_DIRECTION;
   const direction = (technique && TECHNIQUE_STYLES[technique]?.tagDirection) ?? usualDirection;
-  return [direction, HAND_TAG_DIRECTION, LOW_TAG_DIRECTION, HIGH_TAG_DIRECTION, direction];
+  return [direction, HAND_TAG_DIRECTION, LOW_TAG_DIRECTION, HIGH_TAG_DIRECTION];
 }
 
 function isOverCaption(
@@ -79,8 +79,8 @@ function getTagSide({ contacts }: PoseFrame, limb: Limb, distance: number): numb
   return getDistance(contact, other) < 2 * distance ? -side : side;
 }
 
-/** The pixel centre in the first direction that covers no caption, or else in the last one. */
-function placeTag(frame: PoseFrame, limb: Limb, canvasPixelsPerScreenPoint: number): Point {
+/** The pixel centre in the first direction that covers no caption, or else in the preferred one. */
+function getTagCenter(frame: PoseFrame, limb: Limb, canvasPixelsPerScreenPoint: number): Point {
   'worklet';
   const { canvasSize, holdCaptions } = frame;
   const { end } = frame.skeleton[limb];
@@ -89,16 +89,17 @@ function placeTag(frame: PoseFrame, limb: Limb, canvasPixelsPerScreenPoint: numb
   const distance = Math.min(ringRadius + tagRadius, MAX_TAG_DISTANCE * canvasPixelsPerScreenPoint);
   const side = getTagSide(frame, limb, distance);
   const directions = listTagDirections(frame, limb);
-  let center = end;
+  let preferredCenter: Point | undefined;
   for (let index = 0; index < directions.length; index += 1) {
     const { x, y } = directions[index];
-    center = {
+    const center = {
       x: clamp(end.x + side * x * distance, tagRadius, canvasSize.width - tagRadius),
       y: clamp(end.y + y * distance, tagRadius, canvasSize.height - tagRadius),
     };
-    if (!isOverCaption(holdCaptions, center, canvasPixelsPerScreenPoint)) break;
+    if (!isOverCaption(holdCaptions, center, canvasPixelsPerScreenPoint)) return center;
+    preferredCenter ??= center;
   }
-  return center;
+  return preferredCenter ?? end;
 }
 
 /**
@@ -111,7 +112,7 @@ export function offsetOverlappingMarkers(
 ): MarkerPoints {
   'worklet';
   const { setLimbs } = frame;
-  const points = setLimbs.map((limb) => placeTag(frame, limb, canvasPixelsPerScreenPoint));
+  const points = setLimbs.map((limb) => getTagCenter(frame, limb, canvasPixelsPerScreenPoint));
   let hasOverlap = true;
   for (let iteration = 0; hasOverlap && iteration < ITERATION_COUNT; iteration += 1) {
     hasOverlap = false;

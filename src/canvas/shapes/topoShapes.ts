@@ -61,7 +61,7 @@ function smoothLine(points: Point[]): Point[] {
   return line;
 }
 
-export function buildRestMarker({ x, y }: Point, canvasPixelsPerScreenPoint: number): Shape[] {
+function buildRestMarker({ x, y }: Point, canvasPixelsPerScreenPoint: number): Shape[] {
   const radius = REST_RADIUS * canvasPixelsPerScreenPoint;
   const style = { fill: REST_COLOR, stroke: wallColors.outline, strokeWidth: radius / 3 };
   const text = climbing.techniques.rest[0];

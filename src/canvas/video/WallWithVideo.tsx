@@ -15,12 +15,12 @@ import { UncoverPointsContext } from './useUncoveredFigure';
 import type { Video } from './useVideo';
 import { VideoSurface } from './VideoSurface';
 
-/** An inset takes at most this fraction of the stage's width and of its height. */
+/** An inset takes at most this fraction of the parent's width and of its height. */
 const INSET_FRACTION = 0.38;
 /** The shape of an inset that follows the climber, or that has no frame to show. */
 const DEFAULT_INSET_SHAPE: Size = { width: 3, height: 4 };
 
-/** The first named fills the stage, and the second is an inset. */
+/** The first named fills the parent, and the second is an inset. */
 export type VideoLayout = 'wall' | 'wallWithVideo' | 'videoWithWall' | 'video';
 
 export interface WallWithVideoProps extends PropsWithChildren {

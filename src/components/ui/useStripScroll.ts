@@ -7,7 +7,7 @@ import { clamp } from '@/domain/geometry';
 
 import { useStableCallback } from './useStableCallback';
 
-/** The part of each neighbour of the selected item that stays in view. */
+/** The fraction of each neighbour of the selected item that stays in view. */
 const NEIGHBOR_FRACTION = 0.5;
 
 const CONSTANT_LIST_PROPS = {

@@ -39,6 +39,7 @@ interface BetaEditorProps {
   videoPath: string | null;
 }
 
+/** Selects the moves itself, so that an edit does not render EditorScreen. */
 function BetaWallWithVideo(props: Omit<WallWithVideoProps, 'moves'>): ReactElement {
   const moves = useEditedBeta(({ beta }) => beta.moves);
   return <WallWithVideo {...props} moves={moves} />;

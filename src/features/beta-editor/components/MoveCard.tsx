@@ -18,10 +18,11 @@ interface MoveSummaryProps {
   fallCount: number;
 }
 
-export interface MoveCardProps extends MoveSummaryProps {
+interface MoveCardProps extends MoveSummaryProps {
   isSelected: boolean;
 }
 
+/** A component of its own, so that a change of selection renders only the border. */
 function MoveSummary({ step, fallCount }: MoveSummaryProps): ReactElement {
   const styles = useStyles(createStyles);
   const { move, moveIndex, pose, changedLimbs, clip } = step;

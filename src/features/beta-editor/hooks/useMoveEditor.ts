@@ -152,15 +152,15 @@ export function useMoveEditor(
 
   // Each undo or redo is compared with the version just before it, not with the last action's.
   useEffect(() => {
-    function followClimb({ history }: OpenClimbState): void {
+    function syncWithClimb({ history }: OpenClimbState): void {
       const state = editingStore.getState();
       const latestBeta = history?.climb.betas.find(({ id }) => id === state.beta.id) ?? draft;
       if (!history || !latestBeta || history.climb === state.climb) return;
       const latestState = { beta: latestBeta, selection: resolveSelection(state, latestBeta) };
       editingStore.setState(deriveEditedBeta(history.climb, latestState));
     }
-    followClimb(openClimbStore.getState());
-    return openClimbStore.subscribe(followClimb);
+    syncWithClimb(openClimbStore.getState());
+    return openClimbStore.subscribe(syncWithClimb);
   }, [openClimbStore, editingStore, draft]);
 
   const { beta, selection } = useStore(editingStore);

@@ -54,7 +54,7 @@ export function followClimber(
     return revealPoint(viewport, toNormalizedPoint(end, canvasSize), layout);
   }
 
-  const slack = toNormalizedPoint(
+  const maxOffset = toNormalizedPoint(
     {
       x: Math.abs(viewSize.width / scale - coveredWidth - bounds.width) / 2,
       y: (visibleHeight - bounds.height) / 2,
@@ -69,8 +69,8 @@ export function followClimber(
     canvasSize,
   );
   // Centring vertically leaves room for several moves, so the wall shifts less often.
-  const y = Math.abs(viewport.y - center.y) > slack.y ? center.y : viewport.y;
-  const x = clamp(viewport.x, center.x - slack.x, center.x + slack.x);
+  const y = Math.abs(viewport.y - center.y) > maxOffset.y ? center.y : viewport.y;
+  const x = clamp(viewport.x, center.x - maxOffset.x, center.x + maxOffset.x);
   return clampViewport({ zoom: viewport.zoom, x, y }, layout);
 }
 
