@@ -49,8 +49,9 @@ export function planSearch(
   firstBounds: Rect,
   secondBounds: Rect,
 ): SearchPlan {
-  if (!coarse)
+  if (!coarse) {
     return { first: WHOLE_IMAGE, second: WHOLE_IMAGE, rotationsDegrees: ROTATIONS_DEGREES };
+  }
   const { projection, inliers } = coarse;
   const { scale, degrees } = getLocalSimilarity(projection, inliers[0].from);
   const secondZoom = (scale * getLongSide(firstBounds)) / getLongSide(secondBounds);
