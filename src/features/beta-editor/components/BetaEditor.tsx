@@ -56,7 +56,6 @@ export function BetaEditor({ initialBeta, draft, videoPath }: BetaEditorProps): 
   const editedBeta = useStore(editor.editingStore);
   const { climb, beta } = editedBeta;
   const { move, moveIndex } = getSelectedStep(editedBeta);
-  const hasNote = move.note !== '';
   const isDraft = beta === draft;
   const canClip = climb.protection.length > 0;
   const [selectedTool, setSelectedTool] = useState<BetaTool | null>(null);
@@ -88,7 +87,6 @@ export function BetaEditor({ initialBeta, draft, videoPath }: BetaEditorProps): 
         tools={
           <BetaTools
             betaId={beta.id}
-            hasNote={hasNote}
             canClip={canClip}
             canPlay={!isDraft}
             activeTool={activeTool}

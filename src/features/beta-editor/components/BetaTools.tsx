@@ -5,12 +5,14 @@ import { ToolButton } from '@/features/editor-shell';
 import type { AppNavigation } from '@/routeTypes';
 import { strings } from '@/strings';
 
+import { useEditedBeta } from '../hooks/useEditedBeta';
+import { getSelectedStep } from '../rules/editedBeta';
+
 /** What the editor is doing besides placing limbs. */
 export type BetaTool = 'menu' | 'section' | 'note' | 'clip' | 'skeleton';
 
 interface BetaToolsProps {
   betaId: string;
-  hasNote: boolean;
   canClip: boolean;
   canPlay: boolean;
   activeTool: BetaTool | null;
@@ -19,13 +21,13 @@ interface BetaToolsProps {
 
 export function BetaTools({
   betaId,
-  hasNote,
   canClip,
   canPlay,
   activeTool,
   onSelectTool,
 }: BetaToolsProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
+  const hasNote = useEditedBeta((state) => getSelectedStep(state).move.note !== '');
   const { tools } = strings.betaEditor;
   const toggleTool = (tool: BetaTool): void => onSelectTool(tool === activeTool ? null : tool);
 
