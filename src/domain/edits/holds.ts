@@ -1,6 +1,7 @@
 import { getById, mergeChanges, removeById, updateById } from '../collections';
 import { assertWithinLimit } from '../limits';
-import { type Climb, type Hold, type LimbPosition, LIMBS, type Move } from '../types';
+import { visitPositions } from '../pose';
+import type { Climb, Hold, LimbPosition, Move } from '../types';
 import { mapLimbPositions, mapMoves } from './betas';
 import { mapMoveLimbs } from './moves';
 
@@ -26,16 +27,16 @@ export function updateHold(
   return mergeChanges(climb, { holds: updateById(climb.holds, holdId, changes) });
 }
 
-function isOnHold(position: LimbPosition | undefined, holdId: string): boolean {
-  return position?.state === 'onHold' && position.holdId === holdId;
+function isOnHold(position: LimbPosition, holdId: string): boolean {
+  return position.state === 'onHold' && position.holdId === holdId;
 }
 
 export function countLimbPositionsOnHold(climb: Climb, holdId: string): number {
   let positionCount = 0;
-  for (const beta of climb.betas) {
-    for (const { limbs } of beta.moves) {
-      positionCount += LIMBS.filter((limb) => isOnHold(limbs[limb], holdId)).length;
-    }
+  for (const { moves } of climb.betas) {
+    visitPositions(moves, (position) => {
+      if (isOnHold(position, holdId)) positionCount += 1;
+    });
   }
   return positionCount;
 }
